@@ -1,0 +1,38 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+
+// A calendar date is a "YYYY-MM-DD" string. It has no time zone, so it never shifts.
+
+export function toCalendarDate(date) {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function getToday() {
+  return toCalendarDate(new Date());
+}
+
+/** Returns the local Date of a timestamp, or local midnight of a calendar date. */
+export function parseDate(isoText) {
+  return parseISO(isoText);
+}
+
+/** Returns "13 Oct 2026". */
+export function formatShortDate(isoText) {
+  return format(parseDate(isoText), 'd MMM yyyy');
+}
+
+/** Returns "Tuesday 13 October 2026". */
+export function formatLongDate(isoText) {
+  return format(parseDate(isoText), 'EEEE d MMMM yyyy');
+}
+
+/** Returns "Today", a weekday within the last week, "2 Oct" within this year, or "2 Oct 2025". */
+export function formatRecentDate(isoText, now = new Date()) {
+  const date = parseDate(isoText);
+  const ageInDays = differenceInCalendarDays(now, date);
+  if (ageInDays === 0) return 'Today';
+  if (ageInDays > 0 && ageInDays < 7) return format(date, 'EEE');
+  return isSameYear(date, now) ? format(date, 'd MMM') : formatShortDate(isoText);
+}

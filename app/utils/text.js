@@ -1,0 +1,38 @@
+import pluralize from 'pluralize';
+
+// Letters that Unicode decomposition leaves unchanged.
+const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', þ: 'th' };
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/** Returns `text` in lowercase and without accents, for comparison: "Müller" gives "muller". */
+export function foldText(text) {
+  const lowercaseText = text.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowercaseText)) return lowercaseText;
+  return lowercaseText
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđðıþ]/g, (letter) => BASE_LETTERS[letter])
+    .replace(/[‘’]/g, "'");
+}
+
+/** Returns the first letter of the first and last word of `name`, in uppercase. */
+export function getInitials(name) {
+  const letters = name
+    .normalize('NFC')
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
+  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
+}
+
+/** Returns "1 contact" or "1,200 contacts". */
+export function formatCount(count, singularNoun) {
+  return `${count.toLocaleString('en-US')} ${pluralize(singularNoun, count)}`;
+}
+
+export function joinNonEmpty(values, separator) {
+  return values.filter(Boolean).join(separator);
+}
+
+export function extractDigits(text) {
+  return text.replace(/\D/g, '');
+}
