@@ -1,0 +1,70 @@
+import { buildUnfoldedVCard } from './vCard';
+
+/** Above this size the modules become too small to scan quickly from a phone screen. */
+export const TARGET_PAYLOAD_BYTE_COUNT = 1200;
+/** Capacity of the largest QR code (version 40) in byte mode at error correction level L. */
+export const MAX_PAYLOAD_BYTE_COUNT = 2953;
+
+// In the order of omission.
+const OPTIONAL_FIELDS = [
+  { name: 'socials', emptyValue: [] },
+  { name: 'address', emptyValue: '' },
+];
+const RETAINED_FIELD_LABELS = {
+  fullName: 'name',
+  jobTitle: 'job title',
+  company: 'company name',
+  phones: 'list of phone numbers',
+  emails: 'list of emails',
+  website: 'website address',
+};
+const OMISSION_NOTICES = {
+  socials: 'Social links were left out to keep the code easy to scan.',
+  address: 'Your address was left out to keep the code easy to scan.',
+  'socials,address': 'Social links and your address were left out to keep the code easy to scan.',
+};
+
+const countBytes = (text) => new TextEncoder().encode(text).length;
+
+function getLongestFieldLabel(profile) {
+  const getByteCount = (fieldName) => countBytes([profile[fieldName]].flat().join('\n'));
+  const [longestFieldName] = Object.keys(RETAINED_FIELD_LABELS).sort(
+    (first, second) => getByteCount(second) - getByteCount(first),
+  );
+  return RETAINED_FIELD_LABELS[longestFieldName];
+}
+
+function getNotice(profile, omittedFieldNames, byteCount) {
+  const omissionNotice = OMISSION_NOTICES[omittedFieldNames.join()] ?? '';
+  if (byteCount <= TARGET_PAYLOAD_BYTE_COUNT) return omissionNotice;
+  const advice = `Shorten your ${getLongestFieldLabel(profile)} if it doesn’t scan.`;
+  return `${omissionNotice} ${advice}`.trim();
+}
+
+/**
+ * Returns the QR code content of `profile` as { status: 'ready', text, byteCount, notice }, or
+ * { status: 'missingName' | 'tooLong', notice } when there can be no code. `notice` is a message
+ * for the user, or an empty string when the code holds the whole profile and is easy to scan.
+ */
+export function buildQrPayload(profile) {
+  if (profile.fullName.trim() === '') {
+    return { status: 'missingName', notice: 'Add your name to get your QR code.' };
+  }
+  const includedFields = { ...profile };
+  const omittedFieldNames = [];
+  let text = buildUnfoldedVCard(includedFields);
+  for (const { name, emptyValue } of OPTIONAL_FIELDS) {
+    if (profile[name].length > 0 && countBytes(text) > TARGET_PAYLOAD_BYTE_COUNT) {
+      includedFields[name] = emptyValue;
+      omittedFieldNames.push(name);
+      text = buildUnfoldedVCard(includedFields);
+    }
+  }
+  const byteCount = countBytes(text);
+  if (byteCount > MAX_PAYLOAD_BYTE_COUNT) {
+    const advice = `Shorten your ${getLongestFieldLabel(profile)}.`;
+    return { status: 'tooLong', notice: `Your details don’t fit in a QR code. ${advice}` };
+  }
+  const notice = getNotice(profile, omittedFieldNames, byteCount);
+  return { status: 'ready', text, byteCount, notice };
+}
