@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
+import { createFakeCamera } from './camera';
+import { fakeDatePicker } from './datePicker';
+import { createFakeFiles } from './files';
+import { createFakeImageManipulator, createFakeImageProcessor } from './images';
+import { createFakeDocumentPicker, createFakeImagePicker } from './pickers';
+import { createFakePdfViewer, createFakePrinter } from './printer';
+import { createFakeStorage } from './storage';
+import { createFakeAddressBook, createFakeLinking, createFakeSharing } from './system';
+import { createWriteFaults } from './writeFaults';
+
+/** Every service as a fake. Pass the `storage` and `files` of an earlier call to restart an app. */
+export const createFakeServices = (overrides = {}) => {
+  const faults = createWriteFaults();
+  const files = overrides.files ?? createFakeFiles({ faults });
+  const createTemporaryUri = (extension) =>
+    files.getCacheUri(`temporary/${randomUUID()}.${extension}`);
+  const dependencies = { files, createTemporaryUri };
+
+  return {
+    storage: createFakeStorage({ faults }),
+    files,
+    camera: createFakeCamera(dependencies),
+    imagePicker: createFakeImagePicker(dependencies),
+    documentPicker: createFakeDocumentPicker(dependencies),
+    imageManipulator: createFakeImageManipulator(dependencies),
+    imageProcessor: createFakeImageProcessor(),
+    textRecognizer: createFixedTextRecognizer(),
+    addressBook: createFakeAddressBook(),
+    printer: createFakePrinter(dependencies),
+    pdfViewer: createFakePdfViewer(dependencies),
+    sharing: createFakeSharing(dependencies),
+    linking: createFakeLinking(),
+    haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalImpact: jest.fn() },
+    datePicker: fakeDatePicker,
+    device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },
+    splashScreen: { hide: jest.fn(async () => {}) },
+    ...overrides,
+  };
+};

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+/** A fake PDF file holds its HTML. Concurrent renders fail, as they do on Android. */
+export const createFakePrinter = ({ files, createTemporaryUri }) => {
+  const renderedDocuments = [];
+  const printedFiles = [];
+  let isRendering = false;
+
+  return {
+    renderedDocuments,
+    printedFiles,
+    renderPdf: async (document) => {
+      if (isRendering) throw new Error('Another PDF is being rendered');
+      isRendering = true;
+      try {
+        const uri = createTemporaryUri('pdf');
+        await files.writeText(uri, document.html);
+        renderedDocuments.push({ ...document, uri });
+        return { uri };
+      } finally {
+        isRendering = false;
+      }
+    },
+    printPdf: async (uri) => {
+      printedFiles.push({ uri, text: await files.readText(uri) });
+    },
+  };
+};
+
+const Page = ({ onLoad, ...props }) => {
+  const notifyLoad = useEffectEvent(() => onLoad?.());
+  useEffect(() => {
+    notifyLoad();
+  }, [props.uri]);
+  return <View testID="pdf-page" {...props} />;
+};
+
+export const createFakePdfViewer = ({ files }) => ({
+  Page,
+  getPageCount: async (uri) => {
+    await files.readBytes(uri);
+    return 1;
+  },
+});
