@@ -1,0 +1,83 @@
+import {
+  captureSchema,
+  contactSchema,
+  profileSchema,
+  resumeEntrySchema,
+  resumeSchema,
+  settingsSchema,
+  tagSchema,
+} from './schemas';
+
+const compareValues = (left, right) => (left < right ? -1 : left > right ? 1 : 0);
+
+/**
+ * Every kind of record, by its name in the store's state. A collection without `compare` holds a
+ * single record. `isDeviceLocal` collections are left out of backups and survive a restore.
+ */
+export const COLLECTIONS = {
+  contacts: {
+    schema: contactSchema,
+    imageFields: ['cardImageUri'],
+    compare: (a, b) => compareValues(b.createdAt, a.createdAt) || compareValues(a.id, b.id),
+  },
+  tags: {
+    schema: tagSchema,
+    imageFields: [],
+    compare: (a, b) => a.name.localeCompare(b.name) || compareValues(a.id, b.id),
+  },
+  profile: { schema: profileSchema, imageFields: ['photoUri'] },
+  resumes: {
+    schema: resumeSchema,
+    imageFields: [],
+    compare: (a, b) => compareValues(b.updatedAt, a.updatedAt) || compareValues(a.id, b.id),
+  },
+  resumeEntries: {
+    schema: resumeEntrySchema,
+    imageFields: [],
+    compare: (a, b) => a.order - b.order || compareValues(a.id, b.id),
+  },
+  captures: {
+    schema: captureSchema,
+    imageFields: ['photoUri', 'cardImageUri'],
+    compare: (a, b) => compareValues(a.createdAt, b.createdAt) || compareValues(a.id, b.id),
+    isDeviceLocal: true,
+  },
+  settings: { schema: settingsSchema, imageFields: [], isDeviceLocal: true },
+};
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
+export const BACKUP_COLLECTION_NAMES = COLLECTION_NAMES.filter(
+  (name) => !COLLECTIONS[name].isDeviceLocal,
+);
+
+export const isSingleton = (collectionName) => !COLLECTIONS[collectionName].compare;
+
+export const createEmptyRecords = () => ({
+  contacts: [],
+  tags: [],
+  profile: null,
+  resumes: [],
+  resumeEntries: [],
+  captures: [],
+  settings: settingsSchema.parse({}),
+});
+
+/** Returns the collection as an array, also when it holds a single record or is absent. */
+export function listRecords(records, collectionName) {
+  const value = records[collectionName];
+  if (!value) return [];
+  return isSingleton(collectionName) ? [value] : value;
+}
+
+/** Returns the set of relative image paths that `records` refer to. */
+export function collectImagePaths(records) {
+  const paths = new Set();
+  for (const name of COLLECTION_NAMES) {
+    for (const field of COLLECTIONS[name].imageFields) {
+      for (const record of listRecords(records, name)) {
+        if (record[field]) paths.add(record[field]);
+      }
+    }
+  }
+  return paths;
+}

@@ -1,0 +1,34 @@
+import { addCapture, deleteCaptures, updateCapture } from './captures';
+import { createContact, deleteContacts, updateContact, updateContacts } from './contacts';
+import { saveProfile } from './profile';
+import {
+  createResume,
+  deleteResume,
+  deleteResumeEntry,
+  moveResumeEntry,
+  saveResumeEntry,
+  updateResume,
+} from './resumes';
+import { updateSettings } from './settings';
+import { deleteTag, saveTag } from './tags';
+
+/** The store calls each action with a new transaction, followed by the caller's arguments. */
+export const RECORD_ACTIONS = {
+  createContact,
+  updateContact,
+  updateContacts,
+  deleteContacts,
+  saveTag,
+  deleteTag,
+  saveProfile,
+  createResume,
+  updateResume,
+  deleteResume,
+  saveResumeEntry,
+  deleteResumeEntry,
+  moveResumeEntry,
+  addCapture,
+  updateCapture,
+  deleteCaptures,
+  updateSettings,
+};

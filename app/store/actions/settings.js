@@ -1,0 +1,3 @@
+export function updateSettings(transaction, changes) {
+  return transaction.putRecord('settings', { ...transaction.records.settings, ...changes });
+}

@@ -1,0 +1,160 @@
+// AsyncStorage's multiGet is quadratic in the number of keys of one call.
+const BATCH_SIZE = 250;
+const JOURNAL_PREFIX = 'deckle/journal/';
+const COMMIT_KEY = 'deckle/commit';
+// No stored value is the JSON text `null`, so the journal uses it to record a removal.
+const TOMBSTONE = 'null';
+
+function splitIntoBatches(items) {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/**
+ * Adds all-or-nothing writes to `storage`, which is atomic only for one key. An entry is
+ * [key, value], and a null value removes the key. Calls must not overlap.
+ *
+ * Several entries are first copied to a journal. Writing COMMIT_KEY commits them, and they are
+ * then applied to their own keys. Readers overlay a committed journal, so loading never needs a
+ * write and works on a full disk.
+ */
+export function createKeyValueStore(storage, createId) {
+  // Lists of entries that must reach storage, in order, before any other write.
+  let pendingSteps = [];
+  let isOutcomeUncertain = false;
+
+  const readValue = async (key) => (await storage.getItems([key]))[0][1];
+
+  async function writeEntries(entries) {
+    const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
+    for (const batch of splitIntoBatches(removedKeys)) await storage.removeItems(batch);
+    const puts = entries.filter(([, value]) => value !== null);
+    for (const batch of splitIntoBatches(puts)) await storage.setItems(batch);
+  }
+
+  async function flushPendingSteps() {
+    while (pendingSteps.length > 0) {
+      await writeEntries(pendingSteps[0]);
+      pendingSteps.shift();
+    }
+    isOutcomeUncertain = false;
+  }
+
+  // iOS keeps the value of a failed write in memory and saves it along with a later write, so a
+  // failed write is reverted explicitly.
+  async function writeEntry([key, value]) {
+    const previousValue = await readValue(key);
+    try {
+      await writeEntries([[key, value]]);
+    } catch (error) {
+      const [reading] = await Promise.allSettled([readValue(key)]);
+      if (reading.value !== previousValue) {
+        pendingSteps = [[[key, previousValue]]];
+        isOutcomeUncertain = true;
+        await Promise.allSettled([flushPendingSteps()]);
+      }
+      throw error;
+    }
+  }
+
+  const getApplySteps = (entries, journalKeys) => [
+    entries,
+    [[COMMIT_KEY, null]],
+    journalKeys.map((key) => [key, null]),
+  ];
+
+  /** Writes `stagedEntries`, which no reader sees until `switchEntry` is written after them. */
+  async function writeBehindSwitch(stagedEntries, switchEntry) {
+    await flushPendingSteps();
+    try {
+      await writeEntries(stagedEntries);
+      await writeEntry(switchEntry);
+    } catch (error) {
+      // Keys that remain are unreferenced, and the next start removes them.
+      const removals = stagedEntries.map(([key]) => [key, null]);
+      if (!isOutcomeUncertain) await Promise.allSettled([writeEntries(removals)]);
+      throw error;
+    }
+  }
+
+  async function writeAtomically(entries) {
+    if (entries.length === 0) return;
+    if (entries.length === 1) return writeBehindSwitch([], entries[0]);
+    const transactionId = createId();
+    const journalEntries = entries.map(([key, value]) => [
+      `${JOURNAL_PREFIX}${transactionId}/${key}`,
+      value ?? TOMBSTONE,
+    ]);
+    await writeBehindSwitch(journalEntries, [COMMIT_KEY, transactionId]);
+    // The change is durable from here on. Steps that fail run again before the next write.
+    pendingSteps = getApplySteps(
+      entries,
+      journalEntries.map(([key]) => key),
+    );
+    await Promise.allSettled([flushPendingSteps()]);
+  }
+
+  /** Reads a batch, or key by key if that fails. The value of an unreadable key is undefined. */
+  async function readBatch(keys) {
+    try {
+      return await storage.getItems(keys);
+    } catch (error) {
+      const results = await Promise.allSettled(keys.map(readValue));
+      const failureCount = results.filter(({ status }) => status === 'rejected').length;
+      if (failureCount > 1 && failureCount === keys.length) throw error;
+      return keys.map((key, index) => [key, results[index].value]);
+    }
+  }
+
+  async function readCommittedJournal(allKeys) {
+    const transactionId = await readValue(COMMIT_KEY);
+    if (transactionId === null) return { journalKeys: [], entries: [], isCommitted: false };
+    const prefix = `${JOURNAL_PREFIX}${transactionId}/`;
+    const journalKeys = allKeys.filter((key) => key.startsWith(prefix));
+    const entries = [];
+    for (const batch of splitIntoBatches(journalKeys)) {
+      for (const [key, value] of await storage.getItems(batch)) {
+        entries.push([key.slice(prefix.length), value === TOMBSTONE ? null : value]);
+      }
+    }
+    return { journalKeys, entries, isCommitted: true };
+  }
+
+  /**
+   * Returns `values`, a map of the keys that `isLive` accepts, and `staleKeys`, all other keys
+   * that no committed transaction needs.
+   */
+  async function readAll(isLive) {
+    const allKeys = await storage.getAllKeys();
+    const journal = await readCommittedJournal(allKeys);
+    const values = new Map();
+    const liveKeys = [];
+    const staleKeys = [];
+    const reservedKeys = new Set([COMMIT_KEY, ...journal.journalKeys]);
+    for (const key of allKeys) {
+      if (isLive(key)) liveKeys.push(key);
+      else if (!reservedKeys.has(key)) staleKeys.push(key);
+    }
+    for (const batch of splitIntoBatches(liveKeys)) {
+      for (const [key, value] of await readBatch(batch)) values.set(key, value);
+    }
+    for (const [key, value] of journal.entries) {
+      if (value === null) values.delete(key);
+      else if (isLive(key)) values.set(key, value);
+    }
+    if (journal.isCommitted) pendingSteps = getApplySteps(journal.entries, journal.journalKeys);
+    return { values, staleKeys };
+  }
+
+  return {
+    readValue,
+    readAll,
+    writeAtomically,
+    writeBehindSwitch,
+    flushPendingSteps,
+    removeKeys: (keys) => writeEntries(keys.map((key) => [key, null])),
+    /** True while a rejected write may still be in storage because reverting it failed too. */
+    hasUncertainOutcome: () => isOutcomeUncertain,
+  };
+}
