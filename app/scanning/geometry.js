@@ -90,3 +90,23 @@ export const transformPoints = ([a, b, c, d, e, f, g, h, i], points) =>
     const divisor = g * x + h * y + i;
     return [(a * x + b * y + c) / divisor, (d * x + e * y + f) / divisor];
   });
+
+/** Rotates `points` about `center` by `angle` radians, clockwise on the screen. */
+export function rotatePoints(points, angle, [centerX, centerY] = [0, 0]) {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return points.map(([x, y]) => [
+    centerX + (x - centerX) * cosine - (y - centerY) * sine,
+    centerY + (x - centerX) * sine + (y - centerY) * cosine,
+  ]);
+}
+
+/** Returns the direction from the top-left to the top-right corner, in radians. */
+export const getAngle = ([[x0, y0], [x1, y1]]) => Math.atan2(y1 - y0, x1 - x0);
+
+export const expandBox = ({ x, y, width, height }, marginX, marginY = marginX) => ({
+  x: x - marginX,
+  y: y - marginY,
+  width: width + 2 * marginX,
+  height: height + 2 * marginY,
+});

@@ -1,4 +1,5 @@
 import { createProjection, getFullFrameCorners, getSize, invertMatrix } from './geometry';
+import { UnreadableImageError } from './UnreadableImageError';
 
 // Values of Skia's enums. Importing them would load React Native.
 const FILTER_MODE_LINEAR = 1;
@@ -92,11 +93,12 @@ export function createImageProcessor({ skia }) {
   }
 
   return {
-    decodeImage(bytes) {
+    async decodeImage(bytes) {
       const skiaImage = withResource(skia.Data.fromBytes(bytes), (data) =>
         skia.Image.MakeImageFromEncoded(data),
       );
-      return skiaImage && createImage(skiaImage);
+      if (!skiaImage) throw new UnreadableImageError();
+      return createImage(skiaImage);
     },
   };
 }
