@@ -1,0 +1,51 @@
+// A line is a point {x, y} and a unit direction {directionX, directionY}. A position is a signed
+// distance from that point along the direction.
+
+export const getPointAt = (line, position) => [
+  line.x + position * line.directionX,
+  line.y + position * line.directionY,
+];
+
+export const getPosition = (line, x, y) =>
+  (x - line.x) * line.directionX + (y - line.y) * line.directionY;
+
+/** Signed distance from the line; positive to the right of its direction, as the image is viewed. */
+export const getOffset = (line, x, y) =>
+  (y - line.y) * line.directionX - (x - line.x) * line.directionY;
+
+/** Sine of the angle from `line` to `otherLine`. */
+export const getSine = (line, otherLine) =>
+  line.directionX * otherLine.directionY - line.directionY * otherLine.directionX;
+
+/** Position on `line` of its intersection with `otherLine`. */
+export const getCrossingPosition = (line, otherLine) =>
+  getOffset(otherLine, line.x, line.y) / getSine(line, otherLine);
+
+/** Corner N is the intersection of line N with the preceding line. */
+export const getIntersections = (lines) =>
+  lines.map((line, index) => getPointAt(line, getCrossingPosition(line, lines.at(index - 1))));
+
+/** Total least squares line through the pixels at `indices`, which span `start` to `end` on it. */
+export function fitLine(indices, width) {
+  const count = indices.length;
+  let sumX = 0;
+  let sumY = 0;
+  let sumOfDifferences = 0;
+  let sumOfProducts = 0;
+  for (let member = 0; member < count; member += 1) {
+    const x = indices[member] % width;
+    const y = (indices[member] - x) / width;
+    sumX += x;
+    sumY += y;
+    sumOfDifferences += x * x - y * y;
+    sumOfProducts += x * y;
+  }
+  const x = sumX / count;
+  const y = sumY / count;
+  const cosine = sumOfDifferences / count - x * x + y * y;
+  const sine = 2 * (sumOfProducts / count - x * y);
+  const angle = Math.atan2(sine, cosine) / 2;
+  // A uniform distribution of length L has a variance of L² / 12.
+  const halfLength = Math.sqrt(3 * Math.hypot(cosine, sine));
+  return { x, y, directionX: Math.cos(angle), directionY: Math.sin(angle), halfLength };
+}
