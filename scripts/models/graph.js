@@ -41,12 +41,14 @@ export const createValueInfo = (name, dataType, dimensions) => ({
   },
 });
 
-const createAttribute = ([name, value]) =>
-  Array.isArray(value)
-    ? { name, type: AttributeType.INTS, ints: value }
-    : { name, type: AttributeType.INT, i: value };
+const createAttribute = ([name, value]) => {
+  if (Array.isArray(value)) return { name, type: AttributeType.INTS, ints: value };
+  return Number.isInteger(value)
+    ? { name, type: AttributeType.INT, i: value }
+    : { name, type: AttributeType.FLOAT, f: value };
+};
 
-/** Appends an operator with integer or integer-list `attributes` and returns its output name. */
+/** Appends an operator and returns its output name. A whole number is an INT attribute. */
 export const addNode = (graph, opType, inputNames, attributes = {}, outputName) => {
   const output = outputName ?? `${opType}_${graph.node.length}`;
   graph.node.push({
@@ -104,4 +106,15 @@ export const setOutputs = (graph, valueInfos) => {
   graph.node = requiredNodes;
   graph.initializer = graph.initializer.filter(({ name }) => requiredNames.has(name));
   graph.output = valueInfos;
+};
+
+/** Returns a copy of the float values of the `Constant` node or initializer `name`. */
+export const readConstant = (graph, name) => {
+  const { dims, rawData } =
+    graph.initializer.find((tensor) => tensor.name === name) ??
+    graph.node.find(({ output }) => output[0] === name).attribute[0].t;
+  return {
+    values: new Float32Array(Uint8Array.from(rawData).buffer),
+    dimensions: dims.map(Number),
+  };
 };

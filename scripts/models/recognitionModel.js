@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { LINE_HEIGHT_PX } from '../../app/scanning/ocr/decodeLines';
+import { fuseBackbone } from './fuseBackbone';
 import {
   addConstant,
   addNode,
@@ -19,6 +20,7 @@ export const buildRecognitionModel = async () => {
   const characters = ['\0', ...dictionary.split(/\r?\n/).filter(Boolean), ' '];
   const { graph } = model;
   const distribution = graph.output[0].name;
+  fuseBackbone(graph);
   replaceInputWithPixels(graph, ['lineCount', LINE_HEIGHT_PX, 'width', 4]);
 
   const table = addConstant(
