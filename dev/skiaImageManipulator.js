@@ -1,3 +1,5 @@
+import { fitSize } from '../app/scanning/geometry';
+
 const JPEG_FORMAT = 3;
 const LINEAR_FILTER = 1;
 const LINEAR_MIPMAP = 2;
@@ -5,9 +7,7 @@ const DEFAULT_QUALITY = 0.9;
 
 const drawTransformedImage = (skia, image, { crop, rotation = 0, maxSide = Infinity }) => {
   const region = crop ?? { x: 0, y: 0, width: image.width(), height: image.height() };
-  const scale = Math.min(1, maxSide / Math.max(region.width, region.height));
-  const scaledWidth = Math.max(1, Math.round(region.width * scale));
-  const scaledHeight = Math.max(1, Math.round(region.height * scale));
+  const { width: scaledWidth, height: scaledHeight } = fitSize(region, maxSide);
   const isSideways = rotation % 180 !== 0;
   const surface = skia.Surface.Make(
     isSideways ? scaledHeight : scaledWidth,
@@ -31,9 +31,8 @@ const drawTransformedImage = (skia, image, { crop, rotation = 0, maxSide = Infin
 export const createSkiaImageManipulator = ({ loadSkia, files, createUuid }) => ({
   transformImage: async (sourceUri, options = {}) => {
     const skia = await loadSkia();
-    const image = skia.Image.MakeImageFromEncoded(
-      skia.Data.fromBytes(await files.readBytes(sourceUri)),
-    );
+    const data = skia.Data.fromBytes(await files.readBytes(sourceUri));
+    const image = skia.Image.MakeImageFromEncoded(data);
     if (!image) throw new Error(`Cannot decode the image at ${sourceUri}`);
 
     const surface = drawTransformedImage(skia, image, options);

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { encodeFakeImage } from './images';
-import { createFakePermission } from './permission';
+import { createSimulatedPermission } from '../../dev/simulatedPermission';
 
 /** Each photo is the next one given to `queuePhoto`, or else a fake image of a card. */
 export const createFakeCamera = ({ files, createTemporaryUri }) => {
@@ -23,5 +23,9 @@ export const createFakeCamera = ({ files, createTemporaryUri }) => {
     return <View testID="camera-preview" {...props} />;
   };
 
-  return { ...createFakePermission(), Preview, queuePhoto: (bytes) => queuedPhotos.push(bytes) };
+  return {
+    ...createSimulatedPermission(),
+    Preview,
+    queuePhoto: (bytes) => queuedPhotos.push(bytes),
+  };
 };

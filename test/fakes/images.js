@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { fitSize } from '../../app/scanning/geometry';
+import { UnreadableImageError } from '../../app/scanning/UnreadableImageError';
 
 const JPEG_HEADER = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 const JPEG_TRAILER = Buffer.from([0xff, 0xd9]);
@@ -33,17 +34,16 @@ const drawPixels = ({ width, height }, hasCard) => {
 };
 
 export const createFakeImageProcessor = () => ({
-  decodeImage: (bytes) => {
+  decodeImage: async (bytes) => {
     const image = decodeFakeImage(bytes);
-    return (
-      image && {
-        width: image.width,
-        height: image.height,
-        readPixels: (region) => drawPixels(region, image.hasCard),
-        encodeJpeg: ({ width, height }) => encodeFakeImage({ ...image, width, height }),
-        dispose: () => {},
-      }
-    );
+    if (!image) throw new UnreadableImageError();
+    return {
+      width: image.width,
+      height: image.height,
+      readPixels: (region) => drawPixels(region, image.hasCard),
+      encodeJpeg: ({ width, height }) => encodeFakeImage({ ...image, width, height }),
+      dispose: () => {},
+    };
   },
 });
 

@@ -1,7 +1,7 @@
-import { createFakePermission } from './permission';
+import { createSimulatedPermission } from '../../dev/simulatedPermission';
 
 export const createFakeAddressBook = () => {
-  const permission = createFakePermission();
+  const permission = createSimulatedPermission();
   const addedContacts = [];
 
   return {

@@ -1,6 +1,6 @@
-/** A system permission. The prompt appears only while it is undetermined and gives `answer`. */
-export const createFakePermission = () => {
-  let state = { status: 'undetermined', answer: 'granted' };
+/** A system permission. The prompt appears only while it is undetermined, and gives `answer`. */
+export const createSimulatedPermission = (initialStatus = 'undetermined') => {
+  let state = { status: initialStatus, answer: 'granted' };
 
   return {
     setPermission: (status, { answer = 'granted' } = {}) => {

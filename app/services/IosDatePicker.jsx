@@ -1,0 +1,6 @@
+import DatePickerDialog from './DatePickerDialog';
+import IosCalendar from './IosCalendar';
+
+const IosDatePicker = (props) => <DatePickerDialog Calendar={IosCalendar} {...props} />;
+
+export default IosDatePicker;

@@ -1,0 +1,39 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { createImageProcessor } from '../scanning/imageProcessor';
+import { addressBook } from './addressBook';
+import { camera } from './camera';
+import { datePicker } from './datePicker';
+import { device } from './device';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { imageManipulator } from './imageManipulator';
+import { imagePicker } from './imagePicker';
+import { linking } from './linking';
+import { pdfViewer } from './pdfViewer';
+import { printer } from './printer';
+import { sharing } from './sharing';
+import { createSplashScreen } from './splashScreen';
+import { storage } from './storage';
+import { textRecognizer } from './textRecognizer';
+
+export const createNativeServices = () => ({
+  addressBook,
+  camera,
+  datePicker,
+  device,
+  documentPicker,
+  files,
+  haptics,
+  imageManipulator,
+  imagePicker,
+  imageProcessor: createImageProcessor({ skia: Skia }),
+  linking,
+  pdfViewer,
+  printer,
+  sharing,
+  splashScreen: createSplashScreen(),
+  storage,
+  textRecognizer,
+});

@@ -1,0 +1,25 @@
+import { Asset } from 'expo-asset';
+import { NativeModules } from 'react-native';
+
+import { createTextRecognizer } from '../scanning/ocr/textRecognizer';
+import { toFilePath } from './fileUris';
+import { MODEL_ASSETS } from './modelAssets';
+
+/**
+ * The library throws on import when its native part fails to install, and Metro reports an error
+ * in a lazy `require` as fatal. Installing it first turns that failure into a rejection.
+ */
+export const loadRuntime = async () => {
+  if (!globalThis.OrtApi && !NativeModules.Onnxruntime?.install()) {
+    throw new Error('The ONNX Runtime native module failed to install');
+  }
+  return require('onnxruntime-react-native');
+};
+
+/** In a release build, `downloadAsync` only copies the model out of the app package. */
+export const loadModel = async (modelName) => {
+  const { localUri } = await Asset.fromModule(MODEL_ASSETS[modelName]).downloadAsync();
+  return toFilePath(localUri);
+};
+
+export const textRecognizer = createTextRecognizer({ loadRuntime, loadModel });

@@ -1,0 +1,69 @@
+import { device } from '../../app/services/device';
+import { createFixedTextRecognizer } from '../fixedTextRecognizer';
+import { createSimulatedPermission } from '../simulatedPermission';
+import { createPreviewCamera } from './camera';
+import DateInputDialog from './DateInputDialog';
+import { createPreviewFiles } from './files';
+import { createPreviewPickers } from './pickers';
+import { createPreviewPrinter } from './printer';
+import { createPreviewScanning } from './scanning';
+import { createPreviewStorage } from './storage';
+
+const doNothing = async () => {};
+
+const createAddressBook = (permissionStatus) => {
+  const addedContacts = [];
+  return {
+    ...createSimulatedPermission(permissionStatus),
+    addedContacts,
+    addContact: async (record) => {
+      addedContacts.push(record);
+    },
+  };
+};
+
+/**
+ * Every service as a browser stand-in. A permission is 'granted', 'denied' or 'undetermined';
+ * `recognizer` is 'real' or 'fixed'.
+ */
+export const createPreviewServices = async ({
+  cameraPermission,
+  contactsPermission,
+  recognizer = 'real',
+} = {}) => {
+  const files = await createPreviewFiles();
+
+  const writeTemporaryFile = async (blob) => {
+    const uri = files.getCacheUri(`temporary/${device.createUuid()}`);
+    await files.writeBytes(uri, new Uint8Array(await blob.arrayBuffer()));
+    return uri;
+  };
+
+  return {
+    storage: createPreviewStorage(),
+    files,
+    camera: createPreviewCamera({
+      permission: createSimulatedPermission(cameraPermission),
+      writeTemporaryFile,
+    }),
+    ...createPreviewPickers({ writeTemporaryFile }),
+    ...createPreviewScanning({ files, createUuid: device.createUuid }),
+    ...(recognizer === 'fixed' && { textRecognizer: createFixedTextRecognizer() }),
+    ...createPreviewPrinter({ files, writeTemporaryFile }),
+    addressBook: createAddressBook(contactsPermission),
+    sharing: {
+      shareFile: async (uri, { mimeType }) => {
+        await files.saveToUserDirectory(uri, { fileName: uri.split('/').pop(), mimeType });
+      },
+    },
+    linking: {
+      openUrl: doNothing,
+      openSettings: doNothing,
+      getMapsUrl: (address) => `geo:0,0?q=${encodeURIComponent(address)}`,
+    },
+    haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalImpact: doNothing },
+    datePicker: { Picker: DateInputDialog },
+    device,
+    splashScreen: { hide: doNothing },
+  };
+};

@@ -1,0 +1,25 @@
+/** Resolves to the chosen File objects, or to [] when the dialog is cancelled. */
+const chooseFiles = (attributes) =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes });
+    input.onchange = () => resolve([...input.files]);
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+
+export const createPreviewPickers = ({ writeTemporaryFile }) => ({
+  imagePicker: {
+    pickImages: async ({ allowsMultiple = false } = {}) => {
+      const images = await chooseFiles({ accept: 'image/*', multiple: allowsMultiple });
+      return Promise.all(images.map(writeTemporaryFile));
+    },
+  },
+  documentPicker: {
+    pickFile: async () => {
+      const [file] = await chooseFiles();
+      return file
+        ? { uri: await writeTemporaryFile(file), name: file.name, size: file.size }
+        : null;
+    },
+  },
+});
