@@ -111,9 +111,13 @@ export function createDatabase(services, { getState, setState }) {
   }
 
   /** Replaces every record that a backup holds. Also allowed after a failed load. */
-  async function replaceRecords(records) {
-    await guardWrite([], () => recordStorage.writeGeneration(records));
+  async function replaceRecords(records, addedImagePaths = []) {
+    await guardWrite(addedImagePaths, () => recordStorage.writeGeneration(records));
     await load();
+    if (getState().status === 'failed') {
+      const message = 'The backup was restored, but it couldn’t be opened. Restart Deckle.';
+      throw new DataError('loadFailed', message, getState().loadError);
+    }
   }
 
   async function deleteUnreadableRecords() {
@@ -122,5 +126,12 @@ export function createDatabase(services, { getState, setState }) {
     setState({ unreadableRecordCount: 0 });
   }
 
-  return { load, runTransaction, replaceRecords, deleteUnreadableRecords, imageStorage };
+  return {
+    load,
+    assertReady,
+    runTransaction,
+    replaceRecords,
+    deleteUnreadableRecords,
+    imageStorage,
+  };
 }

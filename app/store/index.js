@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createEmptyRecords } from '../records/collections';
 import { RECORD_ACTIONS } from './actions';
+import { createBackupActions } from './backupActions';
 import { createDatabase } from './database';
 
 const mapValues = (object, mapValue) =>
@@ -25,9 +26,19 @@ export function createAppStore(services) {
       (...actionArguments) =>
         enqueue(action, ...actionArguments);
 
+    const backupActions = createBackupActions(services, database, getState);
+    // Loading removes unreferenced images, which a staged backup would still need.
+    const discardStagedBackupBefore =
+      (action) =>
+      async (...actionArguments) => {
+        await backupActions.discardStagedBackup();
+        return action(...actionArguments);
+      };
+
     const actions = {
-      load: database.load,
-      replaceRecords: database.replaceRecords,
+      ...backupActions,
+      load: discardStagedBackupBefore(database.load),
+      replaceRecords: discardStagedBackupBefore(database.replaceRecords),
       deleteUnreadableRecords: database.deleteUnreadableRecords,
       ...mapValues(RECORD_ACTIONS, bindTransaction),
     };

@@ -41,6 +41,12 @@ export function createKeyValueStore(storage, createId) {
     isOutcomeUncertain = false;
   }
 
+  /** Call before loading: what storage holds afterwards is the truth, and no older step may undo it. */
+  async function resetPendingSteps() {
+    await Promise.allSettled([flushPendingSteps()]);
+    pendingSteps = [];
+  }
+
   // iOS keeps the value of a failed write in memory and saves it along with a later write, so a
   // failed write is reverted explicitly.
   async function writeEntry([key, value]) {
@@ -153,6 +159,7 @@ export function createKeyValueStore(storage, createId) {
     writeAtomically,
     writeBehindSwitch,
     flushPendingSteps,
+    resetPendingSteps,
     removeKeys: (keys) => writeEntries(keys.map((key) => [key, null])),
     /** True while a rejected write may still be in storage because reverting it failed too. */
     hasUncertainOutcome: () => isOutcomeUncertain,

@@ -8,12 +8,10 @@ import {
   listRecords,
 } from '../records/collections';
 import { DataError } from '../records/DataError';
+import { serializeRecord } from '../records/serializeRecord';
 import { createKeyValueStore } from './keyValueStore';
 
 const SCHEMA_VERSION = 1;
-// Android stores a larger value, but cannot read a row above about 2 MB.
-export const MAX_RECORD_BYTES = 1_000_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 const KEY_PREFIX = 'deckle/';
 const POINTER_KEY = `${KEY_PREFIX}pointer`;
 const DEVICE_PREFIX = `${KEY_PREFIX}device/`;
@@ -25,20 +23,6 @@ const createPointerEntry = (generation) => [
   POINTER_KEY,
   JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation }),
 ];
-
-function serializeRecord(record) {
-  const value = JSON.stringify(record);
-  const mayExceedLimit = value.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_RECORD_BYTES;
-  if (mayExceedLimit && new TextEncoder().encode(value).length > MAX_RECORD_BYTES) {
-    const name = (record.fullName || record.company || record.title || record.heading) ?? '';
-    const subject = name ? `“${name.slice(0, 40)}”` : 'This item';
-    throw new DataError(
-      'recordTooLarge',
-      `${subject} has too much text to save. The limit is 1 MB, about 300 pages.`,
-    );
-  }
-  return value;
-}
 
 function createEntry(generation, { collection, id, record }) {
   const prefix = COLLECTIONS[collection].isDeviceLocal
@@ -86,6 +70,7 @@ export function createRecordStorage({ storage, device }) {
   }
 
   async function loadRecords() {
+    await keyValueStore.resetPendingSteps();
     generation = await readGeneration();
     const prefix = getGenerationPrefix(generation);
     const snapshot = await keyValueStore.readAll(

@@ -1,0 +1,130 @@
+import { BACKUP_COLLECTION_NAMES } from '../records/collections';
+import { extractJpegBase64, isImageReference } from './embeddedImage';
+import { createDamagedError, createNotBackupError, createTooLargeError } from './errors';
+import {
+  BACKUP_FORMAT,
+  BACKUP_LIST_NAMES,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTES,
+  MAX_ITEM_LENGTH,
+  MAX_TEXT_LENGTH,
+} from './format';
+import { createJsonSplitter } from './jsonSplitter';
+import { createRecordError, normalizeTimestamp, parseRecord } from './parseRecord';
+import { unifyTags } from './unifyTags';
+
+/** Takes embedded images out of items, so that only one image is in memory at a time. */
+function createImageExtractor(saveImage) {
+  const extractor = { damagedItems: new Set(), missingCount: 0, extractedLength: 0 };
+  extractor.extractImage = async (item, field) => {
+    const value = item?.[field];
+    if (typeof value !== 'string' || value === '') return;
+    extractor.extractedLength += value.length;
+    item[field] = null;
+    if (isImageReference(value)) {
+      extractor.missingCount += 1;
+      return;
+    }
+    const base64 = extractJpegBase64(value);
+    if (base64 === null) extractor.damagedItems.add(item);
+    else item[field] = await saveImage(base64);
+  };
+  return extractor;
+}
+
+function decodeChunk(decoder, bytes) {
+  try {
+    return decoder.decode(bytes, { stream: bytes !== undefined });
+  } catch (error) {
+    throw createNotBackupError('It isn’t UTF-8 text. Choose a backup file made by Deckle.', error);
+  }
+}
+
+async function readDocument({ files, uri, extractor, checkpoint }) {
+  const byteCount = await files.getSize(uri);
+  if (byteCount === null) throw createNotBackupError('The file no longer exists.');
+  if (byteCount > MAX_BACKUP_BYTES) throw createTooLargeError('A backup can be up to 4 GB.');
+
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const splitter = createJsonSplitter();
+  let readByteCount = 0;
+  let readLength = 0;
+  for await (const bytes of files.readChunks(uri)) {
+    const text = decodeChunk(decoder, bytes);
+    for (const item of splitter.push(text)) await extractor.extractImage(item, 'cardImageUri');
+    readByteCount += bytes.length;
+    readLength += text.length;
+    // The item that is still open may be an image.
+    if (readLength - extractor.extractedLength > MAX_TEXT_LENGTH + MAX_ITEM_LENGTH) {
+      throw createTooLargeError('A backup can hold up to 100 MB of text, apart from its images.');
+    }
+    await checkpoint(readByteCount / byteCount);
+  }
+  const document = splitter.finish();
+  // Throws if the file ends inside a character.
+  decodeChunk(decoder);
+  return document;
+}
+
+function assertSupportedDocument(document) {
+  if (document.format !== BACKUP_FORMAT) throw createNotBackupError();
+  if (document.version > BACKUP_VERSION) {
+    throw createNotBackupError('It was made by a newer version. Update Deckle and try again.');
+  }
+  if (document.version !== BACKUP_VERSION) {
+    throw createNotBackupError(`Its version isn’t the number ${BACKUP_VERSION}.`);
+  }
+  if (!BACKUP_COLLECTION_NAMES.some((name) => name in document)) {
+    throw createDamagedError('It has no contacts, tags, resumes or card.');
+  }
+}
+
+async function parseRecords(document, { damagedItems }, checkpoint) {
+  const parseItem = (source) => {
+    if (!damagedItems.has(source.item)) return parseRecord(source);
+    throw createRecordError(source, 'has an image that is damaged or isn’t a JPEG');
+  };
+  const profileItem = document.profile ?? null;
+  const records = {
+    profile: profileItem === null ? null : parseItem({ collection: 'profile', item: profileItem }),
+  };
+  const idSets = {};
+  for (const collection of BACKUP_LIST_NAMES) {
+    const items = document[collection] ?? [];
+    if (!Array.isArray(items)) throw createDamagedError(`Its ${collection} aren’t a list.`);
+    records[collection] = [];
+    idSets[collection] = new Set();
+    for (const [index, item] of items.entries()) {
+      const source = { collection, index, item };
+      const record = parseItem(source);
+      if (idSets[collection].has(record.id)) {
+        throw createRecordError(source, 'has the same id as an earlier one');
+      }
+      if (collection === 'resumeEntries' && !idSets.resumes.has(record.resumeId)) {
+        throw createRecordError(source, 'belongs to a resume that isn’t in the file');
+      }
+      idSets[collection].add(record.id);
+      records[collection].push(record);
+      await checkpoint();
+    }
+  }
+  const { newTags, remapTags } = unifyTags([], records.tags);
+  return { ...records, tags: newTags, contacts: records.contacts.map(remapTags) };
+}
+
+/**
+ * Streams and validates the whole backup file at `uri`. Each image goes to `saveImage(base64)`,
+ * whose result becomes the record's image field; no value from the file is used as a path.
+ * Returns {exportedAt, records, missingImageCount}, or throws a DataError that names the cause.
+ */
+export async function readBackup({ files, uri, saveImage, checkpoint }) {
+  const extractor = createImageExtractor(saveImage);
+  const document = await readDocument({ files, uri, extractor, checkpoint });
+  assertSupportedDocument(document);
+  await extractor.extractImage(document.profile, 'photoUri');
+  return {
+    exportedAt: normalizeTimestamp(String(document.exportedAt)),
+    records: await parseRecords(document, extractor, checkpoint),
+    missingImageCount: extractor.missingCount,
+  };
+}

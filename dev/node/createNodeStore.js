@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createAppStore } from '../../app/store';
+import { createMemoryStorage } from '../memoryStorage';
+import { createNodeFiles } from './nodeFiles';
+
+/** Returns a loaded, empty store whose files are in a temporary directory until `dispose()`. */
+export async function createNodeStore() {
+  const rootDirectory = await fs.mkdtemp(path.join(tmpdir(), 'deckle-store-'));
+  const services = {
+    storage: createMemoryStorage(),
+    files: createNodeFiles(rootDirectory),
+    device: { createUuid: randomUUID },
+  };
+  const store = createAppStore(services);
+  await store.getState().load();
+  return { store, services, dispose: () => fs.rm(rootDirectory, { recursive: true, force: true }) };
+}
