@@ -1,0 +1,94 @@
+const globals = require('globals');
+
+const NETWORK_GLOBALS = ['EventSource', 'fetch', 'WebSocket', 'XMLHttpRequest'];
+
+/** The browser globals that React Native and Expo also provide, apart from the network ones. */
+const PROVIDED_GLOBALS = [
+  'AbortController',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
+  'cancelIdleCallback',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'requestIdleCallback',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+
+const MISSING_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'FinalizationRegistry',
+  'Float16Array',
+  'Iterator',
+  'SharedArrayBuffer',
+];
+const MISSING_METHODS = ['toBase64', 'toHex', 'toSorted'];
+const MISSING_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+const HERMES_MESSAGE = 'Hermes lacks it, although Node and Chromium have it.';
+
+const restrictGlobals = (names, message) => names.map((name) => ({ name, message }));
+const browserGlobals = Object.keys(globals.browser).filter(
+  (name) => !PROVIDED_GLOBALS.includes(name) && !NETWORK_GLOBALS.includes(name),
+);
+
+const restrictedGlobals = [
+  ...restrictGlobals(NETWORK_GLOBALS, 'The app makes no network requests.'),
+  ...restrictGlobals(browserGlobals, 'A phone has no browser globals.'),
+  ...restrictGlobals(MISSING_GLOBALS, HERMES_MESSAGE),
+];
+
+const restrictedProperties = [
+  ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+  ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+  ),
+];
+
+const restrictedSyntax = [
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+  {
+    selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+    message: 'Browser behavior belongs in a stand-in under dev/.',
+  },
+];
+
+/** An ESLint configuration that keeps app/ offline and within what a phone's runtime has. */
+module.exports = {
+  files: ['app/**/*.{js,jsx}', 'index.js'],
+  rules: {
+    'no-console': 'error',
+    'no-restricted-globals': [
+      'error',
+      { globals: restrictedGlobals, checkGlobalObject: true, globalObjects: ['global'] },
+    ],
+    'no-restricted-properties': ['error', ...restrictedProperties],
+    'no-restricted-syntax': ['error', ...restrictedSyntax],
+  },
+};
