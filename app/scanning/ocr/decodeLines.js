@@ -15,27 +15,47 @@ const collapseSteps = (codePoints, probabilities) => {
       const character = characters[characters.length - 1];
       character.probability = Math.max(character.probability, probability);
     } else {
-      characters.push({ text: String.fromCodePoint(codePoint), probability });
+      characters.push({ text: String.fromCodePoint(codePoint), probability, stepIndex });
     }
   });
   return characters;
 };
 
+const getMeanProbability = (characters) =>
+  characters.reduce((sum, { probability }) => sum + probability, 0) /
+  Math.max(1, characters.length);
+
+const splitAtSpaces = (characters) => {
+  const groups = [[]];
+  for (const character of characters) {
+    if (character.text === ' ') groups.push([]);
+    else groups[groups.length - 1].push(character);
+  }
+  return groups.filter((group) => group.length > 0);
+};
+
+const createWord = (characters) => ({
+  text: characters.map(({ text }) => text).join(''),
+  confidence: getMeanProbability(characters),
+  startStep: characters[0].stepIndex,
+  endStep: characters[characters.length - 1].stepIndex,
+});
+
 const decodeLine = (codePoints, probabilities) => {
-  const characters = collapseSteps(codePoints, probabilities);
-  const visibleCharacters = characters.filter(({ text }) => text !== ' ');
-  const probabilitySum = visibleCharacters.reduce((sum, { probability }) => sum + probability, 0);
-  const text = characters.map((character) => character.text).join('');
+  const groups = splitAtSpaces(collapseSteps(codePoints, probabilities));
+  const words = groups.map(createWord);
   return {
-    text: text.replace(/ +/g, ' ').trim(),
-    confidence: visibleCharacters.length === 0 ? 0 : probabilitySum / visibleCharacters.length,
+    text: words.map(({ text }) => text).join(' '),
+    confidence: getMeanProbability(groups.flat()),
+    words,
   };
 };
 
 /**
  * Converts the recognition model's outputs, both [lineCount, stepCount], to one
- * `{ text, confidence }` per line. `confidence` is the mean probability of the characters other
- * than spaces, and 0 for an empty line.
+ * `{ text, confidence, words }` per line. `confidence` is the mean probability of the characters
+ * other than spaces, and 0 for an empty line. A word is `{ text, confidence, startStep, endStep }`,
+ * with the time steps of its first and last character.
  */
 export const decodeLines = ({ codePoints, probabilities }) => {
   const [lineCount, stepCount] = codePoints.dims;
