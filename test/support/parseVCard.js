@@ -1,5 +1,9 @@
 import ICAL from 'ical.js';
 
+// ical.js reads vCard 3.0 text by the rules of 4.0 and leaves "\;" in unstructured values, although
+// RFC 2426 requires that escape. Its iCalendar text type has exactly the RFC 2426 escapes.
+ICAL.design.vcard3.value.text = ICAL.design.icalendar.value.text;
+
 /** Parses one vCard with ical.js, an independent parser. Returns { propertyName: values[] }. */
 export function parseVCard(text) {
   const [componentName, properties] = ICAL.parse(text);

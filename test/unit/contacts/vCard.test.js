@@ -1,0 +1,143 @@
+import fc from 'fast-check';
+
+import { buildUnfoldedVCard, buildVCard } from '../../../app/contacts/vCard';
+import { buildContact } from '../../fixtures/factories';
+import { parseVCard } from '../../support/parseVCard';
+
+const EMPTY_FIELDS = {
+  jobTitle: '',
+  company: '',
+  phones: [],
+  emails: [],
+  website: '',
+  socials: [],
+  address: '',
+};
+const buildPerson = (fields) =>
+  buildContact({ fullName: 'Dana Reyes', ...EMPTY_FIELDS, ...fields });
+const parsePerson = (fields) => parseVCard(buildVCard(buildPerson(fields)));
+
+test('writes every field as vCard 3.0 with CRLF line ends', () => {
+  const person = buildPerson({
+    jobTitle: 'Product Manager',
+    company: 'Co., Ltd.; R&D',
+    phones: ['+44 20 7946 0000', '+44 7700 900000'],
+    emails: ['dana@example.com'],
+    website: 'example.com',
+    socials: [{ network: 'github', handle: '@dana' }],
+    address: '1 High St\nLondon',
+  });
+  expect(buildVCard(person).split('\r\n')).toEqual([
+    'BEGIN:VCARD',
+    'VERSION:3.0',
+    'N:Reyes;Dana;;;',
+    'FN:Dana Reyes',
+    String.raw`ORG:Co.\, Ltd.\; R&D`,
+    'TITLE:Product Manager',
+    'TEL:+44 20 7946 0000',
+    'TEL:+44 7700 900000',
+    'EMAIL:dana@example.com',
+    'URL:https://example.com',
+    String.raw`ADR;TYPE=WORK:;;1 High St\nLondon;;;;`,
+    'NOTE:GitHub: https://github.com/dana',
+    'END:VCARD',
+    '',
+  ]);
+});
+
+test('omits empty fields', () => {
+  expect(Object.keys(parsePerson({}))).toEqual(['version', 'n', 'fn']);
+});
+
+test('omits private notes, meeting details and recognized text', () => {
+  const person = buildPerson({ notes: 'PRIVATE', metAt: 'PRIVATE', rawText: 'PRIVATE' });
+  expect(buildVCard(person)).not.toContain('PRIVATE');
+});
+
+test('names a contact without a name after its company', () => {
+  expect(parsePerson({ fullName: '', company: 'Northwind' }).fn).toEqual(['Northwind']);
+});
+
+test('keeps a social handle that has no URL', () => {
+  const socials = [{ network: 'Mastodon', handle: '@dana@example.social' }];
+  expect(parsePerson({ socials }).note).toEqual(['Mastodon: @dana@example.social']);
+});
+
+test.each(['\r\n', '\r', '\u2028', '\u0085'])('writes the line break %j as one newline', (end) => {
+  expect(parsePerson({ jobTitle: `First${end}Second` }).title).toEqual(['First\nSecond']);
+});
+
+test('removes control characters', () => {
+  expect(parsePerson({ jobTitle: 'Chief\u0000\u001b Editor' }).title).toEqual(['Chief Editor']);
+});
+
+describe('with arbitrary text', () => {
+  const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
+  const syntax = fc.constantFrom(
+    ...';,:\\\n "é山😀',
+    '\\n',
+    '\nTEL:1',
+    '\nEND:VCARD\nBEGIN:VCARD\n',
+  );
+  const createText = (fragment) =>
+    fc.array(fragment, { minLength: 1, maxLength: 40 }).map((parts) => `a${parts.join('')}z`);
+  const printable = fc
+    .fullUnicode()
+    .filter((character) => !/[\p{Cc}\p{Zl}\p{Zp}]/u.test(character));
+  const printableText = createText(fc.oneof(syntax, printable));
+  const anyText = createText(
+    fc.oneof(syntax, fc.ascii(), fc.fullUnicode(), fc.constantFrom('\r', '\r\n', '\u2028')),
+  );
+  const createPerson = (text) =>
+    fc
+      .record({
+        fullName: text,
+        jobTitle: text,
+        company: text,
+        phones: fc.tuple(text),
+        emails: fc.tuple(text),
+        website: text,
+        socials: fc.tuple(fc.record({ network: text, handle: text })),
+        address: text,
+      })
+      .map(buildPerson);
+
+  test.each([buildVCard, buildUnfoldedVCard])('%p preserves the text', (build) => {
+    fc.assert(
+      fc.property(createPerson(printableText), (person) => {
+        expect(parseVCard(build(person))).toMatchObject({
+          fn: [person.fullName],
+          title: [person.jobTitle],
+          org: [person.company],
+          email: person.emails,
+          adr: [['', '', person.address, '', '', '', '']],
+        });
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('no text adds a property', () => {
+    fc.assert(
+      fc.property(createPerson(anyText), (person) => {
+        const properties = Object.entries(parseVCard(buildVCard(person)));
+        expect(properties.flatMap(([name, values]) => values.map(() => name)).join(' ')).toBe(
+          'version n fn org title tel email url adr note',
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('folds lines to 75 bytes without splitting a character', () => {
+    fc.assert(
+      fc.property(createPerson(anyText), (person) => {
+        for (const line of buildVCard(person).split('\r\n')) {
+          expect(Buffer.byteLength(line)).toBeLessThanOrEqual(75);
+          expect(line.isWellFormed()).toBe(true);
+        }
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 50 },
+    );
+  });
+});
