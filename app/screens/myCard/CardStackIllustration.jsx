@@ -1,0 +1,50 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { shadows } from '../../theme/tokens';
+import { CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from './card/dimensions';
+import { getCardContent } from './card/cardContent';
+import FrontFace from './card/FrontFace';
+import { CARD_THEMES } from './themes';
+
+const FULL_SIZE = 240;
+const MAX_WINDOW_FRACTION = 0.3;
+const CONTENT = getCardContent({
+  fullName: 'Your Name',
+  jobTitle: 'Your title',
+  company: 'Your company',
+  phones: ['Phone'],
+  emails: ['Email'],
+  website: 'Website',
+});
+const CARDS = [
+  { themeId: 'emerald', x: -6, y: -24, rotation: '-13deg', scale: 0.64 },
+  { themeId: 'obsidianGold', x: 4, y: -3, rotation: '-4deg', scale: 0.64 },
+  { themeId: 'ivory', x: 10, y: 31, rotation: '6deg', scale: 0.65 },
+];
+
+/** Three themes fanned out over a circle, for the empty state. */
+const CardStackIllustration = () => {
+  const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+  const sizeRatio = size / FULL_SIZE;
+  return (
+    <View aria-hidden className="rounded-full bg-accent-soft" style={{ width: size, height: size }}>
+      {CARDS.map(({ themeId, x, y, rotation, scale }) => (
+        <View
+          key={themeId}
+          className="absolute overflow-hidden"
+          style={{
+            left: (size - CARD_WIDTH) / 2 + x * sizeRatio,
+            top: (size - FRONT_HEIGHT) / 2 + y * sizeRatio,
+            borderRadius: CARD_RADIUS,
+            boxShadow: shadows.floating,
+            transform: [{ rotate: rotation }, { scale: scale * sizeRatio }],
+          }}
+        >
+          <FrontFace theme={CARD_THEMES[themeId]} content={CONTENT} />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default CardStackIllustration;

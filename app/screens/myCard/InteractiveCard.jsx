@@ -1,0 +1,88 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useStoredImageSource } from '../../hooks/useStoredImageSource';
+import { durationsMs } from '../../theme/tokens';
+import { joinNonEmpty } from '../../utils/text';
+import BackFace from './card/BackFace';
+import FrontFace from './card/FrontFace';
+import AnimatedFace from './motion/AnimatedFace';
+import Gloss from './motion/Gloss';
+import GroundShadow from './motion/GroundShadow';
+import { useTilt } from './motion/useTilt';
+import { CARD_THEMES } from './themes';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const MAX_TAP_DISTANCE = 10;
+// The ground shadow needs this much free space above and below the front face, in points.
+const MIN_GROUND_SHADOW_SPACE = 36;
+
+function describeFront({ name, jobTitle, company, phone, email, website }) {
+  return `Your card: ${joinNonEmpty([name, jobTitle, company, phone, email, website], ', ')}`;
+}
+
+/** Both faces of the card, and one touch target over the visible face. It fills its parent. */
+const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMotionOn }) => {
+  const { progress, isFlipped, toggleSide } = flip;
+  const { panGesture, horizontalTilt, verticalTilt } = useTilt(!isReduceMotionOn);
+  const motion = { progress, horizontalTilt, verticalTilt, isReduceMotionOn };
+  const theme = CARD_THEMES[profile.theme];
+  const photoSource = useStoredImageSource(profile.photoUri);
+  // The code is encoded after the front has been painted and before the user asks for it.
+  const deferredPayload = useDeferredValue(payload, null);
+  const canFlip = payload.status === 'ready';
+  const { width, height, centerY } = isFlipped ? layout.back : layout.front;
+
+  const tapGesture = Gesture.Tap()
+    .withTestId('card-tap')
+    .enabled(canFlip)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .runOnJS(true)
+    .onStart(toggleSide);
+
+  return (
+    <>
+      <View
+        aria-hidden
+        className="absolute inset-0 items-center"
+        style={{ pointerEvents: 'none', opacity: layout.isMeasured ? 1 : 0 }}
+      >
+        {layout.front.centerY - layout.front.height / 2 > MIN_GROUND_SHADOW_SPACE && (
+          <GroundShadow front={layout.front} motion={motion} />
+        )}
+        <AnimatedFace side="front" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
+          <Animated.View key={profile.theme} entering={FadeIn.duration(durationsMs.transition)}>
+            <FrontFace theme={theme} content={content} photoSource={photoSource} />
+          </Animated.View>
+          {!isReduceMotionOn && (
+            <Gloss horizontalTilt={horizontalTilt} verticalTilt={verticalTilt} />
+          )}
+        </AnimatedFace>
+        {deferredPayload?.status === 'ready' && (
+          <AnimatedFace side="back" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
+            <BackFace theme={theme} content={content} payload={deferredPayload} />
+          </AnimatedFace>
+        )}
+      </View>
+      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
+        <View
+          accessible
+          collapsable={false}
+          role="button"
+          aria-label={isFlipped ? `QR code for ${content.name}` : describeFront(content)}
+          aria-disabled={!canFlip}
+          accessibilityHint={canFlip ? 'Flips the card' : payload.notice}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={toggleSide}
+          onAccessibilityTap={toggleSide}
+          className="absolute self-center"
+          style={{ top: centerY - height / 2, width, height }}
+        />
+      </GestureDetector>
+    </>
+  );
+};
+
+export default InteractiveCard;

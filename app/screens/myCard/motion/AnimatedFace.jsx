@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { shadows } from '../../../theme/tokens';
+import { BACK_HEIGHT, CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from '../card/dimensions';
+
+const PERSPECTIVE = 800;
+const EDGE_THICKNESS = 9;
+// Most of the growth happens on the QR side, where the rotation hides the stretch best.
+const HALFWAY_GROWTH = 0.4;
+
+/**
+ * One side of the card. Each side has its own rotation and hides at 90°, because Android ignores
+ * a parent's rotation when it applies `backfaceVisibility`.
+ */
+const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
+  const { progress, horizontalTilt, verticalTilt, isReduceMotionOn } = motion;
+  const { front, back } = layout;
+  const isBack = side === 'back';
+  const height = isBack ? BACK_HEIGHT : FRONT_HEIGHT;
+
+  // With reduced motion, each face keeps the position and size of its own end of the flip.
+  const getFlipProgress = () => {
+    'worklet';
+    return isReduceMotionOn ? Number(isBack) : progress.get();
+  };
+  const getRotationDegrees = () => {
+    'worklet';
+    return 180 * (getFlipProgress() - Number(isBack)) + horizontalTilt.get();
+  };
+
+  const positionStyle = useAnimatedStyle(() => {
+    const visibility = isBack ? progress.get() : 1 - progress.get();
+    const centerY = interpolate(getFlipProgress(), [0, 1], [front.centerY, back.centerY]);
+    return {
+      opacity: isReduceMotionOn ? visibility : Math.round(visibility),
+      transform: [{ translateY: centerY - height / 2 }],
+    };
+  });
+  const rotationStyle = useAnimatedStyle(() => {
+    const growth = interpolate(getFlipProgress(), [0, 0.5, 1], [0, HALFWAY_GROWTH, 1]);
+    return {
+      transform: [
+        { perspective: PERSPECTIVE },
+        { rotateX: `${-verticalTilt.get()}deg` },
+        { rotateY: `${getRotationDegrees()}deg` },
+        { scaleX: interpolate(growth, [0, 1], [front.scale, back.scale]) },
+        { scaleY: interpolate(growth, [0, 1], [front.height, back.height]) / height },
+      ],
+    };
+  });
+  const edgeStyle = useAnimatedStyle(() => {
+    const getOffset = (degrees) => -EDGE_THICKNESS * Math.sin((degrees * Math.PI) / 180);
+    return {
+      transform: [
+        { translateX: getOffset(getRotationDegrees()) },
+        { translateY: getOffset(verticalTilt.get()) },
+      ],
+    };
+  });
+
+  return (
+    // Without a native parent of its own, iOS clips the rotated face against sibling views.
+    <Animated.View
+      testID={`card-${side}-layer`}
+      collapsable={false}
+      style={[styles.layer, positionStyle]}
+    >
+      <Animated.View testID={`card-${side}`} style={[{ width: CARD_WIDTH, height }, rotationStyle]}>
+        <Animated.View style={[styles.edge, { backgroundColor: edgeColor }, edgeStyle]} />
+        <View style={styles.face}>{children}</View>
+      </Animated.View>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, right: 0, top: 0, alignItems: 'center' },
+  edge: {
+    position: 'absolute',
+    inset: 0.5,
+    borderRadius: CARD_RADIUS,
+    boxShadow: shadows.floating,
+  },
+  face: { flex: 1, borderRadius: CARD_RADIUS, overflow: 'hidden' },
+});
+
+export default AnimatedFace;

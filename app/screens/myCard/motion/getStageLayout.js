@@ -1,0 +1,35 @@
+import { BACK_HEIGHT, CARD_WIDTH, FRONT_HEIGHT } from '../card/dimensions';
+
+const HORIZONTAL_MARGIN = 16;
+const VERTICAL_MARGIN = 12;
+const MAX_SCALE = 1.1;
+// A smaller QR code would scan poorly, so the screen scrolls instead.
+const MIN_SCALE = 0.72;
+
+/**
+ * Fits each face into the part of `viewport` ({ width, height }) above that side's controls.
+ * Returns { contentHeight, front, back }; a side is { scale, width, height, centerY }.
+ * `contentHeight` exceeds the viewport's height when the screen has to scroll.
+ */
+export function getStageLayout(viewport, frontControlsHeight, backControlsHeight) {
+  const widthScale = Math.min((viewport.width - 2 * HORIZONTAL_MARGIN) / CARD_WIDTH, MAX_SCALE);
+  const sides = [
+    [FRONT_HEIGHT, frontControlsHeight],
+    [BACK_HEIGHT, backControlsHeight],
+  ].map(([faceHeight, controlsHeight]) => {
+    const heightScale = (viewport.height - controlsHeight - 2 * VERTICAL_MARGIN) / faceHeight;
+    const scale = Math.min(widthScale, Math.max(heightScale, MIN_SCALE));
+    return { scale, width: CARD_WIDTH * scale, height: faceHeight * scale, controlsHeight };
+  });
+  const contentHeight = Math.max(
+    viewport.height,
+    ...sides.map(({ height, controlsHeight }) =>
+      Math.floor(height + controlsHeight + 2 * VERTICAL_MARGIN),
+    ),
+  );
+  const [front, back] = sides.map(({ controlsHeight, ...size }) => ({
+    ...size,
+    centerY: (contentHeight - controlsHeight) / 2,
+  }));
+  return { contentHeight, front, back };
+}

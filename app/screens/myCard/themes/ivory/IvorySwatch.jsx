@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import FittedText from '../../card/FittedText';
+import IvoryBackground from './IvoryBackground';
+import { BRONZE, styles } from './styles';
+
+const MONOGRAM_STYLE = { ...styles.monogram, fontSize: 13, lineHeight: 18, letterSpacing: 0 };
+
+const IvorySwatch = ({ size, monogram }) => (
+  <>
+    <IvoryBackground width={size} height={size} />
+    <View
+      className="h-8 w-8 items-center justify-center rounded-full border"
+      style={{ borderColor: BRONZE }}
+    >
+      <FittedText text={monogram} width={24} align="center" style={MONOGRAM_STYLE} />
+    </View>
+  </>
+);
+
+export default IvorySwatch;

@@ -1,0 +1,14 @@
+import { Image } from 'expo-image';
+
+import MARBLE_IMAGE from '../../../../../assets/artwork/marble.jpg';
+
+/** The veins are a bitmap because their vector paths are too slow to draw. */
+const MarbleBackground = ({ width, height }) => (
+  <Image
+    source={MARBLE_IMAGE}
+    contentFit="fill"
+    style={{ position: 'absolute', left: 0, top: 0, width, height }}
+  />
+);
+
+export default MarbleBackground;

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import CardText from '../../card/CardText';
+
+const BASE_COLOR = '#C39848';
+// From the baseline upwards. Each band covers the line from its top down to `heightRatio`.
+const BANDS = [
+  { heightRatio: 0.67, color: '#CFA95C' },
+  { heightRatio: 0.6, color: '#DBBA70' },
+  { heightRatio: 0.53, color: '#E5CA83' },
+  { heightRatio: 0.46, color: '#EED89A' },
+  { heightRatio: 0.39, color: '#F7E8B4' },
+];
+
+/** Text with a vertical gold gradient. Native text has no gradient fill, so it is clipped copies. */
+const FoilText = ({ text, style }) => (
+  <View className="max-w-full">
+    <CardText text={text} style={[style, { color: BASE_COLOR }]} />
+    {BANDS.map(({ heightRatio, color }) => (
+      <View
+        key={color}
+        className="absolute -right-px left-0 top-0 items-start overflow-hidden"
+        style={{ height: style.lineHeight * heightRatio }}
+      >
+        <CardText text={text} style={[style, { color, height: style.lineHeight, flexShrink: 0 }]} />
+      </View>
+    ))}
+  </View>
+);
+
+export default FoilText;
