@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StoreContext } from './hooks/useAppStore';
+import { ServicesContext } from './hooks/useServices';
+import OverlayProvider from './modals/OverlayProvider';
+import Startup from './navigation/Startup';
+import CrashScreen from './screens/CrashScreen';
+import { createAppStore } from './store';
+
+const App = ({ services }) => {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreContext value={store}>
+              <StatusBar style="dark" />
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={services.splashScreen.hide}>
+                <OverlayProvider>
+                  <Startup />
+                </OverlayProvider>
+              </ErrorBoundary>
+            </StoreContext>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

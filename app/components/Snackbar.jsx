@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { shadows } from '../theme/tokens';
+import AppText from './AppText';
+import Icon from './Icon';
+
+// The height of the tab bar or of a footer, plus a gap.
+const BAR_CLEARANCE = 76;
+const MIN_BOTTOM_INSET = 12;
+
+/** An error shows at the top, where the keyboard cannot cover it. */
+const Snackbar = ({ text, isError }) => {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(text);
+  const position = isError
+    ? { top: insets.top + BAR_CLEARANCE }
+    : { bottom: Math.max(insets.bottom, MIN_BOTTOM_INSET) + BAR_CLEARANCE };
+  return (
+    <View
+      accessible
+      role={isError ? 'alert' : 'status'}
+      className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-ink px-4 py-3"
+      style={{ ...position, boxShadow: shadows.floating, pointerEvents: 'none' }}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'check-circle'}
+        size={20}
+        color={isError ? 'dangerOnDark' : 'successOnDark'}
+      />
+      <AppText variant="subtitle" weight="medium" color="surface" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+};
+
+export default Snackbar;

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
+import AppText from './AppText';
+import HeaderBar from './HeaderBar';
+import IconButton from './IconButton';
+
+const LEADING_BUTTONS = {
+  back: { icon: 'chevron-left', label: 'Back', size: 30 },
+  close: { icon: 'close', label: 'Close', size: 24 },
+};
+
+const StackHeader = ({ title, leading = 'back', onLeave, actions, hasDivider, children }) => {
+  const goBack = useGoBack();
+  return (
+    <HeaderBar hasDivider={hasDivider}>
+      <View className="min-h-[52px] flex-row items-center gap-1">
+        <View className="min-w-[50px] shrink-0 grow basis-0">
+          <IconButton
+            {...LEADING_BUTTONS[leading]}
+            color="ink"
+            onPress={onLeave ?? goBack}
+            className="ml-1.5"
+          />
+        </View>
+        {Boolean(title) && (
+          <AppText
+            variant="header"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="max-w-[52%] shrink"
+          >
+            {title}
+          </AppText>
+        )}
+        <View className="grow basis-0 flex-row items-center justify-end">
+          <View className="flex-row items-center gap-1 pr-4">{actions}</View>
+        </View>
+      </View>
+      {children}
+    </HeaderBar>
+  );
+};
+
+export default StackHeader;

@@ -1,0 +1,86 @@
+import clsx from 'clsx';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useFieldAssist } from '../../hooks/useFieldAssist';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Touchable from '../Touchable';
+import FormTextField from './FormTextField';
+
+/** A field of a person's details. In Review it also has the line chooser and "Check this". */
+const PersonTextField = ({
+  name,
+  label,
+  accessibleName = label,
+  labelAccessory,
+  onRemove,
+  ...fieldProps
+}) => {
+  const assist = useFieldAssist();
+  const value = useWatch({ name });
+  const isDoubtful = assist?.isDoubtful(name, value) ?? false;
+  const lowercaseName = accessibleName.toLowerCase();
+
+  const doubtMark = isDoubtful && (
+    <View className="flex-row items-center gap-1">
+      <Icon name="alert" size={16} color="warningText" />
+      <AppText variant="label" weight="semibold" color="warningText">
+        Check this
+      </AppText>
+    </View>
+  );
+
+  return (
+    <FormTextField
+      name={name}
+      label={label}
+      aria-label={accessibleName}
+      accessibilityHint={isDoubtful ? 'Check this' : undefined}
+      isDoubtful={isDoubtful}
+      labelAccessory={
+        (doubtMark || labelAccessory) && (
+          <>
+            {doubtMark}
+            {labelAccessory}
+          </>
+        )
+      }
+      trailing={
+        <>
+          {onRemove && (
+            <IconButton
+              icon="close"
+              size={18}
+              color="muted"
+              label={`Remove ${lowercaseName}`}
+              onPress={onRemove}
+              className="-my-0.5 -ml-2"
+            />
+          )}
+          {assist && (
+            <Touchable
+              label={`Choose a line for ${lowercaseName}`}
+              onPress={() => assist.chooseLine({ name, label: lowercaseName })}
+              className={clsx(
+                '-my-0.5 -mr-0.5 w-11 items-center justify-center self-stretch border-l',
+                isDoubtful
+                  ? 'border-warning-outline bg-warning-soft'
+                  : 'border-divider bg-surface-muted',
+              )}
+            >
+              <Icon
+                name="format-list-bulleted"
+                size={20}
+                color={isDoubtful ? 'warningText' : 'secondary'}
+              />
+            </Touchable>
+          )}
+        </>
+      }
+      {...fieldProps}
+    />
+  );
+};
+
+export default PersonTextField;

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { getTagColor } from '../../contacts/tags';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import TagPickerDialog from '../../modals/TagPickerDialog';
+import Chip from '../Chip';
+import FieldFrame from './FieldFrame';
+
+const TagsField = ({ tagIds, onChange }) => {
+  const { ask } = useOverlays();
+  const tags = useAppStore((state) => state.tags);
+
+  const addTag = async () => {
+    const tag = await ask(TagPickerDialog, { excludedTagIds: tagIds });
+    if (tag) onChange([...tagIds, tag.id]);
+  };
+
+  return (
+    <FieldFrame label="Tags">
+      <View className="-my-1.5 flex-row flex-wrap gap-x-2">
+        {tags
+          .filter((tag) => tagIds.includes(tag.id))
+          .map((tag) => (
+            <Chip
+              key={tag.id}
+              text={tag.name}
+              label={`Remove tag ${tag.name}`}
+              palette={getTagColor(tag.color)}
+              dotColor={getTagColor(tag.color).hex}
+              trailingIcon="close"
+              onPress={() => onChange(tagIds.filter((tagId) => tagId !== tag.id))}
+            />
+          ))}
+        <Chip text="Tag" label="Add tag" icon="plus" onPress={addTag} />
+      </View>
+    </FieldFrame>
+  );
+};
+
+export default TagsField;

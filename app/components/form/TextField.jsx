@@ -1,0 +1,93 @@
+import clsx from 'clsx';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { colors, textStyles } from '../../theme/tokens';
+import Icon from '../Icon';
+import FieldFrame from './FieldFrame';
+import InputBox from './InputBox';
+
+const { fontFamily, fontSize } = textStyles.body;
+const INPUT_STYLE = {
+  fontFamily,
+  fontSize,
+  color: colors.ink,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+const KEYBOARD_PROPS = {
+  text: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', ...VERBATIM },
+  url: { inputMode: 'url', ...VERBATIM },
+  search: { inputMode: 'search', enterKeyHint: 'search', ...VERBATIM },
+};
+
+function getBoxState({ isInvalid, isFocused, isDoubtful }) {
+  if (isInvalid) return 'invalid';
+  if (isFocused) return 'focused';
+  return isDoubtful ? 'doubtful' : 'idle';
+}
+
+/** `kind` selects the keyboard. `lineCount` above 1 makes a multiline field of that minimum height. */
+const TextField = ({
+  label,
+  labelAccessory,
+  errorText,
+  isInvalid = Boolean(errorText),
+  isDoubtful = false,
+  kind = 'text',
+  lineCount = 1,
+  leading,
+  trailing,
+  className,
+  onBlur,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = lineCount > 1;
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+
+  return (
+    <FieldFrame
+      label={label}
+      labelAccessory={labelAccessory}
+      errorText={errorText}
+      className={className}
+    >
+      <InputBox state={getBoxState({ isInvalid, isFocused, isDoubtful })}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          multiline={isMultiline}
+          scrollEnabled={isMultiline ? false : undefined}
+          textAlignVertical={isMultiline ? 'top' : 'center'}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.focus}
+          selectionColor={colors.primaryPressed}
+          maxFontSizeMultiplier={2}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          className={clsx('min-w-0 flex-1 px-3', isMultiline ? 'py-2.5' : 'py-0')}
+          style={[INPUT_STYLE, { minHeight: 20 * (lineCount + 1) }]}
+          {...KEYBOARD_PROPS[kind]}
+          {...inputProps}
+        />
+        {isInvalid && (
+          <View className="pr-2.5">
+            <Icon name="alert-circle" size={20} color="danger" />
+          </View>
+        )}
+        {trailing}
+      </InputBox>
+    </FieldFrame>
+  );
+};
+
+export default TextField;

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+export const FieldAssistContext = createContext(null);
+
+/**
+ * Returns null outside Review. In Review, returns the help that recognition adds to each field:
+ * { isDoubtful(name, value), chooseLine({ name, label }) }.
+ */
+export function useFieldAssist() {
+  return useContext(FieldAssistContext);
+}

@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+export const OverlayContext = createContext(null);
+
+/**
+ * Returns the functions of OverlayProvider:
+ * - showSuccess(text) and showError(errorOrText) show a snackbar.
+ * - ask(Question, props) mounts a dialog component and resolves to what it passes to `onAnswer`.
+ * - confirm(props) asks with a ConfirmDialog and resolves to a boolean.
+ */
+export function useOverlays() {
+  return useContext(OverlayContext);
+}

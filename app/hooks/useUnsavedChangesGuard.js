@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useOverlays } from './useOverlays';
+
+const DISCARD_CONFIRMATION = {
+  icon: 'pencil-off-outline',
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
+/**
+ * Asks before the screen is left while `hasChanges` is true.
+ * Returns `allowLeaving`, to call after a successful save and before navigating.
+ */
+export function useUnsavedChangesGuard(hasChanges) {
+  const navigation = useNavigation();
+  const { confirm } = useOverlays();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isLeavingAllowedRef.current || (await confirm(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isLeavingAllowedRef.current = true;
+  };
+}

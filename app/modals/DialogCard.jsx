@@ -1,0 +1,108 @@
+import { useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import IconBadge from '../components/IconBadge';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { durationsMs, shadows } from '../theme/tokens';
+
+/**
+ * The scrim and the centered card of a dialog. `confirmButton` holds Button props.
+ * Without `onClose` the dialog cannot be dismissed; a null `cancelLabel` hides only its button.
+ */
+const DialogCard = ({
+  icon,
+  tone,
+  title,
+  message,
+  confirmButton,
+  cancelLabel = 'Cancel',
+  onClose,
+  children,
+}) => {
+  const insets = useSafeAreaInsets();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useAndroidBack(onClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: durationsMs.dialog }));
+  }, [opacity]);
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={Keyboard.dismiss}
+        className="absolute inset-0 bg-ink-strong/50"
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="w-[326px] max-w-[92%] shrink overflow-hidden rounded-dialog bg-surface"
+          style={{
+            boxShadow: shadows.dialog,
+            marginTop: insets.top + 12,
+            marginBottom: insets.bottom + 12,
+          }}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerClassName="gap-4 px-5 pb-1 pt-6"
+          >
+            <View className="items-center gap-1.5">
+              {icon && (
+                <View className="mb-1.5">
+                  <IconBadge icon={icon} tone={tone} shape="circle" />
+                </View>
+              )}
+              <AppText
+                variant="dialogTitle"
+                role="heading"
+                numberOfLines={4}
+                className="max-w-full text-center"
+              >
+                {title}
+              </AppText>
+              {Boolean(message) && (
+                <AppText variant="subtitle" color="secondary" className="max-w-full text-center">
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+          <View className="p-5 pt-4">
+            <ButtonRow>
+              {onClose && cancelLabel && (
+                <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+              )}
+              {confirmButton && <Button {...confirmButton} />}
+            </ButtonRow>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  keyboardArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
+
+export default DialogCard;

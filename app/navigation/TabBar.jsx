@@ -1,0 +1,57 @@
+import clsx from 'clsx';
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+
+const TabBar = ({ tabs, state, navigation, insets }) => {
+  const selectTab = ({ key, name }) => {
+    // Lists scroll to their top on this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  };
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-divider bg-surface px-2"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {tabs.map(({ label, icon }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={label}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            android_ripple={null}
+            onPress={() => selectTab(state.routes[index])}
+            className="flex-1 items-center gap-0.5 pb-1 pt-1.5"
+          >
+            <View
+              className={clsx(
+                'h-[30px] w-14 items-center justify-center overflow-hidden rounded-full',
+                isSelected && 'bg-accent-soft',
+              )}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+            </View>
+            <AppText
+              variant="tab"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default TabBar;

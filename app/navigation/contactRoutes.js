@@ -1,0 +1,3 @@
+import ContactListScreen from '../screens/contacts/ContactListScreen';
+
+export const CONTACT_ROUTES = { tabScreen: ContactListScreen, stackScreens: {} };

@@ -1,0 +1,3 @@
+import SettingsScreen from '../screens/settings/SettingsScreen';
+
+export const SETTINGS_ROUTES = { tabScreen: SettingsScreen, stackScreens: {} };

@@ -1,0 +1,24 @@
+// Steps that the screenshot scenes and the end-to-end tests share.
+
+const findVisible = (page, role, name) =>
+  page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+
+export const pressButton = (page, name) => findVisible(page, 'button', name).click();
+
+export const selectTab = (page, name) => findVisible(page, 'tab', name).click();
+
+export const fillField = (page, name, text) => findVisible(page, 'textbox', name).fill(text);
+
+export const readField = (page, name) => findVisible(page, 'textbox', name).inputValue();
+
+export const waitForText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** Presses a button that opens a file picker, and picks `files` (paths or Playwright payloads). */
+export async function pickFiles(page, buttonName, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles(files);
+}

@@ -1,0 +1,1 @@
+export const SCENES = [{ name: 'contacts-empty', run: (page, capture) => capture('list') }];

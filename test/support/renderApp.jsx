@@ -1,0 +1,36 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../app/App';
+import { createAppStore } from '../../app/store';
+import { createFakeServices } from '../fakes';
+
+/** Returns the state that a restart would load from `services`. */
+export async function readStoredState(services) {
+  const store = createAppStore(services);
+  await store.getState().load();
+  return store.getState();
+}
+
+/** Starts the whole app on fake services that hold `records`, and returns the services. */
+export async function renderApp({ records, services = createFakeServices() } = {}) {
+  if (records) await (await readStoredState(services)).replaceRecords(records);
+  await render(<App services={services} />);
+  await screen.findAllByRole('heading');
+  return services;
+}
+
+export async function restartApp(services) {
+  await screen.unmount();
+  return renderApp({ services });
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function selectTab(name) {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
