@@ -11,7 +11,6 @@ import {
 } from './format';
 import { createJsonSplitter } from './jsonSplitter';
 import { createRecordError, normalizeTimestamp, parseRecord } from './parseRecord';
-import { unifyTags } from './unifyTags';
 
 /** Takes embedded images out of items, so that only one image is in memory at a time. */
 function createImageExtractor(saveImage) {
@@ -108,8 +107,7 @@ async function parseRecords(document, { damagedItems }, checkpoint) {
       await checkpoint();
     }
   }
-  const { newTags, remapTags } = unifyTags([], records.tags);
-  return { ...records, tags: newTags, contacts: records.contacts.map(remapTags) };
+  return records;
 }
 
 /**

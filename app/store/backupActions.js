@@ -1,6 +1,7 @@
 import { createCheckpoint } from '../backup/checkpoint';
 import { planMerge } from '../backup/planMerge';
 import { readBackup } from '../backup/readBackup';
+import { unifyOwnTags } from '../backup/unifyTags';
 import { writeBackup } from '../backup/writeBackup';
 import { collectImagePaths, listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
@@ -111,7 +112,7 @@ export function createBackupActions({ files, device }, database, getState) {
 
   async function replaceWithStagedBackup() {
     const { records, imagePaths } = takeStagedBackup();
-    await database.replaceRecords(records, imagePaths);
+    await database.replaceRecords(unifyOwnTags(records), imagePaths);
   }
 
   return {

@@ -1,13 +1,15 @@
 // AsyncStorage's multiGet is quadratic in the number of keys of one call.
-const BATCH_SIZE = 250;
+const READ_BATCH_SIZE = 250;
+// iOS rewrites its whole manifest in each call that writes.
+const WRITE_BATCH_SIZE = 2000;
 const JOURNAL_PREFIX = 'deckle/journal/';
 const COMMIT_KEY = 'deckle/commit';
 // No stored value is the JSON text `null`, so the journal uses it to record a removal.
 const TOMBSTONE = 'null';
 
-function splitIntoBatches(items) {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
 
@@ -28,9 +30,13 @@ export function createKeyValueStore(storage, createId) {
 
   async function writeEntries(entries) {
     const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
-    for (const batch of splitIntoBatches(removedKeys)) await storage.removeItems(batch);
+    for (const batch of splitIntoBatches(removedKeys, WRITE_BATCH_SIZE)) {
+      await storage.removeItems(batch);
+    }
     const puts = entries.filter(([, value]) => value !== null);
-    for (const batch of splitIntoBatches(puts)) await storage.setItems(batch);
+    for (const batch of splitIntoBatches(puts, WRITE_BATCH_SIZE)) {
+      await storage.setItems(batch);
+    }
   }
 
   async function flushPendingSteps() {
@@ -41,7 +47,7 @@ export function createKeyValueStore(storage, createId) {
     isOutcomeUncertain = false;
   }
 
-  /** Call before loading: what storage holds afterwards is the truth, and no older step may undo it. */
+  /** Call before loading, so that no older step later undoes what the load has read. */
   async function resetPendingSteps() {
     await Promise.allSettled([flushPendingSteps()]);
     pendingSteps = [];
@@ -101,6 +107,12 @@ export function createKeyValueStore(storage, createId) {
     await Promise.allSettled([flushPendingSteps()]);
   }
 
+  /** Removes `keys` without reading them. A failure may leave some of them. */
+  async function removeKeys(keys) {
+    await flushPendingSteps();
+    await writeEntries(keys.map((key) => [key, null]));
+  }
+
   /** Reads a batch, or key by key if that fails. The value of an unreadable key is undefined. */
   async function readBatch(keys) {
     try {
@@ -119,8 +131,9 @@ export function createKeyValueStore(storage, createId) {
     const prefix = `${JOURNAL_PREFIX}${transactionId}/`;
     const journalKeys = allKeys.filter((key) => key.startsWith(prefix));
     const entries = [];
-    for (const batch of splitIntoBatches(journalKeys)) {
+    for (const batch of splitIntoBatches(journalKeys, READ_BATCH_SIZE)) {
       for (const [key, value] of await storage.getItems(batch)) {
+        if (value === null) throw new Error(`Journal key ${key} has no value`);
         entries.push([key.slice(prefix.length), value === TOMBSTONE ? null : value]);
       }
     }
@@ -142,7 +155,7 @@ export function createKeyValueStore(storage, createId) {
       if (isLive(key)) liveKeys.push(key);
       else if (!reservedKeys.has(key)) staleKeys.push(key);
     }
-    for (const batch of splitIntoBatches(liveKeys)) {
+    for (const batch of splitIntoBatches(liveKeys, READ_BATCH_SIZE)) {
       for (const [key, value] of await readBatch(batch)) values.set(key, value);
     }
     for (const [key, value] of journal.entries) {
@@ -158,9 +171,8 @@ export function createKeyValueStore(storage, createId) {
     readAll,
     writeAtomically,
     writeBehindSwitch,
-    flushPendingSteps,
     resetPendingSteps,
-    removeKeys: (keys) => writeEntries(keys.map((key) => [key, null])),
+    removeKeys,
     /** True while a rejected write may still be in storage because reverting it failed too. */
     hasUncertainOutcome: () => isOutcomeUncertain,
   };

@@ -116,13 +116,12 @@ export function createRecordStorage({ storage, device }) {
   }
 
   async function removeUnreadableRecords() {
-    await keyValueStore.writeAtomically([...unreadableKeys].map((key) => [key, null]));
+    await keyValueStore.removeKeys([...unreadableKeys]);
     unreadableKeys = new Set();
   }
 
   /** Removes the earlier generations and abandoned journals that the last load found. */
   async function removeStaleKeys() {
-    await keyValueStore.flushPendingSteps();
     await keyValueStore.removeKeys(staleKeys);
     staleKeys = [];
   }

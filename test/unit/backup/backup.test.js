@@ -1,0 +1,98 @@
+import { Buffer } from 'node:buffer';
+
+import storedData from '../../fixtures/version1/storedData.json';
+import version1Backup from '../../fixtures/version1/backup.json';
+import { createJpegDataUri, createTestStore } from '../../support/testStore';
+
+describe('creating a backup', () => {
+  let app;
+  let contact;
+  beforeEach(async () => {
+    app = await createTestStore();
+    const imageUri = await app.writeImage('card');
+    contact = await app.actions.createContact({ fullName: 'Dana' }, { imageUri });
+  });
+
+  test('writes the version 1 object with images embedded', async () => {
+    expect(JSON.parse(await app.readBackupText())).toEqual({
+      format: 'app-backup',
+      version: 1,
+      exportedAt: app.getState().settings.lastBackupAt,
+      profile: null,
+      contacts: [{ ...contact, cardImageUri: createJpegDataUri('card') }],
+      tags: [],
+      resumes: [],
+      resumeEntries: [],
+    });
+  });
+
+  test('counts a missing image and keeps its contact', async () => {
+    await app.files.remove(app.listImages()[0]);
+    const { uri, missingImageCount } = await app.actions.createBackup();
+    expect(missingImageCount).toBe(1);
+    expect(JSON.parse(await app.files.readText(uri)).contacts).toEqual([
+      { ...contact, cardImageUri: null },
+    ]);
+  });
+
+  test('stays restorable when a stored image is damaged', async () => {
+    await app.files.writeText(app.listImages()[0], 'damaged');
+    expect((await app.stageFile(await app.readBackupText())).counts.contacts).toBe(1);
+  });
+
+  test('reports an unreadable resume together with its entries', async () => {
+    const { id } = await app.actions.createResume({}, [{ section: 'skill' }]);
+    app.storage.items.set(app.findKey(id), '{');
+    expect((await (await app.restart()).actions.createBackup()).omittedRecordCount).toBe(2);
+  });
+
+  test('never holds more than a few images in one string', async () => {
+    for (let index = 0; index < 20; index += 1) {
+      await app.actions.createContact({}, { imageUri: await app.writeImage('x'.repeat(110_000)) });
+    }
+    const appendText = jest.spyOn(app.files, 'appendText');
+    await app.actions.createBackup();
+    expect(Math.max(...appendText.mock.calls.map(([, text]) => text.length))).toBeLessThan(500_000);
+  });
+
+  test('leaves no file and no date after a failed write', async () => {
+    app.faults.failWrite(2);
+    await expect(app.actions.createBackup()).rejects.toThrow('couldn’t be written');
+    expect(app.files.getFileUris(app.files.getCacheUri('shared'))).toEqual([]);
+    expect(app.getState().settings.lastBackupAt).toBeNull();
+  });
+
+  test('can be cancelled', async () => {
+    const backup = app.actions.createBackup({ signal: AbortSignal.abort() });
+    await expect(backup).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
+
+// These fixtures were written by release 1.0. Never regenerate them: add new ones beside them.
+describe('data of release 1.0', () => {
+  const { exportedAt, ...expectedBackup } = version1Backup;
+
+  test('opens from storage', async () => {
+    const app = await createTestStore({
+      items: new Map(Object.entries(storedData.items)),
+      documentDirectory: 'file:///documents',
+      contents: new Map(
+        Object.entries(storedData.images).map(([path, base64]) => [
+          `file:///documents/${path}`,
+          new Uint8Array(Buffer.from(base64, 'base64')),
+        ]),
+      ),
+    });
+    expect(app.getState()).toMatchObject({
+      captures: [{ event: { metAt: 'Product Summit' } }],
+      settings: { lastBackupAt: exportedAt },
+    });
+    expect(JSON.parse(await app.readBackupText())).toMatchObject(expectedBackup);
+  });
+
+  test('restores from a backup', async () => {
+    const app = await createTestStore();
+    await app.replaceWithFile(version1Backup);
+    expect(JSON.parse(await app.readBackupText())).toMatchObject(expectedBackup);
+  });
+});
