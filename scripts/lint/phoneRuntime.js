@@ -60,7 +60,7 @@ const browserGlobals = Object.keys(globals.browser).filter(
 
 const restrictedGlobals = [
   ...restrictGlobals(NETWORK_GLOBALS, 'The app makes no network requests.'),
-  ...restrictGlobals(browserGlobals, 'A phone has no browser globals.'),
+  ...browserGlobals,
   ...restrictGlobals(MISSING_GLOBALS, HERMES_MESSAGE),
 ];
 
@@ -82,6 +82,7 @@ const restrictedSyntax = [
 /** An ESLint configuration that keeps app/ offline and within what a phone's runtime has. */
 module.exports = {
   files: ['app/**/*.{js,jsx}', 'index.js'],
+  languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
   rules: {
     'no-console': 'error',
     'no-restricted-globals': [

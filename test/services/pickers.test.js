@@ -1,0 +1,73 @@
+import { expoModules } from './support/nativeModules';
+
+import { documentPicker } from '../../app/services/documentPicker';
+import { files } from '../../app/services/files';
+import { imagePicker } from '../../app/services/imagePicker';
+import { createCacheFile } from './support/cacheFiles';
+
+const CANCELLED = { canceled: true, assets: null };
+
+describe('imagePicker', () => {
+  const { launchImageLibraryAsync } = expoModules.ExponentImagePicker;
+
+  test('asks for several images when allowed', async () => {
+    launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+    await imagePicker.pickImages({ allowsMultiple: true });
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+    });
+  });
+
+  test('moves the copies to the temporary directory', async () => {
+    const uri = await createCacheFile('ImagePicker/a.heic');
+    launchImageLibraryAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ type: 'image', uri }],
+    });
+    expect(await imagePicker.pickImages()).toEqual([files.getCacheUri('temporary/a.heic')]);
+  });
+
+  test('never hands out the URI of an original, which the caller would delete', async () => {
+    launchImageLibraryAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ type: null, uri: 'content://media/1' }],
+    });
+    expect(await imagePicker.pickImages()).toEqual([]);
+  });
+
+  test('resolves to an empty list when cancelled', async () => {
+    launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+    expect(await imagePicker.pickImages()).toEqual([]);
+  });
+});
+
+describe('documentPicker', () => {
+  const { getDocumentAsync } = expoModules.ExpoDocumentPicker;
+
+  test('asks for a copy of a file of any type', async () => {
+    getDocumentAsync.mockResolvedValue(CANCELLED);
+    await documentPicker.pickFile();
+    expect(getDocumentAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: true }),
+    );
+  });
+
+  test('measures the copy when the provider reports no size', async () => {
+    const uri = await createCacheFile('DocumentPicker/a.json', '{}');
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, name: 'Backup.json', size: null }],
+    });
+    expect(await documentPicker.pickFile()).toEqual({
+      uri: files.getCacheUri('temporary/a.json'),
+      name: 'Backup.json',
+      size: 2,
+    });
+  });
+
+  test('resolves to null when cancelled', async () => {
+    getDocumentAsync.mockResolvedValue(CANCELLED);
+    expect(await documentPicker.pickFile()).toBeNull();
+  });
+});

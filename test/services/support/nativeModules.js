@@ -1,0 +1,43 @@
+// Import this file before an adapter: libraries look up their native module while they load.
+// expo-file-system, expo-asset, expo-crypto and expo-localization ship their own native mocks.
+import { NativeModules } from 'react-native';
+
+const createMock = (methodNames, members = {}) => ({
+  ...Object.fromEntries(methodNames.map((methodName) => [methodName, jest.fn()])),
+  ...members,
+});
+
+class NativeContact {
+  static create = jest.fn();
+  getId() {}
+}
+
+export const expoModules = {
+  ExpoCamera: createMock(['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
+  ExpoContactsNext: createMock(['requestPermissionsAsync'], { Contact: NativeContact }),
+  ExpoDocumentPicker: createMock(['getDocumentAsync']),
+  ExpoHaptics: createMock(['selectionAsync', 'notificationAsync', 'impactAsync']),
+  ExpoImageManipulator: createMock(['manipulate']),
+  ExponentImagePicker: createMock(['launchImageLibraryAsync']),
+  ExpoPrint: createMock(['print', 'printToFileAsync']),
+  ExpoSharing: createMock(['shareAsync']),
+  ExpoSplashScreen: createMock(['preventAutoHideAsync', 'hide']),
+};
+
+export const turboModules = {
+  NativePdfUtil: createMock(['getPageCount']),
+  Onnxruntime: createMock(['install']),
+  RNCAsyncStorage: createMock(['getAllKeys', 'multiGet', 'multiSet', 'multiRemove']),
+  RNCDatePicker: createMock(['open', 'dismiss']),
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCTimePicker: {},
+};
+
+Object.assign(globalThis.expo.modules, expoModules);
+Object.assign(NativeModules, turboModules);
+
+/** An error as Expo modules reject with it. */
+export const createNativeError = (code) => Object.assign(new Error(code), { code });
+
+beforeEach(() => jest.clearAllMocks());
