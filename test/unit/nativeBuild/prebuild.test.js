@@ -1,0 +1,171 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+import { createImageStorage } from '../../../app/store/imageStorage';
+import { createNativeProjects } from './prebuild';
+
+let projects;
+
+beforeAll(() => {
+  projects = createNativeProjects();
+});
+
+afterAll(() => projects.remove());
+
+describe('Android', () => {
+  const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+  let expoModules;
+  let libraries;
+
+  beforeAll(() => {
+    expoModules = projects.runAutolinking('resolve', 'android');
+    libraries = projects.runAutolinking('react-native-config', 'android').dependencies;
+  });
+
+  const readXml = (filePath) => XML.parseXMLAsync(projects.readFile(filePath));
+  const readApplication = async () =>
+    AndroidConfig.Manifest.getMainApplicationOrThrow(await readXml(MAIN_MANIFEST));
+
+  /** Applies the manifests as Gradle does: the libraries, then main, then the build type. */
+  const mergePermissions = async (buildType) => {
+    const libraryManifests = [
+      ...expoModules.modules.flatMap((module) => module.projects ?? []),
+      ...Object.values(libraries).map(({ platforms }) => platforms.android),
+    ]
+      .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
+      .filter((filePath) => fs.existsSync(filePath));
+    const buildTypeManifest = `android/app/src/${buildType}/AndroidManifest.xml`;
+
+    const permissions = new Set();
+    for (const filePath of [...libraryManifests, MAIN_MANIFEST, buildTypeManifest]) {
+      const { manifest } = await readXml(filePath);
+      for (const { $: attributes } of manifest['uses-permission'] ?? []) {
+        const name = attributes['android:name'].replace('android.permission.', '');
+        if (attributes['tools:node'] === 'remove') permissions.delete(name);
+        else permissions.add(name);
+      }
+    }
+    return [...permissions].sort();
+  };
+
+  test('a release asks only for the camera, contacts and vibration', async () => {
+    expect(await mergePermissions('release')).toEqual([
+      'CAMERA',
+      'READ_CONTACTS',
+      'VIBRATE',
+      'WRITE_CONTACTS',
+    ]);
+  });
+
+  test('a development build can reach Metro', async () => {
+    expect(await mergePermissions('debug')).toContain('INTERNET');
+  });
+
+  test('the application disables backup and names the extraction rules', async () => {
+    expect((await readApplication()).$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+  });
+
+  test.each(['cloud-backup', 'device-transfer'])('%s excludes records and images', async (mode) => {
+    const rules = await readXml('android/app/src/main/res/xml/data_extraction_rules.xml');
+    const domains = rules['data-extraction-rules'][mode][0].exclude.map(({ $ }) => $.domain);
+    expect(domains).toEqual(expect.arrayContaining(['database', 'file']));
+  });
+
+  test('expo-camera is built from source without ML Kit', () => {
+    expect(expoModules.configuration.buildFromSource).toContain('expo-camera');
+    expect(projects.readFile('android/gradle.properties')).toMatch(
+      /^expo\.camera\.barcode-scanner-enabled=false$/m,
+    );
+  });
+
+  test('Google Play is not asked to install the barcode module', async () => {
+    expect((await readApplication())['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    });
+  });
+
+  test('the database may grow to 512 MB', () => {
+    expect(projects.readFile('android/gradle.properties')).toMatch(
+      /^AsyncStorage_db_size_in_MB=512$/m,
+    );
+  });
+
+  test('ONNX Runtime is autolinked', () => {
+    expect(libraries['onnxruntime-react-native'].platforms.android.packageInstance).toBe(
+      'new OnnxruntimePackage()',
+    );
+  });
+
+  test('no update client is linked', () => {
+    expect(expoModules.modules.map(({ packageName }) => packageName)).not.toContain('expo-updates');
+  });
+
+  test('the launcher icon is adaptive', () => {
+    expect(
+      projects.readFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'),
+    ).toContain('@mipmap/ic_launcher_foreground');
+  });
+});
+
+describe('iOS', () => {
+  const readPlist = (fileName) => plist.parse(projects.readFile(`ios/Deckle/${fileName}`));
+
+  test('the app is named Deckle and has a light interface', () => {
+    expect(readPlist('Info.plist')).toMatchObject({
+      CFBundleDisplayName: 'Deckle',
+      UIUserInterfaceStyle: 'Light',
+    });
+  });
+
+  test('usage texts cover only the camera, contacts and photos', () => {
+    // A build phase of expo-dev-launcher removes its local network text from a release.
+    const usageTexts = Object.entries(readPlist('Info.plist')).filter(
+      ([key, text]) => key.endsWith('UsageDescription') && !text.startsWith('Expo Dev Launcher'),
+    );
+    expect(Object.fromEntries(usageTexts)).toEqual({
+      NSCameraUsageDescription: expect.stringMatching(/^Deckle /),
+      NSContactsUsageDescription: expect.stringMatching(/^Deckle /),
+      NSPhotoLibraryUsageDescription: expect.stringMatching(/^Deckle /),
+    });
+  });
+
+  test('the privacy manifest declares no tracking and no collection', () => {
+    expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    });
+  });
+
+  test('the app has no entitlement, so no iCloud container', () => {
+    expect(readPlist('Deckle.entitlements')).toEqual({});
+  });
+
+  test("the store's image directory is excluded from backup", () => {
+    const imagePath = createImageStorage({ device: { createUuid: () => 'a' } }).createImagePath();
+    expect(projects.readFile('ios/Deckle/AppDelegate.swift')).toMatch(
+      new RegExp(
+        `appendingPathComponent\\("${path.dirname(imagePath)}"[^}]+isExcludedFromBackup = true`,
+      ),
+    );
+  });
+
+  test('the barcode scanner is left out', () => {
+    expect(JSON.parse(projects.readFile('ios/Podfile.properties.json'))).toMatchObject({
+      'expo.camera.barcode-scanner-enabled': 'false',
+    });
+  });
+
+  test('ONNX Runtime is autolinked', () => {
+    const { dependencies } = projects.runAutolinking('react-native-config', 'ios');
+    expect(dependencies['onnxruntime-react-native'].platforms.ios.podspecPath).toMatch(
+      /\.podspec$/,
+    );
+  });
+});
