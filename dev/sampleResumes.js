@@ -1,4 +1,5 @@
-import { createEmptyEntry, SECTION_IDS } from '../app/resumes/sections';
+import { RESUME_SECTION_IDS } from '../app/records/schemas';
+import { createEmptyEntry } from '../app/resumes/sections';
 
 const PERSONAL = {
   name: 'Nadia Whitlock',
@@ -106,14 +107,14 @@ const entries = Object.entries(ENTRIES_BY_SECTION).flatMap(([section, sectionEnt
   sectionEntries.map((values, order) => ({ ...createEmptyEntry(section), order, ...values })),
 );
 
-const createSample = (title, template) => ({
+const createSample = (title, template, sectionOrder = RESUME_SECTION_IDS) => ({
   resume: {
     title,
     template,
     personal: PERSONAL,
     summary: SUMMARY,
     paperSize: 'a4',
-    sectionOrder: SECTION_IDS,
+    sectionOrder,
   },
   entries,
 });
@@ -121,6 +122,23 @@ const createSample = (title, template) => ({
 /** Arguments for the store's `createResume(resume, entries)`, in the order that the list shows. */
 export const SAMPLE_RESUMES = [
   createSample('Product leadership', 'modern'),
-  createSample('Board and advisory', 'executive'),
+  createSample('Board and advisory', 'executive', [
+    'experience',
+    'skill',
+    'education',
+    'language',
+    'certification',
+  ]),
   createSample('Online applications', 'ats'),
 ];
+
+/** Returns the first sample with as many numbered jobs as give `entryCount` entries, at least 16. */
+export function createLongResume(entryCount) {
+  const jobs = entries.filter((entry) => entry.section === 'experience');
+  const otherEntries = entries.filter((entry) => entry.section !== 'experience');
+  const numberedJobs = Array.from({ length: entryCount - otherEntries.length }, (_, order) => {
+    const job = jobs[order % jobs.length];
+    return { ...job, order, heading: `${job.heading} ${order + 1}` };
+  });
+  return { resume: SAMPLE_RESUMES[0].resume, entries: [...numberedJobs, ...otherEntries] };
+}

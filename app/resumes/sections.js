@@ -6,8 +6,6 @@ export const SECTION_TITLES = {
   certification: 'Certifications',
 };
 
-export const SECTION_IDS = Object.keys(SECTION_TITLES);
-
 export function createEmptyEntry(section) {
   return {
     section,

@@ -1,0 +1,37 @@
+import { getResumeContent } from '../resumeContent';
+import { extractKeyTerms } from './extractKeyTerms';
+import { joinKeys, tokenize } from './tokenize';
+
+export const MAX_POSTING_LENGTH = 20_000;
+
+function getVisibleText(resume, entries) {
+  const { headline, contactDetails, summary, sections } = getResumeContent(resume, entries);
+  const entryTexts = sections
+    .flatMap((section) => section.entries)
+    .flatMap(({ heading, subheading, place, level, bullets }) => [
+      heading,
+      subheading,
+      place,
+      level,
+      ...bullets,
+    ]);
+  return [headline, ...contactDetails.map(({ text }) => text), summary, ...entryTexts].join(' | ');
+}
+
+/**
+ * Returns the key terms of `posting`, spelled as there, as { foundTerms, missingTerms }.
+ * Throws a RangeError when `posting` is longer than MAX_POSTING_LENGTH.
+ */
+export function matchJobPosting(posting, resume, entries) {
+  if (posting.length > MAX_POSTING_LENGTH) {
+    throw new RangeError(
+      `posting has ${posting.length} characters; the limit is ${MAX_POSTING_LENGTH}`,
+    );
+  }
+  const resumeKeys = ` ${joinKeys(tokenize(getVisibleText(resume, entries)))} `;
+  const result = { foundTerms: [], missingTerms: [] };
+  for (const { text, key } of extractKeyTerms(posting)) {
+    result[resumeKeys.includes(` ${key} `) ? 'foundTerms' : 'missingTerms'].push(text);
+  }
+  return result;
+}

@@ -1,0 +1,64 @@
+import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../contacts/links';
+import { formatEntryDates } from './months';
+import { getSectionEntries, SECTION_TITLES } from './sections';
+
+/** Returns a web address as it is printed: without its scheme, "www." and final slash. */
+export function shortenWebsite(website) {
+  return website.trim().replace(/^(https?:\/\/)?(www\.)?|\/$/gi, '');
+}
+
+/** Paper cannot be clicked, so the address is always printed. A label that it repeats is not. */
+function formatLink({ label, url }) {
+  const address = shortenWebsite(url);
+  const isLabelUseful = address && !address.toLowerCase().includes(label.trim().toLowerCase());
+  return isLabelUseful ? `${label.trim()}: ${address}` : address;
+}
+
+function getContactDetails({ email, phone, location, website, links }) {
+  return [
+    { text: email.trim(), url: getEmailUrl(email) },
+    { text: phone.trim(), url: getPhoneUrl(phone) },
+    { text: location.trim(), url: null },
+    { text: shortenWebsite(website), url: getWebsiteUrl(website) },
+    ...links.map((link) => ({ text: formatLink(link), url: getWebsiteUrl(link.url) })),
+  ].filter(({ text }) => text);
+}
+
+/** Returns one bullet per line of `bullets`, without the list markers that pasted text carries. */
+export function normalizeBullets(bullets) {
+  return bullets
+    .flatMap((bullet) => bullet.split(/[\r\n]+/))
+    .map((line) => line.replace(/^\s*(?:[•●▪◦‣·\uf0b7]|[-–*](?=\s))/, '').trim())
+    .filter(Boolean);
+}
+
+function getEntryContent(entry) {
+  return {
+    heading: entry.heading.trim(),
+    subheading: entry.subheading.trim(),
+    place: entry.place.trim(),
+    level: entry.level.trim(),
+    dates: formatEntryDates(entry),
+    bullets: normalizeBullets(entry.bullets),
+  };
+}
+
+const hasText = (entryContent) => Object.values(entryContent).some((value) => value.length > 0);
+
+/** Returns what a reader sees of a resume: no hidden entry, blank value or empty section. */
+export function getResumeContent(resume, entries) {
+  const visibleEntries = entries.filter((entry) => !entry.hidden);
+  return {
+    name: resume.personal.name.trim(),
+    headline: resume.personal.headline.trim(),
+    contactDetails: getContactDetails(resume.personal),
+    summary: resume.summary.trim(),
+    sections: resume.sectionOrder
+      .map((id) => ({
+        id,
+        title: SECTION_TITLES[id],
+        entries: getSectionEntries(visibleEntries, id).map(getEntryContent).filter(hasText),
+      }))
+      .filter((section) => section.entries.length > 0),
+  };
+}

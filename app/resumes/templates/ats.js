@@ -1,0 +1,67 @@
+import { joinNonEmpty } from '../../utils/text';
+import { SANS_SERIF } from './baseStyles';
+import { markup, renderElement } from './markup';
+import {
+  renderContactLine,
+  renderEntrySection,
+  renderInlineSection,
+  renderSections,
+  renderSummarySection,
+} from './parts';
+
+const STYLES = `
+body { font: 13.3px/19.5px ${SANS_SERIF}; color: #000; padding: 0 68px; }
+h1 { font-size: 27px; line-height: 36px; font-weight: 700; }
+.headline { font-size: 15px; line-height: 22px; }
+section { margin-top: 19px; }
+h2 { font-size: 15px; font-weight: 700; margin-bottom: 3px; }
+h3 { font-weight: 700; }
+.experience > article { margin-top: 11px; }
+.education > article { margin-top: 5px; }
+section > article.continued { margin-top: 0; }
+`;
+
+// Some applicant tracking systems recognize a date range only by a hyphen.
+const hyphenateDates = (dates) => dates.replace('–', '-');
+
+function renderHead({ heading, subheading, place, level, dates }) {
+  const details = joinNonEmpty(
+    [joinNonEmpty([subheading, place], ', '), level, hyphenateDates(dates)],
+    ' | ',
+  );
+  return [renderElement('h3', 'heading', heading), renderElement('p', 'details', details)];
+}
+
+function renderCertificationHead({ heading, subheading, place, level, dates }) {
+  return renderElement(
+    'p',
+    'details',
+    joinNonEmpty([heading, subheading, place, level, hyphenateDates(dates)], ', '),
+  );
+}
+
+const SECTION_RENDERERS = {
+  experience: (section) => renderEntrySection(section, renderHead),
+  education: (section) => renderEntrySection(section, renderHead),
+  skill: renderInlineSection,
+  language: renderInlineSection,
+  certification: (section) => renderEntrySection(section, renderCertificationHead),
+};
+
+function renderBody({ name, headline, contactDetails, summary, sections }) {
+  return markup`
+    <header>
+      <h1>${name}</h1>
+      ${renderElement('p', 'headline', headline)}
+      ${renderContactLine(contactDetails, ' | ')}
+    </header>
+    ${renderSummarySection(summary)}
+    ${renderSections(sections, SECTION_RENDERERS)}`;
+}
+
+export const ats = {
+  fonts: ['inter400', 'inter700'],
+  verticalMargin: 60,
+  styles: STYLES,
+  renderBody,
+};

@@ -1,0 +1,40 @@
+import escapeHtml from 'escape-html';
+
+// Control characters other than white space print as boxes.
+const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
+
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+}
+
+function serializeValue(value) {
+  if (value instanceof Markup) return value.source;
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
+  if (!value) return '';
+  return escapeHtml(String(value).normalize('NFC').replace(CONTROL_CHARACTER_PATTERN, ' '));
+}
+
+/**
+ * Template tag for HTML. Every value is escaped unless it is itself markup.
+ * Arrays are concatenated and falsy values are omitted.
+ */
+export function markup(strings, ...values) {
+  return new Markup(
+    strings.reduce((source, string, index) => source + serializeValue(values[index - 1]) + string),
+  );
+}
+
+/** Returns the non-empty `values` with `separator` between them, or '' when there are none. */
+export function joinMarkup(values, separator) {
+  const presentValues = values.filter(Boolean);
+  if (presentValues.length === 0) return '';
+  return markup`${presentValues.map((value, index) => [index > 0 && separator, value])}`;
+}
+
+/** Returns `content` inside an element, or '' when `content` is empty. */
+export function renderElement(tagName, className, content) {
+  if (!content || content.length === 0) return '';
+  return markup`<${tagName} class="${className}">${content}</${tagName}>`;
+}

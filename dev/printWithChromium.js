@@ -1,0 +1,17 @@
+const POINTS_PER_INCH = 72;
+
+const toInches = (points) => `${points / POINTS_PER_INCH}in`;
+
+/** Returns the PDF bytes of a document from `buildResumeDocument`, printed on a Playwright page. */
+export async function printWithChromium(page, { html, width, height, margins }) {
+  await page.setContent(html);
+  await page.evaluate('document.fonts.ready.then(() => null)');
+  return page.pdf({
+    width: toInches(width),
+    height: toInches(height),
+    margin: Object.fromEntries(
+      Object.entries(margins).map(([side, points]) => [side, toInches(points)]),
+    ),
+    preferCSSPageSize: true,
+  });
+}

@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { getToday } from '../../app/utils/dates';
+import { buildResume } from '../fixtures/factories';
+
+let directory;
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'resume-cli-'));
+});
+afterEach(() => rmSync(directory, { recursive: true }));
+
+function runResumeCommand(resumes) {
+  const backupPath = path.join(directory, 'backup.json');
+  const outputDirectory = path.join(directory, 'output');
+  const records = { profile: null, contacts: [], tags: [], resumes, resumeEntries: [] };
+  writeFileSync(
+    backupPath,
+    JSON.stringify({
+      format: 'app-backup',
+      version: 1,
+      exportedAt: resumes[0].updatedAt,
+      ...records,
+    }),
+  );
+  const result = spawnSync(
+    'npm',
+    ['run', '--silent', 'cli', '--', 'resume', backupPath, outputDirectory],
+    { encoding: 'utf8' },
+  );
+  return { ...result, fileNames: readdirSync(outputDirectory).sort() };
+}
+
+test('writes two files for two resumes with one title', () => {
+  const { fileNames } = runResumeCommand([
+    buildResume({ title: 'UX/UI' }),
+    buildResume({ title: 'UX/UI' }),
+  ]);
+  expect(fileNames).toEqual([`UX-UI-${getToday()} (2).pdf`, `UX-UI-${getToday()}.pdf`]);
+});
+
+test('fails with the title of a resume that has no name, after writing the others', () => {
+  const result = runResumeCommand([
+    buildResume({ title: 'Draft', personal: {} }),
+    buildResume({ title: 'Final' }),
+  ]);
+  expect(result).toMatchObject({
+    status: 1,
+    stderr: 'Resume "Draft" was not exported: it has no name\n',
+    fileNames: [`Final-${getToday()}.pdf`],
+  });
+});

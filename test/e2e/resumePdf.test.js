@@ -1,0 +1,181 @@
+import { RESUME_TEMPLATE_IDS } from '../../app/records/schemas';
+import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
+import { PAPER_SIZES } from '../../app/resumes/paperSizes';
+import { SECTION_TITLES } from '../../app/resumes/sections';
+import { launchChromium } from '../../dev/launchChromium';
+import { printWithChromium } from '../../dev/printWithChromium';
+import {
+  INTERNATIONAL_RESUME,
+  LONG_RESUME,
+  MINIMAL_RESUME,
+  OVERSIZED_RESUME,
+  TYPICAL_RESUME,
+} from '../fixtures/resumes';
+import { createPdfReader } from '../support/createPdfReader';
+
+const SAMPLES = {
+  minimal: MINIMAL_RESUME,
+  typical: TYPICAL_RESUME,
+  '30-entry': LONG_RESUME,
+  international: INTERNATIONAL_RESUME,
+};
+const MIN_MARGIN_POINTS = 17;
+const MIN_VERTICAL_MARGIN_POINTS = 27;
+
+let browser;
+let printPage;
+let readPdf;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  printPage = await browser.newPage();
+  readPdf = await createPdfReader(browser);
+});
+
+afterAll(() => browser.close());
+
+async function printResume({ resume, entries }, template, options) {
+  const document = buildResumeDocument({ ...resume, template }, entries, {
+    paperSize: 'a4',
+    ...options,
+  });
+  return readPdf(await printWithChromium(printPage, document));
+}
+
+const splitWords = (text) => text.toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+const getPrintedWords = (pages) => pages.flatMap((page) => splitWords(page.text));
+
+/** Returns the words that the user typed, in the order of a one-column resume. */
+function getTypedWords({ resume: { personal, summary }, entries }) {
+  const { name, headline, email, phone, location, website } = personal;
+  const entryTexts = entries.flatMap(({ heading, subheading, place, level, bullets }) => [
+    heading,
+    subheading,
+    place,
+    level,
+    ...bullets,
+  ]);
+  return splitWords(
+    [name, headline, email, phone, location, website, summary, ...entryTexts].join(' '),
+  );
+}
+
+/** Returns the `words` that `printedWords` lacks; each printed word accounts for one. */
+function getMissingWords(words, printedWords) {
+  const remainingWords = [...printedWords];
+  return words.filter((word) => {
+    const index = remainingWords.indexOf(word);
+    if (index >= 0) remainingWords.splice(index, 1);
+    return index < 0;
+  });
+}
+
+function getRunsInMargins(pages) {
+  return pages.flatMap(({ width, height, runs }) =>
+    runs.filter(
+      (run) =>
+        Math.min(run.x, width - run.x - run.width) < MIN_MARGIN_POINTS ||
+        Math.min(run.y, height - run.y) < MIN_VERTICAL_MARGIN_POINTS,
+    ),
+  );
+}
+
+/** Returns the section headings that have no text below or beside them in their column. */
+function getOrphanedHeadings(pages) {
+  const titles = Object.values(SECTION_TITLES).map((title) => title.toUpperCase());
+  return pages.flatMap(({ runs }) =>
+    runs.filter(
+      (run, index) => titles.includes(run.text.toUpperCase()) && !(runs[index + 1]?.y <= run.y + 2),
+    ),
+  );
+}
+
+describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
+  const cases = Object.keys(SAMPLES).flatMap((sampleName) =>
+    Object.keys(PAPER_SIZES).map((paperSize) => [sampleName, paperSize, 'pageRules']),
+  );
+
+  describe.each([...cases, ['30-entry', 'a4', 'framed']])(
+    '%s resume on %s, %s',
+    (sampleName, paperSize, layout) => {
+      let pages;
+      beforeAll(async () => {
+        pages = await printResume(SAMPLES[sampleName], template, { paperSize, layout });
+      });
+
+      test('has every word whole', () => {
+        expect(getMissingWords(getTypedWords(SAMPLES[sampleName]), getPrintedWords(pages))).toEqual(
+          [],
+        );
+      });
+
+      test('has the size of the paper', () => {
+        expect(Math.abs(pages[0].height - PAPER_SIZES[paperSize].height)).toBeLessThan(1.5);
+      });
+
+      test('keeps its margins on every page', () => {
+        expect(getRunsInMargins(pages)).toEqual([]);
+      });
+
+      test('has no blank page', () => {
+        expect(pages.filter((page) => page.runs.length === 0)).toEqual([]);
+      });
+
+      test('has no heading alone at the foot of a page', () => {
+        expect(getOrphanedHeadings(pages)).toEqual([]);
+      });
+
+      if (template === 'ats') {
+        test('reads in order', () => {
+          const words = getTypedWords(SAMPLES[sampleName]);
+          const matchedCount = getPrintedWords(pages).reduce(
+            (count, word) => count + Number(word === words[count]),
+            0,
+          );
+          expect(words.slice(matchedCount)).toEqual([]);
+        });
+      }
+    },
+  );
+
+  test('fits the typical resume on one A4 page', async () => {
+    expect(await printResume(TYPICAL_RESUME, template)).toHaveLength(1);
+  });
+
+  test("starts with the person's name", async () => {
+    expect(getPrintedWords(await printResume(TYPICAL_RESUME, template)).slice(0, 2)).toEqual([
+      'NADIA',
+      'WHITLOCK',
+    ]);
+  });
+
+  test('prints a script tag as text', async () => {
+    const [page] = await printResume(INTERNATIONAL_RESUME, template);
+    expect(page.text.replace(/\s/g, '')).toContain('<script>alert("x")</script>');
+  });
+
+  test('has clickable contact details', async () => {
+    const [page] = await printResume(TYPICAL_RESUME, template);
+    expect(page.urls).toEqual([
+      'mailto:nadia@example.com',
+      'tel:+442079460123',
+      'https://nadia.example.com/',
+    ]);
+  });
+
+  test('clips nothing of oversized words, bullets and entries', async () => {
+    const pages = await printResume(OVERSIZED_RESUME, template);
+    const getCharacters = (words) => [...words.join('')];
+    expect(getRunsInMargins(pages)).toEqual([]);
+    expect(
+      getMissingWords(
+        getCharacters(getTypedWords(OVERSIZED_RESUME)),
+        getCharacters(getPrintedWords(pages)),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test.each(['modern', 'executive'])('the borderless %s layout fits one page', async (template) => {
+  expect(await printResume(TYPICAL_RESUME, template, { layout: 'borderless' })).toHaveLength(1);
+});

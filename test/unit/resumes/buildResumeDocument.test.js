@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { RESUME_TEMPLATE_IDS } from '../../../app/records/schemas';
+import { buildResumeDocument } from '../../../app/resumes/buildResumeDocument';
+import { buildResume, buildResumeEntry } from '../../fixtures/factories';
+import { TYPICAL_RESUME } from '../../fixtures/resumes';
+
+const getTagNames = (html) => html.match(/<\/?[^\s>]*/g);
+
+describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
+  const buildHtml = (values, entries = []) =>
+    buildResumeDocument(buildResume({ ...values, template }), entries, { paperSize: 'a4' }).html;
+  const buildBody = (values, entries) => buildHtml(values, entries).split('<body>')[1];
+
+  test('keeps the same elements whatever text the user types', () => {
+    const buildWithText = (text) =>
+      buildHtml(
+        {
+          summary: text,
+          personal: {
+            name: text,
+            headline: text,
+            email: text,
+            location: text,
+            links: [{ label: text, url: 'example.com' }],
+          },
+        },
+        ['experience', 'education', 'skill', 'language', 'certification'].map((section) =>
+          buildResumeEntry({
+            section,
+            heading: text,
+            subheading: text,
+            place: text,
+            level: text,
+            bullets: [text],
+          }),
+        ),
+      );
+    const expectedTagNames = getTagNames(buildWithText('z'));
+    const fragments = fc.constantFrom(
+      '<script>',
+      '</title>',
+      '</style>',
+      '<img/src=x>',
+      '"',
+      "'",
+      '&',
+      '<!--',
+      '$&',
+    );
+    fc.assert(
+      fc.property(fc.array(fragments, { maxLength: 4 }), (parts) => {
+        expect(getTagNames(buildWithText(`z${parts.join('')}`))).toEqual(expectedTagNames);
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  });
+
+  test('loads nothing but embedded fonts', () => {
+    const html = buildHtml(TYPICAL_RESUME.resume, TYPICAL_RESUME.entries);
+    expect(html).not.toMatch(/url\((?!data:font)|\ssrc=|<link|@import/);
+  });
+
+  test('prints no heading for an empty section', () => {
+    expect(buildBody({}, [buildResumeEntry({ heading: ' ', bullets: [''] })])).not.toContain('<h2');
+  });
+
+  test('leaves out a hidden entry', () => {
+    const entries = [
+      buildResumeEntry({ heading: 'Shown' }),
+      buildResumeEntry({ heading: 'Secret', hidden: true }),
+    ];
+    expect(buildBody({}, entries).match(/Shown|Secret/g)).toEqual(['Shown']);
+  });
+
+  test("leaves out the resume's private title", () => {
+    expect(buildHtml({ title: 'Backup option' })).not.toContain('Backup option');
+  });
+
+  test('follows the section order', () => {
+    const entries = ['skill', 'language'].map((section) => buildResumeEntry({ section }));
+    const body = buildBody({ sectionOrder: ['language', 'skill'] }, entries);
+    expect(body.match(/Skills|Languages/g)).toEqual(['Languages', 'Skills']);
+  });
+
+  test('links the email, phone, website and profiles', () => {
+    const personal = {
+      email: 'alex@example.com',
+      phone: '+44 20 7946 0000',
+      website: 'example.com',
+      links: [{ label: 'GitHub', url: 'github.com/example' }],
+    };
+    expect(buildBody({ personal }).match(/(?<=href=")[^"]+/g)).toEqual([
+      'mailto:alex@example.com',
+      'tel:+442079460000',
+      'https://example.com',
+      'https://github.com/example',
+    ]);
+  });
+
+  test('does not link an address with a script scheme', () => {
+    expect(buildBody({ personal: { website: 'javascript:alert(1)' } })).not.toContain('href');
+  });
+
+  test('takes its margins from the printer alone in the framed layout', () => {
+    const { html, margins } = buildResumeDocument(buildResume({ template }), [], {
+      paperSize: 'a4',
+      layout: 'framed',
+    });
+    expect(html).not.toContain('@page');
+    expect(margins.top).toBeGreaterThan(0);
+  });
+});
+
+test('the ATS template has no table, image or side column', () => {
+  const { resume, entries } = TYPICAL_RESUME;
+  const { html } = buildResumeDocument({ ...resume, template: 'ats' }, entries, {
+    paperSize: 'a4',
+  });
+  expect(html).not.toMatch(/<(table|img|svg|aside)|class="row"/);
+});

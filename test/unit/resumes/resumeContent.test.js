@@ -1,0 +1,52 @@
+import { formatCompactEntryDates, formatEntryDates } from '../../../app/resumes/months';
+import { getResumeContent, normalizeBullets } from '../../../app/resumes/resumeContent';
+import { buildResume, buildResumeEntry } from '../../fixtures/factories';
+
+test.each([
+  [{ startDate: '2018-06', endDate: '2022-02' }, 'Jun 2018 – Feb 2022'],
+  [{ startDate: '2022-03', endDate: '2020-01', current: true }, 'Mar 2022 – Present'],
+  [{ startDate: '2022-03', endDate: '2022-03' }, 'Mar 2022'],
+  [{ endDate: '2022-12' }, 'Dec 2022'],
+  [{ section: 'education', startDate: '2010-09', endDate: '2013-06' }, '2010 – 2013'],
+  [{}, ''],
+])('prints the dates %j as "%s"', (values, expected) => {
+  expect(formatEntryDates(buildResumeEntry(values))).toBe(expected);
+});
+
+test.each([
+  [{ startDate: '2018-06', endDate: '2022-02' }, '2018–22'],
+  [{ startDate: '1998-06', endDate: '2002-02' }, '1998–2002'],
+  [{ startDate: '2022-03', current: true }, '2022–now'],
+])('abbreviates the dates %j as "%s"', (values, expected) => {
+  expect(formatCompactEntryDates(buildResumeEntry(values))).toBe(expected);
+});
+
+test('splits a pasted list into bullets without its markers', () => {
+  expect(normalizeBullets(['• First\r\n- Second\n\n\uf0b7\tThird'])).toEqual([
+    'First',
+    'Second',
+    'Third',
+  ]);
+});
+
+test('keeps the sign of a bullet that starts with a negative number', () => {
+  expect(normalizeBullets(['-12% churn'])).toEqual(['-12% churn']);
+});
+
+test.each([
+  [{ label: 'LinkedIn', url: 'https://www.linkedin.com/in/example/' }, 'linkedin.com/in/example'],
+  [{ label: 'Portfolio', url: 'example.com' }, 'Portfolio: example.com'],
+  [{ label: '', url: 'example.com' }, 'example.com'],
+])('prints the link %j as "%s"', (link, expected) => {
+  const { contactDetails } = getResumeContent(buildResume({ personal: { links: [link] } }), []);
+  expect(contactDetails.map(({ text }) => text)).toEqual([expected]);
+});
+
+test('sorts the entries of a section by their order', () => {
+  const entries = [
+    buildResumeEntry({ heading: 'B', order: 1 }),
+    buildResumeEntry({ heading: 'A', order: 0 }),
+  ];
+  const [section] = getResumeContent(buildResume(), entries).sections;
+  expect(section.entries.map(({ heading }) => heading)).toEqual(['A', 'B']);
+});
