@@ -1,39 +1,88 @@
-const EMAIL_PATTERN = /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/;
-const WEBSITE_PATTERN = /^(?:https?:\/\/)?(?:[\w-]+\.)+[a-z]{2,}(?:\/\S*)?$/i;
-const TITLE_PATTERN = /\b(?:manager|director|engineer|founder|president|designer|ceo)\b/i;
-const COMPANY_PATTERN = /\b(?:inc|ltd|gmbh|llc)\b/i;
-const ADDRESS_PATTERN = /\d.*\b(?:street|st|road|rd|avenue|ave|suite)\b|\b\d{5}\b/i;
-const NAME_PATTERN = /^[^\d\s]+(?: [^\d\s]+){1,3}$/;
+import { extractDigits } from '../../utils/text';
+import { findAddress } from './address';
+import { createCardContext } from './cardContext';
+import { listDoubtfulFields } from './doubts';
+import { findEmailRanges } from './emails';
+import { chooseIdentity } from './identity';
+import { findNeighbors } from './layout';
+import { formatNotes } from './notes';
+import { findPhoneRanges } from './phones';
+import { createSegments, filterByKind, splitSegments } from './segments';
+import { findHandleRanges } from './socials';
+import { refineTextSegments } from './textSegments';
+import { chooseWebsite, findBareUrlRanges, findPrefixedUrlRanges } from './websites';
 
-function getFieldName(text) {
-  if (EMAIL_PATTERN.test(text)) return 'emails';
-  if (WEBSITE_PATTERN.test(text)) return 'website';
-  if (/^\+?\d{7,15}$/.test(text.replace(/[\s.()-]/g, ''))) return 'phones';
-  if (TITLE_PATTERN.test(text)) return 'jobTitle';
-  if (COMPANY_PATTERN.test(text)) return 'company';
-  return ADDRESS_PATTERN.test(text) ? 'address' : 'notes';
+const LINK_FINDERS = [findEmailRanges, findPrefixedUrlRanges, findHandleRanges, findBareUrlRanges];
+
+const getValues = (choices) => choices.map(({ value }) => value);
+
+/** Splits the printed lines into one segment per value and identifies those with a fixed form. */
+function splitValues(lineSegments) {
+  const segments = LINK_FINDERS.reduce(splitSegments, lineSegments);
+  const neighborsBySegment = findNeighbors(segments);
+  return refineTextSegments(
+    splitSegments(segments, (segment) => findPhoneRanges(segment, neighborsBySegment)),
+  );
 }
 
-/** Assigns recognized lines to contact fields. */
-export function classifyLines(lines) {
-  const lineFields = lines.map(({ text }) => getFieldName(text));
-  const [nameLine] = lines
-    .filter(({ text }, index) => lineFields[index] === 'notes' && NAME_PATTERN.test(text))
-    .sort((first, second) => second.box.height - first.box.height);
-  if (nameLine) lineFields[lines.indexOf(nameLine)] = 'fullName';
-  const getTexts = (fieldName) =>
-    lines.filter((line, index) => lineFields[index] === fieldName).map(({ text }) => text);
-  const fields = {
-    fullName: nameLine?.text ?? '',
-    jobTitle: getTexts('jobTitle').join(' '),
-    company: getTexts('company').join(' '),
-    phones: getTexts('phones'),
-    emails: getTexts('emails').map((text) => text.match(EMAIL_PATTERN)[0]),
-    website: getTexts('website')[0] ?? '',
-    socials: [],
-    address: getTexts('address').join('\n'),
-    notes: getTexts('notes').join('\n'),
-    rawText: lines.map(({ text }) => text).join('\n'),
+/** Returns one choice per distinct value; a value that is printed twice keeps both segments. */
+function groupByValue(segments, getKey) {
+  const choicesByKey = new Map();
+  for (const segment of segments) {
+    const key = getKey(segment.value);
+    if (choicesByKey.has(key)) choicesByKey.get(key).segments.push(segment);
+    else choicesByKey.set(key, { value: segment.value, segments: [segment] });
+  }
+  return [...choicesByKey.values()];
+}
+
+/** Returns, by field name, a choice { value, segments } or a list of choices. */
+function chooseFields(segments) {
+  const neighborsBySegment = findNeighbors(segments);
+  const textSegments = filterByKind(segments, 'text');
+  const websiteSegments = filterByKind(segments, 'website');
+  const emails = groupByValue(filterByKind(segments, 'email'), String);
+  const website = chooseWebsite(websiteSegments, getValues(emails));
+  const address = findAddress(textSegments, neighborsBySegment);
+  const addressSegments = [...address.segments, ...address.otherSegments];
+  const card = createCardContext({
+    segments,
+    freeSegments: textSegments.filter((segment) => !addressSegments.includes(segment)),
+    neighborsBySegment,
+    emails: getValues(emails),
+    websites: getValues(websiteSegments),
+  });
+  return {
+    ...chooseIdentity(card),
+    phones: groupByValue(filterByKind(segments, 'phone'), extractDigits),
+    emails,
+    website: { value: website?.value ?? '', segments: website ? [website] : [] },
+    socials: groupByValue(filterByKind(segments, 'social'), JSON.stringify),
+    address,
   };
-  return { fields, doubtfulFields: [], lineFields };
+}
+
+/**
+ * Assigns recognized lines, [{ text, box, confidence }] in any order, to contact fields.
+ * Returns `fields`, the form paths of `doubtfulFields`, and `lineFields`: for each input line the
+ * name of the field that uses it, or null.
+ */
+export function classifyLines(lines) {
+  const lineSegments = createSegments(lines);
+  const segments = splitValues(lineSegments);
+  const choices = chooseFields(segments);
+  const fields = {};
+  const lineFields = lines.map(() => null);
+  const usedSegments = new Set();
+  for (const [fieldName, choice] of Object.entries(choices)) {
+    fields[fieldName] = Array.isArray(choice) ? getValues(choice) : choice.value;
+    for (const segment of [choice].flat().flatMap((item) => item.segments)) {
+      usedSegments.add(segment);
+      segment.lineIndexes.forEach((index) => (lineFields[index] ??= fieldName));
+    }
+  }
+  const unusedSegments = segments.filter((segment) => !usedSegments.has(segment));
+  fields.notes = formatNotes(unusedSegments, choices.fullName);
+  fields.rawText = lineSegments.map(({ text }) => text).join('\n');
+  return { fields, doubtfulFields: listDoubtfulFields(choices, segments), lineFields };
 }

@@ -1,0 +1,169 @@
+import { getAddressSignals } from './addressSignals';
+import { formatAddress } from './formatAddress';
+import { getHorizontalGap, getSizeRatio, getVerticalGap, groupIntoRows, isAligned } from './layout';
+import { hasLegalForm, hasRole, isGivenName } from './lexicon';
+import { isSameLine } from './segments';
+
+const MIN_SEED_SCORE = 2.5;
+const MIN_MEMBER_SCORE = 1;
+const MIN_ADDRESS_SCORE = 3;
+const MIN_CERTAIN_SCORE = 6;
+const MAX_LINE_GAP_LINES = 1.2;
+const MAX_TIGHT_LINE_GAP_LINES = 0.5;
+const MAX_ROW_GAP_LINES = 1.6;
+const MAX_SIZE_RATIO = 1.7;
+const MAX_TIGHT_SIZE_RATIO = 1.3;
+const DIRECTIONS = ['right', 'below', 'left', 'above'];
+
+function isAdjacent(segment, neighbor, direction) {
+  if (isSameLine(segment, neighbor)) return true;
+  if (getSizeRatio(segment, neighbor) > MAX_SIZE_RATIO) return false;
+  return direction === 'left' || direction === 'right'
+    ? getHorizontalGap(segment, neighbor) < MAX_ROW_GAP_LINES
+    : getVerticalGap(segment, neighbor) < MAX_LINE_GAP_LINES;
+}
+
+/** Whether `neighbor`, found in `direction` from the address line `segment`, continues it. */
+function continuesAddress(segment, neighbor, direction, { getSignals, neighborsBySegment }) {
+  const signals = getSignals(neighbor);
+  if (!signals || signals.score < -1 || !isAdjacent(segment, neighbor, direction)) return false;
+  if (signals.score >= MIN_SEED_SCORE) return true;
+  const isForward = direction === 'right' || direction === 'below';
+  if (!isForward && segment.hasAddressLabel) return false;
+  if (!signals.hasNumber && (hasRole(neighbor) || hasLegalForm(neighbor))) return false;
+  const isTight =
+    isSameLine(segment, neighbor) ||
+    (getVerticalGap(segment, neighbor) < MAX_TIGHT_LINE_GAP_LINES &&
+      getSizeRatio(segment, neighbor) < MAX_TIGHT_SIZE_RATIO &&
+      isAligned(segment, neighbor));
+  const next = neighborsBySegment.get(neighbor)[direction];
+  const isEnclosed =
+    getSignals(next)?.score >= MIN_SEED_SCORE && isAdjacent(neighbor, next, direction);
+  const { hasPostcode, hasCountry } = getSignals(segment);
+  if (isForward) {
+    const isComplete = hasPostcode || hasCountry;
+    if (signals.score >= MIN_MEMBER_SCORE)
+      return (
+        !isComplete ||
+        !isGivenName(neighbor.words[0]) ||
+        neighbor.words.length === 1 ||
+        signals.score > MIN_MEMBER_SCORE
+      );
+    return isTight && (segment.text.endsWith(',') || (isEnclosed && !isComplete));
+  }
+  if (signals.score < MIN_MEMBER_SCORE) {
+    return (
+      isTight &&
+      signals.score >= 0 &&
+      (neighbor.text.endsWith(',') || (isEnclosed && !getSignals(next).hasPostcode))
+    );
+  }
+  return (
+    signals.hasNumber || (isTight && (signals.hasLocality || signals.score > MIN_MEMBER_SCORE))
+  );
+}
+
+/** Collects the address lines that are connected to `seed`, in reading order. */
+function growBlock(seed, context) {
+  const block = new Set([seed]);
+  for (const segment of block) {
+    for (const direction of DIRECTIONS) {
+      const neighbor = context.neighborsBySegment.get(segment)[direction];
+      if (neighbor && continuesAddress(segment, neighbor, direction, context)) block.add(neighbor);
+    }
+  }
+  return groupIntoRows([...block]).flat();
+}
+
+/** A block lists another office where a street or a label follows a complete address. */
+function splitOffices(block, getSignals) {
+  const hasSignal = (segments, name) => segments.some((segment) => getSignals(segment)[name]);
+  const isComplete = (segments) =>
+    hasSignal(segments, 'hasPostcode') && hasSignal(segments, 'hasStreet');
+  const index = block.findIndex((segment, position) => {
+    if (position === 0) return false;
+    const signals = getSignals(segment);
+    if (segment.hasAddressLabel) return true;
+    if (signals.isCjkAddress !== getSignals(block[position - 1]).isCjkAddress) {
+      return signals.hasStreet && hasSignal(block.slice(0, position), 'hasStreet');
+    }
+    const startsAddress = signals.hasStreet || signals.hasNumber || signals.hasLocality;
+    return (
+      startsAddress && isComplete(block.slice(0, position)) && isComplete(block.slice(position))
+    );
+  });
+  if (index === -1) return [block];
+  return [block.slice(0, index), ...splitOffices(block.slice(index), getSignals)];
+}
+
+function describeOffice(segments, getSignals) {
+  const signals = segments.map(getSignals);
+  const hasSignal = (name) => signals.some((signal) => signal[name]);
+  return {
+    segments,
+    score: signals.reduce((total, { score }) => total + score, 0),
+    hasStreet: hasSignal('hasStreet'),
+    hasPostcode: hasSignal('hasPostcode'),
+    hasTown: hasSignal('hasPostcode') || hasSignal('hasPlace') || hasSignal('hasCountry'),
+    isCjk: hasSignal('isCjkAddress'),
+  };
+}
+
+const getCompleteness = ({ hasStreet, hasTown, isCjk, score }) =>
+  Number(hasStreet) + Number(hasTown) + Number(score >= MIN_CERTAIN_SCORE) - 0.5 * isCjk;
+
+/**
+ * Returns { value, segments, isDoubtful, otherSegments } for the first complete address.
+ * `otherSegments` holds the lines of further offices. `value` is '' when the card has no address.
+ */
+export function findAddress(textSegments, neighborsBySegment) {
+  const signalsBySegment = new Map(
+    textSegments.map((segment) => [segment, getAddressSignals(segment)]),
+  );
+  const getSignals = (segment) => signalsBySegment.get(segment);
+  const offices = [];
+  const usedSegments = new Set();
+  for (const seed of textSegments) {
+    if (usedSegments.has(seed) || getSignals(seed).score < MIN_SEED_SCORE) continue;
+    const block = growBlock(seed, { getSignals, neighborsBySegment }).filter(
+      (segment) => !usedSegments.has(segment),
+    );
+    block.forEach((segment) => usedSegments.add(segment));
+    offices.push(
+      ...splitOffices(block, getSignals).map((segments) => describeOffice(segments, getSignals)),
+    );
+  }
+  const [best, ...others] = [...offices].sort(
+    (first, second) => getCompleteness(second) - getCompleteness(first),
+  );
+  if (!best) return { value: '', segments: [], isDoubtful: false, otherSegments: [] };
+  // The street and the town of one address may be set apart.
+  const missingPart = others.find((other) =>
+    best.hasStreet
+      ? !best.hasPostcode && other.hasPostcode && !other.hasStreet
+      : other.hasStreet && !other.hasPostcode,
+  );
+  const parts = [best, missingPart ?? []]
+    .flat()
+    .sort((first, second) => second.hasStreet - first.hasStreet);
+  const address = describeOffice(
+    parts.flatMap(({ segments }) => segments),
+    getSignals,
+  );
+  if (address.score < MIN_ADDRESS_SCORE && !address.hasTown) {
+    return { value: '', segments: [], isDoubtful: false, otherSegments: [] };
+  }
+  const otherOffices = others.filter(
+    (other) => other !== missingPart && other.score >= MIN_CERTAIN_SCORE,
+  );
+  return {
+    value: formatAddress(address.segments),
+    segments: address.segments,
+    isDoubtful:
+      address.score < MIN_CERTAIN_SCORE ||
+      !address.hasTown ||
+      Boolean(missingPart) ||
+      otherOffices.length > 0,
+    otherSegments: otherOffices.flatMap(({ segments }) => segments),
+  };
+}

@@ -1,0 +1,118 @@
+import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
+import { endsWithIdentifierLabel } from './phoneLabels';
+import {
+  AMBIGUOUS_STREET_WORDS,
+  CJK_ADDRESS_PATTERN,
+  LOCALITY_WORDS,
+  STREET_SUFFIX_PATTERN,
+  STREET_WORDS,
+  UNIT_WORDS,
+} from './vocabulary/addressWords';
+import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
+import { SLOGAN_WORDS } from './vocabulary/functionWords';
+import { COUNTRIES, REGION_CODES } from './vocabulary/places';
+import { countMatches, hasTerm, listTerms, splitWords } from './words';
+
+const POSTCODE_PATTERN = new RegExp(
+  [
+    String.raw`\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b`, // United Kingdom
+    String.raw`\b[A-Z]\d[A-Z][ -]?\d[A-Z]\d\b`, // Canada
+    String.raw`\b[A-Z]\d\d [A-Z][A-Z\d]{3}\b`, // Ireland
+    String.raw`\b\d{4} ?(?!N[EW]|S[EW])[A-Z]{2},? [A-Z']`, // Netherlands
+    String.raw`(?<![\d-])(?:\d\d-\d{3}|\d{4}-\d{3}|\d{3}-\d{4})(?![\d-])`, // Poland, Portugal, Japan
+    String.raw`(?<!\d)\d{3} \d{2,3}(?!\d)`, // Sweden, Czechia, India
+    String.raw`(?<!\d)\d{5,6}(?!\d)`,
+    String.raw`\b[A-Z]{1,2}-\d{4}\b`,
+  ].join('|'),
+);
+const FOUR_DIGIT_POSTCODE_PATTERN =
+  /(?:^|[,-] ?)\d{4} ?\p{Lu}\p{L}|\p{L}[ ,-]+\d{4}(?:[.,]|$| \p{Lu})/u;
+const BOX_NUMBER_PATTERN = /(?:box|postfach|postbus|b\.?p\.?|cs|suite)[ .:#]*\d[\d ]*/gi;
+const HOUSE_NUMBER_PATTERN =
+  /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,|$)|#\d/iu;
+const TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b24 ?[/x] ?7|\d ?%/i;
+const YEAR_PATTERN = /\b(?:since|est|estd|established|seit|depuis|desde|dal|sinds|iso)\W+\d{4}/i;
+const MIN_CJK_ADDRESS_WORD_COUNT = 2;
+const ABBREVIATED_PLACE_PATTERN =
+  /\p{L}{2}(?:, ?| ?[-/] ?)([A-Z])\.?([A-Z]{1,2})\b|\b([A-Z]{2,3})[.,]? ?\d{4,5}\b/u;
+
+function hasStreetWord({ words, terms }) {
+  return hasTerm(terms, STREET_WORDS) || words.some((word) => STREET_SUFFIX_PATTERN.test(word));
+}
+
+/** A number that starts a street, as in "12500 Mill Road", is a house number. */
+function removeHouseNumber(text) {
+  const match = /^\d{4,5} ?([^,\d]*)/.exec(text);
+  if (!match) return text;
+  const terms = listTerms(splitWords(match[1]));
+  const isStreet = hasTerm(terms, STREET_WORDS) || hasTerm(terms.slice(1), AMBIGUOUS_STREET_WORDS);
+  return isStreet && !terms.includes('cedex') ? text.replace(/^\d+/, '') : text;
+}
+
+function hasRegionCode(text) {
+  const match = ABBREVIATED_PLACE_PATTERN.exec(text);
+  return Boolean(match) && REGION_CODES.has(match.slice(1).join('').toLowerCase());
+}
+
+/** Returns whether `segment` is something else that holds numbers or place names. */
+function getPenalty(segment, hasNumber) {
+  const { text, terms } = segment;
+  if (TIME_PATTERN.test(text) || YEAR_PATTERN.test(text)) return 6;
+  const isIdentifier = endsWithIdentifierLabel(/^\D*/.exec(text)[0]);
+  if (
+    hasNumber &&
+    isIdentifier &&
+    !/box|post|b\.?p|c\.?e?p|zip|pin|plz|apartado|[邮郵〒]/i.test(text)
+  ) {
+    return hasStreetWord(segment) ? 0 : 6;
+  }
+  if (hasNumber) return hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
+  if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;
+  if (hasLegalForm(segment) && !hasRegionCode(text)) return 2.5;
+  return Number(hasOrganizationWord(segment)) + 1.5 * hasTerm(terms, SLOGAN_WORDS);
+}
+
+/** Returns the address features of `segment` and a `score` that sums their weights. */
+export function getAddressSignals(segment) {
+  const { text, terms } = segment;
+  const hasNumber = /\d/.test(text);
+  const isCjkAddress =
+    hasNumber && countMatches(text, CJK_ADDRESS_PATTERN) >= MIN_CJK_ADDRESS_WORD_COUNT;
+  const hasAmbiguousStreet = hasTerm(terms, AMBIGUOUS_STREET_WORDS);
+  const hasStreet = hasStreetWord(segment) || (hasAmbiguousStreet && hasNumber) || isCjkAddress;
+  const hasCountry = hasTerm(terms, COUNTRIES);
+  const hasRegion = hasRegionCode(text);
+  const hasPlace = hasRegion || terms.some(isPlace);
+  const postcodeText = removeHouseNumber(text).replace(BOX_NUMBER_PATTERN, '');
+  const hasPostcode =
+    POSTCODE_PATTERN.test(postcodeText) ||
+    ((hasPlace || hasCountry) && FOUR_DIGIT_POSTCODE_PATTERN.test(postcodeText));
+  const hasUnit = hasNumber
+    ? hasTerm(terms, UNIT_WORDS) || /\d\/?F\b/.test(text)
+    : terms.includes('floor');
+  const hasLocality = hasTerm(terms, LOCALITY_WORDS);
+  const hasHouseNumber = HOUSE_NUMBER_PATTERN.test(text);
+  const score =
+    2.5 * hasStreet +
+    2.5 * hasPostcode +
+    2 * isCjkAddress +
+    1.5 * hasUnit +
+    1.5 * hasCountry +
+    1.5 * Boolean(segment.hasAddressLabel) +
+    1.25 * hasHouseNumber +
+    Number(hasPlace) +
+    Number(hasRegion) +
+    Number(hasLocality || (hasAmbiguousStreet && !hasStreet)) +
+    0.5 * text.includes(',') -
+    getPenalty(segment, hasNumber);
+  return {
+    hasNumber,
+    hasStreet,
+    hasPostcode,
+    hasPlace,
+    hasCountry,
+    hasLocality,
+    isCjkAddress,
+    score,
+  };
+}

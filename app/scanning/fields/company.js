@@ -1,0 +1,153 @@
+import { distance } from 'fastest-levenshtein';
+import { getHorizontalGap, getSizeRatio, getVerticalGap, isSameRow } from './layout';
+import {
+  hasDepartmentWord,
+  hasLegalForm,
+  hasOrganizationWord,
+  hasRole,
+  isCommonWord,
+  isOrganizationWord,
+} from './lexicon';
+import { isSameLine } from './segments';
+import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
+import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
+import { FINAL_LEGAL_FORMS, LEGAL_FORMS } from './vocabulary/organizations';
+import { CJK_PATTERN, countMatches, hasTerm, isLowercase, listTerms } from './words';
+
+const BASE_SCORE = -0.5;
+const DOMAIN_FALLBACK_SCORE = 0.6;
+const MAX_LINE_COUNT = 3;
+const MAX_LINE_GAP_LINES = 0.9;
+const MAX_WORD_GAP_LINES = 1.5;
+const MAX_EQUAL_SIZE_RATIO = 1.25;
+const MAX_USUAL_WORD_COUNT = 5;
+const MIN_STEM_PART_LENGTH = 3;
+
+const isLegalWord = (word) =>
+  LEGAL_FORMS.has(word) || FINAL_LEGAL_FORMS.has(word) || word === 'private' || word.length === 1;
+const isGenericWord = (word) =>
+  isLegalWord(word) || isOrganizationWord(word) || CONNECTORS.has(word);
+const capitalize = (word) => word.replace(/^./, (letter) => letter.toUpperCase());
+
+/** Scores how well `words` spell a domain stem, in full, in part or by initials. */
+function scoreStemMatch(words, hyphenatedStem) {
+  const stem = hyphenatedStem.replace(/-/g, '');
+  const coreWords = words.filter((word) => word.length === 1 || !isLegalWord(word));
+  const compactText = coreWords.join('');
+  if (compactText.length < 2) return 0;
+  if (compactText === stem || words.join('') === stem) return 4.5;
+  if (stem.length > 4 && distance(compactText, stem) <= stem.length / 5) return 4;
+  const initials = words
+    .filter((word) => !CONNECTORS.has(word))
+    .map((word) => word[0])
+    .join('');
+  if (stem.length > 1 && initials.startsWith(stem)) return 3.5;
+  if (compactText.startsWith(stem)) return 3.5;
+  if (stem.startsWith(compactText) || (stem.length > 3 && compactText.includes(stem))) return 3;
+  if (initials.length > 2 && stem.startsWith(initials)) return 2.5;
+  const isInStem = (word) =>
+    word.length >= MIN_STEM_PART_LENGTH &&
+    (isGenericWord(word) || isCommonWord(word) ? stem.startsWith(word) : stem.includes(word));
+  return coreWords.some(isInStem) ? 2.5 : 0;
+}
+
+/** Scores whether `next` continues the name that `segment` starts; negative when it does not. */
+function scoreJoin(segment, next) {
+  if (CJK_PATTERN.test(segment.text) !== CJK_PATTERN.test(next.text)) return -5;
+  if (next.words.every(isLegalWord)) return 1.5;
+  if (
+    hasLegalForm(segment) ||
+    hasRole(next) ||
+    hasRole(segment) ||
+    hasDepartmentWord(segment) ||
+    hasDepartmentWord(next)
+  )
+    return -5;
+  // A logo above the full name repeats it.
+  if (next.words.join('').includes(segment.words.join(''))) return -5;
+  const isOpen =
+    /[&+]$/.test(segment.text) ||
+    CONNECTORS.has(segment.words.at(-1)) ||
+    /^(?:&|of\b)/i.test(next.text);
+  if (isOpen) return 1.5;
+  if (next.words.every(isGenericWord) || segment.words.every(isGenericWord)) return 0.75;
+  const isEqualSize = getSizeRatio(segment, next) < MAX_EQUAL_SIZE_RATIO;
+  if (isEqualSize && segment.words.length <= 2 && next.words.length <= 2) return 0.25;
+  const isDescriptor =
+    next.words.length <= 3 && next.words.every((word) => isGenericWord(word) || isCommonWord(word));
+  return isDescriptor && segment.words.length <= 2 ? -0.25 : -3;
+}
+
+function scoreCompany(segments, card) {
+  const text = segments.map((segment) => segment.text).join(' ');
+  const words = segments.flatMap((segment) => segment.words);
+  const phrase = { text, words, terms: listTerms(words) };
+  const isLegalName = hasLegalForm(phrase);
+  const stemScore = Math.max(
+    0,
+    ...card.stems.map((stem) => scoreStemMatch(words, stem)),
+    ...card.providerLocalParts.map((localPart) => 0.6 * scoreStemMatch(words, localPart)),
+  );
+  const isGeneric = words.every(isGenericWord);
+  const evidence =
+    4 * isLegalName +
+    (isLegalName ? 1 : 2) * hasOrganizationWord(phrase) +
+    stemScore +
+    Math.max(...segments.map(card.scoreSize));
+  const penalty =
+    (words.every(isLegalWord) ? 6 : 2 * isGeneric) +
+    3 * hasTerm(phrase.terms, SLOGAN_WORDS) +
+    2.5 * hasDepartmentWord(phrase) +
+    (isLegalName ? 0.5 : 2) * hasRole(phrase) +
+    2 * (/\d{3}|[:!?@]/.test(text) || (/\d/.test(text) && hasTerm(words, SCHEDULE_WORDS))) +
+    Math.max(0, countMatches(text, /,/g) - isLegalName) +
+    (isLegalName ? 0.2 : 0.6) * Math.max(0, words.length - MAX_USUAL_WORD_COUNT) +
+    Number(words.length > 2 && isLowercase(text.slice(1))) +
+    2 * (words.join('').length < 3) +
+    1.5 * CJK_PATTERN.test(text) +
+    3 * (1 - Math.min(...segments.map(({ confidence }) => confidence)));
+  return { score: BASE_SCORE + evidence - penalty, stemScore };
+}
+
+function listChains(segments, joinScore, card) {
+  const chains = [{ segments, joinScore }];
+  if (segments.length === MAX_LINE_COUNT) return chains;
+  const last = segments.at(-1);
+  const { below, right } = card.getFreeNeighbors(last);
+  for (const next of [below, right]) {
+    if (!next || isSameLine(last, next)) continue;
+    const isNear = isSameRow(last, next)
+      ? getHorizontalGap(last, next) < MAX_WORD_GAP_LINES
+      : getVerticalGap(last, next) < MAX_LINE_GAP_LINES;
+    if (isNear)
+      chains.push(...listChains([...segments, next], joinScore + scoreJoin(last, next), card));
+  }
+  return chains;
+}
+
+function formatCompany(segments) {
+  return segments
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/^(?:\p{L} ){3,}\p{L}\b/u, (letters) => letters.replace(/ /g, ''))
+    .replace(/(?<=\p{L}[,.])(?=(?:Ltd|LTD|Inc|INC|LLC)\b)/gu, ' ')
+    .replace(/[ ,:-]+$/, '');
+}
+
+/** Returns scored { value, segments, score } candidates, including the domain stem. */
+export function listCompanyCandidates(card) {
+  const printedCandidates = card.freeSegments
+    .flatMap((segment) => listChains([segment], 0, card))
+    .filter(({ joinScore }) => joinScore > -4)
+    .map(({ segments, joinScore }) => {
+      const { score, stemScore } = scoreCompany(segments, card);
+      return { value: formatCompany(segments), segments, score: score + joinScore, stemScore };
+    });
+  const domainCandidates = card.stems.slice(0, 1).map((stem) => ({
+    value: stem.split('-').map(capitalize).join(' '),
+    segments: [],
+    score: DOMAIN_FALLBACK_SCORE,
+    stem,
+  }));
+  return [...printedCandidates, ...domainCandidates];
+}

@@ -1,0 +1,83 @@
+import { listCompanyCandidates } from './company';
+import { listNameCandidates } from './fullName';
+import { listTitleCandidates } from './jobTitle';
+import { getHorizontalGap, getVerticalGap, isSameRow } from './layout';
+
+const MAX_CANDIDATE_COUNT = 5;
+const MAX_TITLE_GAP_LINES = 2;
+const MAX_TITLE_ROW_GAP_LINES = 3;
+const MIN_NAME_SCORE_FOR_UNKNOWN_ROLE = 2;
+const TITLE_WITHOUT_NAME_SCORE = -1.5;
+const EMPTY_CANDIDATE = { value: '', segments: [], score: 0 };
+const FIELD_NAMES = ['fullName', 'jobTitle', 'company'];
+
+const overlaps = (first, second) =>
+  first.segments.some((segment) => second.segments.includes(segment));
+
+function selectBest(candidates, minScore) {
+  const bestCandidates = candidates
+    .filter(({ score }) => score > minScore)
+    .sort((first, second) => second.score - first.score);
+  return [EMPTY_CANDIDATE, ...bestCandidates.slice(0, MAX_CANDIDATE_COUNT)];
+}
+
+/** A title is set next to its holder's name, usually directly below it. */
+function scoreTitlePosition(name, title, card) {
+  if (!title.value) return 0;
+  if (!name.value) return TITLE_WITHOUT_NAME_SCORE;
+  const [nameEnd, titleStart] = [name.segments.at(-1), title.segments[0]];
+  const isFirstBelow =
+    card.neighborsBySegment.get(nameEnd).below === titleStart ||
+    card.neighborsBySegment.get(titleStart).above === nameEnd;
+  const gapBelow = getVerticalGap(nameEnd, titleStart);
+  if (!title.hasRoleWord) {
+    const isSubtitle = isFirstBelow && gapBelow < 1 && titleStart.size < 1.1 * nameEnd.size;
+    return isSubtitle && name.score > MIN_NAME_SCORE_FOR_UNKNOWN_ROLE ? 2.5 : 0;
+  }
+  if (isFirstBelow && gapBelow < MAX_TITLE_GAP_LINES) return 3;
+  if (isSameRow(nameEnd, titleStart)) {
+    return getHorizontalGap(nameEnd, titleStart) < MAX_TITLE_ROW_GAP_LINES ? 2.5 : 0.5;
+  }
+  const gap = Math.min(gapBelow, getVerticalGap(name.segments[0], title.segments.at(-1)));
+  const sharesColumn = getHorizontalGap(nameEnd, titleStart) < 1;
+  return sharesColumn ? Math.max(0, 2 - 0.5 * Math.max(0, gap)) : 0;
+}
+
+/** A personal domain names no company. */
+function scoreCompanyWithName(company, name) {
+  const isPersonalDomain =
+    company.stem && name.words?.some((word) => word.length > 2 && company.stem.includes(word));
+  return isPersonalDomain ? -company.score - 1 : 0;
+}
+
+/**
+ * Chooses the name, title and company together, because they compete for the same lines.
+ * Each result has a `margin`: its lead over the best assignment with another value for that field.
+ */
+export function chooseIdentity(card) {
+  const names = selectBest(listNameCandidates(card), -3);
+  const allTitles = listTitleCandidates(card);
+  const companies = selectBest(listCompanyCandidates(card), 0);
+  const assignments = [];
+  for (const fullName of names) {
+    const titles = allTitles.map((title) => ({
+      ...title,
+      score: title.score + scoreTitlePosition(fullName, title, card),
+    }));
+    for (const jobTitle of selectBest(titles, 0)) {
+      if (overlaps(fullName, jobTitle)) continue;
+      for (const company of companies) {
+        if (overlaps(company, fullName) || overlaps(company, jobTitle)) continue;
+        const score =
+          fullName.score + jobTitle.score + company.score + scoreCompanyWithName(company, fullName);
+        assignments.push({ fullName, jobTitle, company, score });
+      }
+    }
+  }
+  const [best, ...others] = assignments.sort((first, second) => second.score - first.score);
+  const describeField = (fieldName) => {
+    const runnerUp = others.find((other) => other[fieldName].value !== best[fieldName].value);
+    return [fieldName, { ...best[fieldName], margin: best.score - (runnerUp?.score ?? -Infinity) }];
+  };
+  return Object.fromEntries(FIELD_NAMES.map(describeField));
+}

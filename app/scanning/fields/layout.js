@@ -1,0 +1,115 @@
+const MIN_ROW_OVERLAP_RATIO = 0.5;
+const ALIGNMENT_TOLERANCE_LINES = 1.2;
+const MIN_COLUMN_GAP_LINES = 2;
+
+const getRight = ({ box }) => box.x + box.width;
+const getBottom = ({ box }) => box.y + box.height;
+const getCenterX = ({ box }) => box.x + box.width / 2;
+const getCenterY = ({ box }) => box.y + box.height / 2;
+const getLineHeight = (first, second) => Math.max(1, Math.min(first.box.height, second.box.height));
+
+export function isSameRow(first, second) {
+  const overlap =
+    Math.min(getBottom(first), getBottom(second)) - Math.max(first.box.y, second.box.y);
+  return overlap > MIN_ROW_OVERLAP_RATIO * getLineHeight(first, second);
+}
+
+/** Returns the distance in line heights; negative when the boxes overlap horizontally. */
+export function getHorizontalGap(first, second) {
+  const gap = Math.max(first.box.x, second.box.x) - Math.min(getRight(first), getRight(second));
+  return gap / getLineHeight(first, second);
+}
+
+/** Returns the distance in line heights; negative when the boxes overlap vertically. */
+export function getVerticalGap(first, second) {
+  const gap = Math.max(first.box.y, second.box.y) - Math.min(getBottom(first), getBottom(second));
+  return gap / getLineHeight(first, second);
+}
+
+/** Whether the left edges, the right edges or the centers line up. */
+export function isAligned(first, second) {
+  const offset = Math.min(
+    Math.abs(first.box.x - second.box.x),
+    Math.abs(getRight(first) - getRight(second)),
+    Math.abs(getCenterX(first) - getCenterX(second)),
+  );
+  return offset < ALIGNMENT_TOLERANCE_LINES * getLineHeight(first, second);
+}
+
+/** Returns the larger text size divided by the smaller. */
+export function getSizeRatio(first, second) {
+  return Math.max(first.size, second.size) / Math.min(first.size, second.size);
+}
+
+/**
+ * Returns a Map from each segment to its nearest { above, below, left, right } segments.
+ * Vertical neighbors share a column; a direction with no neighbor is undefined.
+ */
+export function findNeighbors(segments) {
+  const neighborsBySegment = new Map(segments.map((segment) => [segment, {}]));
+  const keepNearest = (segment, direction, other, getGap) => {
+    const neighbors = neighborsBySegment.get(segment);
+    const current = neighbors[direction];
+    if (!current || getGap(other) < getGap(current)) neighbors[direction] = other;
+  };
+  segments.forEach((first, index) => {
+    for (const second of segments.slice(index + 1)) {
+      if (isSameRow(first, second)) {
+        const [left, right] = first.box.x <= second.box.x ? [first, second] : [second, first];
+        keepNearest(left, 'right', right, (other) => other.box.x);
+        keepNearest(right, 'left', left, (other) => -getRight(other));
+      } else if (getHorizontalGap(first, second) < 0) {
+        const isFirstAbove = getCenterY(first) < getCenterY(second);
+        const [upper, lower] = isFirstAbove ? [first, second] : [second, first];
+        keepNearest(upper, 'below', lower, getCenterY);
+        keepNearest(lower, 'above', upper, (other) => -getCenterY(other));
+      }
+    }
+  });
+  return neighborsBySegment;
+}
+
+/** Returns rows from top to bottom, each sorted from left to right. */
+export function groupIntoRows(items) {
+  const rows = [];
+  for (const item of [...items].sort((first, second) => getCenterY(first) - getCenterY(second))) {
+    const row = rows.at(-1);
+    if (row?.every((other) => isSameRow(other, item))) row.push(item);
+    else rows.push([item]);
+  }
+  return rows.map((row) => row.sort((first, second) => first.box.x - second.box.x));
+}
+
+function findWidestGap(items, getStart, getEnd) {
+  const sortedItems = [...items].sort((first, second) => getStart(first) - getStart(second));
+  let widestGap = { length: -Infinity };
+  let end = getEnd(sortedItems[0]);
+  for (let index = 1; index < sortedItems.length; index += 1) {
+    const length = getStart(sortedItems[index]) - end;
+    if (length > widestGap.length) {
+      widestGap = { length, parts: [sortedItems.slice(0, index), sortedItems.slice(index)] };
+    }
+    end = Math.max(end, getEnd(sortedItems[index]));
+  }
+  return widestGap;
+}
+
+/** Orders by recursive XY-cut, so that a column is read to its end before the next one. */
+export function sortInReadingOrder(items) {
+  const rows = groupIntoRows(items);
+  if (rows.length <= 1) return rows.flat();
+  const rowGap = findWidestGap(items, ({ box }) => box.y, getBottom);
+  const columnGap = findWidestGap(items, ({ box }) => box.x, getRight);
+  const lineHeight = Math.min(...items.map(({ box }) => box.height));
+  if (columnGap.length > Math.max(rowGap.length, MIN_COLUMN_GAP_LINES * lineHeight)) {
+    return columnGap.parts.flatMap(sortInReadingOrder);
+  }
+  return rowGap.length > 0 ? rowGap.parts.flatMap(sortInReadingOrder) : rows.flat();
+}
+
+export function getBoundingBox(items) {
+  const x = Math.min(...items.map(({ box }) => box.x));
+  const y = Math.min(...items.map(({ box }) => box.y));
+  const width = Math.max(...items.map(getRight)) - x;
+  return { x, y, width, height: Math.max(...items.map(getBottom)) - y };
+}

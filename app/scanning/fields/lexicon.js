@@ -1,0 +1,85 @@
+import { createTermSet } from './vocabulary/createTermSet';
+import { ENGLISH_WORD_TERMS } from './vocabulary/generated/englishWords';
+import { GIVEN_NAME_TERMS } from './vocabulary/generated/givenNames';
+import { PLACE_TERMS } from './vocabulary/generated/places';
+import { SURNAME_TERMS } from './vocabulary/generated/surnames';
+import { ASIAN_GIVEN_NAMES, ASIAN_SURNAMES } from './vocabulary/nameAffixes';
+import {
+  CJK_ORGANIZATION_PATTERN,
+  FINAL_LEGAL_FORMS,
+  INITIAL_LEGAL_FORMS,
+  LEGAL_FORMS,
+  ORGANIZATION_SUFFIX_PATTERN,
+  ORGANIZATION_WORDS,
+  TRADE_WORDS,
+} from './vocabulary/organizations';
+import { PLACES } from './vocabulary/places';
+import {
+  CJK_DEPARTMENT_PATTERN,
+  CJK_ROLE_PATTERN,
+  DEPARTMENT_WORDS,
+  ROLES,
+  ROLE_MODIFIERS,
+  ROLE_SUFFIX_PATTERN,
+} from './vocabulary/roles';
+import { endsWithTerm, hasTerm, startsWithTerm } from './words';
+
+/** The generated lists are parsed on first use, which keeps them out of the app's start time. */
+function createLookup(generatedTerms, additionalTermSet) {
+  let termSet;
+  return (term) => {
+    termSet ??= createTermSet(generatedTerms);
+    return termSet.has(term) || additionalTermSet.has(term);
+  };
+}
+
+export const isGivenName = createLookup(GIVEN_NAME_TERMS, ASIAN_GIVEN_NAMES);
+export const isSurname = createLookup(SURNAME_TERMS, ASIAN_SURNAMES);
+export const isPlace = createLookup(PLACE_TERMS, PLACES);
+const isDictionaryWord = createLookup(ENGLISH_WORD_TERMS, TRADE_WORDS);
+
+export function isPersonalName(word) {
+  return isGivenName(word) || isSurname(word);
+}
+
+export function isRoleWord(word) {
+  return ROLES.has(word) || ROLE_SUFFIX_PATTERN.test(word);
+}
+
+export function isOrganizationWord(word) {
+  return ORGANIZATION_WORDS.has(word) || ORGANIZATION_SUFFIX_PATTERN.test(word);
+}
+
+/** Whether `word` is ordinary vocabulary. It may be a name as well, as "baker" is. */
+export function isCommonWord(word) {
+  return (
+    isDictionaryWord(word) ||
+    ROLE_MODIFIERS.has(word) ||
+    isOrganizationWord(word) ||
+    isRoleWord(word)
+  );
+}
+
+export function hasRole({ text, words, terms }) {
+  return hasTerm(terms, ROLES) || words.some(isRoleWord) || CJK_ROLE_PATTERN.test(text);
+}
+
+export function hasDepartmentWord({ text, terms }) {
+  return hasTerm(terms, DEPARTMENT_WORDS) || CJK_DEPARTMENT_PATTERN.test(text);
+}
+
+export function hasOrganizationWord({ text, words, terms }) {
+  return (
+    hasTerm(terms, ORGANIZATION_WORDS) ||
+    words.some(isOrganizationWord) ||
+    CJK_ORGANIZATION_PATTERN.test(text)
+  );
+}
+
+export function hasLegalForm({ words, terms }) {
+  return (
+    hasTerm(terms, LEGAL_FORMS) ||
+    (words.length > 1 &&
+      (endsWithTerm(words, FINAL_LEGAL_FORMS) || startsWithTerm(words, INITIAL_LEGAL_FORMS)))
+  );
+}

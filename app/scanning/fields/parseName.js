@@ -1,0 +1,101 @@
+import { isGivenName, isPersonalName, isSurname } from './lexicon';
+import {
+  AMBIGUOUS_HONORIFICS,
+  HONORIFICS,
+  NAME_PARTICLES,
+  POST_NOMINALS,
+} from './vocabulary/nameAffixes';
+import { isUppercase, splitWords } from './words';
+
+const MIN_GLUED_PART_LENGTH = 3;
+const NAME_TOKEN_PATTERN = /^\p{L}[\p{L}\p{M}'’.-]*$/u;
+const NICKNAME_PATTERN = /^[("“]\p{L}+[)"”]$/u;
+const GENERATION_PATTERN = /^(?:jr|sr|ii|iii|iv)$/;
+
+const toKey = (token) => splitWords(token).join('');
+
+function isHonorific(token) {
+  const words = splitWords(token);
+  if (words.length === 0 || !words.every((word) => HONORIFICS.has(word))) return false;
+  return token.includes('.') || !AMBIGUOUS_HONORIFICS.has(words[0]);
+}
+
+/** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
+function isPostNominal(token, nameText) {
+  const key = toKey(token);
+  if (!POST_NOMINALS.has(key)) return false;
+  const looksAbbreviated = /\..|\p{Lu}.*\p{Lu}/u.test(token) && !isUppercase(nameText);
+  return looksAbbreviated || /\../.test(token) || (key.length > 2 && !isPersonalName(key));
+}
+
+/** Repairs digits and look-alike letters inside a word. */
+function repairToken(token) {
+  if (/^[\p{Lu}01l]{3,}$/u.test(token) && /\p{Lu}.*\p{Lu}/u.test(token)) {
+    return token.replace(/0/g, 'O').replace(/[1l]/g, 'I');
+  }
+  return token
+    .replace(/(?<=\p{L})0(?=\p{Ll})/gu, 'o')
+    .replace(/(?<=\p{Ll})[1I](?!\p{Lu}|\d)/gu, 'l');
+}
+
+/** Splits "JANEDOE" where an email's local part or the name lists show the boundary. */
+function splitGluedName(token, localPartWords) {
+  const key = toKey(token);
+  if (key.length !== token.length || isPersonalName(key)) return [token];
+  for (let index = key.length - MIN_GLUED_PART_LENGTH; index >= MIN_GLUED_PART_LENGTH; index -= 1) {
+    const [first, last] = [key.slice(0, index), key.slice(index)];
+    const isInEmail =
+      localPartWords.includes(first) && (localPartWords.includes(last) || isGivenName(first));
+    if (isInEmail || (isGivenName(first) && isSurname(last))) {
+      return [token.slice(0, index), token.slice(index)];
+    }
+  }
+  return [token];
+}
+
+function splitTokens(text) {
+  const isLetterSpaced = /^(?:\p{L} ){4}/u.test(text);
+  return (isLetterSpaced ? text.replace(/ /g, '') : text)
+    .replace(/(?<=\p{Ll}{2})(?<!\b(?:Mac|Van|Del|Fitz))(?=\p{Lu}[\p{L}.])/gu, ' ')
+    .replace(/(?<=\.)(?=\p{L}{3})(?!Tech|Com|Arch|Eng|Phil)/gu, ' ')
+    .split(' ')
+    .filter(Boolean);
+}
+
+/**
+ * Parses `text` as a person's name. Returns null when it cannot be one, otherwise
+ * { value, words, hasHonorific, hasPostNominal, hasInitial }, where `value` has no honorifics or
+ * degrees and `words` holds its folded words without initials and particles.
+ */
+export function parseName(text, localPartWords = []) {
+  const [nameText, ...suffixes] = text.replace(/[®™]|[,:-]+$/g, '').split(/ ?, ?| (?=\([^)]*\)$)/);
+  let tokens = splitTokens(nameText);
+  const tokenCount = tokens.length;
+  while (tokens.length > 1 && (isHonorific(tokens[0]) || /^\(FH\)$/.test(tokens[0])))
+    tokens.shift();
+  const hasHonorific = tokens.length < tokenCount;
+  let hasPostNominal = false;
+  while (tokens.length > 2 && isPostNominal(tokens.at(-1), tokens.slice(0, -1).join(' '))) {
+    tokens.pop();
+    hasPostNominal = true;
+  }
+  tokens = tokens.map(repairToken);
+  if (tokens.length === 1) tokens = splitGluedName(tokens[0], localPartWords);
+  const isValidToken = (token) => NAME_TOKEN_PATTERN.test(token) || NICKNAME_PATTERN.test(token);
+  if (tokens.length === 0 || !tokens.every(isValidToken)) return null;
+
+  let value = tokens.join(' ');
+  for (const suffix of suffixes) {
+    const key = toKey(suffix);
+    if (GENERATION_PATTERN.test(key)) value += `, ${suffix}`;
+    else if (POST_NOMINALS.has(key) || POST_NOMINALS.has(toKey(suffix.split(/[ (]/)[0])))
+      hasPostNominal = true;
+    else if (!/^\(?[A-Z][A-Za-z.]?[A-Z.-]{1,5}\)?$/.test(suffix) && !hasPostNominal) return null;
+  }
+  const allWords = tokens.flatMap((token) => splitWords(token.replace(/['’]/g, '')));
+  const isParticle = (word, index) =>
+    index > 0 && index < allWords.length - 1 && NAME_PARTICLES.has(word);
+  const words = allWords.filter((word, index) => word.length > 1 && !isParticle(word, index));
+  const hasInitial = tokens.some((token) => /^(?:\p{Lu}\.)+$|^\p{Lu}$/u.test(token));
+  return words.length > 0 ? { value, words, hasHonorific, hasPostNominal, hasInitial } : null;
+}

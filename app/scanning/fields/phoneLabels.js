@@ -1,0 +1,73 @@
+import { distance } from 'fastest-levenshtein';
+import { foldText } from '../../utils/text';
+import {
+  CJK_FAX_LABEL_PATTERN,
+  CJK_IDENTIFIER_LABEL_PATTERN,
+  CJK_PHONE_LABEL_PATTERN,
+  FAX_LABELS,
+  IDENTIFIER_LABELS,
+  LABEL_FILLERS,
+  PHONE_LABELS,
+} from './vocabulary/contactLabels';
+import { hasTerm, listTerms, splitWords } from './words';
+
+const MIN_MISREAD_LABEL_LENGTH = 5;
+const MAX_IDENTIFIER_LABEL_WORD_COUNT = 3;
+const LONG_PHONE_LABELS = ['phone', 'mobile', 'telephone', 'telefon', 'office', 'direct'];
+const LABEL_WORD_PATTERN = /[a-zÀ-ž]+(?:[01][a-z]+)?|[\u3040-\u9fff]+|\d+/gi;
+
+/** Returns 'phone', 'fax', 'filler' or null for one word. */
+function getLabelWordKind(text) {
+  const word = foldText(text).replace(/(?<=...)(?:no|nr|number)$/, '');
+  if (FAX_LABELS.has(word) || CJK_FAX_LABEL_PATTERN.test(word)) return 'fax';
+  if (PHONE_LABELS.has(word) || CJK_PHONE_LABEL_PATTERN.test(word)) return 'phone';
+  if (LABEL_FILLERS.has(word)) return 'filler';
+  const isMisread =
+    word.length >= MIN_MISREAD_LABEL_LENGTH &&
+    LONG_PHONE_LABELS.some((label) => distance(word, label) <= 1);
+  return isMisread || /^(?:tel|ph|phone)[il]?fax$/.test(word) ? 'phone' : null;
+}
+
+/** "Tel/Fax" marks a number that takes calls; "Office fax" marks one that does not. */
+function getLabelKind(labelText) {
+  const kinds = labelText.match(LABEL_WORD_PATTERN)?.map(getLabelWordKind) ?? [];
+  if (!kinds.includes('fax')) return kinds.includes('phone') ? 'phone' : null;
+  const isShared = kinds.includes('phone') && /[/&+,]|^\W*(?:tel|ph|t\b)/i.test(labelText);
+  return isShared ? 'phone' : 'fax';
+}
+
+function takeLabelWords(matches) {
+  const index = matches.findIndex((match) => !getLabelWordKind(match[0]));
+  return index === -1 ? matches : matches.slice(0, index);
+}
+
+/** Returns { kind, length } of the label that ends `text`; `kind` is 'phone', 'fax' or null. */
+export function readLabelBefore(text) {
+  const searchStart = /^.*\b[A-Z]\.[A-Z]\.? (?!$)/.exec(text)?.[0].length ?? 0;
+  const matches = [...text.matchAll(LABEL_WORD_PATTERN)].filter(
+    ({ index }) => index >= searchStart,
+  );
+  const labelText = text.slice(takeLabelWords(matches.reverse()).at(-1)?.index ?? text.length);
+  return { kind: getLabelKind(labelText), length: labelText.length };
+}
+
+/** Returns { kind, length } of the label that starts `text`. */
+export function readLabelAfter(text) {
+  const [firstPart] = text.split(/(?<=\p{L}.*)[|•·]/u);
+  const lastMatch = takeLabelWords([...firstPart.matchAll(LABEL_WORD_PATTERN)]).at(-1);
+  const length = lastMatch ? lastMatch.index + lastMatch[0].length : 0;
+  return { kind: getLabelKind(text.slice(0, length)), length };
+}
+
+/** Returns the kind of a `text` that is a label and nothing else, otherwise null. */
+export function getStandaloneLabelKind(text) {
+  const { kind, length } = readLabelAfter(text);
+  return /[\p{L}\d]/u.test(text.slice(length)) ? null : kind;
+}
+
+/** Whether `text` ends with the label of a tax, license, bank or post box number. */
+export function endsWithIdentifierLabel(text) {
+  const [tail] = /[^\d|•·]*$/.exec(text);
+  const words = splitWords(tail).slice(-MAX_IDENTIFIER_LABEL_WORD_COUNT);
+  return hasTerm(listTerms(words), IDENTIFIER_LABELS) || CJK_IDENTIFIER_LABEL_PATTERN.test(tail);
+}

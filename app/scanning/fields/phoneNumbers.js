@@ -1,0 +1,87 @@
+import { extractDigits } from '../../utils/text';
+
+const MIN_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 15;
+const MAX_NATIONAL_DIGIT_COUNT = 13;
+const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
+const NUMBER_RUN_PATTERN =
+  /(?:\(? ?\+ ?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|, ?(?=\d{3,4}\b(?![ -]?\d{3})))*\d/g;
+const EXTENSION_PATTERN =
+  /^[ ,]*\(?(?:ext(?:n|ension)?|x|ramal|poste|wew|int|dahili|anexo|转|轉|分机|分機|#)[.: ]*\d{1,5}\b\)?/i;
+const VANITY_NUMBER_PATTERN =
+  /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
+const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
+
+const countDigits = (text) => extractDigits(text).length;
+const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\d\d|\(0\)/g, ''));
+
+/** Replaces letters that resemble digits inside a number. The length is unchanged. */
+function restoreDigits(text) {
+  return text
+    .replace(/(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d\d)|(?<=\d\d)[Oo]\b|\bO(?=\d\d)/g, (letters) =>
+      '0'.repeat(letters.length),
+    )
+    .replace(/(?<=\d|\+)[lI](?=[ .-]?\d)/g, '1');
+}
+
+/** Returns the index of the separator between two numbers in `text`, or -1. */
+function findSeparatorIndex(text) {
+  const separatesNumbers = ({ index }) =>
+    countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
+    countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
+  const explicitSeparator = [...text.matchAll(/[/·•*]| - /g)].find(separatesNumbers);
+  if (explicitSeparator) return explicitSeparator.index;
+  if (countNationalDigits(text) <= MAX_NATIONAL_DIGIT_COUNT) return -1;
+  const getImbalance = ({ index }) =>
+    Math.abs(countNationalDigits(text.slice(0, index)) - countDigits(text.slice(index)));
+  const [mostEvenSeparator] = [...text.matchAll(/ |(?=\()/g)]
+    .filter(separatesNumbers)
+    .sort((first, second) => getImbalance(first) - getImbalance(second));
+  return mostEvenSeparator?.index ?? -1;
+}
+
+function splitRun(text, start) {
+  const index = findSeparatorIndex(text);
+  if (index !== -1) {
+    return [
+      ...splitRun(text.slice(0, index), start),
+      ...splitRun(text.slice(index), start + index),
+    ];
+  }
+  const match = /[+([\d].*\d/.exec(text);
+  return [{ start: start + match.index, value: match[0] }];
+}
+
+function formatNumber(text) {
+  const number = text
+    .replace(/\[/g, '(')
+    .replace(/]/g, ')')
+    .replace(/[·•*_]/g, ' ');
+  if (!number.includes(')')) return number.replace(/\(/g, '');
+  return number.includes('(') ? number : `(${number}`;
+}
+
+/** Returns { start, end, value } for each run of 7 to 15 digits, whatever its context. */
+export function findNumbers(text) {
+  const vanityMatch = VANITY_NUMBER_PATTERN.exec(text);
+  if (vanityMatch) {
+    const [value] = vanityMatch;
+    return [{ start: vanityMatch.index, end: vanityMatch.index + value.length, value }];
+  }
+  const numbers = [];
+  for (const match of restoreDigits(text).matchAll(NUMBER_RUN_PATTERN)) {
+    const run = match[0].trimStart();
+    const runStart = match.index + match[0].length - run.length;
+    const followsText = /\p{L}{2}[ ,-]*$/u.test(text.slice(0, runStart));
+    const postcodeLength = (followsText && LEADING_POSTCODE_PATTERN.exec(run)?.[0].length) || 0;
+    for (const { start, value } of splitRun(run.slice(postcodeLength), runStart + postcodeLength)) {
+      const digitCount = countDigits(value);
+      if (start < numbers.at(-1)?.end || digitCount < MIN_DIGIT_COUNT) continue;
+      if (digitCount > MAX_DIGIT_COUNT) continue;
+      const extension = EXTENSION_PATTERN.exec(text.slice(start + value.length))?.[0] ?? '';
+      const end = start + value.length + extension.length;
+      numbers.push({ start, end, value: formatNumber(value) + extension });
+    }
+  }
+  return numbers;
+}

@@ -1,0 +1,57 @@
+import { createTermSet } from './createTermSet';
+
+/** Words that mean a street or a post box and little else. */
+export const STREET_WORDS = createTermSet(`
+  street road rd avenue ave boulevard blvd lane ln parkway pkwy highway hwy freeway expressway
+  turnpike crescent broadway p_o_box po_box pobox post_box gpo private_bag locked_bag
+  strasse strabe str gasse allee platz postfach rue chemin impasse quai faubourg bd bld cedex
+  avenida avda calle carrera cra carretera ctra calzada camino paseo pasaje jiron apartado poligono
+  rambla carrer rua rodovia estrada travessa alameda praca caixa_postal viale piazza piazzale corso
+  vicolo strada contrada postbus ul ulica aleja aleje osiedle cad cd cadde caddesi sok sk sokak
+  sokagi mah mh mahallesi bulvari bulv blv postboks namesti ulice utca bulevardul calea
+  marg salai sarani gali jalan jl jln lorong persiaran lebuh soi thanon duong
+`);
+
+/** Street types that are also words or names, and need a number or another signal. */
+export const AMBIGUOUS_STREET_WORDS = createTermSet(`
+  st dr drive way court ct place pl square sq circle cir terrace ter trail loop row walk close mall
+  route rte pike alley path parade esplanade quay wharf mews grove gardens hill ring weg damm ufer
+  markt hof am an_der auf_der av avd cours bp cs cl cll paseo plaza pza largo via v_le p_zza laan
+  straat plein al os plac nam tr ut gate gata vei vej box pob cross main real
+`);
+
+/** Endings of compound street names, such as "Bahnhofstraße" and "Storgatan". */
+export const STREET_SUFFIX_PATTERN =
+  /...(?:strasse|strabe|str|gasse|allee|platz|weg|damm|ufer|chaussee|straat|laan|plein|gracht|kade|singel|dijk|dreef|gatan|vagen|torget|gata|veien|vegen|vej|gade|katu|kuja|street|road|avenue)$/;
+
+/** Parts of a building, which come with a number. */
+export const UNIT_WORDS = createTermSet(`
+  suite ste unit floor flr fl level lvl room rm apt apartment flat plot lot block blk bldg sector
+  phase door shop_no shop no nr mail_stop mailstop mail_code pmb km stage wing gala survey
+  etage raum gebaude geb og stock bat batiment bureau piso planta oficina of local nave depto int
+  andar sala conj cj loja lote quadra bloco piano scala interno lok lokal pok pietro kat daire blok
+  lantai lt kav rt rw tingkat aras moo tang
+`);
+
+/** Buildings, districts and landmarks. */
+export const LOCALITY_WORDS = createTermSet(`
+  building tower towers plaza complex center centre house hall park campus estate court arcade
+  chambers mansion heights village town city county district township province state zone area
+  industrial_area industrial_estate business_park science_park industrial_park
+  nagar colony layout enclave vihar bazar bazaar chowk bhavan bhawan bagh puram peth society market
+  midc gidc indl dist distt taluk taluka tal tehsil post opp opposite near nr behind beside next_to
+  bus_stand bus_stop station temple junction bypass extension extn apartments residency compound
+  gewerbegebiet industriegebiet haus immeuble parc zi za zac zone_industrielle residence col colonia
+  edificio edif torre barrio urb urbanizacion fracc parque centro bairro jardim jd vila zona
+  localita loc frazione palazzo gebouw bedrijventerrein budynek sitesi is_merkezi ishani hani osb
+  apt carsisi taman kampung bandar seksyen wisma menara bangunan gedung graha ruko komplek kawasan
+  kel kec kelurahan kecamatan kabupaten barangay brgy subdivision tambon amphoe khet khwaeng muang
+  phuong quan ward ku shi cho chome gu dong
+`);
+
+/** Words that introduce an address and are not part of it. */
+export const ADDRESS_LABEL_PATTERN =
+  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|đc|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:公司)?[地住] ?[址所] ?:? ?/iu;
+
+export const CJK_ADDRESS_PATTERN =
+  /[省市区區县縣镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層]|丁目|大厦|大廈/g;

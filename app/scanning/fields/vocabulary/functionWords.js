@@ -1,0 +1,19 @@
+import { createTermSet } from './createTermSet';
+
+/** Words that continue a phrase, so a line cannot end with them. */
+export const CONNECTORS = createTermSet(`
+  of and for the at in to und fur der des im de du et pour la en del y para da do dos das e di della
+  per van voor ds i w na ve och og dan
+`);
+
+/** Words that occur in slogans and sentences but rarely in names. */
+export const SLOGAN_WORDS = createTermSet(`
+  we our your you us my is are be with all any every that this it_s from since best more make makes
+  making get call visit follow free please thank thanks only not no where what when here better
+  available specializing specialising specialists_in dealers_in dealer_in deals_in manufacturers_of
+  manufacturer_of mfrs mfg_of suppliers_of kinds types authorised authorized certified iso
+  established est estd serving providing appointment member_of subsidiary division_of part_of owned
+  wir ihr ihre ihren sie ist mit seit alle nach vous votre vos nous notre nos avec depuis tous sur
+  tu su sus nuestro nuestra con desde todo todos sua seu nossa nosso voce com tuo tua dal uw jouw
+  wij met sinds twoj twoja dla oraz icin ile her
+`);

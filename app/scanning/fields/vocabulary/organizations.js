@@ -1,0 +1,93 @@
+import { createTermSet } from './createTermSet';
+
+/** Legal forms that identify a company wherever they appear in a line. */
+export const LEGAL_FORMS = createTermSet(`
+  inc incorporated corp corporation ltd limited llc llp pllc plc pvt pty pte l_l_c l_l_p gmbh mbh
+  ggmbh gesmbh gbr ohg kgaa partg sarl s_a_r eurl sasu selarl sprl bvba ltda ltee eireli cia srl
+  s_r_l s_p_a s_n_c s_a_s s_a_c sa_de_cv a_de_c slu s_l_u lda unipessoal sp_z spzoo z_o_o sp_j sp_k
+  spolka sti sirketi oyj aps sro s_r_o spol kft zrt nyrt d_o_o sdn bhd berhad tbk tnhh jsc ojsc fze
+  fzco fzc dmcc wll w_l_l coltd pvtltd vof v_o_f
+`);
+
+/** Legal forms that are also words or abbreviations, and count only at the end of a line. */
+export const FINAL_LEGAL_FORMS = createTermSet(`
+  co company ag kg ug se eg e_v e_k sa s_a sas spa snc sl s_l s_c bv b_v nv n_v ab as a_s asa oy
+  lp l_p p_c p_a k_k
+`);
+
+/** Legal forms that precede the name. */
+export const INITIAL_LEGAL_FORMS = createTermSet(`
+  pt cv ud uab sia ooo phu pphu fhu puh p_h_u p_p_h f_h_u cong_ty m_s
+`);
+
+/** Nouns that are part of an organization's name. */
+export const ORGANIZATION_WORDS = createTermSet(`
+  academy advisors advisers agencies agency airlines airways alliance apparel architects associates
+  association attorneys authority auto automobiles automotive autos bakers bakery bank bar
+  barbershop bistro books bookstore boutique brewery brewing bros brothers builders bureau cafe
+  capital caterers catering center centre chamber chemicals chemists church cleaners clinic clinics
+  club coffee collection collections collective college commission communications company computers
+  constructions construction consultancy consultants consulting contractors cooperative council
+  creations cuisine deli dental dentistry designs developers diner distributors electric electricals
+  electronics embassy emporium energy engineers enterprise enterprises entertainment equipment
+  equipments estates exports fabrics farm farms fashions federation films firm fitness florists
+  foods foundation furniture gallery garage garments graphics grill group gym hardware healthcare
+  holding holdings holidays homes hospital hospitals hotel hotels house impex imports industries
+  infotech inn institute institution instruments insurance interiors international investments
+  jewelers jewellers jewellery jewelry kitchen lab laboratories laboratory labs law_firm law_office
+  law_offices lawyers library logistics lounge manufacturing market mart media medicals ministry
+  mobiles motors museum networks nursery opticals opticians organisation organization packaging
+  partners pharma pharmaceuticals pharmacy photography pizza pizzeria plastics plumbing polytechnic
+  press printers printing productions products properties pub publishing realtors realty records
+  rentals resort resorts restaurant roofing salon school securities semiconductor services shipping
+  shop society software solicitors solutions sons spa stationers steel store stores studio studios
+  supermarket suppliers supplies sushi sweets systems tailors tattoo technologies technology telecom
+  textiles theater theatre tours traders trading transport travel travels trust union university
+  ventures winery works workshop
+  agentur akademie apotheke autohaus backerei buchhandlung fachhochschule gasthaus gasthof
+  gesellschaft gruppe hochschule immobilien institut kanzlei klinik klinikum praxis rechtsanwalte
+  sparkasse stiftung universitat verband verein verlag versicherung volksbank werkstatt zentrum
+  agence atelier banque boulangerie brasserie cabinet compagnie ecole editions ets federation
+  fondation galerie groupe hopital immobilier librairie maison ministere patisserie pharmacie
+  societe universite abogados agencia asesores asociacion asociados ayuntamiento banco clinica
+  colegio comercializadora construcciones constructora consultores corporacion distribuidora empresa
+  escuela estudio farmacia ferreteria fundacion grupo hermanos industrias inmobiliaria instituto
+  laboratorio ministerio panaderia peluqueria restaurante seguros servicios sistemas soluciones
+  taller tienda transportes universidad viajes advocacia advogados associacao associados comercio
+  construtora consultoria engenharia escola fundacao imobiliaria imoveis industria loja padaria
+  prefeitura servicos solucoes tecnologia universidade agenzia albergo associazione azienda banca
+  fondazione gruppo istituto officina osteria politecnico ristorante societa trattoria universita
+  advocaten bakkerij gemeente groep hogeschool makelaardij stichting universiteit vereniging
+  ziekenhuis agencja akademia apteka biuro centrum drukarnia firma fundacja gabinet grupa hurtownia
+  instytut kancelaria politechnika pracownia przedsiebiorstwo restauracja sklep stowarzyszenie
+  szkola uniwersytet urzad uslugi wydawnictwo zaklad ajans bankasi belediyesi bilisim burosu dernegi
+  eczanesi elektrik elektronik emlak gida grubu hastanesi hizmetleri insaat kuafor lojistik
+  lokantasi makina matbaa mimarlik mobilya muhendislik nakliyat otel otomotiv reklam sanayi sigorta
+  sistemleri tekstil teknoloji ticaret turizm universitesi vakfi yapi yazilim hogskola kommun
+  kommune universitet yliopisto univerzita egyetem kedai koperasi perniagaan syarikat toko
+  universitas universiti yayasan
+`);
+
+/** Endings of compound organization nouns, such as "Zahnarztpraxis". */
+export const ORGANIZATION_SUFFIX_PATTERN =
+  /...(?:praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|gmbh)$/;
+
+export const CJK_ORGANIZATION_PATTERN =
+  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|商行|中心$|[厂廠店]$/;
+
+/** Nouns of shop names and service lists that the English dictionary file lacks. */
+export const TRADE_WORDS = createTermSet(`
+  accessories aesthetics analytics apps aviation bridal branding biotech boutique cctv cosmetics
+  cyber decor eco ecommerce esthetics events fabrication global hvac infra landscaping logo makeup
+  massage mobility multimedia online organic outsourcing pilates realestate renovation repairs
+  robotics seo skincare slogan solar tagline tech wellness wholesale wireless yoga upholstery
+  bau beratung dienstleistungen elektro entwicklung handel heizung montage planung reparatur sanitar
+  technik verkauf vermietung vertrieb wartung werbung batiment beaute coiffure conseil depannage
+  entretien formation gestion location plomberie travaux vente belleza calidad diseno equipos
+  ingenieria instalaciones mantenimiento materiales muebles productos publicidad reparacion salud
+  servicio venta ventas assistencia atendimento beleza estetica manutencao moveis odontologia pecas
+  produtos qualidade saude vendas arredamenti assistenza consulenza costruzioni impianti servizi
+  vendita advies bouw diensten onderhoud techniek budowlane doradztwo handlowe hurt meble montaz
+  naprawa nieruchomosci produkcja serwis sprzedaz ubezpieczenia uslugowe bakim danismanlik dekorasyon
+  hizmet imalat ithalat ihracat malzemeleri merkezi montaj oto servis toptan urunleri yedek jasa
+`);

@@ -1,0 +1,136 @@
+import { createTermSet } from './createTermSet';
+
+/** Nouns that name a position or profession. */
+export const ROLES = createTermSet(`
+  accountant actor actress actuary adjuster administrator adviser advisor advocate agent ambassador
+  analyst anchor animator appraiser apprentice arborist architect archivist artist assessor
+  assistant associate attache attorney auctioneer auditor author banker barista barrister bartender
+  beautician blogger bookkeeper broker buyer captain caregiver carpenter cashier caterer chair
+  chairman chairperson chairwoman chancellor chaplain chauffeur chef chemist chief chiropractor
+  choreographer cinematographer clerk clinician coach cofounder colonel columnist commander
+  commissioner composer comptroller concierge conductor consul consultant controller coordinator
+  copywriter correspondent councillor councilmember counsel counsellor counselor creator curator
+  dean decorator dentist deputy designer detective developer dietician dietitian director dispatcher
+  doula draftsman draughtsman economist editor educator electrician engineer entrepreneur
+  esthetician estimator evangelist examiner executive expert facilitator fellow filmmaker florist
+  foreman founder freelancer gardener generalist governor guitarist hairdresser hairstylist handyman
+  head headmaster herbalist hygienist illustrator incharge in_charge inspector installer instructor
+  intern interpreter inventor investigator investor journalist judge landscaper lawyer lead leader
+  lecturer liaison librarian lieutenant machinist magician manager marketer mayor mechanic mediator
+  member mentor merchandiser mgr midwife minister musician negotiator notary nurse nutritionist
+  officer operator optician optometrist organiser organizer originator orthodontist owner painter
+  paralegal partner pastor pediatrician paediatrician pharmacist photographer physician physicist
+  pianist pilot planner plumber postdoc practitioner presenter president principal processor
+  producer professor programmer promoter proprietor proprietress provost psychiatrist publicist
+  publisher purchaser realtor receptionist recruiter rector registrar rep reporter representative
+  researcher salesman salesperson scholar scientist sculptor secretary senator sergeant shareholder
+  singer solicitor sommelier speaker specialist spokesperson statistician strategist student stylist
+  superintendent supervisor surgeon surveyor teacher technician teller tester trader trainee trainer
+  translator treasurer trustee tutor underwriter veterinarian videographer volunteer webmaster
+  welder writer candidate scrum_master tour_guide loan_officer exec engr asst dir
+  ceo cfo coo cto cio cmo cso cpo cro cco cdo ciso chro vp svp evp avp gm agm dgm
+
+  anwalt anwaltin apotheker apothekerin architekt architektin arzt arztin aussendienst dozent
+  dozentin direktor direktorin doktorand doktorandin einkaufer facharzt facharztin fotograf
+  fotografin geschaftsfuhrer geschaftsfuhrerin geschaftsfuhrung geschaftsleitung gesellschafter
+  grunder grunderin heilpraktiker heilpraktikerin inhaber inhaberin ingenieur ingenieurin leiter
+  leiterin leitung mitarbeiter mitarbeiterin mitglied notar notarin prasident prasidentin prokurist
+  prokuristin redakteur redakteurin referent referentin sachverstandiger vorsitzende vorsitzender
+  vorstand wirtschaftsprufer
+
+  acheteur adjoint adjointe administrateur agente analyste animateur architecte artiste assistante
+  associe associee attachee avocat avocate cadre charge_de charge_d chargee chercheur chercheuse
+  cofondateur comptable concepteur conseiller conseillere consultante coordinateur coordinatrice
+  coordonnateur courtier delegue deleguee dentiste developpeur directeur directrice dirigeant
+  enseignant fondateur fondatrice formateur formatrice gerant gerante gestionnaire graphiste
+  infirmier infirmiere ingenieure journaliste kinesitherapeute maitre_de medecin negociateur notaire
+  osteopathe pdg pharmacien photographe presidente professeur proprietaire psychologue redacteur
+  representant responsable secretaire specialiste stagiaire technicien traducteur traductrice
+
+  abogada abogado administrador administradora analista arquitecta arquitecto asesor asesora
+  asistente auxiliar catedratico cirujano consejero consultor consultora contador contadora
+  coordinador coordinadora delegado desarrollador directora disenador disenadora docente ejecutiva
+  ejecutivo encargada encargado especialista fotografa fotografo fundador fundadora cofundador
+  gerente gestor gestora ingeniera ingeniero investigador investigadora jefa jefe medica medico
+  notario nutriologa odontologa odontologo periodista profesor profesora programador propietaria
+  propietario psicologa psicologo representante secretaria secretario socia socio subdirector
+  subgerente supervisora tecnico vendedor vendedora vicepresidente
+
+  advogada advogado arquiteta arquiteto assessora assistente chefe cirurgia cirurgiao comprador
+  coordenador coordenadora corretor corretora dentista desenvolvedor diretor diretora engenheira
+  engenheiro executiva executivo fisioterapeuta jornalista nutricionista pesquisador pesquisadora
+  professora proprietaria proprietario responsavel superintendente terapeuta
+
+  addetta addetto amministratore amministratrice architetto avvocato commercialista consigliere
+  consulente coordinatore direttore direttrice dirigente fondatore fondatrice geometra giornalista
+  impiegato ingegnere notaio professore progettista ragioniere responsabile ricercatore segretaria
+  specialista titolare
+
+  adviseur advocaat bedrijfsleider eigenaar eigenaresse fotograaf hoofd hoogleraar makelaar
+  medewerker medewerkster notaris onderzoeker ontwerper oprichter tandarts vennoot
+  vertegenwoordiger voorzitter zaakvoerder
+
+  adiunkt adwokat analityk asystent asystentka czlonek doradca dyrektor handlowiec inspektor
+  inzynier kierownik konsultant konsultantka koordynator ksiegowa ksiegowy lekarz menadzer menedzer
+  notariusz pelnomocnik posrednik prawnik prezes programista projektant projektantka prokurent
+  przedstawiciel radca rzeczoznawca specjalista specjalistka stomatolog technik technolog tlumacz
+  wiceprezes wlasciciel wlascicielka wspolnik zalozyciel zastepca
+
+  amiri asistani avukat baskan baskani danisman danismani direktoru doktoru egitmen gorevlisi hekimi
+  koordinatoru kurucu kurucusu memuru mimar mimari mudur muduru muhendis muhendisi musavir musaviri
+  ogretmeni ortagi ortak sahibi sefi sorumlusu tasarimci teknikeri teknisyeni temsilcisi uyesi uzman
+  uzmani yardimcisi yetkilisi yonetici yoneticisi yonetmeni
+
+  advokat agare asiantuntija daglig_leder ejer forsker grundare ingenior ingenjor insinoori johtaja
+  konsulent konsult leder paallikko radgivare radgiver saljare selger vd yrittaja
+  jednatel jednatelka konatel majitel manazer manazerka obchodnik poradce predseda reditel
+  reditelka riaditel vedouci veduci zastupce igazgato mernok tanacsado tulajdonos ugyvezeto vezeto
+  direktur dosen kepala ketua komisaris konsultan manajer pemilik pengarah pengurus pegawai
+  eksekutif jurutera pensyarah giam_doc truong_phong nhan_vien chuyen_vien ky_su chu_tich
+`);
+
+/** Endings of compound role nouns, such as "Vertriebsleiter" and "cardiologist". */
+export const ROLE_SUFFIX_PATTERN =
+  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue)$/;
+
+/** Words that qualify a role: rank, area and department. */
+export const ROLE_MODIFIERS = createTermSet(`
+  account accounts acting adjunct administration administrative affairs alliances analytics
+  application applications area art asia assoc assurance automation backend board branch brand
+  business care category certified channel chartered civil client clinical cloud co commercial
+  communication communications community compliance content continuous contract contracts corporate
+  country creative customer data delivery design development digital distinguished district division
+  domestic editorial electrical emea emeritus apac end engagement engineering enterprise
+  environmental estate europe events experience export external facilities fashion field finance
+  financial founding freelance front frontend full general global government graduate graphic group
+  growth hardware hr human improvement independent industrial information infrastructure innovation
+  inside insurance interior internal international investment it jr junior key lab learning legal
+  licensed loan logistics machine maintenance management managing market marketing mechanical media
+  medical mobile mortgage national network new office operations outside overseas pacific
+  partnerships people personal phd planning plant platform policy portfolio postdoctoral pr practice
+  process procurement product production products professional program programme programs project
+  projects property public purchase purchasing qa quality real recruitment region regional
+  registered relations relationship research resource resources retail risk safety sales security
+  senior service services site social software solution solutions sourcing special sr stack staff
+  store strategic strategy success supply support system systems talent tax team tech technical
+  technology territory test training ui ux vice visiting visual web chain acquisition
+  einkauf entwicklung geschaftsfuhrender kaufmannischer kundendienst leitender stellvertretender
+  technischer verkauf vertrieb wissenschaftliche wissenschaftlicher achats affaires clientele
+  commerciale developpement generale projet projets technique ventes comercial compras cuentas
+  desarrollo operaciones proyectos ventas geral projetos vendas acquisti delegato vendite algemeen
+  verkoop handlowy regionalny sprzedazy starszy techniczny zarzadu glowny bolge genel kurulu
+  pazarlama proje satis yonetim
+`);
+
+/** Words that mark a line as an organizational unit. */
+export const DEPARTMENT_WORDS = createTermSet(`
+  department dept division div faculty unit section office_of school_of directorate branch team
+  abteilung bereich fachbereich fachgebiet fakultat lehrstuhl referat departement direction faculte
+  departamento facultad faculdade gerencia diretoria setor dipartimento facolta ufficio afdeling
+  faculteit dzial katedra oddzial wydzial birimi bolumu departmani fakultesi mudurlugu avdelning
+  avdeling oddeleni bahagian divisi fakultas jabatan
+`);
+
+export const CJK_ROLE_PATTERN =
+  /经理|經理|总监|總監|总裁|總裁|董事|主任|主管|工程师|工程師|设计师|設計師|顾问|顧問|教授|研究员|研究員|专员|專員|助理|秘书|秘書|律师|律師|医师|醫師|创始人|創辦人|合伙人|执行长|執行長|协理|協理|副理|襄理|代表|取締役|[社部課课科处處院所厂廠店局会會组組係室校][长長]/;
+export const CJK_DEPARTMENT_PATTERN = /[部課课科处處组組系]$/;
