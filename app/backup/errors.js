@@ -14,7 +14,7 @@ export class BackupFileError extends DataError {
   }
 }
 
-export const createNotBackupError = (message = 'Choose a backup file made by Deckle.', cause) =>
+export const createNotBackupError = (message, cause) =>
   new BackupFileError('notBackup', message, cause);
 
 export const createDamagedError = (message) => new BackupFileError('damagedBackup', message);

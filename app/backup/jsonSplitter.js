@@ -20,7 +20,7 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createNotBackupError('It isn’t valid JSON. Choose a backup file made by Deckle.', error);
+    throw createNotBackupError('It isn’t valid JSON.', error);
   }
 }
 
@@ -54,7 +54,9 @@ export function createJsonSplitter() {
 
   function assertObjectStart(text) {
     const firstCharacter = /\S/.exec(text)?.[0];
-    if (firstCharacter && firstCharacter !== '{') throw createNotBackupError();
+    if (firstCharacter && firstCharacter !== '{') {
+      throw createNotBackupError('It isn’t a JSON object.');
+    }
     hasStarted = Boolean(firstCharacter);
   }
 
@@ -107,7 +109,7 @@ export function createJsonSplitter() {
   function finish() {
     if (!hasStarted) throw createNotBackupError('The file is empty.');
     if (depth > 0) {
-      throw createNotBackupError('The file is incomplete: it ends too early. Copy it again.');
+      throw createNotBackupError('The file is incomplete: it ends too early.');
     }
     const root = parseJson(skeleton + carriedBackslash);
     const isPlaceholder = (value) => value?.constructor === Object;

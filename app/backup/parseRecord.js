@@ -61,13 +61,14 @@ function normalizeFields(item) {
   return values;
 }
 
-function describeProblem(item, path) {
+function describeProblem(item, { path, values: allowedValues }) {
   if (path.length === 0) return 'isn’t a record';
   const field = path.join('.');
   const value = path.reduce((parent, key) => parent?.[key], item);
   if (value === undefined || value === null || value === '') return `has no ${field}`;
   const text = typeof value === 'string' ? value : JSON.stringify(value);
-  const example = EXPECTED_FORMS[field] ? `. It should look like ${EXPECTED_FORMS[field]}` : '';
+  const expectedForm = EXPECTED_FORMS[field] ?? allowedValues?.join(' or ');
+  const example = expectedForm ? `. It should look like ${expectedForm}` : '';
   return `has an invalid ${field}: ${quoteText(text)}${example}`;
 }
 
@@ -86,12 +87,12 @@ export function parseRecord(source) {
   const parseValues = (schema, values) => {
     const result = schema.safeParse(values);
     if (result.success) return result.data;
-    throw createRecordError(source, describeProblem(item, result.error.issues[0].path));
+    throw createRecordError(source, describeProblem(item, result.error.issues[0]));
   };
 
   const record = parseValues(COLLECTIONS[collection].schema, normalizeFields(item));
   if (record.id !== undefined && !ID_PATTERN.test(record.id)) {
-    throw createRecordError(source, describeProblem(item, ['id']));
+    throw createRecordError(source, describeProblem(item, { path: ['id'] }));
   }
   serializeRecord(record);
   return collection === 'tags' ? { ...record, ...parseValues(TAG_RULES, record) } : record;

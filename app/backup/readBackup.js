@@ -35,7 +35,7 @@ function decodeChunk(decoder, bytes) {
   try {
     return decoder.decode(bytes, { stream: bytes !== undefined });
   } catch (error) {
-    throw createNotBackupError('It isn’t UTF-8 text. Choose a backup file made by Deckle.', error);
+    throw createNotBackupError('It isn’t UTF-8 text.', error);
   }
 }
 
@@ -66,9 +66,12 @@ async function readDocument({ files, uri, extractor, checkpoint }) {
 }
 
 function assertSupportedDocument(document) {
-  if (document.format !== BACKUP_FORMAT) throw createNotBackupError();
+  if (document.format !== BACKUP_FORMAT)
+    throw createNotBackupError('It holds another kind of data.');
   if (document.version > BACKUP_VERSION) {
-    throw createNotBackupError('It was made by a newer version. Update Deckle and try again.');
+    throw createNotBackupError(
+      'It was made by a newer version of Deckle. Update the app to open it.',
+    );
   }
   if (document.version !== BACKUP_VERSION) {
     throw createNotBackupError(`Its version isn’t the number ${BACKUP_VERSION}.`);

@@ -47,9 +47,9 @@ test.each([
 
 test.each([
   ['no content', '', 'empty'],
-  ['plain text', 'Name,Company', 'made by Deckle'],
-  ['a JSON array', [backup], 'made by Deckle'],
-  ['other JSON', { contacts: [contact] }, 'made by Deckle'],
+  ['plain text', 'Name,Company', 'JSON object'],
+  ['a JSON array', [backup], 'JSON object'],
+  ['other JSON', { contacts: [contact] }, 'another kind of data'],
   ['a syntax error', backupText.replace('"version":1', '"version" 1'), 'valid JSON'],
   ['text after the end', `${backupText}{}`, 'valid JSON'],
   ['a newer version', { ...changeContact({ id: 7 }), version: 2 }, 'newer version'],
@@ -74,6 +74,7 @@ test.each([
   ['an impossible date', changeContact({ metOn: '2026-02-30' }), 'invalid metOn'],
   ['an ambiguous date', changeContact({ metOn: '01/02/2026' }), 'should look like 2026-10-13'],
   ['a time without an offset', changeContact({ createdAt: '2026-01-15T10:00' }), 'createdAt'],
+  ['an unknown theme', buildBackup({ profile: { theme: 'GOLD' } }), 'ivory or obsidianGold'],
   ['a long tag name', buildBackup({ tags: [buildTag({ name: 'x'.repeat(25) })] }), 'invalid name'],
   ['an entry without a resume', buildBackup({ resumeEntries: [buildResumeEntry()] }), 'a resume'],
   ['invalid base64', changeContact({ cardImageUri: `${dataUri}!` }), 'has an image that is'],
