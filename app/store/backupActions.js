@@ -54,7 +54,14 @@ export function createBackupActions({ files, device }, database, getState) {
       ]);
       const orphanCount = getState().resumeEntries.length - records.resumeEntries.length;
       const omittedRecordCount = records.unreadableRecordCount + orphanCount;
-      return { ...result, uri, counts: countRecords(records), omittedRecordCount };
+      const pendingCaptureCount = records.captures.length;
+      return {
+        ...result,
+        uri,
+        counts: countRecords(records),
+        omittedRecordCount,
+        pendingCaptureCount,
+      };
     } catch (error) {
       await Promise.allSettled([files.remove(uri)]);
       throw convertToDataError(error, 'backupFailed', BACKUP_FAILED_MESSAGE);

@@ -8,7 +8,8 @@ import { createRecordStorage } from './recordStorage';
 import { createTransaction } from './transaction';
 
 const TEMPORARY_DIRECTORIES = ['shared', 'temporary'];
-const LOAD_FAILED_MESSAGE = 'Your data couldn’t be read. Nothing has been changed or deleted.';
+const LOAD_FAILED_MESSAGE =
+  'Nothing was changed or deleted. Try again, restart your phone, or restore a backup.';
 const WRITE_FAILED_MESSAGE =
   'Your phone may be out of storage. Nothing was changed. Free up some space and try again.';
 

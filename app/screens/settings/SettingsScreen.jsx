@@ -1,10 +1,70 @@
 import Screen from '../../components/Screen';
+import ScrollArea from '../../components/ScrollArea';
 import TabHeader from '../../components/TabHeader';
+import TagChipList from '../../components/TagChipList';
+import UnreadableRecordsNotice from '../../components/UnreadableRecordsNotice';
+import { useAppStore } from '../../hooks/useAppStore';
+import { formatShortDate } from '../../utils/dates';
+import AppIdentity from './AppIdentity';
+import { useBackup } from './backup/useBackup';
+import { useRestore } from './backup/useRestore';
+import SettingsRow from './SettingsRow';
+import SettingsSection from './SettingsSection';
+import UnreadableRecordsRow from './UnreadableRecordsRow';
 
-const SettingsScreen = () => (
-  <Screen>
-    <TabHeader title="Settings" />
-  </Screen>
-);
+const MAX_TAG_CHIP_COUNT = 8;
+
+const SettingsScreen = ({ navigation }) => {
+  const tags = useAppStore((state) => state.tags);
+  const lastBackupAt = useAppStore((state) => state.settings.lastBackupAt);
+  const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
+  const startBackup = useBackup();
+  const startRestore = useRestore();
+
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScrollArea isAboveBar>
+        <UnreadableRecordsNotice />
+        <SettingsSection title="Tags">
+          <SettingsRow
+            icon="tag-outline"
+            title="Manage tags"
+            subtitle="Add, rename or delete"
+            onPress={() => navigation.navigate('Tags')}
+          >
+            <TagChipList tags={tags} maxCount={MAX_TAG_CHIP_COUNT} className="pb-0.5" />
+          </SettingsRow>
+        </SettingsSection>
+        <SettingsSection title="Your data">
+          <SettingsRow
+            icon="tray-arrow-up"
+            title="Back up"
+            subtitle={
+              lastBackupAt ? `Last backup ${formatShortDate(lastBackupAt)}` : 'Not backed up yet'
+            }
+            onPress={startBackup}
+          />
+          <SettingsRow
+            icon="backup-restore"
+            title="Restore"
+            subtitle="From a backup file"
+            onPress={startRestore}
+          />
+          {hasUnreadableRecords && <UnreadableRecordsRow />}
+        </SettingsSection>
+        <SettingsSection title="Privacy">
+          <SettingsRow
+            icon="shield-check-outline"
+            tone="success"
+            title="Everything stays on this phone"
+            subtitle="No account, no ads, no trackers. Cards are read on your phone, and nothing leaves it unless you share it."
+          />
+        </SettingsSection>
+        <AppIdentity onShowLicenses={() => navigation.navigate('Licenses')} />
+      </ScrollArea>
+    </Screen>
+  );
+};
 
 export default SettingsScreen;

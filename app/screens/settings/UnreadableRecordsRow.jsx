@@ -1,0 +1,33 @@
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { formatCount } from '../../utils/text';
+import SettingsRow from './SettingsRow';
+
+const UnreadableRecordsRow = () => {
+  const count = useAppStore((state) => state.unreadableRecordCount);
+  const deleteUnreadableRecords = useAppStore((state) => state.deleteUnreadableRecords);
+  const { confirm } = useOverlays();
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await confirm({
+      icon: 'trash-can-outline',
+      title: `Delete ${formatCount(count, 'unreadable item')}?`,
+      message: 'Everything that you can see in Deckle stays. This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteUnreadableRecords();
+  };
+
+  return (
+    <SettingsRow
+      icon="trash-can-outline"
+      tone="danger"
+      title="Delete unreadable items"
+      subtitle="Restore a backup first, if you have one"
+      onPress={confirmDeletion}
+    />
+  );
+};
+
+export default UnreadableRecordsRow;

@@ -1,0 +1,68 @@
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import { convertToDataError } from '../../../records/DataError';
+import { formatCount } from '../../../utils/text';
+import { describeMergeResult } from './messages';
+import RestoreDialog from './RestoreDialog';
+import { useProgressDialog } from './useProgressDialog';
+
+const PICKER_FAILED_MESSAGE =
+  'The file couldn’t be opened. If it’s in cloud storage, download it first.';
+
+function describeFailure(error) {
+  const { title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
+  if (!title) return { title: 'Couldn’t restore', message };
+  return { title, message: `${message} Nothing was changed. Choose a backup file made by Deckle.` };
+}
+
+/** Returns a function that takes the user from picking a backup file to restoring it. */
+export function useRestore() {
+  const { documentPicker, files } = useServices();
+  const stageBackup = useAppStore((state) => state.stageBackup);
+  const mergeStagedBackup = useAppStore((state) => state.mergeStagedBackup);
+  const replaceWithStagedBackup = useAppStore((state) => state.replaceWithStagedBackup);
+  const discardStagedBackup = useAppStore((state) => state.discardStagedBackup);
+  const { ask, confirm, showSuccess } = useOverlays();
+  const { runWithProgress, runWithSpinner } = useProgressDialog();
+
+  async function stagePickedFile(uri) {
+    try {
+      return await runWithProgress('Checking backup', (options) => stageBackup(uri, options));
+    } finally {
+      // A copy that cannot be removed now goes with the other temporary files at the next start.
+      await Promise.allSettled([files.remove(uri)]);
+    }
+  }
+
+  async function pickAndRestoreFile() {
+    const file = await documentPicker.pickFile();
+    if (!file) return;
+    const backup = await stagePickedFile(file.uri);
+    const mode = await ask(RestoreDialog, { backup });
+    if (mode === 'merge') {
+      showSuccess(describeMergeResult(await runWithSpinner('Restoring', mergeStagedBackup)));
+    } else if (mode === 'replace') {
+      await runWithSpinner('Restoring', replaceWithStagedBackup);
+      showSuccess(`Restored: ${formatCount(backup.counts.contacts, 'contact')}`);
+    } else {
+      await discardStagedBackup();
+    }
+  }
+
+  return async function startRestore() {
+    try {
+      await pickAndRestoreFile();
+    } catch (error) {
+      if (error.code === 'cancelled') return;
+      const shouldRetry = await confirm({
+        ...describeFailure(error),
+        icon: 'file-alert-outline',
+        tone: 'danger',
+        cancelLabel: 'Close',
+        confirmLabel: 'Choose file',
+      });
+      if (shouldRetry) await startRestore();
+    }
+  };
+}

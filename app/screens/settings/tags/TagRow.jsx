@@ -1,0 +1,46 @@
+import clsx from 'clsx';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Divider from '../../../components/Divider';
+import IconButton from '../../../components/IconButton';
+import Touchable from '../../../components/Touchable';
+import { getTagColor } from '../../../contacts/tags';
+import { formatCount } from '../../../utils/text';
+
+const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
+  const countText = formatCount(contactCount, 'contact');
+  return (
+    <View
+      className={clsx(
+        'overflow-hidden bg-surface',
+        isFirst && 'rounded-t-surface',
+        isLast && 'rounded-b-surface',
+      )}
+    >
+      {!isFirst && <Divider inset={44} />}
+      <View className="flex-row items-center pr-1.5">
+        <Touchable
+          label={`Edit ${tag.name}, ${countText}`}
+          onPress={onEdit}
+          className="flex-1 flex-row items-center gap-3 py-2.5 pl-4"
+        >
+          <View
+            className="h-4 w-4 rounded-full"
+            style={{ backgroundColor: getTagColor(tag.color).hex }}
+          />
+          <View className="flex-1">
+            <AppText variant="rowTitle" weight="semibold" numberOfLines={2}>
+              {tag.name}
+            </AppText>
+            <AppText variant="subtitle" color="secondary">
+              {countText}
+            </AppText>
+          </View>
+        </Touchable>
+        <IconButton icon="trash-can-outline" label={`Delete ${tag.name}`} onPress={onDelete} />
+      </View>
+    </View>
+  );
+};
+
+export default TagRow;
