@@ -1,81 +1,92 @@
 import pLimit from 'p-limit';
+
 import { detectCardCorners } from './edges/detectCardCorners';
-import { classifyLines } from './fields/classifyLines';
-import { fitSize, getFullFrameCorners, getSize, shiftCorners } from './geometry';
-import { createImageView } from './imageView';
-import { findTopLeftIndex, layOutLines } from './layOutLines';
-import { UnreadableImageError } from './UnreadableImageError';
+import { clampPoint, fitSize, getFullFrameCorners, isConvex, shiftCorners } from './geometry';
+import { createPhotoFiles } from './photoFiles';
+import { createEmptyCard, recognizeCard } from './recognizeCard';
 
-const PHOTO_MAX_SIDE_PX = 2560;
-const PHOTO_QUALITY = 0.92;
-const CARD_MAX_SIDE_PX = 1200;
-const CARD_QUALITY_PERCENT = 82;
+const CARD_QUALITY_PERCENT = 88;
 
-export function createCardScanner({
-  files,
-  imageManipulator,
-  imageProcessor,
-  textRecognizer,
-  device,
-}) {
+function findCardCorners(image) {
+  const corners = detectCardCorners({
+    width: image.width,
+    height: image.height,
+    readPixels: (maxSide) =>
+      image.readPixels({ corners: getFullFrameCorners(image), ...fitSize(image, maxSide) }),
+  })?.map((corner) => clampPoint(corner, image));
+  return corners && isConvex(corners) ? corners : null;
+}
+
+const isFullFrame = (corners, image) =>
+  getFullFrameCorners(image).every(
+    ([x, y], index) => corners[index][0] === x && corners[index][1] === y,
+  );
+
+/** The path from a photo to contact fields. Callers delete the temporary files that it returns. */
+export function createCardScanner(services) {
+  const photoFiles = createPhotoFiles(services);
   const serialize = pLimit(1);
+  // The last prepared photo stays decoded until the next call, which is usually its `readCard`.
+  let preparedPhoto = null;
 
-  async function withImage(uri, operation) {
-    const image = await imageProcessor.decodeImage(await files.readBytes(uri));
+  function releasePreparedPhoto() {
+    preparedPhoto?.image.dispose();
+    preparedPhoto = null;
+  }
+
+  async function takeImage(imageUri) {
+    if (preparedPhoto?.uri !== imageUri) {
+      releasePreparedPhoto();
+      return photoFiles.decodeFile(imageUri);
+    }
+    const { image } = preparedPhoto;
+    preparedPhoto = null;
+    return image;
+  }
+
+  /** Finds the card in a photo. Rejects with UnreadableImageError if the file is not an image. */
+  async function preparePhoto(sourceUri) {
+    const { uri, image } = await photoFiles.importPhoto(sourceUri);
+    releasePreparedPhoto();
+    preparedPhoto = { uri, image };
+    const corners = findCardCorners(image);
+    return {
+      imageUri: uri,
+      width: image.width,
+      height: image.height,
+      corners: corners ?? getFullFrameCorners(image),
+      hasDetectedEdges: corners !== null,
+    };
+  }
+
+  /** Resolves to a copy of `photo` that is turned 90° clockwise. */
+  async function rotatePhoto(photo) {
+    const { uri, width, height } = await photoFiles.rotateFile(photo.imageUri);
+    const corners = shiftCorners(photo.corners, 3).map(([x, y]) => [photo.height - y, x]);
+    return { ...photo, imageUri: uri, width, height, corners };
+  }
+
+  /**
+   * Reads the card at `corners` and writes its upright image. If recognition fails, `lines` is
+   * empty and `recognitionError` holds the reason. Set `isCropAutomatic` if the user has not moved
+   * the corners: the whole photo is then used if they cut off contact details.
+   */
+  async function readCard({ imageUri, corners, isCropAutomatic = false }) {
+    if (!isConvex(corners)) {
+      throw new RangeError(`corners must be convex and clockwise: ${JSON.stringify(corners)}`);
+    }
+    const image = await takeImage(imageUri);
     try {
-      return await operation(image);
+      const crop = { corners, isCropAutomatic: isCropAutomatic && !isFullFrame(corners, image) };
+      const { size, ...card } = await recognizeCard(services.textRecognizer, image, crop).catch(
+        (recognitionError) => ({ ...createEmptyCard(corners), recognitionError }),
+      );
+      const bytes = image.encodeJpeg({ corners: card.corners, ...size }, CARD_QUALITY_PERCENT);
+      return { ...card, cardImage: { uri: await photoFiles.writeTemporaryJpeg(bytes), ...size } };
     } finally {
       image.dispose();
     }
   }
 
-  async function preparePhoto(sourceUri) {
-    const { uri, width, height } = await imageManipulator
-      .transformImage(sourceUri, { maxSide: PHOTO_MAX_SIDE_PX, quality: PHOTO_QUALITY })
-      .catch((cause) => {
-        throw new UnreadableImageError({ cause });
-      });
-    const frame = getFullFrameCorners({ width, height });
-    const corners = await withImage(uri, (image) =>
-      detectCardCorners({
-        width,
-        height,
-        readPixels: (maxSide) => image.readPixels({ corners: frame, ...fitSize(image, maxSide) }),
-      }),
-    );
-    return {
-      imageUri: uri,
-      width,
-      height,
-      corners: corners ?? frame,
-      hasDetectedEdges: corners !== null,
-    };
-  }
-
-  async function rotatePhoto(photo) {
-    const { uri, width, height } = await imageManipulator.transformImage(photo.imageUri, {
-      rotation: 90,
-      quality: PHOTO_QUALITY,
-    });
-    const corners = shiftCorners(photo.corners, 3).map(([x, y]) => [photo.height - y, x]);
-    return { ...photo, imageUri: uri, width, height, corners };
-  }
-
-  const readCard = ({ imageUri, corners }) =>
-    withImage(imageUri, async (image) => {
-      const view = createImageView(image, { corners, ...getSize(corners) });
-      const recognizedLines = await textRecognizer.recognize(view);
-      const topLeftIndex = findTopLeftIndex(recognizedLines);
-      const uprightCorners = shiftCorners(corners, topLeftIndex);
-      const cardSize = fitSize(getSize(uprightCorners), CARD_MAX_SIDE_PX);
-      const lines = layOutLines(recognizedLines, { sourceSize: view, topLeftIndex, cardSize });
-      const uri = files.getCacheUri(`temporary/${device.createUuid()}.jpg`);
-      await files.writeBytes(
-        uri,
-        image.encodeJpeg({ corners: uprightCorners, ...cardSize }, CARD_QUALITY_PERCENT),
-      );
-      return { cardImage: { uri, ...cardSize }, lines, ...classifyLines(lines) };
-    });
-
-  return { preparePhoto, rotatePhoto, readCard: (photo) => serialize(() => readCard(photo)) };
+  return { preparePhoto, rotatePhoto, readCard: (crop) => serialize(() => readCard(crop)) };
 }

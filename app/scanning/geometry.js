@@ -110,3 +110,8 @@ export const expandBox = ({ x, y, width, height }, marginX, marginY = marginX) =
   width: width + 2 * marginX,
   height: height + 2 * marginY,
 });
+
+export const clampPoint = ([x, y], { width, height }) => [
+  Math.min(Math.max(x, 0), width),
+  Math.min(Math.max(y, 0), height),
+];

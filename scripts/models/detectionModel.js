@@ -9,6 +9,7 @@ import {
   replaceInputWithPixels,
   setOutputs,
 } from './graph';
+import { fuseBackbone } from './fuseBackbone';
 
 const TEXT_PROBABILITY_THRESHOLD = 0.3;
 
@@ -17,6 +18,7 @@ export async function buildDetectionModel() {
   const model = await readModel(getStockAssetPath('ch_PP-OCRv4_det_infer.onnx'));
   const { graph } = model;
   const probabilities = graph.output[0].name;
+  fuseBackbone(graph);
   replaceInputWithPixels(graph, [1, 'height', 'width', 4]);
 
   const threshold = addScalar(graph, TEXT_PROBABILITY_THRESHOLD);

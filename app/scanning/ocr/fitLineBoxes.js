@@ -1,9 +1,10 @@
-import { expandBox, getBoundingBox, getBoxCorners, rotatePoints } from '../geometry';
+import { getBoundingBox, getBoxCorners, rotatePoints } from '../geometry';
 import { T } from './tuning';
 
 const MIN_AREA_PX = 12;
-// Below this ratio of length to thickness, a component's own direction is noise.
+// Below this ratio of length to thickness, the direction of a component is noise.
 const MIN_DIRECTED_ELONGATION = 2.5;
+const PARALLEL_TOLERANCE_RADIANS = 0.2;
 
 /** Returns the area, principal direction and elongation of a component from its moments. */
 function measureComponent(runs) {
@@ -25,46 +26,61 @@ function measureComponent(runs) {
   return {
     runs,
     area,
+    centroid: [sumX / area, sumY / area + 0.5],
     angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
     elongation: Math.sqrt((varianceX + varianceY + spread) / (varianceX + varianceY - spread)),
   };
 }
 
+/** Returns the smallest rotation from the undirected `referenceAngle` to `angle`. */
+const getAxisOffset = (angle, referenceAngle) => Math.atan(Math.tan(angle - referenceAngle));
+
+/** Returns the mean direction of the largest group of parallel components. */
 function findDominantAngle(components) {
-  const getSupport = (angle) =>
-    components.reduce(
-      (sum, o) => sum + (Math.abs(Math.sin(o.angle - angle)) < 0.2 ? o.elongation : 0),
-      0,
-    );
-  let best = { angle: 0, support: 0 };
-  for (const { angle, elongation } of components) {
-    const support = getSupport(angle) + elongation / 100;
-    if (support > best.support) best = { angle, support };
+  let best = { angle: 0, weight: 0 };
+  for (const { angle } of components) {
+    let [weight, offsetSum] = [0, 0];
+    for (const other of components) {
+      const offset = getAxisOffset(other.angle, angle);
+      if (Math.abs(offset) < PARALLEL_TOLERANCE_RADIANS) {
+        weight += other.elongation;
+        offsetSum += other.elongation * offset;
+      }
+    }
+    if (weight > best.weight) best = { angle: angle + offsetSum / weight, weight };
   }
   return best.angle;
 }
 
-function fitCorners({ runs, area }, angle) {
-  const points = runs.flatMap(({ y, start, end }) => [
-    [start + 0.5, y + 0.5],
-    [end - 0.5, y + 0.5],
+function chooseAngle({ angle, elongation }, dominantAngle) {
+  const offset = getAxisOffset(angle, dominantAngle);
+  const isNoise = elongation < MIN_DIRECTED_ELONGATION || Math.abs(offset) * elongation < T.snap;
+  return isNoise ? dominantAngle : dominantAngle + offset;
+}
+
+function fitCorners({ runs, area, centroid }, angle) {
+  const endpoints = runs.flatMap(({ y, start, end }) => [
+    [start, y + 0.5],
+    [end, y + 0.5],
   ]);
-  const box = expandBox(getBoundingBox(rotatePoints(points, -angle)), 0.5);
-  const thickness = T.mean ? area / box.width : box.height;
-  const margin = (box.width * thickness) / (box.width + thickness);
-  const marginY = T.my * margin + (T.mean === 2 ? (thickness - box.height) / 2 : 0);
-  return rotatePoints(getBoxCorners(expandBox(box, T.mx * margin, marginY)), angle);
+  const { x, width } = getBoundingBox(rotatePoints(endpoints, -angle, centroid));
+  const thickness = area / width;
+  const margin = (width * thickness) / (width + thickness);
+  const height = thickness + 2 * T.my * margin + (T.pad ?? 0);
+  const box = {
+    x: x - T.mx * margin,
+    y: centroid[1] - height * (0.5 + (T.up ?? 0)),
+    width: width + 2 * T.mx * margin,
+    height,
+  };
+  return rotatePoints(getBoxCorners(box), angle, centroid);
 }
 
 export function fitLineBoxes(componentRuns) {
   const components = componentRuns.map(measureComponent).filter(({ area }) => area >= MIN_AREA_PX);
-  const isDirected = ({ elongation }) => elongation >= MIN_DIRECTED_ELONGATION;
-  const dominantAngle = findDominantAngle(components.filter(isDirected));
-  const alignAngle = (angle) => (Math.cos(angle - dominantAngle) < 0 ? angle + Math.PI : angle);
-  return {
-    angle: dominantAngle,
-    boxes: components.map((component) =>
-      fitCorners(component, isDirected(component) ? alignAngle(component.angle) : dominantAngle),
-    ),
-  };
+  const angle = findDominantAngle(
+    components.filter(({ elongation }) => elongation >= MIN_DIRECTED_ELONGATION),
+  );
+  const boxes = components.map((component) => fitCorners(component, chooseAngle(component, angle)));
+  return { angle, boxes };
 }

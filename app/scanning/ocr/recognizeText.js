@@ -1,59 +1,94 @@
-import {
-  createProjection,
-  getFullFrameCorners,
-  getSize,
-  shiftCorners,
-  transformPoints,
-} from '../geometry';
-import { decodeLines, LINE_HEIGHT_PX, STEP_WIDTH_PX } from './decodeLines';
-import { findComponents } from './findComponents';
-import { fitLineBoxes } from './fitLineBoxes';
+import { containsPoint, getAngle, getSize, interpolatePoint, shiftCorners } from '../geometry';
+import { detectLines } from './detectLines';
+import { readLines } from './readLines';
+import { splitLine } from './splitLine';
 import { T } from './tuning';
 
-const roundToMultiple = (value, step) => Math.max(1, Math.round(value / step)) * step;
+const PROBE_LINE_COUNT = 3;
 
-async function detectLines(models, image, corners) {
-  const size = getSize(corners);
-  const scale = T.side / Math.max(size.width, size.height);
-  const region = {
-    corners,
-    width: roundToMultiple(size.width * scale, 32),
-    height: roundToMultiple(size.height * scale, 32),
-  };
-  const { mask } = await models.detect(image.readPixels(region));
-  const { boxes, angle } = fitLineBoxes(findComponents(mask.data, region.width));
-  const projection = createProjection(region, corners);
-  return { angle, boxes: boxes.map((box) => transformPoints(projection, box)) };
-}
+const flipBox = (corners) => shiftCorners(corners, 2);
+const getAspectRatio = (corners) => getSize(corners).width / getSize(corners).height;
+const sum = (values) => values.reduce((total, value) => total + value, 0);
 
-async function readLine(models, image, corners) {
-  const size = getSize(corners);
-  const width = roundToMultiple((T.sx * LINE_HEIGHT_PX * size.width) / size.height, STEP_WIDTH_PX);
-  const [line] = decodeLines(
-    await models.recognize(
-      image.readPixels({ corners, width: Math.max(32, width), height: LINE_HEIGHT_PX }),
-    ),
+const getReadingScore = (lines) =>
+  sum(lines.map(({ text, confidence }) => confidence ** 3 * text.length));
+
+const isLegible = (lines) =>
+  sum(lines.map(({ text, confidence }) => confidence * text.length)) >=
+    (T.leg ?? 0.92) * sum(lines.map(({ text }) => text.length)) &&
+  sum(lines.map(({ text }) => text.length)) >=
+    0.7 * sum(lines.map(({ corners }) => getAspectRatio(corners)));
+
+/** Reads parallel `boxes`, in the one of their two directions in which the longest read better. */
+async function readParallelLines(read, boxes) {
+  const sortedBoxes = [...boxes].sort(
+    (first, second) => getAspectRatio(second) - getAspectRatio(first),
   );
-  return { ...line, corners };
-}
-
-async function readLines(models, image, boxes) {
-  const lines = [];
-  for (const box of boxes) lines.push(await readLine(models, image, box));
-  return lines;
-}
-const score = (lines) => lines.reduce((s, l) => s + l.confidence, 0) / lines.length;
-
-export async function recognizeText(models, image) {
-  let { boxes } = await detectLines(models, image, getFullFrameCorners(image));
-  boxes.sort((a, b) => getSize(b).width - getSize(a).width);
-  let probe = await readLines(models, image, boxes.slice(0, 3));
-  if (score(probe) < 0.9) {
-    const flipped = boxes.map((box) => shiftCorners(box, 2));
-    const other = await readLines(models, image, flipped.slice(0, 3));
-    if (score(other) > score(probe)) [probe, boxes] = [other, flipped];
+  const probeBoxes = sortedBoxes.slice(0, PROBE_LINE_COUNT);
+  const otherBoxes = sortedBoxes.slice(PROBE_LINE_COUNT);
+  const probeLines = await read(probeBoxes);
+  if (!isLegible(probeLines)) {
+    const flippedLines = await read(probeBoxes.map(flipBox));
+    if (getReadingScore(flippedLines) > getReadingScore(probeLines)) {
+      return [...flippedLines, ...(await read(otherBoxes.map(flipBox)))];
+    }
   }
-  return [...probe, ...(await readLines(models, image, boxes.slice(3)))].filter(
-    (l) => l.confidence >= T.minc,
+  return [...probeLines, ...(await read(otherBoxes))];
+}
+
+function trimBox([topLeft, topRight, bottomRight, bottomLeft], fraction) {
+  return [
+    interpolatePoint(topLeft, bottomLeft, fraction),
+    interpolatePoint(topRight, bottomRight, fraction),
+    interpolatePoint(bottomRight, topRight, fraction),
+    interpolatePoint(bottomLeft, topLeft, fraction),
+  ];
+}
+
+async function improveLine(read, line) {
+  const worst = Math.min(...line.words.map((w) => w.confidence));
+  const isCrowded = line.text.length / line.stepCount > (T.crowd ?? 0.45);
+  if (line.text.length < 4 || (!isCrowded && line.confidence >= (T.retry ?? 0.93))) return line;
+  const [other] = await read([trimBox(line.corners, T.trim ?? 0.06)], T.sx2 ?? 1.15);
+  if (T.logretry)
+    console.log(
+      '  RETRY',
+      isCrowded,
+      worst.toFixed(2),
+      line.confidence.toFixed(2),
+      line.text,
+      '=>',
+      other.confidence.toFixed(2),
+      other.text,
+    );
+  return getReadingScore([other]) > getReadingScore([line])
+    ? { ...other, corners: line.corners }
+    : line;
+}
+
+function isWithin(corners, box) {
+  const [topLeft, topRight, bottomRight, bottomLeft] = box;
+  const ends = [
+    interpolatePoint(topLeft, bottomLeft, 0.5),
+    interpolatePoint(topRight, bottomRight, 0.5),
+  ];
+  return ends.every((point) => containsPoint(corners, point));
+}
+
+export async function recognizeText(models, image, { excludedCorners } = {}) {
+  const isIncluded = (box) => !excludedCorners || !isWithin(excludedCorners, box);
+  const { boxes: allBoxes, angle } = await detectLines(models.detection, image, isIncluded);
+  const boxes = allBoxes.filter(isIncluded);
+  const read = (lineBoxes, scale = T.sx) => readLines(models.recognition, image, lineBoxes, scale);
+  const isCrosswise = (box) => Math.abs(Math.sin(getAngle(box) - angle)) > Math.SQRT1_2;
+  const drafts = await readParallelLines(
+    read,
+    boxes.filter((box) => !isCrosswise(box)),
   );
+  for (const box of boxes.filter(isCrosswise))
+    drafts.push(...(await readParallelLines(read, [box])));
+  const lines = [];
+  for (const draft of drafts) lines.push(await improveLine(read, draft));
+  const legibleLines = lines.filter(({ confidence }) => confidence >= T.minc);
+  return legibleLines.flatMap((line) => splitLine(line, legibleLines));
 }

@@ -1,8 +1,15 @@
 export const T = {
   side: 640,
-  my: 0.8,
-  mx: 0.8,
+  my: 0.9,
+  mx: 1,
   sx: 1,
   minc: 0.5,
+  small: 14,
+  target: 19,
+  maxA: 600000,
+  skew: 0.07,
+  flip: 0,
+  snap: 0.5,
+  merge: 0.3,
   ...JSON.parse(globalThis.process?.env?.TUNE ?? '{}'),
 };
