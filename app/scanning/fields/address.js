@@ -1,7 +1,7 @@
 import { getAddressSignals } from './addressSignals';
 import { formatAddress } from './formatAddress';
 import { getHorizontalGap, getSizeRatio, getVerticalGap, groupIntoRows, isAligned } from './layout';
-import { hasLegalForm, hasRole, isGivenName } from './lexicon';
+import { hasLegalForm, hasRole, isCommonWord, isGivenName } from './lexicon';
 import { isSameLine } from './segments';
 
 const MIN_SEED_SCORE = 2.5;
@@ -15,6 +15,8 @@ const MAX_SIZE_RATIO = 1.7;
 const MAX_TIGHT_SIZE_RATIO = 1.3;
 const DIRECTIONS = ['right', 'below', 'left', 'above'];
 
+const isPersonLine = ({ words }) => words.length > 1 && isGivenName(words[0]);
+
 function isAdjacent(segment, neighbor, direction) {
   if (isSameLine(segment, neighbor)) return true;
   if (getSizeRatio(segment, neighbor) > MAX_SIZE_RATIO) return false;
@@ -23,43 +25,62 @@ function isAdjacent(segment, neighbor, direction) {
     : getVerticalGap(segment, neighbor) < MAX_LINE_GAP_LINES;
 }
 
+function isTight(segment, neighbor) {
+  return (
+    isSameLine(segment, neighbor) ||
+    (getVerticalGap(segment, neighbor) < MAX_TIGHT_LINE_GAP_LINES &&
+      getSizeRatio(segment, neighbor) < MAX_TIGHT_SIZE_RATIO &&
+      isAligned(segment, neighbor))
+  );
+}
+
+/** Whether `next`, which has few address signals, is a district, town or country. */
+function followsAddressLine(segment, next, isEnclosed, getSignals) {
+  const { hasPostcode, hasCountry, hasPlace } = getSignals(segment);
+  const isComplete = hasPostcode || hasCountry;
+  const { score } = getSignals(next);
+  if (score > MIN_MEMBER_SCORE) return true;
+  if (score === MIN_MEMBER_SCORE) return !isComplete || !isPersonLine(next);
+  if (!isTight(segment, next)) return false;
+  if (segment.text.endsWith(',')) return true;
+  const mayBeTown =
+    !hasPlace && score >= 0 && !next.words.every(isCommonWord) && !isPersonLine(next);
+  return !isComplete && (isEnclosed || mayBeTown);
+}
+
+/** Whether `previous`, which has few address signals, is a building or a street. */
+function precedesAddressLine(segment, previous, isEnclosed, getSignals) {
+  const { score, hasNumber, hasLocality } = getSignals(previous);
+  if (hasNumber && score >= MIN_MEMBER_SCORE) return true;
+  if (score < 0 || !isTight(segment, previous)) return false;
+  const lacksStreet = !getSignals(segment).hasStreet;
+  return (
+    hasLocality ||
+    score > MIN_MEMBER_SCORE ||
+    isEnclosed ||
+    previous.text.endsWith(',') ||
+    (lacksStreet && hasNumber && previous.words.length > 1)
+  );
+}
+
 /** Whether `neighbor`, found in `direction` from the address line `segment`, continues it. */
 function continuesAddress(segment, neighbor, direction, { getSignals, neighborsBySegment }) {
   const signals = getSignals(neighbor);
   if (!signals || signals.score < -1 || !isAdjacent(segment, neighbor, direction)) return false;
   if (signals.score >= MIN_SEED_SCORE) return true;
-  const isForward = direction === 'right' || direction === 'below';
-  if (!isForward && segment.hasAddressLabel) return false;
   if (!signals.hasNumber && (hasRole(neighbor) || hasLegalForm(neighbor))) return false;
-  const isTight =
-    isSameLine(segment, neighbor) ||
-    (getVerticalGap(segment, neighbor) < MAX_TIGHT_LINE_GAP_LINES &&
-      getSizeRatio(segment, neighbor) < MAX_TIGHT_SIZE_RATIO &&
-      isAligned(segment, neighbor));
-  const next = neighborsBySegment.get(neighbor)[direction];
+  const outer = neighborsBySegment.get(neighbor)[direction];
   const isEnclosed =
-    getSignals(next)?.score >= MIN_SEED_SCORE && isAdjacent(neighbor, next, direction);
-  const { hasPostcode, hasCountry } = getSignals(segment);
-  if (isForward) {
-    const isComplete = hasPostcode || hasCountry;
-    if (signals.score >= MIN_MEMBER_SCORE)
-      return (
-        !isComplete ||
-        !isGivenName(neighbor.words[0]) ||
-        neighbor.words.length === 1 ||
-        signals.score > MIN_MEMBER_SCORE
-      );
-    return isTight && (segment.text.endsWith(',') || (isEnclosed && !isComplete));
+    getSignals(outer)?.score >= MIN_SEED_SCORE && isAdjacent(neighbor, outer, direction);
+  if (direction === 'right' || direction === 'below') {
+    return followsAddressLine(segment, neighbor, isEnclosed, getSignals);
   }
-  if (signals.score < MIN_MEMBER_SCORE) {
-    return (
-      isTight &&
-      signals.score >= 0 &&
-      (neighbor.text.endsWith(',') || (isEnclosed && !getSignals(next).hasPostcode))
-    );
-  }
-  return (
-    signals.hasNumber || (isTight && (signals.hasLocality || signals.score > MIN_MEMBER_SCORE))
+  if (segment.hasAddressLabel) return false;
+  return precedesAddressLine(
+    segment,
+    neighbor,
+    isEnclosed && !getSignals(outer).hasPostcode,
+    getSignals,
   );
 }
 

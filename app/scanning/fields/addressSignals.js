@@ -1,3 +1,4 @@
+import { repairAddressText } from './formatAddress';
 import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
 import { endsWithIdentifierLabel } from './phoneLabels';
 import {
@@ -27,9 +28,10 @@ const POSTCODE_PATTERN = new RegExp(
 );
 const FOUR_DIGIT_POSTCODE_PATTERN =
   /(?:^|[,-] ?)\d{4} ?\p{Lu}\p{L}|\p{L}[ ,-]+\d{4}(?:[.,]|$| \p{Lu})/u;
+const POSTCODE_AND_TOWN_PATTERN = /^(?!19|20[012])\d{4} \p{Lu}[\p{L}-]+$/u;
 const BOX_NUMBER_PATTERN = /(?:box|postfach|postbus|b\.?p\.?|cs|suite)[ .:#]*\d[\d ]*/gi;
 const HOUSE_NUMBER_PATTERN =
-  /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,|$)|#\d/iu;
+  /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,|$)|#\d|\d\/\d/iu;
 const TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b24 ?[/x] ?7|\d ?%/i;
 const YEAR_PATTERN = /\b(?:since|est|estd|established|seit|depuis|desde|dal|sinds|iso)\W+\d{4}/i;
 const MIN_CJK_ADDRESS_WORD_COUNT = 2;
@@ -74,7 +76,8 @@ function getPenalty(segment, hasNumber) {
 
 /** Returns the address features of `segment` and a `score` that sums their weights. */
 export function getAddressSignals(segment) {
-  const { text, terms } = segment;
+  const { terms } = segment;
+  const text = repairAddressText(segment.text);
   const hasNumber = /\d/.test(text);
   const isCjkAddress =
     hasNumber && countMatches(text, CJK_ADDRESS_PATTERN) >= MIN_CJK_ADDRESS_WORD_COUNT;
@@ -86,7 +89,8 @@ export function getAddressSignals(segment) {
   const postcodeText = removeHouseNumber(text).replace(BOX_NUMBER_PATTERN, '');
   const hasPostcode =
     POSTCODE_PATTERN.test(postcodeText) ||
-    ((hasPlace || hasCountry) && FOUR_DIGIT_POSTCODE_PATTERN.test(postcodeText));
+    ((hasPlace || hasCountry) && FOUR_DIGIT_POSTCODE_PATTERN.test(postcodeText)) ||
+    (!hasStreet && POSTCODE_AND_TOWN_PATTERN.test(postcodeText));
   const hasUnit = hasNumber
     ? hasTerm(terms, UNIT_WORDS) || /\d\/?F\b/.test(text)
     : terms.includes('floor');

@@ -2,7 +2,7 @@ import { getDomainStem, listOrganizationStems } from './domains';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 import { splitWords } from './words';
 
-const MAX_SIZE_SCORE = 2;
+const MAX_SIZE_SCORE = 3.5;
 const MIN_SIZE_SCORE = -0.75;
 const SIZE_SCORE_PER_DOUBLING = 2;
 

@@ -7,6 +7,7 @@ import { chooseIdentity } from './identity';
 import { findNeighbors } from './layout';
 import { formatNotes } from './notes';
 import { findPhoneRanges } from './phones';
+import { reconcileDomains, reconcileLocalPart } from './reconcileLinks';
 import { createSegments, filterByKind, splitSegments } from './segments';
 import { findHandleRanges } from './socials';
 import { refineTextSegments } from './textSegments';
@@ -20,9 +21,8 @@ const getValues = (choices) => choices.map(({ value }) => value);
 function splitValues(lineSegments) {
   const segments = LINK_FINDERS.reduce(splitSegments, lineSegments);
   const neighborsBySegment = findNeighbors(segments);
-  return refineTextSegments(
-    splitSegments(segments, (segment) => findPhoneRanges(segment, neighborsBySegment)),
-  );
+  const findPhones = (segment) => findPhoneRanges(segment, neighborsBySegment);
+  return reconcileDomains(refineTextSegments(splitSegments(segments, findPhones)));
 }
 
 /** Returns one choice per distinct value; a value that is printed twice keeps both segments. */
@@ -52,10 +52,15 @@ function chooseFields(segments) {
     emails: getValues(emails),
     websites: getValues(websiteSegments),
   });
+  const identity = chooseIdentity(card);
+  const nameWords = identity.fullName.words ?? [];
   return {
-    ...chooseIdentity(card),
+    ...identity,
     phones: groupByValue(filterByKind(segments, 'phone'), extractDigits),
-    emails,
+    emails: emails.map((email) => ({
+      ...email,
+      value: reconcileLocalPart(email.value, nameWords),
+    })),
     website: { value: website?.value ?? '', segments: website ? [website] : [] },
     socials: groupByValue(filterByKind(segments, 'social'), JSON.stringify),
     address,

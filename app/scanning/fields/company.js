@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { formatCompany, formatStem } from './formatCompany';
 import { getHorizontalGap, getSizeRatio, getVerticalGap, isSameRow } from './layout';
 import {
   hasDepartmentWord,
@@ -19,7 +20,8 @@ const DOMAIN_FALLBACK_SCORE = 0.6;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 0.9;
 const MAX_WORD_GAP_LINES = 1.5;
-const MAX_EQUAL_SIZE_RATIO = 1.25;
+const MAX_EQUAL_SIZE_RATIO = 1.4;
+const MIN_LARGE_SIZE_SCORE = 0.4;
 const MAX_USUAL_WORD_COUNT = 5;
 const MIN_STEM_PART_LENGTH = 3;
 
@@ -27,7 +29,6 @@ const isLegalWord = (word) =>
   LEGAL_FORMS.has(word) || FINAL_LEGAL_FORMS.has(word) || word === 'private' || word.length === 1;
 const isGenericWord = (word) =>
   isLegalWord(word) || isOrganizationWord(word) || CONNECTORS.has(word);
-const capitalize = (word) => word.replace(/^./, (letter) => letter.toUpperCase());
 
 /** Scores how well `words` spell a domain stem, in full, in part or by initials. */
 function scoreStemMatch(words, hyphenatedStem) {
@@ -35,7 +36,8 @@ function scoreStemMatch(words, hyphenatedStem) {
   const coreWords = words.filter((word) => word.length === 1 || !isLegalWord(word));
   const compactText = coreWords.join('');
   if (compactText.length < 2) return 0;
-  if (compactText === stem || words.join('') === stem) return 4.5;
+  const distinctiveText = words.filter((word) => !isGenericWord(word)).join('');
+  if ([compactText, distinctiveText, words.join('')].includes(stem)) return 4.5;
   if (stem.length > 4 && distance(compactText, stem) <= stem.length / 5) return 4;
   const initials = words
     .filter((word) => !CONNECTORS.has(word))
@@ -52,7 +54,7 @@ function scoreStemMatch(words, hyphenatedStem) {
 }
 
 /** Scores whether `next` continues the name that `segment` starts; negative when it does not. */
-function scoreJoin(segment, next) {
+function scoreJoin(segment, next, card) {
   if (CJK_PATTERN.test(segment.text) !== CJK_PATTERN.test(next.text)) return -5;
   if (next.words.every(isLegalWord)) return 1.5;
   if (
@@ -69,13 +71,26 @@ function scoreJoin(segment, next) {
     /[&+]$/.test(segment.text) ||
     CONNECTORS.has(segment.words.at(-1)) ||
     /^(?:&|of\b)/i.test(next.text);
-  if (isOpen) return 1.5;
+  const joinedText = [...segment.words, next.words[0]].join('');
+  if (isOpen || card.stems.some((stem) => stem.replace(/-/g, '').includes(joinedText))) return 1.5;
   if (next.words.every(isGenericWord) || segment.words.every(isGenericWord)) return 0.75;
-  const isEqualSize = getSizeRatio(segment, next) < MAX_EQUAL_SIZE_RATIO;
-  if (isEqualSize && segment.words.length <= 2 && next.words.length <= 2) return 0.25;
+  const isShort = segment.words.length <= 2 && next.words.length <= 2;
+  const isLarge = Math.min(card.scoreSize(segment), card.scoreSize(next)) > MIN_LARGE_SIZE_SCORE;
+  if (isShort && isLarge && getSizeRatio(segment, next) < MAX_EQUAL_SIZE_RATIO) return 0.25;
   const isDescriptor =
     next.words.length <= 3 && next.words.every((word) => isGenericWord(word) || isCommonWord(word));
   return isDescriptor && segment.words.length <= 2 ? -0.25 : -3;
+}
+
+/** A logo repeats the distinctive start of the full name, which then takes its prominence. */
+function isLogoOf(segment, nameWords) {
+  const logoText = segment.words.join('');
+  const nameText = nameWords.join('').replace(/^the/, '');
+  return (
+    logoText.length >= MIN_STEM_PART_LENGTH &&
+    !segment.words.every(isGenericWord) &&
+    nameText.startsWith(logoText)
+  );
 }
 
 function scoreCompany(segments, card) {
@@ -89,11 +104,14 @@ function scoreCompany(segments, card) {
     ...card.providerLocalParts.map((localPart) => 0.6 * scoreStemMatch(words, localPart)),
   );
   const isGeneric = words.every(isGenericWord);
+  const isDescription = words.every((word) => isGenericWord(word) || isCommonWord(word));
+  const isFullName = isLegalName || hasOrganizationWord(phrase);
+  const logos = isFullName ? card.freeSegments.filter((other) => isLogoOf(other, words)) : [];
   const evidence =
     4 * isLegalName +
-    (isLegalName ? 1 : 2) * hasOrganizationWord(phrase) +
+    (isLegalName || isDescription ? 1.25 : 2) * hasOrganizationWord(phrase) +
     stemScore +
-    Math.max(...segments.map(card.scoreSize));
+    Math.max(...[...segments, ...logos].map(card.scoreSize));
   const penalty =
     (words.every(isLegalWord) ? 6 : 2 * isGeneric) +
     3 * hasTerm(phrase.terms, SLOGAN_WORDS) +
@@ -120,18 +138,11 @@ function listChains(segments, joinScore, card) {
       ? getHorizontalGap(last, next) < MAX_WORD_GAP_LINES
       : getVerticalGap(last, next) < MAX_LINE_GAP_LINES;
     if (isNear)
-      chains.push(...listChains([...segments, next], joinScore + scoreJoin(last, next), card));
+      chains.push(
+        ...listChains([...segments, next], joinScore + scoreJoin(last, next, card), card),
+      );
   }
   return chains;
-}
-
-function formatCompany(segments) {
-  return segments
-    .map(({ text }) => text)
-    .join(' ')
-    .replace(/^(?:\p{L} ){3,}\p{L}\b/u, (letters) => letters.replace(/ /g, ''))
-    .replace(/(?<=\p{L}[,.])(?=(?:Ltd|LTD|Inc|INC|LLC)\b)/gu, ' ')
-    .replace(/[ ,:-]+$/, '');
 }
 
 /** Returns scored { value, segments, score } candidates, including the domain stem. */
@@ -141,10 +152,15 @@ export function listCompanyCandidates(card) {
     .filter(({ joinScore }) => joinScore > -4)
     .map(({ segments, joinScore }) => {
       const { score, stemScore } = scoreCompany(segments, card);
-      return { value: formatCompany(segments), segments, score: score + joinScore, stemScore };
+      return {
+        value: formatCompany(segments, card.stems),
+        segments,
+        score: score + joinScore,
+        stemScore,
+      };
     });
   const domainCandidates = card.stems.slice(0, 1).map((stem) => ({
-    value: stem.split('-').map(capitalize).join(' '),
+    value: formatStem(stem),
     segments: [],
     score: DOMAIN_FALLBACK_SCORE,
     stem,

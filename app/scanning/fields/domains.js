@@ -1,6 +1,8 @@
+import { distance } from 'fastest-levenshtein';
 import { parse } from 'tldts';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 
+const WEBMAIL_STEMS = ['gmail', 'hotmail', 'yahoo', 'rediffmail'];
 const MISREAD_SUFFIX_PATTERN = /\.(?:corn|c0m|con|cor|cam|conm|comn|ccm|oom|eom)(?=\.[a-z]{2}$|$)/;
 const MISSING_DOT_PATTERN = /^([a-z\d-]{2,}?)(com|net|org|edu)((?:\.[a-z]{2})?)$/;
 const MISSING_COUNTRY_DOT_PATTERN =
@@ -16,6 +18,13 @@ export function isPublicHost(host) {
   return Boolean(isIcann && domain);
 }
 
+function repairWebmailStem(stem) {
+  if (PROVIDER_STEMS.has(stem)) return stem;
+  return (
+    WEBMAIL_STEMS.find((webmail) => stem[0] === webmail[0] && distance(stem, webmail) === 1) ?? stem
+  );
+}
+
 /** Returns `text` as a lowercase host name without the usual misreadings of its punctuation. */
 export function repairHost(text) {
   const host = toLowercaseAddress(text)
@@ -23,7 +32,8 @@ export function repairHost(text) {
     .replace(/ (?=(?:com|net|org|edu)\b|[a-z]{2}$)/g, '.')
     .replace(/ /g, '')
     .replace(MISREAD_SUFFIX_PATTERN, '.com')
-    .replace(MISSING_COUNTRY_DOT_PATTERN, '.$1.$2');
+    .replace(MISSING_COUNTRY_DOT_PATTERN, '.$1.$2')
+    .replace(/^[a-z\d]+(?=\.com?\b)/, repairWebmailStem);
   return host.includes('.') ? host : host.replace(MISSING_DOT_PATTERN, '$1.$2$3');
 }
 

@@ -14,12 +14,14 @@ import {
 } from './lexicon';
 import { parseName } from './parseName';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
-import { CJK_SURNAME_PATTERN } from './vocabulary/nameAffixes';
+import { CJK_SURNAME_PATTERN, SURNAME_SUFFIX_PATTERN } from './vocabulary/nameAffixes';
 import { CJK_ORGANIZATION_PATTERN } from './vocabulary/organizations';
 import { COUNTRIES } from './vocabulary/places';
 import { CJK_PATTERN, hasTerm, isLowercase } from './words';
 
-const BASE_SCORE = -2.5;
+const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
+const BASE_SCORE = -2.75;
+const MAX_SIZE_SCORE = 1.5;
 const MAX_WORD_COUNT = 5;
 const MAX_LINE_GAP_LINES = 0.6;
 const MAX_WORD_GAP_LINES = 1.5;
@@ -34,22 +36,26 @@ function scoreWord(word) {
 }
 
 /** Scores a parsed name by its words alone. About 3 or more is a typical name. */
-export function scoreNameWords({ words, hasHonorific, hasPostNominal, hasInitial }) {
+export function scoreNameWords({ value, words, hasHonorific, hasPostNominal, hasInitial }) {
   const [first, last] = [words[0], words.at(-1)];
   const getWeight = (word) => (isCommonWord(word) ? 0.5 : 1);
   const givenFirstScore =
     2.5 * isGivenName(first) * getWeight(first) +
-    1.5 * (words.length > 1 && isPersonalName(last)) * getWeight(last);
+    1.5 *
+      (words.length > 1 && (isPersonalName(last) || SURNAME_SUFFIX_PATTERN.test(last))) *
+      getWeight(last);
   const surnameFirstScore =
     1.25 * isSurname(first) * getWeight(first) +
     1.5 * words.slice(1).some((word) => isGivenName(word) && !isCommonWord(word));
   const isSingleWord = words.length === 1 && !hasInitial;
+  const isProperNoun = TITLE_CASE_PATTERN.test(value) && !words.some(isCommonWord);
   return (
     Math.max(givenFirstScore, surnameFirstScore) +
     words.reduce((total, word) => total + scoreWord(word), 0) +
     3.5 * hasHonorific +
     3 * hasPostNominal +
-    Number(hasInitial) -
+    Number(hasInitial) +
+    Number(isProperNoun) -
     2.5 * isSingleWord -
     Math.max(0, words.length - 3)
   );
@@ -80,12 +86,23 @@ function scoreLocalPart({ words, value }, localPart) {
     : 0;
 }
 
+function isBesidePhone(segment, card) {
+  const { below, right } = card.neighborsBySegment.get(segment);
+  return (
+    (below?.kind === 'phone' && getVerticalGap(segment, below) < MAX_LINE_GAP_LINES) ||
+    (right?.kind === 'phone' && getHorizontalGap(segment, right) < MAX_WORD_GAP_LINES)
+  );
+}
+
 function createCjkCandidate(segment, card) {
   const value = segment.text.replace(/ |博士|先生|女士/g, '');
   if (!/^[\u4e00-\u9fff]{2,5}$/.test(value) || hasRole(segment)) return [];
   if (CJK_ORGANIZATION_PATTERN.test(value) || hasDepartmentWord(segment)) return [];
   const score =
-    BASE_SCORE + 3 * CJK_SURNAME_PATTERN.test(value) - (value.length > 3) + card.scoreSize(segment);
+    BASE_SCORE +
+    3 * CJK_SURNAME_PATTERN.test(value) -
+    (value.length > 3) +
+    Math.min(MAX_SIZE_SCORE, card.scoreSize(segment));
   return [{ value, segments: [segment], score, isCjk: true }];
 }
 
@@ -109,7 +126,8 @@ function createCandidate(segments, card) {
     wordScore +
     // A shop's mailbox repeats the shop's name, so the match counts less for other words.
     emailScore * (wordScore < -1 ? 0.4 : 1) +
-    Math.min(...segments.map(card.scoreSize)) -
+    Math.min(MAX_SIZE_SCORE, ...segments.map(card.scoreSize)) +
+    0.75 * (wordScore > 0 && isBesidePhone(segments.at(-1), card)) -
     (isDomain && wordScore < 2.5 ? 3 : 0) -
     5 * isCompany -
     2 * segments.some(({ terms }) => hasTerm(terms, SLOGAN_WORDS) && wordScore < 2) -

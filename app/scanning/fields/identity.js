@@ -24,7 +24,7 @@ function selectBest(candidates, minScore) {
 /** A title is set next to its holder's name, usually directly below it. */
 function scoreTitlePosition(name, title, card) {
   if (!title.value) return 0;
-  if (!name.value) return TITLE_WITHOUT_NAME_SCORE;
+  if (!name.value) return TITLE_WITHOUT_NAME_SCORE - Number(!title.value.includes(' '));
   const [nameEnd, titleStart] = [name.segments.at(-1), title.segments[0]];
   const isFirstBelow =
     card.neighborsBySegment.get(nameEnd).below === titleStart ||
@@ -55,7 +55,7 @@ function scoreCompanyWithName(company, name) {
  * Each result has a `margin`: its lead over the best assignment with another value for that field.
  */
 export function chooseIdentity(card) {
-  const names = selectBest(listNameCandidates(card), -3);
+  const names = selectBest(listNameCandidates(card), -4);
   const allTitles = listTitleCandidates(card);
   const companies = selectBest(listCompanyCandidates(card), 0);
   const assignments = [];

@@ -76,6 +76,7 @@ function scoreTitle(segments) {
     0.75 * Math.max(0, words.length - MAX_USUAL_WORD_COUNT * segments.length) +
     0.75 * hasAny(({ text }) => CJK_PATTERN.test(text));
   if (!hasAny(hasRole)) {
+    if (segments.every(isModifierLine)) return UNKNOWN_ROLE_SCORE + 0.5 - penalty;
     const isOtherLine =
       hasAny(hasDepartmentWord) || hasAny(hasOrganizationWord) || words.join('').length < 4;
     return UNKNOWN_ROLE_SCORE - penalty - 2 * isOtherLine;

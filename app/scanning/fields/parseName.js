@@ -30,6 +30,7 @@ function isPostNominal(token, nameText) {
 
 /** Repairs digits and look-alike letters inside a word. */
 function repairToken(token) {
+  if (/^l(?:an$|[b-df-kmnp-tv-xz.])/.test(token)) return `I${token.slice(1)}`;
   if (/^[\p{Lu}01l]{3,}$/u.test(token) && /\p{Lu}.*\p{Lu}/u.test(token)) {
     return token.replace(/0/g, 'O').replace(/[1l]/g, 'I');
   }

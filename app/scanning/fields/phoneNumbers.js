@@ -4,8 +4,7 @@ const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 const MAX_NATIONAL_DIGIT_COUNT = 13;
 const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
-const NUMBER_RUN_PATTERN =
-  /(?:\(? ?\+ ?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|, ?(?=\d{3,4}\b(?![ -]?\d{3})))*\d/g;
+const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|,(?=\d))*\d/g;
 const EXTENSION_PATTERN =
   /^[ ,]*\(?(?:ext(?:n|ension)?|x|ramal|poste|wew|int|dahili|anexo|转|轉|分机|分機|#)[.: ]*\d{1,5}\b\)?/i;
 const VANITY_NUMBER_PATTERN =
@@ -18,8 +17,9 @@ const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\
 /** Replaces letters that resemble digits inside a number. The length is unchanged. */
 function restoreDigits(text) {
   return text
-    .replace(/(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d\d)|(?<=\d\d)[Oo]\b|\bO(?=\d\d)/g, (letters) =>
-      '0'.repeat(letters.length),
+    .replace(
+      /(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
+      (letters) => '0'.repeat(letters.length),
     )
     .replace(/(?<=\d|\+)[lI](?=[ .-]?\d)/g, '1');
 }
@@ -29,7 +29,7 @@ function findSeparatorIndex(text) {
   const separatesNumbers = ({ index }) =>
     countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
     countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
-  const explicitSeparator = [...text.matchAll(/[/·•*]| - /g)].find(separatesNumbers);
+  const explicitSeparator = [...text.matchAll(/[/,·•*]| - /g)].find(separatesNumbers);
   if (explicitSeparator) return explicitSeparator.index;
   if (countNationalDigits(text) <= MAX_NATIONAL_DIGIT_COUNT) return -1;
   const getImbalance = ({ index }) =>
@@ -56,7 +56,7 @@ function formatNumber(text) {
   const number = text
     .replace(/\[/g, '(')
     .replace(/]/g, ')')
-    .replace(/[·•*_]/g, ' ');
+    .replace(/[·•*_,]/g, ' ');
   if (!number.includes(')')) return number.replace(/\(/g, '');
   return number.includes('(') ? number : `(${number}`;
 }

@@ -31,8 +31,9 @@ function createSegment(properties) {
 /** A slanted line has a tall box, so the character width limits the estimate. */
 function estimateTextSize(text, box) {
   const columnCount = text.length + countMatches(text, WIDE_CHARACTER_PATTERN);
-  const heightLimit = (MAX_HEIGHT_IN_CHARACTER_WIDTHS * box.width) / columnCount;
-  return Math.max(1, Math.min(box.height, heightLimit));
+  const isVertical = text.length > 2 && box.height > box.width;
+  const [length, height] = isVertical ? [box.height, box.width] : [box.width, box.height];
+  return Math.max(1, Math.min(height, (MAX_HEIGHT_IN_CHARACTER_WIDTHS * length) / columnCount));
 }
 
 function isNextWord(previous, next) {

@@ -13,23 +13,23 @@ import { ADDRESS_LABEL_PATTERN } from './vocabulary/addressWords';
 import { OTHER_LABELS } from './vocabulary/contactLabels';
 import { CJK_PATTERN } from './words';
 
-const MIN_NAME_WORD_SCORE = 2;
+const MIN_NAME_SCORE = 2.5;
+const MIN_PUNCTUATED_NAME_SCORE = 1;
 const SEPARATOR_PATTERN = /[|•·●▪■◆♦★丨]| \/\/ | [*l] |(?<=[\p{Ll}\d]{2}) I (?=\S{3})/gu;
 const SCRIPT_BOUNDARY_PATTERN =
   /(?<=^[\u4e00-\u9fff ]{2,}) ?[(/]? ?(?=[A-Za-z][A-Za-z .,&)-]{4,}$)|(?<=^[A-Za-z .,&-]{5,}) ?[(/]? ?(?=[\u4e00-\u9fff ]{2,}\)?$)/g;
 const ICON_PATTERN =
-  /^(?:[\u3040-\u9fff] ?(?=[A-Za-z\d][^\u3040-\u9fff]{4,}$)|[Q@Oo9A0] (?=#?\d+\b.*\p{L}{3})|[Q@] )/u;
+  /^(?:[\u3040-\u9fff] ?(?=[A-Za-z\d][^\u3040-\u9fff]{4,}$)|[Q@Oo9A0] (?=#?\d+\b.*\p{L}{3})|[Q@] |[OQ](?=\p{Lu}\p{Ll}{3}))/u;
 const BOUNDARY_PATTERN = / ?[,:/] ?| - | at | ?(?=\()| /g;
 const OWNER_LABEL_PATTERN = /^(?:prop|pro|inh|propr)[.:]+ ?/i;
 
 const findMatchRanges = (text, pattern) => [...text.matchAll(pattern)].map(getMatchRange);
 
-function isName(segment) {
+function isName(segment, isPunctuated) {
   const name = parseName(segment.text);
+  const minScore = isPunctuated ? MIN_PUNCTUATED_NAME_SCORE : MIN_NAME_SCORE;
   return (
-    Boolean(name) &&
-    name.words.length + name.hasInitial > 1 &&
-    scoreNameWords(name) >= MIN_NAME_WORD_SCORE
+    Boolean(name) && name.words.length + name.hasInitial > 1 && scoreNameWords(name) >= minScore
   );
 }
 
@@ -46,11 +46,11 @@ function areDifferentFields(left, right, isPunctuated) {
       !hasLegalForm(right)
     );
   }
-  if (hasRole(right) && !hasRole(left) && isName(left)) {
+  if (hasRole(right) && !hasRole(left) && isName(left, isPunctuated)) {
     return isPunctuated || (isCommonWord(right.words[0]) && !isCommonWord(left.words.at(-1)));
   }
   if (!hasRole(left) || hasRole(right)) return false;
-  if (isName(right))
+  if (isName(right, isPunctuated))
     return isPunctuated || (isCommonWord(left.words.at(-1)) && !right.words.some(isCommonWord));
   const isInstitution = hasOrganizationWord(right) && !right.words.every(isCommonWord);
   return (

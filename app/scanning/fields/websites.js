@@ -7,7 +7,7 @@ import { COMMON_SUFFIXES } from './vocabulary/domains';
 const LABEL = String.raw`(?:\b(?:web ?site|web|site|url|internet|homepage|visit us(?: at)?|w(?!w))\b|网址|網址)\W{0,3}`;
 const SCHEME = String.raw`(https?) ?[:;.]? ?[/\\lI1]{0,2}(?<=[:/\\lI1]) ?`;
 const WWW = String.raw`(w{3,4}[., ]{0,2}|\b[wv]{2,5} ?[.,] ?)`;
-const PATH = String.raw`( ?\/[^\s<>"\\|,;]+|\/)?`;
+const PATH = String.raw`((?: (?=\/[a-z]))?\/(?![\d()+.-]{7})[^\s<>"\\|,;]+|\/)?`;
 const KNOWN_SUFFIX = String.raw`(?:com|net|org|edu)\b`;
 const PREFIXED_HOST = String.raw`[a-z\d-]+(?:(?: [a-z\d-]+)?(?: ?[.,] ?| )${KNOWN_SUFFIX}|[.,] ?[a-z\d-]+| \. ?[a-z]+)?(?:\.[a-z\d-]+|(?:\. | \.)[a-z]{2}$)*`;
 const PREFIXED_URL_PATTERN = new RegExp(

@@ -2,11 +2,13 @@ import { foldText } from '../../utils/text';
 
 const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 
+const CASE_BOUNDARY_PATTERN = /(?<=[a-z]{2})(?=[A-Z][A-Za-z])/g;
+
 export const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
 
 /** Returns the folded runs of letters and of digits: "Büro 12a" gives ["buro", "12", "a"]. */
 export function splitWords(text) {
-  return foldText(text).match(WORD_PATTERN) ?? [];
+  return foldText(text.replace(CASE_BOUNDARY_PATTERN, ' ')).match(WORD_PATTERN) ?? [];
 }
 
 /** Returns every sequence of one to three `words`, in the form that term sets use. */

@@ -18,3 +18,9 @@ export const PROVIDER_STEMS = createTermSet(`
 export const COMMON_SUFFIXES = createTermSet(`
   com org net edu gov biz info io de fr nl pl uk ch eu
 `);
+
+/** Local parts that belong to an organization and not to a person. */
+export const MAILBOX_NAMES = createTermSet(`
+  info hello contact sales office mail admin support service enquiries bookings kontakt biuro
+  contato contacto ventas vendas comercial bilgi
+`);

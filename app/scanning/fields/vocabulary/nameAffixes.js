@@ -63,5 +63,8 @@ export const ASIAN_GIVEN_NAMES = createTermSet(`
   giorgos nikos avi moshe yossi
 `);
 
+export const SURNAME_SUFFIX_PATTERN =
+  /...(?:[sc]k[iay]|wicz|czyk|iak|oglu|sson|sen|nen|[oe]va?|enko|escu|vic|mann|berg|stein|poulos|[aiu]kis|bhai|kar|wala|appa|swamy|rajan|ez)$/;
+
 export const CJK_SURNAME_PATTERN =
   /^[王李张張刘劉陈陳杨楊黄黃赵趙吴吳周徐孙孫马馬朱胡郭何高林罗羅郑鄭梁谢謝宋唐许許韩韓冯馮邓鄧曹彭曾肖萧蕭田董袁潘于蒋蔣蔡余杜叶葉程苏蘇魏吕呂丁任沈姚卢盧姜崔钟鍾谭譚陆陸汪范金石廖贾夏韦付方白邹孟熊秦邱江尹薛段雷侯龙史陶黎贺顾毛郝龚邵万钱严戴莫孔向汤洪赖賴庄莊游詹施柯翁欧歐佐鈴铃伊渡山中小加吉松井木清森池橋]/;

@@ -80,7 +80,8 @@ export const TRADE_WORDS = createTermSet(`
   accessories aesthetics analytics apps aviation bridal branding biotech boutique cctv cosmetics
   cyber decor eco ecommerce esthetics events fabrication global hvac infra landscaping logo makeup
   massage mobility multimedia online organic outsourcing pilates realestate renovation repairs
-  robotics seo skincare slogan solar tagline tech wellness wholesale wireless yoga upholstery
+  american asian chinese european french german greek indian italian japanese korean mexican
+  spanish thai turkish vietnamese robotics seo skincare slogan solar tagline tech wellness wholesale wireless yoga upholstery
   bau beratung dienstleistungen elektro entwicklung handel heizung montage planung reparatur sanitar
   technik verkauf vermietung vertrieb wartung werbung batiment beaute coiffure conseil depannage
   entretien formation gestion location plomberie travaux vente belleza calidad diseno equipos
