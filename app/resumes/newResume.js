@@ -42,5 +42,5 @@ export function getNewResumeValues(profile, resumes) {
 
 export function getDuplicateValues(resume, resumes) {
   const originalTitle = resume.title.replace(/ copy( \d+)?$/, '') || DEFAULT_TITLE;
-  return { ...resume, title: createUniqueTitle(`${originalTitle} copy`, resumes) };
+  return { ...resume, jobPosting: '', title: createUniqueTitle(`${originalTitle} copy`, resumes) };
 }

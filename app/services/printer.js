@@ -1,4 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
@@ -7,8 +8,16 @@ const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 const TEXT_ZOOM_PERCENT = 100;
 
 export const printer = {
-  renderPdf: async ({ html, width, height }) => {
-    const { uri } = await printToFileAsync({ html, width, height, textZoom: TEXT_ZOOM_PERCENT });
+  /** Android takes page margins from CSS `@page` rules only. iOS takes them from `margins`. */
+  supportsPageRules: Platform.OS === 'android',
+  renderPdf: async ({ html, width, height, margins }) => {
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      margins,
+      textZoom: TEXT_ZOOM_PERCENT,
+    });
     return { uri: await moveToTemporaryDirectory(uri) };
   },
   /** Android resolves at once and reads the file later, so the caller must keep the file. */

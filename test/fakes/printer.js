@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 /** A fake PDF file holds its HTML. Concurrent renders fail, as they do on Android. */
 export const createFakePrinter = ({ files, createTemporaryUri }) => {
@@ -10,6 +10,7 @@ export const createFakePrinter = ({ files, createTemporaryUri }) => {
   return {
     renderedDocuments,
     printedFiles,
+    supportsPageRules: Platform.OS === 'android',
     renderPdf: async (document) => {
       if (isRendering) throw new Error('Another PDF is being rendered');
       isRendering = true;

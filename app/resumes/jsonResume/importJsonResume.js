@@ -19,13 +19,14 @@ export function checkImportSize(byteCount) {
 }
 
 function parseSource(text) {
+  if (!text.trim()) throw new ResumeImportError('The file is empty.');
   try {
     return JSON.parse(text.trim());
   } catch (error) {
-    throw new ResumeImportError(
-      'The file isn’t valid JSON in UTF-8. PDF and Word files can’t be imported.',
-      { cause: error },
-    );
+    const reason = /^\s*\{/.test(text)
+      ? 'It has a syntax error, such as a comment or an extra comma.'
+      : 'Choose a JSON Resume file in UTF-8, not a PDF, Word or text document.';
+    throw new ResumeImportError(`The file isn’t valid JSON. ${reason}`, { cause: error });
   }
 }
 

@@ -17,10 +17,12 @@ const VERTICAL_MARGIN = 52;
 const NAME_FIT = { width: 470, maxSize: 46, minSize: 30 };
 const CONTACT_FIT = { width: 178, maxSize: 13, minSize: 9.5 };
 
+// The sidebar follows the main column in the markup, so that the PDF's text starts with the name.
+// A margin moves it to the left, because reversing the flex direction also reverses the text.
 const STYLES = `
-body { font: 13px/19.5px ${SANS_SERIF}; color: #1F2937; }
-.columns { display: flex; flex-direction: row-reverse; }
-main { flex: 1; min-width: 0; padding: 0 44px 0 38px; }
+body { font: 13px/19.5px ${SANS_SERIF}; color: #1F2937; --sidebar-width: 236px; }
+.columns { display: flex; padding-left: var(--sidebar-width); }
+main { flex: none; width: 100%; padding: 0 44px 0 38px; }
 h1 { font-weight: 700; line-height: 1.15; letter-spacing: -0.03em; color: #111827; }
 .headline { font-size: 19px; line-height: 28px; margin-top: 6px; font-weight: 500; color: #0F766E; }
 .summary { margin-top: 17px; font-size: 13.5px; line-height: 21px; }
@@ -38,7 +40,7 @@ li::marker { color: #0F766E; }
 .education h3 { font-size: 14px; }
 .education > article { margin-top: 11px; }
 section > article.continued { margin-top: 0; padding-top: 0; }
-aside { flex: none; width: 236px; padding: 0 24px 0 34px; background: #134E4A; color: #F0FDFA; }
+aside { flex: none; width: var(--sidebar-width); margin-left: calc(-100% - var(--sidebar-width)); padding: 0 24px 0 34px; background: #134E4A; color: #F0FDFA; }
 .monogram { width: 84px; height: 84px; margin: 4px 0 -4px; border-radius: 42px 42px 42px 8px; background: #5EEAD4; color: #134E4A; font-size: 30px; line-height: 84px; font-weight: 700; text-align: center; }
 aside section { margin-top: 42px; }
 aside h2 { margin-bottom: 10px; padding-bottom: 6px; border-bottom: 1px solid #2F7770; color: #5EEAD4; }
@@ -65,9 +67,10 @@ const LAYOUT_STYLES = {
     .columns { min-height: var(--page-height); }
     main, aside { padding-top: ${VERTICAL_MARGIN}px; padding-bottom: 36px; }`,
   framed: `
+    body { --sidebar-width: 222px; }
     .columns { min-height: var(--page-height); }
     main { padding: 24px 4px 0 30px; }
-    aside { width: 222px; padding: 24px 20px 16px 24px; }`,
+    aside { padding: 24px 20px 16px 24px; }`,
 };
 
 function renderHead({ heading, subheading, place, level, dates }) {

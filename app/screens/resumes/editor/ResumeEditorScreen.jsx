@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
+import StackHeader from '../../../components/StackHeader';
+import { detailsDraftSchema, detailsFormSchema } from '../../../resumes/formSchemas';
+import { getDisplayTitle } from '../getDisplayTitle';
+import PreviewPane from '../preview/PreviewPane';
+import { useResume } from '../useResume';
+import { useResumeForm } from '../useResumeForm';
+import EditPane from './EditPane';
+import RenameDialog from './RenameDialog';
+
+const MODES = [
+  { value: 'edit', label: 'Edit', icon: 'pencil-outline' },
+  { value: 'preview', label: 'Preview', icon: 'eye-outline' },
+];
+
+const ResumeEditorScreen = ({ route }) => {
+  const { resume, entries } = useResume(route.params.resumeId);
+  const [mode, setMode] = useState('edit');
+  const [openSection, setOpenSection] = useState(resume.personal.name ? 'experience' : 'personal');
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { form, save } = useResumeForm(resume, {
+    defaultValues: { personal: resume.personal, summary: resume.summary },
+    schema: detailsFormSchema,
+    draftSchema: detailsDraftSchema,
+    mode: 'onTouched',
+  });
+
+  // The preview shows the stored resume, so it opens only once the typed text is stored.
+  const changeMode = async (nextMode) => {
+    Keyboard.dismiss();
+    if (nextMode === 'edit' || (await save())) setMode(nextMode);
+  };
+
+  const editField = (fieldName) => {
+    if (fieldName === 'title') {
+      setIsRenaming(true);
+      return;
+    }
+    setOpenSection('personal');
+    setMode('edit');
+  };
+
+  return (
+    <Screen>
+      <StackHeader
+        title={getDisplayTitle(resume)}
+        actions={
+          <IconButton
+            icon="rename-outline"
+            label="Rename resume"
+            onPress={() => setIsRenaming(true)}
+            className="-mr-2.5"
+          />
+        }
+      >
+        <View className="px-4 pb-3 pt-1">
+          <SegmentedControl options={MODES} value={mode} onChange={changeMode} />
+        </View>
+      </StackHeader>
+      {mode === 'edit' ? (
+        <FormProvider {...form}>
+          <EditPane
+            resume={resume}
+            entries={entries}
+            openSection={openSection}
+            onOpenSection={setOpenSection}
+            saveForm={save}
+          />
+        </FormProvider>
+      ) : (
+        <PreviewPane resume={resume} entries={entries} onEditField={editField} />
+      )}
+      {isRenaming && <RenameDialog resume={resume} onClose={() => setIsRenaming(false)} />}
+    </Screen>
+  );
+};
+
+export default ResumeEditorScreen;

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import DividedList from '../../../components/DividedList';
+import SectionLabel from '../../../components/SectionLabel';
+import Surface from '../../../components/Surface';
+import { StoreContext } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
+import { exportJsonResume } from '../../../resumes/jsonResume/exportJsonResume';
+import { getExportFileName } from '../../../resumes/resumeExport';
+import { selectEntries, selectResume } from '../useResume';
+import EditorRow from './EditorRow';
+import SectionOrderDialog from './SectionOrderDialog';
+
+const ResumeTools = ({ resume, saveForm }) => {
+  const navigation = useNavigation();
+  const store = useContext(StoreContext);
+  const { files, sharing } = useServices();
+  const [isOrdering, setIsOrdering] = useState(false);
+
+  const openJobMatch = async () => {
+    if (await saveForm()) navigation.navigate('JobMatch', { resumeId: resume.id });
+  };
+
+  const shareJsonResume = async () => {
+    if (!(await saveForm())) return;
+    const state = store.getState();
+    const uri = files.getCacheUri(`shared/${getExportFileName(resume, 'json')}`);
+    await files.writeText(
+      uri,
+      exportJsonResume(selectResume(state, resume.id), selectEntries(state, resume.id)),
+    );
+    await sharing.shareFile(uri, { mimeType: 'application/json', title: 'Export JSON Resume' });
+  };
+
+  return (
+    <>
+      <SectionLabel className="mt-3">Tailor and export</SectionLabel>
+      <Surface>
+        <DividedList inset={64}>
+          <EditorRow icon="target" title="Job match" onPress={openJobMatch} />
+          <EditorRow
+            icon="swap-vertical"
+            title="Section order"
+            onPress={() => setIsOrdering(true)}
+          />
+          <EditorRow icon="code-json" title="Export JSON Resume" onPress={shareJsonResume} />
+        </DividedList>
+      </Surface>
+      {isOrdering && <SectionOrderDialog resume={resume} onClose={() => setIsOrdering(false)} />}
+    </>
+  );
+};
+
+export default ResumeTools;

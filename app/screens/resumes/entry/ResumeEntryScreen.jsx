@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import Button from '../../../components/Button';
+import ScrollArea from '../../../components/ScrollArea';
+import Screen from '../../../components/Screen';
+import StackHeader from '../../../components/StackHeader';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { createEmptyEntry } from '../../../resumes/sections';
+import { SECTION_FORMS } from '../sectionForms';
+import { useResume } from '../useResume';
+import EntryFields from './EntryFields';
+import { useEntryForm } from './useEntryForm';
+
+const ResumeEntryScreen = ({ route }) => {
+  const { resumeId, section, entryId } = route.params;
+  const { entries } = useResume(resumeId);
+  const [initialEntry] = useState(
+    () => entries.find(({ id }) => id === entryId) ?? { ...createEmptyEntry(section), resumeId },
+  );
+  const { form, save, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
+  const { confirm, showSuccess } = useOverlays();
+  const goBack = useGoBack();
+  const { noun } = SECTION_FORMS[section];
+
+  const saveAndLeave = async () => {
+    if (await save()) goBack();
+  };
+
+  const saveAndContinue = async () => {
+    if (!(await save())) return;
+    showSuccess(`Added ${form.getValues('heading') || noun}`);
+    startNextEntry();
+  };
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await confirm({
+      icon: 'trash-can-outline',
+      title: `Delete ${initialEntry.heading || 'this entry'}?`,
+      message: 'This can’t be undone. To leave it out of the PDF, hide it instead.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteEntry();
+    goBack();
+  };
+
+  return (
+    <Screen>
+      <StackHeader
+        title={`${entryId ? 'Edit' : 'Add'} ${noun}`}
+        actions={<Button size="small" label="Save" onPress={saveAndLeave} />}
+      />
+      <ScrollArea>
+        <FormProvider {...form}>
+          <EntryFields initialEntry={initialEntry} />
+        </FormProvider>
+        {entryId ? (
+          <Button
+            variant="secondary"
+            icon="trash-can-outline"
+            label={`Delete ${noun}`}
+            onPress={confirmDeletion}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label="Save and add another"
+            onPress={saveAndContinue}
+          />
+        )}
+      </ScrollArea>
+    </Screen>
+  );
+};
+
+export default ResumeEntryScreen;

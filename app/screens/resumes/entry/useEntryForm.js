@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import pLimit from 'p-limit';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { entryDraftSchema, entryFormSchema, toEntryFormValues } from '../../../resumes/formSchemas';
+import { useSaveOnExit } from '../useSaveOnExit';
+
+/**
+ * The form of one entry; `initialEntry` has no id when it is new. The returned `save` resolves to
+ * false when the form is invalid or the write failed.
+ */
+export function useEntryForm(initialEntry) {
+  const saveResumeEntry = useAppStore((state) => state.saveResumeEntry);
+  const deleteResumeEntry = useAppStore((state) => state.deleteResumeEntry);
+  const { showError } = useOverlays();
+  const [defaultValues] = useState(() => toEntryFormValues(initialEntry));
+  const form = useForm({ defaultValues, resolver: zodResolver(entryFormSchema) });
+  const entryIdRef = useRef(initialEntry.id);
+  const isFinishedRef = useRef(false);
+  // A second write must wait for the id that the first one gives a new entry.
+  const [runInOrder] = useState(() => pLimit(1));
+
+  const writeEntry = (values) =>
+    runInOrder(async () => {
+      const { resumeId, section } = initialEntry;
+      try {
+        entryIdRef.current = (
+          await saveResumeEntry({ ...values, resumeId, section, id: entryIdRef.current })
+        ).id;
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    });
+
+  const save = async () => {
+    if (isFinishedRef.current) return true;
+    await form.handleSubmit(async (values) => {
+      isFinishedRef.current = await writeEntry(values);
+    })();
+    return isFinishedRef.current;
+  };
+
+  const deleteEntry = async () => {
+    await deleteResumeEntry(entryIdRef.current);
+    isFinishedRef.current = true;
+  };
+
+  const startNextEntry = () => {
+    entryIdRef.current = undefined;
+    isFinishedRef.current = false;
+    form.reset(defaultValues);
+  };
+
+  useSaveOnExit({
+    hasChanges: form.formState.isDirty,
+    save,
+    saveDraft: () => isFinishedRef.current || writeEntry(entryDraftSchema.parse(form.getValues())),
+  });
+
+  return { form, save, deleteEntry, startNextEntry };
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Surface from '../../../components/Surface';
+import Touchable from '../../../components/Touchable';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { TEMPLATES } from '../../../resumes/templates';
+import { formatRecentDate } from '../../../utils/dates';
+import { getDisplayTitle } from '../getDisplayTitle';
+import TemplateThumbnail from '../TemplateThumbnail';
+import { useResumeCardActions } from './useResumeCardActions';
+
+const PADDING = 16;
+
+const ResumeCard = ({ resume }) => {
+  const navigation = useNavigation();
+  const { duplicateResume, confirmDeletion } = useResumeCardActions(resume);
+  const thumbnailWidth = useIsNarrow() ? 78 : 100;
+  const title = getDisplayTitle(resume);
+  const templateText = `${TEMPLATES[resume.template].label} template`;
+  const updateText = `Updated ${formatRecentDate(resume.updatedAt).replace('Today', 'today')}`;
+
+  return (
+    <Surface>
+      <Touchable
+        label={`${title}, ${templateText}, ${updateText}`}
+        onPress={() => navigation.navigate('ResumeEditor', { resumeId: resume.id })}
+        className="flex-row items-start gap-4 p-4 pr-3"
+      >
+        <TemplateThumbnail
+          template={resume.template}
+          name={resume.personal.name}
+          width={thumbnailWidth}
+        />
+        <View className="flex-1 gap-0.5 pb-12 pt-1">
+          <View className="flex-row gap-1">
+            <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
+              {title}
+            </AppText>
+            <Icon name="chevron-right" color="muted" />
+          </View>
+          <AppText variant="subtitle" color="secondary">
+            {templateText}
+          </AppText>
+          <AppText variant="metadata" color="muted" className="mt-1">
+            {updateText}
+          </AppText>
+        </View>
+      </Touchable>
+      <View
+        className="absolute bottom-0 right-0 flex-row items-center justify-between border-t border-divider py-1.5 pr-1"
+        style={{ left: thumbnailWidth + 2 * PADDING }}
+      >
+        <Button
+          variant="text"
+          size="compact"
+          icon="content-copy"
+          label="Duplicate"
+          aria-label={`Duplicate ${title}`}
+          onPress={duplicateResume}
+          className="-ml-2 shrink"
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="muted"
+          label={`Delete ${title}`}
+          onPress={confirmDeletion}
+        />
+      </View>
+    </Surface>
+  );
+};
+
+export default memo(ResumeCard);

@@ -1,0 +1,70 @@
+import { FlatList } from 'react-native';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import Illustration from '../../../components/Illustration';
+import Screen from '../../../components/Screen';
+import TabHeader from '../../../components/TabHeader';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { getNewResumeValues } from '../../../resumes/newResume';
+import ResumeCard from './ResumeCard';
+import { useResumeImport } from './useResumeImport';
+
+const LIST_STYLE = { gap: 12, padding: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+
+const renderResume = ({ item }) => <ResumeCard resume={item} />;
+
+const ResumeListScreen = ({ navigation }) => {
+  const resumes = useAppStore((state) => state.resumes);
+  const profile = useAppStore((state) => state.profile);
+  const createResume = useAppStore((state) => state.createResume);
+  const importResume = useResumeImport();
+
+  const openEditor = (resume) => {
+    if (resume) navigation.navigate('ResumeEditor', { resumeId: resume.id });
+  };
+  const startResume = async () => {
+    // The button still takes taps while the editor slides in.
+    if (navigation.isFocused())
+      openEditor(await createResume(getNewResumeValues(profile, resumes)));
+  };
+
+  return (
+    <Screen>
+      <TabHeader
+        title="Resumes"
+        action={
+          <Button
+            variant="tonal"
+            size="small"
+            icon="file-import-outline"
+            label="Import"
+            aria-label="Import JSON Resume"
+            onPress={async () => openEditor(await importResume())}
+          />
+        }
+      />
+      {resumes.length === 0 ? (
+        <EmptyState
+          illustration={<Illustration name="resume" />}
+          title="No resumes yet"
+          message="Write it once, then try five templates."
+        >
+          <Button icon="plus" label="New resume" onPress={startResume} />
+        </EmptyState>
+      ) : (
+        <>
+          <FlatList
+            data={resumes}
+            renderItem={renderResume}
+            initialNumToRender={4}
+            contentContainerStyle={LIST_STYLE}
+          />
+          <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default ResumeListScreen;

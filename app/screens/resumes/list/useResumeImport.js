@@ -1,0 +1,56 @@
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import {
+  checkImportSize,
+  importJsonResume,
+  ResumeImportError,
+} from '../../../resumes/jsonResume/importJsonResume';
+import { createUniqueTitle } from '../../../resumes/newResume';
+import ImportReportDialog from './ImportReportDialog';
+
+/** Returns a function that imports a picked JSON Resume file and resolves to the resume, or null. */
+export function useResumeImport() {
+  const { documentPicker, files } = useServices();
+  const { ask, confirm, showSuccess } = useOverlays();
+  const resumes = useAppStore((state) => state.resumes);
+  const createResume = useAppStore((state) => state.createResume);
+
+  const readPickedFile = async () => {
+    const file = await documentPicker.pickFile();
+    if (!file) return null;
+    try {
+      checkImportSize(await files.getSize(file.uri));
+      return importJsonResume(await files.readText(file.uri));
+    } finally {
+      await files.remove(file.uri);
+    }
+  };
+
+  const readUntilValid = async () => {
+    try {
+      return await readPickedFile();
+    } catch (error) {
+      if (!(error instanceof ResumeImportError)) throw error;
+      const isRetrying = await confirm({
+        icon: 'file-alert-outline',
+        tone: 'danger',
+        title: 'This file can’t be imported',
+        message: `${error.message} Nothing was changed.`,
+        cancelLabel: 'Close',
+        confirmLabel: 'Choose file',
+      });
+      return isRetrying ? readUntilValid() : null;
+    }
+  };
+
+  return async () => {
+    const result = await readUntilValid();
+    if (!result) return null;
+    const title = createUniqueTitle(result.resume.title, resumes);
+    const resume = await createResume({ ...result.resume, title }, result.entries);
+    if (result.notices.length > 0) await ask(ImportReportDialog, { notices: result.notices });
+    else showSuccess('Resume imported');
+    return resume;
+  };
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useGuardedAction } from '../../../hooks/useGuardedAction';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import { renderResumePdf } from '../../../resumes/renderResumePdf';
+import { getExportFileName, getMissingExportField } from '../../../resumes/resumeExport';
+
+const MIME_TYPE = 'application/pdf';
+
+const MISSING_FIELD_TEXTS = {
+  name: { title: 'Add your name first', confirmLabel: 'Add name' },
+  title: { title: 'Add a title first', confirmLabel: 'Add title' },
+};
+
+/** Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time. */
+export function usePdfActions(resume, entries, onEditField) {
+  const services = useServices();
+  const { device, files, printer, sharing } = services;
+  const { confirm, showSuccess } = useOverlays();
+  const [busyAction, setBusyAction] = useState(null);
+
+  // The system reads a printed or shared file later, so the store deletes it at the next start.
+  const writeNamedPdf = async (fileName) => {
+    try {
+      const { uri } = await renderResumePdf(services, resume, entries);
+      const namedUri = files.getCacheUri(`shared/${device.createUuid()}/${fileName}`);
+      await files.move(uri, namedUri);
+      return namedUri;
+    } catch (error) {
+      throw new Error('The PDF couldn’t be created. Check your free storage and try again.', {
+        cause: error,
+      });
+    }
+  };
+
+  const actions = {
+    print: (uri) => printer.printPdf(uri),
+    share: (uri, fileName) => sharing.shareFile(uri, { mimeType: MIME_TYPE, title: fileName }),
+    export: async (uri, fileName) => {
+      if (await files.saveToUserDirectory(uri, { fileName, mimeType: MIME_TYPE }))
+        showSuccess(fileName);
+      await files.remove(uri);
+    },
+  };
+
+  const askForField = async (fieldName) => {
+    const isEditing = await confirm({
+      icon: 'file-document-edit-outline',
+      message: 'A resume needs a title and your name before it can be exported.',
+      ...MISSING_FIELD_TEXTS[fieldName],
+    });
+    if (isEditing) onEditField(fieldName);
+  };
+
+  const runAction = useGuardedAction(async (action) => {
+    const missingField = getMissingExportField(resume);
+    if (missingField) return askForField(missingField);
+    setBusyAction(action);
+    try {
+      const fileName = getExportFileName(resume, 'pdf');
+      return await actions[action](await writeNamedPdf(fileName), fileName);
+    } finally {
+      setBusyAction(null);
+    }
+  });
+
+  return { runAction, busyAction };
+}

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDebouncedCallback } from 'use-debounce';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useSaveOnExit } from './useSaveOnExit';
+
+const AUTOSAVE_DELAY_MS = 600;
+
+/**
+ * A form over fields of `resume` that saves itself. `schema` decides which errors show, and
+ * `draftSchema` which values are saved. Returns { form, save }; `save` resolves to its success.
+ */
+export function useResumeForm(resume, { defaultValues, schema, draftSchema = schema, mode }) {
+  const updateResume = useAppStore((state) => state.updateResume);
+  const { showError } = useOverlays();
+  const form = useForm({ defaultValues, mode, resolver: zodResolver(schema) });
+  const [hasChanges, setHasChanges] = useState(false);
+  const savedTextRef = useRef(JSON.stringify(defaultValues));
+  const getValuesText = () => JSON.stringify(form.getValues());
+
+  const save = async () => {
+    const valuesText = getValuesText();
+    if (valuesText !== savedTextRef.current) {
+      const { data: changes } = draftSchema.safeParse(form.getValues());
+      if (!changes) return false;
+      try {
+        await updateResume(resume.id, changes);
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+      savedTextRef.current = valuesText;
+    }
+    setHasChanges(getValuesText() !== valuesText);
+    return true;
+  };
+
+  const saveLater = useDebouncedCallback(save, AUTOSAVE_DELAY_MS);
+  useEffect(() => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: () => {
+        setHasChanges(true);
+        saveLater();
+      },
+    });
+    return () => {
+      unsubscribe();
+      saveLater.cancel();
+    };
+  }, [form, saveLater]);
+  useSaveOnExit({ hasChanges, save });
+
+  return { form, save };
+}

@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useOverlays } from '../../hooks/useOverlays';
+
+const DISCARD_CONFIRMATION = {
+  icon: 'pencil-off-outline',
+  title: 'Discard your changes?',
+  message: 'They can’t be saved as they are.',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
+/**
+ * While `hasChanges`, calls `save` before the screen is left and `saveDraft` when the app leaves
+ * the foreground. `save` resolves to false when it could not save; the user then chooses.
+ */
+export function useSaveOnExit({ hasChanges, save, saveDraft = save }) {
+  const navigation = useNavigation();
+  const { confirm } = useOverlays();
+
+  const saveAndLeave = useGuardedAction(async ({ data }) => {
+    if ((await save()) || (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+  });
+  usePreventRemove(hasChanges, saveAndLeave);
+
+  const handleAppStateChange = useEffectEvent((appState) => {
+    if (hasChanges && appState !== 'active') saveDraft();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      handleAppStateChange(appState),
+    );
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,144 @@
+import { SAMPLE_JOB_POSTING } from '../../sampleJobPosting';
+import { exportJsonResume } from '../../../app/resumes/jsonResume/exportJsonResume';
+import { fillField, pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
+import { createLongResume } from '../../sampleResumes';
+
+const IMPORT_BUTTON = 'Import JSON Resume';
+
+const createFile = (text) => ({
+  name: 'resume.json',
+  mimeType: 'application/json',
+  buffer: Buffer.from(text),
+});
+
+async function openSampleResume(page) {
+  await selectTab(page, 'Resumes');
+  await pressButton(page, /^Product leadership,/);
+}
+
+const waitForPreview = (page) => waitForText(page, /^\d+ pages?$/);
+
+async function chooseTemplate(page, name) {
+  await page.getByRole('radio', { name }).click();
+  await page.getByRole('radio', { name, checked: true }).waitFor();
+  await waitForPreview(page);
+}
+
+export const SCENES = [
+  {
+    name: 'resumes-new',
+    run: async (page, capture) => {
+      await selectTab(page, 'Resumes');
+      await capture('empty');
+      await pressButton(page, 'New resume');
+      await fillField(page, 'Email', 'nadia@');
+      await fillField(page, 'Phone', '+44 20 7946 0123');
+      await capture('personal');
+      await selectTab(page, 'Preview');
+      await waitForPreview(page);
+      await pressButton(page, 'Export PDF');
+      await capture('export-blocked');
+    },
+  },
+  {
+    name: 'resumes-editor',
+    query: 'sample',
+    run: async (page, capture) => {
+      await selectTab(page, 'Resumes');
+      await capture('list');
+      await pressButton(page, 'Delete Product leadership');
+      await capture('delete');
+      await pressButton(page, 'Cancel');
+      await openSampleResume(page);
+      await capture('sections');
+      await pressButton(page, 'Hide Product Analyst');
+      await capture('hidden-entry');
+      await pressButton(page, 'Rename resume');
+      await capture('rename');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, /^Summary/);
+      await capture('summary');
+      await pressButton(page, 'Section order');
+      await capture('section-order');
+    },
+  },
+  {
+    name: 'resumes-entry',
+    query: 'sample',
+    run: async (page, capture) => {
+      await openSampleResume(page);
+      await pressButton(page, /^Group Product Manager,/);
+      await pressButton(page, /^End,/);
+      await capture('month');
+      await pressButton(page, /^Year,/);
+      await capture('year');
+      await pressButton(page, '2017');
+      await pressButton(page, 'Feb');
+      await capture('invalid-dates');
+      await pressButton(page, 'Back');
+      await capture('discard');
+      await pressButton(page, 'Discard');
+      await pressButton(page, /^Languages/);
+      await pressButton(page, 'Add language');
+      await pressButton(page, 'Fluent');
+      await capture('language');
+    },
+  },
+  {
+    name: 'resumes-preview',
+    query: 'sample',
+    run: async (page, capture) => {
+      await openSampleResume(page);
+      await selectTab(page, 'Preview');
+      await waitForPreview(page);
+      await capture('modern');
+      await chooseTemplate(page, 'Executive');
+      await capture('executive');
+      await pressButton(page, /^Paper size/);
+      await capture('paper-size');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Zoom in');
+      await capture('zoomed');
+    },
+  },
+  {
+    name: 'resumes-match',
+    query: 'sample',
+    run: async (page, capture) => {
+      await openSampleResume(page);
+      await pressButton(page, 'Job match');
+      await capture('empty');
+      await fillField(page, 'Job posting', SAMPLE_JOB_POSTING);
+      await pressButton(page, 'Compare');
+      await waitForText(page, 'Not in your resume');
+      await capture('result');
+    },
+  },
+  {
+    name: 'resumes-import',
+    run: async (page, capture) => {
+      const { resume, entries } = createLongResume(30);
+      const document = JSON.parse(exportJsonResume(resume, entries));
+      document.basics.name = 'Maximiliana Featherstonehaugh-Cholmondeley';
+      document.basics.label = 'Senior Vice President of International Product Operations';
+      document.basics.image = 'portrait.jpg';
+      document.work[0].position = document.basics.label;
+      document.awards = [{ title: 'Product of the Year' }];
+      await selectTab(page, 'Resumes');
+      await pickFiles(page, IMPORT_BUTTON, createFile('%PDF-1.7'));
+      await waitForText(page, 'can’t be imported');
+      await capture('invalid');
+      await pickFiles(page, 'Choose file', createFile(JSON.stringify(document)));
+      await waitForText(page, 'Resume imported');
+      await capture('report');
+      await pressButton(page, 'Open resume');
+      await capture('long-text');
+      await selectTab(page, 'Preview');
+      await waitForPreview(page);
+      await page.getByRole('img', { name: /^Page 2 of/ }).scrollIntoViewIfNeeded();
+      await capture('second-page');
+      await pressButton(page, 'Back');
+      await capture('long-title');
+    },
+  },
+];
