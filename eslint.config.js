@@ -26,6 +26,8 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', 'createMetroConfig.js', 'dev/**', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
+    // These rules concern only the variables that Metro inlines.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   importBoundaries,
