@@ -1,6 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
-
-import { createImageProcessor } from '../scanning/imageProcessor';
 import { addressBook } from './addressBook';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
@@ -10,6 +7,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { imageManipulator } from './imageManipulator';
 import { imagePicker } from './imagePicker';
+import { imageProcessor } from './imageProcessor';
 import { linking } from './linking';
 import { pdfViewer } from './pdfViewer';
 import { printer } from './printer';
@@ -28,7 +26,7 @@ export const createNativeServices = () => ({
   haptics,
   imageManipulator,
   imagePicker,
-  imageProcessor: createImageProcessor({ skia: Skia }),
+  imageProcessor,
   linking,
   pdfViewer,
   printer,
