@@ -39,9 +39,18 @@ export const createPreviewServices = async ({
     return uri;
   };
 
+  const { printer, pdfViewer } = createPreviewPrinter({ files, writeTemporaryFile });
+
+  // A rendered "PDF" holds HTML here. The browser's print dialog can save it as a real one.
+  const saveToUserDirectory = async (uri, options) => {
+    if (options.mimeType !== 'application/pdf') return files.saveToUserDirectory(uri, options);
+    await printer.printPdf(uri);
+    return true;
+  };
+
   return {
     storage: createPreviewStorage(),
-    files,
+    files: { ...files, saveToUserDirectory },
     camera: createPreviewCamera({
       permission: createSimulatedPermission(cameraPermission),
       writeTemporaryFile,
@@ -49,11 +58,12 @@ export const createPreviewServices = async ({
     ...createPreviewPickers({ writeTemporaryFile }),
     ...createPreviewScanning({ files, createUuid: device.createUuid }),
     ...(recognizer === 'fixed' && { textRecognizer: createFixedTextRecognizer() }),
-    ...createPreviewPrinter({ files, writeTemporaryFile }),
+    printer,
+    pdfViewer,
     addressBook: createAddressBook(contactsPermission),
     sharing: {
       shareFile: async (uri, { mimeType }) => {
-        await files.saveToUserDirectory(uri, { fileName: uri.split('/').pop(), mimeType });
+        await saveToUserDirectory(uri, { fileName: uri.split('/').pop(), mimeType });
       },
     },
     linking: {
