@@ -7,9 +7,12 @@ export const pressButton = (page, name) => findVisible(page, 'button', name).cli
 
 export const selectTab = (page, name) => findVisible(page, 'tab', name).click();
 
-export const fillField = (page, name, text) => findVisible(page, 'textbox', name).fill(text);
+const findField = (page, name) =>
+  findVisible(page, 'textbox', name).or(findVisible(page, 'searchbox', name));
 
-export const readField = (page, name) => findVisible(page, 'textbox', name).inputValue();
+export const fillField = (page, name, text) => findField(page, name).fill(text);
+
+export const readField = (page, name) => findField(page, name).inputValue();
 
 export const waitForText = (page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();

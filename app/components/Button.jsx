@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { ActivityIndicator } from 'react-native';
 import { colors, shadows } from '../theme/tokens';
 import AppText from './AppText';

@@ -14,7 +14,7 @@ const EmptyState = ({ illustration, title, message, children }) => (
     <AppText color="secondary" className="mt-2 text-center">
       {message}
     </AppText>
-    <View className="mt-7 w-full max-w-[260px] gap-3">{children}</View>
+    {children && <View className="mt-7 w-full max-w-[260px] gap-3">{children}</View>}
   </ScrollView>
 );
 

@@ -1,19 +1,23 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { shadows } from '../theme/tokens';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+const COMPACT_LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: 1.2 };
+
 /** A labelled switch whose whole row is the touch target. */
-const SwitchRow = ({ label, isOn, onChange }) => (
+const SwitchRow = ({ label, isOn, isCompact = false, onChange }) => (
   <Touchable
     role="switch"
     label={label}
     aria-checked={isOn}
     onPress={() => onChange(!isOn)}
-    className="min-h-11 flex-row items-center justify-between gap-3"
+    className="min-h-11 flex-row items-center justify-between gap-2"
   >
-    <AppText className="shrink">{label}</AppText>
+    <AppText {...(isCompact && COMPACT_LABEL_PROPS)} className="shrink">
+      {label}
+    </AppText>
     <View
       className={clsx(
         'h-[30px] w-[50px] justify-center rounded-full px-0.5',

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { colors } from '../theme/tokens';

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useOverlays } from './useOverlays';
 
-const DISCARD_CONFIRMATION = {
+export const DISCARD_CONFIRMATION = {
   icon: 'pencil-off-outline',
   title: 'Discard your changes?',
   message: 'What you entered here hasn’t been saved.',

@@ -13,6 +13,7 @@ import { durationsMs, shadows } from '../theme/tokens';
 
 /**
  * The scrim and the centered card of a dialog. `confirmButton` holds Button props.
+ * `actions` replaces that button and Cancel.
  * Without `onClose` the dialog cannot be dismissed; a null `cancelLabel` hides only its button.
  */
 const DialogCard = ({
@@ -22,6 +23,7 @@ const DialogCard = ({
   message,
   confirmButton,
   cancelLabel = 'Cancel',
+  actions,
   onClose,
   children,
 }) => {
@@ -83,12 +85,14 @@ const DialogCard = ({
             {children}
           </ScrollView>
           <View className="p-5 pt-4">
-            <ButtonRow>
-              {onClose && cancelLabel && (
-                <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-              )}
-              {confirmButton && <Button {...confirmButton} />}
-            </ButtonRow>
+            {actions ?? (
+              <ButtonRow>
+                {onClose && cancelLabel && (
+                  <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+                )}
+                {confirmButton && <Button {...confirmButton} />}
+              </ButtonRow>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>

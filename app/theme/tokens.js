@@ -66,6 +66,7 @@ const textStyles = {
 /** Values of the `boxShadow` style. */
 const shadows = {
   surface: '0px 1px 2px rgba(17, 24, 39, 0.06)',
+  thumbnail: '0px 1px 3px rgba(17, 24, 39, 0.25)',
   button: '0px 2px 4px rgba(17, 24, 39, 0.16)',
   card: '0px 4px 12px rgba(17, 24, 39, 0.14)',
   floating: '0px 8px 20px rgba(17, 24, 39, 0.2)',

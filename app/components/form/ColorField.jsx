@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { getTagColor, TAG_COLORS } from '../../contacts/tags';
 import AppText from '../AppText';

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Children } from 'react';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';

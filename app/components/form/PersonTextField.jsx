@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useFieldAssist } from '../../hooks/useFieldAssist';
@@ -58,7 +58,7 @@ const PersonTextField = ({
               className="-my-0.5 -ml-2"
             />
           )}
-          {assist && (
+          {assist?.chooseLine && (
             <Touchable
               label={`Choose a line for ${lowercaseName}`}
               onPress={() => assist.chooseLine({ name, label: lowercaseName })}

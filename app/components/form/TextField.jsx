@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { colors, textStyles } from '../../theme/tokens';

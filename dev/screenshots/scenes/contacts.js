@@ -1,1 +1,94 @@
-export const SCENES = [{ name: 'contacts-empty', run: (page, capture) => capture('list') }];
+import { fillField, pressButton } from '../../pageActions';
+
+const scrollToEnd = (page, text) =>
+  page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+
+async function captureEmpty(page, capture) {
+  await capture('list');
+  await pressButton(page, 'Add');
+  await pressButton(page, 'Save');
+  await capture('name-missing');
+}
+
+async function captureList(page, capture) {
+  await capture('all');
+  await pressButton(page, 'Client');
+  await capture('filtered');
+  await pressButton(page, 'All');
+  await fillField(page, 'Search contacts', 'zurich');
+  await capture('no-results');
+  await pressButton(page, 'Clear search');
+  await page.getByRole('button', { name: /^Mara/ }).click({ delay: 900 });
+  await page.getByRole('checkbox', { name: /^Dana/ }).click();
+  await capture('selection');
+  await pressButton(page, 'Export');
+  await capture('export');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Add tag');
+  await capture('tag-picker');
+  await pressButton(page, 'New tag');
+  await fillField(page, 'Name', 'Mentor');
+  await capture('new-tag');
+}
+
+async function captureDetail(page, capture) {
+  await pressButton(page, /^Dana/);
+  await capture('contact');
+  await pressButton(page, 'View the card full screen');
+  await capture('card');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Follow-up due/);
+  await capture('follow-up');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Add to phone contacts');
+  await capture('added');
+  await pressButton(page, 'In phone contacts');
+  await capture('add-again');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete contact');
+  await capture('delete');
+}
+
+async function captureEdit(page, capture) {
+  await pressButton(page, /^Dana/);
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Email', 'dana@example');
+  await pressButton(page, 'Save');
+  await capture('invalid-email');
+  await pressButton(page, 'Close');
+  await capture('discard');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add');
+  await fillField(page, 'Full name', 'Dana Reyes');
+  await fillField(page, 'Job title', 'Head of Product');
+  await fillField(page, 'Phone', '+44 7700 900123');
+  await fillField(page, 'Email', 'dana@example.com');
+  await pressButton(page, 'Save');
+  await capture('duplicate');
+}
+
+async function captureLongValues(page, capture) {
+  await fillField(page, 'Search contacts', 'muller');
+  await capture('row');
+  await pressButton(page, /^Maximiliane/);
+  await capture('detail');
+  await pressButton(page, 'Add to phone contacts');
+  await capture('permission-denied');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Edit');
+  await capture('edit');
+  await scrollToEnd(page, 'Address');
+  await capture('edit-end');
+}
+
+export const SCENES = [
+  { name: 'contacts-empty', run: captureEmpty },
+  { name: 'contacts-list', query: 'sample', run: captureList },
+  { name: 'contacts-detail', query: 'sample', run: captureDetail },
+  { name: 'contacts-edit', query: 'sample', run: captureEdit },
+  { name: 'contacts-long', query: 'sample&contacts=denied', run: captureLongValues },
+];

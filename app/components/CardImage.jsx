@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shadows } from '../theme/tokens';
+import Photo from './Photo';
+
+const STANDARD_CARD_SIZE = { width: 350, height: 200 };
+
+/** A card image at its own aspect ratio, within `maxWidth` and `maxHeight`. `children` overlay it. */
+const CardImage = ({ source, size, maxWidth = 264, maxHeight = 200, children }) => {
+  const [loadedSize, setLoadedSize] = useState(STANDARD_CARD_SIZE);
+  const { width, height } = size ?? loadedSize;
+  return (
+    <View
+      className="max-w-full self-center overflow-hidden rounded-lg bg-divider"
+      style={{
+        width: Math.min(maxWidth, (maxHeight * width) / height),
+        aspectRatio: width / height,
+        boxShadow: shadows.card,
+      }}
+    >
+      <Photo
+        source={source}
+        label="Business card"
+        contentFit="fill"
+        onLoad={(event) => setLoadedSize(event.source)}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+};
+
+export default CardImage;

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from '../../components/IconButton';
+import Photo from '../../components/Photo';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useStoredImageSource } from '../../hooks/useStoredImageSource';
+import ZoomableView from './detail/ZoomableView';
+import { useContact } from './useContact';
+
+/** The card image on the whole screen. Turning it sideways fills a portrait phone. */
+const CardImageScreen = ({ route }) => {
+  const source = useStoredImageSource(useContact(route.params.contactId)?.cardImageUri);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const goBack = useGoBack();
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [isSideways, setIsSideways] = useState(false);
+  const sidewaysStyle = {
+    width: area.height,
+    height: area.width,
+    transform: [{ rotate: '90deg' }],
+  };
+
+  return (
+    <View
+      className="flex-1 bg-ink-strong"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <View className="flex-row justify-between p-1.5">
+        <IconButton icon="close" size={24} color="surface" label="Close" onPress={goBack} />
+        <IconButton
+          icon="phone-rotate-landscape"
+          color="surface"
+          label="Turn sideways"
+          aria-selected={isSideways}
+          onPress={() => setIsSideways(!isSideways)}
+        />
+      </View>
+      <View
+        className="mb-4 flex-1 overflow-hidden"
+        onLayout={(event) => setArea(event.nativeEvent.layout)}
+      >
+        <ZoomableView>
+          <Photo
+            source={source}
+            label="Business card, full screen"
+            contentFit="contain"
+            allowDownscaling={false}
+            style={isSideways ? sidewaysStyle : StyleSheet.absoluteFill}
+          />
+        </ZoomableView>
+      </View>
+    </View>
+  );
+};
+
+export default CardImageScreen;

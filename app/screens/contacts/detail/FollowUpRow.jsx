@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import Touchable from '../../../components/Touchable';
+import { getFollowUpChoices, isFollowUpDue } from '../../../contacts/followUps';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useGuardedAction } from '../../../hooks/useGuardedAction';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+import OptionDialog from '../../../modals/OptionDialog';
+import { formatLongDate, parseDate, toCalendarDate } from '../../../utils/dates';
+import DetailRow from './DetailRow';
+
+const OTHER_DATE_OPTION = { value: 'other', label: 'Pick a date', icon: 'calendar-edit' };
+
+const createOptions = () => [
+  ...getFollowUpChoices().map(({ label, date }) => ({
+    value: date,
+    label,
+    description: formatLongDate(date),
+    icon: 'calendar-clock-outline',
+  })),
+  OTHER_DATE_OPTION,
+];
+
+function getTitle(contact, today) {
+  if (!contact.followUpOn) return 'Set a follow-up';
+  return isFollowUpDue(contact, today) ? 'Follow-up due' : 'Follow up on';
+}
+
+const FollowUpRow = ({ contact }) => {
+  const { Picker } = useServices().datePicker;
+  const { ask } = useOverlays();
+  const updateContact = useAppStore((state) => state.updateContact);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const today = useToday();
+  const title = getTitle(contact, today);
+  const dateText = contact.followUpOn && formatLongDate(contact.followUpOn);
+
+  const saveDate = (followUpOn) => updateContact(contact.id, { followUpOn });
+  const chooseDate = async () => {
+    const answer = await ask(OptionDialog, { title: 'Follow up when?', options: createOptions() });
+    if (answer === OTHER_DATE_OPTION.value) setIsPickerOpen(true);
+    else if (answer) await saveDate(answer);
+  };
+  const confirmPickedDate = useGuardedAction((date) => {
+    setIsPickerOpen(false);
+    return saveDate(toCalendarDate(date));
+  });
+
+  return (
+    <View className="flex-row items-center">
+      <Touchable
+        label={dateText ? `${title} ${dateText}` : title}
+        onPress={chooseDate}
+        className="min-h-11 flex-1 flex-row items-center"
+      >
+        <DetailRow icon="calendar-clock-outline" title={title} text={dateText} />
+      </Touchable>
+      {Boolean(dateText) && (
+        <Button
+          label="Done"
+          variant="tonal"
+          size="small"
+          className="mr-3"
+          onPress={() => saveDate(null)}
+        />
+      )}
+      {isPickerOpen && (
+        <Picker
+          value={parseDate(contact.followUpOn ?? today)}
+          onConfirm={confirmPickedDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default FollowUpRow;

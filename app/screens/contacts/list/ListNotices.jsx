@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { formatCount } from '../../../utils/text';
+
+/** What needs the user's attention above the list: damaged records and unreviewed scans. */
+const ListNotices = () => {
+  const navigation = useNavigation();
+  const captureCount = useAppStore((state) => state.captures.length);
+  const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
+  if (captureCount === 0 && !hasUnreadableRecords) return null;
+
+  const text = `${formatCount(captureCount, 'card')} waiting for review`;
+  return (
+    <View className="gap-2 px-4 pb-1 pt-3">
+      <UnreadableRecordsNotice />
+      {captureCount > 0 && (
+        <Touchable
+          label={text}
+          onPress={() => navigation.navigate('Batch')}
+          className="min-h-12 flex-row items-center gap-2.5 rounded-button bg-accent-soft px-3.5 py-2"
+        >
+          <Icon name="cards-outline" color="accentStrong" />
+          <AppText variant="subtitle" weight="semibold" color="accentStrong" className="flex-1">
+            {text}
+          </AppText>
+          <Icon name="chevron-right" color="accentStrong" />
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+export default ListNotices;

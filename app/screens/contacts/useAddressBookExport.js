@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { buildAddressBookRecord } from '../../contacts/addressBookRecord';
+import { getDisplayName } from '../../contacts/displayName';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
+import { formatCount } from '../../utils/text';
+import { describeContacts } from './describeContacts';
+
+function describeSuccess(addedCount, skippedCount) {
+  if (addedCount === 1 && skippedCount === 0) return 'Added to phone contacts';
+  const skippedText = skippedCount > 0 ? ` (${skippedCount} already there)` : '';
+  return `Added ${formatCount(addedCount, 'contact')} to your phone${skippedText}`;
+}
+
+/** Returns `addToPhone(contacts)`, which resolves to true on success, and its `progress` or null. */
+export function useAddressBookExport() {
+  const { addressBook, haptics, linking } = useServices();
+  const { confirm, showSuccess } = useOverlays();
+  const updateContacts = useAppStore((state) => state.updateContacts);
+  const [progress, setProgress] = useState(null);
+
+  const confirmRepeat = (contacts) =>
+    confirm({
+      icon: 'account-check-outline',
+      title: 'Already added — add again?',
+      message: `This makes a second entry for ${describeContacts(contacts)} in your phone contacts.`,
+      confirmLabel: 'Add again',
+    });
+
+  async function obtainPermission(contacts) {
+    if ((await addressBook.requestPermission()) === 'granted') return true;
+    const shouldOpenSettings = await confirm({
+      icon: 'account-lock-outline',
+      title: 'Contacts access is off',
+      message: `Deckle needs it to save ${describeContacts(contacts)} to your phone contacts.`,
+      cancelLabel: 'Not now',
+      confirmLabel: 'Settings',
+    });
+    if (shouldOpenSettings) await linking.openSettings();
+    return false;
+  }
+
+  async function writeContacts(contacts) {
+    const addedIds = [];
+    try {
+      for (const contact of contacts) {
+        setProgress(addedIds.length / contacts.length);
+        await addressBook.addContact(buildAddressBookRecord(contact)).catch((cause) => {
+          throw new Error(
+            `${getDisplayName(contact)} couldn’t be added to your phone contacts: ${cause.message}`,
+            { cause },
+          );
+        });
+        addedIds.push(contact.id);
+      }
+    } finally {
+      setProgress(null);
+      await updateContacts(addedIds, () => ({ exportedToDevice: true }));
+    }
+  }
+
+  async function addToPhone(contacts) {
+    const newContacts = contacts.filter((contact) => !contact.exportedToDevice);
+    const isRepeat = newContacts.length === 0;
+    if (isRepeat && !(await confirmRepeat(contacts))) return false;
+    const contactsToAdd = isRepeat ? contacts : newContacts;
+    if (!(await obtainPermission(contactsToAdd))) return false;
+    await writeContacts(contactsToAdd);
+    haptics.signalSuccess();
+    showSuccess(describeSuccess(contactsToAdd.length, contacts.length - contactsToAdd.length));
+    return true;
+  }
+
+  return { addToPhone, progress };
+}

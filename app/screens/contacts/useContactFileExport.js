@@ -1,0 +1,49 @@
+import { buildCsv, CSV_MIME_TYPE } from '../../contacts/csv';
+import { buildVCard, VCARD_MIME_TYPE } from '../../contacts/vCard';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useTextFileSharing } from '../../hooks/useTextFileSharing';
+import OptionDialog from '../../modals/OptionDialog';
+import { getToday } from '../../utils/dates';
+import { createFileName } from '../../utils/fileNames';
+import { describeContacts } from './describeContacts';
+
+const FORMATS = [
+  {
+    value: 'vcf',
+    label: 'Contact file (.vcf)',
+    description: 'For address books. Your notes stay private.',
+    icon: 'card-account-details-outline',
+    mimeType: VCARD_MIME_TYPE,
+    buildText: (contacts) => contacts.map(buildVCard).join(''),
+  },
+  {
+    value: 'csv',
+    label: 'Spreadsheet (.csv)',
+    description: 'For Excel or a CRM. Includes events, tags and notes.',
+    icon: 'table-large',
+    mimeType: CSV_MIME_TYPE,
+    buildText: buildCsv,
+  },
+];
+
+/** Returns a function that asks for a format and shares the contacts as one file. */
+export function useContactFileExport() {
+  const { ask } = useOverlays();
+  const shareTextFile = useTextFileSharing();
+  const tags = useAppStore((state) => state.tags);
+
+  return async (contacts) => {
+    const description = describeContacts(contacts);
+    const extension = await ask(OptionDialog, { title: `Export ${description}`, options: FORMATS });
+    if (!extension) return false;
+    const { mimeType, buildText } = FORMATS.find((format) => format.value === extension);
+    const stem = contacts.length === 1 ? description : `Contacts-${getToday()}`;
+    await shareTextFile({
+      fileName: createFileName(stem, extension),
+      text: buildText(contacts, tags),
+      mimeType,
+    });
+    return true;
+  };
+}
