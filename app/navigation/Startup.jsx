@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import LoadErrorScreen from '../screens/LoadErrorScreen';
+import ScanningProvider from '../screens/scanner/ScanningProvider';
 import { FONT_SOURCES } from '../theme/fonts';
 import RootNavigator from './RootNavigator';
 
@@ -24,7 +25,12 @@ const Startup = () => {
   }, [isSettled, splashScreen]);
 
   if (!isSettled) return null;
-  return status === 'ready' ? <RootNavigator /> : <LoadErrorScreen />;
+  if (status === 'failed') return <LoadErrorScreen />;
+  return (
+    <ScanningProvider>
+      <RootNavigator />
+    </ScanningProvider>
+  );
 };
 
 export default Startup;

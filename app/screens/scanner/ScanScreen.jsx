@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+import { useContactCreation } from '../../hooks/useContactCreation';
+import { useGoBack } from '../../hooks/useGoBack';
+import CropStep from './crop/CropStep';
+import ReadingStep from './review/ReadingStep';
+import ReviewStep from './review/ReviewStep';
+import { useScanDraft } from './useScanDraft';
+import { useScanEvent } from './useScanEvent';
+
+/** Takes the photo `sourceUri` through the crop and the review to a saved contact. */
+const ScanScreen = ({ navigation, route }) => {
+  const { sourceUri } = route.params;
+  const draft = useScanDraft();
+  const event = useScanEvent();
+  const createContact = useContactCreation();
+  const retake = useGoBack();
+  const [{ step, photo, scan }, setState] = useState({ step: 'crop' });
+  const returnToCrop = () => setState({ step: 'crop', photo });
+
+  useEffect(() => {
+    draft.adoptFile(sourceUri);
+  }, [draft, sourceUri]);
+
+  const saveContact = async (values, allowLeaving) => {
+    const contact = await createContact(values, { imageUri: scan.cardImage.uri });
+    if (!contact) return;
+    allowLeaving();
+    const [tabsRoute] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [tabsRoute, { name: 'ContactDetail', params: { contactId: contact.id } }],
+    });
+  };
+
+  if (step === 'crop') {
+    return (
+      <CropStep
+        draft={draft}
+        loadPhoto={async () => photo ?? draft.preparePhoto(sourceUri)}
+        cancelLabel="Retake"
+        onCancel={retake}
+        onConfirm={(croppedPhoto) => setState({ step: 'reading', photo: croppedPhoto })}
+      />
+    );
+  }
+
+  if (step === 'reading') {
+    return (
+      <ReadingStep
+        draft={draft}
+        photo={photo}
+        onBack={returnToCrop}
+        onRetake={retake}
+        onDone={(result) => setState({ step: 'review', photo, scan: result })}
+      />
+    );
+  }
+
+  return (
+    <ReviewStep
+      title="Review scan"
+      scan={scan}
+      event={event}
+      saveLabel="Save"
+      onSave={saveContact}
+      onBack={returnToCrop}
+      secondaryButton={{ label: 'Discard', onPress: () => navigation.popToTop() }}
+    />
+  );
+};
+
+export default ScanScreen;

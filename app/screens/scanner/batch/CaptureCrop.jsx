@@ -1,0 +1,34 @@
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
+import { createCaptureUpdate } from '../../../store/captureQueue';
+import CropStep from '../crop/CropStep';
+import { useScanDraft } from '../useScanDraft';
+
+/** Lets the user move a capture's corners, then reads it again. */
+const CaptureCrop = ({ capture, onClose }) => {
+  const { files } = useServices();
+  const updateCapture = useAppStore((state) => state.updateCapture);
+  const draft = useScanDraft();
+
+  const loadPhoto = async () => {
+    const photo = await draft.preparePhoto(files.getDocumentUri(capture.photoUri));
+    return { ...photo, corners: capture.corners, hasDetectedEdges: true };
+  };
+
+  const saveCrop = async (photo) => {
+    await updateCapture(capture.id, ...createCaptureUpdate(photo, await draft.readCard(photo)));
+    onClose();
+  };
+
+  return (
+    <CropStep
+      draft={draft}
+      loadPhoto={loadPhoto}
+      cancelLabel="Cancel"
+      onCancel={onClose}
+      onConfirm={saveCrop}
+    />
+  );
+};
+
+export default CaptureCrop;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import EmptyState from '../../../components/EmptyState';
+import IconBadge from '../../../components/IconBadge';
+import Screen from '../../../components/Screen';
+import StackHeader from '../../../components/StackHeader';
+import { useContactCreation } from '../../../hooks/useContactCreation';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useServices } from '../../../hooks/useServices';
+import NoTextFound from '../review/NoTextFound';
+import ReadingCard from '../review/ReadingCard';
+import ReviewStep from '../review/ReviewStep';
+import StepFooter from '../StepFooter';
+import CaptureCrop from './CaptureCrop';
+import { useCaptureDiscard } from './useCaptureDiscard';
+
+const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
+  const { files } = useServices();
+  const createContact = useContactCreation();
+  const discardCaptures = useCaptureDiscard();
+  const goBack = useGoBack();
+  const [isCropping, setIsCropping] = useState(false);
+  const [isEnteredManually, setIsEnteredManually] = useState(false);
+  const { status, scan, event } = capture;
+  const imageUri = files.getDocumentUri(capture.cardImageUri ?? capture.photoUri);
+
+  const skipButton = { label: 'Skip', onPress: guardRepeat(onSkip) };
+  const discardButton = {
+    label: 'Discard',
+    icon: 'trash-can-outline',
+    onPress: () => discardCaptures([capture]),
+  };
+  const cropButton = { label: 'Adjust crop', icon: 'crop', onPress: () => setIsCropping(true) };
+
+  if (isCropping) return <CaptureCrop capture={capture} onClose={() => setIsCropping(false)} />;
+
+  if (status === 'recognized' || isEnteredManually) {
+    return (
+      <ReviewStep
+        title={title}
+        scan={{ ...scan, cardImage: { uri: imageUri, ...scan.cardSize } }}
+        event={event}
+        saveLabel="Save and next"
+        onSave={guardRepeat((values) => createContact(values, { captureId: capture.id }))}
+        onBack={goBack}
+        secondaryButton={skipButton}
+        textButtons={[cropButton, discardButton]}
+      />
+    );
+  }
+
+  const source = files.getImageSource(imageUri);
+  return (
+    <Screen>
+      <StackHeader title={title} />
+      {status === 'queued' && <ReadingCard source={source} />}
+      {status === 'failed' && scan && <NoTextFound source={source} />}
+      {status === 'failed' && !scan && (
+        <EmptyState
+          illustration={<IconBadge icon="image-broken-variant" tone="danger" shape="circle" />}
+          title="Can’t open this photo"
+          message="It may be damaged. Discard it and scan the card again."
+        />
+      )}
+      <StepFooter
+        secondaryButton={skipButton}
+        {...(scan
+          ? {
+              textButtons: [cropButton, discardButton],
+              primaryButton: { label: 'Enter manually', onPress: () => setIsEnteredManually(true) },
+            }
+          : { primaryButton: { ...discardButton, variant: 'tonal' } })}
+      />
+    </Screen>
+  );
+};
+
+export default CaptureReview;

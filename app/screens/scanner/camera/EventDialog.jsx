@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import DateField from '../../../components/form/DateField';
+import TagsField from '../../../components/form/TagsField';
+import TextField from '../../../components/form/TextField';
+import { useAppStore } from '../../../hooks/useAppStore';
+import Dialog from '../../../modals/Dialog';
+import { getToday } from '../../../utils/dates';
+
+const EventDialog = ({ event, isSet, onClose }) => {
+  const updateSettings = useAppStore((state) => state.updateSettings);
+  const [metAt, setMetAt] = useState(event.metAt);
+  const [metOn, setMetOn] = useState(event.metOn);
+  const [tagIds, setTagIds] = useState(event.tagIds);
+
+  const saveEvent = async (scanEvent) => {
+    await updateSettings({ scanEvent });
+    onClose();
+  };
+
+  return (
+    <Dialog
+      title="Where are you today?"
+      message="Every card you scan gets these details until the day ends."
+      onClose={onClose}
+      actions={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            {...(isSet
+              ? { label: 'Clear', onPress: () => saveEvent(null) }
+              : { label: 'Cancel', onPress: onClose })}
+          />
+          <Button
+            label="Set"
+            onPress={() => saveEvent({ metAt: metAt.trim(), metOn, tagIds, setOn: getToday() })}
+          />
+        </ButtonRow>
+      }
+    >
+      <TextField
+        label="Event or place"
+        kind="name"
+        autoFocus={!isSet}
+        value={metAt}
+        onChangeText={setMetAt}
+      />
+      <DateField label="Date" value={metOn} onChange={setMetOn} isClearable={false} />
+      <TagsField tagIds={tagIds} onChange={setTagIds} />
+    </Dialog>
+  );
+};
+
+export default EventDialog;

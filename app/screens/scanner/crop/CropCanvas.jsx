@@ -1,0 +1,101 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import Photo from '../../../components/Photo';
+import { useServices } from '../../../hooks/useServices';
+import { clampPoint } from '../../../scanning/moveCorner';
+import { colors } from '../../../theme/tokens';
+import CornerHandle, { HANDLE_SIZE } from './CornerHandle';
+import Magnifier from './Magnifier';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const clampCorners = (photo) => photo.corners.map((corner) => clampPoint(corner, photo));
+
+/** Centers the photo in `area`, with room for a handle on every side. */
+function fitPhoto(photo, area) {
+  const scale = Math.min(
+    (area.width - HANDLE_SIZE) / photo.width,
+    (area.height - HANDLE_SIZE) / photo.height,
+  );
+  const [width, height] = [photo.width * scale, photo.height * scale];
+  return {
+    scale,
+    width,
+    height,
+    left: (area.width - width) / 2,
+    top: (area.height - height) / 2,
+    areaWidth: area.width,
+  };
+}
+
+function createOutlinePath(corners, scale) {
+  'worklet';
+  return `M${corners.map(([x, y]) => `${x * scale} ${y * scale}`).join('L')}Z`;
+}
+
+/** The photo with its draggable outline. A drag runs on the UI thread and reports when it ends. */
+const CropCanvas = ({ photo, onChange }) => {
+  const { files } = useServices();
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const corners = useSharedValue(clampCorners(photo));
+  const activeIndex = useSharedValue(-1);
+  const layout = fitPhoto(photo, area);
+  const { scale, width, height, left, top } = layout;
+  const source = files.getImageSource(photo.imageUri);
+
+  useEffect(() => {
+    corners.set(clampCorners(photo));
+  }, [corners, photo]);
+
+  const outlineProps = useAnimatedProps(() => ({ d: createOutlinePath(corners.get(), scale) }));
+  const scrimProps = useAnimatedProps(() => ({
+    d: `M0 0H${width}V${height}H0Z${createOutlinePath(corners.get(), scale)}`,
+  }));
+
+  return (
+    <View
+      testID="crop-canvas"
+      className="flex-1"
+      onLayout={(event) => setArea(event.nativeEvent.layout)}
+    >
+      {scale > 0 && (
+        <>
+          <View className="absolute" style={{ left, top, width, height }}>
+            <Photo source={source} label="Your photo" style={StyleSheet.absoluteFill} />
+            <Svg width={width} height={height} aria-hidden style={StyleSheet.absoluteFill}>
+              <AnimatedPath
+                animatedProps={scrimProps}
+                fill={colors.inkStrong}
+                fillOpacity={0.45}
+                fillRule="evenodd"
+              />
+              <AnimatedPath
+                animatedProps={outlineProps}
+                fill="none"
+                stroke={colors.primary}
+                strokeWidth={2.5}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+          {photo.corners.map((_, index) => (
+            <CornerHandle
+              key={index}
+              index={index}
+              corners={corners}
+              activeIndex={activeIndex}
+              imageSize={{ width: photo.width, height: photo.height }}
+              layout={layout}
+              onChange={onChange}
+            />
+          ))}
+          <Magnifier source={source} corners={corners} activeIndex={activeIndex} layout={layout} />
+        </>
+      )}
+    </View>
+  );
+};
+
+export default CropCanvas;

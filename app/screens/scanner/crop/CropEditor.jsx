@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { getFullFrameCorners } from '../../../scanning/geometry';
+import StepFooter from '../StepFooter';
+import HintPill from '../HintPill';
+import CropCanvas from './CropCanvas';
+
+const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
+  const [photo, setPhoto] = useState(initialPhoto);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
+
+  const confirmCrop = async () => {
+    setIsConfirming(true);
+    try {
+      await onConfirm(photo);
+    } finally {
+      setIsConfirming(false);
+    }
+  };
+
+  // Reading starts at once, so that Confirm is immediate when the corners stay where they are.
+  useEffect(() => {
+    draft.readCard(initialPhoto);
+  }, [draft, initialPhoto]);
+
+  return (
+    <>
+      <View className="flex-1 bg-ink-strong pb-2">
+        <CropCanvas key={photo.imageUri} photo={photo} onChange={setCorners} />
+        <HintPill
+          text={
+            photo.hasDetectedEdges
+              ? 'Drag the corners to the card’s edges'
+              : 'No edges found. Drag the corners.'
+          }
+        />
+      </View>
+      <StepFooter
+        textButtons={[
+          {
+            label: 'Rotate',
+            icon: 'rotate-right',
+            onPress: async () => setPhoto(await draft.rotatePhoto(photo)),
+          },
+          {
+            label: 'Whole photo',
+            icon: 'fit-to-screen-outline',
+            onPress: () => setCorners(getFullFrameCorners(photo)),
+          },
+        ]}
+        secondaryButton={{ label: cancelLabel, onPress: onCancel }}
+        primaryButton={{
+          label: 'Confirm',
+          icon: 'check',
+          isBusy: isConfirming,
+          onPress: confirmCrop,
+        }}
+      />
+    </>
+  );
+};
+
+export default CropEditor;

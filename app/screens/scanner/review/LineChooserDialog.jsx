@@ -1,0 +1,112 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CardImage from '../../../components/CardImage';
+import DividedList from '../../../components/DividedList';
+import Icon from '../../../components/Icon';
+import RadioMark from '../../../components/RadioMark';
+import Touchable from '../../../components/Touchable';
+import Dialog from '../../../modals/Dialog';
+import { expandBox } from '../../../scanning/geometry';
+
+const USAGE_LABELS = {
+  fullName: 'Name',
+  jobTitle: 'Title',
+  company: 'Company',
+  phones: 'Phone',
+  emails: 'Email',
+  website: 'Website',
+  socials: 'Social',
+  address: 'Address',
+};
+const OUTLINE_MARGIN_FRACTION = 0.015;
+
+function getOutlineStyle(box, cardSize) {
+  const { x, y, width, height } = expandBox(box, OUTLINE_MARGIN_FRACTION * cardSize.width);
+  const toPercent = (length, total) => `${(100 * length) / total}%`;
+  return {
+    left: toPercent(x, cardSize.width),
+    top: toPercent(y, cardSize.height),
+    width: toPercent(width, cardSize.width),
+    height: toPercent(height, cardSize.height),
+  };
+}
+
+/** Lists the recognized lines, unused ones first. Answers with the chosen lines, or null. */
+const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer }) => {
+  const [chosenLines, setChosenLines] = useState([]);
+  const rows = scan.lines.map((line, index) => ({
+    line,
+    index,
+    usage: USAGE_LABELS[scan.lineFields[index]],
+  }));
+  const sortedRows = [...rows.filter(({ usage }) => !usage), ...rows.filter(({ usage }) => usage)];
+
+  const toggleLine = (line) => {
+    if (!allowsMultiple) setChosenLines([line]);
+    else
+      setChosenLines(
+        scan.lines.filter((other) => chosenLines.includes(other) !== (other === line)),
+      );
+  };
+
+  return (
+    <Dialog
+      title={allowsMultiple ? `Which lines are the ${label}?` : `Which line is the ${label}?`}
+      confirmButton={{
+        label: chosenLines.length > 1 ? 'Use lines' : 'Use line',
+        isDisabled: chosenLines.length === 0,
+        onPress: () => onAnswer(chosenLines),
+      }}
+      onClose={() => onAnswer(null)}
+    >
+      <CardImage source={imageSource} size={scan.cardImage} maxWidth={286}>
+        {chosenLines.map((line, index) => (
+          <View
+            key={index}
+            className="absolute rounded-thumbnail border-2 border-primary bg-primary/10"
+            style={getOutlineStyle(line.box, scan.cardImage)}
+          />
+        ))}
+      </CardImage>
+      <View className="-mx-5">
+        <DividedList inset={52}>
+          {sortedRows.map(({ line, index, usage }) => {
+            const isChosen = chosenLines.includes(line);
+            return (
+              <Touchable
+                key={index}
+                role={allowsMultiple ? 'checkbox' : 'radio'}
+                label={line.text}
+                aria-checked={isChosen}
+                onPress={() => toggleLine(line)}
+                className={clsx(
+                  'min-h-11 flex-row items-center gap-2.5 px-5 py-2',
+                  isChosen && 'bg-accent-faint',
+                )}
+              >
+                {allowsMultiple ? (
+                  <Icon
+                    name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                    color={isChosen ? 'accent' : 'muted'}
+                  />
+                ) : (
+                  <RadioMark isSelected={isChosen} />
+                )}
+                <AppText weight={isChosen ? 'semibold' : 'regular'} className="flex-1">
+                  {line.text}
+                </AppText>
+                <AppText variant="metadata" color="secondary">
+                  {usage ?? 'Not used'}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </DividedList>
+      </View>
+    </Dialog>
+  );
+};
+
+export default LineChooserDialog;

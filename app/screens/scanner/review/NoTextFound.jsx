@@ -1,0 +1,45 @@
+import { ScrollView, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CardImage from '../../../components/CardImage';
+import DividedList from '../../../components/DividedList';
+import Icon from '../../../components/Icon';
+import Surface from '../../../components/Surface';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
+const TITLE = 'No text found — try better light';
+const TIPS = {
+  'white-balance-sunny': 'Move near a window, or use the torch',
+  'crop-free': 'Fill the frame with the card',
+  flare: 'Tilt shiny cards away from glare',
+};
+
+const NoTextFound = ({ source }) => {
+  useAnnouncement(TITLE);
+  return (
+    <ScrollView className="flex-1" contentContainerClassName="grow justify-center p-4">
+      <CardImage source={source} maxWidth={280} maxHeight={160} />
+      <View className="-mt-8 h-16 w-16 items-center justify-center self-center rounded-full border-4 border-background bg-primary">
+        <Icon name="text-search" size={28} color="inkStrong" />
+      </View>
+      <AppText
+        variant="headline"
+        role="heading"
+        className="my-4 max-w-[200px] self-center text-center"
+      >
+        {TITLE}
+      </AppText>
+      <Surface>
+        <DividedList inset={50}>
+          {Object.entries(TIPS).map(([icon, text]) => (
+            <View key={icon} className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
+              <Icon name={icon} color="accent" />
+              <AppText className="flex-1">{text}</AppText>
+            </View>
+          ))}
+        </DividedList>
+      </Surface>
+    </ScrollView>
+  );
+};
+
+export default NoTextFound;

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import AppText from '../../../components/AppText';
+import CardImage from '../../../components/CardImage';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useReduceMotion } from '../../../hooks/useReduceMotion';
+import { colors } from '../../../theme/tokens';
+
+const SWEEP_DURATION_MS = 900;
+const TITLE = 'Reading the card…';
+
+/** The photo under a sweeping line, shown while recognition runs. */
+const ReadingCard = ({ source }) => {
+  const isMotionReduced = useReduceMotion();
+  const progress = useSharedValue(0);
+  const sweepStyle = useAnimatedStyle(() => ({ height: `${100 * progress.get()}%` }));
+  useAnnouncement(TITLE);
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1, true));
+  }, [progress]);
+
+  return (
+    <View className="flex-1 items-center justify-center px-6 pb-10">
+      <CardImage source={source} maxHeight={260}>
+        {!isMotionReduced && <Animated.View style={[styles.sweep, sweepStyle]} />}
+      </CardImage>
+      <AppText variant="rowTitle" role="heading" className="mt-6 text-center">
+        {TITLE}
+      </AppText>
+      <AppText variant="subtitle" color="secondary" className="text-center">
+        This happens on your phone.
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  sweep: {
+    backgroundColor: `${colors.primary}26`,
+    borderBottomWidth: 2,
+    borderColor: colors.primary,
+  },
+});
+
+export default ReadingCard;

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+import Screen from '../../../components/Screen';
+import StackHeader from '../../../components/StackHeader';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import StepFooter from '../StepFooter';
+import { usePromiseResult } from '../usePromiseResult';
+import { useStepBack } from '../useStepBack';
+import NoTextFound from './NoTextFound';
+import ReadingCard from './ReadingCard';
+
+/** Reads `photo`, and calls `onDone(scan)` when it has text or the user chooses to type. */
+const ReadingStep = ({ draft, photo, onDone, onRetake, onBack }) => {
+  const { files } = useServices();
+  const { showError } = useOverlays();
+  const { value: scan, error } = usePromiseResult(() => draft.readCard(photo));
+  const isEmpty = scan?.lines.length === 0;
+  useStepBack(onBack);
+
+  const handleResult = useEffectEvent(() => {
+    if (error) {
+      showError(error);
+      onBack();
+    } else if (scan && !isEmpty) onDone(scan);
+  });
+  useEffect(() => {
+    handleResult();
+  }, [scan, error]);
+
+  return (
+    <Screen>
+      <StackHeader title="Review scan" onLeave={onBack} />
+      {isEmpty ? (
+        <>
+          <NoTextFound source={files.getImageSource(scan.cardImage.uri)} />
+          <StepFooter
+            secondaryButton={{ label: 'Enter manually', onPress: () => onDone(scan) }}
+            primaryButton={{ label: 'Retake', icon: 'camera-outline', onPress: onRetake }}
+          />
+        </>
+      ) : (
+        <ReadingCard source={files.getImageSource(photo.imageUri)} />
+      )}
+    </Screen>
+  );
+};
+
+export default ReadingStep;

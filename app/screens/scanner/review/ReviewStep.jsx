@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import CardImage from '../../../components/CardImage';
+import ContactFields from '../../../components/form/ContactFields';
+import Screen from '../../../components/Screen';
+import ScrollArea from '../../../components/ScrollArea';
+import StackHeader from '../../../components/StackHeader';
+import { contactFormSchema, toContactFormValues } from '../../../contacts/formSchemas';
+import { FieldAssistContext } from '../../../hooks/useFieldAssist';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useServices } from '../../../hooks/useServices';
+import {
+  DISCARD_CONFIRMATION,
+  useUnsavedChangesGuard,
+} from '../../../hooks/useUnsavedChangesGuard';
+import StepFooter from '../StepFooter';
+import { useStepBack } from '../useStepBack';
+import { useReviewAssist } from './useReviewAssist';
+
+/**
+ * The card above its editable fields. `onSave(values, allowLeaving)` stores them.
+ * `secondaryButton` and `textButtons` hold Button props for the other ways to leave the step;
+ * like `onBack`, each asks first when the user has edited a field.
+ */
+const ReviewStep = ({
+  title,
+  scan,
+  event,
+  saveLabel,
+  onSave,
+  onBack,
+  secondaryButton,
+  textButtons = [],
+}) => {
+  const { files } = useServices();
+  const { confirm } = useOverlays();
+  const imageSource = files.getImageSource(scan.cardImage.uri);
+  const form = useForm({
+    resolver: zodResolver(contactFormSchema),
+    defaultValues: toContactFormValues({ ...scan.fields, ...event }),
+  });
+  const assist = useReviewAssist(form, scan, imageSource);
+  const { isDirty } = form.formState;
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+
+  const guardEdits = (action) => async () => {
+    if (isDirty && !(await confirm(DISCARD_CONFIRMATION))) return;
+    allowLeaving();
+    await action();
+  };
+  const guardButton = (button) => ({ ...button, onPress: guardEdits(button.onPress) });
+  const save = form.handleSubmit((values) =>
+    onSave({ ...values, rawText: scan.fields.rawText }, allowLeaving),
+  );
+  useStepBack(guardEdits(onBack));
+
+  return (
+    <Screen>
+      <StackHeader title={title} onLeave={guardEdits(onBack)} />
+      <ScrollArea isAboveBar>
+        <View className="py-1">
+          <CardImage source={imageSource} size={scan.cardImage} />
+        </View>
+        <FormProvider {...form}>
+          <FieldAssistContext value={assist}>
+            <ContactFields />
+          </FieldAssistContext>
+        </FormProvider>
+      </ScrollArea>
+      <StepFooter
+        textButtons={textButtons.map(guardButton)}
+        secondaryButton={guardButton(secondaryButton)}
+        primaryButton={{ label: saveLabel, icon: 'check', onPress: save }}
+      />
+    </Screen>
+  );
+};
+
+export default ReviewStep;

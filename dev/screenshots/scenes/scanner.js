@@ -1,0 +1,91 @@
+import { renderCard } from '../../cards/renderCard';
+import { renderCardPhoto } from '../../cards/renderCardPhoto';
+import { SAMPLE_CARD } from '../../cards/sampleCard';
+import { fillField, pickFiles, pressButton, waitForText } from '../../pageActions';
+
+const toFile = (bytes) => ({
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from(bytes),
+});
+const CORRUPT_FILE = toFile('not an image');
+const renderWall = async () =>
+  toFile(await renderCardPhoto({ background: '#57534E', width: 800, height: 600 }));
+
+// Nothing on this card confirms its company, so Review marks it.
+const DOUBTFUL_CARD = {
+  color: '#F6F1E3',
+  lines: [
+    { text: 'Mara Lindqvist', x: 80, y: 250, size: 76, font: 'serifBold' },
+    { text: 'Creative Director', x: 80, y: 310, size: 36 },
+    { text: '+44 20 7946 0871', x: 80, y: 440, size: 34 },
+    { text: 'mara@fieldnote.example', x: 80, y: 490, size: 34 },
+    { text: 'Ideas that travel well', x: 640, y: 540, size: 30, font: 'serifItalic' },
+  ],
+};
+
+async function captureSingleScan(page, capture) {
+  await pressButton(page, 'Scan');
+  await capture('camera');
+  await pressButton(page, 'Add an event');
+  await fillField(page, 'Event or place', 'Harbour Summit');
+  await capture('event');
+  await pressButton(page, 'Set');
+  await page.getByRole('switch', { name: 'Torch' }).click();
+  await capture('camera-with-event');
+  await pressButton(page, 'Take photo');
+  await page.getByRole('slider', { name: 'Top right corner' }).hover();
+  await page.mouse.down();
+  await capture('crop');
+  await page.mouse.up();
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'Full name');
+  await capture('review');
+  await pressButton(page, 'Choose a line for company');
+  await page.getByRole('radio', { name: 'Northwind Ltd' }).click();
+  await capture('line-chooser');
+}
+
+async function captureProblems(page, capture) {
+  await pressButton(page, 'Scan');
+  await capture('camera-denied');
+  await pickFiles(page, 'From photos', CORRUPT_FILE);
+  await waitForText(page, 'Can’t open this photo');
+  await capture('corrupt');
+  await pressButton(page, 'Retake');
+  await pickFiles(page, 'From photos', await renderWall());
+  await waitForText(page, 'No edges found');
+  await capture('no-edges');
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'No text found');
+  await capture('no-text');
+}
+
+async function captureBatch(page, capture) {
+  const cards = await Promise.all([DOUBTFUL_CARD, SAMPLE_CARD].map(renderCard));
+  await pressButton(page, 'Scan');
+  await page.getByRole('switch', { name: 'Batch' }).click();
+  await pickFiles(page, 'From photos', [...cards.map(toFile), CORRUPT_FILE, await renderWall()]);
+  await waitForText(page, '4 cards');
+  await capture('camera');
+  await pressButton(page, 'Review');
+  await waitForText(page, 'All read');
+  await capture('list');
+  await pressButton(page, 'Review one by one');
+  await capture('review');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Card 3/);
+  await capture('corrupt');
+  await pressButton(page, 'Skip');
+  await capture('no-text');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await capture('waiting');
+}
+
+export const SCENES = [
+  { name: 'scanner-single', run: captureSingleScan },
+  { name: 'scanner-problem', query: 'camera=denied', run: captureProblems },
+  { name: 'scanner-batch', query: 'sample', run: captureBatch },
+];
