@@ -1,10 +1,8 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useStoredImageSource } from '../../hooks/useStoredImageSource';
-import { durationsMs } from '../../theme/tokens';
 import { joinNonEmpty } from '../../utils/text';
 import BackFace from './card/BackFace';
 import FrontFace from './card/FrontFace';
@@ -53,9 +51,7 @@ const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMoti
           <GroundShadow front={layout.front} motion={motion} />
         )}
         <AnimatedFace side="front" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
-          <Animated.View key={profile.theme} entering={FadeIn.duration(durationsMs.transition)}>
-            <FrontFace theme={theme} content={content} photoSource={photoSource} />
-          </Animated.View>
+          <FrontFace theme={theme} content={content} photoSource={photoSource} />
           {!isReduceMotionOn && (
             <Gloss horizontalTilt={horizontalTilt} verticalTilt={verticalTilt} />
           )}

@@ -1,17 +1,17 @@
 import IconButton from '../../components/IconButton';
 import { buildVCard, VCARD_MIME_TYPE } from '../../contacts/vCard';
-import { useServices } from '../../hooks/useServices';
+import { useTextFileSharing } from '../../hooks/useTextFileSharing';
 import { createFileName } from '../../utils/fileNames';
 
 /** Shares the whole profile as a .vcf file, including fields that the QR code omits. */
 const ShareCardButton = ({ profile }) => {
-  const { files, sharing } = useServices();
-
-  const shareCard = async () => {
-    const uri = files.getCacheUri(`shared/${createFileName(profile.fullName, 'vcf')}`);
-    await files.writeText(uri, buildVCard(profile));
-    await sharing.shareFile(uri, { mimeType: VCARD_MIME_TYPE, title: 'Share your card' });
-  };
+  const shareTextFile = useTextFileSharing();
+  const shareCard = () =>
+    shareTextFile({
+      fileName: createFileName(profile.fullName, 'vcf'),
+      text: buildVCard(profile),
+      mimeType: VCARD_MIME_TYPE,
+    });
 
   return (
     <IconButton

@@ -9,10 +9,13 @@ import FittedText from './FittedText';
 import QrTile from './QrTile';
 
 const TEXT_WIDTH = 290;
+const MAX_ROLE_LENGTH = 56;
 const NAME_FONT_SCALE = 0.88;
 
 const BackFace = ({ theme, content, payload }) => {
   const { name, caption } = theme.styles;
+  const { nameLines, jobTitle, company } = content;
+  const role = joinNonEmpty([jobTitle, company], ' · ');
   const captionStyle = { ...caption, fontSize: 12, lineHeight: 17 };
 
   return (
@@ -20,14 +23,14 @@ const BackFace = ({ theme, content, payload }) => {
       <theme.Background width={CARD_WIDTH} height={BACK_HEIGHT} />
       <View className="h-[92px] justify-center pt-3">
         <CardName
-          lines={content.nameLines}
+          lines={nameLines}
           width={TEXT_WIDTH}
           align="center"
           style={{ ...name, fontSize: name.fontSize * NAME_FONT_SCALE }}
           Line={theme.NameLine}
         />
         <FittedText
-          text={joinNonEmpty([content.jobTitle, content.company], ' · ')}
+          text={role.length > MAX_ROLE_LENGTH ? company || jobTitle : role}
           width={TEXT_WIDTH}
           align="center"
           style={captionStyle}

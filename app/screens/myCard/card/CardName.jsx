@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import CardText from './CardText';
 import FitToWidth from './FitToWidth';
 
@@ -19,9 +21,11 @@ const CardName = ({ lines, width, align, style, Line = CardText, suffix }) => {
   return (
     <FitToWidth width={width} align={align} minScale={MIN_NAME_SCALE}>
       {lines.map((line, index) => (
-        <Line key={index} text={line} style={lineStyle}>
-          {index === lines.length - 1 && suffix}
-        </Line>
+        <View key={index} className={index === 0 ? 'max-w-full' : '-mt-[3px] max-w-full'}>
+          <Line text={line} style={lineStyle}>
+            {index === lines.length - 1 && suffix}
+          </Line>
+        </View>
       ))}
     </FitToWidth>
   );

@@ -1,5 +1,6 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
+
+import Photo from '../../../components/Photo';
 
 /** The round profile photo, with an optional ring. `style` positions it. */
 const CardPhoto = ({ source, size, ringColor, ringWidth = 0, style }) => {
@@ -9,8 +10,7 @@ const CardPhoto = ({ source, size, ringColor, ringWidth = 0, style }) => {
       className="items-center justify-center rounded-full"
       style={[{ width: size, height: size, backgroundColor: ringColor }, style]}
     >
-      <Image
-        testID="card-photo"
+      <Photo
         source={source}
         contentFit="cover"
         style={{ width: imageSize, height: imageSize, borderRadius: imageSize / 2 }}

@@ -19,11 +19,12 @@ function splitAtSpace(text, spaceIndex) {
 
 /**
  * Returns the text that a card face shows for `profile`. `nameLines` has two lines only for a long
- * name; `stackedNameLines` has two whenever the name has more than one word.
+ * name; `stackedNameLines` also breaks a short name of several words, unless it is CJK.
  */
 export function getCardContent({ fullName, jobTitle, company, phones, emails, website }) {
   const name = collapseWhitespace(fullName) || PLACEHOLDER_NAME;
   const { givenName, familyName } = splitPersonName(name);
+  const cjkMonogram = CJK_PATTERN.exec(name)?.[0];
   const isLongName = name.length > MAX_SINGLE_LINE_NAME_LENGTH;
   const familyNameSpaceIndex = familyName ? name.lastIndexOf(` ${familyName}`) : -1;
   const stackedNameLines = splitAtSpace(
@@ -33,9 +34,8 @@ export function getCardContent({ fullName, jobTitle, company, phones, emails, we
   return {
     name,
     nameLines: isLongName ? stackedNameLines : [name],
-    stackedNameLines,
-    monogram:
-      CJK_PATTERN.exec(name)?.[0] ?? getInitials(joinNonEmpty([givenName, familyName], ' ')),
+    stackedNameLines: cjkMonogram && !isLongName ? [name] : stackedNameLines,
+    monogram: cjkMonogram ?? getInitials(joinNonEmpty([givenName, familyName], ' ')),
     jobTitle: collapseWhitespace(jobTitle),
     company: collapseWhitespace(company),
     phone: collapseWhitespace(phones[0] ?? ''),

@@ -1,9 +1,12 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
+
+// Under smaller swatches, neighboring labels would touch.
+const MIN_FULL_LABEL_SIZE = 48;
 
 const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (
   <Touchable
@@ -39,6 +42,7 @@ const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (
       color={isSelected ? 'accent' : 'secondary'}
       numberOfLines={1}
       maxFontSizeMultiplier={1.1}
+      style={size < MIN_FULL_LABEL_SIZE && { fontSize: 11 }}
     >
       {theme.shortLabel}
     </AppText>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { shadows } from '../../../theme/tokens';
 import { BACK_HEIGHT, CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from '../card/dimensions';
@@ -20,30 +20,26 @@ const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
   const height = isBack ? BACK_HEIGHT : FRONT_HEIGHT;
 
   // With reduced motion, each face keeps the position and size of its own end of the flip.
-  const getFlipProgress = () => {
-    'worklet';
-    return isReduceMotionOn ? Number(isBack) : progress.get();
-  };
-  const getRotationDegrees = () => {
-    'worklet';
-    return 180 * (getFlipProgress() - Number(isBack)) + horizontalTilt.get();
-  };
+  const flipProgress = useDerivedValue(() => (isReduceMotionOn ? Number(isBack) : progress.get()));
+  const rotationDegrees = useDerivedValue(
+    () => 180 * (flipProgress.get() - Number(isBack)) + horizontalTilt.get(),
+  );
 
   const positionStyle = useAnimatedStyle(() => {
     const visibility = isBack ? progress.get() : 1 - progress.get();
-    const centerY = interpolate(getFlipProgress(), [0, 1], [front.centerY, back.centerY]);
+    const centerY = interpolate(flipProgress.get(), [0, 1], [front.centerY, back.centerY]);
     return {
       opacity: isReduceMotionOn ? visibility : Math.round(visibility),
       transform: [{ translateY: centerY - height / 2 }],
     };
   });
   const rotationStyle = useAnimatedStyle(() => {
-    const growth = interpolate(getFlipProgress(), [0, 0.5, 1], [0, HALFWAY_GROWTH, 1]);
+    const growth = interpolate(flipProgress.get(), [0, 0.5, 1], [0, HALFWAY_GROWTH, 1]);
     return {
       transform: [
         { perspective: PERSPECTIVE },
         { rotateX: `${-verticalTilt.get()}deg` },
-        { rotateY: `${getRotationDegrees()}deg` },
+        { rotateY: `${rotationDegrees.get()}deg` },
         { scaleX: interpolate(growth, [0, 1], [front.scale, back.scale]) },
         { scaleY: interpolate(growth, [0, 1], [front.height, back.height]) / height },
       ],
@@ -53,7 +49,7 @@ const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
     const getOffset = (degrees) => -EDGE_THICKNESS * Math.sin((degrees * Math.PI) / 180);
     return {
       transform: [
-        { translateX: getOffset(getRotationDegrees()) },
+        { translateX: getOffset(rotationDegrees.get()) },
         { translateY: getOffset(verticalTilt.get()) },
       ],
     };

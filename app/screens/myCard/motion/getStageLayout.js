@@ -1,6 +1,6 @@
 import { BACK_HEIGHT, CARD_WIDTH, FRONT_HEIGHT } from '../card/dimensions';
 
-const HORIZONTAL_MARGIN = 16;
+const HORIZONTAL_MARGIN = 20;
 const VERTICAL_MARGIN = 12;
 const MAX_SCALE = 1.1;
 // A smaller QR code would scan poorly, so the screen scrolls instead.

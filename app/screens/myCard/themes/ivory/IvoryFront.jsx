@@ -49,7 +49,7 @@ const IvoryFront = ({ content, photoSource }) => {
       </View>
       <View className="absolute inset-y-0 left-[141px] justify-center pb-0.5">
         <CardName lines={nameLines} width={TEXT_WIDTH} style={styles.name} />
-        <FitToWidth width={TEXT_WIDTH} style={{ marginTop: -3 }}>
+        <FitToWidth width={TEXT_WIDTH} style={{ marginTop: nameLines.length > 1 ? 1 : -3 }}>
           {roleLines.map((line, index) => (
             <CardText key={index} text={line} style={styles.role} />
           ))}

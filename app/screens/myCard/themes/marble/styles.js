@@ -14,8 +14,6 @@ export const styles = {
     letterSpacing: 2.4,
     textTransform: 'uppercase',
     color: '#6F5527',
-    // Compensates for the letter spacing after the last letter.
-    marginRight: -2,
   },
   jobTitle: {
     fontFamily: 'SourceSerif4_400Regular_Italic',

@@ -14,7 +14,7 @@ const BANDS = [
 
 /** Text with a vertical gold gradient. Native text has no gradient fill, so it is clipped copies. */
 const FoilText = ({ text, style }) => (
-  <View className="max-w-full">
+  <View>
     <CardText text={text} style={[style, { color: BASE_COLOR }]} />
     {BANDS.map(({ heightRatio, color }) => (
       <View
