@@ -15,7 +15,8 @@ const MAX_SIZE_RATIO = 1.7;
 const MAX_TIGHT_SIZE_RATIO = 1.3;
 const DIRECTIONS = ['right', 'below', 'left', 'above'];
 
-const isPersonLine = ({ words }) => words.length > 1 && isGivenName(words[0]);
+const isPersonLine = ({ words }) =>
+  words.length > 1 && isGivenName(words[0]) && !isCommonWord(words.at(-1));
 
 function isAdjacent(segment, neighbor, direction) {
   if (isSameLine(segment, neighbor)) return true;
@@ -38,7 +39,8 @@ function isTight(segment, neighbor) {
 function followsAddressLine(segment, next, isEnclosed, getSignals) {
   const { hasPostcode, hasCountry, hasPlace } = getSignals(segment);
   const isComplete = hasPostcode || hasCountry;
-  const { score } = getSignals(next);
+  const { score, hasNumber, hasPlace: isTown, hasCountry: isCountry } = getSignals(next);
+  if (isComplete && !(hasNumber || isTown || isCountry || segment.text.endsWith(','))) return false;
   if (score > MIN_MEMBER_SCORE) return true;
   if (score === MIN_MEMBER_SCORE) return !isComplete || !isPersonLine(next);
   if (!isTight(segment, next)) return false;
@@ -68,6 +70,7 @@ function continuesAddress(segment, neighbor, direction, { getSignals, neighborsB
   const signals = getSignals(neighbor);
   if (!signals || signals.score < -1 || !isAdjacent(segment, neighbor, direction)) return false;
   if (signals.score >= MIN_SEED_SCORE) return true;
+  if (neighbor.text.endsWith(':')) return false;
   if (!signals.hasNumber && (hasRole(neighbor) || hasLegalForm(neighbor))) return false;
   const outer = neighborsBySegment.get(neighbor)[direction];
   const isEnclosed =
@@ -76,10 +79,15 @@ function continuesAddress(segment, neighbor, direction, { getSignals, neighborsB
     return followsAddressLine(segment, neighbor, isEnclosed, getSignals);
   }
   if (segment.hasAddressLabel) return false;
+  const isBelowStreet =
+    !getSignals(segment).hasStreet &&
+    getSignals(outer)?.score >= MIN_MEMBER_SCORE &&
+    isTight(neighbor, outer) &&
+    !isPersonLine(outer);
   return precedesAddressLine(
     segment,
     neighbor,
-    isEnclosed && !getSignals(outer).hasPostcode,
+    (isEnclosed || isBelowStreet) && !getSignals(outer).hasPostcode,
     getSignals,
   );
 }
@@ -131,7 +139,7 @@ function describeOffice(segments, getSignals) {
 }
 
 const getCompleteness = ({ hasStreet, hasTown, isCjk, score }) =>
-  Number(hasStreet) + Number(hasTown) + Number(score >= MIN_CERTAIN_SCORE) - 0.5 * isCjk;
+  Number(hasStreet) + Number(hasTown) + Number(score > MIN_ADDRESS_SCORE + 1) - 0.5 * isCjk;
 
 /**
  * Returns { value, segments, isDoubtful, otherSegments } for the first complete address.
@@ -161,7 +169,7 @@ export function findAddress(textSegments, neighborsBySegment) {
   // The street and the town of one address may be set apart.
   const missingPart = others.find((other) =>
     best.hasStreet
-      ? !best.hasPostcode && other.hasPostcode && !other.hasStreet
+      ? !other.hasStreet && (other.hasPostcode ? !best.hasPostcode : other.hasTown && !best.hasTown)
       : other.hasStreet && !other.hasPostcode,
   );
   const parts = [best, missingPart ?? []]

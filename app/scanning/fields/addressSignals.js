@@ -11,6 +11,7 @@ import {
 } from './vocabulary/addressWords';
 import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
 import { SLOGAN_WORDS } from './vocabulary/functionWords';
+import { POST_NOMINALS } from './vocabulary/nameAffixes';
 import { COUNTRIES, REGION_CODES } from './vocabulary/places';
 import { countMatches, hasTerm, listTerms, splitWords } from './words';
 
@@ -24,6 +25,7 @@ const POSTCODE_PATTERN = new RegExp(
     String.raw`(?<!\d)\d{3} \d{2,3}(?!\d)`, // Sweden, Czechia, India
     String.raw`(?<!\d)\d{5,6}(?!\d)`,
     String.raw`\b[A-Z]{1,2}-\d{4}\b`,
+    String.raw`\(\d{4}\) ?[A-Z]|\b[A-Z]\d{4} ?[A-Z]{3}\b`, // Argentina
   ].join('|'),
 );
 const FOUR_DIGIT_POSTCODE_PATTERN =
@@ -31,9 +33,11 @@ const FOUR_DIGIT_POSTCODE_PATTERN =
 const POSTCODE_AND_TOWN_PATTERN = /^(?!19|20[012])\d{4} \p{Lu}[\p{L}-]+$/u;
 const BOX_NUMBER_PATTERN = /(?:box|postfach|postbus|b\.?p\.?|cs|suite)[ .:#]*\d[\d ]*/gi;
 const HOUSE_NUMBER_PATTERN =
-  /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,|$)|#\d|\d\/\d/iu;
+  /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,| -|$)|#\d|\d\/\d/iu;
 const TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b24 ?[/x] ?7|\d ?%/i;
 const YEAR_PATTERN = /\b(?:since|est|estd|established|seit|depuis|desde|dal|sinds|iso)\W+\d{4}/i;
+const SERIAL_NUMBER_PATTERN = /^\D*(?:\bn[or°º]|#)\W*\d{5,}\w*$/i;
+const SPELLED_NUMBER_PATTERN = /^(?:one|two|three|four|five|six|seven|eight|nine|ten) /i;
 const MIN_CJK_ADDRESS_WORD_COUNT = 2;
 const ABBREVIATED_PLACE_PATTERN =
   /\p{L}{2}(?:, ?| ?[-/] ?)([A-Z])\.?([A-Z]{1,2})\b|\b([A-Z]{2,3})[.,]? ?\d{4,5}\b/u;
@@ -51,23 +55,23 @@ function removeHouseNumber(text) {
   return isStreet && !terms.includes('cedex') ? text.replace(/^\d+/, '') : text;
 }
 
+/** In "Ann Lee, MD" the code is a degree, in "Baltimore, MD" a state. */
 function hasRegionCode(text) {
   const match = ABBREVIATED_PLACE_PATTERN.exec(text);
-  return Boolean(match) && REGION_CODES.has(match.slice(1).join('').toLowerCase());
+  const code = match?.slice(1).join('').toLowerCase();
+  if (!REGION_CODES.has(code)) return false;
+  return (
+    !POST_NOMINALS.has(code) || /\d/.test(text) || isPlace(splitWords(text.split(',')[0]).join('_'))
+  );
 }
 
-/** Returns whether `segment` is something else that holds numbers or place names. */
+/** Returns how much `segment` resembles other text that holds numbers or place names. */
 function getPenalty(segment, hasNumber) {
   const { text, terms } = segment;
   if (TIME_PATTERN.test(text) || YEAR_PATTERN.test(text)) return 6;
-  const isIdentifier = endsWithIdentifierLabel(/^\D*/.exec(text)[0]);
-  if (
-    hasNumber &&
-    isIdentifier &&
-    !/box|post|b\.?p|c\.?e?p|zip|pin|plz|apartado|[邮郵〒]/i.test(text)
-  ) {
-    return hasStreetWord(segment) ? 0 : 6;
-  }
+  const isIdentifier =
+    endsWithIdentifierLabel(/^\D*/.exec(text)[0]) || SERIAL_NUMBER_PATTERN.test(text);
+  if (hasNumber && isIdentifier && !hasStreetWord(segment)) return 6;
   if (hasNumber) return hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
   if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;
   if (hasLegalForm(segment) && !hasRegionCode(text)) return 2.5;
@@ -82,7 +86,10 @@ export function getAddressSignals(segment) {
   const isCjkAddress =
     hasNumber && countMatches(text, CJK_ADDRESS_PATTERN) >= MIN_CJK_ADDRESS_WORD_COUNT;
   const hasAmbiguousStreet = hasTerm(terms, AMBIGUOUS_STREET_WORDS);
-  const hasStreet = hasStreetWord(segment) || (hasAmbiguousStreet && hasNumber) || isCjkAddress;
+  const hasStreet =
+    hasStreetWord(segment) ||
+    (hasAmbiguousStreet && (hasNumber || SPELLED_NUMBER_PATTERN.test(text))) ||
+    isCjkAddress;
   const hasCountry = hasTerm(terms, COUNTRIES);
   const hasRegion = hasRegionCode(text);
   const hasPlace = hasRegion || terms.some(isPlace);

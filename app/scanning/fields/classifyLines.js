@@ -8,7 +8,7 @@ import { findNeighbors } from './layout';
 import { formatNotes } from './notes';
 import { findPhoneRanges } from './phones';
 import { reconcileDomains, reconcileLocalPart } from './reconcileLinks';
-import { createSegments, filterByKind, splitSegments } from './segments';
+import { createSegments, filterByKind, joinWrappedEmails, splitSegments } from './segments';
 import { findHandleRanges } from './socials';
 import { refineTextSegments } from './textSegments';
 import { chooseWebsite, findBareUrlRanges, findPrefixedUrlRanges } from './websites';
@@ -19,7 +19,7 @@ const getValues = (choices) => choices.map(({ value }) => value);
 
 /** Splits the printed lines into one segment per value and identifies those with a fixed form. */
 function splitValues(lineSegments) {
-  const segments = LINK_FINDERS.reduce(splitSegments, lineSegments);
+  const segments = LINK_FINDERS.reduce(splitSegments, joinWrappedEmails(lineSegments));
   const neighborsBySegment = findNeighbors(segments);
   const findPhones = (segment) => findPhoneRanges(segment, neighborsBySegment);
   return reconcileDomains(refineTextSegments(splitSegments(segments, findPhones)));

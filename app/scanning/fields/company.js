@@ -13,7 +13,7 @@ import { isSameLine } from './segments';
 import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { FINAL_LEGAL_FORMS, LEGAL_FORMS } from './vocabulary/organizations';
-import { CJK_PATTERN, countMatches, hasTerm, isLowercase, listTerms } from './words';
+import { CJK_PATTERN, countMatches, hasTerm, listTerms } from './words';
 
 const BASE_SCORE = -0.5;
 const DOMAIN_FALLBACK_SCORE = 0.6;
@@ -21,6 +21,10 @@ const MAX_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 0.9;
 const MAX_WORD_GAP_LINES = 1.5;
 const MAX_EQUAL_SIZE_RATIO = 1.4;
+const MAX_DESCRIPTOR_SIZE_RATIO = 1.6;
+const AFFILIATION_PATTERN =
+  /^\(?an? .* (?:company|enterprise|business|brand|venture|undertaking)\b/i;
+const SENTENCE_CASE_PATTERN = /^\S+ (?:.* )?\p{Ll}{5}/u;
 const MIN_LARGE_SIZE_SCORE = 0.4;
 const MAX_USUAL_WORD_COUNT = 5;
 const MIN_STEM_PART_LENGTH = 3;
@@ -73,10 +77,14 @@ function scoreJoin(segment, next, card) {
     /^(?:&|of\b)/i.test(next.text);
   const joinedText = [...segment.words, next.words[0]].join('');
   if (isOpen || card.stems.some((stem) => stem.replace(/-/g, '').includes(joinedText))) return 1.5;
+  const sizeRatio = getSizeRatio(segment, next);
+  const isSubtitle =
+    next.words.length > 1 && sizeRatio > MAX_DESCRIPTOR_SIZE_RATIO && !hasLegalForm(next);
+  if (isSubtitle && !segment.words.every(isGenericWord)) return -3;
   if (next.words.every(isGenericWord) || segment.words.every(isGenericWord)) return 0.75;
   const isShort = segment.words.length <= 2 && next.words.length <= 2;
   const isLarge = Math.min(card.scoreSize(segment), card.scoreSize(next)) > MIN_LARGE_SIZE_SCORE;
-  if (isShort && isLarge && getSizeRatio(segment, next) < MAX_EQUAL_SIZE_RATIO) return 0.25;
+  if (isShort && isLarge && sizeRatio < MAX_EQUAL_SIZE_RATIO) return 0.25;
   const isDescriptor =
     next.words.length <= 3 && next.words.every((word) => isGenericWord(word) || isCommonWord(word));
   return isDescriptor && segment.words.length <= 2 ? -0.25 : -3;
@@ -115,16 +123,17 @@ function scoreCompany(segments, card) {
   const penalty =
     (words.every(isLegalWord) ? 6 : 2 * isGeneric) +
     3 * hasTerm(phrase.terms, SLOGAN_WORDS) +
+    6 * segments.some((segment) => AFFILIATION_PATTERN.test(segment.text)) +
     2.5 * hasDepartmentWord(phrase) +
     (isLegalName ? 0.5 : 2) * hasRole(phrase) +
     2 * (/\d{3}|[:!?@]/.test(text) || (/\d/.test(text) && hasTerm(words, SCHEDULE_WORDS))) +
     Math.max(0, countMatches(text, /,/g) - isLegalName) +
     (isLegalName ? 0.2 : 0.6) * Math.max(0, words.length - MAX_USUAL_WORD_COUNT) +
-    Number(words.length > 2 && isLowercase(text.slice(1))) +
+    Number(!isLegalName && segments.some((segment) => SENTENCE_CASE_PATTERN.test(segment.text))) +
     2 * (words.join('').length < 3) +
     1.5 * CJK_PATTERN.test(text) +
     3 * (1 - Math.min(...segments.map(({ confidence }) => confidence)));
-  return { score: BASE_SCORE + evidence - penalty, stemScore };
+  return { score: BASE_SCORE + evidence - penalty, stemScore, isLegalName };
 }
 
 function listChains(segments, joinScore, card) {
@@ -151,12 +160,12 @@ export function listCompanyCandidates(card) {
     .flatMap((segment) => listChains([segment], 0, card))
     .filter(({ joinScore }) => joinScore > -4)
     .map(({ segments, joinScore }) => {
-      const { score, stemScore } = scoreCompany(segments, card);
+      const { score, ...signals } = scoreCompany(segments, card);
       return {
         value: formatCompany(segments, card.stems),
         segments,
         score: score + joinScore,
-        stemScore,
+        ...signals,
       };
     });
   const domainCandidates = card.stems.slice(0, 1).map((stem) => ({

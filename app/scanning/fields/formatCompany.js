@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { isUppercase } from './words';
+import { isUppercase, toShapes } from './words';
 
 const MIN_RESPELLED_LENGTH = 5;
 const LETTERS_PER_ERROR = 5;
@@ -15,7 +15,7 @@ function respellLogo(text, stems) {
       !candidate.includes('-') &&
       !candidate.startsWith(word) &&
       !word.startsWith(candidate) &&
-      distance(word, candidate) <= candidate.length / LETTERS_PER_ERROR,
+      distance(toShapes(word), toShapes(candidate)) <= candidate.length / LETTERS_PER_ERROR,
   );
   if (!stem || stems.includes(word)) return text;
   return isUppercase(text) ? stem.toUpperCase() : capitalize(stem);

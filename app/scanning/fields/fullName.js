@@ -3,6 +3,7 @@ import { getHorizontalGap, getSizeRatio, getVerticalGap, isAligned } from './lay
 import {
   hasDepartmentWord,
   hasLegalForm,
+  hasOrganizationWord,
   hasRole,
   isCommonWord,
   isGivenName,
@@ -20,8 +21,9 @@ import { COUNTRIES } from './vocabulary/places';
 import { CJK_PATTERN, hasTerm, isLowercase } from './words';
 
 const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
-const BASE_SCORE = -2.75;
+const BASE_SCORE = -2.4;
 const MAX_SIZE_SCORE = 1.5;
+const MIN_OWN_DOMAIN_WORD_SCORE = 3;
 const MAX_WORD_COUNT = 5;
 const MAX_LINE_GAP_LINES = 0.6;
 const MAX_WORD_GAP_LINES = 1.5;
@@ -38,7 +40,8 @@ function scoreWord(word) {
 /** Scores a parsed name by its words alone. About 3 or more is a typical name. */
 export function scoreNameWords({ value, words, hasHonorific, hasPostNominal, hasInitial }) {
   const [first, last] = [words[0], words.at(-1)];
-  const getWeight = (word) => (isCommonWord(word) ? 0.5 : 1);
+  const isFullMatch = words.length > 1 && isGivenName(first) && isSurname(last);
+  const getWeight = (word) => (isCommonWord(word) ? 0.5 + 0.25 * isFullMatch : 1);
   const givenFirstScore =
     2.5 * isGivenName(first) * getWeight(first) +
     1.5 *
@@ -56,7 +59,7 @@ export function scoreNameWords({ value, words, hasHonorific, hasPostNominal, has
     3 * hasPostNominal +
     Number(hasInitial) +
     Number(isProperNoun) -
-    2.5 * isSingleWord -
+    (isGivenName(first) ? 1.75 : 2.5) * isSingleWord -
     Math.max(0, words.length - 3)
   );
 }
@@ -94,6 +97,20 @@ function isBesidePhone(segment, card) {
   );
 }
 
+/** The line above "Family Restaurant" usually names the business. */
+function isAboveBusinessType(segment, card) {
+  const { below } = card.getFreeNeighbors(segment);
+  return (
+    Boolean(below) &&
+    hasOrganizationWord(below) &&
+    !hasRole(below) &&
+    below.words.every(isCommonWord)
+  );
+}
+
+/** Text that spells the domain is a person's name only if its words clearly say so. */
+const scoreOwnDomain = (wordScore) => (wordScore >= MIN_OWN_DOMAIN_WORD_SCORE ? 3 : -2);
+
 function createCjkCandidate(segment, card) {
   const value = segment.text.replace(/ |博士|先生|女士/g, '');
   if (!/^[\u4e00-\u9fff]{2,5}$/.test(value) || hasRole(segment)) return [];
@@ -127,8 +144,9 @@ function createCandidate(segments, card) {
     // A shop's mailbox repeats the shop's name, so the match counts less for other words.
     emailScore * (wordScore < -1 ? 0.4 : 1) +
     Math.min(MAX_SIZE_SCORE, ...segments.map(card.scoreSize)) +
-    0.75 * (wordScore > 0 && isBesidePhone(segments.at(-1), card)) -
-    (isDomain && wordScore < 2.5 ? 3 : 0) -
+    Number(wordScore > 0 && isBesidePhone(segments.at(-1), card)) -
+    1.5 * isAboveBusinessType(segments.at(-1), card) +
+    (isDomain ? scoreOwnDomain(wordScore) : 0) -
     5 * isCompany -
     2 * segments.some(({ terms }) => hasTerm(terms, SLOGAN_WORDS) && wordScore < 2) -
     Number(isLowercase(text)) -

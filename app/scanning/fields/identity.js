@@ -44,10 +44,9 @@ function scoreTitlePosition(name, title, card) {
 }
 
 /** A personal domain names no company. */
-function scoreCompanyWithName(company, name) {
-  const isPersonalDomain =
-    company.stem && name.words?.some((word) => word.length > 2 && company.stem.includes(word));
-  return isPersonalDomain ? -company.score - 1 : 0;
+function scoreCompanyWithName({ stem, score }, { words = [] }) {
+  const isPersonalDomain = stem && words.some((word) => word.length > 2 && stem.includes(word));
+  return isPersonalDomain ? -score - 1 : 0;
 }
 
 /**

@@ -20,6 +20,8 @@ const MAX_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 0.7;
 const MAX_LINE_SIZE_RATIO = 1.35;
 
+const LIST_PATTERN = /(?:,| - ).*(?:,| - )|:$/;
+
 const endsOpen = ({ text, words }) => /[&,/-]$/.test(text) || CONNECTORS.has(words.at(-1));
 const startsOpen = ({ text, words }) =>
   text.startsWith('&') || (CONNECTORS.has(words[0]) && /^\p{Ll}/u.test(text));
@@ -76,6 +78,7 @@ function scoreTitle(segments) {
     0.75 * Math.max(0, words.length - MAX_USUAL_WORD_COUNT * segments.length) +
     0.75 * hasAny(({ text }) => CJK_PATTERN.test(text));
   if (!hasAny(hasRole)) {
+    if (segments.some(({ text }) => LIST_PATTERN.test(text))) return -Infinity;
     if (segments.every(isModifierLine)) return UNKNOWN_ROLE_SCORE + 0.5 - penalty;
     const isOtherLine =
       hasAny(hasDepartmentWord) || hasAny(hasOrganizationWord) || words.join('').length < 4;

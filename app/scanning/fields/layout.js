@@ -41,6 +41,12 @@ export function getSizeRatio(first, second) {
   return Math.max(first.size, second.size) / Math.min(first.size, second.size);
 }
 
+/** Of two lines at about the same distance, the aligned one counts as nearer. */
+function getColumnDistance(segment, other) {
+  const misalignmentCost = isAligned(segment, other) ? 0 : segment.box.height / 2;
+  return Math.abs(getCenterY(segment) - getCenterY(other)) + misalignmentCost;
+}
+
 /**
  * Returns a Map from each segment to its nearest { above, below, left, right } segments.
  * Vertical neighbors share a column; a direction with no neighbor is undefined.
@@ -61,8 +67,8 @@ export function findNeighbors(segments) {
       } else if (getHorizontalGap(first, second) < 0) {
         const isFirstAbove = getCenterY(first) < getCenterY(second);
         const [upper, lower] = isFirstAbove ? [first, second] : [second, first];
-        keepNearest(upper, 'below', lower, getCenterY);
-        keepNearest(lower, 'above', upper, (other) => -getCenterY(other));
+        keepNearest(upper, 'below', lower, (other) => getColumnDistance(upper, other));
+        keepNearest(lower, 'above', upper, (other) => getColumnDistance(lower, other));
       }
     }
   });

@@ -10,6 +10,7 @@ import { isUppercase, splitWords } from './words';
 const MIN_GLUED_PART_LENGTH = 3;
 const NAME_TOKEN_PATTERN = /^\p{L}[\p{L}\p{M}'’.-]*$/u;
 const NICKNAME_PATTERN = /^[("“]\p{L}+[)"”]$/u;
+const OWNER_PREFIX_PATTERN = /^(?:de|di|by)$/;
 const GENERATION_PATTERN = /^(?:jr|sr|ii|iii|iv)$/;
 
 const toKey = (token) => splitWords(token).join('');
@@ -21,9 +22,12 @@ function isHonorific(token) {
 }
 
 /** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
-function isPostNominal(token, nameText) {
+function isPostNominal(token, index, tokens) {
   const key = toKey(token);
-  if (!POST_NOMINALS.has(key)) return false;
+  const nameText = tokens.slice(0, index).join(' ');
+  const isLast = index === tokens.length - 1;
+  if (index < 2 || !POST_NOMINALS.has(key)) return false;
+  if (/^(?:\p{Lu}\.){2}$/u.test(token) && !isLast) return false;
   const looksAbbreviated = /\..|\p{Lu}.*\p{Lu}/u.test(token) && !isUppercase(nameText);
   return looksAbbreviated || /\../.test(token) || (key.length > 2 && !isPersonalName(key));
 }
@@ -75,11 +79,10 @@ export function parseName(text, localPartWords = []) {
   while (tokens.length > 1 && (isHonorific(tokens[0]) || /^\(FH\)$/.test(tokens[0])))
     tokens.shift();
   const hasHonorific = tokens.length < tokenCount;
-  let hasPostNominal = false;
-  while (tokens.length > 2 && isPostNominal(tokens.at(-1), tokens.slice(0, -1).join(' '))) {
-    tokens.pop();
-    hasPostNominal = true;
-  }
+  if (tokens.length > 2 && OWNER_PREFIX_PATTERN.test(tokens[0])) tokens.shift();
+  const degreeIndex = tokens.findIndex(isPostNominal);
+  let hasPostNominal = degreeIndex !== -1;
+  if (hasPostNominal) tokens = tokens.slice(0, degreeIndex);
   tokens = tokens.map(repairToken);
   if (tokens.length === 1) tokens = splitGluedName(tokens[0], localPartWords);
   const isValidToken = (token) => NAME_TOKEN_PATTERN.test(token) || NICKNAME_PATTERN.test(token);

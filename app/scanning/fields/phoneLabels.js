@@ -4,10 +4,12 @@ import {
   CJK_FAX_LABEL_PATTERN,
   CJK_IDENTIFIER_LABEL_PATTERN,
   CJK_PHONE_LABEL_PATTERN,
+  CJK_POSTAL_LABEL_PATTERN,
   FAX_LABELS,
   IDENTIFIER_LABELS,
   LABEL_FILLERS,
   PHONE_LABELS,
+  POSTAL_LABELS,
 } from './vocabulary/contactLabels';
 import { hasTerm, listTerms, splitWords } from './words';
 
@@ -65,9 +67,18 @@ export function getStandaloneLabelKind(text) {
   return /[\p{L}\d]/u.test(text.slice(length)) ? null : kind;
 }
 
-/** Whether `text` ends with the label of a tax, license, bank or post box number. */
-export function endsWithIdentifierLabel(text) {
+function endsWithLabel(text, labels, cjkPattern) {
   const [tail] = /[^\d|•·]*$/.exec(text);
   const words = splitWords(tail).slice(-MAX_IDENTIFIER_LABEL_WORD_COUNT);
-  return hasTerm(listTerms(words), IDENTIFIER_LABELS) || CJK_IDENTIFIER_LABEL_PATTERN.test(tail);
+  return hasTerm(listTerms(words), labels) || cjkPattern.test(tail);
+}
+
+/** Whether `text` ends with the label of a tax, license or bank number. */
+export function endsWithIdentifierLabel(text) {
+  return endsWithLabel(text, IDENTIFIER_LABELS, CJK_IDENTIFIER_LABEL_PATTERN);
+}
+
+/** Whether `text` ends with the label of a post box or postcode. */
+export function endsWithPostalLabel(text) {
+  return endsWithLabel(text, POSTAL_LABELS, CJK_POSTAL_LABEL_PATTERN);
 }

@@ -9,6 +9,7 @@ const EXTENSION_PATTERN =
   /^[ ,]*\(?(?:ext(?:n|ension)?|x|ramal|poste|wew|int|dahili|anexo|转|轉|分机|分機|#)[.: ]*\d{1,5}\b\)?/i;
 const VANITY_NUMBER_PATTERN =
   /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
+const BRAZILIAN_TAX_NUMBER_PATTERN = /^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
 const countDigits = (text) => extractDigits(text).length;
@@ -18,7 +19,7 @@ const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\
 function restoreDigits(text) {
   return text
     .replace(
-      /(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
+      /(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d ?[ .)-]?\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
       (letters) => '0'.repeat(letters.length),
     )
     .replace(/(?<=\d|\+)[lI](?=[ .-]?\d)/g, '1');
@@ -71,6 +72,7 @@ export function findNumbers(text) {
   const numbers = [];
   for (const match of restoreDigits(text).matchAll(NUMBER_RUN_PATTERN)) {
     const run = match[0].trimStart();
+    if (BRAZILIAN_TAX_NUMBER_PATTERN.test(run)) continue;
     const runStart = match.index + match[0].length - run.length;
     const followsText = /\p{L}{2}[ ,-]*$/u.test(text.slice(0, runStart));
     const postcodeLength = (followsText && LEADING_POSTCODE_PATTERN.exec(run)?.[0].length) || 0;

@@ -2,6 +2,7 @@ import { extractDigits } from '../../utils/text';
 import { getHorizontalGap, getVerticalGap } from './layout';
 import {
   endsWithIdentifierLabel,
+  endsWithPostalLabel,
   getStandaloneLabelKind,
   readLabelAfter,
   readLabelBefore,
@@ -12,6 +13,7 @@ const MAX_LABEL_GAP_LINES = 6;
 const MAX_TRAILING_LABEL_GAP_LINES = 2;
 const MAX_HEADING_GAP_LINES = 0.6;
 const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
+const MAX_POSTAL_DIGIT_COUNT = 9;
 const WORD_PATTERN = /[\p{L}]{3}/u;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
 const NON_PHONE_PATTERN = new RegExp(
@@ -21,7 +23,7 @@ const NON_PHONE_PATTERN = new RegExp(
     String.raw`${TIME} ?- ?${TIME}.*`,
     String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d`,
     String.raw`(?:19|20)\d\d ?- ?20\d\d|\d{4,5}[ -]20[012]\d`, // years and ISO standards
-    String.raw`\d\d\.\d{3}\.\d{3}/\d{4}-\d\d`, // Brazilian company number
+    String.raw`[1-9][\d.]{6,}-\d(?:-\d+)?`, // numbers with a check digit
   ]
     .map((pattern) => `^(?:${pattern})$`)
     .join('|'),
@@ -53,6 +55,9 @@ function findDetachedLabel(segment, neighborsBySegment) {
 function isUnlabelledPhone(value, textBefore, textAfter) {
   if (/^\(?\+/.test(value)) return true;
   if (endsWithIdentifierLabel(textBefore) || NON_PHONE_PATTERN.test(value)) return false;
+  const digitCount = extractDigits(value).length;
+  const hasPostalForm = digitCount <= MAX_POSTAL_DIGIT_COUNT || /^\d+-\d+$/.test(value);
+  if (hasPostalForm && endsWithPostalLabel(textBefore)) return false;
   if (/^\(\d+\)/.test(value)) return true;
   if (/[A-Z]{2}$/.test(textBefore) || /^[A-Z]\d/.test(textAfter)) return false;
   const wordBefore = WORD_PATTERN.test(textBefore.split(/[|•·]/).at(-1));
@@ -60,9 +65,7 @@ function isUnlabelledPhone(value, textBefore, textAfter) {
   if (!wordBefore && !wordAfter) return true;
   const isHouseNumberAndPostcode =
     wordAfter && /^\d{1,4}(?:[/-]\d{1,3})?[ .·•-]+\d\d-?\d{3}$/.test(value);
-  return (
-    !isHouseNumberAndPostcode && extractDigits(value).length >= MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT
-  );
+  return !isHouseNumberAndPostcode && digitCount >= MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT;
 }
 
 /** Returns the ranges of the phone and fax numbers in `segment`, each with its label. */
@@ -85,7 +88,8 @@ export function findPhoneRanges(segment, neighborsBySegment) {
     if (index > 0 && /[^\s,;/&-]/.test(textBefore)) inheritedKind = null;
     const labelKind = label.kind ?? inheritedKind;
     const context = index === 0 ? `${detachedLabel} ${textBefore}` : textBefore;
-    const hasWeakLabel = label.length <= 3 && endsWithIdentifierLabel(context);
+    const hasWeakLabel =
+      label.length <= 3 && (endsWithIdentifierLabel(context) || endsWithPostalLabel(context));
     if ((!labelKind || hasWeakLabel) && !isUnlabelledPhone(value, context, textAfter)) return;
     inheritedKind = labelKind;
     const labelLength = label.kind ? label.length : 0;
@@ -95,6 +99,7 @@ export function findPhoneRanges(segment, neighborsBySegment) {
       kind: labelKind ?? 'phone',
       value,
       hasLabel: labelKind !== null,
+      isDoubtful: !labelKind && /^\d/.test(value) && WORD_PATTERN.test(textBefore),
     });
   });
   return ranges;

@@ -1,21 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 import { getDomainStem } from './domains';
 import { MAILBOX_NAMES } from './vocabulary/domains';
+import { toShapes } from './words';
 
 // A card repeats itself: the email holds the name, and the website the email's domain.
 
 const MIN_STEM_LENGTH = 5;
 const ICON_LETTER_PATTERN = /^[eoq\d][.-]?/;
-
-/** Maps characters that look alike to one of them. */
-function toShapes(text) {
-  return text
-    .replace(/rn/g, 'm')
-    .replace(/vv/g, 'w')
-    .replace(/[1i]/g, 'l')
-    .replace(/0/g, 'o')
-    .replace(/q/g, 'g');
-}
 
 function listUsualLocalParts(nameWords) {
   if (nameWords.length === 0) return [];

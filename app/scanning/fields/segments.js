@@ -8,6 +8,7 @@ const MAX_WORD_GAP_LINES = 0.45;
 const MAX_WORD_HEIGHT_RATIO = 1.45;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 3.2;
 const WIDE_CHARACTER_PATTERN = new RegExp(CJK_PATTERN, 'g');
+const WRAPPED_EMAIL_PATTERN = /(?:\w@\n|^(?:.*: ?)?[a-z][\w.-]+\n@)[\w.-]+\.[a-z]{2,3}$/i;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}(#@+&"“〒]*/u;
 const TRAILING_PUNCTUATION_PATTERN = /[^\p{L}\p{N}\p{M}.,:)&!?"”'+%-]*$/u;
@@ -71,7 +72,23 @@ export function createSegments(lines) {
   return sortInReadingOrder(lineGroups.map(joinLines));
 }
 
-export function sliceSegment(segment, start, end, properties) {
+/** Joins an email address that wraps before or after its at sign. */
+export function joinWrappedEmails(segments) {
+  const joinedSegments = [];
+  for (const segment of segments) {
+    const previous = joinedSegments.at(-1);
+    if (previous && WRAPPED_EMAIL_PATTERN.test(`${previous.text}\n${segment.text}`)) {
+      const text = previous.text + segment.text;
+      const lineIndexes = [...previous.lineIndexes, ...segment.lineIndexes];
+      joinedSegments.splice(-1, 1, createSegment({ ...previous, text, lineIndexes }));
+    } else {
+      joinedSegments.push(segment);
+    }
+  }
+  return joinedSegments;
+}
+
+function sliceSegment(segment, start, end, properties) {
   const characterWidth = segment.box.width / segment.text.length;
   const x = segment.box.x + start * characterWidth;
   const box = { ...segment.box, x, width: (end - start) * characterWidth };

@@ -11,7 +11,8 @@ import { getStandaloneLabelKind } from './phoneLabels';
 import { getMatchRange, sliceContent, splitSegments } from './segments';
 import { ADDRESS_LABEL_PATTERN } from './vocabulary/addressWords';
 import { OTHER_LABELS } from './vocabulary/contactLabels';
-import { CJK_PATTERN } from './words';
+import { FINAL_LEGAL_FORMS, LEGAL_FORMS } from './vocabulary/organizations';
+import { CJK_PATTERN, hasTerm } from './words';
 
 const MIN_NAME_SCORE = 2.5;
 const MIN_PUNCTUATED_NAME_SCORE = 1;
@@ -60,7 +61,10 @@ function areDifferentFields(left, right, isPunctuated) {
 }
 
 function findFieldBoundary(segment) {
-  if (!hasRole(segment) && !(hasLegalForm(segment) && /\d/.test(segment.text))) return [];
+  const mayStartWithCompany =
+    /^\D{5,}\d/.test(segment.text) &&
+    [LEGAL_FORMS, FINAL_LEGAL_FORMS].some((forms) => hasTerm(segment.terms, forms));
+  if (!hasRole(segment) && !mayStartWithCompany) return [];
   const ranges = findMatchRanges(segment.text, BOUNDARY_PATTERN);
   const isPunctuated = ({ start, end }) =>
     segment.text.slice(start, end) !== ' ' || segment.text[end] === '(';

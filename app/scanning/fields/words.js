@@ -4,6 +4,8 @@ const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 
 const CASE_BOUNDARY_PATTERN = /(?<=[a-z]{2})(?=[A-Z][A-Za-z])/g;
 
+const SHAPES = { rn: 'm', vv: 'w', 1: 'l', i: 'l', 0: 'o', q: 'g' };
+
 export const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
 
 /** Returns the folded runs of letters and of digits: "Büro 12a" gives ["buro", "12", "a"]. */
@@ -32,6 +34,11 @@ export function startsWithTerm(words, termSet) {
 
 export function endsWithTerm(words, termSet) {
   return [1, 2, 3].some((wordCount) => termSet.has(words.slice(-wordCount).join('_')));
+}
+
+/** Maps the characters of folded text that look alike to one of them. */
+export function toShapes(text) {
+  return text.replace(/rn|vv|[1i0q]/g, (characters) => SHAPES[characters]);
 }
 
 export function countMatches(text, globalPattern) {

@@ -17,7 +17,7 @@ export const AMBIGUOUS_STREET_WORDS = createTermSet(`
   st dr drive way court ct place pl square sq circle cir terrace ter trail loop row walk close mall
   route rte pike alley path parade esplanade quay wharf mews grove gardens hill ring weg damm ufer
   markt hof am an_der auf_der av avd cours bp cs cl cll paseo plaza pza largo via v_le p_zza laan
-  straat plein al os plac nam tr ut gate gata vei vej box pob cross main real
+  straat plein al os plac nam tr ut gate gata vei vej box pob cross main real approach green view rise vale boul
 `);
 
 /** Endings of compound street names, such as "Bahnhofstraße" and "Storgatan". */

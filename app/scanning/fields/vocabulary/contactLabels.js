@@ -7,12 +7,12 @@ export const PHONE_LABELS = createTermSet(`
   whatsapp wa viber hp handphone gsm telefon fon handy funk durchwahl zentrale buro privat natel
   portable port fixe bureau standard telefono telefonos tels telf tlf tfno tlfno fono movil celular
   fijo oficina telefone fone fones telemovel tlm cellulare ufficio telefoon mobiel kom komorka
-  cep_tel mobilni mobiltelefon mobiltelefonu puh puhelin telp telepon dt dien_thoai
+  pbx bus business infolinia zap is tty mobilni mobiltelefon mobiltelefonu puh puhelin telp telepon dt
 `);
 
 /** Includes the usual misreadings of "Fax". */
 export const FAX_LABELS = createTermSet(`
-  f fx fax faks facsimile telefax telefaks telecopie telecopieur efax faxe faksi belgegecer eax fex
+  f fx fax faks facsimile telefax telefaks telec telecopie telecopieur efax faxe faksi belgegecer eax fex
   fay fac ax
 `);
 
@@ -21,14 +21,19 @@ export const LABEL_FILLERS = createTermSet(`
   no nos nr number line free dial us me or and at on ext
 `);
 
-/** Labels of tax, license, registration and bank numbers, and of postcodes. */
+/** Labels of tax, license, registration and bank numbers. */
 export const IDENTIFIER_LABELS = createTermSet(`
   vat tax ein tin gst gstin pan cin abn acn uen reg regn registration license licence lic dre bre
   calbre nmls mls npi ccb roc id iso iban bic swift account acct a_c bsb isbn duns company_no
   ust idnr steuernummer steuernr st_nr hrb hra blz konto kto uid siret siren tva rcs ape orias nif
   cif rfc ruc rut nit cuit cedula ced cnpj cpf crm cro crp crea creci oab iva piva c_f rea kvk btw
   nip regon krs vergi v_d vkn mersis sicil org orgnr cvr ico dic npwp mst qq icq orcid
-  box postfach postbus bp apartado cep zip pin pincode postcode plz cp
+  regd registered cert certificate permit provider serial adoszam oib pib cui tunnus bank bca acc
+`);
+
+/** Labels of post box numbers and postcodes, which have fewer digits than most phone numbers. */
+export const POSTAL_LABELS = createTermSet(`
+  box postfach postbus bp apartado cep zip pin pincode postcode plz cp postal
 `);
 
 /** Words and abbreviations in opening hours. */
@@ -49,4 +54,5 @@ export const OTHER_LABELS = createTermSet(`
 export const CJK_PHONE_LABEL_PATTERN =
   /电 ?话|電 ?話|手 ?[机機]|移动|行動|携帯|直[线線通]|总机|总線|专线|專線|热线/;
 export const CJK_FAX_LABEL_PATTERN = /[传傳] ?真/;
-export const CJK_IDENTIFIER_LABEL_PATTERN = /邮 ?编|郵 ?編|統一編號|統編|税号|账号|帳號|〒/;
+export const CJK_IDENTIFIER_LABEL_PATTERN = /統一編號|統編|税号|账号|帳號/;
+export const CJK_POSTAL_LABEL_PATTERN = /邮 ?编|郵 ?編|〒/;

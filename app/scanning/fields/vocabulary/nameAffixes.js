@@ -19,7 +19,7 @@ export const POST_NOMINALS = createTermSet(`
   bs mfa mph mpa msw med meng beng btech mtech be bcom mcom barch mbbs bds mds bams bhms dnb dgo
   frcs mrcp frcp facs facp rn bsn msn np aprn fnp lmt lcsw lmft lpc rd pt cpa cfa cfp clu chfc cma
   cia aca acca fca fcca cissp cisa pmp pe peng ceng aia riba asid leed ap mrics frics gri crs abr
-  ccim sres sphr phr cic cpcu obe mbe cbe kc qc hons se st sh mm mt msi skom spd
+  ccim sres sphr phr cic cpcu obe mbe cbe kc qc hons ing faap faia cpm cissp se st sh mm mt msi skom spd
 `);
 
 export const NAME_PARTICLES = createTermSet(`

@@ -34,7 +34,7 @@ export const ORGANIZATION_WORDS = createTermSet(`
   foods foundation furniture gallery garage garments graphics grill group gym hardware healthcare
   holding holdings holidays homes hospital hospitals hotel hotels house impex imports industries
   infotech inn institute institution instruments insurance interiors international investments
-  jewelers jewellers jewellery jewelry kitchen lab laboratories laboratory labs law_firm law_office
+  jewelers jewellers jewellery jewelry kitchen lab laboratories laboratory labs landscaping law_firm law_office
   law_offices lawyers library logistics lounge manufacturing market mart media medicals ministry
   mobiles motors museum networks nursery opticals opticians organisation organization packaging
   partners pharma pharmaceuticals pharmacy photography pizza pizzeria plastics plumbing polytechnic
@@ -47,7 +47,7 @@ export const ORGANIZATION_WORDS = createTermSet(`
   agentur akademie apotheke autohaus backerei buchhandlung fachhochschule gasthaus gasthof
   gesellschaft gruppe hochschule immobilien institut kanzlei klinik klinikum praxis rechtsanwalte
   sparkasse stiftung universitat verband verein verlag versicherung volksbank werkstatt zentrum
-  agence atelier banque boulangerie brasserie cabinet compagnie ecole editions ets federation
+  agence atelier banque boulangerie brasserie cabinet chez compagnie ecole editions ets federation
   fondation galerie groupe hopital immobilier librairie maison ministere patisserie pharmacie
   societe universite abogados agencia asesores asociacion asociados ayuntamiento banco clinica
   colegio comercializadora construcciones constructora consultores corporacion distribuidora empresa

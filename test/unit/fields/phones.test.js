@@ -1,0 +1,96 @@
+import { classifyLines } from '../../../app/scanning/fields/classifyLines';
+import { classifyRows, createColumn } from './classifyRows';
+
+test.each([
+  '+44 (0)20 7946 0321',
+  '(415) 555-0132',
+  '415.555.0132',
+  '02 47 55 50 18',
+  '0 89 / 55 50 12-34',
+  '+49 (0) 6151 / 5550123',
+  '(+84) 905 555 016',
+  '555-0134',
+  '410-555-0181 ext. 204',
+  '1-800-NEW-ROOF',
+])('keeps %s as printed', (phone) => {
+  expect(classifyRows([phone]).phones).toEqual([phone]);
+});
+
+test.each([
+  ['a slash', '5555-0148 / 5555-0149', ['5555-0148', '5555-0149']],
+  ['a comma', 'Ph: 040-25550123,25550124', ['040-25550123', '25550124']],
+  ['a dash', '02.97.55.50.14 - 06.55.50.14.22', ['02.97.55.50.14', '06.55.50.14.22']],
+  ['a space', '98400 55512 94440 55513', ['98400 55512', '94440 55513']],
+  ['a plus sign', '+1 206 555 0101 +1 206 555 0102', ['+1 206 555 0101', '+1 206 555 0102']],
+])('splits two numbers at %s', (description, row, phones) => {
+  expect(classifyRows([row]).phones).toEqual(phones);
+});
+
+test.each([
+  'Tel: 206 555 0101 Fax: 206 555 0102',
+  'T 206 555 0101 | F 206 555 0102',
+  'tel. 206 555 0101, faks 206 555 0102',
+  '206 555 0101 phone 206 555 0102 fax',
+  '206 555 0101 (p) 206 555 0102 (f)',
+  '电话：206 555 0101 传真：206 555 0102',
+])('moves the fax number of "%s" to the notes', (row) => {
+  expect(classifyRows([row])).toMatchObject({
+    phones: ['206 555 0101'],
+    notes: 'Fax: 206 555 0102',
+  });
+});
+
+test('keeps a number that is both phone and fax', () => {
+  expect(classifyRows(['Tel./Fax 058 555 12 40']).phones).toEqual(['058 555 12 40']);
+});
+
+test('applies a fax label to each number of its list', () => {
+  expect(classifyRows(['Fax: 25550123, 25550124']).notes).toBe('Fax: 25550123\nFax: 25550124');
+});
+
+test('reads labels from a separate column', () => {
+  const labels = createColumn(['Telefon', 'Telefax']);
+  const numbers = createColumn(['040 555012-0', '040 555012-99'], { x: 200 });
+  expect(classifyLines([...labels, ...numbers]).fields).toMatchObject({
+    phones: ['040 555012-0'],
+    notes: 'Fax: 040 555012-99',
+  });
+});
+
+test('reads a label above its number', () => {
+  expect(classifyRows(['Telefax:', '040 555012-99']).phones).toEqual([]);
+});
+
+test.each([
+  'NIP 586-555-12-34',
+  'P. IVA 05550170481',
+  'USt-IdNr. DE 255501234',
+  'License #01555012',
+  '12.555.012/0001-34',
+  '8.00-12.00',
+  'ISO 9001-2015',
+])('leaves "%s" in the notes', (row) => {
+  expect(classifyRows([row])).toMatchObject({ phones: [], notes: row });
+});
+
+test.each(['Salem, OR 97301-1184', 'CEP 13560-230', 'P.O. Box 5550123', 'Ringweg 12 - 80333 Ulm'])(
+  'finds no phone number in "%s"',
+  (row) => {
+    expect(classifyRows([row]).phones).toEqual([]);
+  },
+);
+
+test('separates a phone number from the postcode before it', () => {
+  expect(classifyRows(['12 Elm Street, Salem, OR 97301 503-555-0142'])).toMatchObject({
+    phones: ['503-555-0142'],
+    address: '12 Elm Street, Salem, OR 97301',
+  });
+});
+
+test('restores digits that were read as letters', () => {
+  expect(classifyRows(['Tel 5O3 555 0l42']).phones).toEqual(['503 555 0142']);
+});
+
+test('lists a repeated number once', () => {
+  expect(classifyRows(['503-555-0142', 'WhatsApp 503 555 0142']).phones).toHaveLength(1);
+});
