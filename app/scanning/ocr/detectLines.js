@@ -24,9 +24,7 @@ async function detectInRegion(model, image, corners, scale) {
     width: roundSize(size.width * scale),
     height: roundSize(size.height * scale),
   };
-  const { mask } = await model(
-    T.dstretch ? stretch(image.readPixels(region)) : image.readPixels(region),
-  );
+  const { mask } = await model(image.readPixels(region));
   const { boxes, angle } = fitLineBoxes(findComponents(mask.data, region.width));
   const projection = createProjection(region, corners);
   const [[x0, y0], [x1, y1]] = transformPoints(projection, [
@@ -79,17 +77,4 @@ export async function detectLines(model, image, isIncluded) {
   const getLength = (result) =>
     result.boxes.reduce((sum, corners) => sum + getSize(corners).width, 0);
   return getLength(detail) >= 0.8 * getLength(overview) ? detail : overview;
-}
-function stretch(p) {
-  const d = p.data;
-  let lo = 255,
-    hi = 0;
-  for (let i = 0; i < d.length; i++)
-    if (i % 4 < 3) {
-      if (d[i] < lo) lo = d[i];
-      if (d[i] > hi && d[i] < 255) hi = d[i];
-    }
-  for (let i = 0; i < d.length; i++)
-    if (i % 4 < 3) d[i] = Math.min(255, ((d[i] - lo) * 255) / Math.max(60, hi - lo));
-  return p;
 }
