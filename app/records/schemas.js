@@ -68,6 +68,7 @@ export const resumeSchema = z.object({
     })
     .prefault({}),
   summary: text,
+  jobPosting: text,
   paperSize: createNullableSchema(z.enum(['a4', 'letter'])),
   sectionOrder: createListSchema(z.enum(RESUME_SECTION_IDS)).transform((sections) => [
     ...new Set([...sections, ...RESUME_SECTION_IDS]),
