@@ -31,6 +31,7 @@ const POSTCODE_PATTERN = new RegExp(
 const FOUR_DIGIT_POSTCODE_PATTERN =
   /(?:^|[,-] ?)\d{4} ?\p{Lu}\p{L}|\p{L}[ ,-]+\d{4}(?:[.,]|$| \p{Lu})/u;
 const POSTCODE_AND_TOWN_PATTERN = /^(?!19|20[012])\d{4} \p{Lu}[\p{L}-]+$/u;
+const STATE_AND_ZIP_PATTERN = /\b[A-Z]{2}[.,]? ?\d{5}/;
 const BOX_NUMBER_PATTERN = /(?:box|postfach|postbus|b\.?p\.?|cs|suite)[ .:#]*\d[\d ]*/gi;
 const HOUSE_NUMBER_PATTERN =
   /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,| -|$)|#\d|\d\/\d/iu;
@@ -85,7 +86,10 @@ export function getAddressSignals(segment) {
   const hasNumber = /\d/.test(text);
   const isCjkAddress =
     hasNumber && countMatches(text, CJK_ADDRESS_PATTERN) >= MIN_CJK_ADDRESS_WORD_COUNT;
-  const hasAmbiguousStreet = hasTerm(terms, AMBIGUOUS_STREET_WORDS);
+  const hasAmbiguousStreet = hasTerm(
+    listTerms(splitWords(text.replace(STATE_AND_ZIP_PATTERN, ''))),
+    AMBIGUOUS_STREET_WORDS,
+  );
   const hasStreet =
     hasStreetWord(segment) ||
     (hasAmbiguousStreet && (hasNumber || SPELLED_NUMBER_PATTERN.test(text))) ||
@@ -122,7 +126,7 @@ export function getAddressSignals(segment) {
     hasPostcode,
     hasPlace,
     hasCountry,
-    hasLocality,
+    hasLocality: hasLocality || hasAmbiguousStreet,
     isCjkAddress,
     score,
   };

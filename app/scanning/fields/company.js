@@ -17,6 +17,7 @@ import { CJK_PATTERN, countMatches, hasTerm, listTerms } from './words';
 
 const BASE_SCORE = -0.5;
 const DOMAIN_FALLBACK_SCORE = 0.6;
+const MIN_JOINED_SCORE = 0.75;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 0.9;
 const MAX_WORD_GAP_LINES = 1.5;
@@ -161,10 +162,12 @@ export function listCompanyCandidates(card) {
     .filter(({ joinScore }) => joinScore > -4)
     .map(({ segments, joinScore }) => {
       const { score, ...signals } = scoreCompany(segments, card);
+      // Lines that fit together are no evidence of a company.
+      const joinBonus = score > MIN_JOINED_SCORE ? joinScore : Math.min(0, joinScore);
       return {
         value: formatCompany(segments, card.stems),
         segments,
-        score: score + joinScore,
+        score: score + joinBonus,
         ...signals,
       };
     });

@@ -31,8 +31,8 @@ const SPACE_PATTERNS = [
   /(?<=\p{Ll}{2})(?<!\b(?:Mac|Fitz))(?=\p{Lu})|(?<=\p{Ll}{2})(?<!\b\d+\p{Ll}+)(?=\d)/gu, // "MillRoad", "Lot18"
   /(?<=\d)(?=\p{Lu}\p{Ll}|\p{Lu}{3})(?!(?:ST|ND|RD|TH)\p{Lu})/gu, // "12Mill"
   /(?<=\b[A-Z]{2})(?=\d{5})|(?<=\p{Lu}{3})(?=\d)/gu, // "OR97201"
-  /(?<=\b\d{4})(?=[A-Z]{2} [A-Z][a-z])/g, // "1017KH Amsterdam"
-  /(?<=\b\d{3,})(?=[NSEW]\.? ?[A-Z\d])/g, // "712N. Alder"
+  /(?<=\b[A-Z]{2})(?=[A-Z][a-z]{2})|(?<=\b\d{4})(?=[A-Z]{2} ?[A-Z][a-z])/g, // "1017KH Amsterdam"
+  /(?<=^\d{3,})(?=[NSEW]\.? ?[A-Z\d])/g, // "712N. Alder"
 ];
 
 /** Returns one line of an address with the usual recognition errors repaired. */

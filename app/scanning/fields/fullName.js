@@ -14,11 +14,12 @@ import {
   isSurname,
 } from './lexicon';
 import { parseName } from './parseName';
+import { LANDMARK_PREFIXES } from './vocabulary/addressWords';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { CJK_SURNAME_PATTERN, SURNAME_SUFFIX_PATTERN } from './vocabulary/nameAffixes';
 import { CJK_ORGANIZATION_PATTERN } from './vocabulary/organizations';
 import { COUNTRIES } from './vocabulary/places';
-import { CJK_PATTERN, hasTerm, isLowercase } from './words';
+import { CJK_PATTERN, hasTerm, startsWithTerm } from './words';
 
 const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
 const BASE_SCORE = -2.4;
@@ -149,7 +150,9 @@ function createCandidate(segments, card) {
     (isDomain ? scoreOwnDomain(wordScore) : 0) -
     5 * isCompany -
     2 * segments.some(({ terms }) => hasTerm(terms, SLOGAN_WORDS) && wordScore < 2) -
-    Number(isLowercase(text)) -
+    4 * startsWithTerm(name.words, LANDMARK_PREFIXES) -
+    Number(/^\p{Ll}/u.test(name.value)) -
+    5 * (1 - Math.min(...segments.map(({ confidence }) => confidence))) -
     0.5 * (segments.length - 1);
   const hasAffix = name.hasHonorific || name.hasPostNominal;
   return [{ value: name.value, segments, score, hasAffix, words: name.words }];

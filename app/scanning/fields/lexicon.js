@@ -36,7 +36,7 @@ function createLookup(generatedTerms, additionalTermSet) {
 export const isGivenName = createLookup(GIVEN_NAME_TERMS, ASIAN_GIVEN_NAMES);
 export const isSurname = createLookup(SURNAME_TERMS, ASIAN_SURNAMES);
 export const isPlace = createLookup(PLACE_TERMS, PLACES);
-const isDictionaryWord = createLookup(ENGLISH_WORD_TERMS, TRADE_WORDS);
+export const isDictionaryWord = createLookup(ENGLISH_WORD_TERMS, TRADE_WORDS);
 
 export function isPersonalName(word) {
   return isGivenName(word) || isSurname(word);

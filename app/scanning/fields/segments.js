@@ -88,6 +88,10 @@ export function joinWrappedEmails(segments) {
   return joinedSegments;
 }
 
+export function replaceText(segment, text) {
+  return text === segment.text ? segment : createSegment({ ...segment, text });
+}
+
 function sliceSegment(segment, start, end, properties) {
   const characterWidth = segment.box.width / segment.text.length;
   const x = segment.box.x + start * characterWidth;

@@ -8,7 +8,8 @@ import {
 } from './lexicon';
 import { parseName } from './parseName';
 import { getStandaloneLabelKind } from './phoneLabels';
-import { getMatchRange, sliceContent, splitSegments } from './segments';
+import { restoreSpaces } from './restoreSpaces';
+import { getMatchRange, replaceText, sliceContent, splitSegments } from './segments';
 import { ADDRESS_LABEL_PATTERN } from './vocabulary/addressWords';
 import { OTHER_LABELS } from './vocabulary/contactLabels';
 import { FINAL_LEGAL_FORMS, LEGAL_FORMS } from './vocabulary/organizations';
@@ -103,6 +104,9 @@ export function refineTextSegments(segments) {
   const separatedSegments = splitSegments(segments, ({ text }) =>
     findMatchRanges(text, SEPARATOR_PATTERN),
   )
+    .map((segment) =>
+      segment.kind === 'text' ? replaceText(segment, restoreSpaces(segment.text)) : segment,
+    )
     .flatMap((segment) => removePrefix(segment, ADDRESS_LABEL_PATTERN, { hasAddressLabel: true }))
     .flatMap((segment) => removePrefix(segment, ICON_PATTERN))
     .flatMap((segment) => removePrefix(segment, OWNER_LABEL_PATTERN));

@@ -48,7 +48,3 @@ export function countMatches(text, globalPattern) {
 export function isUppercase(text) {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
-
-export function isLowercase(text) {
-  return text === text.toLowerCase() && text !== text.toUpperCase();
-}

@@ -49,6 +49,8 @@ export const LOCALITY_WORDS = createTermSet(`
   phuong quan ward ku shi cho chome gu dong
 `);
 
+export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind beside next_to');
+
 /** Words that introduce an address and are not part of it. */
 export const ADDRESS_LABEL_PATTERN =
   /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|đc|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:公司)?[地住] ?[址所] ?:? ?/iu;

@@ -58,7 +58,7 @@ export const ORGANIZATION_WORDS = createTermSet(`
   prefeitura servicos solucoes tecnologia universidade agenzia albergo associazione azienda banca
   fondazione gruppo istituto officina osteria politecnico ristorante societa trattoria universita
   advocaten bakkerij gemeente groep hogeschool makelaardij stichting universiteit vereniging
-  ziekenhuis agencja akademia apteka biuro centrum drukarnia firma fundacja gabinet grupa hurtownia
+  ziekenhuis agencja akademia apteka biuro centrum drukarnia firma fundacja gabinet gmina starostwo grupa hurtownia
   instytut kancelaria politechnika pracownia przedsiebiorstwo restauracja sklep stowarzyszenie
   szkola uniwersytet urzad uslugi wydawnictwo zaklad ajans bankasi belediyesi bilisim burosu dernegi
   eczanesi elektrik elektronik emlak gida grubu hastanesi hizmetleri insaat kuafor lojistik
