@@ -1,41 +1,52 @@
 import { shiftCorners } from '../geometry';
 import { computeEdgeMap } from './edgeMap';
+import { findImpliedLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals } from './findQuadrilaterals';
-import { traceLine } from './lineSupport';
-import { scoreQuadrilateral } from './scoreQuadrilateral';
+import { findSegments } from './findSegments';
+import { createLine } from './lineGeometry';
+import { createSupportMap, traceLine } from './lineSupport';
+import { rateQuadrilateral } from './rateQuadrilateral';
+import { selectCard } from './selectCard';
 
-/** Size of the downscaled copy that the detector works on. */
+/** Size of the downscaled copy, which all pixel constants in this directory refer to. */
 const WORKING_PIXEL_COUNT = 40_000;
-const MIN_SCORE = -3;
 
-function startAtTopLeft(corners) {
-  const getTopSideRun = (index) => {
-    const [[startX, startY], [endX, endY]] = shiftCorners(corners, index);
-    return (endX - startX) / Math.hypot(endX - startX, endY - startY);
-  };
-  const runs = corners.map((_, index) => getTopSideRun(index));
-  return shiftCorners(corners, runs.indexOf(Math.max(...runs)));
+function findCard(pixels) {
+  const edgeMap = computeEdgeMap(pixels);
+  const { segments, detailIndices } = findSegments(edgeMap);
+  const visibleLines = findLines(segments, pixels.width);
+  const supportMap = createSupportMap(edgeMap, segments);
+  const lines = [...visibleLines, ...findImpliedLines(visibleLines, pixels)].map((line) =>
+    traceLine(supportMap, line),
+  );
+  const quadrilaterals = findQuadrilaterals(lines).map((quadrilateral) =>
+    rateQuadrilateral(quadrilateral, pixels),
+  );
+  return selectCard(quadrilaterals, detailIndices, pixels);
 }
 
-export function findCandidates(pixels) {
-  const edgeMap = computeEdgeMap(pixels);
-  const lines = findLines(edgeMap).map((line) => traceLine(edgeMap, line));
-  return findQuadrilaterals(lines)
-    .map((sides) => scoreQuadrilateral(sides, edgeMap))
-    .sort((first, second) => second.score - first.score);
+/** The top side of clockwise corners is the one that points most nearly to the right. */
+function startAtTopLeft(corners) {
+  const directions = corners.map(
+    (corner, index) => createLine(corner, corners[(index + 1) % 4]).directionX,
+  );
+  return shiftCorners(corners, directions.indexOf(Math.max(...directions)));
 }
 
 /**
  * Returns the card's corners in source pixels, clockwise from top-left, or null if no card stands
- * out from a background. `readPixels(maxSide)` returns a downscaled RGBA copy of the source.
+ * out from a background. A corner can be outside the frame.
+ *
+ * `readPixels(maxSide)` returns a downscaled copy of the source as `{data, width, height}` in RGBA.
  */
 export function detectCardCorners({ width, height, readPixels }) {
   const elongation = Math.max(width / height, height / width);
   const pixels = readPixels(Math.round(Math.sqrt(WORKING_PIXEL_COUNT * elongation)));
-  const [best] = findCandidates(pixels);
-  if (!best || best.score < MIN_SCORE) return null;
-  return startAtTopLeft(best.corners).map(([x, y]) => [
+  const card = findCard(pixels);
+  if (!card) return null;
+  // Lines pass through pixel centers, which are half a pixel from the pixels' origins.
+  return startAtTopLeft(card.corners).map(([x, y]) => [
     ((x + 0.5) * width) / pixels.width,
     ((y + 0.5) * height) / pixels.height,
   ]);

@@ -1,9 +1,12 @@
 /** Color difference across two pixels, in 8-bit levels per channel, below which there is no edge. */
 const MIN_EDGE_STRENGTH = 4;
-const CHANNEL_COUNT = 3;
-const BYTES_PER_PIXEL = 4;
+export const CHANNEL_COUNT = 3;
+export const BYTES_PER_PIXEL = 4;
 
-/** Squared color differences between each pixel's left and right, and upper and lower, neighbors. */
+/**
+ * Returns each pixel's squared color gradient, and the index step that crosses an edge there. The
+ * three channels are unrolled because this loop is the detector's largest cost.
+ */
 function computeGradientEnergies({ data, width, height }) {
   const energies = new Int32Array(width * height);
   const crossSteps = new Int16Array(width * height);
@@ -30,8 +33,8 @@ function computeGradientEnergies({ data, width, height }) {
 }
 
 /** Stores the orientation of the Sobel color structure tensor at `index`. */
-function storeOrientation(edgeMap, data, index) {
-  const stride = edgeMap.width * BYTES_PER_PIXEL;
+function storeOrientation({ data, width, cosines, sines }, index) {
+  const stride = width * BYTES_PER_PIXEL;
   const start = index * BYTES_PER_PIXEL;
   let cosine = 0;
   let sine = 0;
@@ -46,8 +49,8 @@ function storeOrientation(edgeMap, data, index) {
     sine -= 2 * gradientX * gradientY;
   }
   const norm = Math.sqrt(cosine * cosine + sine * sine) || 1;
-  edgeMap.cosines[index] = cosine / norm;
-  edgeMap.sines[index] = sine / norm;
+  cosines[index] = cosine / norm;
+  sines[index] = sine / norm;
 }
 
 /**
@@ -63,6 +66,7 @@ export function computeEdgeMap(pixels) {
   const { energies, crossSteps } = computeGradientEnergies(pixels);
   const minEnergy = CHANNEL_COUNT * MIN_EDGE_STRENGTH ** 2;
   const edgeMap = {
+    data,
     width,
     height,
     indices: [],
@@ -77,10 +81,13 @@ export function computeEdgeMap(pixels) {
     if (energy <= energies[index - step] || energy < energies[index + step]) continue;
     edgeMap.indices.push(index);
     edgeMap.strengths[index] = Math.sqrt(energy / CHANNEL_COUNT);
-    storeOrientation(edgeMap, data, index);
+    storeOrientation(edgeMap, index);
   }
   return edgeMap;
 }
 
 /** The least dot product of two orientations of an edge map that differ by at most `degrees`. */
 export const getMinAlignment = (degrees) => Math.cos((2 * degrees * Math.PI) / 180);
+
+/** Maps a strength or contrast to the range from 0 to 1, and `halfValue` to 0.5. */
+export const saturateValue = (value, halfValue) => value / (value + halfValue);

@@ -1,90 +1,77 @@
-import { getMinAlignment } from './edgeMap';
-import { fitLine, getOffset, getPosition, getSine } from './lineGeometry';
+import { saturateValue } from './edgeMap';
+import {
+  createLine,
+  fitLine,
+  getOffset,
+  getPixelPoint,
+  getPointAt,
+  getPosition,
+  getSine,
+} from './lineGeometry';
 
-const MIN_SEGMENT_ALIGNMENT = getMinAlignment(16);
-const MIN_SEGMENT_PIXEL_COUNT = 7;
-const MAX_SEGMENT_COUNT = 160;
+const MAX_SEGMENT_COUNT = 200;
 const MAX_LINE_COUNT = 44;
-/** Limits, in pixels, within which a segment continues a line. */
+/** Limits within which a segment continues a line. The gap is a multiple of their mean length. */
 const MAX_MERGE_OFFSET = 1.5;
-const MAX_MERGE_GAP = 50;
-const MAX_MERGE_SINE = 0.14;
-/** Edge strength beyond which a segment ranks no higher. */
-const SATURATION_STRENGTH = 40;
+const MAX_MERGE_SINE = 0.2;
+const MAX_MERGE_GAP = 2;
+/** The sum of strength and contrast, and the length in pixels, that give half of the top rank. */
+const HALF_RANK_VISIBILITY = 24;
+const HALF_RANK_LENGTH = 40;
+/** Any two pixels are collinear, so they are no evidence of a line. */
+const TRIVIAL_PIXEL_COUNT = 2;
 
-const compareWeights = (first, second) => second.weight - first.weight;
+const getSegmentWeight = ({ indices, strength, contrast }) =>
+  (indices.length - TRIVIAL_PIXEL_COUNT) * saturateValue(strength + contrast, HALF_RANK_VISIBILITY);
 
-/** Collects the connected edge pixels that share the orientation of `seedIndex`. */
-function growSegment({ width, cosines, sines }, seedIndex, isAvailable, neighborSteps) {
-  const indices = [seedIndex];
-  let cosineSum = cosines[seedIndex];
-  let sineSum = sines[seedIndex];
-  isAvailable[seedIndex] = 0;
-  for (let member = 0; member < indices.length; member += 1) {
-    const memberIndex = indices[member];
-    for (let neighbor = 0; neighbor < 8; neighbor += 1) {
-      const index = memberIndex + neighborSteps[neighbor];
-      if (isAvailable[index] === 0) continue;
-      const alignment = (cosines[index] * cosineSum + sines[index] * sineSum) / indices.length;
-      if (alignment < MIN_SEGMENT_ALIGNMENT) continue;
-      isAvailable[index] = 0;
-      indices.push(index);
-      cosineSum += cosines[index];
-      sineSum += sines[index];
-    }
-  }
-  return indices;
-}
+/** Saturates with length, so that long background lines do not displace a card's short sides. */
+const getGroupRank = ({ indices, weight }) => weight / (indices.length + HALF_RANK_LENGTH);
 
-function getWeight(strengths, indices) {
-  const meanStrength = indices.reduce((sum, index) => sum + strengths[index], 0) / indices.length;
-  return indices.length * Math.sqrt(Math.min(1, meanStrength / SATURATION_STRENGTH));
-}
-
-function findSegments(edgeMap) {
-  const { width, strengths } = edgeMap;
-  const neighborSteps = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
-  const isAvailable = strengths.slice();
-  const segments = [];
-  edgeMap.indices.forEach((seedIndex) => {
-    if (isAvailable[seedIndex] === 0) return;
-    const indices = growSegment(edgeMap, seedIndex, isAvailable, neighborSteps);
-    if (indices.length >= MIN_SEGMENT_PIXEL_COUNT) {
-      segments.push({ indices, weight: getWeight(strengths, indices) });
-    }
-  });
-  return segments.sort(compareWeights).slice(0, MAX_SEGMENT_COUNT);
-}
-
-function isContinuation(line, segment) {
-  const offset = Math.abs(getOffset(line, segment.x, segment.y));
-  if (offset > 2 * MAX_MERGE_OFFSET) return false;
-  const distance = Math.abs(getPosition(line, segment.x, segment.y));
-  const sine = Math.abs(getSine(line, segment));
+function isContinuation(line, segmentLine) {
+  if (Math.abs(getOffset(line, segmentLine.x, segmentLine.y)) > MAX_MERGE_OFFSET) return false;
+  const meanLength = line.halfLength + segmentLine.halfLength;
+  const gap = Math.abs(getPosition(line, segmentLine.x, segmentLine.y)) - meanLength;
+  const sine = Math.abs(getSine(line, segmentLine));
   return (
-    offset <= MAX_MERGE_OFFSET &&
     sine <= MAX_MERGE_SINE &&
-    sine * segment.halfLength <= MAX_MERGE_OFFSET &&
-    distance - line.halfLength - segment.halfLength <= MAX_MERGE_GAP
+    sine * segmentLine.halfLength <= MAX_MERGE_OFFSET &&
+    gap <= MAX_MERGE_GAP * meanLength
   );
 }
 
-/** Returns the most prominent straight lines; collinear segments, as around a thumb, form one. */
-export function findLines(edgeMap) {
+function mergeSegments(weightedSegments, width) {
   const groups = [];
-  for (const { indices, weight } of findSegments(edgeMap)) {
-    const segment = fitLine(indices, edgeMap.width);
-    const group = groups.find(({ line }) => isContinuation(line, segment));
+  for (const { indices, weight } of weightedSegments) {
+    const segmentLine = fitLine(indices, width);
+    const group = groups.find(({ line }) => isContinuation(line, segmentLine));
     if (group) {
-      group.indices.push(...indices);
+      group.indices = group.indices.concat(indices);
       group.weight += weight;
-      group.line = fitLine(group.indices, edgeMap.width);
+      group.line = fitLine(group.indices, width);
     } else {
-      groups.push({ indices, weight, line: segment });
+      groups.push({ indices, weight, line: segmentLine });
     }
   }
-  return groups
-    .sort(compareWeights)
+  return groups;
+}
+
+/** Returns the group's line from its first pixel to its last. */
+function trimLine({ line, indices }, width) {
+  const positions = indices.map((index) => getPosition(line, ...getPixelPoint(index, width)));
+  return createLine(
+    getPointAt(line, Math.min(...positions)),
+    getPointAt(line, Math.max(...positions)),
+  );
+}
+
+/** Returns the most prominent lines first. Collinear segments, as around a thumb, form one line. */
+export function findLines(segments, width) {
+  const weightedSegments = segments
+    .map((segment) => ({ indices: segment.indices, weight: getSegmentWeight(segment) }))
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_SEGMENT_COUNT);
+  return mergeSegments(weightedSegments, width)
+    .sort((first, second) => getGroupRank(second) - getGroupRank(first))
     .slice(0, MAX_LINE_COUNT)
-    .map(({ line }) => line);
+    .map((group) => trimLine(group, width));
 }

@@ -2,14 +2,14 @@ import { getCrossingPosition, getSine } from './lineGeometry';
 import { getSupport } from './lineSupport';
 
 /** Perspective makes opposite sides converge, and adjacent sides depart from a right angle. */
-const MAX_OPPOSITE_SINE = Math.sin((30 * Math.PI) / 180);
-const MIN_ADJACENT_SINE = Math.sin((50 * Math.PI) / 180);
+const MAX_OPPOSITE_SINE = Math.sin((38 * Math.PI) / 180);
+const MIN_ADJACENT_SINE = Math.sin((48 * Math.PI) / 180);
 /** In pixels. */
 const MIN_SIDE_LENGTH = 26;
-const MIN_SIDE_SUPPORT = 0.25;
-const MAX_QUADRILATERAL_COUNT = 40;
+const MIN_SIDE_SUPPORT = 0.3;
+const MAX_QUADRILATERAL_COUNT = 100;
 
-const areOpposite = (line, otherLine) => Math.abs(getSine(line, otherLine)) <= MAX_OPPOSITE_SINE;
+const canBeOpposite = (line, otherLine) => Math.abs(getSine(line, otherLine)) <= MAX_OPPOSITE_SINE;
 
 /** `crossings[a][b]` is the position on line a of a possible corner with line b, or else null. */
 const computeCrossings = (lines) =>
@@ -21,67 +21,68 @@ const computeCrossings = (lines) =>
     ),
   );
 
-/** Returns the part of `line` between two positions, or null if it is short or barely visible. */
-function createSide(line, from, to) {
-  const length = from < to ? to - from : from - to;
+/** Returns the part of line `index` between two other lines, or null if it cannot be a side. */
+function createSide({ lines, crossings }, index, fromIndex, toIndex) {
+  const from = crossings[index][fromIndex];
+  const to = crossings[index][toIndex];
+  if (from === null || to === null) return null;
+  const length = Math.abs(to - from);
   if (length < MIN_SIDE_LENGTH) return null;
-  const support = getSupport(line, from, to);
-  return support >= MIN_SIDE_SUPPORT ? { line, from, to, length, support } : null;
+  const support = getSupport(lines[index], from, to);
+  return support >= MIN_SIDE_SUPPORT ? { index, line: lines[index], length, support } : null;
 }
 
-/** The sides that lead from line `first` to line `second`, on lines that come after `first`. */
-function findConnectingSides(lines, crossings, first, second) {
+/** Only lines after `first` are tried, so that each quadrilateral is found once. */
+function findConnectingSides(graph, first, second) {
   const sides = [];
-  for (let index = first + 1; index < lines.length; index += 1) {
-    const from = crossings[index][first];
-    const to = crossings[index][second];
-    const side = from !== null && to !== null && createSide(lines[index], from, to);
-    if (side) sides.push({ index, side });
+  for (let index = first + 1; index < graph.lines.length; index += 1) {
+    const side = createSide(graph, index, first, second);
+    if (side) sides.push(side);
   }
   return sides;
 }
 
-function collectQuadrilaterals(lines, crossings, first, second, quadrilaterals) {
-  const connections = findConnectingSides(lines, crossings, first, second);
-  for (let startIndex = 0; startIndex < connections.length; startIndex += 1) {
-    for (let endIndex = startIndex + 1; endIndex < connections.length; endIndex += 1) {
-      const start = connections[startIndex];
-      const end = connections[endIndex];
-      const firstSide = createSide(
-        lines[first],
-        crossings[first][start.index],
-        crossings[first][end.index],
-      );
-      const secondSide =
-        firstSide &&
-        createSide(lines[second], crossings[second][start.index], crossings[second][end.index]);
-      if (secondSide && areOpposite(start.side.line, end.side.line)) {
-        const support =
-          firstSide.support * secondSide.support * start.side.support * end.side.support;
-        const perimeter =
-          firstSide.length + secondSide.length + start.side.length + end.side.length;
-        quadrilaterals.push({
-          sides: [firstSide, end.side, secondSide, start.side],
-          rank: support * perimeter,
-        });
-      }
-    }
-  }
+/** Completes the sides `start` and `end` with the opposite lines `first` and `second`. */
+function createQuadrilateral(graph, first, second, start, end) {
+  const impliedCount = graph.lines[second].isImplied + start.line.isImplied + end.line.isImplied;
+  if (impliedCount > 1) return null;
+  const firstSide = createSide(graph, first, start.index, end.index);
+  const secondSide = firstSide && createSide(graph, second, start.index, end.index);
+  if (!secondSide || !canBeOpposite(start.line, end.line)) return null;
+  return {
+    lines: [firstSide.line, end.line, secondSide.line, start.line],
+    support: firstSide.support * end.support * secondSide.support * start.support,
+    perimeter: firstSide.length + end.length + secondSide.length + start.length,
+  };
 }
 
-/** Returns the best supported quadrilaterals, each as its four traced lines in order around it. */
-export function findQuadrilaterals(lines) {
-  const crossings = computeCrossings(lines);
+function findQuadrilateralsBetween(graph, first, second) {
+  const sides = findConnectingSides(graph, first, second);
   const quadrilaterals = [];
-  for (let first = 0; first < lines.length; first += 1) {
+  for (let start = 0; start < sides.length; start += 1) {
+    for (let end = start + 1; end < sides.length; end += 1) {
+      const quadrilateral = createQuadrilateral(graph, first, second, sides[start], sides[end]);
+      if (quadrilateral) quadrilaterals.push(quadrilateral);
+    }
+  }
+  return quadrilaterals;
+}
+
+/**
+ * Returns the best supported quadrilaterals of the traced `lines`, whose implied lines come last.
+ * Each has its four `lines` in order, the product of their `support`, and its `perimeter`.
+ */
+export function findQuadrilaterals(lines) {
+  const graph = { lines, crossings: computeCrossings(lines) };
+  const quadrilaterals = [];
+  for (let first = 0; first < lines.length && !lines[first].isImplied; first += 1) {
     for (let second = first + 1; second < lines.length; second += 1) {
-      if (areOpposite(lines[first], lines[second])) {
-        collectQuadrilaterals(lines, crossings, first, second, quadrilaterals);
+      if (canBeOpposite(lines[first], lines[second])) {
+        quadrilaterals.push(...findQuadrilateralsBetween(graph, first, second));
       }
     }
   }
   return quadrilaterals
-    .sort((first, second) => second.rank - first.rank)
-    .slice(0, MAX_QUADRILATERAL_COUNT)
-    .map(({ sides }) => sides);
+    .sort((first, second) => second.support * second.perimeter - first.support * first.perimeter)
+    .slice(0, MAX_QUADRILATERAL_COUNT);
 }

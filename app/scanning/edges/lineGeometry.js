@@ -1,5 +1,5 @@
-// A line is a point {x, y} and a unit direction {directionX, directionY}. A position is a signed
-// distance from that point along the direction.
+// A line is a midpoint {x, y}, a unit direction {directionX, directionY} and a halfLength. A position
+// is a signed distance from the midpoint along the direction.
 
 export const getPointAt = (line, position) => [
   line.x + position * line.directionX,
@@ -21,11 +21,20 @@ export const getSine = (line, otherLine) =>
 export const getCrossingPosition = (line, otherLine) =>
   getOffset(otherLine, line.x, line.y) / getSine(line, otherLine);
 
-/** Corner N is the intersection of line N with the preceding line. */
-export const getIntersections = (lines) =>
-  lines.map((line, index) => getPointAt(line, getCrossingPosition(line, lines.at(index - 1))));
+export function createLine([startX, startY], [endX, endY]) {
+  const length = Math.hypot(endX - startX, endY - startY);
+  return {
+    x: (startX + endX) / 2,
+    y: (startY + endY) / 2,
+    directionX: (endX - startX) / length,
+    directionY: (endY - startY) / length,
+    halfLength: length / 2,
+  };
+}
 
-/** Total least squares line through the pixels at `indices`, which span `start` to `end` on it. */
+export const getPixelPoint = (index, width) => [index % width, Math.floor(index / width)];
+
+/** Total least squares line through the pixels at `indices`. */
 export function fitLine(indices, width) {
   const count = indices.length;
   let sumX = 0;

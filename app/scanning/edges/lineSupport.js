@@ -1,23 +1,42 @@
-import { getMinAlignment } from './edgeMap';
+import { getMinAlignment, saturateValue } from './edgeMap';
+
+// Support is the evidence, from 0 to 1, that a line follows the border of a card.
 
 const MIN_SUPPORT_ALIGNMENT = getMinAlignment(18);
 /** Distance in pixels between samples along a line. */
 const SAMPLE_SPACING = 2;
-/** Edge strength that gives half of the full support. */
-const HALF_SUPPORT_STRENGTH = 4;
+const HALF_SUPPORT_STRENGTH = 2;
+const HALF_SUPPORT_CONTRAST = 12;
+/** The share of a segment's support that depends on its contrast. */
+const CONTRAST_SHARE = 0.4;
+const ISOLATED_PIXEL_SUPPORT = 0.4;
+/** Assumed for the parts of a side outside the frame, and as the least for an implied line. */
+const UNSEEN_SUPPORT = 0.33;
+
+/** Returns `edgeMap` with `supports`, the support that each pixel gives to a line along it. */
+export function createSupportMap(edgeMap, segments) {
+  const supports = new Float32Array(edgeMap.strengths.length);
+  edgeMap.indices.forEach((index) => {
+    supports[index] = ISOLATED_PIXEL_SUPPORT;
+  });
+  segments.forEach(({ indices, strength, contrast }) => {
+    const contrastLoss = CONTRAST_SHARE * (1 - saturateValue(contrast, HALF_SUPPORT_CONTRAST));
+    const support = saturateValue(strength, HALF_SUPPORT_STRENGTH) * (1 - contrastLoss);
+    for (let member = 0; member < indices.length; member += 1) supports[indices[member]] = support;
+  });
+  return { ...edgeMap, supports };
+}
 
 /** The range of positions in which `origin + position * direction` stays from 0 to `size` - 1. */
 function getVisibleRange(origin, direction, size) {
+  if (direction === 0) return origin >= 0 && origin <= size - 1 ? [-Infinity, Infinity] : [0, 0];
   const positions = [-origin / direction, (size - 1 - origin) / direction];
-  return direction === 0 ? [-Infinity, Infinity] : positions.sort((a, b) => a - b);
+  return direction > 0 ? positions : positions.reverse();
 }
 
-/**
- * Samples the edge pixels that run along `line`. Adds `start`, the position of the first sample,
- * `edgeIndices`, the pixel of each sample or 0, and `supportSums`, the prefix sums of the support.
- */
-export function traceLine({ width, height, strengths, cosines, sines }, line) {
-  const { x, y, directionX, directionY } = line;
+/** Samples the support along `line` across the frame, for constant-time queries of any part. */
+export function traceLine({ width, height, supports, cosines, sines }, line) {
+  const { x, y, directionX, directionY, isImplied = false } = line;
   const [startX, endX] = getVisibleRange(x, directionX, width);
   const [startY, endY] = getVisibleRange(y, directionY, height);
   const start = Math.max(startX, startY);
@@ -25,37 +44,35 @@ export function traceLine({ width, height, strengths, cosines, sines }, line) {
   const cosine = directionX * directionX - directionY * directionY;
   const sine = 2 * directionX * directionY;
   const crossStep = cosine > 0 ? width : 1;
-  const edgeIndices = new Int32Array(sampleCount);
   const supportSums = new Float32Array(sampleCount + 1);
   for (let sample = 0; sample < sampleCount; sample += 1) {
     const position = start + sample * SAMPLE_SPACING;
     const center =
-      ((y + position * directionY + 0.5) | 0) * width + ((x + position * directionX + 0.5) | 0);
-    let strength = 0;
+      Math.round(y + position * directionY) * width + Math.round(x + position * directionX);
+    let support = isImplied ? UNSEEN_SUPPORT : 0;
     for (let index = center - crossStep; index <= center + crossStep; index += crossStep) {
       if (
-        strengths[index] > strength &&
+        supports[index] > support &&
         cosines[index] * cosine + sines[index] * sine >= MIN_SUPPORT_ALIGNMENT
       ) {
-        strength = strengths[index];
-        edgeIndices[sample] = index;
+        support = supports[index];
       }
     }
-    supportSums[sample + 1] = supportSums[sample] + strength / (strength + HALF_SUPPORT_STRENGTH);
+    supportSums[sample + 1] = supportSums[sample] + support;
   }
-  return { x, y, directionX, directionY, start, sampleCount, edgeIndices, supportSums };
+  return { x, y, directionX, directionY, isImplied, start, sampleCount, supportSums };
 }
 
-/** Index of the sample of a traced line that is nearest to `position`. */
-export function getSampleIndex(line, position) {
-  const sample = ((position - line.start) / SAMPLE_SPACING + 0.5) | 0;
+function getSampleIndex({ start, sampleCount }, position) {
+  const sample = Math.round((position - start) / SAMPLE_SPACING);
   if (sample < 0) return 0;
-  return sample > line.sampleCount ? line.sampleCount : sample;
+  return sample > sampleCount ? sampleCount : sample;
 }
 
-/** Mean support, from 0 to 1, of a traced line between two positions; 0 outside the image. */
-export function getSupport(line, from, to) {
-  const { supportSums } = line;
-  const sum = supportSums[getSampleIndex(line, to)] - supportSums[getSampleIndex(line, from)];
-  return (sum * SAMPLE_SPACING) / (to - from);
+/** Mean support of a traced line between two positions, with `unseenSupport` outside the frame. */
+export function getSupport(line, from, to, unseenSupport = UNSEEN_SUPPORT) {
+  const first = getSampleIndex(line, from);
+  const last = getSampleIndex(line, to);
+  const excess = line.supportSums[last] - line.supportSums[first] - unseenSupport * (last - first);
+  return unseenSupport + (excess * SAMPLE_SPACING) / (to - from);
 }
