@@ -18,8 +18,8 @@ export const SAMPLE_PHOTO = {
   card: SAMPLE_CARD,
   width: 1200,
   height: 1600,
-  rotation: -7,
-  tilt: 14,
-  scale: 0.78,
+  rotation: -4,
+  tilt: 10,
+  scale: 0.7,
   shadow: 0.12,
 };
