@@ -66,8 +66,13 @@ function hasRegionCode(text) {
   );
 }
 
+function isTownAndRegion(text) {
+  const parts = text.split(',');
+  return parts.length === 2 && parts.every((part) => isPlace(splitWords(part).join('_')));
+}
+
 /** Returns how much `segment` resembles other text that holds numbers or place names. */
-function getPenalty(segment, hasNumber) {
+function getPenalty(segment, hasNumber, stems) {
   const { text, terms } = segment;
   if (TIME_PATTERN.test(text) || YEAR_PATTERN.test(text)) return 6;
   const isIdentifier =
@@ -76,11 +81,13 @@ function getPenalty(segment, hasNumber) {
   if (hasNumber) return hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
   if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;
   if (hasLegalForm(segment) && !hasRegionCode(text)) return 2.5;
-  return Number(hasOrganizationWord(segment)) + 1.5 * hasTerm(terms, SLOGAN_WORDS);
+  const isOrganization = hasOrganizationWord(segment) && segment.words.at(-1) !== 'house';
+  const isOwnName = isOrganization && stems.some((stem) => stem.startsWith(segment.words[0]));
+  return Number(isOrganization) + 2 * isOwnName + 1.5 * hasTerm(terms, SLOGAN_WORDS);
 }
 
 /** Returns the address features of `segment` and a `score` that sums their weights. */
-export function getAddressSignals(segment) {
+export function getAddressSignals(segment, stems) {
   const { terms } = segment;
   const text = repairAddressText(segment.text);
   const hasNumber = /\d/.test(text);
@@ -95,8 +102,9 @@ export function getAddressSignals(segment) {
     (hasAmbiguousStreet && (hasNumber || SPELLED_NUMBER_PATTERN.test(text))) ||
     isCjkAddress;
   const hasCountry = hasTerm(terms, COUNTRIES);
-  const hasRegion = hasRegionCode(text);
-  const hasPlace = hasRegion || terms.some(isPlace);
+  const hasRegion = hasRegionCode(text) || isTownAndRegion(text);
+  const hasPlace =
+    hasRegion || terms.some(isPlace) || (/^[A-Z]{2,3}$/.test(text) && REGION_CODES.has(terms[0]));
   const postcodeText = removeHouseNumber(text).replace(BOX_NUMBER_PATTERN, '');
   const hasPostcode =
     POSTCODE_PATTERN.test(postcodeText) ||
@@ -119,7 +127,7 @@ export function getAddressSignals(segment) {
     Number(hasRegion) +
     Number(hasLocality || (hasAmbiguousStreet && !hasStreet)) +
     0.5 * text.includes(',') -
-    getPenalty(segment, hasNumber);
+    getPenalty(segment, hasNumber, stems);
   return {
     hasNumber,
     hasStreet,

@@ -1,4 +1,4 @@
-import { getDomainStem, listOrganizationStems } from './domains';
+import { getDomainStem } from './domains';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 import { splitWords } from './words';
 
@@ -12,13 +12,7 @@ const getLocalPart = (email) => email.split('@')[0];
  * Returns what the name, title and company modules know about the card.
  * `freeSegments` are the text segments that no other field uses.
  */
-export function createCardContext({
-  segments,
-  freeSegments,
-  neighborsBySegment,
-  emails,
-  websites,
-}) {
+export function createCardContext({ segments, freeSegments, neighborsBySegment, emails, stems }) {
   const sizes = segments.map(({ size }) => size).sort((first, second) => first - second);
   const bodySize = sizes[Math.floor((sizes.length - 1) * 0.4)];
   const freeSegmentSet = new Set(freeSegments);
@@ -31,7 +25,7 @@ export function createCardContext({
     providerLocalParts: emails
       .filter((email) => PROVIDER_STEMS.has(getDomainStem(email)))
       .map((email) => getLocalPart(email).replace(/[^a-z]/g, '')),
-    stems: listOrganizationStems([...emails, ...websites]),
+    stems,
     scoreSize: ({ size }) => {
       const score = SIZE_SCORE_PER_DOUBLING * Math.log2(size / bodySize);
       return Math.max(MIN_SIZE_SCORE, Math.min(MAX_SIZE_SCORE, score));

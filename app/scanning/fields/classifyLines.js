@@ -1,6 +1,7 @@
 import { extractDigits } from '../../utils/text';
 import { findAddress } from './address';
 import { createCardContext } from './cardContext';
+import { listOrganizationStems } from './domains';
 import { listDoubtfulFields } from './doubts';
 import { findEmailRanges } from './emails';
 import { chooseIdentity } from './identity';
@@ -43,14 +44,15 @@ function chooseFields(segments) {
   const websiteSegments = filterByKind(segments, 'website');
   const emails = groupByValue(filterByKind(segments, 'email'), String);
   const website = chooseWebsite(websiteSegments, getValues(emails));
-  const address = findAddress(textSegments, neighborsBySegment);
+  const stems = listOrganizationStems(getValues([...emails, ...websiteSegments]));
+  const address = findAddress(textSegments, neighborsBySegment, stems);
   const addressSegments = [...address.segments, ...address.otherSegments];
   const card = createCardContext({
     segments,
     freeSegments: textSegments.filter((segment) => !addressSegments.includes(segment)),
     neighborsBySegment,
     emails: getValues(emails),
-    websites: getValues(websiteSegments),
+    stems,
   });
   const identity = chooseIdentity(card);
   const nameWords = identity.fullName.words ?? [];

@@ -19,7 +19,7 @@ const BASE_SCORE = -0.5;
 const DOMAIN_FALLBACK_SCORE = 0.6;
 const MIN_JOINED_SCORE = 0.75;
 const MAX_LINE_COUNT = 3;
-const MAX_LINE_GAP_LINES = 0.9;
+const MAX_LINE_GAP_LINES = 1.3;
 const MAX_WORD_GAP_LINES = 1.5;
 const MAX_EQUAL_SIZE_RATIO = 1.4;
 const MAX_DESCRIPTOR_SIZE_RATIO = 1.6;
@@ -123,12 +123,12 @@ function scoreCompany(segments, card) {
     Math.max(...[...segments, ...logos].map(card.scoreSize));
   const penalty =
     (words.every(isLegalWord) ? 6 : 2 * isGeneric) +
-    3 * hasTerm(phrase.terms, SLOGAN_WORDS) +
+    (isLegalName || stemScore >= 4 ? 1.5 : 3) * hasTerm(phrase.terms, SLOGAN_WORDS) +
     6 * segments.some((segment) => AFFILIATION_PATTERN.test(segment.text)) +
     2.5 * hasDepartmentWord(phrase) +
     (isLegalName ? 0.5 : 2) * hasRole(phrase) +
     2 * (/\d{3}|[:!?@]/.test(text) || (/\d/.test(text) && hasTerm(words, SCHEDULE_WORDS))) +
-    Math.max(0, countMatches(text, /,/g) - isLegalName) +
+    Math.max(0, countMatches(text, /,| - /g) - isLegalName) +
     (isLegalName ? 0.2 : 0.6) * Math.max(0, words.length - MAX_USUAL_WORD_COUNT) +
     Number(!isLegalName && segments.some((segment) => SENTENCE_CASE_PATTERN.test(segment.text))) +
     2 * (words.join('').length < 3) +

@@ -39,7 +39,9 @@ function readUnknownHost(text) {
 
 /** Returns the offset in `localText` at which the local part starts. */
 function findLocalPartStart(localText) {
-  const previousWord = /^.*(?:[A-Z]\w*\. |[A-Z\d]\w*,|\.com,)/.exec(localText);
+  const previousWord = /^.*(?:[A-Z]\w*\. |[A-Z\d]\w*,|\.com,|(?<=www\..*)\.[a-z]{2,3}-)/.exec(
+    localText,
+  );
   const prefix = GLUED_LABEL_PATTERN.exec(localText) ?? GLUED_PHONE_PATTERN.exec(localText);
   return (prefix ?? previousWord)?.[0].length ?? 0;
 }

@@ -19,14 +19,14 @@ import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { CJK_SURNAME_PATTERN, SURNAME_SUFFIX_PATTERN } from './vocabulary/nameAffixes';
 import { CJK_ORGANIZATION_PATTERN } from './vocabulary/organizations';
 import { COUNTRIES } from './vocabulary/places';
-import { CJK_PATTERN, hasTerm, startsWithTerm } from './words';
+import { CJK_PATTERN, hasTerm, isUppercase, startsWithTerm } from './words';
 
 const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
 const BASE_SCORE = -2.4;
 const MAX_SIZE_SCORE = 1.5;
 const MIN_OWN_DOMAIN_WORD_SCORE = 3;
 const MAX_WORD_COUNT = 5;
-const MAX_LINE_GAP_LINES = 0.6;
+const MAX_LINE_GAP_LINES = 0.9;
 const MAX_WORD_GAP_LINES = 1.5;
 const MAX_PART_SIZE_RATIO = 1.8;
 
@@ -52,14 +52,16 @@ export function scoreNameWords({ value, words, hasHonorific, hasPostNominal, has
     1.25 * isSurname(first) * getWeight(first) +
     1.5 * words.slice(1).some((word) => isGivenName(word) && !isCommonWord(word));
   const isSingleWord = words.length === 1 && !hasInitial;
-  const isProperNoun = TITLE_CASE_PATTERN.test(value) && !words.some(isCommonWord);
+  const caseScore = TITLE_CASE_PATTERN.test(value)
+    ? 1
+    : 0.6 * (isUppercase(value) && !isSingleWord);
   return (
     Math.max(givenFirstScore, surnameFirstScore) +
     words.reduce((total, word) => total + scoreWord(word), 0) +
     3.5 * hasHonorific +
     3 * hasPostNominal +
     Number(hasInitial) +
-    Number(isProperNoun) -
+    (words.some(isCommonWord) ? 0 : caseScore) -
     (isGivenName(first) ? 1.75 : 2.5) * isSingleWord -
     Math.max(0, words.length - 3)
   );

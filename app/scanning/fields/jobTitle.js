@@ -17,7 +17,7 @@ const ROLE_SCORE = 2.5;
 const UNKNOWN_ROLE_SCORE = -2;
 const MAX_USUAL_WORD_COUNT = 6;
 const MAX_LINE_COUNT = 3;
-const MAX_LINE_GAP_LINES = 0.7;
+const MAX_LINE_GAP_LINES = 1.1;
 const MAX_LINE_SIZE_RATIO = 1.35;
 
 const LIST_PATTERN = /(?:,| - ).*(?:,| - )|:$/;

@@ -62,7 +62,7 @@ function splitTokens(text) {
   const isLetterSpaced = /^(?:\p{L} ){4}/u.test(text);
   return (isLetterSpaced ? text.replace(/ /g, '') : text)
     .replace(/(?<=\p{Ll}{2})(?<!\b(?:Mac|Van|Del|Fitz))(?=\p{Lu}[\p{L}.])/gu, ' ')
-    .replace(/(?<=\.)(?=\p{L}{3})(?!Tech|Com|Arch|Eng|Phil)/gu, ' ')
+    .replace(/(?<=\p{L}{2}\.)(?=\p{Lu}\.)|(?<=\.)(?=\p{L}{3})(?!Tech|Com|Arch|Eng|Phil)/gu, ' ')
     .split(' ')
     .filter(Boolean);
 }
@@ -85,7 +85,12 @@ export function parseName(text, localPartWords = []) {
   if (hasPostNominal) tokens = tokens.slice(0, degreeIndex);
   tokens = tokens.map(repairToken);
   if (tokens.length === 1) tokens = splitGluedName(tokens[0], localPartWords);
-  const isValidToken = (token) => NAME_TOKEN_PATTERN.test(token) || NICKNAME_PATTERN.test(token);
+  const isCouple =
+    tokens.length > 3 &&
+    tokens[1] === '&' &&
+    [0, 2].every((index) => isGivenName(toKey(tokens[index])));
+  const isValidToken = (token) =>
+    NAME_TOKEN_PATTERN.test(token) || NICKNAME_PATTERN.test(token) || (isCouple && token === '&');
   if (tokens.length === 0 || !tokens.every(isValidToken)) return null;
 
   let value = tokens.join(' ');

@@ -10,6 +10,7 @@ const EXTENSION_PATTERN =
 const VANITY_NUMBER_PATTERN =
   /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
 const BRAZILIAN_TAX_NUMBER_PATTERN = /^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$/;
+const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
 const countDigits = (text) => extractDigits(text).length;
@@ -75,8 +76,9 @@ export function findNumbers(text) {
     if (BRAZILIAN_TAX_NUMBER_PATTERN.test(run)) continue;
     const runStart = match.index + match[0].length - run.length;
     const followsText = /\p{L}{2}[ ,-]*$/u.test(text.slice(0, runStart));
-    const postcodeLength = (followsText && LEADING_POSTCODE_PATTERN.exec(run)?.[0].length) || 0;
-    for (const { start, value } of splitRun(run.slice(postcodeLength), runStart + postcodeLength)) {
+    const prefixPattern = followsText ? LEADING_POSTCODE_PATTERN : LEADING_ICON_PATTERN;
+    const prefixLength = prefixPattern.exec(run)?.[0].length ?? 0;
+    for (const { start, value } of splitRun(run.slice(prefixLength), runStart + prefixLength)) {
       const digitCount = countDigits(value);
       if (start < numbers.at(-1)?.end || digitCount < MIN_DIGIT_COUNT) continue;
       if (digitCount > MAX_DIGIT_COUNT) continue;

@@ -11,7 +11,7 @@ import { findNumbers } from './phoneNumbers';
 
 const MAX_LABEL_GAP_LINES = 6;
 const MAX_TRAILING_LABEL_GAP_LINES = 2;
-const MAX_HEADING_GAP_LINES = 0.6;
+const MAX_HEADING_GAP_LINES = 1;
 const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
 const MAX_POSTAL_DIGIT_COUNT = 9;
 const WORD_PATTERN = /[\p{L}]{3}/u;

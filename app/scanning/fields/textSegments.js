@@ -16,12 +16,12 @@ import { FINAL_LEGAL_FORMS, LEGAL_FORMS } from './vocabulary/organizations';
 import { CJK_PATTERN, hasTerm } from './words';
 
 const MIN_NAME_SCORE = 2.5;
-const MIN_PUNCTUATED_NAME_SCORE = 1;
+const MIN_PUNCTUATED_NAME_SCORE = 0.5;
 const SEPARATOR_PATTERN = /[|•·●▪■◆♦★丨]| \/\/ | [*l] |(?<=[\p{Ll}\d]{2}) I (?=\S{3})/gu;
 const SCRIPT_BOUNDARY_PATTERN =
   /(?<=^[\u4e00-\u9fff ]{2,}) ?[(/]? ?(?=[A-Za-z][A-Za-z .,&)-]{4,}$)|(?<=^[A-Za-z .,&-]{5,}) ?[(/]? ?(?=[\u4e00-\u9fff ]{2,}\)?$)/g;
 const ICON_PATTERN =
-  /^(?:[\u3040-\u9fff] ?(?=[A-Za-z\d][^\u3040-\u9fff]{4,}$)|[Q@Oo9A0] (?=#?\d+\b.*\p{L}{3})|[Q@] |[OQ](?=\p{Lu}\p{Ll}{3}))/u;
+  /^(?:[\u3040-\u9fff] ?(?=[A-Za-z\d][^\u3040-\u9fff]{4,}$)|[a-z@AOQ09] (?=#?\d+\b.*\p{L}{3})|[Q@] |[OQ](?=\p{Lu}\p{Ll}{3}))/u;
 const BOUNDARY_PATTERN = / ?[,:/] ?| - | at | ?(?=\()| /g;
 const OWNER_LABEL_PATTERN = /^(?:prop|pro|inh|propr)[.:]+ ?/i;
 
@@ -44,7 +44,7 @@ function areDifferentFields(left, right, isPunctuated) {
       isStreetStart &&
       !/\d/.test(left.text) &&
       isCompany(left) &&
-      right.words.length > 2 &&
+      (right.words.length > 2 || right.text.startsWith('(')) &&
       !hasLegalForm(right)
     );
   }

@@ -7,7 +7,7 @@ export const STREET_WORDS = createTermSet(`
   strasse strabe str gasse allee platz postfach rue chemin impasse quai faubourg bd bld cedex
   avenida avda calle carrera cra carretera ctra calzada camino paseo pasaje jiron apartado poligono
   rambla carrer rua rodovia estrada travessa alameda praca caixa_postal viale piazza piazzale corso
-  vicolo strada contrada postbus ul ulica aleja aleje osiedle cad cd cadde caddesi sok sk sokak
+  vicolo strada contrada c_so postbus ul ulica aleja aleje osiedle cad cd cadde caddesi sok sk sokak
   sokagi mah mh mahallesi bulvari bulv blv postboks namesti ulice utca bulevardul calea
   marg salai sarani gali jalan jl jln lorong persiaran lebuh soi thanon duong
 `);

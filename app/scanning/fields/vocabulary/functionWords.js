@@ -13,7 +13,7 @@ export const SLOGAN_WORDS = createTermSet(`
   available specializing specialising specialists_in dealers_in dealer_in deals_in manufacturers_of
   manufacturer_of mfrs mfg_of suppliers_of kinds types authorised authorized certified iso
   established est estd serving providing appointment member_of subsidiary division_of part_of owned
-  wir ihr ihre ihren sie ist mit seit alle nach vous votre vos nous notre nos avec depuis tous sur
+  wir ihr ihre ihren sie ist mit seit alle nach vous votre vos nous notre nos avec depuis tous
   tu su sus nuestro nuestra con desde todo todos sua seu nossa nosso voce com tuo tua dal uw jouw
   wij met sinds twoj twoja dla oraz icin ile her
 `);

@@ -24,7 +24,7 @@ export const INITIAL_LEGAL_FORMS = createTermSet(`
 export const ORGANIZATION_WORDS = createTermSet(`
   academy advisors advisers agencies agency airlines airways alliance apparel architects associates
   association attorneys authority auto automobiles automotive autos bakers bakery bank bar
-  barbershop bistro books bookstore boutique brewery brewing bros brothers builders bureau cafe
+  barbershop bistro books bookstore borough boutique city_of county_of government municipality brewery brewing bros brothers builders bureau cafe
   capital caterers catering center centre chamber chemicals chemists church cleaners clinic clinics
   club coffee collection collections collective college commission communications company computers
   constructions construction consultancy consultants consulting contractors cooperative council
@@ -70,7 +70,7 @@ export const ORGANIZATION_WORDS = createTermSet(`
 
 /** Endings of compound organization nouns, such as "Zahnarztpraxis". */
 export const ORGANIZATION_SUFFIX_PATTERN =
-  /...(?:praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|gmbh)$/;
+  /...(?:praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|service|gmbh)$/;
 
 export const CJK_ORGANIZATION_PATTERN =
   /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|商行|中心$|[厂廠店]$/;
