@@ -11,6 +11,7 @@ const EMAIL_ATOM = String.raw`[\p{L}\p{M}\p{N}!#$%&'*+/=?^_{|}~-]+`;
 const EMAIL_PATTERN = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST}$`, 'iu');
 const EXTENSION_PATTERN = /(?:ext\.?|extension|x|,|#)\s*(\d+)\s*$/i;
 const MIN_DIAL_DIGIT_COUNT = 3;
+const MIN_WHOLE_NUMBER_DIGIT_COUNT = 8;
 
 /** Returns { scheme, host, path } of a web address, or null. `scheme` and `path` may be empty. */
 export function parseWebsite(text) {
@@ -36,8 +37,12 @@ export function getEmailUrl(text) {
 
 /** Returns the digits that reach `phone`, without its extension and the "(0)" trunk prefix. */
 export function getDialDigits(phone) {
-  const [firstNumber] = phone.replace(EXTENSION_PATTERN, '').split(/\s\/\s*(?=[+\d\s().-]{9,})/);
-  return extractDigits(firstNumber.replace(/(\d\s*)\(0\)/, '$1'));
+  const number = phone.replace(EXTENSION_PATTERN, '').replace(/(\d\s*)\(0\)/, '$1');
+  // After a whole number, a slash starts an alternative; earlier, it only ends the area code.
+  const digitsBeforeSlash = extractDigits(number.split('/')[0]);
+  return digitsBeforeSlash.length >= MIN_WHOLE_NUMBER_DIGIT_COUNT
+    ? digitsBeforeSlash
+    : extractDigits(number);
 }
 
 export function getPhoneUrl(phone) {

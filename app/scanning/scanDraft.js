@@ -12,11 +12,16 @@ export function createScanDraft({ cardScanner, files }) {
     return promise;
   }
 
-  function readCard({ imageUri, corners }) {
-    const key = JSON.stringify([imageUri, corners]);
+  async function preparePhoto(uri) {
+    const photo = await trackFile(cardScanner.preparePhoto(uri), ({ imageUri }) => imageUri);
+    return { ...photo, isCropAutomatic: true };
+  }
+
+  function readCard({ imageUri, corners, isCropAutomatic }) {
+    const key = JSON.stringify([imageUri, corners, isCropAutomatic]);
     if (latestReading?.key !== key) {
       const promise = trackFile(
-        cardScanner.readCard({ imageUri, corners }),
+        cardScanner.readCard({ imageUri, corners, isCropAutomatic }),
         (scan) => scan.cardImage.uri,
       );
       latestReading = { key, promise };
@@ -33,7 +38,7 @@ export function createScanDraft({ cardScanner, files }) {
 
   return {
     adoptFile: (uri) => pendingUris.push(uri),
-    preparePhoto: (uri) => trackFile(cardScanner.preparePhoto(uri), (photo) => photo.imageUri),
+    preparePhoto,
     rotatePhoto: (photo) =>
       trackFile(cardScanner.rotatePhoto(photo), (rotated) => rotated.imageUri),
     readCard,

@@ -12,16 +12,15 @@ const BatchReviewScreen = ({ navigation, route }) => {
   const { showSuccess } = useOverlays();
   const goBack = useGoBack();
   const guardRepeat = useRepeatGuard();
-  const [orderedIds] = useState(() => {
-    const ids = captures.map(({ id }) => id);
-    const startIndex = ids.indexOf(route.params.captureId);
-    return [...ids.slice(startIndex), ...ids.slice(0, startIndex)];
-  });
+  const [ids] = useState(() => captures.map(({ id }) => id));
   const [skippedIds, setSkippedIds] = useState([]);
 
+  const startIndex = ids.indexOf(route.params.captureId);
   const capturesById = new Map(captures.map((capture) => [capture.id, capture]));
-  const index = orderedIds.findIndex((id) => capturesById.has(id) && !skippedIds.includes(id));
-  const capture = capturesById.get(orderedIds[index]);
+  const capture = [...ids.slice(startIndex), ...ids.slice(0, startIndex)]
+    .filter((id) => !skippedIds.includes(id))
+    .map((id) => capturesById.get(id))
+    .find(Boolean);
 
   const finishReview = useEffectEvent(() => {
     if (captures.length > 0) return goBack();
@@ -29,15 +28,15 @@ const BatchReviewScreen = ({ navigation, route }) => {
     return navigation.popToTop();
   });
   useEffect(() => {
-    if (index < 0) finishReview();
-  }, [index]);
+    if (!capture) finishReview();
+  }, [capture]);
 
   if (!capture) return <Screen />;
   return (
     <CaptureReview
       key={capture.id}
       capture={capture}
-      title={`Card ${index + 1} of ${orderedIds.length}`}
+      title={`Card ${ids.indexOf(capture.id) + 1} of ${ids.length}`}
       guardRepeat={guardRepeat}
       onSkip={() => setSkippedIds([...skippedIds, capture.id])}
     />

@@ -12,7 +12,7 @@ const CaptureCrop = ({ capture, onClose }) => {
 
   const loadPhoto = async () => {
     const photo = await draft.preparePhoto(files.getDocumentUri(capture.photoUri));
-    return { ...photo, corners: capture.corners, hasDetectedEdges: true };
+    return { ...photo, corners: capture.corners, hasDetectedEdges: true, isCropAutomatic: false };
   };
 
   const saveCrop = async (photo) => {

@@ -43,7 +43,7 @@ const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
         onSave={guardRepeat((values) => createContact(values, { captureId: capture.id }))}
         onBack={goBack}
         secondaryButton={skipButton}
-        textButtons={[cropButton, discardButton]}
+        textButtons={[cropButton, { ...discardButton, hasOwnConfirmation: true }]}
       />
     );
   }

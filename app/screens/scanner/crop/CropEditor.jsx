@@ -8,7 +8,8 @@ import CropCanvas from './CropCanvas';
 const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirming, setIsConfirming] = useState(false);
-  const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
+  const setCorners = (corners) =>
+    setPhoto((current) => ({ ...current, corners, isCropAutomatic: false }));
 
   const confirmCrop = async () => {
     setIsConfirming(true);

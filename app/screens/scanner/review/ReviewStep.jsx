@@ -21,7 +21,7 @@ import { useReviewAssist } from './useReviewAssist';
 /**
  * The card above its editable fields. `onSave(values, allowLeaving)` stores them.
  * `secondaryButton` and `textButtons` hold Button props for the other ways to leave the step;
- * like `onBack`, each asks first when the user has edited a field.
+ * like `onBack`, each asks first when the user has edited a field, unless `hasOwnConfirmation`.
  */
 const ReviewStep = ({
   title,
@@ -49,7 +49,8 @@ const ReviewStep = ({
     allowLeaving();
     await action();
   };
-  const guardButton = (button) => ({ ...button, onPress: guardEdits(button.onPress) });
+  const guardButton = ({ hasOwnConfirmation, ...button }) =>
+    hasOwnConfirmation ? button : { ...button, onPress: guardEdits(button.onPress) };
   const save = form.handleSubmit((values) =>
     onSave({ ...values, rawText: scan.fields.rawText }, allowLeaving),
   );

@@ -1,0 +1,54 @@
+import { pressButton, selectTab, waitForText } from '../../dev/pageActions';
+import { startPreviewSession } from '../../dev/previewSession';
+
+let session;
+
+beforeAll(async () => {
+  session = await startPreviewSession();
+});
+afterAll(() => session.close());
+
+async function downloadFile(page, buttonName) {
+  await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+}
+
+async function tourApp(page) {
+  await pressButton(page, 'Scan');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Keep both');
+  await pressButton(page, 'Add to phone contacts');
+  await waitForText(page, 'Added to phone contacts');
+  await pressButton(page, 'Back');
+
+  await selectTab(page, 'My Card');
+  await pressButton(page, 'Show QR code');
+  await waitForText(page, 'Flip back');
+
+  await selectTab(page, 'Resumes');
+  await pressButton(page, /^Product leadership/);
+  await selectTab(page, 'Preview');
+  await downloadFile(page, 'Export PDF');
+  await pressButton(page, 'Back');
+
+  await selectTab(page, 'Settings');
+  await downloadFile(page, /^Back up/);
+}
+
+test('a full tour requests nothing but the preview’s own files', async () => {
+  const foreignRequests = [];
+  const isOwnFile = (request) =>
+    request.method() === 'GET' && request.url().startsWith(`${session.url}/`);
+  const blockForeignRequests = (page) =>
+    page.context().route(/^https?:/, (route) => {
+      if (isOwnFile(route.request())) return route.continue();
+      foreignRequests.push(route.request().url());
+      return route.abort();
+    });
+  const page = await session.openApp({ query: 'sample', preparePage: blockForeignRequests });
+
+  await tourApp(page);
+
+  expect(foreignRequests).toEqual([]);
+});

@@ -1,0 +1,175 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
+import { createFakeServices } from '../fakes';
+import { createPeopleScanning, encodePersonPhotos } from '../fakes/peopleScanning';
+import { buildContact, buildTag } from '../fixtures/factories';
+import { pressRole, readContacts } from '../support/contactActions';
+import {
+  fillField,
+  pressButton,
+  readStoredState,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+
+const CORRUPT_IMAGE = new Uint8Array([1, 2, 3]);
+
+async function startBatch({ records, ...overrides } = {}) {
+  const services = await renderApp({
+    records,
+    services: createFakeServices({ ...createPeopleScanning(), ...overrides }),
+  });
+  await pressButton('Scan');
+  await pressRole('switch', 'Batch');
+  return services;
+}
+
+async function importImages(images, options) {
+  const services = await startBatch(options);
+  services.imagePicker.queueImages(images);
+  await pressButton('From photos');
+  await screen.findByText(`${images.length} cards`);
+  await pressButton('Review');
+  await screen.findByText('All read');
+  return services;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('60 captures become 60 tagged contacts with the event in at most 130 taps', async () => {
+  const tag = buildTag();
+  const services = await renderApp({
+    records: { tags: [tag] },
+    services: createFakeServices(createPeopleScanning()),
+  });
+  encodePersonPhotos(60).forEach(services.camera.queuePhoto);
+  let tapCount = 0;
+  // Each tap comes one second after the last, so none counts as a double tap.
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 1000 * tapCount);
+  const tapControl = (name, role = 'button') => {
+    tapCount += 1;
+    return pressRole(role, name);
+  };
+
+  for (const name of ['Scan', 'Add an event', 'Add tag', 'Investor']) await tapControl(name);
+  await fillField('Event or place', 'Harbour Summit');
+  await tapControl('Set');
+  await tapControl('Batch', 'switch');
+  for (let count = 1; count <= 60; count += 1) {
+    await tapControl('Take photo');
+    await screen.findByText(new RegExp(`^${count} cards?$`));
+  }
+  await tapControl('Review');
+  await tapControl('Review one by one');
+  for (let number = 1; number <= 60; number += 1) {
+    await screen.findByText(`Card ${number} of 60`);
+    await tapControl('Save and next');
+  }
+
+  await screen.findByText('All cards reviewed');
+  const events = (await readContacts(services)).map(({ metAt, tagIds }) => ({ metAt, tagIds }));
+  expect(events).toEqual(Array(60).fill({ metAt: 'Harbour Summit', tagIds: [tag.id] }));
+  expect(tapCount).toBeLessThanOrEqual(130);
+}, 400_000);
+
+test('the shutter does not wait for recognition', async () => {
+  await startBatch(createPeopleScanning({ readableCount: 0 }));
+
+  await pressButton('Take photo');
+  await screen.findByText('1 card');
+  await pressButton('Take photo');
+
+  expect(await screen.findByText('2 cards')).toBeOnTheScreen();
+});
+
+test('a restart in the middle of a batch loses nothing', async () => {
+  const services = await startBatch(createPeopleScanning({ readableCount: 1 }));
+  services.imagePicker.queueImages(encodePersonPhotos(3));
+  await pressButton('From photos');
+  await screen.findByText('3 cards');
+  await screen.findByText('1 read');
+
+  await restartApp({ ...services, ...createPeopleScanning() });
+  await pressButton('3 cards waiting for review');
+  await pressButton('Save 3 ready cards');
+
+  await screen.findByText('Saved 3 contacts');
+  expect((await readContacts(services)).filter((contact) => contact.cardImageUri)).toHaveLength(3);
+});
+
+test('one unreadable image does not stop the rest', async () => {
+  const services = await importImages([CORRUPT_IMAGE, ...encodePersonPhotos(2)]);
+
+  const { captures } = await readStoredState(services);
+  expect(captures.map(({ status }) => status)).toEqual(['failed', 'recognized', 'recognized']);
+});
+
+test('saving all ready cards leaves a duplicate for review', async () => {
+  const contacts = [buildContact({ emails: ['anna.smith@northwind.com'] })];
+  await importImages(encodePersonPhotos(2), { records: { contacts } });
+
+  await pressButton('Save 2 ready cards');
+
+  expect(
+    await screen.findByRole('button', { name: 'Anna Smith, Already a contact' }),
+  ).toBeOnTheScreen();
+});
+
+test('a card with a doubtful field is not offered for saving at once', async () => {
+  const lines = [
+    { text: 'Dana Reyes', top: 0.2, height: 0.13 },
+    { text: 'dana@kestrelworks.com', top: 0.7, height: 0.06 },
+  ];
+
+  await importImages(encodePersonPhotos(2), { textRecognizer: createFixedTextRecognizer(lines) });
+
+  expect(screen.queryByRole('button', { name: /ready card/ })).toBeNull();
+});
+
+describe('stepping through Review', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await importImages(encodePersonPhotos(2));
+    await pressButton('Review one by one');
+    await screen.findByText('Card 1 of 2');
+  });
+
+  test('Skip shows the next card and keeps this one', async () => {
+    await pressButton('Skip');
+
+    await screen.findByText('Card 2 of 2');
+    expect((await readStoredState(services)).captures).toHaveLength(2);
+  });
+
+  test('Discard deletes the capture and its images', async () => {
+    await pressButton('Discard');
+    await screen.findByText('Discard this card?');
+    await pressButton('Discard');
+
+    await screen.findByText('Card 2 of 2');
+    await waitFor(() =>
+      expect(services.files.getFileUris(services.files.getDocumentUri('images'))).toHaveLength(2),
+    );
+  });
+
+  test('Adjust crop stores the new corners', async () => {
+    await pressButton('Adjust crop');
+    await pressButton('Whole photo');
+    await pressButton('Confirm');
+
+    await screen.findByText('Card 1 of 2');
+    expect((await readStoredState(services)).captures[0].corners[0]).toEqual([0, 0]);
+  });
+
+  test('a double tap on Save and next does not save the next card', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+    await pressButton('Save and next');
+    await screen.findByText('Card 2 of 2');
+    await pressButton('Save and next');
+
+    expect(await readContacts(services)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,177 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getFollowUpChoices } from '../../app/contacts/followUps';
+import { createFakeServices } from '../fakes';
+import { encodeFakeImage } from '../fakes/images';
+import { openContact, pressRole, readContacts } from '../support/contactActions';
+import { createDeferred } from '../support/createDeferred';
+import { pressButton } from '../support/renderApp';
+
+const DETAILS = {
+  jobTitle: 'Product Manager',
+  company: 'Northwind Ltd',
+  phones: ['+44 20 7946 0000'],
+  emails: ['dana@example.com'],
+  website: 'northwind.example',
+  socials: [{ network: 'github', handle: 'dana' }],
+  address: '1 Quay Street',
+  notes: 'Private remark',
+};
+
+async function openContactWithImage() {
+  const services = createFakeServices();
+  const imageUri = services.files.getDocumentUri('images/card.jpg');
+  await openContact({ cardImageUri: 'images/card.jpg' }, { services });
+  await services.files.writeBytes(imageUri, encodeFakeImage());
+  return { services, imageUri };
+}
+
+test.each([
+  [/^Phone/, 'tel:+442079460000'],
+  [/^Email/, 'mailto:dana@example.com'],
+  [/^Website/, 'https://northwind.example'],
+  [/^GitHub/, 'https://github.com/dana'],
+  [/^Address/, 'geo:0,0?q=1%20Quay%20Street'],
+])('the row %s opens %s', async (name, expectedUrl) => {
+  const { linking } = await openContact(DETAILS);
+
+  await pressRole('link', name);
+
+  expect(linking.openedUrls).toEqual([expectedUrl]);
+});
+
+test('a restored website with another scheme does not open', async () => {
+  const { linking } = await openContact({ website: 'javascript:alert(1)' });
+
+  await pressRole('link', /^Website/);
+
+  expect(linking.openedUrls).toEqual([]);
+});
+
+test('shows where and when the contact was met', async () => {
+  await openContact({ metAt: 'Harbour Summit', metOn: '2026-10-13' });
+
+  expect(screen.getByText('Met at Harbour Summit')).toBeOnTheScreen();
+  expect(screen.getByText('Tuesday 13 October 2026')).toBeOnTheScreen();
+});
+
+test('the card image opens full screen', async () => {
+  await openContactWithImage();
+
+  await pressButton('View the card full screen');
+
+  expect(await screen.findByLabelText('Business card, full screen')).toBeOnTheScreen();
+});
+
+test('deleting a contact deletes its image', async () => {
+  const { services, imageUri } = await openContactWithImage();
+
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+
+  await screen.findByText('No contacts yet');
+  expect(await services.files.getSize(imageUri)).toBeNull();
+});
+
+test('cancelling the deletion keeps the contact', async () => {
+  const services = await openContact();
+
+  await pressButton('Delete contact');
+  await pressButton('Cancel');
+
+  expect(await readContacts(services)).toHaveLength(1);
+});
+
+test('a quick choice sets the follow-up date', async () => {
+  const services = await openContact();
+  const [tomorrow] = getFollowUpChoices();
+
+  await pressButton('Set a follow-up');
+  await pressButton('Tomorrow');
+
+  await screen.findByRole('button', { name: 'Done' });
+  expect((await readContacts(services))[0].followUpOn).toBe(tomorrow.date);
+});
+
+test('Done clears the follow-up', async () => {
+  const services = await openContact({ followUpOn: '2026-01-01' });
+
+  await pressButton('Done');
+
+  await screen.findByText('Set a follow-up');
+  expect((await readContacts(services))[0].followUpOn).toBeNull();
+});
+
+describe('Add to phone contacts', () => {
+  test('writes the details, without the notes, and marks the contact as exported', async () => {
+    const services = await openContact(DETAILS);
+
+    await pressButton('Add to phone contacts');
+
+    await screen.findByText('Added to phone contacts');
+    expect(services.addressBook.addedContacts).toEqual([
+      {
+        givenName: 'Dana',
+        familyName: 'Reyes',
+        company: 'Northwind Ltd',
+        jobTitle: 'Product Manager',
+        phones: [{ label: 'work', number: '+44 20 7946 0000' }],
+        emails: [{ label: 'work', address: 'dana@example.com' }],
+        addresses: [{ label: 'work', street: '1 Quay Street' }],
+        urlAddresses: [
+          { label: 'work', url: 'https://northwind.example' },
+          { label: 'GitHub', url: 'https://github.com/dana' },
+        ],
+      },
+    ]);
+    expect((await readContacts(services))[0].exportedToDevice).toBe(true);
+  });
+
+  test('a double tap adds one entry', async () => {
+    const { addressBook } = await openContact();
+    const button = screen.getByRole('button', { name: 'Add to phone contacts' });
+    const permission = createDeferred();
+    jest.spyOn(addressBook, 'requestPermission').mockReturnValue(permission.promise);
+    addressBook.setPermission('granted');
+
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+    permission.resolve('granted');
+
+    await screen.findByText('Added to phone contacts');
+    expect(addressBook.addedContacts).toHaveLength(1);
+  });
+
+  test('a denial explains the reason and offers Settings', async () => {
+    const { addressBook, linking } = await openContact();
+    addressBook.setPermission('denied');
+
+    await pressButton('Add to phone contacts');
+    await screen.findByText('Deckle needs it to save Dana Reyes to your phone contacts.');
+    await pressButton('Settings');
+
+    await waitFor(() => expect(linking.openSettings).toHaveBeenCalled());
+  });
+
+  test('a failure shows the error and leaves the contact unexported', async () => {
+    const services = await openContact();
+    jest
+      .spyOn(services.addressBook, 'addContact')
+      .mockRejectedValue(new Error('Account is read-only'));
+
+    await pressButton('Add to phone contacts');
+
+    await screen.findByText(/couldn’t be added.*Account is read-only/);
+    expect((await readContacts(services))[0].exportedToDevice).toBe(false);
+  });
+
+  test('a repeat asks before it adds a second entry', async () => {
+    const { addressBook } = await openContact({ exportedToDevice: true });
+
+    await pressButton('In phone contacts');
+    await screen.findByText('Already added — add again?');
+    expect(addressBook.addedContacts).toHaveLength(0);
+    await pressButton('Add again');
+
+    await waitFor(() => expect(addressBook.addedContacts).toHaveLength(1));
+  });
+});

@@ -1,0 +1,172 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TAG_COLORS } from '../../app/contacts/tags';
+import { getToday } from '../../app/utils/dates';
+import { buildContact, buildTag } from '../fixtures/factories';
+import { pressRole, readContacts, waitForDetailScreen } from '../support/contactActions';
+import { fillField, pressButton, renderApp } from '../support/renderApp';
+
+const dana = buildContact({ company: 'Northwind Ltd', createdAt: '2026-01-10T10:00:00.000Z' });
+const jan = buildContact({ fullName: 'Jan Müller', createdAt: '2026-01-12T10:00:00.000Z' });
+
+const getListedNames = () =>
+  screen.queryAllByText(/^(Dana Reyes|Jan Müller)$/).map((node) => node.props.children);
+const expectListedNames = (names) => waitFor(() => expect(getListedNames()).toEqual(names));
+
+test('a fresh install shows the empty state with Scan and Add', async () => {
+  await renderApp();
+
+  expect(screen.getByText('No contacts yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
+});
+
+test('lists the newest contact first', async () => {
+  await renderApp({ records: { contacts: [dana, jan] } });
+
+  await expectListedNames(['Jan Müller', 'Dana Reyes']);
+});
+
+test('shows initials for a contact without a card image', async () => {
+  await renderApp({ records: { contacts: [jan] } });
+
+  expect(await screen.findByText('JM')).toBeOnTheScreen();
+});
+
+test('mounts only the visible rows of a long list', async () => {
+  await renderApp({ records: { contacts: Array.from({ length: 2000 }, () => buildContact()) } });
+
+  expect((await screen.findAllByText('Dana Reyes')).length).toBeLessThan(40);
+});
+
+test('search narrows the list', async () => {
+  await renderApp({ records: { contacts: [dana, jan] } });
+
+  await fillField('Search contacts', 'muller');
+
+  await expectListedNames(['Jan Müller']);
+});
+
+test('a search without matches says so and can be cleared', async () => {
+  await renderApp({ records: { contacts: [dana] } });
+  await fillField('Search contacts', 'zurich');
+  expect(await screen.findByText('No matches for “zurich”')).toBeOnTheScreen();
+
+  await pressButton('Clear search');
+
+  await expectListedNames(['Dana Reyes']);
+});
+
+test('filtering by a new green tag shows only its contact, with a green chip', async () => {
+  await renderApp({ records: { contacts: [dana, jan] } });
+  await pressButton(/^Dana Reyes/);
+  await pressButton('Edit');
+  await pressButton('Add tag');
+  await fillField('Name', 'Investor');
+  await pressRole('radio', 'Green');
+  await pressButton('Create');
+  await screen.findByRole('button', { name: 'Remove tag Investor' });
+  await pressButton('Save');
+  await waitForDetailScreen();
+  await pressButton('Back');
+
+  await fireEvent.press(await screen.findByLabelText('Investor'));
+
+  await expectListedNames(['Dana Reyes']);
+  const { fill } = TAG_COLORS.find(({ name }) => name === 'green');
+  expect(screen.getByTestId('tag-chip')).toHaveStyle({ backgroundColor: fill });
+});
+
+test('the Due filter counts and shows the follow-ups that are due', async () => {
+  const contacts = [
+    { ...dana, followUpOn: getToday() },
+    { ...jan, followUpOn: '2999-01-01' },
+  ];
+  await renderApp({ records: { contacts } });
+
+  await pressButton('Due · 1');
+
+  await expectListedNames(['Dana Reyes']);
+});
+
+describe('selection', () => {
+  const tag = buildTag();
+
+  async function selectDana() {
+    const services = await renderApp({
+      records: { contacts: [{ ...dana, notes: 'Private remark' }, jan], tags: [tag] },
+    });
+    await fireEvent(await screen.findByRole('button', { name: /^Dana Reyes/ }), 'longPress');
+    return services;
+  }
+
+  test('a long press selects a contact', async () => {
+    await selectDana();
+
+    expect(screen.getByRole('checkbox', { name: /^Dana Reyes/ })).toBeChecked();
+  });
+
+  test('Select all respects the search', async () => {
+    const services = await selectDana();
+    await fillField('Search contacts', 'jan');
+    await pressButton('Select all');
+
+    await pressButton('Delete');
+    await screen.findByText('Delete Jan Müller?');
+    await pressButton('Delete');
+
+    await screen.findByText('Deleted Jan Müller');
+    expect((await readContacts(services)).map(({ id }) => id)).toEqual([dana.id]);
+  });
+
+  test('adds a tag to every selected contact', async () => {
+    const services = await selectDana();
+    await pressButton('Select all');
+
+    await pressButton('Add tag');
+    await pressButton('Investor');
+
+    await screen.findByText('Tagged 2 contacts “Investor”');
+    expect((await readContacts(services)).map(({ tagIds }) => tagIds)).toEqual([
+      [tag.id],
+      [tag.id],
+    ]);
+  });
+
+  test('adds every selected contact to the phone', async () => {
+    const { addressBook } = await selectDana();
+    await pressButton('Select all');
+
+    await pressButton('Add to phone');
+
+    await screen.findByText('Added 2 contacts to your phone');
+    expect(addressBook.addedContacts.map(({ givenName }) => givenName)).toEqual(['Jan', 'Dana']);
+  });
+
+  test('exports a .vcf file without the private notes', async () => {
+    const { sharing } = await selectDana();
+    await pressButton('Select all');
+
+    await pressButton('Export');
+    await pressButton('Contact file (.vcf)');
+
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    expect(sharing.sharedFiles[0].text.match(/^FN:.*/gm)).toEqual([
+      'FN:Jan Müller',
+      'FN:Dana Reyes',
+    ]);
+    expect(sharing.sharedFiles[0].text).not.toContain('Private remark');
+  });
+
+  test('exports a CSV file with the notes', async () => {
+    const { sharing } = await selectDana();
+
+    await pressButton('Export');
+    await pressButton('Spreadsheet (.csv)');
+
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    expect(sharing.sharedFiles[0]).toMatchObject({
+      mimeType: 'text/csv',
+      text: expect.stringContaining('Private remark'),
+    });
+  });
+});

@@ -1,0 +1,227 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { getToday } from '../../app/utils/dates';
+import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
+import { createFakeServices } from '../fakes';
+import {
+  getFieldValue,
+  pressRole,
+  readContacts,
+  scanPhoto,
+  waitForDetailScreen,
+} from '../support/contactActions';
+import { fillField, pressButton, renderApp, restartApp } from '../support/renderApp';
+
+const waitForReview = () => screen.findByLabelText('Full name');
+const getTemporaryUris = ({ files }) => files.getFileUris(files.getCacheUri('temporary'));
+
+async function scanToReview(overrides) {
+  const services = await renderApp({ services: createFakeServices(overrides) });
+  await scanPhoto();
+  await waitForReview();
+  return services;
+}
+
+async function openScanner(permission = 'undetermined') {
+  const services = await renderApp();
+  services.camera.setPermission(permission);
+  await pressButton('Scan');
+  return services;
+}
+
+describe('camera', () => {
+  test('a denied permission shows a message and Open Settings', async () => {
+    const { linking } = await openScanner('denied');
+    await screen.findByText('Camera access is off');
+
+    await pressButton('Open Settings');
+
+    expect(linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('photos still work when the permission is denied', async () => {
+    const { imagePicker } = await openScanner('denied');
+    await screen.findByText('Camera access is off');
+    imagePicker.queueImages();
+
+    await pressButton('From photos');
+    await pressButton('Confirm');
+
+    expect(await waitForReview()).toHaveDisplayValue('Dana Reyes');
+  });
+
+  test('the permission is checked again on return from Settings', async () => {
+    const { camera } = await openScanner('denied');
+    await screen.findByText('Camera access is off');
+    const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+
+    camera.setPermission('granted');
+    await act(async () => listeners.forEach((listener) => listener('active')));
+
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  test('the models load while the camera is open', async () => {
+    const { textRecognizer } = await renderApp();
+    jest.spyOn(textRecognizer, 'load');
+
+    await pressButton('Scan');
+
+    expect(textRecognizer.load).toHaveBeenCalled();
+  });
+
+  test('the switch turns the torch on', async () => {
+    await openScanner();
+
+    await pressRole('switch', 'Torch');
+
+    expect(screen.getByTestId('camera-preview')).toHaveProp('isTorchOn', true);
+  });
+
+  test('the camera is released when its screen loses focus', async () => {
+    await openScanner();
+
+    await pressButton('Take photo');
+
+    await screen.findByText('Adjust crop');
+    expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a corrupt image gives a clear message', async () => {
+    const { imagePicker } = await openScanner();
+    imagePicker.queueImages([new Uint8Array([1, 2, 3])]);
+
+    await pressButton('From photos');
+
+    expect(await screen.findByText('Can’t open this photo')).toBeOnTheScreen();
+  });
+});
+
+describe('review', () => {
+  test('prefills the name, title, company, phone and email', async () => {
+    await scanToReview();
+
+    expect(['Full name', 'Job title', 'Company', 'Phone', 'Email'].map(getFieldValue)).toEqual([
+      'Dana Reyes',
+      'Product Manager',
+      'Northwind Ltd',
+      '+44 20 7946 0000',
+      'user@example.com',
+    ]);
+  });
+
+  test('recognition runs before Confirm and is not repeated', async () => {
+    const { textRecognizer } = await openScanner();
+    const recognize = jest.spyOn(textRecognizer, 'recognize');
+    await pressButton('Take photo');
+    await waitFor(() => expect(recognize).toHaveBeenCalled());
+    const callCount = recognize.mock.calls.length;
+
+    await pressButton('Confirm');
+
+    await waitForReview();
+    expect(recognize).toHaveBeenCalledTimes(callCount);
+  });
+
+  test('the line chooser fills a field with another line', async () => {
+    await scanToReview();
+
+    await pressButton('Choose a line for company');
+    await pressRole('radio', 'Product Manager');
+    await pressButton('Use line');
+
+    await waitFor(() => expect(getFieldValue('Company')).toBe('Product Manager'));
+  });
+
+  test('a doubtful field is marked until it is edited', async () => {
+    const lines = [
+      { text: 'Dana Reyes', top: 0.2, height: 0.13 },
+      { text: 'dana@kestrelworks.com', top: 0.7, height: 0.06 },
+    ];
+    await scanToReview({ textRecognizer: createFixedTextRecognizer(lines) });
+    expect(screen.getByLabelText('Company')).toHaveProp('accessibilityHint', 'Check this');
+
+    await fillField('Company', 'Kestrel Works');
+
+    expect(screen.getByLabelText('Company')).not.toHaveProp('accessibilityHint');
+  });
+
+  test('a saved scan is there after a restart, with its image, raw text and today’s date', async () => {
+    const services = await scanToReview();
+    await pressButton('Save');
+    await waitForDetailScreen();
+
+    await restartApp(services);
+
+    await screen.findByText('Dana Reyes');
+    const [contact] = await readContacts(services);
+    expect(contact).toMatchObject({
+      metOn: getToday(),
+      rawText: expect.stringContaining('Northwind Ltd'),
+    });
+    expect(
+      await services.files.getSize(services.files.getDocumentUri(contact.cardImageUri)),
+    ).toBeGreaterThan(0);
+  });
+
+  test('Back from the saved contact leads to the list', async () => {
+    await scanToReview();
+    await fillField('Company', 'Kestrel');
+    await pressButton('Save');
+    await waitForDetailScreen();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Search contacts')).toBeOnTheScreen();
+  });
+
+  test('Discard returns to the list and deletes the temporary files', async () => {
+    const services = await scanToReview();
+
+    await pressButton('Discard');
+
+    await screen.findByText('No contacts yet');
+    await waitFor(() => expect(getTemporaryUris(services)).toEqual([]));
+  });
+
+  test('the event of the pill is shown in Review', async () => {
+    await openScanner();
+    await pressButton('Add an event');
+    await fillField('Event or place', 'Harbour Summit');
+    await pressButton('Set');
+
+    await pressButton('Take photo');
+    await pressButton('Confirm');
+
+    expect(await screen.findByLabelText('Met at')).toHaveDisplayValue('Harbour Summit');
+  });
+});
+
+describe.each([
+  ['a blank wall', () => createFixedTextRecognizer([])],
+  [
+    'a model that fails to load',
+    () => ({
+      load: () => Promise.reject(new Error('No model')),
+      recognize: () => Promise.reject(new Error('No model')),
+    }),
+  ],
+])('%s', (_, createRecognizer) => {
+  beforeEach(async () => {
+    await renderApp({ services: createFakeServices({ textRecognizer: createRecognizer() }) });
+    await scanPhoto();
+    await screen.findByText('No text found — try better light');
+  });
+
+  test('offers Retake', async () => {
+    await pressButton('Retake');
+
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  test('offers Enter manually', async () => {
+    await pressButton('Enter manually');
+
+    expect(await waitForReview()).toHaveDisplayValue('');
+  });
+});

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../../../app/contacts/links';
+import { getSocialUrl, SOCIAL_NETWORKS } from '../../../app/contacts/socials';
+
+test.each([
+  ['+44 (0)20 7946 0000', 'tel:+442079460000'],
+  ['(+49) 30 23125-100', 'tel:+493023125100'],
+  ['212.555.0147 ext. 12', 'tel:2125550147,12'],
+  ['030 / 23125 100', 'tel:03023125100'],
+  ['020 7946 0000 / 020 7946 0001', 'tel:02079460000'],
+  ['ask reception', null],
+])('the phone %s dials %s', (phone, expectedUrl) => {
+  expect(getPhoneUrl(phone)).toBe(expectedUrl);
+});
+
+test.each([
+  ['example.com', 'https://example.com'],
+  ['HTTP://Example.com/Team', 'http://example.com/Team'],
+  ['müller.example', 'https://müller.example'],
+  ['javascript:alert(1)', null],
+  ['file:///etc/hosts', null],
+  ['example.com@other.example', null],
+])('the website %s opens %s', (website, expectedUrl) => {
+  expect(getWebsiteUrl(website)).toBe(expectedUrl);
+});
+
+test('an email address cannot add mail headers', () => {
+  expect(getEmailUrl('a?bcc=b@example.com')).toBe('mailto:a%3Fbcc%3Db@example.com');
+});
+
+test('a network name from another app still links to the profile', () => {
+  expect(getSocialUrl({ network: 'Twitter', handle: '@dana' })).toBe('https://x.com/dana');
+});
+
+test('any text opens only a web, mail or phone URL', () => {
+  const prefix = fc.constantFrom(
+    '',
+    'javascript:',
+    'intent://',
+    'sms:',
+    'file://',
+    '//',
+    'example.com/',
+  );
+  const network = fc.constantFrom(...SOCIAL_NETWORKS.map(({ id }) => id));
+  fc.assert(
+    fc.property(
+      prefix,
+      fc.oneof(fc.fullUnicodeString(), fc.domain(), fc.emailAddress()),
+      network,
+      (start, rest, id) => {
+        const text = start + rest;
+        const urls = [
+          getPhoneUrl(text),
+          getEmailUrl(text),
+          getWebsiteUrl(text),
+          getSocialUrl({ network: id, handle: text }),
+        ];
+        for (const url of urls.filter(Boolean)) expect(url).toMatch(/^(https?:\/\/|mailto:|tel:)/);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
