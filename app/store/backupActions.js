@@ -3,7 +3,7 @@ import { planMerge } from '../backup/planMerge';
 import { readBackup } from '../backup/readBackup';
 import { unifyOwnTags } from '../backup/unifyTags';
 import { writeBackup } from '../backup/writeBackup';
-import { collectImagePaths, listRecords } from '../records/collections';
+import { listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
 import { getToday } from '../utils/dates';
 import { updateSettings } from './actions/settings';
@@ -106,15 +106,12 @@ export function createBackupActions({ files, device }, database, getState) {
   async function mergeStagedBackup() {
     database.assertReady();
     const { records, imagePaths } = takeStagedBackup();
-    const counts = await database.runTransaction((transaction) => {
+    return database.runTransaction((transaction) => {
       const plan = planMerge(transaction.records, records, createId);
       imagePaths.forEach((path) => transaction.addedImagePaths.push(path));
       plan.changes.forEach((change) => transaction.changes.push(change));
       return plan.counts;
     });
-    const usedPaths = collectImagePaths(getState());
-    await imageStorage.removeImages(imagePaths.filter((path) => !usedPaths.has(path)));
-    return counts;
   }
 
   async function replaceWithStagedBackup() {

@@ -25,21 +25,14 @@ function removeMissingEventTags(records) {
   };
 }
 
-/** Returns the image paths that `changes` leave without a record. */
-function findReleasedImagePaths(records, changes) {
-  const previousRecords = {};
-  for (const name of new Set(changes.map((change) => change.collection))) {
-    if (COLLECTIONS[name].imageFields.length === 0) continue;
-    const ids = new Set(
-      changes.filter(({ collection }) => collection === name).map(({ id }) => id),
-    );
-    previousRecords[name] = listRecords(records, name).filter((record) => ids.has(record.id));
-  }
-  const paths = collectImagePaths({ ...previousRecords, profile: previousRecords.profile?.[0] });
-  for (const { collection, record } of changes) {
-    for (const field of COLLECTIONS[collection].imageFields) paths.delete(record?.[field]);
-  }
-  return paths;
+/** Returns the image paths of the records that `changes` overwrite or delete. */
+function listPreviousImagePaths(records, changes) {
+  const changedIds = new Set(changes.map(({ id }) => id));
+  return [...new Set(changes.map(({ collection }) => collection))].flatMap((name) =>
+    listRecords(records, name)
+      .filter(({ id }) => changedIds.has(id))
+      .flatMap((record) => COLLECTIONS[name].imageFields.flatMap((field) => record[field] ?? [])),
+  );
 }
 
 /** Keeps storage, the image directory and the store's state in step. Calls must not overlap. */
@@ -51,9 +44,10 @@ export function createDatabase(services, { getState, setState }) {
 
   /** Whatever cannot be removed now is found again at the next start. */
   async function removeUnreferencedData() {
+    if (recordStorage.hasUncertainOutcome()) return;
     await Promise.allSettled([recordStorage.removeStaleKeys()]);
     // Any unreferenced image may belong to an unreadable record.
-    if (getState().unreadableRecordCount > 0 || recordStorage.hasUncertainOutcome()) return;
+    if (getState().unreadableRecordCount > 0) return;
     await Promise.allSettled([imageStorage.removeImagesExcept(collectImagePaths(getState()))]);
   }
 
@@ -96,6 +90,12 @@ export function createDatabase(services, { getState, setState }) {
     }
   }
 
+  async function removeUnusedImages(candidatePaths) {
+    if (candidatePaths.length === 0) return;
+    const usedPaths = collectImagePaths(getState());
+    await imageStorage.removeImages(candidatePaths.filter((path) => !usedPaths.has(path)));
+  }
+
   /** Saves all changes that `collectChanges(transaction)` makes, or none. Returns its result. */
   async function runTransaction(collectChanges) {
     assertReady();
@@ -107,7 +107,10 @@ export function createDatabase(services, { getState, setState }) {
       return value;
     });
     setState(applyChanges(records, transaction.changes));
-    await imageStorage.removeImages(findReleasedImagePaths(records, transaction.changes));
+    await removeUnusedImages([
+      ...transaction.addedImagePaths,
+      ...listPreviousImagePaths(records, transaction.changes),
+    ]);
     return result;
   }
 

@@ -24,7 +24,7 @@ const UnreadableRecordsRow = () => {
       icon="trash-can-outline"
       tone="danger"
       title="Delete unreadable items"
-      subtitle="Restore a backup first, if you have one"
+      subtitle="Clears the warning above"
       onPress={confirmDeletion}
     />
   );

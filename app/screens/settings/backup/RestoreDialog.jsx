@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Notice from '../../../components/Notice';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useOverlays } from '../../../hooks/useOverlays';
 import Dialog from '../../../modals/Dialog';
 import { formatLongDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import BackupCounts from './BackupCounts';
 import { describeMergePlan } from './messages';
+import ReplaceConfirmation from './ReplaceConfirmation';
 import RestoreOption from './RestoreOption';
 
 /** Answers 'merge', 'replace' (after a confirmation) or null. `backup` is from `stageBackup`. */
@@ -15,21 +15,18 @@ const RestoreDialog = ({ backup, onAnswer }) => {
   // After a failed load there are no known records to merge with.
   const canMerge = useAppStore((state) => state.status === 'ready');
   const contactCount = useAppStore((state) => state.contacts.length);
-  const { confirm } = useOverlays();
+  const [isConfirming, setIsConfirming] = useState(false);
   const [isMerging, setIsMerging] = useState(canMerge);
   const including = contactCount > 0 ? `, including ${formatCount(contactCount, 'contact')}` : '';
 
-  const confirmReplacement = async () => {
-    const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
-      title: 'Replace all data?',
-      message:
-        'The backup takes the place of all contacts, tags, resumes and your card on this phone. This can’t be undone.',
-      confirmLabel: 'Replace all',
-      isDestructive: true,
-    });
-    if (isConfirmed) onAnswer('replace');
-  };
+  if (isConfirming) {
+    return (
+      <ReplaceConfirmation
+        onConfirm={() => onAnswer('replace')}
+        onCancel={() => setIsConfirming(false)}
+      />
+    );
+  }
 
   return (
     <Dialog
@@ -38,7 +35,7 @@ const RestoreDialog = ({ backup, onAnswer }) => {
       confirmButton={
         isMerging
           ? { label: 'Merge', onPress: () => onAnswer('merge') }
-          : { label: 'Replace', onPress: confirmReplacement }
+          : { label: 'Replace', onPress: () => setIsConfirming(true) }
       }
       onClose={() => onAnswer(null)}
     >

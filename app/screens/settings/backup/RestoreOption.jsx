@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import RadioMark from '../../../components/RadioMark';

@@ -2,7 +2,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
 import { convertToDataError } from '../../../records/DataError';
-import { formatCount } from '../../../utils/text';
+import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { describeMergeResult } from './messages';
 import RestoreDialog from './RestoreDialog';
 import { useProgressDialog } from './useProgressDialog';
@@ -11,9 +11,10 @@ const PICKER_FAILED_MESSAGE =
   'The file couldn’t be opened. If it’s in cloud storage, download it first.';
 
 function describeFailure(error) {
-  const { title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
+  const { code, title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
   if (!title) return { title: 'Couldn’t restore', message };
-  return { title, message: `${message} Nothing was changed. Choose a backup file made by Deckle.` };
+  const advice = code === 'notBackup' ? 'Choose a backup file made by Deckle.' : '';
+  return { title, message: joinNonEmpty([message, 'Nothing was changed.', advice], ' ') };
 }
 
 /** Returns a function that takes the user from picking a backup file to restoring it. */

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Divider from '../../../components/Divider';
@@ -29,7 +29,7 @@ const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
             style={{ backgroundColor: getTagColor(tag.color).hex }}
           />
           <View className="flex-1">
-            <AppText variant="rowTitle" weight="semibold" numberOfLines={2}>
+            <AppText variant="rowTitle" weight="semibold">
               {tag.name}
             </AppText>
             <AppText variant="subtitle" color="secondary">

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import Dialog from '../../../modals/Dialog';
+
+// The confirm button can appear under the finger that pressed Replace, in time for a second tap.
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+const ReplaceConfirmation = ({ onConfirm, onCancel }) => {
+  const [isDisabled, setIsDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Dialog
+      icon="trash-can-outline"
+      tone="danger"
+      title="Replace all data?"
+      message="The contacts, tags, resumes and card on this phone are erased, and the backup takes their place. This can’t be undone."
+      confirmButton={{
+        label: 'Replace all',
+        variant: 'destructive',
+        isDisabled,
+        onPress: onConfirm,
+      }}
+      onClose={onCancel}
+    />
+  );
+};
+
+export default ReplaceConfirmation;
