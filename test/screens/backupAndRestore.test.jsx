@@ -1,0 +1,265 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes';
+import { createFakeFiles } from '../fakes/files';
+import { buildContact, buildTag } from '../fixtures/factories';
+import {
+  pressButton,
+  readStoredState,
+  renderApp,
+  restartApp,
+  selectTab,
+} from '../support/renderApp';
+import { buildBackup, createJpegBytes } from '../support/testStore';
+
+const IMAGE_PATH = 'images/card.jpg';
+const imageBytes = createJpegBytes('card');
+const tag = buildTag();
+const contact = buildContact({ tagIds: [tag.id], cardImageUri: IMAGE_PATH });
+const otherBackupText = JSON.stringify(
+  buildBackup({ contacts: [buildContact({ fullName: 'Sam Okafor' })] }),
+);
+
+/** Opens Settings with one contact, its tag and its image. `prepare` runs before the app starts. */
+async function openSettings(prepare) {
+  const services = createFakeServices();
+  const actions = await readStoredState(services);
+  await services.files.writeBytes(services.files.getDocumentUri(IMAGE_PATH), imageBytes);
+  await actions.replaceRecords({ contacts: [contact], tags: [tag] });
+  await prepare?.(services, actions);
+  await renderApp({ services });
+  await selectTab('Settings');
+  return services;
+}
+
+async function createBackupText(services) {
+  await pressButton(/^Back up/);
+  await screen.findByText('Backup ready: 1 contact');
+  return services.sharing.sharedFiles[0].text;
+}
+
+async function pickFile(services, text, buttonName = /^Restore/) {
+  await services.documentPicker.queueFile(text, 'backup.json');
+  await pressButton(buttonName);
+}
+
+async function chooseReplace() {
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Replace/ }));
+  await pressButton('Replace');
+}
+
+async function confirmReplace() {
+  const query = { name: 'Replace all', disabled: false };
+  await fireEvent.press(await screen.findByRole('button', query));
+}
+
+async function replaceWithFile(services, text) {
+  await pickFile(services, text);
+  await chooseReplace();
+  await confirmReplace();
+  await screen.findByText('Restored: 1 contact');
+}
+
+async function expectOriginalData(services) {
+  const { contacts, tags } = await readStoredState(services);
+  expect(tags).toEqual([tag]);
+  expect(contacts).toEqual([{ ...contact, cardImageUri: expect.any(String) }]);
+  const { files } = services;
+  expect(await files.readBytes(files.getDocumentUri(contacts[0].cardImageUri))).toEqual(imageBytes);
+}
+
+const findKey = ({ storage }, text) => [...storage.items.keys()].find((key) => key.includes(text));
+const damageTag = (services) => services.storage.items.set(findKey(services, tag.id), '{');
+
+describe('backup', () => {
+  test('shows its date after a restart', async () => {
+    const services = await openSettings();
+    expect(screen.getByText('Not backed up yet')).toBeOnTheScreen();
+    await createBackupText(services);
+    await restartApp(services);
+    await selectTab('Settings');
+    expect(screen.getByText(/^Last backup \d+ \w+ \d{4}$/)).toBeOnTheScreen();
+  });
+
+  test('shares one file after a double tap', async () => {
+    const services = await openSettings();
+    const row = screen.getByRole('button', { name: /^Back up/ });
+    await act(async () => {
+      const { onClick } = row.props;
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
+    });
+    await screen.findByText('Backup ready: 1 contact');
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test.each([
+    ['1 missing or damaged image', ({ files }) => files.remove(files.getDocumentUri(IMAGE_PATH))],
+    ['1 unreadable item', damageTag],
+    [
+      '1 scan waiting for review',
+      ({ files }, actions) => actions.addCapture({ imageUri: files.getDocumentUri(IMAGE_PATH) }),
+    ],
+  ])('says that it leaves out %s, and can still be shared', async (omission, prepare) => {
+    const services = await openSettings(prepare);
+    await pressButton(/^Back up/);
+    await screen.findByText(`It holds everything except ${omission}.`);
+    await pressButton('Continue');
+    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  });
+
+  test('can be tried again after a failed write', async () => {
+    const services = await openSettings();
+    services.storage.faults.failWrite();
+    await pressButton(/^Back up/);
+    await screen.findByText(/Free up some space/);
+    await pressButton('Try again');
+    expect(await screen.findByText('Backup ready: 1 contact')).toBeOnTheScreen();
+  });
+
+  test('shows progress and can be cancelled', async () => {
+    const services = await openSettings();
+    let finishRead;
+    jest.spyOn(services.files, 'readBase64').mockReturnValue(
+      new Promise((resolve) => {
+        finishRead = resolve;
+      }),
+    );
+    await pressButton(/^Back up/);
+    await screen.findByRole('progressbar', { name: 'Creating backup' });
+    await pressButton('Cancel');
+    await act(async () => finishRead(''));
+    await screen.findByText('Not backed up yet');
+    expect(services.sharing.sharedFiles).toEqual([]);
+  });
+});
+
+describe('restore', () => {
+  test('Replace brings back deleted contacts with their tags and images', async () => {
+    const services = await openSettings();
+    const backupText = await createBackupText(services);
+    await screen.unmount();
+    await (await readStoredState(services)).deleteContacts([contact.id]);
+    await renderApp({ services });
+    await selectTab('Settings');
+    await replaceWithFile(services, backupText);
+    await expectOriginalData(services);
+  });
+
+  test('Replace gives identical images on an install with another document directory', async () => {
+    const backupText = await createBackupText(await openSettings());
+    await screen.unmount();
+    const files = createFakeFiles({ documentDirectory: 'file:///other-container' });
+    const services = await renderApp({ services: createFakeServices({ files }) });
+    await selectTab('Settings');
+    await replaceWithFile(services, backupText);
+    await expectOriginalData(services);
+  });
+
+  test('a random JSON file shows the error and changes nothing', async () => {
+    const services = await openSettings();
+    await pickFile(services, '{"name":"something else"}');
+    expect(await screen.findByText("This file isn't an app backup")).toBeOnTheScreen();
+    await expectOriginalData(services);
+  });
+
+  test('a damaged file names the cause and offers another choice', async () => {
+    const services = await openSettings();
+    await pickFile(services, JSON.stringify(buildBackup({ contacts: [{ fullName: 'Sam' }] })));
+    await screen.findByText(/Contact 1 \(“Sam”\) has no id/);
+    await pickFile(services, otherBackupText, 'Choose file');
+    expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
+  });
+
+  test('Merge is preselected and says what it will do', async () => {
+    await pickFile(await openSettings(), otherBackupText);
+    expect(await screen.findByRole('radio', { name: /^Merge. Adds 1 contact/ })).toBeChecked();
+  });
+
+  test('Merge keeps the current contacts', async () => {
+    const services = await openSettings();
+    await pickFile(services, otherBackupText);
+    await pressButton('Merge');
+    await screen.findByText('Restored: 1 added, 0 updated');
+    expect((await readStoredState(services)).contacts).toHaveLength(2);
+  });
+
+  test('declining the Replace confirmation changes nothing', async () => {
+    const services = await openSettings();
+    await pickFile(services, otherBackupText);
+    await chooseReplace();
+    await screen.findByText('Replace all data?');
+    await pressButton('Cancel');
+    await screen.findByText('Restore this backup?');
+    await expectOriginalData(services);
+  });
+
+  test('the second tap of a double tap on Replace cannot confirm it', async () => {
+    await pickFile(await openSettings(), otherBackupText);
+    await chooseReplace();
+    expect(screen.getByRole('button', { name: 'Replace all' })).toBeDisabled();
+  });
+
+  test('cancelling leaves neither the picked copy nor its images', async () => {
+    const services = await openSettings();
+    const backupText = await createBackupText(services);
+    const expectedUris = [...services.files.contents.keys()];
+    await pickFile(services, backupText);
+    await screen.findByText('Restore this backup?');
+    await pressButton('Cancel');
+    await waitFor(() => expect([...services.files.contents.keys()]).toEqual(expectedUris));
+  });
+
+  test('a full disk shows the error and changes nothing', async () => {
+    const services = await openSettings();
+    await pickFile(services, otherBackupText);
+    await chooseReplace();
+    services.storage.faults.crashFromWrite(2);
+    await confirmReplace();
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    await expectOriginalData(services);
+  });
+});
+
+describe('unreadable records', () => {
+  test('are announced in Settings', async () => {
+    await openSettings(damageTag);
+    expect(screen.getByText(/^1 saved item couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('are deleted only on request', async () => {
+    const services = await openSettings(damageTag);
+    await pressButton(/^Delete unreadable items/);
+    expect(findKey(services, tag.id)).toBeDefined();
+    await pressButton('Delete');
+    await waitFor(() => expect(findKey(services, tag.id)).toBeUndefined());
+  });
+});
+
+describe('the load-error screen', () => {
+  async function startWithFailedLoad(damageStorage) {
+    const services = await openSettings();
+    damageStorage(services.storage);
+    await restartApp(services);
+    await screen.findByText('Your data couldn’t be loaded');
+    return services;
+  }
+
+  test('opens the app when Retry succeeds', async () => {
+    const services = await startWithFailedLoad((storage) => storage.setReadsFailing(true));
+    services.storage.setReadsFailing(false);
+    await pressButton('Retry');
+    expect(await screen.findByRole('tab', { name: 'Contacts' })).toBeOnTheScreen();
+  });
+
+  test('says so when Retry fails', async () => {
+    await startWithFailedLoad((storage) => storage.setReadsFailing(true));
+    await pressButton('Retry');
+    expect(await screen.findByText('Your data still couldn’t be loaded')).toBeOnTheScreen();
+  });
+
+  test('restores a backup with Replace', async () => {
+    const services = await startWithFailedLoad(({ items }) => items.set('deckle/pointer', '{'));
+    await replaceWithFile(services, otherBackupText);
+    expect(await screen.findByRole('tab', { name: 'Contacts' })).toBeOnTheScreen();
+  });
+});
