@@ -41,7 +41,7 @@ li::marker { color: #0F766E; }
 .education > article { margin-top: 11px; }
 section > article.continued { margin-top: 0; padding-top: 0; }
 aside { flex: none; width: var(--sidebar-width); margin-left: calc(-100% - var(--sidebar-width)); padding: 0 24px 0 34px; background: #134E4A; color: #F0FDFA; }
-.monogram { width: 84px; height: 84px; margin: 4px 0 -4px; border-radius: 42px 42px 42px 8px; background: #5EEAD4; color: #134E4A; font-size: 30px; line-height: 84px; font-weight: 700; text-align: center; }
+.monogram { width: 84px; height: 84px; margin: 14px 0 -8px; border-radius: 42px 42px 42px 8px; background: #5EEAD4; color: #134E4A; font-size: 30px; line-height: 84px; font-weight: 700; text-align: center; }
 aside section { margin-top: 42px; }
 aside h2 { margin-bottom: 10px; padding-bottom: 6px; border-bottom: 1px solid #2F7770; color: #5EEAD4; }
 aside .row, .contact p { padding: 3.5px 0; column-gap: 8px; }

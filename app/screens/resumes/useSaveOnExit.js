@@ -17,12 +17,16 @@ const DISCARD_CONFIRMATION = {
  * While `hasChanges`, calls `save` before the screen is left and `saveDraft` when the app leaves
  * the foreground. `save` resolves to false when it could not save; the user then chooses.
  */
-export function useSaveOnExit({ hasChanges, save, saveDraft = save }) {
+export function useSaveOnExit({ hasChanges, save, saveDraft = save, onDiscard }) {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
 
   const saveAndLeave = useGuardedAction(async ({ data }) => {
-    if ((await save()) || (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+    if (!(await save())) {
+      if (!(await confirm(DISCARD_CONFIRMATION))) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   usePreventRemove(hasChanges, saveAndLeave);
 

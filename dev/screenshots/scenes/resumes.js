@@ -99,6 +99,12 @@ export const SCENES = [
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Zoom in');
       await capture('zoomed');
+      await pressButton(page, 'Zoom out');
+      // The preview's printer cannot write its file after this.
+      await page.evaluate('delete Blob.prototype.arrayBuffer');
+      await page.getByRole('radio', { name: 'Clean' }).click();
+      await waitForText(page, 'Try again');
+      await capture('failed');
     },
   },
   {
@@ -109,7 +115,7 @@ export const SCENES = [
       await pressButton(page, 'Job match');
       await capture('empty');
       await fillField(page, 'Job posting', SAMPLE_JOB_POSTING);
-      await pressButton(page, 'Compare');
+      await pressButton(page, 'Match');
       await waitForText(page, 'Not in your resume');
       await capture('result');
     },

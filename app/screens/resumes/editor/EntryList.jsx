@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
 import ReorderableRow from '../ReorderableRow';
@@ -7,17 +8,15 @@ import EntryRow from './EntryRow';
 
 const EntryList = ({ resumeId, section, entries }) => {
   const navigation = useNavigation();
-  const openEntry = (entryId) => navigation.navigate('ResumeEntry', { resumeId, section, entryId });
+  const openEntry = useCallback(
+    (entryId) => navigation.navigate('ResumeEntry', { resumeId, section, entryId }),
+    [navigation, resumeId, section],
+  );
   return (
     <>
       {entries.map((entry, index) => (
         <ReorderableRow key={entry.id}>
-          <EntryRow
-            entry={entry}
-            index={index}
-            count={entries.length}
-            onOpen={() => openEntry(entry.id)}
-          />
+          <EntryRow entry={entry} index={index} count={entries.length} onOpen={openEntry} />
           <Divider />
         </ReorderableRow>
       ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
@@ -7,24 +8,25 @@ import { formatCompactEntryDates } from '../../../resumes/months';
 import { joinNonEmpty } from '../../../utils/text';
 import MoveButtons from '../MoveButtons';
 
+const WORD_JOINER = '\u2060';
+
+function getSubtitle(entry) {
+  if (entry.hidden) return 'Hidden from the PDF';
+  const dates = formatCompactEntryDates(entry).replace('–', `–${WORD_JOINER}`);
+  return joinNonEmpty([entry.heading && entry.subheading, dates || entry.level], ' · ');
+}
+
 const EntryRow = ({ entry, index, count, onOpen }) => {
   const saveResumeEntry = useAppStore((state) => state.saveResumeEntry);
   const moveResumeEntry = useAppStore((state) => state.moveResumeEntry);
   const title = entry.heading || entry.subheading || 'Untitled';
-  const subtitle = joinNonEmpty(
-    [
-      entry.hidden && 'Hidden',
-      entry.heading && entry.subheading,
-      formatCompactEntryDates(entry) || entry.level,
-    ],
-    ' · ',
-  );
+  const subtitle = getSubtitle(entry);
 
   return (
     <View className="flex-row items-center pr-1.5">
       <Touchable
         label={joinNonEmpty([title, subtitle], ', ')}
-        onPress={onOpen}
+        onPress={() => onOpen(entry.id)}
         className="min-h-[54px] flex-1 justify-center py-1.5 pl-4"
       >
         <AppText
@@ -62,4 +64,4 @@ const EntryRow = ({ entry, index, count, onOpen }) => {
   );
 };
 
-export default EntryRow;
+export default memo(EntryRow);

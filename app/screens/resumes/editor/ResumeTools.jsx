@@ -4,7 +4,7 @@ import DividedList from '../../../components/DividedList';
 import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
 import { StoreContext } from '../../../hooks/useAppStore';
-import { useServices } from '../../../hooks/useServices';
+import { useTextFileSharing } from '../../../hooks/useTextFileSharing';
 import { exportJsonResume } from '../../../resumes/jsonResume/exportJsonResume';
 import { getExportFileName } from '../../../resumes/resumeExport';
 import { selectEntries, selectResume } from '../useResume';
@@ -14,7 +14,7 @@ import SectionOrderDialog from './SectionOrderDialog';
 const ResumeTools = ({ resume, saveForm }) => {
   const navigation = useNavigation();
   const store = useContext(StoreContext);
-  const { files, sharing } = useServices();
+  const shareTextFile = useTextFileSharing();
   const [isOrdering, setIsOrdering] = useState(false);
 
   const openJobMatch = async () => {
@@ -24,12 +24,11 @@ const ResumeTools = ({ resume, saveForm }) => {
   const shareJsonResume = async () => {
     if (!(await saveForm())) return;
     const state = store.getState();
-    const uri = files.getCacheUri(`shared/${getExportFileName(resume, 'json')}`);
-    await files.writeText(
-      uri,
-      exportJsonResume(selectResume(state, resume.id), selectEntries(state, resume.id)),
-    );
-    await sharing.shareFile(uri, { mimeType: 'application/json', title: 'Export JSON Resume' });
+    await shareTextFile({
+      fileName: getExportFileName(resume, 'json'),
+      text: exportJsonResume(selectResume(state, resume.id), selectEntries(state, resume.id)),
+      mimeType: 'application/json',
+    });
   };
 
   return (

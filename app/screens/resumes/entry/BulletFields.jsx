@@ -1,14 +1,29 @@
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import FormTextField from '../../../components/form/FormTextField';
 import IconButton from '../../../components/IconButton';
 import LinkButton from '../../../components/LinkButton';
+import { useOverlays } from '../../../hooks/useOverlays';
 import MoveButtons from '../MoveButtons';
 
 const BulletFields = ({ noun }) => {
   const { fields, append, remove, move } = useFieldArray({ name: 'bullets' });
+  const { getValues } = useFormContext();
+  const { confirm } = useOverlays();
+
+  const confirmRemoval = async (index) => {
+    const isBlank = !getValues(`bullets.${index}.text`).trim();
+    const question = {
+      icon: 'trash-can-outline',
+      title: `Remove this ${noun.toLowerCase()}?`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    };
+    if (isBlank || (await confirm(question))) remove(index);
+  };
+
   return (
-    <View className="-mb-2 -mt-2 gap-1">
+    <View className="-my-2 gap-2">
       {fields.map((field, index) => {
         const label = `${noun} ${index + 1}`;
         return (
@@ -24,7 +39,7 @@ const BulletFields = ({ noun }) => {
                   size={20}
                   color="muted"
                   label={`Remove ${label.toLowerCase()}`}
-                  onPress={() => remove(index)}
+                  onPress={() => confirmRemoval(index)}
                 />
                 <MoveButtons
                   itemName={label.toLowerCase()}

@@ -20,6 +20,7 @@ const ResumeEntryScreen = ({ route }) => {
   );
   const { form, save, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
   const { confirm, showSuccess } = useOverlays();
+  const [addedCount, setAddedCount] = useState(0);
   const goBack = useGoBack();
   const { noun } = SECTION_FORMS[section];
 
@@ -31,6 +32,7 @@ const ResumeEntryScreen = ({ route }) => {
     if (!(await save())) return;
     showSuccess(`Added ${form.getValues('heading') || noun}`);
     startNextEntry();
+    setAddedCount(addedCount + 1);
   };
 
   const confirmDeletion = async () => {
@@ -52,7 +54,7 @@ const ResumeEntryScreen = ({ route }) => {
         title={`${entryId ? 'Edit' : 'Add'} ${noun}`}
         actions={<Button size="small" label="Save" onPress={saveAndLeave} />}
       />
-      <ScrollArea>
+      <ScrollArea key={addedCount}>
         <FormProvider {...form}>
           <EntryFields initialEntry={initialEntry} />
         </FormProvider>

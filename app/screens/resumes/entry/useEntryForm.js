@@ -17,6 +17,7 @@ export function useEntryForm(initialEntry) {
   const { showError } = useOverlays();
   const [defaultValues] = useState(() => toEntryFormValues(initialEntry));
   const form = useForm({ defaultValues, resolver: zodResolver(entryFormSchema) });
+  const [hasStoredDraft, setHasStoredDraft] = useState(false);
   const entryIdRef = useRef(initialEntry.id);
   const isFinishedRef = useRef(false);
   // A second write must wait for the id that the first one gives a new entry.
@@ -52,13 +53,24 @@ export function useEntryForm(initialEntry) {
   const startNextEntry = () => {
     entryIdRef.current = undefined;
     isFinishedRef.current = false;
+    setHasStoredDraft(false);
     form.reset(defaultValues);
   };
 
+  const saveDraft = async () => {
+    if (isFinishedRef.current) return;
+    if (await writeEntry(entryDraftSchema.parse(form.getValues()))) setHasStoredDraft(true);
+  };
+
+  const revertDraft = async () => {
+    if (hasStoredDraft) await (initialEntry.id ? writeEntry(initialEntry) : deleteEntry());
+  };
+
   useSaveOnExit({
-    hasChanges: form.formState.isDirty,
+    hasChanges: form.formState.isDirty || hasStoredDraft,
     save,
-    saveDraft: () => isFinishedRef.current || writeEntry(entryDraftSchema.parse(form.getValues())),
+    saveDraft,
+    onDiscard: revertDraft,
   });
 
   return { form, save, deleteEntry, startNextEntry };

@@ -37,9 +37,9 @@ const JobMatchScreen = ({ route }) => {
     <Screen>
       <StackHeader
         title="Job match"
-        actions={isEditing && <Button size="small" label="Compare" onPress={showResult} />}
+        actions={isEditing && <Button size="small" label="Match" onPress={showResult} />}
       />
-      <ScrollArea>
+      <ScrollArea key={isEditing ? 'form' : 'result'}>
         {isEditing ? (
           <FormSection>
             <AppText variant="subtitle" color="secondary">

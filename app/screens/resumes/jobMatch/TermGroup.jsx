@@ -6,7 +6,7 @@ import Surface from '../../../components/Surface';
 const TermGroup = ({ title, description, children }) => (
   <>
     <SectionLabel className="mt-2">{title}</SectionLabel>
-    <Surface className="gap-2 p-4">
+    <Surface className="gap-3 p-4">
       {Boolean(description) && (
         <AppText variant="subtitle" color="secondary">
           {description}

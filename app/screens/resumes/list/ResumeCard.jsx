@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -12,20 +11,18 @@ import { TEMPLATES } from '../../../resumes/templates';
 import { formatRecentDate } from '../../../utils/dates';
 import { getDisplayTitle } from '../getDisplayTitle';
 import TemplateThumbnail from '../TemplateThumbnail';
-import { useResumeCardActions } from './useResumeCardActions';
 
 const PADDING = 16;
 
-const ResumeCard = ({ resume }) => {
+const ResumeCard = ({ resume, onDuplicate, onDelete }) => {
   const navigation = useNavigation();
-  const { duplicateResume, confirmDeletion } = useResumeCardActions(resume);
   const thumbnailWidth = useIsNarrow() ? 78 : 100;
   const title = getDisplayTitle(resume);
   const templateText = `${TEMPLATES[resume.template].label} template`;
   const updateText = `Updated ${formatRecentDate(resume.updatedAt).replace('Today', 'today')}`;
 
   return (
-    <Surface>
+    <Surface className="mx-4 mb-3">
       <Touchable
         label={`${title}, ${templateText}, ${updateText}`}
         onPress={() => navigation.navigate('ResumeEditor', { resumeId: resume.id })}
@@ -36,7 +33,7 @@ const ResumeCard = ({ resume }) => {
           name={resume.personal.name}
           width={thumbnailWidth}
         />
-        <View className="flex-1 gap-0.5 pb-12 pt-1">
+        <View className="flex-1 gap-0.5 pb-[52px] pt-1">
           <View className="flex-row gap-1">
             <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
               {title}
@@ -61,18 +58,18 @@ const ResumeCard = ({ resume }) => {
           icon="content-copy"
           label="Duplicate"
           aria-label={`Duplicate ${title}`}
-          onPress={duplicateResume}
+          onPress={onDuplicate}
           className="-ml-2 shrink"
         />
         <IconButton
           icon="trash-can-outline"
           color="muted"
           label={`Delete ${title}`}
-          onPress={confirmDeletion}
+          onPress={onDelete}
         />
       </View>
     </Surface>
   );
 };
 
-export default memo(ResumeCard);
+export default ResumeCard;

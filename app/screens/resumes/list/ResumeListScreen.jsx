@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
@@ -9,16 +9,18 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { getNewResumeValues } from '../../../resumes/newResume';
 import ResumeCard from './ResumeCard';
 import { useResumeImport } from './useResumeImport';
+import { useResumeListActions } from './useResumeListActions';
 
-const LIST_STYLE = { gap: 12, padding: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+const LIST_STYLE = { paddingTop: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
-const renderResume = ({ item }) => <ResumeCard resume={item} />;
+const getId = (resume) => resume.id;
 
 const ResumeListScreen = ({ navigation }) => {
   const resumes = useAppStore((state) => state.resumes);
   const profile = useAppStore((state) => state.profile);
   const createResume = useAppStore((state) => state.createResume);
   const importResume = useResumeImport();
+  const { duplicateResume, confirmDeletion } = useResumeListActions();
 
   const openEditor = (resume) => {
     if (resume) navigation.navigate('ResumeEditor', { resumeId: resume.id });
@@ -28,6 +30,14 @@ const ResumeListScreen = ({ navigation }) => {
     if (navigation.isFocused())
       openEditor(await createResume(getNewResumeValues(profile, resumes)));
   };
+
+  const renderResume = ({ item }) => (
+    <ResumeCard
+      resume={item}
+      onDuplicate={() => duplicateResume(item)}
+      onDelete={() => confirmDeletion(item)}
+    />
+  );
 
   return (
     <Screen>
@@ -54,10 +64,11 @@ const ResumeListScreen = ({ navigation }) => {
         </EmptyState>
       ) : (
         <>
-          <FlatList
+          <FlashList
             data={resumes}
             renderItem={renderResume}
-            initialNumToRender={4}
+            keyExtractor={getId}
+            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={LIST_STYLE}
           />
           <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />

@@ -21,7 +21,10 @@ export function useResumeImport() {
     if (!file) return null;
     try {
       checkImportSize(await files.getSize(file.uri));
-      return importJsonResume(await files.readText(file.uri));
+      const text = await files.readText(file.uri).catch((cause) => {
+        throw new ResumeImportError('The file couldn’t be read as UTF-8 text.', { cause });
+      });
+      return importJsonResume(text);
     } finally {
       await files.remove(file.uri);
     }

@@ -1,24 +1,32 @@
 import { useContext } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { StoreContext } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { getDuplicateValues } from '../../../resumes/newResume';
 import { getDisplayTitle } from '../getDisplayTitle';
 import { selectEntries } from '../useResume';
 
-export function useResumeCardActions(resume) {
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+export function useResumeListActions() {
   const store = useContext(StoreContext);
   const { confirm, showSuccess } = useOverlays();
 
-  const duplicateResume = async () => {
-    const state = store.getState();
-    const copy = await state.createResume(
-      getDuplicateValues(resume, state.resumes),
-      selectEntries(state, resume.id),
-    );
-    showSuccess(`Created “${copy.title}”`);
-  };
+  // A copy appears under the finger before the second tap of a double tap lands.
+  const duplicateResume = useDebouncedCallback(
+    async (resume) => {
+      const state = store.getState();
+      const copy = await state.createResume(
+        getDuplicateValues(resume, state.resumes),
+        selectEntries(state, resume.id),
+      );
+      showSuccess(`Created “${copy.title}”`);
+    },
+    DOUBLE_TAP_INTERVAL_MS,
+    { leading: true, trailing: false },
+  );
 
-  const confirmDeletion = async () => {
+  const confirmDeletion = async (resume) => {
     const isConfirmed = await confirm({
       icon: 'trash-can-outline',
       title: `Delete ${getDisplayTitle(resume)}?`,

@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, readStoredState } from '../support/renderApp';
+import { pickMonth, renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
+
+const JOB = {
+  heading: 'Baker',
+  startDate: '2018-06',
+  endDate: '2018-09',
+  bullets: ['First', 'Second'],
+};
+const DATE_ERROR = 'The end date can’t be before the start date';
+
+const readEntries = async (services) => (await readStoredState(services)).resumeEntries;
+const waitForEditor = () => screen.findByRole('heading', { name: 'Design' });
+
+async function openJob() {
+  const services = await renderResumeEditor({ entryValues: [JOB] });
+  await pressButton(/^Baker/);
+  return services;
+}
+
+async function startNewJob(heading) {
+  const services = await renderResumeEditor();
+  await pressButton('Add experience');
+  await fillField('Job title', heading);
+  return services;
+}
+
+test('an end date before the start date blocks the save and is highlighted', async () => {
+  const services = await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await pressButton('Save');
+  expect(await screen.findByRole('alert', { name: DATE_ERROR })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'End, Feb 2017' })).toHaveProp('aria-invalid', true);
+  expect(await readEntries(services)).toMatchObject([JOB]);
+});
+
+test('a current job is saved whatever its end date was', async () => {
+  const services = await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await fireEvent.press(await screen.findByRole('switch', { name: 'I work here now' }));
+  await pressButton('Save');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([{ current: true, endDate: null }]);
+});
+
+test('an entry needs a title or an organization', async () => {
+  await startNewJob(' ');
+  await pressButton('Save');
+  expect(await screen.findByText('Fill this in to save the entry')).toBeOnTheScreen();
+});
+
+test('saves a valid entry when the screen is left', async () => {
+  const services = await startNewJob('Chef');
+  await pressButton('Back');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([{ heading: 'Chef' }]);
+});
+
+test('asks before an invalid entry is discarded', async () => {
+  await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await pressButton('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('saves the text of an invalid entry when the app goes to the background', async () => {
+  const services = await openJob();
+  await fillField('Company', 'Crust');
+  await pickMonth('End', 'Feb', 1);
+  await sendAppToBackground();
+  expect(await readEntries(services)).toMatchObject([{ subheading: 'Crust', endDate: null }]);
+});
+
+test('discarding undoes a save in the background', async () => {
+  const services = await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await sendAppToBackground();
+  await pressButton('Back');
+  await pressButton('Discard');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([JOB]);
+});
+
+test('creates one entry when it is saved in the background and then by the button', async () => {
+  const services = await startNewJob('Chef');
+  await sendAppToBackground();
+  await pressButton('Save');
+  await waitForEditor();
+  expect(await readEntries(services)).toHaveLength(1);
+});
+
+test('adds several entries without leaving the form', async () => {
+  const services = await startNewJob('Chef');
+  await pressButton('Save and add another');
+  await screen.findByText('Added Chef');
+  await fillField('Job title', 'Waiter');
+  await pressButton('Save');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([{ heading: 'Chef' }, { heading: 'Waiter' }]);
+});
+
+test('moves a highlight', async () => {
+  const services = await openJob();
+  await pressButton('Move highlight 2 up');
+  await pressButton('Back');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([{ bullets: ['Second', 'First'] }]);
+});
+
+test('deletes an entry that has unsaved changes', async () => {
+  const services = await openJob();
+  await fillField('Company', 'Crust');
+  await pressButton('Delete experience');
+  await pressButton('Delete');
+  await waitForEditor();
+  expect(await readEntries(services)).toEqual([]);
+});
+
+test('shows a failed save and keeps the text', async () => {
+  const services = await startNewJob('Chef');
+  services.storage.setItems = () => Promise.reject(new Error('Disk full'));
+  await pressButton('Save');
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Chef');
+});

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildProfile } from '../fixtures/factories';
+import { pressButton, readStoredState, renderApp, selectTab } from '../support/renderApp';
+import { renderResumeList } from '../support/resumeActions';
+
+const IMPORT_BUTTON = 'Import JSON Resume';
+
+test('shows the empty state on a fresh install', async () => {
+  await renderApp();
+  await selectTab('Resumes');
+  expect(await screen.findByText('No resumes yet')).toBeOnTheScreen();
+});
+
+test('starts a new resume from the profile', async () => {
+  const profile = buildProfile({
+    emails: ['alex@example.com'],
+    socials: [{ network: 'github', handle: 'example' }],
+  });
+  await renderApp({ records: { profile } });
+  await selectTab('Resumes');
+  await pressButton('New resume');
+  await pressButton('Personal info, Alex Morgan');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example.com');
+  expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('github.com/example');
+});
+
+test('duplicates a resume with new entry ids', async () => {
+  const services = await renderResumeList({ entryValues: [{ heading: 'Baker' }] });
+  await pressButton('Duplicate Design');
+  await screen.findByText('Design copy');
+  const [first, second] = (await readStoredState(services)).resumeEntries;
+  expect([first.heading, second.heading]).toEqual(['Baker', 'Baker']);
+  expect(first.id).not.toBe(second.id);
+});
+
+test('a double tap makes one duplicate', async () => {
+  const services = await renderResumeList();
+  const button = await screen.findByRole('button', { name: 'Duplicate Design' });
+  jest.useFakeTimers();
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+  jest.useRealTimers();
+  await screen.findByText('Design copy');
+  expect((await readStoredState(services)).resumes).toHaveLength(2);
+});
+
+test('deletes a resume and its entries after a confirmation', async () => {
+  const services = await renderResumeList({ entryValues: [{}] });
+  await pressButton('Delete Design');
+  await pressButton('Delete');
+  await screen.findByText('No resumes yet');
+  expect(await readStoredState(services)).toMatchObject({ resumes: [], resumeEntries: [] });
+});
+
+test('keeps the resume when the deletion is cancelled', async () => {
+  const services = await renderResumeList();
+  await pressButton('Delete Design');
+  await pressButton('Cancel');
+  expect((await readStoredState(services)).resumes).toHaveLength(1);
+});
+
+test('opens an imported resume after listing what was left out', async () => {
+  const services = await renderResumeList();
+  const document = {
+    basics: { name: 'Sam Lee' },
+    work: [{ position: 'Baker' }],
+    awards: [{ title: 'Best' }],
+  };
+  await services.documentPicker.queueFile(JSON.stringify(document), 'resume.json');
+  await pressButton(IMPORT_BUTTON);
+  expect(await screen.findByText('Awards (1 entry)')).toBeOnTheScreen();
+  await pressButton('Open resume');
+  expect(await screen.findByRole('button', { name: 'Baker' })).toBeOnTheScreen();
+});
+
+test('explains an invalid file and changes nothing', async () => {
+  const services = await renderResumeList();
+  await services.documentPicker.queueFile('%PDF-1.7', 'resume.pdf');
+  await pressButton(IMPORT_BUTTON);
+  expect(await screen.findByText(/isn’t valid JSON/)).toBeOnTheScreen();
+  expect((await readStoredState(services)).resumes).toHaveLength(1);
+});

@@ -1,0 +1,119 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getToday } from '../../app/utils/dates';
+import { createFakeServices } from '../fakes';
+import { buildProfile } from '../fixtures/factories';
+import { fillField, pressButton, renderApp, selectTab } from '../support/renderApp';
+import { chooseTemplate, renderResumePreview } from '../support/resumeActions';
+
+const FILE_NAME = `Design-${getToday()}.pdf`;
+
+const waitForPreview = () => screen.findByText('1 page');
+const getPageUri = () => screen.getByTestId('pdf-page').props.uri;
+
+// test/e2e/resumePdf.test.js reads the text of this document back from a real PDF.
+test('a new ATS resume with two jobs previews in one column and exports that document', async () => {
+  const { files } = await renderApp({ records: { profile: buildProfile() } });
+  await selectTab('Resumes');
+  await pressButton('New resume');
+  for (const heading of ['Baker', 'Chef']) {
+    await pressButton('Add experience');
+    await fillField('Job title', heading);
+    await pressButton('Save');
+  }
+  await selectTab('Preview');
+  await chooseTemplate('ATS-Friendly');
+  await waitForPreview();
+  const previewHtml = await files.readText(getPageUri());
+  await pressButton('Export PDF');
+  await screen.findByText(`My resume-${getToday()}.pdf`);
+
+  expect(previewHtml.split('<body>')[1].match(/<aside|<table|class="row"|Baker|Chef/g)).toEqual([
+    'Baker',
+    'Chef',
+  ]);
+  expect(files.savedFiles).toMatchObject([{ mimeType: 'application/pdf', text: previewHtml }]);
+});
+
+test('keeps the previous page on screen until the next one is ready', async () => {
+  const { printer } = await renderResumePreview();
+  await waitForPreview();
+  const previousUri = getPageUri();
+  const renderPdf = printer.renderPdf;
+  let finishRender;
+  printer.renderPdf = (document) =>
+    new Promise((resolve) => (finishRender = () => resolve(renderPdf(document))));
+  await chooseTemplate('Classic');
+  await waitFor(() => expect(finishRender).toBeDefined());
+  expect(getPageUri()).toBe(previousUri);
+  finishRender();
+  await waitForPreview();
+  expect(getPageUri()).not.toBe(previousUri);
+});
+
+test('deletes the preview file when the preview closes', async () => {
+  const { files } = await renderResumePreview();
+  await waitForPreview();
+  const uri = getPageUri();
+  await selectTab('Edit');
+  await waitFor(async () => expect(await files.getSize(uri)).toBeNull());
+});
+
+test('offers another attempt after a failed render', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.printer, 'renderPdf').mockRejectedValueOnce(new Error('Failed'));
+  await renderResumePreview({ services });
+  await pressButton('Try again');
+  expect(await waitForPreview()).toBeOnTheScreen();
+});
+
+test('renders on the chosen paper size', async () => {
+  const { printer } = await renderResumePreview();
+  await pressButton('Paper size, A4');
+  await pressButton('US Letter');
+  await waitFor(() =>
+    expect(printer.renderedDocuments.at(-1)).toMatchObject({ width: 612, height: 792 }),
+  );
+});
+
+test('shares the PDF under its export name', async () => {
+  const { sharing } = await renderResumePreview();
+  await pressButton('Share');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  expect(sharing.sharedFiles[0].uri.split('/').at(-1)).toBe(FILE_NAME);
+});
+
+test('keeps a printed file, which Android reads later', async () => {
+  const { files, printer } = await renderResumePreview();
+  await pressButton('Print');
+  await waitFor(() => expect(printer.printedFiles).toHaveLength(1));
+  await waitForPreview();
+  expect(await files.getSize(printer.printedFiles[0].uri)).toBeGreaterThan(0);
+});
+
+test('a cancelled export shows no message', async () => {
+  const { files } = await renderResumePreview();
+  const saveToUserDirectory = jest.spyOn(files, 'saveToUserDirectory').mockResolvedValue(false);
+  await pressButton('Export PDF');
+  await waitFor(() => expect(saveToUserDirectory).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Export PDF' });
+  expect([screen.queryByRole('alert'), screen.queryByText(FILE_NAME)]).toEqual([null, null]);
+});
+
+test('a failed export shows an error', async () => {
+  const { printer } = await renderResumePreview();
+  await waitForPreview();
+  jest.spyOn(printer, 'renderPdf').mockRejectedValueOnce(new Error('Failed'));
+  await pressButton('Export PDF');
+  expect(await screen.findByText(/The PDF couldn’t be created/)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ personal: {} }, 'Add name', 'Name'],
+  [{ title: '' }, 'Add title', 'Title'],
+])('the export of %j leads to the missing field', async (values, buttonName, fieldLabel) => {
+  const { files } = await renderResumePreview({ values });
+  await pressButton('Export PDF');
+  await pressButton(buttonName);
+  expect(await screen.findByLabelText(fieldLabel)).toBeOnTheScreen();
+  expect(files.savedFiles).toEqual([]);
+});
