@@ -5,6 +5,7 @@ export const MAX_TERM_COUNT = 40;
 // A short posting repeats little, so its plain words fill the list up to this length.
 const MIN_TERM_COUNT = 10;
 const MAX_PHRASE_LENGTH = 3;
+const MAX_ITEM_LENGTH = 2;
 const WEIGHTS = { known: 4, phrase: 3, listed: 2, name: 2, plain: 1 };
 const MIN_KEY_TERM_SCORE = 2;
 
@@ -54,10 +55,11 @@ function getKnownLength(tokens, index) {
 /** Returns the word count of the list item or cued skill that starts at `index`, or 0. */
 function getListedLength(tokens, index) {
   let length = 0;
-  while (isContentWord(tokens[index + length]) && !getKnownLength(tokens, index + length))
-    length += 1;
+  const isItemWord = (offset) =>
+    isContentWord(tokens[index + offset]) && !getKnownLength(tokens, index + offset);
+  while (length <= MAX_ITEM_LENGTH && isItemWord(length)) length += 1;
   const [previous, next] = [tokens[index - 1], tokens[index + length]];
-  if (length > 2 || getKnownLength(tokens, index + length)) return 0;
+  if (length > MAX_ITEM_LENGTH || getKnownLength(tokens, index + length)) return 0;
   if (SKILL_CUES.has(joinKeys(tokens.slice(Math.max(0, index - 2), index)))) return length;
   const isItemStart =
     !previous || ITEM_STARTS.has(previous.key) || LIST_SEPARATORS.has(previous.key);
