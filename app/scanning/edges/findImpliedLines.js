@@ -1,9 +1,7 @@
 import { getBoxCorners } from '../geometry';
-import { createLine, getPointAt, getSine } from './lineGeometry';
+import { createLine, getOffset, getPointAt, getSine } from './lineGeometry';
 
-/** Only this many of the most prominent lines are paired. */
-const PAIRED_LINE_COUNT = 24;
-const MAX_CLOSING_LINE_COUNT = 8;
+const MAX_CLOSING_LINE_COUNT = 14;
 const MAX_PAIR_SINE = 0.35;
 const MIN_CORNER_SINE = 0.97;
 const MIN_ASPECT_RATIO = 1.35;
@@ -11,6 +9,9 @@ const MAX_ASPECT_RATIO = 2.1;
 /** Pixels by which a straight side ends before its rounded or blurred corner. */
 const CORNER_RADIUS = 2;
 const MIN_CLOSING_HALF_LENGTH = 13;
+
+/** A closing line whose ends are both this near, in pixels, to a visible line takes its more exact fit. */
+const MAX_SNAP_OFFSET = 1.5;
 
 const getCornerPoint = (line, sign) => getPointAt(line, sign * (line.halfLength + CORNER_RADIUS));
 
@@ -40,6 +41,17 @@ function findClosingLines(line, otherLine) {
     .filter((closingLine) => isCardSide(closingLine, line, otherLine));
 }
 
+function snapToVisibleLine(closingLine, lines) {
+  const [startX, startY] = getPointAt(closingLine, -closingLine.halfLength);
+  const [endX, endY] = getPointAt(closingLine, closingLine.halfLength);
+  const visibleLine = lines.find(
+    (line) =>
+      Math.abs(getOffset(line, startX, startY)) <= MAX_SNAP_OFFSET &&
+      Math.abs(getOffset(line, endX, endY)) <= MAX_SNAP_OFFSET,
+  );
+  return visibleLine ?? closingLine;
+}
+
 function getBorderLines({ width, height }) {
   const corners = getBoxCorners({ x: -0.5, y: -0.5, width, height });
   return corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]));
@@ -51,12 +63,12 @@ function getBorderLines({ width, height }) {
  */
 export function findImpliedLines(lines, frameSize) {
   const closingLines = lines
-    .slice(0, PAIRED_LINE_COUNT)
     .flatMap((line, index) =>
       lines.slice(0, index).flatMap((otherLine) => findClosingLines(otherLine, line)),
     )
-    .slice(0, MAX_CLOSING_LINE_COUNT);
-  return [...closingLines, ...getBorderLines(frameSize)].map((line) => ({
+    .slice(0, MAX_CLOSING_LINE_COUNT)
+    .map((closingLine) => snapToVisibleLine(closingLine, lines));
+  return [...new Set(closingLines), ...getBorderLines(frameSize)].map((line) => ({
     ...line,
     isImplied: true,
   }));

@@ -7,7 +7,7 @@ const MIN_ADJACENT_SINE = Math.sin((48 * Math.PI) / 180);
 /** In pixels. */
 const MIN_SIDE_LENGTH = 26;
 const MIN_SIDE_SUPPORT = 0.3;
-const MAX_QUADRILATERAL_COUNT = 100;
+const MAX_QUADRILATERAL_COUNT = 60;
 
 const canBeOpposite = (line, otherLine) => Math.abs(getSine(line, otherLine)) <= MAX_OPPOSITE_SINE;
 

@@ -3,7 +3,7 @@ import { BYTES_PER_PIXEL, CHANNEL_COUNT, getMinAlignment } from './edgeMap';
 const MIN_SEGMENT_ALIGNMENT = getMinAlignment(18);
 const MIN_SEGMENT_PIXEL_COUNT = 3;
 /** Contrast compares the colors this many pixels to either side of a segment. */
-const CONTRAST_DISTANCE = 3;
+const CONTRAST_DISTANCE = 5;
 const CONTRAST_SAMPLE_SPACING = 3;
 /** Detail is the strong edges that form no straight run: text, mostly. */
 const MAX_DETAIL_PIXEL_COUNT = 2;

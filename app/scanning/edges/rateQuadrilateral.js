@@ -13,7 +13,7 @@ const OVERSHOOT_END = 9;
 
 const ASPECT_RATIO_PENALTY = 5;
 const SKEW_PENALTY = 8;
-const OVERSHOOT_PENALTY = 0.15;
+const OVERSHOOT_PENALTY = 0.25;
 const CONTINUATION_PENALTY = 1;
 
 /** Undoes the perspective, and rates how far the result is from a rectangle of a card's format. */

@@ -1,0 +1,35 @@
+import { createLine, getOffset, getPixelPoint } from './lineGeometry';
+
+const MAX_DETAIL_POINT_COUNT = 200;
+/** Points within this many pixels of an outline are on neither side of it. */
+const OUTLINE_MARGIN = 2.5;
+
+/** Returns an even sample of the pixels of fine detail, which stand for the text in the photo. */
+export function sampleDetailPoints(detailIndices, width) {
+  const spacing = Math.ceil(detailIndices.length / MAX_DETAIL_POINT_COUNT);
+  return detailIndices
+    .filter((_, index) => index % spacing === 0)
+    .map((index) => getPixelPoint(index, width));
+}
+
+/** Counts the `points` that are clearly inside and clearly outside the clockwise `corners`. */
+export function countPoints(corners, points) {
+  const [top, right, bottom, left] = corners.map((corner, index) =>
+    createLine(corner, corners[(index + 1) % 4]),
+  );
+  let insideCount = 0;
+  let outsideCount = 0;
+  for (let index = 0; index < points.length; index += 1) {
+    const x = points[index][0];
+    const y = points[index][1];
+    const depth = Math.min(
+      getOffset(top, x, y),
+      getOffset(right, x, y),
+      getOffset(bottom, x, y),
+      getOffset(left, x, y),
+    );
+    if (depth > OUTLINE_MARGIN) insideCount += 1;
+    else if (depth < -OUTLINE_MARGIN) outsideCount += 1;
+  }
+  return { insideCount, outsideCount };
+}

@@ -1,0 +1,68 @@
+import { getBoxCorners, getDistance, getFullFrameCorners } from '../geometry';
+import { countPoints } from './detailPoints';
+
+const MIN_DETAIL_COUNT = 4;
+/** As a fraction of the frame's diagonal. */
+const MAX_FULL_FRAME_DISTANCE = 0.035;
+
+/** With at most this fraction of the detail outside it, even a wrong outline loses no text. */
+const MAX_PLAIN_OUTSIDE_FRACTION = 0.015;
+const MIN_QUALITY_ON_PLAIN_BACKGROUND = -3.5;
+const MIN_QUALITY_ON_BUSY_BACKGROUND = -2.5;
+
+/** A frame at least this elongated is not a 4:3 photo, and may be a card itself. */
+const MIN_CROPPED_ASPECT_RATIO = 1.38;
+/** Phones take elongated photos in portrait, so a landscape frame is the more suspect. */
+const CROPPED_FRAME_LIMITS = {
+  landscape: { maxPanelSine: 0.035, minCardQuality: -2 },
+  portrait: { maxPanelSine: 0.008, minCardQuality: -Infinity },
+};
+
+/** The periphery is this fraction of the frame's width or height at each border. */
+const PERIPHERY_FRACTION = 0.1;
+const MAX_PERIPHERAL_SHARE = 0.03;
+const MIN_STRAY_TEXT_FRACTION = 0.08;
+
+function isFullFrame({ corners }, frameSize) {
+  const tolerance = MAX_FULL_FRAME_DISTANCE * Math.hypot(frameSize.width, frameSize.height);
+  return getFullFrameCorners(frameSize).every((frameCorner) =>
+    corners.some((corner) => getDistance(corner, frameCorner) <= tolerance),
+  );
+}
+
+/** A panel of a cropped card is parallel to the frame; a photographed card rarely is. */
+function isPartOfCroppedCard({ lines, quality }, { width, height }) {
+  if (Math.max(width / height, height / width) < MIN_CROPPED_ASPECT_RATIO) return false;
+  const { maxPanelSine, minCardQuality } =
+    CROPPED_FRAME_LIMITS[width > height ? 'landscape' : 'portrait'];
+  const getAxisSine = (line) => Math.min(Math.abs(line.directionX), Math.abs(line.directionY));
+  return quality < minCardQuality || lines.every((line) => getAxisSine(line) <= maxPanelSine);
+}
+
+/** A busy background reaches the frame's periphery. Detail that does not is the card's own text. */
+function hasStrayText({ outsideCount }, detailPoints, { width, height }) {
+  const interior = getBoxCorners({
+    x: PERIPHERY_FRACTION * width,
+    y: PERIPHERY_FRACTION * height,
+    width: (1 - 2 * PERIPHERY_FRACTION) * width,
+    height: (1 - 2 * PERIPHERY_FRACTION) * height,
+  });
+  return (
+    outsideCount >= MIN_STRAY_TEXT_FRACTION * detailPoints.length &&
+    countPoints(interior, detailPoints).outsideCount <= MAX_PERIPHERAL_SHARE * outsideCount
+  );
+}
+
+/** Returns true if cropping to `candidate` removes a background and is unlikely to remove text. */
+export function isSafeCrop(candidate, detailPoints, frameSize) {
+  const { quality, insideCount, outsideCount } = candidate;
+  if (insideCount < MIN_DETAIL_COUNT || isFullFrame(candidate, frameSize)) return false;
+  if (outsideCount <= MAX_PLAIN_OUTSIDE_FRACTION * detailPoints.length) {
+    return quality >= MIN_QUALITY_ON_PLAIN_BACKGROUND;
+  }
+  return (
+    quality >= MIN_QUALITY_ON_BUSY_BACKGROUND &&
+    !isPartOfCroppedCard(candidate, frameSize) &&
+    !hasStrayText(candidate, detailPoints, frameSize)
+  );
+}
