@@ -1,33 +1,46 @@
 import { formatShortDate } from '../utils/dates';
-import { foldText, joinNonEmpty } from '../utils/text';
-import { getPhoneUrl } from './links';
+import { foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
+import { containsNumber, getExtension } from './phoneNumbers';
 import { getSocialLabel } from './socials';
 
-const TEXT_FIELD_LABELS = {
-  fullName: 'Name',
-  jobTitle: 'Job title',
-  company: 'Company',
-  website: 'Website',
-  address: 'Address',
-};
-
 const getTextKey = (text) => foldText(text).replace(/[\s.,]+/g, '');
-const getPhoneKey = (phone) => getPhoneUrl(phone) ?? phone;
+const getWebsiteKey = (website) => getTextKey(website.replace(/^(https?:\/\/)?(www\.)?|\/$/gi, ''));
 const getSocialKey = ({ network, handle }) => `${network}/${handle}`.toLowerCase();
 
-function findAddedItems(existingItems, newItems, getKey) {
-  const existingKeys = new Set(existingItems.map(getKey));
-  return newItems.filter((item) => !existingKeys.has(getKey(item)));
+// Each predicate tells whether an existing value already holds everything in a new one.
+const compareBy = (getKey) => (existing, value) => getKey(existing) === getKey(value);
+const coversText = compareBy(getTextKey);
+const coversPhone = (existing, phone) =>
+  existing === phone ||
+  (containsNumber(existing, phone) && ['', getExtension(existing)].includes(getExtension(phone)));
+
+/** "Dana Reyes" covers "D. Reyes" and "Dana". */
+function coversName(existing, name) {
+  const existingWords = splitFoldedWords(existing);
+  return splitFoldedWords(name).every((word) =>
+    existingWords.some((other) => other === word || other[0] === word),
+  );
 }
+
+const TEXT_FIELDS = [
+  ['fullName', 'Name', coversName],
+  ['jobTitle', 'Job title', coversText],
+  ['company', 'Company', coversText],
+  ['website', 'Website', compareBy(getWebsiteKey)],
+  ['address', 'Address', coversText],
+];
+
+const findAddedItems = (existingItems, newItems, covers = Object.is) =>
+  newItems.filter((item) => !existingItems.some((existing) => covers(existing, item)));
 
 const formatMeeting = ({ metAt, metOn }) =>
   joinNonEmpty([metAt, metOn && formatShortDate(metOn)], ', ');
 
 /** Each part of the plan is { changes, differences, noteLines }, all optional. */
 function planTextFields(contact, values) {
-  return Object.entries(TEXT_FIELD_LABELS).map(([name, label]) => {
+  return TEXT_FIELDS.map(([name, label, covers]) => {
     const [before, after] = [contact[name], values[name]];
-    if (!after || getTextKey(before) === getTextKey(after)) return {};
+    if (!after || covers(before, after)) return {};
     return {
       changes: { [name]: after },
       differences: [{ label, before, after }],
@@ -38,18 +51,18 @@ function planTextFields(contact, values) {
 
 function planLists(contact, values, tags) {
   const lists = [
-    ['phones', 'Phone', getPhoneKey, String],
-    ['emails', 'Email', foldText, String],
+    ['phones', 'Phone', coversPhone, String],
+    ['emails', 'Email', compareBy(foldText), String],
     [
       'socials',
       'Social link',
-      getSocialKey,
+      compareBy(getSocialKey),
       (social) => `${getSocialLabel(social.network)}: ${social.handle}`,
     ],
-    ['tagIds', 'Tag', String, (id) => tags.find((tag) => tag.id === id)?.name],
+    ['tagIds', 'Tag', Object.is, (id) => tags.find((tag) => tag.id === id)?.name],
   ];
-  return lists.map(([name, label, getKey, formatItem]) => {
-    const addedItems = findAddedItems(contact[name], values[name], getKey);
+  return lists.map(([name, label, covers, formatItem]) => {
+    const addedItems = findAddedItems(contact[name], values[name], covers);
     return {
       changes: { [name]: [...contact[name], ...addedItems] },
       differences: addedItems.map((item) => ({ label, after: formatItem(item) })),
@@ -61,6 +74,7 @@ function planLists(contact, values, tags) {
 function planMeeting(contact, values) {
   const [before, after] = [formatMeeting(contact), formatMeeting(values)];
   if (!after || before === after || (!values.metAt && values.metOn === contact.metOn)) return {};
+  if (values.metAt === contact.metAt && !values.metOn) return {};
   if (!values.metAt && contact.metAt) {
     return { differences: [{ label: 'Met again', after }], noteLines: [`Met again: ${after}`] };
   }
@@ -77,6 +91,7 @@ function planFollowUp(contact, { followUpOn }) {
   return {
     changes: { followUpOn },
     differences: [{ label: 'Follow-up', before, after: formatShortDate(followUpOn) }],
+    noteLines: before ? [`Earlier follow-up: ${before}`] : [],
   };
 }
 
@@ -84,7 +99,6 @@ function planNotes(contact, values) {
   const noteLines = findAddedItems(
     contact.notes.split('\n'),
     values.notes.split('\n').filter(Boolean),
-    String,
   );
   return noteLines.length > 0
     ? { noteLines, differences: [{ label: 'Note', after: noteLines.join('\n') }] }
@@ -103,7 +117,10 @@ export function planContactUpdate(contact, values, tags) {
     planMeeting(contact, values),
     planFollowUp(contact, values),
   ];
-  const noteLines = parts.flatMap((part) => part.noteLines ?? []);
+  const noteLines = findAddedItems(
+    contact.notes.split('\n'),
+    parts.flatMap((part) => part.noteLines ?? []),
+  );
   return {
     changes: Object.assign({}, ...parts.map((part) => part.changes), {
       notes: joinNonEmpty([contact.notes, ...noteLines], '\n'),

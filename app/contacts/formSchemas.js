@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getPhoneUrl, isEmail, parseWebsite } from './links';
+import { normalizeDigits } from './phoneNumbers';
 import { getSocialNetwork, parseSocialUrl } from './socials';
 
 // Zero-width and direction marks, which come along when text is copied from other apps.
@@ -10,6 +11,7 @@ const cleanText = (text) => text.replace(INVISIBLE_PATTERN, '').trim();
 function normalizeEmail(text) {
   const address = /<([^<>]+)>/.exec(text)?.[1] ?? text;
   return cleanText(address)
+    .normalize('NFKC')
     .replace(/^mailto:\s*([^?]*).*$/i, '$1')
     .replace(/[.,;]$/, '')
     .toLowerCase();
@@ -44,7 +46,7 @@ export const websiteSchema = createOptionalSchema(
   'Enter a web address, like example.com',
 );
 const phoneSchema = createOptionalSchema(
-  (text) => cleanText(text).replace(/^tel:\s*/i, ''),
+  (text) => normalizeDigits(cleanText(text)).replace(/^tel:\s*/i, ''),
   getPhoneUrl,
   'Enter a phone number, like +44 20 7946 0000',
 );

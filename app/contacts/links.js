@@ -1,4 +1,4 @@
-import { extractDigits } from '../utils/text';
+import { getDialDigits, getExtension } from './phoneNumbers';
 
 // Every URL that the app opens is built here, so user text never chooses the scheme.
 
@@ -9,9 +9,7 @@ const WEBSITE_PATTERN = new RegExp(
 );
 const EMAIL_ATOM = String.raw`[\p{L}\p{M}\p{N}!#$%&'*+/=?^_{|}~-]+`;
 const EMAIL_PATTERN = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST}$`, 'iu');
-const EXTENSION_PATTERN = /(?:ext\.?|extension|x|,|#)\s*(\d+)\s*$/i;
 const MIN_DIAL_DIGIT_COUNT = 3;
-const MIN_WHOLE_NUMBER_DIGIT_COUNT = 8;
 
 /** Returns { scheme, host, path } of a web address, or null. `scheme` and `path` may be empty. */
 export function parseWebsite(text) {
@@ -35,20 +33,10 @@ export function getEmailUrl(text) {
   return isEmail(email) ? `mailto:${email.split('@').map(encodeURIComponent).join('@')}` : null;
 }
 
-/** Returns the digits that reach `phone`, without its extension and the "(0)" trunk prefix. */
-export function getDialDigits(phone) {
-  const number = phone.replace(EXTENSION_PATTERN, '').replace(/(\d\s*)\(0\)/, '$1');
-  // After a whole number, a slash starts an alternative; earlier, it only ends the area code.
-  const digitsBeforeSlash = extractDigits(number.split('/')[0]);
-  return digitsBeforeSlash.length >= MIN_WHOLE_NUMBER_DIGIT_COUNT
-    ? digitsBeforeSlash
-    : extractDigits(number);
-}
-
 export function getPhoneUrl(phone) {
   const digits = getDialDigits(phone);
   if (digits.length < MIN_DIAL_DIGIT_COUNT) return null;
   const prefix = /^\D*\+/.test(phone) ? '+' : '';
-  const extension = EXTENSION_PATTERN.exec(phone)?.[1];
+  const extension = getExtension(phone);
   return `tel:${prefix}${digits}${extension ? `,${extension}` : ''}`;
 }

@@ -1,9 +1,11 @@
 import { extractDigits, foldText } from '../utils/text';
 import { isFollowUpDue } from './followUps';
-import { getDialDigits } from './links';
+import { getDialDigits } from './phoneNumbers';
 
 const PHONE_QUERY_PATTERN = /^[\d\s+().\-/]+$/;
 const MIN_PHONE_QUERY_DIGIT_COUNT = 3;
+// The end of a whole number is the same with and without its country code.
+const MAX_PHONE_QUERY_DIGIT_COUNT = 9;
 
 // An edit replaces the contact object, so a cached text is never stale.
 const searchTexts = new WeakMap();
@@ -28,7 +30,9 @@ export function indexContacts(contacts) {
 function getPhoneQueryDigits(query) {
   if (!PHONE_QUERY_PATTERN.test(query)) return null;
   const digits = extractDigits(query.replace('(0)', '')).replace(/^0+/, '');
-  return digits.length >= MIN_PHONE_QUERY_DIGIT_COUNT ? digits : null;
+  return digits.length >= MIN_PHONE_QUERY_DIGIT_COUNT
+    ? digits.slice(-MAX_PHONE_QUERY_DIGIT_COUNT)
+    : null;
 }
 
 function searchContacts(contacts, query) {

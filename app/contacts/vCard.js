@@ -78,15 +78,17 @@ function foldLine(line) {
   return [...parts, line.slice(startIndex)].join(`${LINE_END} `);
 }
 
-/**
- * Returns the vCard 3.0 of a contact or profile, without notes, tags or meeting details.
- * It ends with CRLF, so several vCards concatenate into one file.
- */
+/** Returns the vCard 3.0 of a contact or profile, without notes, tags or meeting details. */
 export function buildVCard(person) {
   return buildLines(person).map(foldLine).join(LINE_END) + LINE_END;
 }
 
-/** Returns the same vCard without line folding, which would add bytes to a QR code. */
+/** Returns the text of a .vcf file that holds all of `people`. */
+export function buildVCardFile(people) {
+  return people.map(buildVCard).join('');
+}
+
+/** Returns the vCard without line folding, which would add bytes to a QR code. */
 export function buildUnfoldedVCard(person) {
   return buildLines(person).join(LINE_END) + LINE_END;
 }

@@ -15,6 +15,11 @@ export function foldText(text) {
     .replace(/[‘’]/g, "'");
 }
 
+/** Returns the words of `text` after `foldText`, without punctuation. */
+export function splitFoldedWords(text) {
+  return foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
 /** Returns the first letter of the first and last word of `name`, in uppercase. */
 export function getInitials(name) {
   const letters = name

@@ -1,5 +1,5 @@
 import { buildCsv, CSV_MIME_TYPE } from '../../contacts/csv';
-import { buildVCard, VCARD_MIME_TYPE } from '../../contacts/vCard';
+import { buildVCardFile, VCARD_MIME_TYPE } from '../../contacts/vCard';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTextFileSharing } from '../../hooks/useTextFileSharing';
@@ -15,7 +15,7 @@ const FORMATS = [
     description: 'For address books. Your notes stay private.',
     icon: 'card-account-details-outline',
     mimeType: VCARD_MIME_TYPE,
-    buildText: (contacts) => contacts.map(buildVCard).join(''),
+    buildText: buildVCardFile,
   },
   {
     value: 'csv',

@@ -64,3 +64,30 @@ test('lists what changes', () => {
     { label: 'Tag', after: 'Speaker' },
   ]);
 });
+
+test.each([
+  ['the national form of a phone', { phones: ['+44 20 7946 0000'] }, { phones: ['020 7946 0000'] }],
+  ['a shortened name', { fullName: 'Dana Reyes' }, { fullName: 'D. Reyes' }],
+  ['a website with a scheme', { website: 'example.com' }, { website: 'https://www.example.com/' }],
+  ['the same event without a date', { metAt: 'Expo', metOn: '2025-05-02' }, { metAt: 'Expo' }],
+])('%s changes nothing', (_, existingValues, newValues) => {
+  expect(planUpdate(existingValues, newValues).differences).toEqual([]);
+});
+
+test('keeps a new extension of a known number', () => {
+  const { changes } = planUpdate({ phones: ['212 555 0147'] }, { phones: ['212 555 0147 x12'] });
+
+  expect(changes.phones).toHaveLength(2);
+});
+
+test('moves a replaced follow-up date to the notes', () => {
+  const { changes } = planUpdate({ followUpOn: '2026-10-13' }, { followUpOn: '2026-11-02' });
+
+  expect(changes.notes).toBe('Earlier follow-up: 13 Oct 2026');
+});
+
+test('a second scan on one day does not repeat the note of the meeting', () => {
+  const notes = 'Met again: 13 Oct 2026';
+
+  expect(planUpdate({ metAt: 'Expo', notes }, { metOn: '2026-10-13' }).changes.notes).toBe(notes);
+});

@@ -28,6 +28,26 @@ test.each([
     { fullName: 'José García', ...OFFICE },
     { fullName: 'Dr. Jose GARCIA', company: 'Northwind' },
   ],
+  [
+    'a new family name with the same mailbox',
+    { emails: ['dana@example.com'] },
+    { fullName: 'Dana Okafor', emails: ['dana@example.com'] },
+  ],
+  [
+    'a nickname with a mailbox made of the name',
+    { fullName: 'Robert King', emails: ['rking@example.com'] },
+    { fullName: 'Bob King', emails: ['rking@example.com'] },
+  ],
+  [
+    'a misread name with the same email',
+    { emails: ['user@example.com'] },
+    { fullName: 'Dana Reyos', emails: ['user@example.com'] },
+  ],
+  [
+    'an unread name with the same email',
+    { emails: ['user@example.com'] },
+    { fullName: '', company: 'Northwind', emails: ['user@example.com'] },
+  ],
   ['a shop card scanned twice', { fullName: '', ...OFFICE }, { fullName: '', ...OFFICE }],
 ])('finds %s', (_, existingValues, newValues) => {
   const contact = buildContact(existingValues);
@@ -40,6 +60,31 @@ test.each([
     'colleagues who share a switchboard and a mailbox',
     OFFICE,
     { fullName: 'Tomas Achebe', ...OFFICE },
+  ],
+  [
+    'colleagues who share a mailbox of any name',
+    { emails: ['lettings@example.com'] },
+    { fullName: 'Tomas Achebe', emails: ['lettings@example.com'] },
+  ],
+  [
+    'relatives who share the family mailbox',
+    { emails: ['reyes@example.com'] },
+    { fullName: 'Tomas Reyes', emails: ['reyes@example.com'] },
+  ],
+  [
+    'a father and his son',
+    { fullName: 'John King Sr.', ...OFFICE },
+    { fullName: 'John King Jr.', ...OFFICE },
+  ],
+  [
+    'colleagues with different middle names',
+    { fullName: 'Maria Jose Garcia', ...OFFICE },
+    { fullName: 'Maria Luisa Garcia', ...OFFICE },
+  ],
+  [
+    'namesakes whose phones differ in the area code',
+    { phones: ['212 555 0147'] },
+    { phones: ['312 555 0147'] },
   ],
   ['relatives in one company', OFFICE, { fullName: 'Daniel Reyes', ...OFFICE }],
   ['namesakes with nothing else in common', { company: 'Northwind' }, { company: 'Kestrel' }],

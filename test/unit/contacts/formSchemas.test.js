@@ -7,6 +7,7 @@ const getErrorPaths = (values) => parseForm(values).error.issues.map(({ path }) 
 test.each([
   ' dana@example.com ',
   'Dana@Example.COM',
+  'dana＠example.com',
   'mailto:dana@example.com',
   'MAILTO:dana@example.com?subject=Hi',
   'Dana Reyes <dana@example.com>',
@@ -53,6 +54,13 @@ test('trims and collapses the spaces in a name', () => {
 test('drops empty and repeated rows', () => {
   expect(parseForm({ phones: ['555 0147', ' ', '555 0147'] }).data.phones).toEqual(['555 0147']);
 });
+
+test.each(['＋４４ ２０ ７９４６', '+٤٤ ٢٠ ٧٩٤٦', 'tel:+44 20 7946'])(
+  'accepts the phone %j',
+  (phone) => {
+    expect(parseForm({ phones: [phone] }).data.phones).toEqual(['+44 20 7946']);
+  },
+);
 
 test('a company alone is enough', () => {
   expect(parseForm({ fullName: '', company: 'Northwind' }).success).toBe(true);

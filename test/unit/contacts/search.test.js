@@ -12,6 +12,7 @@ test.each([
   ['email', { emails: ['ines@kestrel.example'] }, '@kestrel'],
   ['phone digits across separators', { phones: ['+44 20 7946-0000'] }, '79460000'],
   ['a national number', { phones: ['+44 (0)20 7946 0000'] }, '020 7946'],
+  ['an international number', { phones: ['020 7946 0000'] }, '+44 20 7946 0000'],
   ['any case', { fullName: 'Ines Okafor' }, 'OKAFOR'],
   ['a name without its accents', { fullName: 'Jan Müller' }, 'muller'],
   ['a letter that has no decomposition', { fullName: 'Łukasz Søren' }, 'lukasz soren'],

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { buildUnfoldedVCard, buildVCard } from '../../../app/contacts/vCard';
+import { buildUnfoldedVCard, buildVCard, buildVCardFile } from '../../../app/contacts/vCard';
 import { buildContact } from '../../fixtures/factories';
-import { parseVCard } from '../../support/parseVCard';
+import { parseVCard, parseVCardFile } from '../../support/parseVCard';
 
 const EMPTY_FIELDS = {
   jobTitle: '',
@@ -114,6 +114,26 @@ describe('with arbitrary text', () => {
         });
       }),
       PROPERTY_OPTIONS,
+    );
+  });
+
+  test('a file of many contacts reads back unchanged and in order', () => {
+    const phone = fc.stringMatching(/^\+?\d[\d ().,;x-]{4,20}\d$/);
+    const contact = fc
+      .tuple(createPerson(printableText), fc.array(phone, { minLength: 1, maxLength: 3 }))
+      .map(([person, phones]) => ({ ...person, phones }));
+    fc.assert(
+      fc.property(fc.array(contact, { minLength: 2, maxLength: 12 }), (contacts) => {
+        expect(parseVCardFile(buildVCardFile(contacts))).toMatchObject(
+          contacts.map(({ fullName, company, phones, emails }) => ({
+            fn: [fullName],
+            org: [company],
+            tel: phones,
+            email: emails,
+          })),
+        );
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 30 },
     );
   });
 
