@@ -2,7 +2,7 @@ import { getCrossingPosition, getSine } from './lineGeometry';
 import { getSupport } from './lineSupport';
 
 /** Perspective makes opposite sides converge, and adjacent sides depart from a right angle. */
-const MAX_OPPOSITE_SINE = Math.sin((38 * Math.PI) / 180);
+const MAX_OPPOSITE_SINE = Math.sin((44 * Math.PI) / 180);
 const MIN_ADJACENT_SINE = Math.sin((48 * Math.PI) / 180);
 /** In pixels. */
 const MIN_SIDE_LENGTH = 26;
@@ -35,7 +35,9 @@ function createSide({ lines, crossings }, index, fromIndex, toIndex) {
 /** Only lines after `first` are tried, so that each quadrilateral is found once. */
 function findConnectingSides(graph, first, second) {
   const sides = [];
-  for (let index = first + 1; index < graph.lines.length; index += 1) {
+  const firstCrossings = graph.crossings[first];
+  for (let index = first + 1; index < firstCrossings.length; index += 1) {
+    if (firstCrossings[index] === null) continue;
     const side = createSide(graph, index, first, second);
     if (side) sides.push(side);
   }

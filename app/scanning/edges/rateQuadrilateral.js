@@ -12,6 +12,8 @@ const OVERSHOOT_START = 1;
 const OVERSHOOT_END = 9;
 
 const ASPECT_RATIO_PENALTY = 5;
+/** Square cards exist, but are rarer than square panels and photos. */
+const SQUARE_FORMAT_PENALTY = 1.2;
 const SKEW_PENALTY = 8;
 const OVERSHOOT_PENALTY = 0.25;
 const CONTINUATION_PENALTY = 1;
@@ -29,7 +31,11 @@ function getShapePenalty(corners, { width, height }) {
   const skew = Math.abs(dotProduct) / (xLength * yLength);
   const aspectRatio = Math.max(xLength / yLength, yLength / xLength);
   const aspectError = Math.max(1, MIN_ASPECT_RATIO / aspectRatio, aspectRatio / MAX_ASPECT_RATIO);
-  return ASPECT_RATIO_PENALTY * Math.log(aspectError) + SKEW_PENALTY * skew;
+  const formatPenalty = Math.min(
+    ASPECT_RATIO_PENALTY * Math.log(aspectError),
+    ASPECT_RATIO_PENALTY * Math.log(aspectRatio) + SQUARE_FORMAT_PENALTY,
+  );
+  return formatPenalty + SKEW_PENALTY * skew;
 }
 
 /** Support of `line` past the corner at `position`, away from the corner at `otherPosition`. */
