@@ -21,9 +21,14 @@ const collapseSteps = (codePoints, probabilities) => {
   return characters;
 };
 
-const getMeanProbability = (characters) =>
-  characters.reduce((sum, { probability }) => sum + probability, 0) /
-  Math.max(1, characters.length);
+const measureConfidence = (characters) => {
+  if (characters.length === 0) return { confidence: 0, minConfidence: 0 };
+  const probabilities = characters.map(({ probability }) => probability);
+  return {
+    confidence: probabilities.reduce((sum, probability) => sum + probability) / characters.length,
+    minConfidence: Math.min(...probabilities),
+  };
+};
 
 const splitAtSpaces = (characters) => {
   const groups = [[]];
@@ -36,7 +41,7 @@ const splitAtSpaces = (characters) => {
 
 const createWord = (characters) => ({
   text: characters.map(({ text }) => text).join(''),
-  confidence: getMeanProbability(characters),
+  ...measureConfidence(characters),
   startStep: characters[0].stepIndex,
   endStep: characters[characters.length - 1].stepIndex,
 });
@@ -46,16 +51,16 @@ const decodeLine = (codePoints, probabilities) => {
   const words = groups.map(createWord);
   return {
     text: words.map(({ text }) => text).join(' '),
-    confidence: getMeanProbability(groups.flat()),
+    ...measureConfidence(groups.flat()),
     words,
   };
 };
 
 /**
  * Converts the recognition model's outputs, both [lineCount, stepCount], to one
- * `{ text, confidence, words }` per line. `confidence` is the mean probability of the characters
- * other than spaces, and 0 for an empty line. A word is `{ text, confidence, startStep, endStep }`,
- * with the time steps of its first and last character.
+ * `{ text, confidence, minConfidence, words }` per line. The confidences are the mean and the lowest
+ * probability of the characters other than spaces, and 0 for an empty line. A word has the same
+ * `text` and confidences, and the `startStep` and `endStep` of its first and last character.
  */
 export const decodeLines = ({ codePoints, probabilities }) => {
   const [lineCount, stepCount] = codePoints.dims;

@@ -33,7 +33,7 @@ test('decodes each row of a batch separately', () => {
 });
 
 test('gives a row of blanks no text and a confidence of 0', () => {
-  expect(decodeRow('___')).toEqual({ text: '', confidence: 0, words: [] });
+  expect(decodeRow('___')).toEqual({ text: '', confidence: 0, minConfidence: 0, words: [] });
 });
 
 test('excludes blanks and spaces from the confidence', () => {
@@ -42,6 +42,11 @@ test('excludes blanks and spaces from the confidence', () => {
 
 test('takes the probability of a character from its best step', () => {
   expect(decodeRow('aaa', [0.25, 0.75, 0.5]).confidence).toBe(0.75);
+});
+
+test('reports the least probable character of each word', () => {
+  const { words } = decodeRow('ab cd', [1, 0.5, 1, 0.25, 1]);
+  expect(words.map(({ minConfidence }) => minConfidence)).toEqual([0.5, 0.25]);
 });
 
 test('reports the first and last step of each word', () => {
