@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,7 +8,7 @@ import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import IconBadge from '../components/IconBadge';
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useServices } from '../hooks/useServices';
 import { durationsMs, shadows } from '../theme/tokens';
 
 /**
@@ -27,14 +27,20 @@ const DialogCard = ({
   onClose,
   children,
 }) => {
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
+  const titleRef = useRef(null);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useAndroidBack(onClose);
-  useAnnouncement(title);
   useEffect(() => {
     opacity.set(withTiming(1, { duration: durationsMs.dialog }));
   }, [opacity]);
+  // A transparent view cannot take the screen reader's focus, so this waits for the fade.
+  useEffect(() => {
+    const timer = setTimeout(() => screenReader.moveFocus(titleRef.current), durationsMs.dialog);
+    return () => clearTimeout(timer);
+  }, [screenReader, title]);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -69,6 +75,7 @@ const DialogCard = ({
                 </View>
               )}
               <AppText
+                ref={titleRef}
                 variant="dialogTitle"
                 role="heading"
                 numberOfLines={4}

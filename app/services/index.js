@@ -11,6 +11,7 @@ import { imageProcessor } from './imageProcessor';
 import { linking } from './linking';
 import { pdfViewer } from './pdfViewer';
 import { printer } from './printer';
+import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
 import { storage } from './storage';
@@ -30,6 +31,7 @@ export const createNativeServices = () => ({
   linking,
   pdfViewer,
   printer,
+  screenReader,
   sharing,
   splashScreen: createSplashScreen(),
   storage,

@@ -74,6 +74,7 @@ export const createPreviewServices = async ({
     haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalImpact: doNothing },
     datePicker: { Picker: DateInputDialog },
     device,
+    screenReader: { moveFocus: doNothing },
     splashScreen: { hide: doNothing },
   };
 };

@@ -36,6 +36,7 @@ export const createFakeServices = (overrides = {}) => {
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalImpact: jest.fn() },
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },
+    screenReader: { moveFocus: jest.fn() },
     splashScreen: { hide: jest.fn(async () => {}) },
     ...overrides,
   };

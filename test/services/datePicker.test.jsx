@@ -5,8 +5,10 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { ServicesContext } from '../../app/hooks/useServices';
 import OverlayProvider from '../../app/modals/OverlayProvider';
 import { datePicker } from '../../app/services/datePicker';
+import { screenReader } from '../../app/services/screenReader';
 
 const INITIAL_DATE = new Date(2026, 9, 13);
 const CHOSEN_DATE = new Date(2026, 9, 20);
@@ -17,13 +19,15 @@ const onCancel = jest.fn();
 
 const createPicker = () => (
   <SafeAreaInsetsContext value={INSETS}>
-    <OverlayProvider>
-      <datePicker.Picker
-        value={INITIAL_DATE}
-        onConfirm={(date) => onConfirm(date)}
-        onCancel={onCancel}
-      />
-    </OverlayProvider>
+    <ServicesContext value={{ screenReader }}>
+      <OverlayProvider>
+        <datePicker.Picker
+          value={INITIAL_DATE}
+          onConfirm={(date) => onConfirm(date)}
+          onCancel={onCancel}
+        />
+      </OverlayProvider>
+    </ServicesContext>
   </SafeAreaInsetsContext>
 );
 

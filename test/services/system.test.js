@@ -1,9 +1,10 @@
 import { expoModules } from './support/nativeModules';
 
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { haptics } from '../../app/services/haptics';
 import { linking } from '../../app/services/linking';
+import { screenReader } from '../../app/services/screenReader';
 import { sharing } from '../../app/services/sharing';
 import { createSplashScreen } from '../../app/services/splashScreen';
 
@@ -22,6 +23,12 @@ test.each([
 ])('haptics.%s calls %s', (methodName, nativeMethodName, expectedArguments) => {
   haptics[methodName]();
   expect(expoModules.ExpoHaptics[nativeMethodName]).toHaveBeenCalledWith(...expectedArguments);
+});
+
+test('screenReader.moveFocus sends a focus event to the view', () => {
+  const hostView = {};
+  screenReader.moveFocus(hostView);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(hostView, 'focus');
 });
 
 describe('splashScreen', () => {
