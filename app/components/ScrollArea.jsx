@@ -14,6 +14,7 @@ const ScrollArea = ({ isAboveBar = false, children, ...scrollViewProps }) => {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: isAboveBar ? 0 : insets.bottom }}

@@ -19,7 +19,9 @@ const SegmentedControl = ({ options, value, onChange }) => (
           onPress={() => onChange(option.value)}
           className="min-h-11 flex-1 rounded-button p-1"
         >
+          {/* Android recreates a collapsed view without its radius when it gains a background. */}
           <View
+            collapsable={false}
             className={clsx(
               'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-1',
               isSelected && 'bg-surface',

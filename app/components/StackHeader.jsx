@@ -14,7 +14,8 @@ const StackHeader = ({ title, leading = 'back', onLeave, actions, hasDivider, ch
   return (
     <HeaderBar hasDivider={hasDivider}>
       <View className="min-h-[52px] flex-row items-center gap-1">
-        <View className="min-w-[50px] shrink-0 grow basis-0">
+        {/* Yoga adds a minimum width to the flex basis, which would move the title off center. */}
+        <View className="grow basis-0">
           <IconButton
             {...LEADING_BUTTONS[leading]}
             color="ink"

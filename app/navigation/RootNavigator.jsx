@@ -14,6 +14,8 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.background, primary: colors.primary },
 };
 const DOCUMENT_TITLE = { enabled: false };
+// By default, iOS 26 goes back on a swipe that starts anywhere, such as on a crop handle.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const STACK_SCREENS = {
   ...CONTACT_ROUTES.stackScreens,
   ...MY_CARD_ROUTES.stackScreens,
@@ -24,7 +26,7 @@ const STACK_SCREENS = {
 /** One stack above the tabs, so that every pushed screen covers the tab bar. */
 const RootNavigator = () => (
   <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(STACK_SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { colors, textStyles } from '../../theme/tokens';
 import Icon from '../Icon';
 import FieldFrame from './FieldFrame';
@@ -14,6 +14,9 @@ const INPUT_STYLE = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
+
+// iOS draws the caret in this color and lightens it for a selection. Android uses it unchanged.
+const SELECTION_COLOR = Platform.select({ ios: colors.focus, default: colors.primaryPressed });
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const KEYBOARD_PROPS = {
@@ -70,7 +73,8 @@ const TextField = ({
           textAlignVertical={isMultiline ? 'top' : 'center'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.focus}
-          selectionColor={colors.primaryPressed}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.focus}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
