@@ -6,6 +6,11 @@ const JOURNAL_PREFIX = 'deckle/journal/';
 const COMMIT_KEY = 'deckle/commit';
 // No stored value is the JSON text `null`, so the journal uses it to record a removal.
 const TOMBSTONE = 'null';
+const NO_TRANSACTION = 'none';
+// iOS keeps a longer value in a file of its own, and all other values in the manifest.
+const MAX_INLINE_LENGTH = 1024;
+
+const isStoredInFile = (value) => value?.length > MAX_INLINE_LENGTH;
 
 function splitIntoBatches(items, batchSize) {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
@@ -14,7 +19,7 @@ function splitIntoBatches(items, batchSize) {
 }
 
 /**
- * Adds all-or-nothing writes to `storage`, which is atomic only for one key. An entry is
+ * Adds all-or-nothing writes to `storage`, which is at best atomic for one key. An entry is
  * [key, value], and a null value removes the key. Calls must not overlap.
  *
  * Several entries are first copied to a journal. Writing COMMIT_KEY commits them, and they are
@@ -70,10 +75,12 @@ export function createKeyValueStore(storage, createId) {
     }
   }
 
+  // On iOS, repeating a failed removal or long write succeeds without saving the manifest. Writing
+  // NO_TRANSACTION always saves it, so the journal stays until `entries` are on disk.
   const getApplySteps = (entries, journalKeys) => [
     entries,
-    [[COMMIT_KEY, null]],
-    journalKeys.map((key) => [key, null]),
+    [[COMMIT_KEY, NO_TRANSACTION]],
+    [COMMIT_KEY, ...journalKeys].map((key) => [key, null]),
   ];
 
   /** Writes `stagedEntries`, which no reader sees until `switchEntry` is written after them. */
@@ -90,9 +97,14 @@ export function createKeyValueStore(storage, createId) {
     }
   }
 
+  // iOS deletes a value's file before it saves the manifest with the shorter value or the removal.
+  const deletesFile = async ([key, value]) =>
+    !isStoredInFile(value) && isStoredInFile(await readValue(key));
+
   async function writeAtomically(entries) {
     if (entries.length === 0) return;
-    if (entries.length === 1) return writeBehindSwitch([], entries[0]);
+    await flushPendingSteps();
+    if (entries.length === 1 && !(await deletesFile(entries[0]))) return writeEntry(entries[0]);
     const transactionId = createId();
     const journalEntries = entries.map(([key, value]) => [
       `${JOURNAL_PREFIX}${transactionId}/${key}`,
