@@ -25,6 +25,11 @@ export function createScanDraft({ cardScanner, files }) {
         (scan) => scan.cardImage.uri,
       );
       latestReading = { key, promise };
+      // A failure may be temporary, so the next call reads again.
+      const forgetReading = () => {
+        if (latestReading?.promise === promise) latestReading = null;
+      };
+      promise.then((scan) => scan.recognitionError && forgetReading(), forgetReading);
     }
     return latestReading.promise;
   }

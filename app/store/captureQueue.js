@@ -36,9 +36,10 @@ export function startCaptureQueue({ store, cardScanner, files, onError }) {
     const draft = createScanDraft({ cardScanner, files });
     try {
       const update = await readCapture(draft, capture).catch(() => [{ status: 'failed' }]);
-      const { captures, updateCapture } = store.getState();
-      const isDiscarded = !captures.some(({ id }) => id === capture.id);
-      if (!isStopped && !isDiscarded) await updateCapture(capture.id, ...update);
+      if (!isStopped) await store.getState().updateCapture(capture.id, ...update);
+    } catch (error) {
+      const isDiscarded = error.code === 'notFound';
+      if (!isDiscarded) throw error;
     } finally {
       await draft.dispose();
     }

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeServices } from '../fakes';
 import { createPeopleScanning, encodePersonPhotos } from '../fakes/peopleScanning';
 import { buildContact, buildTag } from '../fixtures/factories';
 import { pressRole, readContacts } from '../support/contactActions';
+import { createDeferred } from '../support/createDeferred';
 import {
   fillField,
   pressButton,
@@ -105,15 +106,44 @@ test('one unreadable image does not stop the rest', async () => {
   expect(captures.map(({ status }) => status)).toEqual(['failed', 'recognized', 'recognized']);
 });
 
-test('saving all ready cards leaves a duplicate for review', async () => {
+test('a known contact is marked and left out of the ready cards', async () => {
   const contacts = [buildContact({ emails: ['anna.smith@northwind.com'] })];
   await importImages(encodePersonPhotos(2), { records: { contacts } });
 
+  await screen.findByRole('button', { name: 'Anna Smith, Already a contact' });
+  expect(screen.getByRole('button', { name: 'Save 1 ready card' })).toBeOnTheScreen();
+});
+
+test('a card scanned twice is saved once and its copy is left for review', async () => {
+  const [photo] = encodePersonPhotos(1);
+  await importImages([photo, photo]);
+
   await pressButton('Save 2 ready cards');
 
-  expect(
-    await screen.findByRole('button', { name: 'Anna Smith, Already a contact' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Saved 1 contact. 1 duplicate left to review')).toBeOnTheScreen();
+});
+
+test('a photo that cannot be stored is reported and leaves no temporary file', async () => {
+  const { files, imagePicker } = await startBatch();
+  jest.spyOn(files, 'copy').mockRejectedValue(new Error('No space left on device'));
+  imagePicker.queueImages(encodePersonPhotos(2));
+
+  await pressButton('From photos');
+
+  await screen.findByText(/^2 photos not added/);
+  await waitFor(() => expect(files.getFileUris(files.getCacheUri('temporary'))).toEqual([]));
+});
+
+test('Try again reads a photo after a temporary failure', async () => {
+  const scanning = createPeopleScanning();
+  const decodeImage = jest.spyOn(scanning.imageProcessor, 'decodeImage');
+  decodeImage.mockRejectedValueOnce(new Error('Out of memory'));
+  await importImages(encodePersonPhotos(2), scanning);
+  await pressButton('Card 1, Can’t open this photo');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Anna Smith');
 });
 
 test('a card with a doubtful field is not offered for saving at once', async () => {
@@ -161,6 +191,37 @@ describe('stepping through Review', () => {
 
     await screen.findByText('Card 1 of 2');
     expect((await readStoredState(services)).captures[0].corners[0]).toEqual([0, 0]);
+  });
+
+  test('cancelling a crop while it is read keeps the old corners', async () => {
+    const [{ corners }] = (await readStoredState(services)).captures;
+    const reading = createDeferred();
+    const { recognize } = services.textRecognizer;
+    jest
+      .spyOn(services.textRecognizer, 'recognize')
+      .mockImplementation((view) => reading.promise.then(() => recognize(view)));
+    await pressButton('Adjust crop');
+    await pressButton('Rotate');
+    await pressButton('Confirm');
+
+    await pressButton('Cancel');
+    await act(async () => reading.resolve());
+
+    const { files } = services;
+    await waitFor(() => expect(files.getFileUris(files.getCacheUri('temporary'))).toEqual([]));
+    expect((await readStoredState(services)).captures[0].corners).toEqual(corners);
+  });
+
+  test('saving an edited last card returns to the list without a question', async () => {
+    await pressButton('Discard');
+    await screen.findByText('Discard this card?');
+    await pressButton('Discard');
+    await screen.findByText('Card 2 of 2');
+    await fillField('Company', 'Kestrel');
+
+    await pressButton('Save and next');
+
+    expect(await screen.findByLabelText('Search contacts')).toBeOnTheScreen();
   });
 
   test('a double tap on Save and next does not save the next card', async () => {

@@ -52,6 +52,7 @@ async function startStore(services) {
     actions,
     faults: storage.faults,
     getState: store.getState,
+    subscribe: store.subscribe,
     restart: () => startStore(services),
     writeImage: (content) => writeInputFile(createJpegBytes(content)),
     readImage,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, useState } from 'react';
 import Button from '../../components/Button';
@@ -10,13 +11,23 @@ import StackHeader from '../../components/StackHeader';
 import Surface from '../../components/Surface';
 import { StoreContext, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinNonEmpty } from '../../utils/text';
 import BatchProgress from './batch/BatchProgress';
 import CaptureRow from './batch/CaptureRow';
 import { getReadyValues, saveReadyCaptures } from './batch/readyCaptures';
 import { useCaptureDiscard } from './batch/useCaptureDiscard';
+import { useDuplicateIds } from './batch/useDuplicateIds';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
+
+const describeSaving = ({ savedCount, duplicateCount }) =>
+  joinNonEmpty(
+    [
+      `Saved ${formatCount(savedCount, 'contact')}`,
+      duplicateCount > 0 && `${formatCount(duplicateCount, 'duplicate')} left to review`,
+    ],
+    '. ',
+  );
 
 /** Lists the captures that are not contacts yet. */
 const BatchScreen = ({ navigation }) => {
@@ -24,8 +35,8 @@ const BatchScreen = ({ navigation }) => {
   const captures = useAppStore((state) => state.captures);
   const { showSuccess } = useOverlays();
   const discardCaptures = useCaptureDiscard();
-  const [duplicateIds, setDuplicateIds] = useState([]);
   const [isSaving, setIsSaving] = useState(false);
+  const duplicateIds = useDuplicateIds(captures, useIsFocused() && !isSaving);
   const readyCaptures = captures.filter(
     (capture) => getReadyValues(capture) && !duplicateIds.includes(capture.id),
   );
@@ -40,15 +51,9 @@ const BatchScreen = ({ navigation }) => {
 
   const saveAll = async () => {
     setIsSaving(true);
-    const foundIds = await saveReadyCaptures(store, readyCaptures).finally(() =>
-      setIsSaving(false),
-    );
-    setDuplicateIds([...duplicateIds, ...foundIds]);
-    const duplicateText =
-      foundIds.length > 0 ? `. ${formatCount(foundIds.length, 'duplicate')} left to review` : '';
-    showSuccess(
-      `Saved ${formatCount(readyCaptures.length - foundIds.length, 'contact')}${duplicateText}`,
-    );
+    const captureIds = readyCaptures.map(({ id }) => id);
+    const counts = await saveReadyCaptures(store, captureIds).finally(() => setIsSaving(false));
+    showSuccess(describeSaving(counts));
     leaveIfDone();
   };
 
@@ -100,6 +105,7 @@ const BatchScreen = ({ navigation }) => {
             capture={item}
             number={index + 1}
             isDuplicate={duplicateIds.includes(item.id)}
+            isDisabled={isSaving}
             onOpen={openReview}
           />
         )}

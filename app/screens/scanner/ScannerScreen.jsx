@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SwitchRow from '../../components/SwitchRow';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useOverlays } from '../../hooks/useOverlays';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServices } from '../../hooks/useServices';
+import { useCaptureImport } from './batch/useCaptureImport';
 import BatchCounter from './camera/BatchCounter';
 import CameraUnavailable from './camera/CameraUnavailable';
 import EventPill from './camera/EventPill';
@@ -15,10 +15,10 @@ import { useScanEvent } from './useScanEvent';
 
 const ScannerScreen = ({ navigation }) => {
   const { files, imagePicker, textRecognizer } = useServices();
-  const { showError } = useOverlays();
-  const addCapture = useAppStore((state) => state.addCapture);
   const event = useScanEvent();
+  const importCaptures = useCaptureImport(event);
   const permission = useCameraPermission();
+  const isNarrow = useIsNarrow();
   const [isBatch, setIsBatch] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -27,15 +27,12 @@ const ScannerScreen = ({ navigation }) => {
     Promise.allSettled([textRecognizer.load()]);
   }, [textRecognizer]);
 
-  const queuePhoto = async (imageUri) => {
-    await addCapture({ imageUri, event });
-    await files.remove(imageUri);
-  };
-
-  const acceptPhotos = (uris) => {
-    if (isBatch) Promise.all(uris.map(queuePhoto)).catch(showError);
-    else if (uris.length > 0 && navigation.isFocused())
-      navigation.navigate('Scan', { sourceUri: uris[0] });
+  const acceptPhotos = async (uris) => {
+    if (uris.length === 0) return;
+    // The import is not awaited, so the shutter is free at once.
+    if (isBatch) importCaptures(uris);
+    else if (navigation.isFocused()) navigation.navigate('Scan', { sourceUri: uris[0] });
+    else await files.remove(uris[0]);
   };
 
   const pickPhotos = async () =>
@@ -45,7 +42,7 @@ const ScannerScreen = ({ navigation }) => {
   return (
     <Screen>
       <StackHeader
-        title="Scan a card"
+        title={isNarrow ? 'Scan' : 'Scan a card'}
         leading="close"
         actions={<SwitchRow label="Batch" isCompact isOn={isBatch} onChange={setIsBatch} />}
       />

@@ -1,7 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 
-/** Makes Android's back button call `onBack`, for a step that shares its route with others. */
+/**
+ * Makes Android's back button call `onBack`, for a step that shares its route with others. The iOS
+ * back swipe is off: it would leave every step at once, and it starts where the crop handles are.
+ */
 export function useStepBack(onBack) {
-  useAndroidBack(onBack, useIsFocused() && Boolean(onBack));
+  const navigation = useNavigation();
+  useAndroidBack(onBack, useIsFocused());
+
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+  }, [navigation]);
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
 import { createCaptureUpdate } from '../../../store/captureQueue';
@@ -9,6 +10,7 @@ const CaptureCrop = ({ capture, onClose }) => {
   const { files } = useServices();
   const updateCapture = useAppStore((state) => state.updateCapture);
   const draft = useScanDraft();
+  const isCancelledRef = useRef(false);
 
   const loadPhoto = async () => {
     const photo = await draft.preparePhoto(files.getDocumentUri(capture.photoUri));
@@ -16,7 +18,14 @@ const CaptureCrop = ({ capture, onClose }) => {
   };
 
   const saveCrop = async (photo) => {
-    await updateCapture(capture.id, ...createCaptureUpdate(photo, await draft.readCard(photo)));
+    const scan = await draft.readCard(photo);
+    if (isCancelledRef.current) return;
+    await updateCapture(capture.id, ...createCaptureUpdate(photo, scan));
+    onClose();
+  };
+
+  const cancelCrop = () => {
+    isCancelledRef.current = true;
     onClose();
   };
 
@@ -25,7 +34,7 @@ const CaptureCrop = ({ capture, onClose }) => {
       draft={draft}
       loadPhoto={loadPhoto}
       cancelLabel="Cancel"
-      onCancel={onClose}
+      onCancel={cancelCrop}
       onConfirm={saveCrop}
     />
   );

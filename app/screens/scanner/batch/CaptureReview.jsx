@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import EmptyState from '../../../components/EmptyState';
-import IconBadge from '../../../components/IconBadge';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useContactCreation } from '../../../hooks/useContactCreation';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
@@ -10,11 +9,13 @@ import NoTextFound from '../review/NoTextFound';
 import ReadingCard from '../review/ReadingCard';
 import ReviewStep from '../review/ReviewStep';
 import StepFooter from '../StepFooter';
+import UnreadablePhoto from '../UnreadablePhoto';
 import CaptureCrop from './CaptureCrop';
 import { useCaptureDiscard } from './useCaptureDiscard';
 
 const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
   const { files } = useServices();
+  const updateCapture = useAppStore((state) => state.updateCapture);
   const createContact = useContactCreation();
   const discardCaptures = useCaptureDiscard();
   const goBack = useGoBack();
@@ -55,10 +56,13 @@ const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
       {status === 'queued' && <ReadingCard source={source} />}
       {status === 'failed' && scan && <NoTextFound source={source} />}
       {status === 'failed' && !scan && (
-        <EmptyState
-          illustration={<IconBadge icon="image-broken-variant" tone="danger" shape="circle" />}
-          title="Can’t open this photo"
-          message="It may be damaged. Discard it and scan the card again."
+        <UnreadablePhoto
+          message="It may be damaged, or the phone may be short of space."
+          button={{
+            label: 'Try again',
+            icon: 'refresh',
+            onPress: () => updateCapture(capture.id, { status: 'queued' }),
+          }}
         />
       )}
       <StepFooter

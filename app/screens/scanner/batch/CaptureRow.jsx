@@ -26,7 +26,7 @@ function describeStatus(capture, isDuplicate) {
     : { text: 'Needs a check', icon: 'alert', color: 'warningText' };
 }
 
-const CaptureRow = ({ capture, number, isDuplicate, onOpen }) => {
+const CaptureRow = ({ capture, number, isDuplicate, isDisabled, onOpen }) => {
   const source = useStoredImageSource(capture.cardImageUri);
   const { text, icon, color } = describeStatus(capture, isDuplicate);
   const name = capture.scan?.fields.fullName || capture.scan?.fields.company || `Card ${number}`;
@@ -34,6 +34,7 @@ const CaptureRow = ({ capture, number, isDuplicate, onOpen }) => {
   return (
     <Touchable
       label={`${name}, ${text}`}
+      isDisabled={isDisabled}
       onPress={() => onOpen(capture.id)}
       className="mt-2 flex-row items-center gap-3 rounded-surface bg-surface py-3 pl-3.5 pr-2"
     >

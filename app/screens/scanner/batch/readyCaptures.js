@@ -3,6 +3,7 @@ import { contactFormSchema, toContactFormValues } from '../../../contacts/formSc
 
 // A changed capture is a new object, so a cached result is never stale.
 const valuesByCapture = new WeakMap();
+const duplicateChecks = new WeakMap();
 
 function parseCapture({ status, scan, event }) {
   if (status !== 'recognized' || scan.doubtfulFields.length > 0) return null;
@@ -18,14 +19,31 @@ export function getReadyValues(capture) {
   return valuesByCapture.get(capture);
 }
 
-/** Saves the ready `captures` as contacts. Duplicates stay for review and their ids are returned. */
-export async function saveReadyCaptures(store, captures) {
-  const duplicateIds = [];
-  for (const capture of captures) {
-    const values = getReadyValues(capture);
-    const { contacts, createContact } = store.getState();
-    if (findDuplicate(contacts, values)) duplicateIds.push(capture.id);
-    else await createContact(values, { captureId: capture.id });
+/** True if the ready `capture` matches one of `contacts`. */
+export function isDuplicateCapture(capture, contacts) {
+  if (duplicateChecks.get(capture)?.contacts !== contacts) {
+    const isDuplicate = findDuplicate(contacts, getReadyValues(capture)) !== null;
+    duplicateChecks.set(capture, { contacts, isDuplicate });
   }
-  return duplicateIds;
+  return duplicateChecks.get(capture).isDuplicate;
+}
+
+/**
+ * Saves the captures with `captureIds` that are still ready when their turn comes, and returns
+ * { savedCount, duplicateCount }. Duplicates stay for review.
+ */
+export async function saveReadyCaptures(store, captureIds) {
+  const counts = { savedCount: 0, duplicateCount: 0 };
+  for (const captureId of captureIds) {
+    const { captures, contacts, createContact } = store.getState();
+    const capture = captures.find(({ id }) => id === captureId);
+    if (!capture || !getReadyValues(capture)) continue;
+    if (isDuplicateCapture(capture, contacts)) {
+      counts.duplicateCount += 1;
+    } else {
+      await createContact(getReadyValues(capture), { captureId });
+      counts.savedCount += 1;
+    }
+  }
+  return counts;
 }

@@ -1,16 +1,18 @@
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import DateField from '../../../components/form/DateField';
+import FormTextField from '../../../components/form/FormTextField';
 import TagsField from '../../../components/form/TagsField';
-import TextField from '../../../components/form/TextField';
 import { useAppStore } from '../../../hooks/useAppStore';
 import Dialog from '../../../modals/Dialog';
 import { getToday } from '../../../utils/dates';
 
 const EventDialog = ({ event, isSet, onClose }) => {
   const updateSettings = useAppStore((state) => state.updateSettings);
-  const [metAt, setMetAt] = useState(event.metAt);
+  // Dialog children render one commit late, so the text input must hold its own state.
+  const { control, getValues } = useForm({ defaultValues: { metAt: event.metAt } });
   const [metOn, setMetOn] = useState(event.metOn);
   const [tagIds, setTagIds] = useState(event.tagIds);
 
@@ -34,17 +36,19 @@ const EventDialog = ({ event, isSet, onClose }) => {
           />
           <Button
             label="Set"
-            onPress={() => saveEvent({ metAt: metAt.trim(), metOn, tagIds, setOn: getToday() })}
+            onPress={() =>
+              saveEvent({ metAt: getValues('metAt').trim(), metOn, tagIds, setOn: getToday() })
+            }
           />
         </ButtonRow>
       }
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="metAt"
         label="Event or place"
         kind="name"
         autoFocus={!isSet}
-        value={metAt}
-        onChangeText={setMetAt}
       />
       <DateField label="Date" value={metOn} onChange={setMetOn} isClearable={false} />
       <TagsField tagIds={tagIds} onChange={setTagIds} />

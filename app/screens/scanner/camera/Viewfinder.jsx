@@ -30,7 +30,7 @@ const Viewfinder = ({
     const uri = await cameraRef.current.takePhoto().catch((cause) => {
       throw new Error('The photo couldn’t be taken. Try again.', { cause });
     });
-    onPhoto(uri);
+    await onPhoto(uri);
   };
 
   return (

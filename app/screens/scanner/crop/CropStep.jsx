@@ -1,11 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import IconBadge from '../../../components/IconBadge';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { colors } from '../../../theme/tokens';
 import HintPill from '../HintPill';
+import UnreadablePhoto from '../UnreadablePhoto';
 import { usePromiseResult } from '../usePromiseResult';
 import { useStepBack } from '../useStepBack';
 import CropEditor from './CropEditor';
@@ -28,13 +26,10 @@ const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm }) => {
         />
       )}
       {error && (
-        <EmptyState
-          illustration={<IconBadge icon="image-broken-variant" tone="danger" shape="circle" />}
-          title="Can’t open this photo"
+        <UnreadablePhoto
           message={error.message}
-        >
-          <Button label={cancelLabel} onPress={onCancel} />
-        </EmptyState>
+          button={{ label: cancelLabel, onPress: onCancel }}
+        />
       )}
       {!photo && !error && (
         <View className="flex-1 justify-center gap-3 bg-ink-strong">

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Photo from '../../../components/Photo';
 import { colors } from '../../../theme/tokens';
+import { getLensPosition, LENS_SIZE } from './getLensPosition';
 
 const ZOOM = 2;
-const SIZE = 120;
-const RADIUS = SIZE / 2;
-const FINGER_CLEARANCE = 40;
+const RADIUS = LENS_SIZE / 2;
 
-/** Shows the photo around the held corner, above the finger or below it near the top edge. */
+/** Shows the photo around the held corner. */
 const Magnifier = ({ source, corners, activeIndex, layout }) => {
   const { scale, left, top, width, height, areaWidth } = layout;
   const point = useDerivedValue(() =>
@@ -17,14 +16,8 @@ const Magnifier = ({ source, corners, activeIndex, layout }) => {
 
   const lensStyle = useAnimatedStyle(() => {
     const [x, y] = point.get();
-    const topAboveFinger = top + y - FINGER_CLEARANCE - SIZE;
-    return {
-      opacity: activeIndex.get() < 0 ? 0 : 1,
-      transform: [
-        { translateX: clamp(left + x - RADIUS, 0, areaWidth - SIZE) },
-        { translateY: topAboveFinger >= 0 ? topAboveFinger : top + y + FINGER_CLEARANCE },
-      ],
-    };
+    const [translateX, translateY] = getLensPosition([left + x, top + y], areaWidth);
+    return { opacity: activeIndex.get() < 0 ? 0 : 1, transform: [{ translateX }, { translateY }] };
   });
 
   const photoStyle = useAnimatedStyle(() => {
@@ -49,8 +42,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: 0,
-    width: SIZE,
-    height: SIZE,
+    width: LENS_SIZE,
+    height: LENS_SIZE,
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: colors.inkStrong,

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { processInChunks } from '../../../utils/processInChunks';
+import { getReadyValues, isDuplicateCapture } from './readyCaptures';
+
+function setMembership(ids, id, isMember) {
+  if (ids.includes(id) === isMember) return ids;
+  return isMember ? [...ids, id] : ids.filter((otherId) => otherId !== id);
+}
+
+/** Returns the ids of the ready `captures` that match a contact. Checks one capture per task. */
+export function useDuplicateIds(captures, isEnabled) {
+  const contacts = useAppStore((state) => state.contacts);
+  const [duplicateIds, setDuplicateIds] = useState([]);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    return processInChunks(captures, 1, ([capture]) => {
+      const isDuplicate = getReadyValues(capture) !== null && isDuplicateCapture(capture, contacts);
+      setDuplicateIds((ids) => setMembership(ids, capture.id, isDuplicate));
+    });
+  }, [captures, contacts, isEnabled]);
+
+  return duplicateIds;
+}
