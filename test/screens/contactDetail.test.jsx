@@ -92,6 +92,14 @@ test('a quick choice sets the follow-up date', async () => {
   expect((await readContacts(services))[0].followUpOn).toBe(tomorrow.date);
 });
 
+test('a due follow-up is shown above the details', async () => {
+  await openContact({ ...DETAILS, followUpOn: '2026-01-01' });
+
+  const [firstText] = screen.getAllByText(/^(Follow-up due|Phone)$/);
+
+  expect(firstText).toHaveTextContent('Follow-up due');
+});
+
 test('Done clears the follow-up', async () => {
   const services = await openContact({ followUpOn: '2026-01-01' });
 

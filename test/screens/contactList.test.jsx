@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TAG_COLORS } from '../../app/contacts/tags';
 import { getToday } from '../../app/utils/dates';
 import { buildContact, buildTag } from '../fixtures/factories';
 import { pressRole, readContacts, waitForDetailScreen } from '../support/contactActions';
+import { createDeferred } from '../support/createDeferred';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
 const dana = buildContact({ company: 'Northwind Ltd', createdAt: '2026-01-10T10:00:00.000Z' });
@@ -54,6 +55,22 @@ test('a search without matches says so and can be cleared', async () => {
   await pressButton('Clear search');
 
   await expectListedNames(['Dana Reyes']);
+});
+
+test('a search does not outlive the last contact', async () => {
+  await renderApp({ records: { contacts: [dana] } });
+  await fillField('Search contacts', 'dana');
+  await pressButton(/^Dana Reyes/);
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+
+  await pressButton('Add');
+  await fillField('Full name', 'Jan Müller');
+  await pressButton('Save');
+  await waitForDetailScreen();
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Search contacts')).toHaveDisplayValue('');
 });
 
 test('filtering by a new green tag shows only its contact, with a green chip', async () => {
@@ -140,6 +157,23 @@ describe('selection', () => {
 
     await screen.findByText('Added 2 contacts to your phone');
     expect(addressBook.addedContacts.map(({ givenName }) => givenName)).toEqual(['Jan', 'Dana']);
+  });
+
+  test('Stop ends adding to the phone and marks only the added contacts', async () => {
+    const services = await selectDana();
+    const write = createDeferred();
+    jest.spyOn(services.addressBook, 'addContact').mockReturnValue(write.promise);
+    await pressButton('Select all');
+    await pressButton('Add to phone');
+
+    await pressButton('Stop');
+    await act(async () => write.resolve());
+
+    await screen.findByText('Added to phone contacts');
+    expect((await readContacts(services)).map((contact) => contact.exportedToDevice)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('exports a .vcf file without the private notes', async () => {

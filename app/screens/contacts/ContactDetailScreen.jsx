@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
+import { isFollowUpDue } from '../../contacts/followUps';
 import { useGoBack } from '../../hooks/useGoBack';
+import { getToday } from '../../utils/dates';
 import ContactLinkList from './detail/ContactLinkList';
 import ContactSummary from './detail/ContactSummary';
+import FollowUpRow from './detail/FollowUpRow';
 import MeetingDetails from './detail/MeetingDetails';
 import { useAddressBookExport } from './useAddressBookExport';
 import { useContact } from './useContact';
@@ -20,6 +24,8 @@ const ContactDetailScreen = ({ navigation, route }) => {
   const deleteContacts = useContactDeletion();
   const exportContacts = useContactFileExport();
   const goBack = useGoBack();
+  // Decided once, so that Done does not move a phone link under the finger.
+  const [isFollowUpFirst] = useState(() => Boolean(contact) && isFollowUpDue(contact, getToday()));
   // The screen stays mounted while it slides out after a deletion.
   if (!contact) return <Screen />;
 
@@ -59,8 +65,10 @@ const ContactDetailScreen = ({ navigation, route }) => {
           onOpenImage={() => navigation.navigate('CardImage', { contactId })}
         />
         <View className="gap-3 px-4 py-3">
+          {isFollowUpFirst && <FollowUpRow contact={contact} />}
           <ContactLinkList contact={contact} />
           <MeetingDetails contact={contact} />
+          {!isFollowUpFirst && <FollowUpRow contact={contact} />}
         </View>
       </ScrollView>
       <Footer>

@@ -61,7 +61,8 @@ const ContactListScreen = ({ navigation }) => {
             contacts={filter.matches}
             heading={filter.isActive ? formatCount(filter.matches.length, 'contact') : null}
             filterKey={filter.key}
-            selection={selection}
+            selectedIds={selection.selectedIds}
+            onToggle={selection.toggle}
           />
         ) : (
           <NoMatches filter={filter} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { buildAddressBookRecord } from '../../contacts/addressBookRecord';
 import { getDisplayName } from '../../contacts/displayName';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -13,12 +13,16 @@ function describeSuccess(addedCount, skippedCount) {
   return `Added ${formatCount(addedCount, 'contact')} to your phone${skippedText}`;
 }
 
-/** Returns `addToPhone(contacts)`, which resolves to true on success, and its `progress` or null. */
+/**
+ * Returns `addToPhone(contacts)`, which resolves to true when all are added, its `progress` or null,
+ * and `stop`, which ends it after the current contact.
+ */
 export function useAddressBookExport() {
   const { addressBook, haptics, linking } = useServices();
   const { confirm, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
   const [progress, setProgress] = useState(null);
+  const isStoppedRef = useRef(false);
 
   const confirmRepeat = (contacts) =>
     confirm({
@@ -41,11 +45,15 @@ export function useAddressBookExport() {
     return false;
   }
 
+  /** Resolves to the number of contacts added. */
   async function writeContacts(contacts) {
     const addedIds = [];
+    isStoppedRef.current = false;
     try {
       for (const contact of contacts) {
-        setProgress(addedIds.length / contacts.length);
+        if (isStoppedRef.current) break;
+        // Whole percentages bound the number of renders.
+        setProgress(Math.floor((100 * addedIds.length) / contacts.length) / 100);
         await addressBook.addContact(buildAddressBookRecord(contact)).catch((cause) => {
           throw new Error(
             `${getDisplayName(contact)} couldn’t be added to your phone contacts: ${cause.message}`,
@@ -58,6 +66,7 @@ export function useAddressBookExport() {
       setProgress(null);
       await updateContacts(addedIds, () => ({ exportedToDevice: true }));
     }
+    return addedIds.length;
   }
 
   async function addToPhone(contacts) {
@@ -66,11 +75,15 @@ export function useAddressBookExport() {
     if (isRepeat && !(await confirmRepeat(contacts))) return false;
     const contactsToAdd = isRepeat ? contacts : newContacts;
     if (!(await obtainPermission(contactsToAdd))) return false;
-    await writeContacts(contactsToAdd);
+    const addedCount = await writeContacts(contactsToAdd);
     haptics.signalSuccess();
-    showSuccess(describeSuccess(contactsToAdd.length, contacts.length - contactsToAdd.length));
-    return true;
+    showSuccess(describeSuccess(addedCount, contacts.length - contactsToAdd.length));
+    return addedCount === contactsToAdd.length;
   }
 
-  return { addToPhone, progress };
+  const stop = () => {
+    isStoppedRef.current = true;
+  };
+
+  return { addToPhone, progress, stop };
 }

@@ -25,8 +25,8 @@ const ContactLinkList = ({ contact }) => {
             className="min-h-11 flex-row gap-3 px-4 py-[11px]"
           >
             <Icon name={icon} size={20} color="muted" />
-            <View className={isNarrow ? 'flex-1' : 'flex-1 flex-row gap-3'}>
-              <AppText className="shrink grow">{text}</AppText>
+            <View className={isNarrow ? 'min-w-0 flex-1' : 'min-w-0 flex-1 flex-row gap-3'}>
+              <AppText className="min-w-0 shrink grow">{text}</AppText>
               <AppText variant="metadata" color="muted" className="shrink-0 pt-[3px]">
                 {label}
               </AppText>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import Button from '../../../components/Button';
+import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
 import { getFollowUpChoices, isFollowUpDue } from '../../../contacts/followUps';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -50,7 +50,7 @@ const FollowUpRow = ({ contact }) => {
   });
 
   return (
-    <View className="flex-row items-center">
+    <Surface className="flex-row items-center">
       <Touchable
         label={dateText ? `${title} ${dateText}` : title}
         onPress={chooseDate}
@@ -74,7 +74,7 @@ const FollowUpRow = ({ contact }) => {
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-    </View>
+    </Surface>
   );
 };
 

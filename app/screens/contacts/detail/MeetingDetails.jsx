@@ -2,10 +2,11 @@ import DividedList from '../../../components/DividedList';
 import Surface from '../../../components/Surface';
 import { formatLongDate } from '../../../utils/dates';
 import DetailRow from './DetailRow';
-import FollowUpRow from './FollowUpRow';
 
 const MeetingDetails = ({ contact }) => {
   const { metAt, metOn, notes } = contact;
+  if (!metAt && !metOn && !notes) return null;
+
   return (
     <Surface>
       <DividedList inset={48}>
@@ -17,7 +18,6 @@ const MeetingDetails = ({ contact }) => {
           />
         )}
         {Boolean(notes) && <DetailRow icon="note-text-outline" title="Notes" text={notes} />}
-        <FollowUpRow contact={contact} />
       </DividedList>
     </Surface>
   );

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { addDays } from 'date-fns/addDays';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import SectionLabel from '../../../components/SectionLabel';
 import { useServices } from '../../../hooks/useServices';
@@ -30,13 +30,15 @@ function groupByAge(contacts, today) {
   );
 }
 
-/** Lists `contacts` under `heading`, or by age without one. A new `filterKey` scrolls to the top. */
-const ContactList = ({ contacts, heading, filterKey, selection }) => {
+/**
+ * Lists `contacts` under `heading`, or by age without one. A new `filterKey` scrolls to the top.
+ * `selectedIds` is null outside the selection mode.
+ */
+const ContactList = ({ contacts, heading, filterKey, selectedIds, onToggle }) => {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const today = useToday();
   const listRef = useRef(null);
-  const { isActive, selectedIds, toggle } = selection;
   const items = useMemo(
     () => (heading ? createSection(heading, contacts) : groupByAge(contacts, today)),
     [contacts, heading, today],
@@ -54,9 +56,9 @@ const ContactList = ({ contacts, heading, filterKey, selection }) => {
   const selectContact = useCallback(
     (contactId) => {
       haptics.signalSelection();
-      toggle(contactId);
+      onToggle(contactId);
     },
-    [haptics, toggle],
+    [haptics, onToggle],
   );
 
   const renderItem = ({ item, index }) =>
@@ -67,7 +69,7 @@ const ContactList = ({ contacts, heading, filterKey, selection }) => {
         isFirst={!isContact(items[index - 1])}
         isLast={!isContact(items[index + 1])}
         isSelected={selectedIds?.has(item.id)}
-        onPress={isActive ? selectContact : openContact}
+        onPress={selectedIds ? selectContact : openContact}
         onLongPress={selectContact}
       />
     ) : (
@@ -89,4 +91,4 @@ const ContactList = ({ contacts, heading, filterKey, selection }) => {
   );
 };
 
-export default ContactList;
+export default memo(ContactList);

@@ -8,6 +8,7 @@ import Touchable from '../../../components/Touchable';
 import { getDisplayName } from '../../../contacts/displayName';
 import { isFollowUpDue } from '../../../contacts/followUps';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatRecentDate, parseDate } from '../../../utils/dates';
 import { joinNonEmpty } from '../../../utils/text';
 import ContactThumbnail from './ContactThumbnail';
@@ -21,6 +22,7 @@ const ContactRow = ({ contact, today, isFirst, isLast, isSelected, onPress, onLo
   const tags = useAppStore((state) => state.tags).filter((tag) => contact.tagIds.includes(tag.id));
   const name = getDisplayName(contact);
   const subtitle = (contact.fullName && contact.company) || contact.jobTitle;
+  const isNarrow = useIsNarrow();
   const isDue = isFollowUpDue(contact, today);
 
   return (
@@ -52,9 +54,16 @@ const ContactRow = ({ contact, today, isFirst, isLast, isSelected, onPress, onLo
             <AppText variant="rowTitle" numberOfLines={1} className="flex-1">
               {name}
             </AppText>
-            <AppText variant={isDue ? 'tag' : 'metadata'} color={isDue ? 'accent' : 'muted'}>
-              {isDue ? 'Due' : formatRecentDate(contact.createdAt, parseDate(today))}
-            </AppText>
+            {isDue && (
+              <AppText variant="tag" color="accent">
+                Due
+              </AppText>
+            )}
+            {!isDue && !isNarrow && (
+              <AppText variant="metadata" color="muted">
+                {formatRecentDate(contact.createdAt, parseDate(today))}
+              </AppText>
+            )}
           </View>
           {Boolean(subtitle) && (
             <AppText variant="subtitle" color="secondary" numberOfLines={1}>

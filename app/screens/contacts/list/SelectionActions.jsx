@@ -15,7 +15,7 @@ import { useContactFileExport } from '../useContactFileExport';
 const SelectionActions = ({ selection }) => {
   const { ask, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
-  const { addToPhone, progress } = useAddressBookExport();
+  const { addToPhone, progress, stop } = useAddressBookExport();
   const exportContacts = useContactFileExport();
   const deleteContacts = useContactDeletion();
   const isDisabled = selection.contacts.length === 0;
@@ -65,7 +65,12 @@ const SelectionActions = ({ selection }) => {
         </Touchable>
       ))}
       {progress !== null && (
-        <Dialog icon="account-plus-outline" title="Adding to phone contacts…">
+        <Dialog
+          icon="account-plus-outline"
+          title="Adding to phone contacts…"
+          cancelLabel="Stop"
+          onClose={stop}
+        >
           <ProgressBar label="Adding to phone contacts" fraction={progress} />
         </Dialog>
       )}

@@ -2,24 +2,11 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { filterContacts, indexContacts } from '../../../contacts/search';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
+import { processInChunks } from '../../../utils/processInChunks';
 
 // One chunk takes a few milliseconds without a JIT, so indexing does not delay a frame.
 const INDEX_CHUNK_SIZE = 200;
-
-function useSearchIndex(contacts) {
-  useEffect(() => {
-    let timer;
-    const scheduleChunk = (startIndex) => {
-      if (startIndex >= contacts.length) return;
-      timer = setTimeout(() => {
-        indexContacts(contacts.slice(startIndex, startIndex + INDEX_CHUNK_SIZE));
-        scheduleChunk(startIndex + INDEX_CHUNK_SIZE);
-      });
-    };
-    scheduleChunk(0);
-    return () => clearTimeout(timer);
-  }, [contacts]);
-}
+const NO_CHIP = {};
 
 /** Holds the search text and the selected chip, and returns the contacts that match both. */
 export function useContactFilter() {
@@ -27,9 +14,15 @@ export function useContactFilter() {
   const tags = useAppStore((state) => state.tags);
   const today = useToday();
   const [query, setQuery] = useState('');
-  const [chip, setChip] = useState({});
+  const [chip, setChip] = useState(NO_CHIP);
   const deferredQuery = useDeferredValue(query).trim();
-  useSearchIndex(contacts);
+  useEffect(() => processInChunks(contacts, INDEX_CHUNK_SIZE, indexContacts), [contacts]);
+
+  // The empty list has no filter controls, and an old filter would hide the next contact.
+  if (contacts.length === 0 && (query !== '' || chip !== NO_CHIP)) {
+    setQuery('');
+    setChip(NO_CHIP);
+  }
 
   // A deleted tag stops filtering.
   const tag = tags.find(({ id }) => id === chip.tagId);

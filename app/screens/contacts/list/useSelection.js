@@ -1,13 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
 
 /** The selection mode of the list. Only `visibleContacts` count, so no action hits a hidden one. */
 export function useSelection(visibleContacts) {
   const [selectedIds, setSelectedIds] = useState(null);
   const isActive = selectedIds !== null;
   const close = () => setSelectedIds(null);
-  useAndroidBack(close, useIsFocused() && isActive);
 
   const contacts = useMemo(
     () => (selectedIds ? visibleContacts.filter(({ id }) => selectedIds.has(id)) : []),
