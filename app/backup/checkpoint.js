@@ -7,12 +7,12 @@ const TIME_SLICE_MS = 30;
  * reports progress and lets the event loop run. It throws after `signal` is aborted.
  */
 export function createCheckpoint({ onProgress, signal } = {}) {
-  let sliceStartMs = Date.now();
+  let sliceStartMs = performance.now();
   return async (fraction) => {
-    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       if (fraction !== undefined) onProgress?.(fraction);
       await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceStartMs = Date.now();
+      sliceStartMs = performance.now();
     }
     if (signal?.aborted) throw new DataError('cancelled', 'Cancelled. Nothing was changed.');
   };

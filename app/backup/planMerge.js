@@ -1,13 +1,21 @@
 import { createDeletion, createPut } from '../records/changes';
-import { listRecords } from '../records/collections';
+import { COLLECTIONS, listRecords } from '../records/collections';
 import { unifyTags } from './unifyTags';
 
-/** Returns the `incoming` records that are absent from `local` or strictly newer. */
-function selectWinners(local, incoming, collection) {
+/**
+ * Returns the backup's records that are absent from `local` or strictly newer. One whose image
+ * the file names but does not embed takes the local record's image.
+ */
+function selectWinners(local, { records, recordsMissingImage }, collection) {
   const localById = new Map(listRecords(local, collection).map((record) => [record.id, record]));
-  const winners = listRecords(incoming, collection).filter(
-    ({ id, updatedAt }) => !localById.has(id) || updatedAt > localById.get(id).updatedAt,
-  );
+  const [imageField] = COLLECTIONS[collection].imageFields;
+  const keepLocalImage = (record) =>
+    recordsMissingImage.has(record) && localById.has(record.id)
+      ? { ...record, [imageField]: localById.get(record.id)[imageField] }
+      : record;
+  const winners = listRecords(records, collection)
+    .filter(({ id, updatedAt }) => !localById.has(id) || updatedAt > localById.get(id).updatedAt)
+    .map(keepLocalImage);
   const updatedCount = winners.filter(({ id }) => localById.has(id)).length;
   return { winners, counts: { added: winners.length - updatedCount, updated: updatedCount } };
 }
@@ -29,14 +37,15 @@ function planEntryChanges(local, incoming, resumes, createId) {
 }
 
 /**
- * Returns the `changes` that merge the `incoming` records into the `local` ones, and `counts`:
- * {added, updated} for each of contacts, tags, resumes and profile.
+ * Returns the `changes` that merge `backup`, a result of `readBackup`, into the `local` records,
+ * and `counts`: {added, updated} for each of contacts, tags, resumes and profile.
  */
-export function planMerge(local, incoming, createId) {
+export function planMerge(local, backup, createId) {
+  const incoming = backup.records;
   const { newTags, remapTags } = unifyTags(local.tags, incoming.tags);
-  const contacts = selectWinners(local, incoming, 'contacts');
-  const resumes = selectWinners(local, incoming, 'resumes');
-  const profile = selectWinners(local, incoming, 'profile');
+  const contacts = selectWinners(local, backup, 'contacts');
+  const resumes = selectWinners(local, backup, 'resumes');
+  const profile = selectWinners(local, backup, 'profile');
   return {
     changes: [
       ...newTags.map((tag) => createPut('tags', tag)),

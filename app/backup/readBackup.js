@@ -14,14 +14,14 @@ import { createRecordError, normalizeTimestamp, parseRecord } from './parseRecor
 
 /** Takes embedded images out of items, so that only one image is in memory at a time. */
 function createImageExtractor(saveImage) {
-  const extractor = { damagedItems: new Set(), missingCount: 0, extractedLength: 0 };
+  const extractor = { damagedItems: new Set(), referenceItems: new Set(), extractedLength: 0 };
   extractor.extractImage = async (item, field) => {
     const value = item?.[field];
     if (typeof value !== 'string' || value === '') return;
     extractor.extractedLength += value.length;
     item[field] = null;
     if (isImageReference(value)) {
-      extractor.missingCount += 1;
+      extractor.referenceItems.add(item);
       return;
     }
     const base64 = extractJpegBase64(value);
@@ -81,10 +81,15 @@ function assertSupportedDocument(document) {
   }
 }
 
-async function parseRecords(document, { damagedItems }, checkpoint) {
+async function parseRecords(document, { damagedItems, referenceItems }, checkpoint) {
+  const recordsMissingImage = new Set();
   const parseItem = (source) => {
-    if (!damagedItems.has(source.item)) return parseRecord(source);
-    throw createRecordError(source, 'has an image that is damaged or isn’t a JPEG');
+    if (damagedItems.has(source.item)) {
+      throw createRecordError(source, 'has an image that is damaged or isn’t a JPEG');
+    }
+    const record = parseRecord(source);
+    if (referenceItems.has(source.item)) recordsMissingImage.add(record);
+    return record;
   };
   const profileItem = document.profile ?? null;
   const records = {
@@ -110,13 +115,14 @@ async function parseRecords(document, { damagedItems }, checkpoint) {
       await checkpoint();
     }
   }
-  return records;
+  return { records, recordsMissingImage };
 }
 
 /**
  * Streams and validates the whole backup file at `uri`. Each image goes to `saveImage(base64)`,
  * whose result becomes the record's image field; no value from the file is used as a path.
- * Returns {exportedAt, records, missingImageCount}, or throws a DataError that names the cause.
+ * Returns {exportedAt, records, recordsMissingImage}, the last being the set of records whose
+ * image the file names but does not embed. Throws a DataError that names the cause.
  */
 export async function readBackup({ files, uri, saveImage, checkpoint }) {
   const extractor = createImageExtractor(saveImage);
@@ -125,7 +131,6 @@ export async function readBackup({ files, uri, saveImage, checkpoint }) {
   await extractor.extractImage(document.profile, 'photoUri');
   return {
     exportedAt: normalizeTimestamp(String(document.exportedAt)),
-    records: await parseRecords(document, extractor, checkpoint),
-    missingImageCount: extractor.missingCount,
+    ...(await parseRecords(document, extractor, checkpoint)),
   };
 }

@@ -6,7 +6,6 @@ import { writeBackup } from '../backup/writeBackup';
 import { listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
 import { getToday } from '../utils/dates';
-import { updateSettings } from './actions/settings';
 
 const BACKUP_FAILED_MESSAGE =
   'The backup file couldn’t be written. Free up some space on your phone and try again.';
@@ -46,21 +45,14 @@ export function createBackupActions({ files, device }, database, getState) {
     const checkpoint = createCheckpoint(taskOptions);
     try {
       const result = await writeBackup({ files, uri, records, exportedAt, checkpoint });
-      // The file is complete, and it is worth sharing even if its date cannot be recorded.
-      await Promise.allSettled([
-        database.runTransaction((transaction) =>
-          updateSettings(transaction, { lastBackupAt: exportedAt }),
-        ),
-      ]);
       const orphanCount = getState().resumeEntries.length - records.resumeEntries.length;
-      const omittedRecordCount = records.unreadableRecordCount + orphanCount;
-      const pendingCaptureCount = records.captures.length;
       return {
         ...result,
         uri,
+        exportedAt,
         counts: countRecords(records),
-        omittedRecordCount,
-        pendingCaptureCount,
+        omittedRecordCount: records.unreadableRecordCount + orphanCount,
+        pendingCaptureCount: records.captures.length,
       };
     } catch (error) {
       await Promise.allSettled([files.remove(uri)]);
@@ -85,10 +77,14 @@ export function createBackupActions({ files, device }, database, getState) {
     };
     try {
       const checkpoint = createCheckpoint(taskOptions);
-      const { records, ...details } = await readBackup({ files, uri, saveImage, checkpoint });
-      staged = { records, imagePaths };
-      const mergeCounts = planMerge(getState(), records, createId).counts;
-      return { ...details, counts: countRecords(records), mergeCounts };
+      const backup = await readBackup({ files, uri, saveImage, checkpoint });
+      staged = { backup, imagePaths };
+      return {
+        exportedAt: backup.exportedAt,
+        missingImageCount: backup.recordsMissingImage.size,
+        counts: countRecords(backup.records),
+        mergeCounts: planMerge(getState(), backup, createId).counts,
+      };
     } catch (error) {
       await imageStorage.removeImages(imagePaths);
       throw convertToDataError(error, 'readFailed', READ_FAILED_MESSAGE);
@@ -98,16 +94,16 @@ export function createBackupActions({ files, device }, database, getState) {
   /** The staged backup is used once: a failed attempt removes its images. */
   function takeStagedBackup() {
     if (!staged) throw new DataError('notStaged', 'Choose the backup file again.');
-    const backup = staged;
+    const stagedBackup = staged;
     staged = null;
-    return backup;
+    return stagedBackup;
   }
 
   async function mergeStagedBackup() {
     database.assertReady();
-    const { records, imagePaths } = takeStagedBackup();
+    const { backup, imagePaths } = takeStagedBackup();
     return database.runTransaction((transaction) => {
-      const plan = planMerge(transaction.records, records, createId);
+      const plan = planMerge(transaction.records, backup, createId);
       imagePaths.forEach((path) => transaction.addedImagePaths.push(path));
       plan.changes.forEach((change) => transaction.changes.push(change));
       return plan.counts;
@@ -115,8 +111,8 @@ export function createBackupActions({ files, device }, database, getState) {
   }
 
   async function replaceWithStagedBackup() {
-    const { records, imagePaths } = takeStagedBackup();
-    await database.replaceRecords(unifyOwnTags(records), imagePaths);
+    const { backup, imagePaths } = takeStagedBackup();
+    await database.replaceRecords(unifyOwnTags(backup.records), imagePaths);
   }
 
   return {

@@ -107,6 +107,14 @@ describe('backup', () => {
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   });
 
+  test('has no date when it was never shared', async () => {
+    const services = await openSettings(damageTag);
+    await pressButton(/^Back up/);
+    await screen.findByText('This backup is incomplete');
+    await pressButton('Cancel');
+    expect((await readStoredState(services)).settings.lastBackupAt).toBeNull();
+  });
+
   test('can be tried again after a failed write', async () => {
     const services = await openSettings();
     services.storage.faults.failWrite();

@@ -5,7 +5,12 @@ import {
   buildResumeEntry,
   buildTag,
 } from '../../fixtures/factories';
-import { buildBackup, createJpegDataUri, createTestStore } from '../../support/testStore';
+import {
+  buildBackup,
+  createJpegBytes,
+  createJpegDataUri,
+  createTestStore,
+} from '../../support/testStore';
 
 const LATER = '2026-06-01T00:00:00.000Z';
 
@@ -53,6 +58,15 @@ test('the images of losing contacts are removed', async () => {
     { contacts: [same, { ...changed, updatedAt: LATER }] },
   );
   expect(images).toHaveLength(2);
+});
+
+test('a newer contact whose image is not embedded keeps the local image', async () => {
+  const contact = buildContact({ cardImageUri: createJpegDataUri('card') });
+  const app = await createTestStore();
+  await app.replaceWithFile(buildBackup({ contacts: [contact] }));
+  const newer = { ...contact, cardImageUri: 'file:///old/card.jpg', updatedAt: LATER };
+  await app.mergeFile(buildBackup({ contacts: [newer] }));
+  expect(app.getSnapshot().contacts).toEqual([{ ...newer, cardImageUri: createJpegBytes('card') }]);
 });
 
 test('a tag with the same id keeps its local name', async () => {

@@ -11,6 +11,7 @@ import { useProgressDialog } from './useProgressDialog';
 export function useBackup() {
   const { sharing } = useServices();
   const createBackup = useAppStore((state) => state.createBackup);
+  const updateSettings = useAppStore((state) => state.updateSettings);
   const { confirm, showSuccess } = useOverlays();
   const { runWithProgress } = useProgressDialog();
 
@@ -27,6 +28,8 @@ export function useBackup() {
       if (!isConfirmed) return;
     }
     await sharing.shareFile(backup.uri, { mimeType: BACKUP_MIME_TYPE, title: 'Save your backup' });
+    // The backup was shared, so a date that cannot be recorded is no failure of it.
+    await Promise.allSettled([updateSettings({ lastBackupAt: backup.exportedAt })]);
     // The share sheet does not report whether the file was saved.
     showSuccess(`Backup ready: ${formatCount(backup.counts.contacts, 'contact')}`);
   }

@@ -8,7 +8,7 @@ import RestoreDialog from './RestoreDialog';
 import { useProgressDialog } from './useProgressDialog';
 
 const PICKER_FAILED_MESSAGE =
-  'The file couldn’t be opened. If it’s in cloud storage, download it first.';
+  'The file couldn’t be opened. If it’s in cloud storage, download it first. Your phone also needs free space for a copy of it.';
 
 function describeFailure(error) {
   const { code, title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
