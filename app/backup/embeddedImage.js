@@ -25,8 +25,10 @@ export function extractJpegBase64(value) {
     return null;
   }
   if (!binary.startsWith(JPEG_START_MARKER) || binary.lastIndexOf(JPEG_END_MARKER) < 0) return null;
-  // iOS cannot decode base64 that lacks its padding.
+  // iOS cannot decode base64 that lacks its padding. Encoding only the last group is much faster
+  // than encoding the whole image.
+  const groupCount = Math.ceil(binary.length / 3);
   const isCanonical =
-    base64.length === Math.ceil(binary.length / 3) * 4 && !/\s/.test(base64.slice(-4));
+    base64.length === groupCount * 4 && base64.endsWith(btoa(binary.slice(groupCount * 3 - 3)));
   return isCanonical ? base64 : btoa(binary);
 }

@@ -29,6 +29,9 @@ const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 // An id becomes part of a storage key, which must be short and valid Unicode.
 const ID_PATTERN = /^[^\p{Cs}]{1,200}$/u;
 
+// The deepest field is a resume's personal.links[].label.
+const MAX_FIELD_DEPTH = 4;
+
 const TAG_RULES = createTagSchema([]);
 
 /** Returns the UTC form of an ISO 8601 timestamp or date, and null for any other text. */
@@ -51,14 +54,15 @@ const FIELD_NORMALIZERS = Object.entries({
   endDate: removeDay,
 });
 
-function normalizeFields(item) {
-  const values = omitEmptyValues(item);
+function normalizeFields({ collection, index, item }) {
+  const values = omitEmptyValues(item, MAX_FIELD_DEPTH);
   for (const [field, normalizeField] of FIELD_NORMALIZERS) {
     if (typeof values?.[field] === 'string') {
       values[field] = normalizeField(values[field].trim()) ?? values[field];
     }
   }
-  return values;
+  // An entry without an order keeps its position in the file.
+  return collection === 'resumeEntries' ? { order: index, ...values } : values;
 }
 
 function describeProblem(item, { path, values: allowedValues }) {
@@ -90,7 +94,7 @@ export function parseRecord(source) {
     throw createRecordError(source, describeProblem(item, result.error.issues[0]));
   };
 
-  const record = parseValues(COLLECTIONS[collection].schema, normalizeFields(item));
+  const record = parseValues(COLLECTIONS[collection].schema, normalizeFields(source));
   if (record.id !== undefined && !ID_PATTERN.test(record.id)) {
     throw createRecordError(source, describeProblem(item, { path: ['id'] }));
   }

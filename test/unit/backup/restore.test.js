@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { MAX_BACKUP_BYTES, MAX_ITEM_LENGTH } from '../../../app/backup/format';
-import { buildContact, buildResumeEntry, buildTag } from '../../fixtures/factories';
+import { buildContact, buildResume, buildResumeEntry, buildTag } from '../../fixtures/factories';
 import {
   buildBackup,
   createJpegBytes,
@@ -84,6 +84,45 @@ test.each([
   ['an endless string', `{"contacts":[{"notes":"${'x'.repeat(MAX_ITEM_LENGTH)}`, 'above 20 MB'],
 ])('a file with %s is refused with its cause', async (_, content, cause) => {
   await expect(app.stageFile(content)).rejects.toThrow(cause);
+});
+
+test('a null field of a resume link restores as empty', async () => {
+  const personal = { links: [{ label: null, url: 'example.com' }] };
+  await app.replaceWithFile(buildBackup({ resumes: [{ ...buildResume(), personal }] }));
+  expect(app.getState().resumes[0].personal.links).toEqual([{ label: '', url: 'example.com' }]);
+});
+
+test('entries without an order keep the order of the file', async () => {
+  const resume = buildResume();
+  const ids = ['python', 'design', 'sales'];
+  const resumeEntries = ids.map((id) => ({ id, resumeId: resume.id, section: 'skill' }));
+  await app.replaceWithFile(buildBackup({ resumes: [resume], resumeEntries }));
+  expect(app.getState().resumeEntries.map(({ id }) => id)).toEqual(ids);
+});
+
+test('base64 with as many line breaks as missing padding characters is written padded', async () => {
+  const paddedUri = createJpegDataUri('abc');
+  const writeBase64 = jest.spyOn(app.files, 'writeBase64');
+  await app.stageFile(
+    changeContact({ cardImageUri: paddedUri.replace(/,(.{4})(.*)=$/, ',$1\n$2') }),
+  );
+  expect(writeBase64).toHaveBeenCalledWith(expect.any(String), paddedUri.split(',')[1]);
+});
+
+test('a file that is cut at any byte is refused as incomplete', async () => {
+  const bytes = new Uint8Array(Buffer.from(JSON.stringify(changeContact({ notes: '名🎉"\\' }))));
+  for (let length = 1; length < bytes.length; length += 1) {
+    await expect(app.stageFile(bytes.slice(0, length))).rejects.toThrow('incomplete');
+  }
+});
+
+test('characters that span two chunks restore unchanged', async () => {
+  app.files.readChunks = async function* readSingleBytes(uri) {
+    for (const byte of await app.files.readBytes(uri)) yield Uint8Array.of(byte);
+  };
+  const notes = 'ü名🎉\ufeff"\\';
+  await app.replaceWithFile(`\ufeff${JSON.stringify(changeContact({ notes }))}`);
+  expect(app.getState().contacts[0].notes).toBe(notes);
 });
 
 test('a refused file changes no key and no image', async () => {
