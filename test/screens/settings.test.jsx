@@ -44,6 +44,9 @@ test('shows the privacy statement', async () => {
 
 test.each([
   [/^PP-OCRv4/, 'END OF TERMS AND CONDITIONS'],
+  [/^Faker,/, /OTHER DEALINGS IN THE SOFTWARE/],
+  [/^SCOWL,/, /^THIS SOFTWARE IS PROVIDED BY GEOFF KUENNING/],
+  [/^Public Suffix List,/, /mozilla\.org\/MPL\/2\.0/],
   [/^Inter,/, /OTHER DEALINGS IN THE FONT SOFTWARE/],
 ])('shows the whole license of %s', async (rowName, closingText) => {
   await openSettings();

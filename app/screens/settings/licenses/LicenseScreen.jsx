@@ -18,8 +18,8 @@ const LicenseScreen = ({ route }) => {
           </AppText>
           <AppText variant="subtitle">{notice}</AppText>
           <Divider />
-          {license.paragraphs.map((paragraph) => (
-            <AppText key={paragraph} variant="subtitle" color="secondary">
+          {license.paragraphs.map((paragraph, index) => (
+            <AppText key={index} variant="subtitle" color="secondary">
               {paragraph}
             </AppText>
           ))}

@@ -3,7 +3,14 @@ import texts from '../../../../assets/licenses/texts.json';
 const APACHE = { name: 'Apache License 2.0', paragraphs: texts.apache };
 const BSD = { name: 'BSD 3-Clause License', paragraphs: texts.bsd };
 const MIT = { name: 'MIT License', paragraphs: texts.mit };
+const MPL = {
+  name: 'Mozilla Public License 2.0',
+  paragraphs: [
+    'This Source Code Form is subject to the terms of the Mozilla Public License, v. 2.0. If a copy of the MPL was not distributed with this file, You can obtain one at https://mozilla.org/MPL/2.0/.',
+  ],
+};
 const OFL = { name: 'SIL Open Font License 1.1', paragraphs: texts.ofl };
+const SCOWL = { name: 'SCOWL License', paragraphs: texts.scowl };
 
 export const BUNDLED_WORK_SECTIONS = [
   {
@@ -27,6 +34,32 @@ export const BUNDLED_WORK_SECTIONS = [
         name: 'Skia',
         license: BSD,
         notice: 'Copyright (c) 2011 Google Inc. All rights reserved.',
+      },
+    ],
+  },
+  {
+    title: 'Word lists',
+    works: [
+      {
+        id: 'faker',
+        name: 'Faker',
+        license: MIT,
+        notice:
+          'Faker - Copyright (c) 2022-2025\nfaker.js - Copyright (c) 2011-2020 Marak Squires\nCopyright (c) 2007-2010 Benjamin Curtis\nCopyright 2004-2005 by Jason Kohles\nDeckle’s lists of names and places are derived from Faker’s locale data.',
+      },
+      {
+        id: 'scowl',
+        name: 'SCOWL',
+        license: SCOWL,
+        notice:
+          'Copyright 2000-2016 by Kevin Atkinson\nDeckle’s list of English words is a modified selection from SCOWL.',
+      },
+      {
+        id: 'public-suffix-list',
+        name: 'Public Suffix List',
+        license: MPL,
+        notice:
+          'The endings of web addresses, as included in tldts. The source is at https://publicsuffix.org/list/.',
       },
     ],
   },
