@@ -46,16 +46,20 @@ const pickItem = (items, index) => items[index % items.length];
 export function createManyContacts(count, tagIds = []) {
   return Array.from({ length: count }, (_, index) => {
     const createdAt = new Date(NEWEST_TIME - index * HOUR_MS).toISOString();
-    return contactSchema.parse({
-      id: `generated-${index}`,
+    const cardFields = {
       fullName: `${pickItem(GIVEN_NAMES, index)} ${pickItem(FAMILY_NAMES, index)}`,
       jobTitle: 'Account Manager',
       company: pickItem(COMPANIES, index),
       phones: [`+44 20 7946 ${String(index).padStart(4, '0')}`, '+44 7700 900123'],
       emails: [`person${index}@example.com`],
       website: 'example.com',
-      socials: [{ network: 'linkedin', handle: `person-${index}` }],
       address: `${index} Alder Street, London EC1A 1AA`,
+    };
+    return contactSchema.parse({
+      ...cardFields,
+      id: `generated-${index}`,
+      socials: [{ network: 'linkedin', handle: `person-${index}` }],
+      rawText: Object.values(cardFields).flat().join('\n'),
       metAt: `Summit ${index % 50}`,
       metOn: createdAt.slice(0, 10),
       notes: `Talked about pricing and the spring rollout. Asked for a demo of feature ${index}.`,

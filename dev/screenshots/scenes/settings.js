@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
-import { createStoredContacts } from '../../benchmarks/createStoredContacts';
+import { createManyContacts } from '../../sample/createManyContacts';
 import { pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
 
 const LONG_TEXT = 'Wolfeschlegelsteinhausenbergerdorff International Holdings';
@@ -93,7 +93,7 @@ export const SCENES = [
         name: `${'W'.repeat(22)}${index}`,
         color: '#7C3AED',
       }));
-      const contacts = createStoredContacts(20_000);
+      const contacts = createManyContacts(20_000);
       contacts[0].cardImageUri = 'file:///old/card.jpg';
       await pickBackup(page, /^Restore/, { ...BACKUP, tags, contacts });
       await page.getByRole('progressbar').waitFor();
