@@ -32,6 +32,7 @@ function describeOffice(segments, getSignals) {
   return {
     segments,
     score: signals.reduce((total, { score }) => total + score, 0),
+    hasNumber: hasSignal('hasNumber'),
     hasStreet: hasSignal('hasStreet'),
     hasPostcode: hasSignal('hasPostcode'),
     hasTown: hasSignal('hasPostcode') || hasSignal('hasPlace') || hasSignal('hasCountry'),
@@ -80,7 +81,7 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
     parts.flatMap(({ segments }) => segments),
     getSignals,
   );
-  if (address.score < MIN_ADDRESS_SCORE && !address.hasTown) {
+  if (!address.hasTown && (address.score < MIN_ADDRESS_SCORE || !address.hasNumber)) {
     return { value: '', segments: [], isDoubtful: false, otherSegments: [] };
   }
   const otherOffices = others.filter(

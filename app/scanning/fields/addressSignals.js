@@ -1,6 +1,6 @@
 import { repairAddressText } from './formatAddress';
 import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
-import { endsWithIdentifierLabel } from './phoneLabels';
+import { startsWithIdentifier } from './phoneLabels';
 import {
   AMBIGUOUS_STREET_WORDS,
   CJK_ADDRESS_PATTERN,
@@ -75,8 +75,7 @@ function isTownAndRegion(text) {
 function getPenalty(segment, hasNumber, stems) {
   const { text, terms } = segment;
   if (TIME_PATTERN.test(text) || YEAR_PATTERN.test(text)) return 6;
-  const isIdentifier =
-    endsWithIdentifierLabel(/^\D*/.exec(text)[0]) || SERIAL_NUMBER_PATTERN.test(text);
+  const isIdentifier = startsWithIdentifier(text) || SERIAL_NUMBER_PATTERN.test(text);
   if (hasNumber && isIdentifier && !hasStreetWord(segment)) return 6;
   if (hasNumber) return hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
   if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;

@@ -1,7 +1,9 @@
 import { getDomainStem } from './domains';
+import { getBodySize, getVerticalGap } from './layout';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 import { splitWords } from './words';
 
+const MAX_ADDRESS_GAP_LINES = 0.6;
 const MAX_SIZE_SCORE = 3.5;
 const MIN_SIZE_SCORE = -0.75;
 const SIZE_SCORE_PER_DOUBLING = 2;
@@ -12,9 +14,15 @@ const getLocalPart = (email) => email.split('@')[0];
  * Returns what the name, title and company modules know about the card.
  * `freeSegments` are the text segments that no other field uses.
  */
-export function createCardContext({ segments, freeSegments, neighborsBySegment, emails, stems }) {
-  const sizes = segments.map(({ size }) => size).sort((first, second) => first - second);
-  const bodySize = sizes[Math.floor((sizes.length - 1) * 0.4)];
+export function createCardContext({
+  segments,
+  freeSegments,
+  address,
+  neighborsBySegment,
+  emails,
+  stems,
+}) {
+  const bodySize = getBodySize(segments);
   const freeSegmentSet = new Set(freeSegments);
   const localParts = emails.map(getLocalPart);
   return {
@@ -29,6 +37,12 @@ export function createCardContext({ segments, freeSegments, neighborsBySegment, 
     scoreSize: ({ size }) => {
       const score = SIZE_SCORE_PER_DOUBLING * Math.log2(size / bodySize);
       return Math.max(MIN_SIZE_SCORE, Math.min(MAX_SIZE_SCORE, score));
+    },
+    isAboveAddress: (segment) => {
+      const { below } = neighborsBySegment.get(segment);
+      return (
+        address.segments.includes(below) && getVerticalGap(segment, below) < MAX_ADDRESS_GAP_LINES
+      );
     },
     getFreeNeighbors: (segment) => {
       const { right, below } = neighborsBySegment.get(segment);

@@ -50,6 +50,7 @@ function chooseFields(segments) {
   const card = createCardContext({
     segments,
     freeSegments: textSegments.filter((segment) => !addressSegments.includes(segment)),
+    address,
     neighborsBySegment,
     emails: getValues(emails),
     stems,

@@ -120,6 +120,7 @@ function scoreCompany(segments, card) {
     4 * isLegalName +
     (isLegalName || isDescription ? 1.25 : 2) * hasOrganizationWord(phrase) +
     stemScore +
+    Number(card.isAboveAddress(segments.at(-1))) +
     Math.max(...[...segments, ...logos].map(card.scoreSize));
   const penalty =
     (words.every(isLegalWord) ? 6 : 2 * isGeneric) +
@@ -127,7 +128,9 @@ function scoreCompany(segments, card) {
     6 * segments.some((segment) => AFFILIATION_PATTERN.test(segment.text)) +
     2.5 * hasDepartmentWord(phrase) +
     (isLegalName ? 0.5 : 2) * hasRole(phrase) +
-    2 * (/\d{3}|[:!?@]/.test(text) || (/\d/.test(text) && hasTerm(words, SCHEDULE_WORDS))) +
+    2 *
+      (/\d{3}|[:!?@]/.test(text) ||
+        words.filter((word) => SCHEDULE_WORDS.has(word)).length + /\d/.test(text) > 1) +
     Math.max(0, countMatches(text, /,| - /g) - isLegalName) +
     (isLegalName ? 0.2 : 0.6) * Math.max(0, words.length - MAX_USUAL_WORD_COUNT) +
     Number(!isLegalName && segments.some((segment) => SENTENCE_CASE_PATTERN.test(segment.text))) +

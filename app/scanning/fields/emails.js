@@ -1,13 +1,14 @@
 import { isEmail } from '../../contacts/links';
 import { foldText } from '../../utils/text';
 import { isPublicHost, repairHost, toLowercaseAddress } from './domains';
+import { isPersonalName } from './lexicon';
 
 const AT_SIGN = String.raw` ?(?:@|[[(]at[\])]|(?<=[a-z\d])[©®](?=[a-z\d-]+\.[a-z])) ?`;
 const LOCAL_PART = String.raw`[a-zÀ-ž\d][a-zÀ-ž\d_+'-]*(?:(?: ?\. ?|,| ?_ ?)[a-zÀ-ž\d_+'-]+)*\.?`;
 const EMAIL_START_PATTERN = new RegExp(`(${LOCAL_PART})${AT_SIGN}(?=[a-z\\d])`, 'gi');
 const HOST_PART_PATTERN = /(?: ?[.,] ?| |^)[a-zÀ-ž\d-]+/gi;
 const GLUED_LABEL_PATTERN =
-  /^(?:[eE] ?[-.]? ?[mM]ail(?: ?[iI][dD])?[ .-]*|E-?MAIL[ .-]*|Mail[ .-]+|E[.-] ?|[a-zA-Z]\. |E(?=info|sales|contact|office|hello))(?=[\w].)/;
+  /^(?:[eE] ?[-.]? ?[mM]ail(?: ?[iI][dD])?[ .-]*|E-?MAIL[ .-]*|Mail[ .-]+|E[.-] ?(?=[a-z])|[eE]\. |E(?=info|sales|contact|office|hello))(?=[\w].)/;
 const PRECEDING_LABEL_PATTERN =
   /(?:\b(?:e[ .-]?)?(?:mail|posta|e)(?: id)?|courriel|correo|邮箱|郵箱|信箱|电邮|電郵)\W*$/i;
 const DETACHED_PREFIX_PATTERN = /(?:^|: ?)([a-z]{2,}) $/;
@@ -39,11 +40,16 @@ function readUnknownHost(text) {
 
 /** Returns the offset in `localText` at which the local part starts. */
 function findLocalPartStart(localText) {
-  const previousWord = /^.*(?:[A-Z]\w*\. |[A-Z\d]\w*,|\.com,|(?<=www\..*)\.[a-z]{2,3}-)/.exec(
-    localText,
-  );
+  const previousWord =
+    /^.*(?:[A-Z]\w+\. (?=[a-z])|[A-Z\d]\w*,|\.com,|(?<=www\..*)\.[a-z]{2,3}-)/.exec(localText);
   const prefix = GLUED_LABEL_PATTERN.exec(localText) ?? GLUED_PHONE_PATTERN.exec(localText);
   return (prefix ?? previousWord)?.[0].length ?? 0;
+}
+
+/** Returns "mara" for the text before "quist@example.com" in "mara quist@example.com". */
+function findDetachedPrefix(precedingText) {
+  const word = DETACHED_PREFIX_PATTERN.exec(precedingText)?.[1];
+  return word && isPersonalName(word) ? word : undefined;
 }
 
 function readEmail(text, match, minStart) {
@@ -56,10 +62,11 @@ function readEmail(text, match, minStart) {
   const localStart = matchStart + findLocalPartStart(matchedText);
   const precedingText = text.slice(minStart, localStart);
   const label = PRECEDING_LABEL_PATTERN.exec(precedingText)?.[0];
-  const detachedPrefix = label ? undefined : DETACHED_PREFIX_PATTERN.exec(precedingText)?.[1];
+  const detachedPrefix = label ? undefined : findDetachedPrefix(precedingText);
   const localText = matchedText.slice(localStart - matchStart);
   const localPart = foldText(toLowercaseAddress(localText))
     .replace(/,/g, '.')
+    .replace(/^1(?=\.[a-z])/, 'l')
     .replace(/ |^\W+|\.$/g, '');
   const value = `${detachedPrefix ? `${detachedPrefix}.` : ''}${localPart}@${hostMatch.host}`;
   if (!isEmail(value)) return null;

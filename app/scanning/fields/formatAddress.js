@@ -5,9 +5,9 @@ const toLetters = (text) => text.replace(/0/g, 'O').replace(/1/g, 'I');
 const CHARACTER_REPAIRS = [
   [/\bP(\.? ?)0(?=\.? ?B)/g, 'P$1O'],
   [/(?<=\p{L}{2}|\bB)0(?=\p{Ll}|[,. ]|$)(?<=[B\p{Ll}]0)/gu, 'o'],
-  [/\b([Ju])[I1](?=\.)/g, '$1l'],
+  [/\b([Jua])[I1](?=\.)|\b([EA])I(?=[ -][A-Z][a-z])/g, '$1$2l'],
   [/\b[lI](?=st\b|\d\d)/g, '1'],
-  [/(?<=\b\d{2,})[OIl]+(?=\d)|(?<=\d)O{2,}|(?<=\d{3})O\b/g, toDigits],
+  [/(?<=\b\d{2,})[OIl]+(?=\d)|(?<=\d)O{2,}|(?<=\d)O\b/g, toDigits],
   [/(?<=\b(?:Phase|Sector|Stage|Tower|Block)[ -]+)[lI]{2,3}\b/g, (text) => 'I'.repeat(text.length)],
   [
     // United Kingdom postcodes

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { isCommonWord } from './lexicon';
 import { isUppercase, toShapes } from './words';
 
 const MIN_RESPELLED_LENGTH = 5;
@@ -13,7 +14,7 @@ function respellLogo(text, stems) {
   const stem = stems.find(
     (candidate) =>
       !candidate.includes('-') &&
-      !candidate.startsWith(word) &&
+      !candidate.includes(word) &&
       !word.startsWith(candidate) &&
       distance(toShapes(word), toShapes(candidate)) <= candidate.length / LETTERS_PER_ERROR,
   );
@@ -28,7 +29,9 @@ export function formatCompany(segments, stems) {
     .replace(/^(?:\p{L} ){3,}\p{L}\b/u, (letters) => letters.replace(/ /g, ''))
     .replace(/(?<=\p{L}{2}[,.]|[a-z]{2})(?=(?:Ltd|LTD|Inc|INC|LL[CP]|GmbH|Pvt)\b)/gu, ' ')
     .replace(/[ ,:-]+$/, '');
-  return respellLogo(text, stems);
+  return text.replace(/^\S+/, (word) =>
+    isCommonWord(word.toLowerCase()) ? word : respellLogo(word, stems),
+  );
 }
 
 /** Returns "Blue Harbor" for the domain stem "blue-harbor". */

@@ -15,6 +15,7 @@ import {
 } from './lexicon';
 import { parseName } from './parseName';
 import { LANDMARK_PREFIXES } from './vocabulary/addressWords';
+import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { CJK_SURNAME_PATTERN, SURNAME_SUFFIX_PATTERN } from './vocabulary/nameAffixes';
 import { CJK_ORGANIZATION_PATTERN } from './vocabulary/organizations';
@@ -33,7 +34,13 @@ const MAX_PART_SIZE_RATIO = 1.8;
 function scoreWord(word) {
   if (isPersonalName(word)) return isOrganizationWord(word) || isRoleWord(word) ? -1.5 : 0;
   if (isOrganizationWord(word) || isRoleWord(word)) return -5;
-  if (SLOGAN_WORDS.has(word) || CONNECTORS.has(word) || COUNTRIES.has(word)) return -2.5;
+  if (
+    SCHEDULE_WORDS.has(word) ||
+    SLOGAN_WORDS.has(word) ||
+    CONNECTORS.has(word) ||
+    COUNTRIES.has(word)
+  )
+    return -2.5;
   if (isCommonWord(word)) return -2;
   return isPlace(word) ? -1 : 0;
 }
@@ -137,6 +144,7 @@ function createCandidate(segments, card) {
     ...card.localParts.map((localPart) => scoreLocalPart(name, localPart)),
   );
   const wordScore = scoreNameWords(name);
+  const hasClearGivenName = isGivenName(name.words[0]) && !isCommonWord(name.words[0]);
   const compactName = name.words.join('');
   const isDomain = card.stems.some((stem) => stem.replace(/-/g, '').startsWith(compactName));
   const isCompany =
@@ -148,12 +156,12 @@ function createCandidate(segments, card) {
     emailScore * (wordScore < -1 ? 0.4 : 1) +
     Math.min(MAX_SIZE_SCORE, ...segments.map(card.scoreSize)) +
     Number(wordScore > 0 && isBesidePhone(segments.at(-1), card)) -
-    1.5 * isAboveBusinessType(segments.at(-1), card) +
+    1.5 * (!hasClearGivenName && isAboveBusinessType(segments.at(-1), card)) +
     (isDomain ? scoreOwnDomain(wordScore) : 0) -
     5 * isCompany -
     2 * segments.some(({ terms }) => hasTerm(terms, SLOGAN_WORDS) && wordScore < 2) -
     4 * startsWithTerm(name.words, LANDMARK_PREFIXES) -
-    Number(/^\p{Ll}/u.test(name.value)) -
+    (/(?:^| )\p{Ll}\S*$|^\p{Ll}/u.test(name.value) ? 1.5 : 0) -
     5 * (1 - Math.min(...segments.map(({ confidence }) => confidence))) -
     0.5 * (segments.length - 1);
   const hasAffix = name.hasHonorific || name.hasPostNominal;

@@ -7,7 +7,7 @@ const MAX_CANDIDATE_COUNT = 5;
 const MAX_TITLE_GAP_LINES = 2;
 const MAX_TITLE_ROW_GAP_LINES = 3;
 const MIN_NAME_SCORE_FOR_UNKNOWN_ROLE = 2;
-const TITLE_WITHOUT_NAME_SCORE = -1.5;
+const TITLE_WITHOUT_NAME_SCORE = -2.6;
 const EMPTY_CANDIDATE = { value: '', segments: [], score: 0 };
 const FIELD_NAMES = ['fullName', 'jobTitle', 'company'];
 
@@ -24,7 +24,7 @@ function selectBest(candidates, minScore) {
 /** A title is set next to its holder's name, usually directly below it. */
 function scoreTitlePosition(name, title, card) {
   if (!title.value) return 0;
-  if (!name.value) return TITLE_WITHOUT_NAME_SCORE - Number(!title.value.includes(' '));
+  if (!name.value) return TITLE_WITHOUT_NAME_SCORE;
   const [nameEnd, titleStart] = [name.segments.at(-1), title.segments[0]];
   const isFirstBelow =
     card.neighborsBySegment.get(nameEnd).below === titleStart ||

@@ -73,7 +73,7 @@ function scoreTitle(segments) {
   const hasAny = (predicate) => segments.some(predicate);
   const penalty =
     4 * hasAny(hasLegalForm) +
-    2 * hasAny(({ text }) => /\d|[!?"“]/.test(text)) +
+    2 * hasAny(({ text }) => /\d(?!st|nd|rd|th|D)|[!?"“]/.test(text)) +
     2 * hasAny(({ terms }) => hasTerm(terms, SLOGAN_WORDS)) +
     0.75 * Math.max(0, words.length - MAX_USUAL_WORD_COUNT * segments.length) +
     0.75 * hasAny(({ text }) => CJK_PATTERN.test(text));

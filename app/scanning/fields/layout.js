@@ -1,5 +1,6 @@
 const MIN_ROW_OVERLAP_RATIO = 0.5;
 const ALIGNMENT_TOLERANCE_LINES = 1.2;
+const BODY_SIZE_QUANTILE = 0.4;
 const MIN_COLUMN_GAP_LINES = 2;
 
 const getRight = ({ box }) => box.x + box.width;
@@ -39,6 +40,12 @@ export function isAligned(first, second) {
 /** Returns the larger text size divided by the smaller. */
 export function getSizeRatio(first, second) {
   return Math.max(first.size, second.size) / Math.min(first.size, second.size);
+}
+
+/** Returns the size of the card's ordinary text. */
+export function getBodySize(segments) {
+  const sizes = segments.map(({ size }) => size).sort((first, second) => first - second);
+  return sizes[Math.floor((sizes.length - 1) * BODY_SIZE_QUANTILE)];
 }
 
 /** Of two lines at about the same distance, the aligned one counts as nearer. */

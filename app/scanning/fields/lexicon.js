@@ -76,8 +76,9 @@ export function hasOrganizationWord({ text, words, terms }) {
   );
 }
 
-export function hasLegalForm({ words, terms }) {
+export function hasLegalForm({ text, words, terms }) {
   return (
+    /^M\/s\b\D+$/i.test(text) ||
     hasTerm(terms, LEGAL_FORMS) ||
     (words.length > 1 &&
       (endsWithTerm(words, FINAL_LEGAL_FORMS) || startsWithTerm(words, INITIAL_LEGAL_FORMS)))

@@ -32,13 +32,10 @@ function isPostNominal(token, index, tokens) {
   return looksAbbreviated || /\../.test(token) || (key.length > 2 && !isPersonalName(key));
 }
 
-/** Repairs digits and look-alike letters inside a word. */
+/** A name starts with a capital, so a leading "l" is a misread "I". */
 function repairToken(token) {
-  if (/^l(?:an$|[b-df-kmnp-tv-xz.])/.test(token)) return `I${token.slice(1)}`;
-  if (/^[\p{Lu}01l]{3,}$/u.test(token) && /\p{Lu}.*\p{Lu}/u.test(token)) {
-    return token.replace(/0/g, 'O').replace(/[1l]/g, 'I');
-  }
   return token
+    .replace(/^l(?=an$|\.)/, 'I')
     .replace(/(?<=\p{L})0(?=\p{Ll})/gu, 'o')
     .replace(/(?<=\p{Ll})[1I](?!\p{Lu}|\d)/gu, 'l');
 }

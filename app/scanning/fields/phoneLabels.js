@@ -14,7 +14,7 @@ import {
 import { hasTerm, listTerms, splitWords } from './words';
 
 const MIN_MISREAD_LABEL_LENGTH = 5;
-const MAX_IDENTIFIER_LABEL_WORD_COUNT = 3;
+
 const LONG_PHONE_LABELS = ['phone', 'mobile', 'telephone', 'telefon', 'office', 'direct'];
 const LABEL_WORD_PATTERN = /[a-zÀ-ž]+(?:[01][a-z]+)?|[\u3040-\u9fff]+|\d+/gi;
 
@@ -68,9 +68,19 @@ export function getStandaloneLabelKind(text) {
 }
 
 function endsWithLabel(text, labels, cjkPattern) {
-  const [tail] = /[^\d|•·]*$/.exec(text);
-  const words = splitWords(tail).slice(-MAX_IDENTIFIER_LABEL_WORD_COUNT);
-  return hasTerm(listTerms(words), labels) || cjkPattern.test(tail);
+  const [tail] = /[^\d|•·,]*$/.exec(text);
+  const words = splitWords(tail);
+  // A label may be followed by "No." or a country prefix, as in "VAT No. GB".
+  const isSuffix = (word) => word.length <= 2 || LABEL_FILLERS.has(word);
+  const lastIndex = words.findLastIndex((word) => !isSuffix(word));
+  const labelTerms = listTerms(words.slice(Math.max(0, lastIndex)));
+  return hasTerm(labelTerms, labels) || cjkPattern.test(tail);
+}
+
+/** Whether `text` starts with a labelled tax, license or bank number. */
+export function startsWithIdentifier(text) {
+  const [label] = /^\D*(?=\d)/.exec(text) ?? [''];
+  return endsWithIdentifierLabel(label);
 }
 
 /** Whether `text` ends with the label of a tax, license or bank number. */

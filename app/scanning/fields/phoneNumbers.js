@@ -23,11 +23,18 @@ function restoreDigits(text) {
       /(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d ?[ .)-]?\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
       (letters) => '0'.repeat(letters.length),
     )
-    .replace(/(?<=\d|\+)[lI](?=[ .-]?\d)/g, '1');
+    .replace(
+      /(?<=\d|\+)[lI](?=[ .-]?\d)|(?<=\d[ -])[lI](?=\d\d)|(?<=(?:^|[a-z:] ?)\d{2,4} ?)\|(?=\d\d)/g,
+      '1',
+    );
 }
 
 /** Returns the index of the separator between two numbers in `text`, or -1. */
 function findSeparatorIndex(text) {
+  // In "2555 0123 / 24 / 25" the short groups are other endings of the first number.
+  const endingsIndex = text.search(/(?: ?\/ ?\d{1,3}){2,}$/);
+  if (endingsIndex > 0 && countNationalDigits(text.slice(0, endingsIndex)) >= MIN_DIGIT_COUNT)
+    return endingsIndex;
   const separatesNumbers = ({ index }) =>
     countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
     countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
@@ -51,7 +58,7 @@ function splitRun(text, start) {
     ];
   }
   const match = /[+([\d].*\d/.exec(text);
-  return [{ start: start + match.index, value: match[0] }];
+  return match ? [{ start: start + match.index, value: match[0] }] : [];
 }
 
 function formatNumber(text) {

@@ -8,6 +8,8 @@ import {
   readLabelBefore,
 } from './phoneLabels';
 import { findNumbers } from './phoneNumbers';
+import { WESTERN_STATES } from './vocabulary/places';
+import { endsWithTerm, splitWords } from './words';
 
 const MAX_LABEL_GAP_LINES = 6;
 const MAX_TRAILING_LABEL_GAP_LINES = 2;
@@ -15,19 +17,27 @@ const MAX_HEADING_GAP_LINES = 1;
 const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
 const MAX_POSTAL_DIGIT_COUNT = 9;
 const WORD_PATTERN = /[\p{L}]{3}/u;
+const ICON_PATTERN = /(?<=[-|,] )\S ?$/;
+const ALTERNATIVE_ENDING_PATTERN = /(?:\d\D?){7}\/ ?\d{1,4}$/;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
 const NON_PHONE_PATTERN = new RegExp(
   [
-    String.raw`\d{5} ?- ?\d{3,4}`, // US and Brazilian postcodes
-    String.raw`\d\d\.\d{3}-\d{3}|\d{4}-\d{3}`, // Brazilian and Portuguese postcodes
+    String.raw`\d\d\.?\d{3} ?- ?\d{3}|\d{4}-\d{3}`, // Brazilian and Portuguese postcodes
     String.raw`${TIME} ?- ?${TIME}.*`,
     String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d`,
-    String.raw`(?:19|20)\d\d ?- ?20\d\d|\d{4,5}[ -]20[012]\d`, // years and ISO standards
+    String.raw`(?:19|20)\d\d ?- ?20\d\d`,
     String.raw`[1-9][\d.]{6,}-\d(?:-\d+)?`, // numbers with a check digit
   ]
     .map((pattern) => `^(?:${pattern})$`)
     .join('|'),
 );
+
+/** Brazilian mobile numbers have the form of the US postcodes that start with 9. */
+function isZipCode(value, precedingText) {
+  if (!/^\d{5} ?- ?\d{4}$/.test(value)) return false;
+  const words = splitWords(precedingText);
+  return value[0] !== '9' || endsWithTerm(words, WESTERN_STATES);
+}
 
 /** Returns the text of a label that was detected as a separate line, or ''. */
 function findDetachedLabel(segment, neighborsBySegment) {
@@ -84,22 +94,36 @@ export function findPhoneRanges(segment, neighborsBySegment) {
   let inheritedKind = getStandaloneLabelKind(detachedLabel);
   numbers.forEach(({ start, end, value }, index) => {
     const [textBefore, textAfter] = [gaps[index], gaps[index + 1]];
-    const label = hasTrailingLabels ? readLabelAfter(textAfter) : readLabelBefore(textBefore);
+    const isTrailing =
+      hasTrailingLabels ||
+      (index === numbers.length - 1 &&
+        /^ ?\(\D+\)\W*$/.test(textAfter) &&
+        readLabelAfter(textAfter).kind === 'fax');
+    const label = isTrailing ? readLabelAfter(textAfter) : readLabelBefore(textBefore);
     if (index > 0 && /[^\s,;/&-]/.test(textBefore)) inheritedKind = null;
     const labelKind = label.kind ?? inheritedKind;
     const context = index === 0 ? `${detachedLabel} ${textBefore}` : textBefore;
     const hasWeakLabel =
       label.length <= 3 && (endsWithIdentifierLabel(context) || endsWithPostalLabel(context));
     if ((!labelKind || hasWeakLabel) && !isUnlabelledPhone(value, context, textAfter)) return;
+    if (
+      !labelKind &&
+      isZipCode(value, textBefore || (neighborsBySegment.get(segment).above?.text ?? ''))
+    )
+      return;
     inheritedKind = labelKind;
     const labelLength = label.kind ? label.length : 0;
+    const iconLength =
+      label.kind || index > 0 ? 0 : (ICON_PATTERN.exec(textBefore)?.[0].length ?? 0);
     ranges.push({
-      start: hasTrailingLabels ? start : start - labelLength,
-      end: hasTrailingLabels ? end + labelLength : end,
+      start: isTrailing ? start : start - labelLength - iconLength,
+      end: isTrailing ? end + labelLength : end,
       kind: labelKind ?? 'phone',
       value,
       hasLabel: labelKind !== null,
-      isDoubtful: !labelKind && /^\d/.test(value) && WORD_PATTERN.test(textBefore),
+      isDoubtful:
+        ALTERNATIVE_ENDING_PATTERN.test(value) ||
+        (!labelKind && /^\d/.test(value) && WORD_PATTERN.test(textBefore)),
     });
   });
   return ranges;

@@ -53,6 +53,7 @@ function joinLines(lines) {
     box,
     size: estimateTextSize(text, box),
     confidence: Math.min(...lines.map((line) => line.confidence ?? 1)),
+    minConfidence: Math.min(...lines.map((line) => line.minConfidence ?? 1)),
     lineIndexes: lines.map((line) => line.index),
   });
 }
@@ -129,6 +130,10 @@ export function splitSegments(segments, findRanges) {
 
 export function getMatchRange(match) {
   return { start: match.index, end: match.index + match[0].length };
+}
+
+export function findMatchRanges(text, globalPattern) {
+  return [...text.matchAll(globalPattern)].map(getMatchRange);
 }
 
 export function isSameLine(first, second) {

@@ -53,7 +53,7 @@ export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind besi
 
 /** Words that introduce an address and are not part of it. */
 export const ADDRESS_LABEL_PATTERN =
-  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|đc|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:公司)?[地住] ?[址所] ?:? ?/iu;
+  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|[đd]c|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:公司)?[地住] ?[址所] ?:? ?/iu;
 
 export const CJK_ADDRESS_PATTERN =
   /[省市区區县縣镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層]|丁目|大厦|大廈/g;

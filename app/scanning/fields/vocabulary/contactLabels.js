@@ -13,12 +13,12 @@ export const PHONE_LABELS = createTermSet(`
 /** Includes the usual misreadings of "Fax". */
 export const FAX_LABELS = createTermSet(`
   f fx fax faks facsimile telefax telefaks telec telecopie telecopieur efax faxe faksi belgegecer eax fex
-  fay fac ax
+  fay fac fak fox fux ax
 `);
 
 /** Words that occur in a phone label without giving its type. */
 export const LABEL_FILLERS = createTermSet(`
-  no nos nr number line free dial us me or and at on ext
+  no nos nr number line free dial us me or and at on ext code nummer numero
 `);
 
 /** Labels of tax, license, registration and bank numbers. */
@@ -41,7 +41,7 @@ export const SCHEDULE_WORDS = createTermSet(`
   monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat
   sun daily weekdays hours hrs open closed timing timings montag freitag samstag mo_fr mo_do mo_sa
   uhr offnungszeiten sprechzeiten lundi vendredi samedi dimanche ouvert horaires lunes viernes
-  sabado horario sexta lunedi venerdi sabato orario maandag vrijdag zaterdag pon pn sob godz czynne
+  sabado horario segunda domingo sexta lunedi venerdi sabato orario maandag vrijdag zaterdag pon pn sob godz czynne
   pazartesi cumartesi
 `);
 

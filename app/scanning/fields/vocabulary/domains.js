@@ -21,6 +21,6 @@ export const COMMON_SUFFIXES = createTermSet(`
 
 /** Local parts that belong to an organization and not to a person. */
 export const MAILBOX_NAMES = createTermSet(`
-  info hello contact sales office mail admin support service enquiries bookings kontakt biuro
+  info hello contact sales office mail email admin support service enquiries bookings kontakt biuro
   contato contacto ventas vendas comercial bilgi
 `);

@@ -17,7 +17,7 @@ export const FINAL_LEGAL_FORMS = createTermSet(`
 
 /** Legal forms that precede the name. */
 export const INITIAL_LEGAL_FORMS = createTermSet(`
-  pt cv ud uab sia ooo phu pphu fhu puh p_h_u p_p_h f_h_u cong_ty m_s
+  pt cv ud uab sia ooo phu pphu fhu puh p_h_u p_p_h f_h_u cong_ty
 `);
 
 /** Nouns that are part of an organization's name. */
@@ -58,7 +58,7 @@ export const ORGANIZATION_WORDS = createTermSet(`
   prefeitura servicos solucoes tecnologia universidade agenzia albergo associazione azienda banca
   fondazione gruppo istituto officina osteria politecnico ristorante societa trattoria universita
   advocaten bakkerij gemeente groep hogeschool makelaardij stichting universiteit vereniging
-  ziekenhuis agencja akademia apteka biuro centrum drukarnia firma fundacja gabinet gmina starostwo grupa hurtownia
+  ziekenhuis agencja akademia apteka biuro centrum drukarnia firma fundacja gabinet starostwo grupa hurtownia
   instytut kancelaria politechnika pracownia przedsiebiorstwo restauracja sklep stowarzyszenie
   szkola uniwersytet urzad uslugi wydawnictwo zaklad ajans bankasi belediyesi bilisim burosu dernegi
   eczanesi elektrik elektronik emlak gida grubu hastanesi hizmetleri insaat kuafor lojistik
@@ -66,6 +66,11 @@ export const ORGANIZATION_WORDS = createTermSet(`
   sistemleri tekstil teknoloji ticaret turizm universitesi vakfi yapi yazilim hogskola kommun
   kommune universitet yliopisto univerzita egyetem kedai koperasi perniagaan syarikat toko
   universitas universiti yayasan
+`);
+
+/** Organization nouns that never name the area of a job. */
+export const INSTITUTION_WORDS = createTermSet(`
+  academy church clinic college hospital hotel institute museum school university
 `);
 
 /** Endings of compound organization nouns, such as "Zahnarztpraxis". */

@@ -24,6 +24,11 @@ export const REGION_CODES = createTermSet(`
   act tas nt sa sp rj mg rs ba ce df go es am
 `);
 
+/** What precedes a US postcode that starts with 9. */
+export const WESTERN_STATES = createTermSet(
+  'ca or wa ak hi calif california oregon washington alaska hawaii usa',
+);
+
 /** Regions and large cities, in addition to those in the generated list. */
 export const PLACES = createTermSet(`
   london manchester birmingham leeds liverpool bristol sheffield newcastle nottingham leicester
