@@ -15,7 +15,7 @@ const MIN_CROPPED_ASPECT_RATIO = 1.38;
 /** Phones take elongated photos in portrait, so a landscape frame is the more suspect. */
 const CROPPED_FRAME_LIMITS = {
   landscape: { maxPanelSine: 0.035, minCardQuality: -2 },
-  portrait: { maxPanelSine: 0.008, minCardQuality: -Infinity },
+  portrait: { maxPanelSine: 0.004, minCardQuality: -Infinity },
 };
 
 /** The periphery is this fraction of the frame's width or height at each border. */
