@@ -137,13 +137,15 @@ export function createKeyValueStore(storage, createId) {
     }
   }
 
-  async function readCommittedJournal(allKeys) {
+  async function readCommittedJournal(allKeys, isLive) {
     const transactionId = await readValue(COMMIT_KEY);
     if (transactionId === null) return { journalKeys: [], entries: [], isCommitted: false };
     const prefix = `${JOURNAL_PREFIX}${transactionId}/`;
     const journalKeys = allKeys.filter((key) => key.startsWith(prefix));
+    // Entries of a replaced generation are not read, so Replace recovers from a damaged journal.
+    const liveJournalKeys = journalKeys.filter((key) => isLive(key.slice(prefix.length)));
     const entries = [];
-    for (const batch of splitIntoBatches(journalKeys, READ_BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(liveJournalKeys, READ_BATCH_SIZE)) {
       for (const [key, value] of await storage.getItems(batch)) {
         if (value === null) throw new Error(`Journal key ${key} has no value`);
         entries.push([key.slice(prefix.length), value === TOMBSTONE ? null : value]);
@@ -158,7 +160,7 @@ export function createKeyValueStore(storage, createId) {
    */
   async function readAll(isLive) {
     const allKeys = await storage.getAllKeys();
-    const journal = await readCommittedJournal(allKeys);
+    const journal = await readCommittedJournal(allKeys, isLive);
     const values = new Map();
     const liveKeys = [];
     const staleKeys = [];
@@ -172,7 +174,7 @@ export function createKeyValueStore(storage, createId) {
     }
     for (const [key, value] of journal.entries) {
       if (value === null) values.delete(key);
-      else if (isLive(key)) values.set(key, value);
+      else values.set(key, value);
     }
     if (journal.isCommitted) pendingSteps = getApplySteps(journal.entries, journal.journalKeys);
     return { values, staleKeys };

@@ -44,6 +44,17 @@ describe('after a failed load', () => {
   });
 });
 
+test('Replace recovers from a committed journal that cannot be read', async () => {
+  app.storage.items.set('deckle/commit', 'first');
+  app.storage.items.set(`deckle/journal/first/${app.findKey(contact.id)}`, 'x'.repeat(3_000_000));
+  const restarted = await app.restart();
+  expect(restarted.getState().status).toBe('failed');
+
+  await restarted.replaceWithFile(buildBackup({ contacts: [buildContact()] }));
+
+  expect(restarted.getState().status).toBe('ready');
+});
+
 test('records without a pointer fail the load instead of starting empty', async () => {
   app.storage.items.delete('deckle/pointer');
   expect((await app.restart()).getState().status).toBe('failed');
