@@ -1,5 +1,6 @@
 import { getResumeContent } from '../resumeContent';
-import { extractKeyTerms } from './extractKeyTerms';
+import { extractKeyTerms, isSkillMention } from './extractKeyTerms';
+import { AMBIGUOUS_TERMS } from './knownTerms';
 import { joinKeys, tokenize } from './tokenize';
 
 export const MAX_POSTING_LENGTH = 20_000;
@@ -28,10 +29,15 @@ export function matchJobPosting(posting, resume, entries) {
       `posting has ${posting.length} characters; the limit is ${MAX_POSTING_LENGTH}`,
     );
   }
-  const resumeKeys = ` ${joinKeys(tokenize(getVisibleText(resume, entries)))} `;
+  const tokens = tokenize(getVisibleText(resume, entries));
+  const resumeKeys = ` ${joinKeys(tokens)} `;
+  const hasTerm = (key) =>
+    AMBIGUOUS_TERMS.has(key)
+      ? tokens.some((token, index) => token.key === key && isSkillMention(tokens, index))
+      : resumeKeys.includes(` ${key} `);
   const result = { foundTerms: [], missingTerms: [] };
   for (const { text, key } of extractKeyTerms(posting)) {
-    result[resumeKeys.includes(` ${key} `) ? 'foundTerms' : 'missingTerms'].push(text);
+    result[hasTerm(key) ? 'foundTerms' : 'missingTerms'].push(text);
   }
   return result;
 }

@@ -48,3 +48,7 @@ export function tokenize(text) {
 }
 
 export const joinKeys = (tokens) => tokens.map((token) => token.key).join(' ');
+
+/** Returns the keys of a comma-separated list of terms. */
+export const createKeySet = (list) =>
+  new Set(list.split(',').map((term) => joinKeys(tokenize(term.trim()))));

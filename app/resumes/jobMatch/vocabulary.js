@@ -1,42 +1,11 @@
-import { joinKeys, tokenize } from './tokenize';
-
-const createKeySet = (list) =>
-  new Set(list.split(',').map((term) => joinKeys(tokenize(term.trim()))));
-
-/** Skills that count as key terms at their first mention. */
-export const KNOWN_TERMS = createKeySet(`
-  .net, a/b testing, accessibility, accounting, accounts payable, accounts receivable, agile, ai,
-  android, angular, api, artificial intelligence, asp.net, attention to detail, auditing, autocad,
-  automation, aws, azure, b2b, b2c, bookkeeping, budgeting, business intelligence, c#, c++, cad,
-  cash flow, ci/cd, cloud computing, coaching, code review, cold calling, communication,
-  compliance, computer science, computer vision, conflict resolution, continuous integration,
-  copywriting, cpr, critical thinking, crm, css, customer experience, customer service,
-  customer success, customer support, cybersecurity, data pipeline, data science, data structure,
-  data visualisation, data visualization, data warehouse, design system, devops,
-  distributed system, django, docker, driver's license, driving licence, due diligence,
-  e-commerce, elasticsearch, erp, etl, excel, experimentation, figma, financial modeling,
-  financial modelling, first aid, food safety, forecasting, forklift, fundraising, gaap, gcp,
-  gdpr, git, go-to-market, golang, google analytics, google cloud, graphql, health and safety,
-  hipaa, html, hubspot, human resources, ifrs, illustrator, incident response, infection control,
-  infrastructure as code, ios, java, javascript, jira, kafka, kanban, kotlin, kpi, kubernetes,
-  lead generation, leadership, linux, logistics, looker, market research, matlab, mba, mentoring,
-  microservice, microsoft office, mongodb, mysql, natural language processing, negotiation,
-  node.js, nosql, okr, onboarding, p&l, patient care, payroll, photoshop, php, pmp, postgresql,
-  power bi, powerpoint, pricing, problem solving, procurement, prototyping, public relations,
-  public speaking, python, pytorch, quality assurance, quality control, quickbooks, r&d, react,
-  react native, reconciliation, redis, rest api, roadmap, ruby, ruby on rails, rust, saas,
-  salesforce, sap, scala, scrum, seo, six sigma, social media, spring boot, sql, statistics,
-  supply chain, swift, tableau, team leadership, tensorflow, terraform, troubleshooting,
-  typescript, ui, user experience, user interface, ux, version control, vue, wireframing`);
+import { createKeySet } from './tokenize';
 
 /** Nouns that form one term with the word before them, as in "project management". */
 export const PHRASE_HEADS = createKeySet(`
-  administration, analysis, analytics, architecture, assessment, care, design, development,
-  discovery, engineering, learning, maintenance, management, marketing, operations, optimisation,
-  optimization, planning, reporting, research, security, strategy, testing, writing`);
-
-/** Programming languages that are also ordinary words. They count only as an item of a list. */
-export const AMBIGUOUS_TERMS = createKeySet('c, go, r');
+  administration, analysis, analytics, architecture, assessment, care, certificate, certification,
+  control, design, development, discovery, engineering, learning, licence, license, maintenance,
+  management, marketing, modeling, modelling, monitoring, operations, optimisation, optimization,
+  planning, reporting, research, security, strategy, testing, therapy, writing`);
 
 /** Words after which a posting names a skill, as in "experience with Zendesk". */
 export const SKILL_CUES = createKeySet(`
@@ -75,13 +44,41 @@ const POSTING_WORDS = `
   strong, successful, team, thing, time, tool, track, understanding, valid, verbal, way, week,
   world, written, year`;
 
-const GENERIC_VERBS = `
-  administer, analyse, analyze, assess, conduct, coordinate, educate, evaluate, monitor, oversee,
-  assist, bring, build, building, collaborate, contribute, create, creating, define, deliver,
-  delivering, develop, developing, drive, driving, ensure, ensuring, get, give, grow, growing,
-  help, helping, hire, hiring, identify, implement, improve, improving, join, keep, know, lead,
-  leading, look, looking, love, maintain, maintaining, make, making, manage, managing, meet,
-  perform, prepare, provide, providing, run, running, seek, seeking, set, shape, take, understand,
-  use, used, using, want, work, worked, working, write`;
+const TASK_VERBS = `
+  achieve, adhere, administer, advise, analyse, analyze, answer, assess, assign, assist, attend,
+  bring, build, building, carry, check, clean, collaborate, communicate, complete, conduct,
+  contribute, coordinate, create, creating, define, deliver, delivering, develop, developing,
+  document, draft, drive, driving, educate, enjoy, ensure, ensuring, establish, evaluate, exceed,
+  execute, follow, get, give, greet, grow, growing, handle, help, helping, hire, hiring, hold,
+  identify, implement, improve, improving, inspect, install, interpret, join, juggle, keep, know,
+  lead, leading, learn, liaise, load, look, looking, love, maintain, maintaining, make, making,
+  manage, managing, meet, mentor, monitor, negotiate, operate, organise, organize, oversee, pack,
+  participate, partner, pass, perform, pick, plan, prepare, present, process, promote, provide,
+  providing, read, receive, repair, report, resolve, respond, review, run, running, seek, seeking,
+  serve, set, shape, ship, supervise, support, take, teach, thrive, train, travel, troubleshoot,
+  understand, unload, update, use, used, using, validate, want, work, worked, working, write`;
 
-export const FILLER_WORDS = createKeySet([FUNCTION_WORDS, POSTING_WORDS, GENERIC_VERBS].join(','));
+const PERSONAL_QUALITIES = `
+  accuracy, accurate, advanced, ambitious, attitude, basic, bilingual, busy, calm, clear,
+  committed, compassion, confident, creative, curiosity, curious, current, dedicated, dependable,
+  detail-oriented, dignity, direct, discretion, driven, empathy, energetic, engaging, enhanced,
+  enthusiasm, enthusiastic, friendly, grit, hard-working, honest, integrity, mindset, organised,
+  organized, outstanding, ownership, positive, proactive, punctual, reliable, respect, safe,
+  scalable`;
+
+const PEOPLE_AND_SCHEDULES = `
+  april, august, bachelor, carer, client, customer, deadline, december, director, doctor, evening,
+  family, february, friday, guest, holiday, january, july, june, manager, march, monday, night,
+  november, october, overtime, owner, parent, patient, permanent, pharmacist, physician, pupil,
+  saturday, september, shift, staff, stakeholder, student, sunday, supplier, temporary, thursday,
+  tuesday, user, vendor, wednesday, weekend`;
+
+/** Verbs that open a duty, as in "Prepare reports". */
+export const TASK_WORDS = createKeySet(TASK_VERBS);
+
+export const FILLER_WORDS = createKeySet(
+  [FUNCTION_WORDS, POSTING_WORDS, TASK_VERBS, PERSONAL_QUALITIES].join(','),
+);
+
+/** Words that are a term only as part of a phrase, as in "stakeholder management". */
+export const DEPENDENT_WORDS = createKeySet(PEOPLE_AND_SCHEDULES);

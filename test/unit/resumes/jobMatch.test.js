@@ -3,6 +3,7 @@ import { MAX_TERM_COUNT } from '../../../app/resumes/jobMatch/extractKeyTerms';
 import { matchJobPosting, MAX_POSTING_LENGTH } from '../../../app/resumes/jobMatch/matchJobPosting';
 import { SAMPLE_JOB_POSTING } from '../../../dev/sampleJobPosting';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
+import { JOB_POSTINGS } from '../../fixtures/jobPostings';
 
 const matchSummary = (posting, summary) => matchJobPosting(posting, buildResume({ summary }), []);
 const getTerms = (posting) => matchSummary(posting, '').missingTerms;
@@ -36,6 +37,8 @@ test.each([
   ['Java', 'JavaScript'],
   ['C++', 'C and C#'],
   ['.NET', 'net revenue'],
+  ['Go', 'Owned the go-to-market plan'],
+  ['Excel', 'I excel at planning'],
   ['project management', 'Led a project. Management approved.'],
 ])('does not find "%s" in "%s"', (term, summary) => {
   expect(matchSummary(term, summary).missingTerms).toEqual([term]);
@@ -52,6 +55,28 @@ test('reads "Go" as a language only in a list', () => {
 
 test('ignores the benefits but not the requirements after them', () => {
   expect(getTerms('Benefits:\n- Pension\nRequirements:\n- SQL')).toEqual(['SQL']);
+});
+
+test('reads "Benefits administration" as a duty, not as the start of the benefits', () => {
+  expect(getTerms('Duties:\n- Benefits administration\n- Payroll')).toContain('Payroll');
+});
+
+test.each(['Python is a core part of our stack.', 'Zendesk is a big plus, as is Zendesk Sell.'])(
+  'does not take the subject of "%s" for the employer',
+  (posting) => {
+    expect(getTerms(posting).join(' ')).toContain(posting.split(' ')[0]);
+  },
+);
+
+describe.each(Object.entries(JOB_POSTINGS))('the %s posting', (_, posting) => {
+  test('has the terms that a recruiter would name', () => {
+    expect(getTerms(posting.text)).toEqual(expect.arrayContaining(posting.expectedTerms));
+  });
+
+  test('has no employer, place, benefit or personal quality', () => {
+    const words = getTerms(posting.text).join(' ').split(' ');
+    expect(words.filter((word) => posting.irrelevantWords.includes(word))).toEqual([]);
+  });
 });
 
 test('ignores web and email addresses', () => {
