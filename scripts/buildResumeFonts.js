@@ -17,10 +17,11 @@ const FONT_FACES = {
   cormorant700: ['Cormorant Garamond', 'cormorant-garamond', '700Bold'],
 };
 
+// U+02BB and U+02BC are left out. They share their glyphs with the curly quotes, and a PDF maps a
+// glyph to its lowest code point, so "O’Connor" would extract with the wrong apostrophe.
 const CODE_POINT_RANGES = [
   [0x0020, 0x024f], // Basic Latin to Latin Extended-B
   [0x0259, 0x0259], // Azerbaijani schwa
-  [0x02bb, 0x02bc], // Modifier apostrophes
   [0x0300, 0x0328], // Combining accents
   [0x0384, 0x03ce], // Greek
   [0x0400, 0x04ff], // Cyrillic

@@ -26,10 +26,12 @@ function formatRange({ startDate, endDate, current }, formatDate, currentLabel, 
   return [...new Set([start, end])].filter(Boolean).join(separator);
 }
 
-/** Returns "Mar 2022 – Present" for a job, and years only for every other section. */
+/** Returns "Mar 2022 – Present". A certification's end alone would read as its date of issue. */
 export function formatEntryDates(entry) {
-  const formatDate = entry.section === 'experience' ? formatMonth : formatYear;
-  return formatRange(entry, formatDate, 'Present', ' – ');
+  const range = formatRange(entry, formatMonth, 'Present', ' – ');
+  const isExpiry =
+    entry.section === 'certification' && entry.endDate && !entry.startDate && !entry.current;
+  return isExpiry ? `Expires ${range}` : range;
 }
 
 /** Returns "2018–22" or "2022–now". */

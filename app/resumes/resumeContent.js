@@ -2,6 +2,9 @@ import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../contacts/links';
 import { formatEntryDates } from './months';
 import { getSectionEntries, SECTION_TITLES } from './sections';
 
+const LIST_MARKER_PATTERN = /^\s*(?:[•●▪◦‣·\uf0b7]|[-–*](?=\s))/;
+const WRAPPED_LINE_PATTERN = /[ \t]*\r?\n[ \t]*(?=\p{Ll})/gu;
+
 /** Returns a web address as it is printed: without its scheme, "www." and final slash. */
 export function shortenWebsite(website) {
   return website.trim().replace(/^(https?:\/\/)?(www\.)?|\/$/gi, '');
@@ -10,7 +13,8 @@ export function shortenWebsite(website) {
 /** Paper cannot be clicked, so the address is always printed. A label that it repeats is not. */
 function formatLink({ label, url }) {
   const address = shortenWebsite(url);
-  const isLabelUseful = address && !address.toLowerCase().includes(label.trim().toLowerCase());
+  if (!address) return label.trim();
+  const isLabelUseful = !address.toLowerCase().includes(label.trim().toLowerCase());
   return isLabelUseful ? `${label.trim()}: ${address}` : address;
 }
 
@@ -24,11 +28,15 @@ function getContactDetails({ email, phone, location, website, links }) {
   ].filter(({ text }) => text);
 }
 
+/** In a marked list, as copied from a PDF, a line in lowercase continues the item above it. */
+const joinWrappedLines = (text) =>
+  LIST_MARKER_PATTERN.test(text) ? text.replace(WRAPPED_LINE_PATTERN, ' ') : text;
+
 /** Returns one bullet per line of `bullets`, without the list markers that pasted text carries. */
 export function normalizeBullets(bullets) {
   return bullets
-    .flatMap((bullet) => bullet.split(/[\r\n]+/))
-    .map((line) => line.replace(/^\s*(?:[•●▪◦‣·\uf0b7]|[-–*](?=\s))/, '').trim())
+    .flatMap((bullet) => joinWrappedLines(bullet).split(/[\r\n]+/))
+    .map((line) => line.replace(LIST_MARKER_PATTERN, '').trim())
     .filter(Boolean);
 }
 

@@ -7,6 +7,7 @@ import { printWithChromium } from '../../dev/printWithChromium';
 import {
   INTERNATIONAL_RESUME,
   LONG_RESUME,
+  LONG_WORD_RESUME,
   MINIMAL_RESUME,
   OVERSIZED_RESUME,
   TYPICAL_RESUME,
@@ -18,9 +19,17 @@ const SAMPLES = {
   typical: TYPICAL_RESUME,
   '30-entry': LONG_RESUME,
   international: INTERNATIONAL_RESUME,
+  'long-word': LONG_WORD_RESUME,
 };
 const MIN_MARGIN_POINTS = 17;
 const MIN_VERTICAL_MARGIN_POINTS = 27;
+// Runs in the browser, so it is passed as source text that Babel leaves alone.
+const LIST_UNREADABLE_ELEMENTS_SOURCE = `[...document.body.querySelectorAll('*')]
+  .filter((element) => {
+    const { fontVariantLigatures, letterSpacing, fontKerning } = getComputedStyle(element);
+    return fontVariantLigatures !== 'none' || (parseFloat(letterSpacing) > 0 && fontKerning !== 'none');
+  })
+  .map((element) => element.outerHTML)`;
 
 let browser;
 let printPage;
@@ -34,12 +43,18 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
+const pagesByHtml = new Map();
+
+/** Each document is printed once, however many tests read it. */
 async function printResume({ resume, entries }, template, options) {
   const document = buildResumeDocument({ ...resume, template }, entries, {
     paperSize: 'a4',
     ...options,
   });
-  return readPdf(await printWithChromium(printPage, document));
+  if (!pagesByHtml.has(document.html)) {
+    pagesByHtml.set(document.html, await readPdf(await printWithChromium(printPage, document)));
+  }
+  return pagesByHtml.get(document.html);
 }
 
 const splitWords = (text) => text.toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -109,6 +124,10 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
         );
       });
 
+      test('ends no line with a hyphen, which extraction would drop', () => {
+        expect(pages.flatMap((page) => page.text.match(/\S+-$/gm) ?? [])).toEqual([]);
+      });
+
       test('has the size of the paper', () => {
         expect(Math.abs(pages[0].height - PAPER_SIZES[paperSize].height)).toBeLessThan(1.5);
       });
@@ -140,6 +159,17 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
 
   test('fits the typical resume on one A4 page', async () => {
     expect(await printResume(TYPICAL_RESUME, template)).toHaveLength(1);
+  });
+
+  test('adds no page for a side column while the main column has room', async () => {
+    expect(await printResume(LONG_WORD_RESUME, template)).toHaveLength(1);
+  });
+
+  test('has no ligatures, and no kerning in spaced text', async () => {
+    const { resume, entries } = TYPICAL_RESUME;
+    const { html } = buildResumeDocument({ ...resume, template }, entries, { paperSize: 'a4' });
+    await printPage.setContent(html);
+    expect(await printPage.evaluate(LIST_UNREADABLE_ELEMENTS_SOURCE)).toEqual([]);
   });
 
   test("starts with the person's name", async () => {
@@ -178,4 +208,20 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
 
 test.each(['modern', 'executive'])('the borderless %s layout fits one page', async (template) => {
   expect(await printResume(TYPICAL_RESUME, template, { layout: 'borderless' })).toHaveLength(1);
+});
+
+test('a right-to-left sentence starts at the right of the Latin word that ends it', async () => {
+  const resume = { ...MINIMAL_RESUME.resume, summary: 'ניהלתי צוות Google' };
+  const [{ runs }] = await printResume({ resume, entries: [] }, 'ats');
+  const getLeft = (text) => runs.find((run) => run.text.includes(text)).x;
+  expect(getLeft('Google')).toBe(getLeft('Summary'));
+});
+
+test('breaks a long entry between its bullets', async () => {
+  const entry = {
+    ...TYPICAL_RESUME.entries[0],
+    bullets: Array(20).fill(`First ${'word '.repeat(110)}last`),
+  };
+  const pages = await printResume({ resume: MINIMAL_RESUME.resume, entries: [entry] }, 'ats');
+  expect(new Set(pages.map((page) => splitWords(page.text).at(-1)))).toEqual(new Set(['LAST']));
 });

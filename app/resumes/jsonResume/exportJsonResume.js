@@ -33,7 +33,11 @@ const SECTION_WRITERS = {
   ],
   skills: [
     'skill',
-    (entry) => ({ name: entry.heading, level: entry.level, keywords: entry.bullets }),
+    (entry) => ({
+      name: entry.heading,
+      level: entry.level,
+      keywords: [entry.subheading, ...entry.bullets].filter(Boolean),
+    }),
   ],
   languages: ['language', (entry) => ({ language: entry.heading, fluency: entry.level })],
   certificates: [

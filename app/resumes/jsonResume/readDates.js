@@ -22,12 +22,9 @@ function readMonth(text) {
 export function readDates(section, startText, endText, addNotice) {
   const readDate = (text, label, defaultMonthIndex) => {
     if (YEAR_PATTERN.test(text)) {
-      // Only jobs print their months.
-      if (section === 'experience') {
-        addNotice(
-          `the ${label} date ${text} has no month and was set to ${MONTH_NAMES[defaultMonthIndex]}`,
-        );
-      }
+      addNotice(
+        `the ${label} date ${text} has no month and was set to ${MONTH_NAMES[defaultMonthIndex]}`,
+      );
       return createMonth(text, defaultMonthIndex);
     }
     const month = readMonth(text);

@@ -1,8 +1,8 @@
 import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
+import { renderContactLine } from './header';
 import { markup, renderElement } from './markup';
 import {
-  renderContactLine,
   renderEntrySection,
   renderInlineSection,
   renderSections,
@@ -51,7 +51,7 @@ const SECTION_RENDERERS = {
 function renderBody({ name, headline, contactDetails, summary, sections }) {
   return markup`
     <header>
-      <h1>${name}</h1>
+      ${renderElement('h1', 'name', name)}
       ${renderElement('p', 'headline', headline)}
       ${renderContactLine(contactDetails, ' | ')}
     </header>

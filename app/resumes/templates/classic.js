@@ -1,7 +1,7 @@
 import { SERIF } from './baseStyles';
+import { renderContactLine, renderName } from './header';
 import { joinMarkup, markup, renderElement } from './markup';
 import {
-  renderContactLine,
   renderEntrySection,
   renderInlineSection,
   renderRow,
@@ -9,19 +9,22 @@ import {
   renderSummarySection,
 } from './parts';
 
+const NAME_FIT = { width: 650, maxSize: 32, minSize: 24, characterWidthEm: 0.74 };
+
 const STYLES = `
 body { font: 14px/19.5px ${SERIF}; color: #111; padding: 0 68px; }
 header { text-align: center; }
-h1 { font-size: 32px; line-height: 42px; letter-spacing: 0.09em; text-transform: uppercase; }
+h1 { line-height: 1.31; letter-spacing: 0.08em; font-kerning: none; text-transform: uppercase; }
 .headline { font-size: 16px; line-height: 24px; font-style: italic; }
 .contact { font-size: 13px; margin-top: 5px; }
-.contact > * { display: inline-block; margin: 0 3px; }
+.contact > * { margin: 0 3px; }
 section { margin-top: 16px; }
 h2 { font-size: 13px; font-weight: 600; letter-spacing: 0.09em; text-transform: uppercase; padding-bottom: 2px; margin-bottom: 7px; border-bottom: 1px solid #111; }
 h3 { font-weight: 600; }
 .bullets { margin: 2px 0 0 3px; }
 .experience > article { margin-top: 9px; }
-section > .continued, .continued .bullets { margin-top: 0; }
+.education > article { margin-top: 3px; }
+section > article.continued, .continued .bullets { margin-top: 0; }
 `;
 
 function renderJobHead({ heading, subheading, place, level, dates }) {
@@ -54,7 +57,7 @@ const SECTION_RENDERERS = {
 function renderBody({ name, headline, contactDetails, summary, sections }) {
   return markup`
     <header>
-      <h1>${name}</h1>
+      ${renderName(name, NAME_FIT)}
       ${renderElement('p', 'headline', headline)}
       ${renderContactLine(contactDetails, ' • ')}
     </header>

@@ -1,10 +1,10 @@
 import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
-import { joinMarkup, markup, renderElement } from './markup';
+import { getLongestWord } from './fontSizes';
+import { renderSplitHeader } from './header';
+import { joinMarkup, keepWordsWhole, markup, renderElement } from './markup';
 import {
-  renderName,
   joinItemDetails,
-  renderContactList,
   renderEntrySection,
   renderRow,
   renderSection,
@@ -14,14 +14,14 @@ import {
 
 const GRID_COLUMN_COUNT = 4;
 const MAX_GRID_WORD_LENGTH = 16;
-const NAME_FIT = { width: 480, maxSize: 44, minSize: 30 };
+const NAME_FIT = { width: 664, maxSize: 44, minSize: 32, characterWidthEm: 0.52 };
 
 const STYLES = `
 body { font: 13px/19.5px ${SANS_SERIF}; color: #1F2937; padding: 0 64px; }
-header { display: flex; justify-content: space-between; align-items: flex-end; column-gap: 24px; padding-bottom: 10px; }
+header { padding-bottom: 10px; }
 h1 { font-weight: 300; line-height: 1.2; letter-spacing: -0.03em; color: #111827; }
 .headline { font-size: 16px; line-height: 24px; margin-top: 2px; color: #4B5563; }
-.contact { flex: none; max-width: 42%; font-size: 12px; line-height: 18px; text-align: right; color: #4B5563; }
+.contact { margin-top: 6px; font-size: 12px; line-height: 18px; color: #4B5563; }
 section { margin-top: 18px; padding-left: 132px; }
 .opening { margin-left: -132px; padding: 18px 0 0 132px; border-top: 1px solid #E5E7EB; }
 h2 { width: 120px; height: 0; margin-left: -132px; font-weight: 500; color: #C2410C; }
@@ -32,6 +32,7 @@ li { margin-top: 2px; }
 li::marker { color: #9CA3AF; }
 .details + .bullets { margin-top: 4px; }
 .experience > article { margin-top: 16px; }
+.education > article { margin-top: 4px; }
 section > article.continued { margin-top: 0; }
 .grid { display: flex; break-inside: avoid; }
 .grid p { padding-right: 10px; }
@@ -54,13 +55,14 @@ function renderCompactHead({ heading, subheading, place, level, dates }) {
 
 /** Prints four entries a row, or two when a word is too long for a quarter of the width. */
 function renderGridSection(section) {
-  const hasLongWord = section.entries.some(({ heading }) =>
-    heading.split(/\s+/).some((word) => word.length > MAX_GRID_WORD_LENGTH),
+  const hasLongWord = section.entries.some(
+    (entry) =>
+      getLongestWord(`${entry.heading} ${joinItemDetails(entry)}`).length > MAX_GRID_WORD_LENGTH,
   );
   const columnCount = hasLongWord ? GRID_COLUMN_COUNT / 2 : GRID_COLUMN_COUNT;
   const cells = section.entries.map((entry) => {
     const level = renderElement('span', 'level', joinItemDetails(entry));
-    return markup`<p style="width:${100 / columnCount}%">${entry.heading} ${level}</p>`;
+    return markup`<p style="width:${100 / columnCount}%">${keepWordsWhole(entry.heading)} ${level}</p>`;
   });
   const rows = Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) =>
     renderElement('div', 'grid', cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)),
@@ -76,17 +78,11 @@ const SECTION_RENDERERS = {
   certification: (section) => renderEntrySection(section, renderCompactHead),
 };
 
-function renderBody({ name, headline, contactDetails, summary, sections }) {
+function renderBody(content) {
   return markup`
-    <header>
-      <div>
-        ${renderName(name, NAME_FIT)}
-        ${renderElement('p', 'headline', headline)}
-      </div>
-      ${renderContactList(contactDetails)}
-    </header>
-    ${renderSummarySection(summary)}
-    ${renderSections(sections, SECTION_RENDERERS)}`;
+    ${renderSplitHeader(content, NAME_FIT)}
+    ${renderSummarySection(content.summary)}
+    ${renderSections(content.sections, SECTION_RENDERERS)}`;
 }
 
 export const clean = {

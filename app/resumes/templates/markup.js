@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 
 // Control characters other than white space print as boxes.
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
+const HYPHENATED_PATTERN = /[\p{L}\p{N}]-[\p{L}\p{N}]/u;
 
 class Markup {
   constructor(source) {
@@ -26,15 +27,29 @@ export function markup(strings, ...values) {
   );
 }
 
+/**
+ * Gives each hyphenated word of a string its own box. Text extraction drops a hyphen at the end of
+ * a line, which would turn "on-call" into "oncall". Returns any other `content` unchanged.
+ */
+export function keepWordsWhole(content) {
+  if (typeof content !== 'string' || !HYPHENATED_PATTERN.test(content)) return content;
+  return content
+    .split(/(\s+)/)
+    .map((word) =>
+      HYPHENATED_PATTERN.test(word) ? markup`<span class="word">${word}</span>` : word,
+    );
+}
+
 /** Returns the non-empty `values` with `separator` between them, or '' when there are none. */
 export function joinMarkup(values, separator) {
-  const presentValues = values.filter(Boolean);
+  const presentValues = values.filter(Boolean).map(keepWordsWhole);
   if (presentValues.length === 0) return '';
   return markup`${presentValues.map((value, index) => [index > 0 && separator, value])}`;
 }
 
-/** Returns `content` inside an element, or '' when `content` is empty. */
-export function renderElement(tagName, className, content) {
+/** Returns `content` inside an element, or '' when it is empty. `fontSize` is optional, in pixels. */
+export function renderElement(tagName, className, content, fontSize) {
   if (!content || content.length === 0) return '';
-  return markup`<${tagName} class="${className}">${content}</${tagName}>`;
+  const style = fontSize && markup` style="font-size:${fontSize}px"`;
+  return markup`<${tagName} class="${className}"${style}>${keepWordsWhole(content)}</${tagName}>`;
 }

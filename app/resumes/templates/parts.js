@@ -1,44 +1,14 @@
 import { joinNonEmpty } from '../../utils/text';
-import { joinMarkup, markup, renderElement } from './markup';
+import { keepWordsWhole, markup, renderElement } from './markup';
 
 // An entry above this estimate may continue on the next page; keeping it whole would leave a large gap.
 const MAX_UNBROKEN_LINE_COUNT = 14;
 const CHARACTERS_PER_LINE = 65;
-const AVERAGE_CHARACTER_WIDTH_EM = 0.57;
-
-/** Returns the font size, within the given range, at which `text` fits `width` pixels. */
-export function fitFontSize(text, { width, maxSize, minSize }) {
-  const fittingSize = width / (text.length * AVERAGE_CHARACTER_WIDTH_EM);
-  return Math.max(minSize, Math.min(maxSize, fittingSize)).toFixed(1);
-}
-
-/** Each word has its own box, so a line breaks at a space before it breaks at a hyphen. */
-export function renderName(name, fit) {
-  const words = name.split(/\s+/).map((word) => markup`<span>${word}</span>`);
-  return markup`<h1 style="font-size:${fitFontSize(name, fit)}px">${joinMarkup(words, ' ')}</h1>`;
-}
-
-export function renderContactDetail({ text, url }) {
-  return url ? markup`<a href="${url}">${text}</a>` : markup`<span>${text}</span>`;
-}
-
-export function renderContactLine(contactDetails, separator) {
-  return renderElement(
-    'p',
-    'contact',
-    joinMarkup(contactDetails.map(renderContactDetail), separator),
-  );
-}
-
-export function renderContactList(contactDetails) {
-  const lines = contactDetails.map((detail) => markup`<p>${renderContactDetail(detail)}</p>`);
-  return renderElement('div', 'contact', lines);
-}
 
 /** Returns a line with `content` at the left and `note` at the right. */
 export function renderRow(content, note) {
   if (!content && !note) return '';
-  return markup`<div class="row"><div>${content}</div> ${renderElement('p', 'note', note)}</div>`;
+  return markup`<div class="row"><div>${keepWordsWhole(content)}</div> ${renderElement('p', 'note', note)}</div>`;
 }
 
 /** Returns everything but the heading of an entry that is printed as a list item. */
@@ -50,21 +20,23 @@ function renderBullets(bullets) {
   return renderElement(
     'ul',
     'bullets',
-    bullets.map((bullet) => markup`<li>${bullet}</li>`),
+    bullets.map((bullet) => renderElement('li', isBreakable([bullet]) ? 'long' : 'short', bullet)),
   );
 }
 
-function estimateLineCount(bullets) {
-  return bullets.reduce((sum, bullet) => sum + Math.ceil(bullet.length / CHARACTERS_PER_LINE), 0);
+export function estimateLineCount(texts, charactersPerLine = CHARACTERS_PER_LINE) {
+  return texts.reduce((sum, text) => sum + Math.ceil(text.length / charactersPerLine), 0);
 }
+
+const isBreakable = (bullets) => estimateLineCount(bullets) > MAX_UNBROKEN_LINE_COUNT;
 
 /** Returns the entry as blocks: one, or its head and the rest when it is too long to stay whole. */
 function renderEntryBlocks(entry, renderHead) {
   const { bullets } = entry;
   const renderFirstBlock = (firstBullets) =>
     markup`<article>${renderHead(entry)}${renderBullets(firstBullets)}</article>`;
-  if (estimateLineCount(bullets) <= MAX_UNBROKEN_LINE_COUNT) return [renderFirstBlock(bullets)];
-  const keptCount = estimateLineCount(bullets.slice(0, 1)) <= MAX_UNBROKEN_LINE_COUNT ? 1 : 0;
+  if (!isBreakable(bullets)) return [renderFirstBlock(bullets)];
+  const keptCount = isBreakable(bullets.slice(0, 1)) ? 0 : 1;
   return [
     renderFirstBlock(bullets.slice(0, keptCount)),
     markup`<article class="continued">${renderBullets(bullets.slice(keptCount))}</article>`,
@@ -98,16 +70,10 @@ export function renderInlineSection(section) {
     const details = joinItemDetails(entry);
     return joinNonEmpty([entry.heading, details && `(${details})`], ' ');
   });
-  return renderSection(section, [markup`<p>${items.join(', ')}</p>`]);
+  return renderSection(section, [renderElement('p', 'items', items.join(', '))]);
 }
 
-/** Prints one entry a line, with its level at the right. */
-export function renderListSection(section) {
-  const rows = section.entries.map((entry) => renderRow(entry.heading, joinItemDetails(entry)));
-  return renderSection(section, rows);
-}
-
-/** Prints, in the resume's order, the sections that have a function in `renderers`. */
+/** `renderers` holds a function for each section id. */
 export function renderSections(sections, renderers) {
-  return sections.flatMap((section) => renderers[section.id]?.(section) ?? []);
+  return sections.map((section) => renderers[section.id](section));
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
-import { fitFontSize } from '../../resumes/templates/parts';
+import { fitFontSize } from '../../resumes/templates/fontSizes';
 import { shadows } from '../../theme/tokens';
 import { THUMBNAIL_LAYOUTS } from './thumbnailLayouts';
 

@@ -35,6 +35,13 @@ describe('export', () => {
     expect(JSON.parse(text)).toEqual({ basics: { name: 'Alex Morgan' } });
   });
 
+  test("keeps a skill's subheading as a keyword", () => {
+    const entries = [buildResumeEntry({ section: 'skill', heading: 'Cloud', subheading: 'AWS' })];
+    expect(JSON.parse(exportJsonResume(buildResume(), entries)).skills).toEqual([
+      { name: 'Cloud', keywords: ['AWS'] },
+    ]);
+  });
+
   test('does not turn a finished job without an end date into a current one', () => {
     const text = exportJsonResume(buildResume(), [buildResumeEntry({ startDate: '2020-05' })]);
     expect(importJsonResume(text).entries[0].current).toBe(false);
@@ -111,6 +118,12 @@ describe('import', () => {
     ],
   ])('reports the dates %j', (dates, expected) => {
     expect(importJob(dates).notices).toEqual([expected]);
+  });
+
+  test('reports the month that it gives to a year of education', () => {
+    expect(importDocument({ education: [{ area: 'Law', endDate: '2020' }] }).notices).toEqual([
+      'Law: the end date 2020 has no month and was set to Dec',
+    ]);
   });
 
   test('makes one skill of each keyword, without repeats', () => {

@@ -7,7 +7,8 @@ test.each([
   [{ startDate: '2022-03', endDate: '2020-01', current: true }, 'Mar 2022 – Present'],
   [{ startDate: '2022-03', endDate: '2022-03' }, 'Mar 2022'],
   [{ endDate: '2022-12' }, 'Dec 2022'],
-  [{ section: 'education', startDate: '2010-09', endDate: '2013-06' }, '2010 – 2013'],
+  [{ section: 'education', startDate: '2010-09', endDate: '2013-06' }, 'Sep 2010 – Jun 2013'],
+  [{ section: 'certification', endDate: '2028-08' }, 'Expires Aug 2028'],
   [{}, ''],
 ])('prints the dates %j as "%s"', (values, expected) => {
   expect(formatEntryDates(buildResumeEntry(values))).toBe(expected);
@@ -29,6 +30,13 @@ test('splits a pasted list into bullets without its markers', () => {
   ]);
 });
 
+test('joins the wrapped lines of a list that was copied from a PDF', () => {
+  expect(normalizeBullets(['• Cut the cost\nof support\n• Second'])).toEqual([
+    'Cut the cost of support',
+    'Second',
+  ]);
+});
+
 test('keeps the sign of a bullet that starts with a negative number', () => {
   expect(normalizeBullets(['-12% churn'])).toEqual(['-12% churn']);
 });
@@ -37,6 +45,7 @@ test.each([
   [{ label: 'LinkedIn', url: 'https://www.linkedin.com/in/example/' }, 'linkedin.com/in/example'],
   [{ label: 'Portfolio', url: 'example.com' }, 'Portfolio: example.com'],
   [{ label: '', url: 'example.com' }, 'example.com'],
+  [{ label: 'Portfolio on request', url: '' }, 'Portfolio on request'],
 ])('prints the link %j as "%s"', (link, expected) => {
   const { contactDetails } = getResumeContent(buildResume({ personal: { links: [link] } }), []);
   expect(contactDetails.map(({ text }) => text)).toEqual([expected]);

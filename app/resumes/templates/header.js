@@ -1,0 +1,45 @@
+import { estimateTextWidth, fitFontSize, getLongestWord } from './fontSizes';
+import { joinMarkup, markup, renderElement } from './markup';
+
+// Below its template's `minSize`, a name shrinks only to keep its longest word whole.
+const MIN_NAME_FONT_SIZE = 20;
+const CONTACT_FONT_SIZE = 12;
+const COLUMN_GAP = 24;
+
+/** `fit` holds the options of `fitFontSize`. */
+export function renderName(name, fit) {
+  const fontSize = Math.min(
+    fitFontSize(name, fit),
+    fitFontSize(getLongestWord(name), { ...fit, minSize: MIN_NAME_FONT_SIZE }),
+  );
+  return renderElement('h1', 'name', name, fontSize);
+}
+
+export function renderContactDetail({ text, url }) {
+  return url ? markup`<a href="${url}">${text}</a>` : markup`<span>${text}</span>`;
+}
+
+export function renderContactLine(contactDetails, separator) {
+  const details = joinMarkup(contactDetails.map(renderContactDetail), separator);
+  return renderElement('p', 'contact contact-line', details);
+}
+
+export function renderContactRows(contactDetails) {
+  return contactDetails.map((detail) => markup`<p>${renderContactDetail(detail)}</p>`);
+}
+
+/** Prints the contact details beside the name, or below it when both do not fit `fit.width`. */
+export function renderSplitHeader({ name, headline, contactDetails }, fit) {
+  const contactWidths = contactDetails.map(({ text }) =>
+    estimateTextWidth(text, CONTACT_FONT_SIZE),
+  );
+  const nameWidth = fit.width - COLUMN_GAP - Math.max(0, ...contactWidths);
+  const renderIdentity = (width) =>
+    markup`<div>${renderName(name, { ...fit, width })}${renderElement('p', 'headline', headline)}</div>`;
+  const minNameWidth = estimateTextWidth(name, fit.minSize, fit.characterWidthEm);
+  if (nameWidth < Math.max(minNameWidth, fit.width / 3)) {
+    return markup`<header>${renderIdentity(fit.width)}${renderContactLine(contactDetails, ' · ')}</header>`;
+  }
+  const contactList = renderElement('div', 'contact', renderContactRows(contactDetails));
+  return markup`<header class="split">${renderIdentity(nameWidth)}${contactList}</header>`;
+}
