@@ -62,7 +62,7 @@ const entryFieldsSchema = z.object({
 
 const toEntryValues = (values) => ({
   ...values,
-  endDate: values.current || hasReversedDates(values) ? null : values.endDate,
+  endDate: values.current ? null : values.endDate,
   bullets: normalizeBullets(values.bullets.map(({ text }) => text)),
 });
 
@@ -78,8 +78,12 @@ export const entryFormSchema = entryFieldsSchema
   })
   .transform(toEntryValues);
 
-/** Accepts an unfinished entry. It keeps all text and drops an end date before the start. */
-export const entryDraftSchema = entryFieldsSchema.transform(toEntryValues);
+/** Returns the record values of an unfinished form. Reversed dates give way to `storedEntry`'s. */
+export function toEntryDraft(formValues, storedEntry) {
+  const values = entryFieldsSchema.parse(formValues);
+  const { startDate, endDate, current } = hasReversedDates(values) ? storedEntry : values;
+  return toEntryValues({ ...values, startDate, endDate, current });
+}
 
 export function toEntryFormValues(entry) {
   return entryFieldsSchema.parse({ ...entry, bullets: entry.bullets.map((text) => ({ text })) });

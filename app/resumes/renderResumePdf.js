@@ -9,12 +9,17 @@ export const RENDER_TIMEOUT_MS = 20_000;
 // Concurrent renders hang or fail on Android.
 const runExclusively = pLimit(1);
 
-async function renderLayout({ printer, pdfViewer, device }, resume, entries, layout) {
+async function renderLayout({ printer, pdfViewer, device, files }, resume, entries, layout) {
   const paperSize = getPaperSize(resume, device.getRegionCode());
   const document = buildResumeDocument(resume, entries, { paperSize, layout });
   const { uri } = await printer.renderPdf(document);
-  const pageCount = await pdfViewer.getPageCount(uri);
-  return { uri, pageCount, aspectRatio: document.width / document.height };
+  try {
+    const pageCount = await pdfViewer.getPageCount(uri);
+    return { uri, pageCount, aspectRatio: document.width / document.height };
+  } catch (error) {
+    await files.remove(uri);
+    throw error;
+  }
 }
 
 /** Without `@page` rules, color can reach the paper's edge only when there is no page break. */

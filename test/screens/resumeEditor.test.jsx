@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, readStoredState } from '../support/renderApp';
 import { renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
 
@@ -47,6 +47,30 @@ test('keeps an unfinished email address', async () => {
   await fillField('Email', 'alex@');
   await sendAppToBackground();
   expect((await readResume(services)).personal.email).toBe('alex@');
+});
+
+test('shows the error of a stored invalid address on a later visit', async () => {
+  await renderResumeEditor({ values: { personal: { name: 'Alex', email: 'alex@' } } });
+  await pressButton(/^Personal info/);
+  expect(await screen.findByText(/^Enter a full address/)).toBeOnTheScreen();
+});
+
+test('stores text that was typed back while an earlier change was being written', async () => {
+  const services = await renderResumeEditor({ values: { summary: 'Original' } });
+  const { setItems } = services.storage;
+  let finishWrite;
+  jest
+    .spyOn(services.storage, 'setItems')
+    .mockImplementationOnce(
+      (items) => new Promise((resolve) => (finishWrite = () => resolve(setItems(items)))),
+    );
+  await typeSummary('Mistake');
+  await sendAppToBackground();
+  await fillField('About you', 'Original');
+  await pressButton('Back');
+  await act(async () => finishWrite());
+  await screen.findByRole('heading', { name: 'Resumes' });
+  expect((await readResume(services)).summary).toBe('Original');
 });
 
 test('saves the removal of a link', async () => {

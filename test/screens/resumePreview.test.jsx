@@ -99,6 +99,16 @@ test('a cancelled export shows no message', async () => {
   expect([screen.queryByRole('alert'), screen.queryByText(FILE_NAME)]).toEqual([null, null]);
 });
 
+test('deletes its file when the export cannot be written', async () => {
+  const { files } = await renderResumePreview();
+  const saveToUserDirectory = jest
+    .spyOn(files, 'saveToUserDirectory')
+    .mockRejectedValue(new Error('Disk full'));
+  await pressButton('Export PDF');
+  await screen.findByRole('alert');
+  expect(await files.getSize(saveToUserDirectory.mock.calls[0][0])).toBeNull();
+});
+
 test('a failed export shows an error', async () => {
   const { printer } = await renderResumePreview();
   await waitForPreview();

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
@@ -20,7 +21,7 @@ export function useResumeForm(resume, { defaultValues, schema, draftSchema = sch
   const savedTextRef = useRef(JSON.stringify(defaultValues));
   const getValuesText = () => JSON.stringify(form.getValues());
 
-  const save = async () => {
+  const writeChanges = async () => {
     const valuesText = getValuesText();
     if (valuesText !== savedTextRef.current) {
       const { data: changes } = draftSchema.safeParse(form.getValues());
@@ -36,6 +37,10 @@ export function useResumeForm(resume, { defaultValues, schema, draftSchema = sch
     setHasChanges(getValuesText() !== valuesText);
     return true;
   };
+
+  // A save compares with the stored text, so it must wait for a write that is under way.
+  const [runInOrder] = useState(() => pLimit(1));
+  const save = () => runInOrder(writeChanges);
 
   const saveLater = useDebouncedCallback(save, AUTOSAVE_DELAY_MS);
   useEffect(() => {

@@ -55,3 +55,10 @@ test('starts the next render only after a stalled one has timed out', async () =
   await jest.advanceTimersByTimeAsync(1);
   expect((await results).map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
+
+test('deletes a file whose pages cannot be counted', async () => {
+  const services = createServices();
+  services.pdfViewer.getPageCount = () => Promise.reject(new Error('Unreadable'));
+  await expect(renderResumePdf(services, modernResume, [])).rejects.toThrow('Unreadable');
+  expect(services.files.remove).toHaveBeenCalledWith('1.pdf');
+});

@@ -33,7 +33,7 @@ const EntryRow = ({ entry, index, count, onOpen }) => {
           variant="rowTitle"
           weight="semibold"
           color={entry.hidden ? 'muted' : 'ink'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </AppText>

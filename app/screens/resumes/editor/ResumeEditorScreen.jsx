@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import IconButton from '../../../components/IconButton';
@@ -29,6 +29,11 @@ const ResumeEditorScreen = ({ route }) => {
     draftSchema: detailsDraftSchema,
     mode: 'onTouched',
   });
+
+  // An invalid address is stored as typed, so its error must show again on a later visit.
+  useEffect(() => {
+    form.trigger();
+  }, [form]);
 
   // The preview shows the stored resume, so it opens only once the typed text is stored.
   const changeMode = async (nextMode) => {

@@ -17,7 +17,7 @@ const SectionOrderDialog = ({ resume, onClose }) => {
   return (
     <Dialog
       title="Section order"
-      message="In Modern and Executive, each section stays in its column."
+      message="Modern and Executive keep this order within each column."
       cancelLabel={null}
       onClose={onClose}
       confirmButton={{ label: 'Done', onPress: onClose }}

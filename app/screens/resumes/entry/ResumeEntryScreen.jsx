@@ -18,14 +18,15 @@ const ResumeEntryScreen = ({ route }) => {
   const [initialEntry] = useState(
     () => entries.find(({ id }) => id === entryId) ?? { ...createEmptyEntry(section), resumeId },
   );
-  const { form, save, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
+  const { form, hasChanges, save, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
   const { confirm, showSuccess } = useOverlays();
   const [addedCount, setAddedCount] = useState(0);
   const goBack = useGoBack();
   const { noun } = SECTION_FORMS[section];
 
   const saveAndLeave = async () => {
-    if (await save()) goBack();
+    const isUnusedNextForm = addedCount > 0 && !hasChanges;
+    if (isUnusedNextForm || (await save())) goBack();
   };
 
   const saveAndContinue = async () => {

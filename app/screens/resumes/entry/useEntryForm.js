@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { entryDraftSchema, entryFormSchema, toEntryFormValues } from '../../../resumes/formSchemas';
+import { entryFormSchema, toEntryDraft, toEntryFormValues } from '../../../resumes/formSchemas';
 import { useSaveOnExit } from '../useSaveOnExit';
 
 /**
@@ -59,19 +59,20 @@ export function useEntryForm(initialEntry) {
 
   const saveDraft = async () => {
     if (isFinishedRef.current) return;
-    if (await writeEntry(entryDraftSchema.parse(form.getValues()))) setHasStoredDraft(true);
+    if (await writeEntry(toEntryDraft(form.getValues(), initialEntry))) setHasStoredDraft(true);
   };
 
   const revertDraft = async () => {
     if (hasStoredDraft) await (initialEntry.id ? writeEntry(initialEntry) : deleteEntry());
   };
 
+  const hasChanges = form.formState.isDirty || hasStoredDraft;
   useSaveOnExit({
-    hasChanges: form.formState.isDirty || hasStoredDraft,
+    hasChanges,
     save,
     saveDraft,
     onDiscard: revertDraft,
   });
 
-  return { form, save, deleteEntry, startNextEntry };
+  return { form, hasChanges, save, deleteEntry, startNextEntry };
 }

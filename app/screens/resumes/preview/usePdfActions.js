@@ -37,9 +37,12 @@ export function usePdfActions(resume, entries, onEditField) {
     print: (uri) => printer.printPdf(uri),
     share: (uri, fileName) => sharing.shareFile(uri, { mimeType: MIME_TYPE, title: fileName }),
     export: async (uri, fileName) => {
-      if (await files.saveToUserDirectory(uri, { fileName, mimeType: MIME_TYPE }))
-        showSuccess(fileName);
-      await files.remove(uri);
+      try {
+        if (await files.saveToUserDirectory(uri, { fileName, mimeType: MIME_TYPE }))
+          showSuccess(fileName);
+      } finally {
+        await files.remove(uri);
+      }
     },
   };
 
