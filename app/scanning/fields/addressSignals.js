@@ -1,6 +1,7 @@
 import { repairAddressText } from './formatAddress';
 import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
 import { startsWithIdentifier } from './phoneLabels';
+import { weighSignals } from './signals';
 import {
   AMBIGUOUS_STREET_WORDS,
   CJK_ADDRESS_PATTERN,
@@ -15,6 +16,19 @@ import { POST_NOMINALS } from './vocabulary/nameAffixes';
 import { COUNTRIES, REGION_CODES } from './vocabulary/places';
 import { countMatches, hasTerm, listTerms, splitWords } from './words';
 
+const WEIGHTS = {
+  hasStreet: 2.5,
+  hasPostcode: 2.5,
+  isCjkAddress: 2,
+  hasUnit: 1.5,
+  hasCountry: 1.5,
+  hasLabel: 1.5,
+  hasHouseNumber: 1.25,
+  hasPlace: 1,
+  hasRegion: 1,
+  hasLocality: 1,
+  hasComma: 0.5,
+};
 const POSTCODE_PATTERN = new RegExp(
   [
     String.raw`\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b`, // United Kingdom
@@ -112,29 +126,21 @@ export function getAddressSignals(segment, stems) {
   const hasUnit = hasNumber
     ? hasTerm(terms, UNIT_WORDS) || /\d\/?F\b/.test(text)
     : terms.includes('floor');
-  const hasLocality = hasTerm(terms, LOCALITY_WORDS);
-  const hasHouseNumber = HOUSE_NUMBER_PATTERN.test(text);
-  const score =
-    2.5 * hasStreet +
-    2.5 * hasPostcode +
-    2 * isCjkAddress +
-    1.5 * hasUnit +
-    1.5 * hasCountry +
-    1.5 * Boolean(segment.hasAddressLabel) +
-    1.25 * hasHouseNumber +
-    Number(hasPlace) +
-    Number(hasRegion) +
-    Number(hasLocality || (hasAmbiguousStreet && !hasStreet)) +
-    0.5 * text.includes(',') -
-    getPenalty(segment, hasNumber, stems);
-  return {
+
+  const signals = {
     hasNumber,
     hasStreet,
     hasPostcode,
-    hasPlace,
-    hasCountry,
-    hasLocality: hasLocality || hasAmbiguousStreet,
     isCjkAddress,
-    score,
+    hasUnit,
+    hasCountry,
+    hasLabel: Boolean(segment.hasAddressLabel),
+    hasHouseNumber: HOUSE_NUMBER_PATTERN.test(text),
+    hasPlace,
+    hasRegion,
+    hasLocality: hasTerm(terms, LOCALITY_WORDS) || (hasAmbiguousStreet && !hasStreet),
+    hasComma: text.includes(','),
   };
+  const score = weighSignals(signals, WEIGHTS) - getPenalty(segment, hasNumber, stems);
+  return { ...signals, score };
 }

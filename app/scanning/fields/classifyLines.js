@@ -92,5 +92,5 @@ export function classifyLines(lines) {
   const unusedSegments = segments.filter((segment) => !usedSegments.has(segment));
   fields.notes = formatNotes(unusedSegments, choices.fullName);
   fields.rawText = lineSegments.map(({ text }) => text).join('\n');
-  return { fields, doubtfulFields: listDoubtfulFields(choices, segments), lineFields };
+  return { fields, doubtfulFields: listDoubtfulFields(choices, unusedSegments), lineFields };
 }

@@ -1,4 +1,3 @@
-import { scoreNameWords } from './fullName';
 import {
   hasDepartmentWord,
   hasLegalForm,
@@ -6,6 +5,7 @@ import {
   hasRole,
   isCommonWord,
 } from './lexicon';
+import { scoreNameWords } from './nameScores';
 import { parseName } from './parseName';
 import { startsWithIdentifier } from './phoneLabels';
 import { findMatchRanges, sliceContent } from './segments';

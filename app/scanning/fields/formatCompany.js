@@ -1,9 +1,8 @@
-import { distance } from 'fastest-levenshtein';
 import { isCommonWord } from './lexicon';
-import { isUppercase, toShapes } from './words';
+import { isNearStem } from './stemMatch';
+import { isUppercase } from './words';
 
 const MIN_RESPELLED_LENGTH = 5;
-const LETTERS_PER_ERROR = 5;
 
 const capitalize = (word) => word.replace(/^./, (letter) => letter.toUpperCase());
 
@@ -16,7 +15,7 @@ function respellLogo(text, stems) {
       !candidate.includes('-') &&
       !candidate.includes(word) &&
       !word.startsWith(candidate) &&
-      distance(toShapes(word), toShapes(candidate)) <= candidate.length / LETTERS_PER_ERROR,
+      isNearStem(word, candidate),
   );
   if (!stem || stems.includes(word)) return text;
   return isUppercase(text) ? stem.toUpperCase() : capitalize(stem);

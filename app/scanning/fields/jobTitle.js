@@ -10,6 +10,7 @@ import {
 } from './lexicon';
 import { isSameLine } from './segments';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
+import { INSTITUTION_WORDS } from './vocabulary/organizations';
 import { ROLE_MODIFIERS } from './vocabulary/roles';
 import { CJK_PATTERN, hasTerm } from './words';
 
@@ -32,7 +33,12 @@ const isModifierLine = ({ words }) =>
 function continuesTitle(segment, next) {
   if (CJK_PATTERN.test(segment.text) !== CJK_PATTERN.test(next.text) || hasLegalForm(next))
     return false;
-  if (isSameLine(segment, next)) return hasRole(segment) && (hasRole(next) || isModifierLine(next));
+  if (isSameLine(segment, next))
+    return (
+      hasRole(segment) &&
+      !hasTerm(next.terms, INSTITUTION_WORDS) &&
+      (hasRole(next) || isModifierLine(next))
+    );
   const isWrapped =
     getVerticalGap(segment, next) < MAX_LINE_GAP_LINES &&
     getSizeRatio(segment, next) < MAX_LINE_SIZE_RATIO &&

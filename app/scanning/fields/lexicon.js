@@ -1,4 +1,5 @@
 import { createTermSet } from './vocabulary/createTermSet';
+import { CONNECTORS } from './vocabulary/functionWords';
 import { ENGLISH_WORD_TERMS } from './vocabulary/generated/englishWords';
 import { GIVEN_NAME_TERMS } from './vocabulary/generated/givenNames';
 import { PLACE_TERMS } from './vocabulary/generated/places';
@@ -83,4 +84,15 @@ export function hasLegalForm({ text, words, terms }) {
     (words.length > 1 &&
       (endsWithTerm(words, FINAL_LEGAL_FORMS) || startsWithTerm(words, INITIAL_LEGAL_FORMS)))
   );
+}
+
+export function isLegalWord(word) {
+  return (
+    LEGAL_FORMS.has(word) || FINAL_LEGAL_FORMS.has(word) || word === 'private' || word.length === 1
+  );
+}
+
+/** Whether `word` does not tell one organization from another. */
+export function isGenericWord(word) {
+  return isLegalWord(word) || isOrganizationWord(word) || CONNECTORS.has(word);
 }

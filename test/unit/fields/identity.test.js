@@ -161,3 +161,11 @@ describe('Chinese cards', () => {
     });
   });
 });
+
+test('splits a line that holds the name, the title and the company', () => {
+  expect(classifyRows(['Nora Lindqvist, Teacher, Lakeside School'])).toMatchObject({
+    fullName: 'Nora Lindqvist',
+    jobTitle: 'Teacher',
+    company: 'Lakeside School',
+  });
+});

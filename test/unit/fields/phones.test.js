@@ -94,3 +94,15 @@ test('restores digits that were read as letters', () => {
 test('lists a repeated number once', () => {
   expect(classifyRows(['503-555-0142', 'WhatsApp 503 555 0142']).phones).toHaveLength(1);
 });
+
+test('reads a Brazilian mobile number, which has the form of a US postcode', () => {
+  expect(classifyRows(['Rua das Flores, 184', '99555-0147']).phones).toEqual(['99555-0147']);
+});
+
+test('leaves a US postcode that wraps to its own line in the address', () => {
+  expect(classifyRows(['12 Elm Street, Salem, OR', '97301-1184']).phones).toEqual([]);
+});
+
+test('reads a number after a word that can also label an identifier', () => {
+  expect(classifyRows(['Tax Consultant 98400 55512']).phones).toEqual(['98400 55512']);
+});

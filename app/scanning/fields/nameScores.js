@@ -1,0 +1,88 @@
+import { distance } from 'fastest-levenshtein';
+import {
+  isCommonWord,
+  isGivenName,
+  isOrganizationWord,
+  isPersonalName,
+  isPlace,
+  isRoleWord,
+  isSurname,
+} from './lexicon';
+import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
+import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
+import { SURNAME_SUFFIX_PATTERN } from './vocabulary/nameAffixes';
+import { COUNTRIES } from './vocabulary/places';
+import { isUppercase } from './words';
+
+const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
+
+export const isClearGivenName = (word) => isGivenName(word) && !isCommonWord(word);
+
+/** Many surnames are ordinary words, so one after a given name costs little. */
+function scoreWord(word, index, words) {
+  if (isPersonalName(word)) return isOrganizationWord(word) || isRoleWord(word) ? -1.5 : 0;
+  if (isOrganizationWord(word) || isRoleWord(word)) return -5;
+  if (
+    SCHEDULE_WORDS.has(word) ||
+    SLOGAN_WORDS.has(word) ||
+    CONNECTORS.has(word) ||
+    COUNTRIES.has(word)
+  )
+    return -2.5;
+  if (isCommonWord(word))
+    return index === 1 && words.length === 2 && isClearGivenName(words[0]) ? -0.5 : -2;
+  return isPlace(word) ? -1 : 0;
+}
+
+/** Scores a parsed name by its words alone. About 3 or more is a typical name. */
+export function scoreNameWords({ value, words, hasHonorific, hasPostNominal, hasInitial }) {
+  const [first, last] = [words[0], words.at(-1)];
+  const isFullMatch = words.length > 1 && isGivenName(first) && isSurname(last);
+  const getWeight = (word) => (isCommonWord(word) ? 0.5 + 0.25 * isFullMatch : 1);
+  const givenFirstScore =
+    2.5 * isGivenName(first) * getWeight(first) +
+    1.5 *
+      (words.length > 1 && (isPersonalName(last) || SURNAME_SUFFIX_PATTERN.test(last))) *
+      getWeight(last);
+  const surnameFirstScore =
+    1.25 * isSurname(first) * getWeight(first) + 1.5 * words.slice(1).some(isClearGivenName);
+  const isSingleWord = words.length === 1 && !hasInitial;
+  const caseScore = TITLE_CASE_PATTERN.test(value)
+    ? 1
+    : 0.6 * (isUppercase(value) && !isSingleWord);
+  return (
+    Math.max(givenFirstScore, surnameFirstScore) +
+    words.map(scoreWord).reduce((total, score) => total + score) +
+    3.5 * hasHonorific +
+    3 * hasPostNominal +
+    Number(hasInitial) +
+    (words.some(isCommonWord) ? 0 : caseScore) -
+    (isGivenName(first) ? 1.75 : 2.5) * isSingleWord -
+    Math.max(0, words.length - 3)
+  );
+}
+
+/** Scores how well the name explains an email's local part, such as "jane.doe" or "jdoe". */
+export function scoreLocalPart({ words, value }, localPart) {
+  const letters = localPart.replace(/[^a-z]/g, '');
+  const matchedWords = words.filter((word) =>
+    word.length > 2 ? letters.includes(word) : localPart.split(/[^a-z]/).includes(word),
+  );
+  if (matchedWords.length > 1) return 4.5;
+  const initials = words.map((word) => word[0]).join('');
+  if (matchedWords.length === 1) {
+    const remainder = letters.replace(matchedWords[0], '');
+    return remainder.length <= 2 ? 4 : 2;
+  }
+  const patterns = [words.join(''), initials[0] + words.at(-1), words[0] + words.at(-1)];
+  if (
+    letters.length > 4 &&
+    patterns.some(
+      (pattern) => distance(pattern, letters) <= letters.length / 5 || pattern.startsWith(letters),
+    )
+  )
+    return 3.5;
+  return value.includes(' ') && [initials, initials[0] + initials.at(-1)].includes(letters)
+    ? 2.5
+    : 0;
+}
