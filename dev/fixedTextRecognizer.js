@@ -17,6 +17,7 @@ export function createFixedTextRecognizer(lines = FIXED_LINES) {
       lines.map(({ text, top, height }) => ({
         text,
         confidence: 1,
+        minConfidence: 1,
         corners: getBoxCorners({
           x: 0.08 * image.width,
           y: top * image.height,

@@ -115,3 +115,14 @@ export const clampPoint = ([x, y], { width, height }) => [
   Math.min(Math.max(x, 0), width),
   Math.min(Math.max(y, 0), height),
 ];
+
+export function intersectBoxes(first, second) {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  return {
+    x,
+    y,
+    width: Math.min(first.x + first.width, second.x + second.width) - x,
+    height: Math.min(first.y + first.height, second.y + second.height) - y,
+  };
+}

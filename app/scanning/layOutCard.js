@@ -51,7 +51,7 @@ function getDeskewedBox(corners, textAngle, cardSize) {
 
 /**
  * Turns the card at `cardCorners` so that its text is upright. Returns its reordered `corners`,
- * the `size` of its image, and `photoLines` as {text, confidence, box} in that image, from top to
+ * the `size` of its image, and `photoLines` with a `box` in that image, from top to
  * bottom. If the text is skewed on the card, the boxes are rotated about the card's center so that
  * rows and columns line up.
  */
@@ -60,10 +60,9 @@ export function layOutCard(cardCorners, photoLines) {
   const corners = shiftCorners(cardCorners, Math.round(turnCount) + 4);
   const { size, lines, textAngle } = projectOntoCard(corners, photoLines);
   const boxedLines = lines
-    .map((line) => ({
-      text: line.text,
-      confidence: line.confidence,
-      box: getDeskewedBox(line.corners, textAngle, size),
+    .map(({ corners: lineCorners, ...line }) => ({
+      ...line,
+      box: getDeskewedBox(lineCorners, textAngle, size),
     }))
     .sort((first, second) => first.box.y - second.box.y || first.box.x - second.box.x);
   return { corners, size, lines: boxedLines };

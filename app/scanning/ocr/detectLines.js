@@ -1,80 +1,95 @@
 import {
   createProjection,
   expandBox,
+  getAngle,
   getBoundingBox,
   getBoxCorners,
   getFullFrameCorners,
   getSize,
+  intersectBoxes,
   rotatePoints,
   transformPoints,
 } from '../geometry';
 import { findComponents } from './findComponents';
 import { fitLineBoxes } from './fitLineBoxes';
 import { joinLineBoxes } from './joinLineBoxes';
-import { T } from './tuning';
+import { getAspectRatio, sumBy } from './lineMetrics';
 
-const SIZE_STEP_PX = 32;
+const INPUT_STEP_PX = 32;
+const OVERVIEW_SIDE_PX = 640;
+const MAX_DETAIL_AREA_PX = 600_000;
+// Box heights in the model's input. Below the minimum, the model loses and merges lines.
+const MIN_LINE_HEIGHT_PX = 13;
+const TARGET_LINE_HEIGHT_PX = 19;
+const SMALL_TEXT_QUANTILE = 0.35;
+const MAX_SKEW_RADIANS = 0.07;
+// Fewer lines than this suggest that the overview saw only the headings.
+const MIN_EXPECTED_LINE_COUNT = 4;
+// Margins around the known text, as fractions of the image's longer side.
+const DETAIL_MARGIN = 0.12;
+const SPARSE_DETAIL_MARGIN = 0.3;
+const MIN_DETAIL_LENGTH_RATIO = 0.8;
 
-const roundSize = (size) => Math.max(1, Math.round(size / SIZE_STEP_PX)) * SIZE_STEP_PX;
+const roundInputSide = (side) => Math.max(1, Math.round(side / INPUT_STEP_PX)) * INPUT_STEP_PX;
 
-async function detectInRegion(model, image, corners, scale) {
+const getTotalLength = ({ boxes }) => sumBy(boxes, (box) => getSize(box).width);
+
+async function detectInRegion(model, image, { corners, scale }) {
   const size = getSize(corners);
-  const region = {
-    corners,
-    width: roundSize(size.width * scale),
-    height: roundSize(size.height * scale),
-  };
-  const { mask } = await model(image.readPixels(region));
-  const { boxes, angle } = fitLineBoxes(findComponents(mask.data, region.width));
-  const projection = createProjection(region, corners);
-  const [[x0, y0], [x1, y1]] = transformPoints(projection, [
-    [0, 0],
-    [Math.cos(angle), Math.sin(angle)],
-  ]);
+  const width = roundInputSide(size.width * scale);
+  const height = roundInputSide(size.height * scale);
+  const { mask } = await model(image.readPixels({ corners, width, height }));
+  const { boxes, angle } = fitLineBoxes(findComponents(mask.data, width));
+  const projection = createProjection({ width, height }, corners);
+  const direction = rotatePoints(getFullFrameCorners({ width: 1, height: 1 }), angle);
   return {
-    angle: Math.atan2(y1 - y0, x1 - x0),
+    angle: getAngle(transformPoints(projection, direction)),
     boxes: joinLineBoxes(boxes).map((box) => transformPoints(projection, box)),
   };
 }
 
+/** Returns the box height that SMALL_TEXT_QUANTILE of the characters do not exceed. */
 function getSmallTextHeight(boxes) {
-  const sizes = boxes.map(getSize).sort((a, b) => a.height - b.height);
-  let remaining = sizes.reduce((s, z) => s + z.width / z.height, 0) * (T.q ?? 0.35);
-  return sizes.find((z) => (remaining -= z.width / z.height) <= 0).height;
+  const heights = boxes
+    .flatMap((box) => Array(Math.ceil(getAspectRatio(box))).fill(getSize(box).height))
+    .sort((first, second) => first - second);
+  return heights[Math.floor(heights.length * SMALL_TEXT_QUANTILE)];
 }
 
-function intersectBoxes(first, second) {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  return {
-    x,
-    y,
-    width: Math.min(first.x + first.width, second.x + second.width) - x,
-    height: Math.min(first.y + first.height, second.y + second.height) - y,
-  };
-}
-
-export async function detectLines(model, image, isIncluded) {
-  const frame = getFullFrameCorners(image);
-  const detect = (corners, scale) => detectInRegion(model, image, corners, scale);
-  const scale = T.side / Math.max(image.width, image.height);
-  const overview = await detect(frame, scale);
-  const { boxes, angle } = overview;
-  if (!boxes.some(isIncluded)) return overview;
+/** Returns the region and scale of a second pass, or null if the overview is good enough. */
+function planDetailPass(image, { boxes, angle }) {
+  const longerSide = Math.max(image.width, image.height);
+  const overviewScale = OVERVIEW_SIDE_PX / longerSide;
   const textHeight = getSmallTextHeight(boxes);
-  if (T.log) console.log('  h', (textHeight * scale).toFixed(1), angle.toFixed(2));
-  const isSparse = boxes.length < (T.few ?? 5);
-  if (!isSparse && textHeight * scale >= T.small && Math.abs(angle) < T.skew) return overview;
+  const isSparse = boxes.length < MIN_EXPECTED_LINE_COUNT;
+  const isSmall = textHeight * overviewScale < MIN_LINE_HEIGHT_PX;
+  if (!isSparse && !isSmall && Math.abs(angle) < MAX_SKEW_RADIANS) return null;
 
-  const textBox = getBoundingBox(rotatePoints(boxes.flat(), -angle));
+  const getAlignedBox = (points) => getBoundingBox(rotatePoints(points, -angle));
+  const margin = longerSide * (isSparse ? SPARSE_DETAIL_MARGIN : DETAIL_MARGIN);
   const box = intersectBoxes(
-    expandBox(textBox, ((isSparse ? 0.3 : (T.zm ?? 0.12)) * T.side) / scale),
-    getBoundingBox(rotatePoints(frame, -angle)),
+    expandBox(getAlignedBox(boxes.flat()), margin),
+    getAlignedBox(getFullFrameCorners(image)),
   );
-  const maxZoom = Math.sqrt(T.maxA / (box.width * box.height));
-  const zoom = isSparse ? maxZoom : Math.min(Math.max(scale, T.target / textHeight), maxZoom);
-  const detail = await detect(rotatePoints(getBoxCorners(box), angle), zoom);
-  const getLength = (result) =>
-    result.boxes.reduce((sum, corners) => sum + getSize(corners).width, 0);
-  return getLength(detail) >= 0.8 * getLength(overview) ? detail : overview;
+  const maxScale = Math.sqrt(MAX_DETAIL_AREA_PX / (box.width * box.height));
+  const scale = isSparse ? maxScale : Math.max(overviewScale, TARGET_LINE_HEIGHT_PX / textHeight);
+  return { corners: rotatePoints(getBoxCorners(box), angle), scale: Math.min(scale, maxScale) };
+}
+
+/**
+ * Resolves to the `boxes` (corners) of the lines that pass `isIncluded`, and their dominant
+ * `angle`, which may be off by a half turn. Small or skewed text is detected a second time, zoomed
+ * in and level.
+ */
+export async function detectLines(model, image, isIncluded) {
+  const overview = await detectInRegion(model, image, {
+    corners: getFullFrameCorners(image),
+    scale: OVERVIEW_SIDE_PX / Math.max(image.width, image.height),
+  });
+  const plan = overview.boxes.some(isIncluded) && planDetailPass(image, overview);
+  const detail = plan && (await detectInRegion(model, image, plan));
+  const isDetailUsable =
+    detail && getTotalLength(detail) >= MIN_DETAIL_LENGTH_RATIO * getTotalLength(overview);
+  const { boxes, angle } = isDetailUsable ? detail : overview;
+  return { boxes: boxes.filter(isIncluded), angle };
 }

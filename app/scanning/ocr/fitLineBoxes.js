@@ -1,10 +1,16 @@
 import { getBoundingBox, getBoxCorners, rotatePoints } from '../geometry';
-import { T } from './tuning';
 
 const MIN_AREA_PX = 12;
 // Below this ratio of length to thickness, the direction of a component is noise.
 const MIN_DIRECTED_ELONGATION = 2.5;
 const PARALLEL_TOLERANCE_RADIANS = 0.2;
+// A component whose ends leave the dominant direction by less than this many thicknesses follows it.
+const MAX_SNAPPED_DRIFT = 0.5;
+// The model marks a shrunken core of each line. Its margin is restored as area / half perimeter,
+// times this factor vertically. The core of small text is disproportionately thick.
+const VERTICAL_EXPANSION = 1.25;
+const HEIGHT_BIAS_PX = 3;
+const MIN_HEIGHT_PX = 4;
 
 /** Returns the area, principal direction and elongation of a component from its moments. */
 function measureComponent(runs) {
@@ -54,7 +60,8 @@ function findDominantAngle(components) {
 
 function chooseAngle({ angle, elongation }, dominantAngle) {
   const offset = getAxisOffset(angle, dominantAngle);
-  const isNoise = elongation < MIN_DIRECTED_ELONGATION || Math.abs(offset) * elongation < T.snap;
+  const isNoise =
+    elongation < MIN_DIRECTED_ELONGATION || Math.abs(offset) * elongation < MAX_SNAPPED_DRIFT;
   return isNoise ? dominantAngle : dominantAngle + offset;
 }
 
@@ -66,16 +73,15 @@ function fitCorners({ runs, area, centroid }, angle) {
   const { x, width } = getBoundingBox(rotatePoints(endpoints, -angle, centroid));
   const thickness = area / width;
   const margin = (width * thickness) / (width + thickness);
-  const height = thickness + 2 * T.my * margin + (T.pad ?? 0);
-  const box = {
-    x: x - T.mx * margin,
-    y: centroid[1] - height * (0.5 + (T.up ?? 0)),
-    width: width + 2 * T.mx * margin,
-    height,
-  };
+  const height = Math.max(
+    MIN_HEIGHT_PX,
+    thickness + 2 * VERTICAL_EXPANSION * margin - HEIGHT_BIAS_PX,
+  );
+  const box = { x: x - margin, y: centroid[1] - height / 2, width: width + 2 * margin, height };
   return rotatePoints(getBoxCorners(box), angle, centroid);
 }
 
+/** Returns the corners of a text line around each component, and their dominant `angle`. */
 export function fitLineBoxes(componentRuns) {
   const components = componentRuns.map(measureComponent).filter(({ area }) => area >= MIN_AREA_PX);
   const angle = findDominantAngle(

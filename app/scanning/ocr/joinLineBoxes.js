@@ -1,8 +1,8 @@
 import { getAngle, getBoundingBox, getSize, rotatePoints } from '../geometry';
-import { T } from './tuning';
 
 // Fractions of the line height.
 const MAX_MISALIGNMENT = 0.25;
+const MAX_GAP = 0.3;
 const MAX_OVERLAP = 1;
 
 /** Returns true if `right` continues the line of `left` after at most a word space. */
@@ -13,7 +13,7 @@ function isContinuation(left, right) {
   const height = Math.max(getSize(left).height, getSize(right).height);
   const gap = second.x - (first.x + first.width);
   return (
-    gap < T.merge * height &&
+    gap < MAX_GAP * height &&
     gap > -MAX_OVERLAP * height &&
     Math.abs(second.y - first.y) < MAX_MISALIGNMENT * height &&
     Math.abs(second.y + second.height - (first.y + first.height)) < MAX_MISALIGNMENT * height

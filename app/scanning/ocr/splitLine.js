@@ -1,22 +1,43 @@
-import { getDistance, getSize, interpolatePoint } from '../geometry';
-import { T } from './tuning';
+import { getAngle, getSize, interpolatePoint, rotatePoints } from '../geometry';
+import { STEP_WIDTH_PX } from './decodeLines';
+import { getMeanConfidence, scaleBoxHeight, sumBy } from './lineMetrics';
+import { measureBlankWidth, measureTextHeight } from './measureInk';
+
+// Distances between two words' nearest characters, in character pitches. A space is about 2.
+const MIN_COLUMN_DISTANCE = 4.5;
+const MIN_ALIGNED_COLUMN_DISTANCE = 2.15;
+// In line heights.
+const MIN_ALIGNED_BLANK_WIDTH = 0.7;
+const MAX_COLUMN_INDENT = 0.6;
+const MAX_ROW_DISTANCE = 2.5;
 
 /** Returns the mean number of steps between two characters of a word. */
-function getCharacterPitch(words) {
-  const sumWords = (getValue) => words.reduce((sum, word) => sum + getValue(word), 0);
-  return (
-    sumWords((word) => word.endStep - word.startStep) / sumWords(({ text }) => text.length - 1)
+const getCharacterPitch = (words) =>
+  sumBy(words, ({ startStep, endStep }) => endStep - startStep) /
+  sumBy(words, ({ text }) => text.length - 1);
+
+const getStepFraction = ({ pixels }, step) => (step * STEP_WIDTH_PX) / pixels.width;
+
+/** Returns true if another of `lines` starts just above or below `step` of `line`. */
+function isColumnStart(line, step, lines) {
+  const [topLeft, topRight] = line.corners;
+  const { height } = getSize(line.corners);
+  const [startX, startY] = interpolatePoint(topLeft, topRight, getStepFraction(line, step));
+  const offsets = lines
+    .filter((other) => other !== line)
+    .map(({ corners: [[x, y]] }) => [x - startX, y - startY]);
+  return rotatePoints(offsets, -getAngle(line.corners)).some(
+    ([x, y]) => Math.abs(x) < MAX_COLUMN_INDENT * height && Math.abs(y) < MAX_ROW_DISTANCE * height,
   );
 }
 
-function sliceLine({ corners, stepCount }, words, startStep, endStep) {
-  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
-  const [start, end] = [startStep / stepCount, endStep / stepCount];
-  const text = words.map((word) => word.text).join('');
+function createPart(line, words, stepRange) {
+  const [topLeft, topRight, bottomRight, bottomLeft] = line.textCorners;
+  const [start, end] = stepRange.map((step) => getStepFraction(line, step));
   return {
-    text: words.map((word) => word.text).join(' '),
-    confidence:
-      words.reduce((sum, word) => sum + word.confidence * word.text.length, 0) / text.length,
+    text: words.map(({ text }) => text).join(' '),
+    confidence: getMeanConfidence(words),
+    minConfidence: Math.min(...words.map(({ minConfidence }) => minConfidence)),
     corners: [
       interpolatePoint(topLeft, topRight, start),
       interpolatePoint(topLeft, topRight, end),
@@ -26,50 +47,38 @@ function sliceLine({ corners, stepCount }, words, startStep, endStep) {
   };
 }
 
+/**
+ * Splits `line`, one of `lines` from `readLines`, where it bridges two columns. Returns its parts
+ * as {text, confidence, minConfidence, corners}, each as tall as the text.
+ */
 export function splitLine(line, lines) {
-  const { words, stepCount, corners } = line;
+  const { words, pixels } = line;
   const pitch = getCharacterPitch(words);
-  const { height } = getSize(corners);
+  const textHeight = measureTextHeight(pixels);
+  const textLine = { pixels, textCorners: scaleBoxHeight(line.corners, textHeight) };
+  // A part starts before its first character by the same margin as the whole line does.
+  const getStartStep = (word) => word.startStep - Math.min(words[0].startStep, pitch);
+
+  function isColumnBreak({ endStep }, nextWord) {
+    const distance = (nextWord.startStep - endStep) / pitch;
+    if (distance >= MIN_COLUMN_DISTANCE) return true;
+    const xRange = [endStep, nextWord.startStep + 1].map((step) => step * STEP_WIDTH_PX);
+    return (
+      distance >= MIN_ALIGNED_COLUMN_DISTANCE &&
+      isColumnStart(line, getStartStep(nextWord), lines) &&
+      measureBlankWidth(pixels, ...xRange) >= MIN_ALIGNED_BLANK_WIDTH * textHeight
+    );
+  }
+
   const parts = [];
   let [firstIndex, startStep] = [0, 0];
   for (let index = 1; index < words.length; index += 1) {
-    const gap = (words[index].startStep - words[index - 1].endStep) / pitch;
-    const nextStartStep = words[index].startStep - words[0].startStep;
-    const left = interpolatePoint(corners[0], corners[1], nextStartStep / stepCount);
-    const isAligned = lines.some((other) => {
-      const along = Math.abs(
-        getDistance(corners[0], other.corners[0]) - getDistance(corners[0], left),
-      );
-      return (
-        other !== line && getDistance(left, other.corners[0]) < 2.5 * height && along < 0.5 * height
-      );
-    });
-    if (T.logsplit && gap > 2.2)
-      console.log(
-        '  GAP',
-        gap.toFixed(1),
-        isAligned,
-        words
-          .slice(0, index)
-          .map((w) => w.text)
-          .join(' '),
-        '|',
-        words
-          .slice(index)
-          .map((w) => w.text)
-          .join(' '),
-      );
-    if (gap >= (isAligned ? (T.gapA ?? 2.5) : (T.gap ?? 4))) {
-      parts.push(
-        sliceLine(
-          line,
-          words.slice(firstIndex, index),
-          startStep,
-          words[index - 1].endStep + pitch,
-        ),
-      );
-      [firstIndex, startStep] = [index, nextStartStep];
+    if (isColumnBreak(words[index - 1], words[index])) {
+      const stepRange = [startStep, words[index - 1].endStep + 1];
+      parts.push(createPart(textLine, words.slice(firstIndex, index), stepRange));
+      [firstIndex, startStep] = [index, getStartStep(words[index])];
     }
   }
-  return [...parts, sliceLine(line, words.slice(firstIndex), startStep, stepCount)];
+  const lastRange = [startStep, pixels.width / STEP_WIDTH_PX];
+  return [...parts, createPart(textLine, words.slice(firstIndex), lastRange)];
 }

@@ -6,8 +6,9 @@ const MODEL_NAMES = ['detection', 'recognition'];
  * `loadRuntime()` resolves to an onnxruntime module, and `loadModel(name)` to the path or URL of
  * one of MODEL_NAMES.
  *
- * `recognize(image, {excludedCorners})` resolves to the lines of text, {text, confidence, corners},
- * whose corners start at the top-left for a reader. It skips lines within `excludedCorners`.
+ * `recognize(image, {excludedCorners})` resolves to the lines of text, except those within
+ * `excludedCorners`. A line is {text, confidence, minConfidence, corners}; its corners start at the
+ * top-left for a reader.
  */
 export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions }) {
   const modelPromises = new Map();

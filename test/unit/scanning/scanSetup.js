@@ -1,0 +1,55 @@
+import { createCardScanner } from '../../../app/scanning/cardScanner';
+import { createNodeServices } from '../../../dev/node/createNodeServices';
+
+export const SAMPLE_FIELDS = {
+  fullName: 'Dana Reyes',
+  jobTitle: 'Product Manager',
+  company: 'Northwind Ltd',
+  phones: ['+44 20 7946 0000'],
+  emails: ['user@example.com'],
+};
+
+/** Sets up the Node services, with the real models, for the tests of the calling file. */
+export function setUpScanning() {
+  const context = {
+    createScanner: (overrides) => createCardScanner({ ...context.services, ...overrides }),
+    async writeFile(bytes) {
+      const { files, device } = context.services;
+      const uri = files.getCacheUri(device.createUuid());
+      await files.writeBytes(uri, bytes);
+      return uri;
+    },
+    async scanBytes(bytes, overrides) {
+      const scanner = context.createScanner(overrides);
+      const photo = await scanner.preparePhoto(await context.writeFile(bytes));
+      return { photo, ...(await scanner.readCard({ ...photo, isCropAutomatic: true })) };
+    },
+    /** Resolves to the lines that the recognizer finds in a whole image. */
+    async recognizeBytes(bytes) {
+      const image = await context.services.imageProcessor.decodeImage(bytes);
+      return context.services.textRecognizer.recognize(image).finally(image.dispose);
+    },
+  };
+  beforeAll(async () => {
+    // Jest runs test files in parallel.
+    process.env.OCR_THREAD_COUNT = '1';
+    context.services = await createNodeServices();
+  });
+  afterAll(() => context.services.dispose());
+  return context;
+}
+
+/** Returns `jpegBytes` with an EXIF segment that holds only `orientation`. */
+export function addExifOrientation(jpegBytes, orientation) {
+  const tiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
+  const directory = [0, 1, 0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, 0, 0, 0, 0];
+  const payload = [...Buffer.from('Exif\0\0'), ...tiffHeader, ...directory];
+  const segment = [0xff, 0xe1, 0, payload.length + 2, ...payload];
+  return Uint8Array.from([0xff, 0xd8, ...segment, ...jpegBytes.subarray(2)]);
+}
+
+export const expectCorners = (actualCorners, expectedCorners, tolerancePx) =>
+  expectedCorners.forEach(([x, y], index) => {
+    const [actualX, actualY] = actualCorners[index];
+    expect(Math.hypot(actualX - x, actualY - y)).toBeLessThan(tolerancePx);
+  });
