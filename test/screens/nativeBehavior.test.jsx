@@ -48,6 +48,14 @@ test('both sides of a header title have the same flex rules, which centers it', 
   expect(leading).toEqual(trailing);
 });
 
+test('a text input is a 44-point touch target', async () => {
+  await renderApp();
+
+  await pressButton('Add');
+
+  expect(await screen.findByLabelText('Full name')).toHaveStyle({ minHeight: 44 });
+});
+
 test('an unselected segment keeps its native view', async () => {
   const options = ['Edit', 'Preview'].map((label) => ({ value: label, label }));
   await render(<SegmentedControl options={options} value="Edit" />, { wrapper: OverlayProvider });

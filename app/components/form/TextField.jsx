@@ -78,8 +78,8 @@ const TextField = ({
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          className={clsx('min-w-0 flex-1 px-3', isMultiline ? 'py-2.5' : 'py-0')}
-          style={[INPUT_STYLE, { minHeight: 20 * (lineCount + 1) }]}
+          className={clsx('-my-0.5 min-w-0 flex-1 px-3', isMultiline ? 'py-3' : 'py-0')}
+          style={[INPUT_STYLE, { minHeight: 44 + 20 * (lineCount - 1) }]}
           {...KEYBOARD_PROPS[kind]}
           {...inputProps}
         />
