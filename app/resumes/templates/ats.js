@@ -1,6 +1,6 @@
 import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
-import { renderContactLine } from './header';
+import { renderStackedHeader } from './header';
 import { markup, renderElement } from './markup';
 import {
   renderEntrySection,
@@ -9,9 +9,11 @@ import {
   renderSummarySection,
 } from './parts';
 
+const NAME_FIT = { width: 650, maxSize: 27, minSize: 22 };
+
 const STYLES = `
 body { font: 13.3px/19.5px ${SANS_SERIF}; color: #000; padding: 0 68px; }
-h1 { font-size: 27px; line-height: 36px; font-weight: 700; }
+h1 { line-height: 36px; font-weight: 700; }
 .headline { font-size: 15px; line-height: 22px; }
 section { margin-top: 19px; }
 h2 { font-size: 15px; font-weight: 700; margin-bottom: 3px; }
@@ -48,15 +50,11 @@ const SECTION_RENDERERS = {
   certification: (section) => renderEntrySection(section, renderCertificationHead),
 };
 
-function renderBody({ name, headline, contactDetails, summary, sections }) {
+function renderBody(content) {
   return markup`
-    <header>
-      ${renderElement('h1', 'name', name)}
-      ${renderElement('p', 'headline', headline)}
-      ${renderContactLine(contactDetails, ' | ')}
-    </header>
-    ${renderSummarySection(summary)}
-    ${renderSections(sections, SECTION_RENDERERS)}`;
+    ${renderStackedHeader(content, NAME_FIT, ' | ')}
+    ${renderSummarySection(content.summary)}
+    ${renderSections(content.sections, SECTION_RENDERERS)}`;
 }
 
 export const ats = {

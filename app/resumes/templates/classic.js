@@ -1,5 +1,5 @@
 import { SERIF } from './baseStyles';
-import { renderContactLine, renderName } from './header';
+import { renderStackedHeader } from './header';
 import { joinMarkup, markup, renderElement } from './markup';
 import {
   renderEntrySection,
@@ -54,15 +54,11 @@ const SECTION_RENDERERS = {
   certification: (section) => renderEntrySection(section, renderCertificationHead),
 };
 
-function renderBody({ name, headline, contactDetails, summary, sections }) {
+function renderBody(content) {
   return markup`
-    <header>
-      ${renderName(name, NAME_FIT)}
-      ${renderElement('p', 'headline', headline)}
-      ${renderContactLine(contactDetails, ' • ')}
-    </header>
-    ${renderSummarySection(summary)}
-    ${renderSections(sections, SECTION_RENDERERS)}`;
+    ${renderStackedHeader(content, NAME_FIT, ' • ')}
+    ${renderSummarySection(content.summary)}
+    ${renderSections(content.sections, SECTION_RENDERERS)}`;
 }
 
 export const classic = {

@@ -67,7 +67,9 @@ const renderEducationHead = ({ heading, subheading, place, level, dates }) =>
   renderRailHead(heading, [joinNonEmpty([subheading, place], ', '), level, dates]);
 
 const renderCertificationHead = ({ heading, subheading, place, level, dates }) =>
-  renderRailHead(heading, [joinNonEmpty([subheading, place, level], ', '), dates]);
+  renderRailHead(heading, [
+    joinMarkup([subheading, place, level, renderElement('span', 'word', dates)], ', '),
+  ]);
 
 const renderMainSection = (section) => renderEntrySection(section, renderMainHead);
 

@@ -15,7 +15,7 @@ export function renderName(name, fit) {
   return renderElement('h1', 'name', name, fontSize);
 }
 
-export function renderContactDetail({ text, url }) {
+function renderContactDetail({ text, url }) {
   return url ? markup`<a href="${url}">${text}</a>` : markup`<span>${text}</span>`;
 }
 
@@ -28,18 +28,26 @@ export function renderContactRows(contactDetails) {
   return contactDetails.map((detail) => markup`<p>${renderContactDetail(detail)}</p>`);
 }
 
+function renderIdentity({ name, headline }, fit) {
+  return markup`<div>${renderName(name, fit)}${renderElement('p', 'headline', headline)}</div>`;
+}
+
+/** Prints the contact details as one paragraph below the name. */
+export function renderStackedHeader(content, fit, separator) {
+  const contactLine = renderContactLine(content.contactDetails, separator);
+  return markup`<header>${renderIdentity(content, fit)}${contactLine}</header>`;
+}
+
 /** Prints the contact details beside the name, or below it when both do not fit `fit.width`. */
-export function renderSplitHeader({ name, headline, contactDetails }, fit) {
+export function renderSplitHeader(content, fit) {
+  const { name, contactDetails } = content;
   const contactWidths = contactDetails.map(({ text }) =>
     estimateTextWidth(text, CONTACT_FONT_SIZE),
   );
-  const nameWidth = fit.width - COLUMN_GAP - Math.max(0, ...contactWidths);
-  const renderIdentity = (width) =>
-    markup`<div>${renderName(name, { ...fit, width })}${renderElement('p', 'headline', headline)}</div>`;
+  const width = fit.width - COLUMN_GAP - Math.max(0, ...contactWidths);
   const minNameWidth = estimateTextWidth(name, fit.minSize, fit.characterWidthEm);
-  if (nameWidth < Math.max(minNameWidth, fit.width / 3)) {
-    return markup`<header>${renderIdentity(fit.width)}${renderContactLine(contactDetails, ' · ')}</header>`;
-  }
+  if (width < Math.max(minNameWidth, fit.width / 3))
+    return renderStackedHeader(content, fit, ' · ');
   const contactList = renderElement('div', 'contact', renderContactRows(contactDetails));
-  return markup`<header class="split">${renderIdentity(nameWidth)}${contactList}</header>`;
+  return markup`<header class="split">${renderIdentity(content, { ...fit, width })}${contactList}</header>`;
 }
