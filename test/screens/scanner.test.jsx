@@ -87,6 +87,17 @@ describe('camera', () => {
     expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('the back swipe is off while cropping', async () => {
+    await openScanner();
+
+    await pressButton('Take photo');
+
+    await screen.findByText('Adjust crop');
+    expect(
+      screen.container.queryAll(({ props }) => props.screenId?.startsWith('Scan-'))[0],
+    ).toHaveProp('gestureEnabled', false);
+  });
+
   test('a corrupt image gives a clear message', async () => {
     const { imagePicker } = await openScanner();
     imagePicker.queueImages([new Uint8Array([1, 2, 3])]);

@@ -4,14 +4,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
 import CaptureReview from './batch/CaptureReview';
-import { useRepeatGuard } from './batch/useRepeatGuard';
 
 /** Steps through the captures, from `captureId` on, until each is saved, discarded or skipped. */
 const BatchReviewScreen = ({ navigation, route }) => {
   const captures = useAppStore((state) => state.captures);
   const { showSuccess } = useOverlays();
   const goBack = useGoBack();
-  const guardRepeat = useRepeatGuard();
   const [ids] = useState(() => captures.map(({ id }) => id));
   const [skippedIds, setSkippedIds] = useState([]);
 
@@ -37,7 +35,6 @@ const BatchReviewScreen = ({ navigation, route }) => {
       key={capture.id}
       capture={capture}
       title={`Card ${ids.indexOf(capture.id) + 1} of ${ids.length}`}
-      guardRepeat={guardRepeat}
       onSkip={() => setSkippedIds([...skippedIds, capture.id])}
     />
   );

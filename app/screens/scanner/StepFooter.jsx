@@ -1,11 +1,26 @@
+import { clsx } from 'clsx';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 
-/** The buttons of a scan step, as Button props: a row of text buttons above the two main ones. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/**
+ * The buttons of a scan step, as Button props: a row of text buttons above the two main ones.
+ * The main ones appear under the finger that ended the previous step, so they ignore touches at
+ * first. Otherwise a double tap would save or discard a card that the user has not seen.
+ */
 const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
   const isNarrow = useIsNarrow();
+  const [isTouchable, setIsTouchable] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Footer>
       {textButtons.length > 0 && (
@@ -15,7 +30,10 @@ const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
           ))}
         </View>
       )}
-      <View className="flex-row gap-2.5">
+      <View
+        collapsable={false}
+        className={clsx('flex-row gap-2.5', !isTouchable && 'pointer-events-none')}
+      >
         <Button variant="secondary" className="min-w-[36%] shrink grow" {...secondaryButton} />
         <Button
           className="shrink grow-[3]"

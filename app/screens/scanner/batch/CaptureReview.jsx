@@ -13,7 +13,7 @@ import UnreadablePhoto from '../UnreadablePhoto';
 import CaptureCrop from './CaptureCrop';
 import { useCaptureDiscard } from './useCaptureDiscard';
 
-const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
+const CaptureReview = ({ capture, title, onSkip }) => {
   const { files } = useServices();
   const updateCapture = useAppStore((state) => state.updateCapture);
   const createContact = useContactCreation();
@@ -24,7 +24,7 @@ const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
   const { status, scan, event } = capture;
   const imageUri = files.getDocumentUri(capture.cardImageUri ?? capture.photoUri);
 
-  const skipButton = { label: 'Skip', onPress: guardRepeat(onSkip) };
+  const skipButton = { label: 'Skip', onPress: onSkip };
   const discardButton = {
     label: 'Discard',
     icon: 'trash-can-outline',
@@ -41,7 +41,7 @@ const CaptureReview = ({ capture, title, guardRepeat, onSkip }) => {
         scan={{ ...scan, cardImage: { uri: imageUri, ...scan.cardSize } }}
         event={event}
         saveLabel="Save and next"
-        onSave={guardRepeat((values) => createContact(values, { captureId: capture.id }))}
+        onSave={(values) => createContact(values, { captureId: capture.id })}
         onBack={goBack}
         secondaryButton={skipButton}
         textButtons={[cropButton, { ...discardButton, hasOwnConfirmation: true }]}

@@ -9,6 +9,7 @@ import RadioMark from '../../../components/RadioMark';
 import Touchable from '../../../components/Touchable';
 import Dialog from '../../../modals/Dialog';
 import { expandBox } from '../../../scanning/geometry';
+import { getRelativeBoxStyle } from './boxLayout';
 
 const USAGE_LABELS = {
   fullName: 'Name',
@@ -22,16 +23,8 @@ const USAGE_LABELS = {
 };
 const OUTLINE_MARGIN_FRACTION = 0.015;
 
-function getOutlineStyle(box, cardSize) {
-  const { x, y, width, height } = expandBox(box, OUTLINE_MARGIN_FRACTION * cardSize.width);
-  const toPercent = (length, total) => `${(100 * length) / total}%`;
-  return {
-    left: toPercent(x, cardSize.width),
-    top: toPercent(y, cardSize.height),
-    width: toPercent(width, cardSize.width),
-    height: toPercent(height, cardSize.height),
-  };
-}
+const getOutlineStyle = (box, cardSize) =>
+  getRelativeBoxStyle(expandBox(box, OUTLINE_MARGIN_FRACTION * cardSize.width), cardSize);
 
 /** Lists the recognized lines, unused ones first. Answers with the chosen lines, or null. */
 const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer }) => {
@@ -65,7 +58,7 @@ const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer 
         {chosenLines.map((line, index) => (
           <View
             key={index}
-            className="absolute rounded-thumbnail border-2 border-primary bg-primary/10"
+            className="rounded-thumbnail border-2 border-primary bg-primary/10"
             style={getOutlineStyle(line.box, scan.cardImage)}
           />
         ))}

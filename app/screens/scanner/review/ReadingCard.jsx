@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
 import CardImage from '../../../components/CardImage';
+import Photo from '../../../components/Photo';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
 import { colors } from '../../../theme/tokens';
@@ -15,8 +16,8 @@ import { colors } from '../../../theme/tokens';
 const SWEEP_DURATION_MS = 900;
 const TITLE = 'Reading the card…';
 
-/** The photo under a sweeping line, shown while recognition runs. */
-const ReadingCard = ({ source }) => {
+/** The photo under a sweeping line, shown while recognition runs. `crop` is a crop layout. */
+const ReadingCard = ({ source, crop }) => {
   const isMotionReduced = useReduceMotion();
   const progress = useSharedValue(0);
   const sweepStyle = useAnimatedStyle(() => ({ height: `${100 * progress.get()}%` }));
@@ -27,7 +28,8 @@ const ReadingCard = ({ source }) => {
 
   return (
     <View className="flex-1 items-center justify-center px-6 pb-10">
-      <CardImage source={source} maxHeight={260}>
+      <CardImage source={crop ? null : source} size={crop?.size} maxHeight={260}>
+        {crop && <Photo source={source} style={crop.photoStyle} />}
         {!isMotionReduced && <Animated.View style={[styles.sweep, sweepStyle]} />}
       </CardImage>
       <AppText variant="rowTitle" role="heading" className="mt-6 text-center">

@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import StepFooter from '../StepFooter';
 import { usePromiseResult } from '../usePromiseResult';
 import { useStepBack } from '../useStepBack';
+import { getCropLayout } from './boxLayout';
 import NoTextFound from './NoTextFound';
 import ReadingCard from './ReadingCard';
 
@@ -39,7 +40,7 @@ const ReadingStep = ({ draft, photo, onDone, onRetake, onBack }) => {
           />
         </>
       ) : (
-        <ReadingCard source={files.getImageSource(photo.imageUri)} />
+        <ReadingCard source={files.getImageSource(photo.imageUri)} crop={getCropLayout(photo)} />
       )}
     </Screen>
   );
