@@ -52,6 +52,20 @@ async function captureDetail(page, capture) {
   await capture('delete');
 }
 
+async function captureFollowUps(page, capture) {
+  await pressButton(page, /^Due/);
+  await capture('due');
+  await pressButton(page, /^Dana/);
+  await pressButton(page, /^Follow-up due/);
+  await pressButton(page, 'Pick a date');
+  await capture('date-picker');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Done');
+  await capture('done');
+  await pressButton(page, 'Back');
+  await capture('none-due');
+}
+
 async function captureEdit(page, capture) {
   await pressButton(page, /^Dana/);
   await pressButton(page, 'Edit');
@@ -76,6 +90,8 @@ async function captureLongValues(page, capture) {
   await capture('row');
   await pressButton(page, /^Maximiliane/);
   await capture('detail');
+  await scrollToEnd(page, 'Email');
+  await capture('detail-end');
   await pressButton(page, 'Add to phone contacts');
   await capture('permission-denied');
   await pressButton(page, 'Not now');
@@ -89,6 +105,7 @@ export const SCENES = [
   { name: 'contacts-empty', run: captureEmpty },
   { name: 'contacts-list', query: 'sample', run: captureList },
   { name: 'contacts-detail', query: 'sample', run: captureDetail },
+  { name: 'contacts-follow-up', query: 'sample', run: captureFollowUps },
   { name: 'contacts-edit', query: 'sample', run: captureEdit },
   { name: 'contacts-long', query: 'sample&contacts=denied', run: captureLongValues },
 ];

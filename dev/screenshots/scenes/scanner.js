@@ -84,8 +84,44 @@ async function captureBatch(page, capture) {
   await capture('waiting');
 }
 
+async function captureReading(page, capture) {
+  await pressButton(page, 'Scan');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'Reading the card…');
+  await capture('single');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Retake');
+  await page.getByRole('switch', { name: 'Batch' }).click();
+  await capture('batch-empty');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Review');
+  await capture('batch-list');
+  await pressButton(page, 'Review one by one');
+  await capture('batch-card');
+  await pressButton(page, 'Discard');
+  await capture('batch-discard');
+}
+
+async function captureCameraFailure(page, capture) {
+  await pressButton(page, 'Scan');
+  await waitForText(page, 'The camera didn’t start');
+  await capture('message');
+}
+
 export const SCENES = [
   { name: 'scanner-single', run: captureSingleScan },
   { name: 'scanner-problem', query: 'camera=denied', run: captureProblems },
   { name: 'scanner-batch', query: 'sample', run: captureBatch },
+  {
+    name: 'scanner-reading',
+    // The models never arrive, so recognition stays pending.
+    preparePage: (page) => page.route(/\.onnx/, () => {}),
+    run: captureReading,
+  },
+  {
+    name: 'scanner-camera-failure',
+    preparePage: (page) => page.route('**/sample-photo.jpg', (route) => route.abort()),
+    run: captureCameraFailure,
+  },
 ];

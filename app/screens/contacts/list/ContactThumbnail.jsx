@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -30,4 +31,4 @@ const ContactThumbnail = ({ contact, isSelected }) => {
   );
 };
 
-export default ContactThumbnail;
+export default memo(ContactThumbnail);
