@@ -24,3 +24,8 @@ export function scaleBoxHeight([topLeft, topRight, bottomRight, bottomLeft], fac
     interpolatePoint(bottomLeft, topLeft, inset),
   ];
 }
+
+/** Returns the mean number of steps between two characters of a word; NaN without such a pair. */
+export const getCharacterPitch = (words) =>
+  sumBy(words, ({ startStep, endStep }) => endStep - startStep) /
+  sumBy(words, ({ text }) => text.length - 1);

@@ -3,6 +3,7 @@ import { detectLines } from './detectLines';
 import {
   countCharacters,
   getAspectRatio,
+  getCharacterPitch,
   getMeanConfidence,
   scaleBoxHeight,
   sumBy,
@@ -15,6 +16,10 @@ const PROBE_LINE_COUNT = 3;
 // Upside-down text reads as few characters, or as characters of low confidence.
 const MIN_UPRIGHT_CONFIDENCE = 0.95;
 const MIN_UPRIGHT_CHARACTERS_PER_HEIGHT = 0.9;
+// In steps per character. CTC needs a blank step between equal characters, or "555" reads as "5".
+const MIN_PITCH_STEPS = 2.05;
+const WIDENED_PITCH_STEPS = 2.4;
+const MAX_WIDTH_FACTOR = 1.6;
 
 const flipBox = (box) => shiftCorners(box, 2);
 
@@ -42,6 +47,15 @@ async function readParallelLines(read, boxes) {
   return [...probeLines, ...(await read(otherBoxes))];
 }
 
+/** Reads a line of narrow characters again, stretched horizontally, and keeps the better result. */
+async function widenCrowdedLine(read, line) {
+  const pitch = getCharacterPitch(line.words);
+  if (Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
+  const widthFactor = Math.min(WIDENED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
+  const [widenedLine] = await read([line.corners], widthFactor);
+  return getReadingScore([widenedLine]) > getReadingScore([line]) ? widenedLine : line;
+}
+
 const containsCenterLine = (corners, box) =>
   scaleBoxHeight(box, 0).every((point) => containsPoint(corners, point));
 
@@ -49,7 +63,8 @@ const containsCenterLine = (corners, box) =>
 export async function recognizeText(models, image, { excludedCorners } = {}) {
   const isIncluded = (box) => !excludedCorners || !containsCenterLine(excludedCorners, box);
   const { boxes, angle } = await detectLines(models.detection, image, isIncluded);
-  const read = (lineBoxes) => readLines(models.recognition, image, lineBoxes);
+  const read = (lineBoxes, widthFactor) =>
+    readLines(models.recognition, image, lineBoxes, widthFactor);
 
   // Text along a side of the card can run in either direction, whichever way the rest runs.
   const isCrosswise = (box) => Math.abs(Math.sin(getAngle(box) - angle)) > Math.SQRT1_2;
@@ -58,8 +73,10 @@ export async function recognizeText(models, image, { excludedCorners } = {}) {
     ...boxes.filter(isCrosswise).map((box) => [box]),
   ];
   const lines = [];
-  for (const group of groups) lines.push(...(await readParallelLines(read, group)));
-
-  const legibleLines = lines.filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE);
-  return legibleLines.flatMap((line) => splitLine(line, legibleLines));
+  for (const group of groups) {
+    for (const line of await readParallelLines(read, group)) {
+      if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(await widenCrowdedLine(read, line));
+    }
+  }
+  return lines.flatMap((line) => splitLine(line, lines));
 }

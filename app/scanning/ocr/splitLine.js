@@ -1,6 +1,6 @@
 import { getAngle, getSize, interpolatePoint, rotatePoints } from '../geometry';
 import { STEP_WIDTH_PX } from './decodeLines';
-import { getMeanConfidence, scaleBoxHeight, sumBy } from './lineMetrics';
+import { getCharacterPitch, getMeanConfidence, scaleBoxHeight } from './lineMetrics';
 import { measureBlankWidth, measureTextHeight } from './measureInk';
 
 // Distances between two words' nearest characters, in character pitches. A space is about 2.
@@ -10,11 +10,6 @@ const MIN_ALIGNED_COLUMN_DISTANCE = 2.15;
 const MIN_ALIGNED_BLANK_WIDTH = 0.7;
 const MAX_COLUMN_INDENT = 0.6;
 const MAX_ROW_DISTANCE = 2.5;
-
-/** Returns the mean number of steps between two characters of a word. */
-const getCharacterPitch = (words) =>
-  sumBy(words, ({ startStep, endStep }) => endStep - startStep) /
-  sumBy(words, ({ text }) => text.length - 1);
 
 const getStepFraction = ({ pixels }, step) => (step * STEP_WIDTH_PX) / pixels.width;
 

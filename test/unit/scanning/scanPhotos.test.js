@@ -120,6 +120,13 @@ test('separates two columns that are close together', async () => {
   expect(getTexts(await scanBytes(await renderCard({ lines }))).sort()).toEqual(rows.flat().sort());
 });
 
+test('keeps repeated digits in a narrow typeface', async () => {
+  const card = { lines: [{ text: 'Mobile: (480) 555-1117', x: 60, y: 300, size: 56 }] };
+  const corners = getBoxCorners({ x: 0, y: 0, width: 560, height: 600 });
+  const bytes = await renderCardPhoto({ card, corners, width: 560, height: 600 });
+  expect(getTexts({ lines: await context.recognizeBytes(bytes) })).toEqual([card.lines[0].text]);
+});
+
 test('gives boxes whose heights follow the font sizes', async () => {
   const { lines } = await scanBytes(await renderCard(SAMPLE_CARD));
   const ratios = SAMPLE_CARD.lines.map(({ size }, index) => lines[index].box.height / size);
