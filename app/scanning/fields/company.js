@@ -23,6 +23,8 @@ const WEIGHTS = {
   stemScore: 1,
   sizeScore: 1,
   isAboveAddress: 1,
+  // With no domain to go by, a capitalized phrase is the best guess.
+  isUnconfirmedName: 0.55,
   isOnlyLegalForm: -4,
   isGeneric: -2,
   hasSloganWord: -1,
@@ -49,6 +51,7 @@ const MAX_USUAL_WORD_COUNT = 5;
 const MIN_LETTER_COUNT = 3;
 const AFFILIATION_PATTERN =
   /^\(?an? .* (?:company|enterprise|business|brand|venture|undertaking)\b/i;
+const TITLE_CASE_PATTERN = /^\p{Lu}.* \p{Lu}\S+$/u;
 const SENTENCE_CASE_PATTERN = /^\S+ (?:.* )?\p{Ll}{5}/u;
 
 /** A logo repeats the distinctive start of the full name, which then takes its prominence. */
@@ -96,6 +99,7 @@ function getSignals(segments, card) {
     stemScore,
     sizeScore: Math.max(...[...segments, ...logos].map(card.scoreSize)),
     isAboveAddress: card.isAboveAddress(segments.at(-1)),
+    isUnconfirmedName: card.stems.length === 0 && !isDescription && TITLE_CASE_PATTERN.test(text),
     isOnlyLegalForm: words.every(isLegalWord),
     isGeneric: words.every(isGenericWord),
     hasSloganWord,

@@ -66,8 +66,8 @@ function readEmail(text, match, minStart) {
   const localText = matchedText.slice(localStart - matchStart);
   const localPart = foldText(toLowercaseAddress(localText))
     .replace(/,/g, '.')
-    .replace(/^1(?=\.[a-z])/, 'l')
-    .replace(/ |^\W+|\.$/g, '');
+    .replace(/ |^\W+|\.$/g, '')
+    .replace(/^1(?=\.[a-z])/, 'l');
   const value = `${detachedPrefix ? `${detachedPrefix}.` : ''}${localPart}@${hostMatch.host}`;
   if (!isEmail(value)) return null;
   return {

@@ -18,7 +18,7 @@ const TITLE_CASE_PATTERN = /^\p{Lu}[\p{Ll}.].* \p{Lu}\S+$/u;
 
 export const isClearGivenName = (word) => isGivenName(word) && !isCommonWord(word);
 
-/** Many surnames are ordinary words, so one after a given name costs little. */
+/** Many surnames are ordinary words, so one after a given name costs nothing. */
 function scoreWord(word, index, words) {
   if (isPersonalName(word)) return isOrganizationWord(word) || isRoleWord(word) ? -1.5 : 0;
   if (isOrganizationWord(word) || isRoleWord(word)) return -5;
@@ -30,7 +30,7 @@ function scoreWord(word, index, words) {
   )
     return -2.5;
   if (isCommonWord(word))
-    return index === 1 && words.length === 2 && isClearGivenName(words[0]) ? -0.5 : -2;
+    return index === 1 && words.length === 2 && isClearGivenName(words[0]) ? 0 : -2;
   return isPlace(word) ? -1 : 0;
 }
 

@@ -17,6 +17,7 @@ const toKey = (token) => splitWords(token).join('');
 
 function isHonorific(token) {
   const words = splitWords(token);
+  if (words.length > 1 && HONORIFICS.has(words.join('_'))) return token === token.toLowerCase();
   if (words.length === 0 || !words.every((word) => HONORIFICS.has(word))) return false;
   return token.includes('.') || !AMBIGUOUS_HONORIFICS.has(words[0]);
 }

@@ -15,6 +15,7 @@ const MAX_HEADING_GAP_LINES = 1;
 const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
 const MAX_POSTAL_DIGIT_COUNT = 9;
 export const WORD_PATTERN = /\p{L}{3}/u;
+const ZIP_CODE_PATTERN = /^\d{5} ?- ?\d{4}$/;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
 const NON_PHONE_PATTERN = new RegExp(
   [
@@ -28,9 +29,14 @@ const NON_PHONE_PATTERN = new RegExp(
     .join('|'),
 );
 
+/** The states "WA" and "MO" are spelled like the labels of WhatsApp and mobile numbers. */
+export function followsStateCode(value, textBefore) {
+  return ZIP_CODE_PATTERN.test(value) && /\w,? (?:WA|MO)\.? ?$/i.test(textBefore);
+}
+
 /** Brazilian mobile numbers have the form of the US postcodes that start with 9. */
 export function isZipCode(value, precedingText) {
-  if (!/^\d{5} ?- ?\d{4}$/.test(value)) return false;
+  if (!ZIP_CODE_PATTERN.test(value)) return false;
   const words = splitWords(precedingText);
   return value[0] !== '9' || endsWithTerm(words, WESTERN_STATES);
 }
@@ -71,7 +77,8 @@ export function isUnlabelledPhone(value, textBefore, textAfter) {
   if (/[A-Z]{2}$/.test(textBefore) || /^[A-Z]\d/.test(textAfter)) return false;
   const wordBefore = WORD_PATTERN.test(textBefore.split(/[|•·]/).at(-1));
   const wordAfter = WORD_PATTERN.test(textAfter.split(/[|•·]/)[0]);
-  if (!wordBefore && !wordAfter) return true;
+  const isIntroduced = /: ?$/.test(textBefore) || /^\d{4}-\d{4}$/.test(value);
+  if (!wordAfter && (!wordBefore || isIntroduced)) return true;
   const isHouseNumberAndPostcode =
     wordAfter && /^\d{1,4}(?:[/-]\d{1,3})?[ .·•-]+\d\d-?\d{3}$/.test(value);
   return !isHouseNumberAndPostcode && digitCount >= MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT;

@@ -1,4 +1,10 @@
-import { WORD_PATTERN, findDetachedLabel, isUnlabelledPhone, isZipCode } from './phoneContext';
+import {
+  WORD_PATTERN,
+  findDetachedLabel,
+  followsStateCode,
+  isUnlabelledPhone,
+  isZipCode,
+} from './phoneContext';
 import {
   endsWithIdentifierLabel,
   endsWithPostalLabel,
@@ -53,7 +59,7 @@ export function findPhoneRanges(segment, neighborsBySegment) {
     kind = label.kind ?? (inheritsLabel ? kind : null);
     const context = index === 0 ? `${detachedLabel} ${textBefore}` : textBefore;
     const isPhone =
-      (kind && hasReliableLabel(label, context)) ||
+      (kind && hasReliableLabel(label, context) && !followsStateCode(value, textBefore)) ||
       (isUnlabelledPhone(value, context, textAfter) && !isZipCode(value, textBefore || textAbove));
     if (!isPhone) return [];
     const iconLength = index === 0 ? (ICON_PATTERN.exec(textBefore)?.[0].length ?? 0) : 0;

@@ -40,10 +40,7 @@ const LANGUAGES = [
     name: 'German',
     evidence: /\+49|\+43|\.(?:de|at)\b|GmbH|stra(?:ß|B|ss)e/,
     letters: { ā: 'ä', ã: 'ä', ō: 'ö', õ: 'ö', ū: 'ü', ű: 'ü', ù: 'ü' },
-    repair: (text) =>
-      text
-        .replace(/(?<=\p{Ll}[aeiouäöü]|\p{Lu}[aeiouäöü])B(?=e\b|er\b|\b)/gu, 'ß')
-        .replace(/üi|iü/g, 'ü'),
+    repair: (text) => text.replace(/(?<=\p{Ll}[aeiouäöü]|\p{Lu}[aeiouäöü])B(?=e\b|er\b|\b)/gu, 'ß'),
   },
 ];
 

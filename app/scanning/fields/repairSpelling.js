@@ -92,7 +92,8 @@ function repairLookAlikes(text) {
     .replace(/(?<=\p{Lu}{2})l(?=\p{Lu}|\b(?<=\p{Lu}{3}l))|(?<=\b\p{Lu})l(?=\p{Lu}{3})/gu, 'I')
     .replace(/(?<=\p{Lu}{3})0(?!\d)|(?<=\p{Lu})0(?=\p{Lu}{3})/gu, 'O')
 
-    .replace(/(?<=\b\p{Lu}\.)l(?=\.\p{Lu})/gu, 'I');
+    .replace(/(?<=\b\p{Lu}\.)l(?=\.\p{Lu})/gu, 'I')
+    .replace(/(?<![gqGQ])üi/g, 'ü');
 }
 
 /** Repairs misread letters and lost diacritics where the vocabulary leaves little doubt. */

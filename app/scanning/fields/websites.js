@@ -61,6 +61,9 @@ export function findBareUrlRanges({ text }) {
 export function chooseWebsite(websiteSegments, emails) {
   const emailStems = emails.map(getDomainStem);
   const getScore = ({ value, isBare, isDoubtful }) =>
-    Number(emailStems.includes(getDomainStem(value))) + Number(!isBare) - 2 * Number(!!isDoubtful);
+    Number(emailStems.includes(getDomainStem(value))) +
+    Number(!isBare) -
+    0.5 * /\w\/\w/.test(value) -
+    2 * Number(!!isDoubtful);
   return [...websiteSegments].sort((first, second) => getScore(second) - getScore(first))[0];
 }

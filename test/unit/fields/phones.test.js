@@ -106,3 +106,7 @@ test('leaves a US postcode that wraps to its own line in the address', () => {
 test('reads a number after a word that can also label an identifier', () => {
   expect(classifyRows(['Tax Consultant 98400 55512']).phones).toEqual(['98400 55512']);
 });
+
+test('does not take the state of Washington for a WhatsApp label', () => {
+  expect(classifyRows(['Tacoma, WA 98402-1184']).phones).toEqual([]);
+});

@@ -3,7 +3,7 @@ import { createTermSet } from './createTermSet';
 export const HONORIFICS = createTermSet(`
   mr mrs ms miss mx dr prof professor doctor sir dame rev fr hon capt col lt maj sgt adv er ar engr
   eng ca shri sri smt herr frau dipl ing inf kfm kffr wirt phys oec mag med dent vet rer nat pol
-  phil jur habil univ priv doz fh mme mlle me pr sr sra srta dra lic licda arq mtro mtra enga profa
+  phil jur habil h_c univ priv doz fh mme mlle me pr sr sra srta dra lic licda arq mtro mtra enga profa
   dott ssa avv arch geom rag sig ir drs mgr inz hab lek adw av op uzm doc yrd dt ecz bc mudr judr
   rndr phdr mvdr assoc asst dato datuk hj ts
 `);

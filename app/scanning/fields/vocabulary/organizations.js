@@ -24,7 +24,7 @@ export const INITIAL_LEGAL_FORMS = createTermSet(`
 export const ORGANIZATION_WORDS = createTermSet(`
   academy advisors advisers agencies agency airlines airways alliance apparel architects associates
   association attorneys authority auto automobiles automotive autos bakers bakery bank bar
-  barbershop bistro books bookstore borough boutique city_of county_of government municipality brewery brewing bros brothers builders bureau cafe
+  barbershop bistro board books bookstore borough boutique city_of county_of government municipality brewery brewing bros brothers builders bureau cafe
   capital caterers catering center centre chamber chemicals chemists church cleaners clinic clinics
   club coffee collection collections collective college commission communications company computers
   constructions construction consultancy consultants consulting contractors cooperative council
