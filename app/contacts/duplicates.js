@@ -6,6 +6,7 @@ import {
   parseComparableName,
 } from './nameComparison';
 import { isSamePhone } from './phoneNumbers';
+import { getSearchText } from './search';
 
 // Mailboxes that a whole office prints on its cards.
 const SHARED_MAILBOX_PATTERN =
@@ -40,14 +41,7 @@ function createMatcher(values) {
   const hasSameCompany = (contact) =>
     companyKey !== '' && getCompanyKey(contact.company) === companyKey;
 
-  // The substring test rejects nearly every contact before the slower name splitting.
-  const hasSameName = (contact) => {
-    const foldedName = foldText(contact.fullName);
-    return (
-      name.words.every((word) => foldedName.includes(word)) &&
-      isSameName(name, parseComparableName(contact.fullName))
-    );
-  };
+  const hasSameName = (contact) => isSameName(name, parseComparableName(contact.fullName));
 
   // A card without a person is identified by its company, which then needs a second match.
   const isSameBusiness = (contact) =>
@@ -59,7 +53,16 @@ function createMatcher(values) {
     (hasSamePhone(contact) || hasSameCompany(contact) || hasSameEmail(contact));
   const isSameOwner = name.words.length > 0 ? isSamePerson : isSameBusiness;
 
-  return (contact) => hasSamePersonalEmail(contact) || isSameOwner(contact);
+  // Substring tests on the cached search text reject nearly every contact before the slower rules.
+  const foldedEmails = emails.map(foldText);
+  return (contact) => {
+    const text = getSearchText(contact);
+    const isInText = (part) => text.includes(part);
+    return (
+      (foldedEmails.some(isInText) && hasSamePersonalEmail(contact)) ||
+      (name.words.every(isInText) && isSameOwner(contact))
+    );
+  };
 }
 
 /** Returns the first of `contacts` that is probably the same person as `values`, or null. */

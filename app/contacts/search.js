@@ -10,7 +10,8 @@ const MAX_PHONE_QUERY_DIGIT_COUNT = 9;
 // An edit replaces the contact object, so a cached text is never stale.
 const searchTexts = new WeakMap();
 
-function getSearchText(contact) {
+/** Returns the folded text of the searchable fields of `contact`. */
+export function getSearchText(contact) {
   let text = searchTexts.get(contact);
   if (text === undefined) {
     const { fullName, company, jobTitle, metAt, notes, emails, phones } = contact;
