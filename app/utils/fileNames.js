@@ -1,7 +1,8 @@
 import sanitizeFileName from 'sanitize-filename';
+import truncateBytes from 'truncate-utf8-bytes';
 
-// 50 code points take at most 200 bytes, which leaves a suffix within the 255-byte file name limit.
-const MAX_STEM_LENGTH = 50;
+// Leaves room for a suffix and an extension within the 255-byte limit of a file name.
+const MAX_STEM_BYTE_COUNT = 200;
 const DEFAULT_STEM = 'Untitled';
 
 /**
@@ -9,9 +10,10 @@ const DEFAULT_STEM = 'Untitled';
  * `suffix` and `extension` are trusted. "%" and "#" are replaced because they are URI syntax.
  */
 export function createFileName(stem, extension, suffix = '') {
-  const shortStem = Array.from(stem.normalize('NFC').replace(/\s+/g, ' ').trim())
-    .slice(0, MAX_STEM_LENGTH)
-    .join('');
+  const shortStem = truncateBytes(
+    stem.normalize('NFC').replace(/\s+/g, ' ').trim(),
+    MAX_STEM_BYTE_COUNT,
+  );
   const safeStem = sanitizeFileName(shortStem, { replacement: '-' })
     .replace(/[%#]/g, '-')
     .replace(/^[.\s-]+|[.\s-]+$/g, '');

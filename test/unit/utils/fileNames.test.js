@@ -10,6 +10,12 @@ test.each([
   expect(createFileName(stem, 'vcf')).toBe(expectedName);
 });
 
+test('keeps a title of 80 characters whole', () => {
+  const title = 'é'.repeat(80);
+
+  expect(createFileName(title, 'pdf')).toBe(`${title}.pdf`);
+});
+
 test('any stem gives one visible file name within the length limit', () => {
   fc.assert(
     fc.property(
