@@ -43,6 +43,7 @@ const readBundle = (platform) => {
   };
 
   return {
+    output: fs.readFileSync(path.join(OUTPUT_DIRECTORY, bundle)),
     codeByteCount: getByteCount(bundle),
     modules: sources.map((source, index) => ({ path: source, code: sourcesContent[index] ?? '' })),
     assets: [...new Set(assets.map((asset) => asset.path))].map(describeAsset),

@@ -1,6 +1,10 @@
+import { colors } from '../app/theme/tokens';
+
 const DEVELOPMENT_PATH_PATTERN = /^\/?(dev|scripts|test)\//;
 const FONT_TYPES = ['otf', 'ttf'];
 const MODEL_NAMES = ['detection', 'recognition'];
+// The source spells colors in uppercase, and only the compiled Tailwind classes in lowercase.
+const COMPILED_STYLE_MARKER = colors.primary.toLowerCase();
 
 export const isFont = ({ type }) => FONT_TYPES.includes(type);
 export const isModel = ({ type }) => type === 'onnx';
@@ -8,9 +12,9 @@ export const isModel = ({ type }) => type === 'onnx';
 /**
  * Returns a message for each fault of a phone bundle. `modules` are {path, code} and `assets` are
  * {path, name, type}, with paths relative to the repository. A font is used when some module
- * names its family in a string.
+ * names its family in a string. `output` is the bundle file's content.
  */
-export const findBundleProblems = ({ modules, assets }) => {
+export const findBundleProblems = ({ output, modules, assets }) => {
   const isNamedInCode = (name) => {
     const pattern = new RegExp(`['"]${name}['"]`);
     return modules.some(({ code }) => pattern.test(code));
@@ -27,5 +31,6 @@ export const findBundleProblems = ({ modules, assets }) => {
     ...MODEL_NAMES.filter((name) => !modelNames.includes(name)).map(
       (name) => `lacks the ${name} model`,
     ),
+    ...(output.includes(COMPILED_STYLE_MARKER) ? [] : ['lacks the compiled styles']),
   ];
 };

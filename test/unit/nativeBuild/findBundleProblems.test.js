@@ -3,34 +3,42 @@ import { findBundleProblems } from '../../../scripts/findBundleProblems';
 const createAsset = (name, type) => ({ name, type, path: `assets/${name}.${type}` });
 const MODELS = [createAsset('detection', 'onnx'), createAsset('recognition', 'onnx')];
 const FONT = createAsset('Inter_700Bold', 'ttf');
+const OUTPUT = '{"bg-primary":{backgroundColor:"#f97316"}}';
 
 test('accepts a bundle with both models and a used font', () => {
   const modules = [{ path: '/app/a.js', code: "({ fontFamily: 'Inter_700Bold' })" }];
-  expect(findBundleProblems({ modules, assets: [...MODELS, FONT] })).toEqual([]);
+  expect(findBundleProblems({ output: OUTPUT, modules, assets: [...MODELS, FONT] })).toEqual([]);
 });
 
 test.each(['/dev/sample.js', '/test/fakes/files.js'])('reports the module %s', (path) => {
-  expect(findBundleProblems({ modules: [{ path, code: '' }], assets: MODELS })).toEqual([
-    `includes the development file ${path}`,
-  ]);
+  expect(
+    findBundleProblems({ output: OUTPUT, modules: [{ path, code: '' }], assets: MODELS }),
+  ).toEqual([`includes the development file ${path}`]);
 });
 
 test("accepts a library's own dev directory", () => {
   const modules = [{ path: '/node_modules/library/dev/index.js', code: '' }];
-  expect(findBundleProblems({ modules, assets: MODELS })).toEqual([]);
+  expect(findBundleProblems({ output: OUTPUT, modules, assets: MODELS })).toEqual([]);
 });
 
 test('reports a font that is only imported', () => {
   const modules = [
     { path: '/app/a.js', code: "import { Inter_700Bold } from './Inter_700Bold.ttf'" },
   ];
-  expect(findBundleProblems({ modules, assets: [...MODELS, FONT] })).toEqual([
+  expect(findBundleProblems({ output: OUTPUT, modules, assets: [...MODELS, FONT] })).toEqual([
     'includes the unused font Inter_700Bold',
   ]);
 });
 
 test('reports a missing model', () => {
-  expect(findBundleProblems({ modules: [], assets: [MODELS[0]] })).toEqual([
+  expect(findBundleProblems({ output: OUTPUT, modules: [], assets: [MODELS[0]] })).toEqual([
     'lacks the recognition model',
+  ]);
+});
+
+test('reports a bundle without the compiled styles', () => {
+  const output = '{primary:"#F97316",className:"bg-primary"}';
+  expect(findBundleProblems({ output, modules: [], assets: MODELS })).toEqual([
+    'lacks the compiled styles',
   ]);
 });
