@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 
 import { detectCardCorners } from './edges/detectCardCorners';
-import { clampPoint, fitSize, getFullFrameCorners, isConvex, shiftCorners } from './geometry';
+import { fitSize, getFullFrameCorners, isConvex, shiftCorners } from './geometry';
+import { clampPoint } from './moveCorner';
 import { createPhotoFiles } from './photoFiles';
 import { createEmptyCard, recognizeCard } from './recognizeCard';
 

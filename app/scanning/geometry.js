@@ -111,11 +111,6 @@ export const expandBox = ({ x, y, width, height }, marginX, marginY = marginX) =
   height: height + 2 * marginY,
 });
 
-export const clampPoint = ([x, y], { width, height }) => [
-  Math.min(Math.max(x, 0), width),
-  Math.min(Math.max(y, 0), height),
-];
-
 export function intersectBoxes(first, second) {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);

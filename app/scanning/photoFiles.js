@@ -8,8 +8,8 @@ const MAX_COPIED_FILE_BYTES = 2_000_000;
 const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8;
 
 /**
- * The file operations of a scan. `importPhoto` resolves to {uri, image}: a temporary JPEG of at most
- * PHOTO_MAX_SIDE_PX, and its decoded image, which the caller disposes of.
+ * The file operations of a scan. `importPhoto` resolves to {uri, image}: a temporary JPEG of at
+ * most PHOTO_MAX_SIDE_PX, and its decoded image, which the caller disposes of.
  */
 export function createPhotoFiles({ files, imageManipulator, imageProcessor, device }) {
   async function writeTemporaryJpeg(bytes) {
@@ -20,7 +20,7 @@ export function createPhotoFiles({ files, imageManipulator, imageProcessor, devi
 
   const decodeFile = async (uri) => imageProcessor.decodeImage(await files.readBytes(uri));
 
-  /** Skips the lossy re-encoding of a JPEG that is small enough. Resolves to null for other files. */
+  /** Skips the lossy re-encoding of a small JPEG. Resolves to null for other files. */
   async function copySmallJpeg(sourceUri) {
     const byteCount = await files.getSize(sourceUri);
     if (byteCount === null || byteCount > MAX_COPIED_FILE_BYTES) return null;

@@ -44,7 +44,7 @@ function prependContrastStretch(graph) {
   graph.node.push(...stockNodes);
 }
 
-/** Returns the bytes of the text detection model. Its output `mask` is 1 on text and 0 elsewhere. */
+/** Returns the bytes of the detection model, whose output `mask` is 1 on text and 0 elsewhere. */
 export async function buildDetectionModel() {
   const model = await readModel(getStockAssetPath('ch_PP-OCRv4_det_infer.onnx'));
   const { graph } = model;

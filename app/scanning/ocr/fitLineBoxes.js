@@ -4,7 +4,7 @@ const MIN_AREA_PX = 12;
 // Below this ratio of length to thickness, the direction of a component is noise.
 const MIN_DIRECTED_ELONGATION = 2.5;
 const PARALLEL_TOLERANCE_RADIANS = 0.2;
-// A component whose ends leave the dominant direction by less than this many thicknesses follows it.
+// A component follows the dominant direction if it drifts from it by fewer thicknesses than this.
 const MAX_SNAPPED_DRIFT = 0.5;
 // The model marks a shrunken core of each line. Its margin is restored as area / half perimeter,
 // times this factor vertically. The core of small text is disproportionately thick.
