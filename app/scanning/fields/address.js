@@ -3,6 +3,7 @@ import { getAddressSignals } from './addressSignals';
 import { formatAddress } from './formatAddress';
 
 const MIN_ADDRESS_SCORE = 3;
+const MIN_USUAL_SCORE = 4.25;
 const MIN_CERTAIN_SCORE = 6;
 
 /** A block lists another office where a street or a label follows a complete address. */
@@ -41,7 +42,7 @@ function describeOffice(segments, getSignals) {
 }
 
 const getCompleteness = ({ hasStreet, hasTown, isCjk, score }) =>
-  Number(hasStreet) + Number(hasTown) + Number(score > MIN_ADDRESS_SCORE + 1) - 0.5 * isCjk;
+  Number(hasStreet) + Number(hasTown) + Number(score >= MIN_USUAL_SCORE) - 0.5 * isCjk;
 
 /**
  * Returns { value, segments, isDoubtful, otherSegments } for the first complete address.
@@ -91,7 +92,7 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
     value: formatAddress(address.segments),
     segments: address.segments,
     isDoubtful:
-      address.score < MIN_CERTAIN_SCORE ||
+      address.score < MIN_USUAL_SCORE ||
       !address.hasTown ||
       Boolean(missingPart) ||
       otherOffices.length > 0,

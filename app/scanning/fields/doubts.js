@@ -2,7 +2,7 @@ import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { extractDigits } from '../../utils/text';
 
 const MIN_LINE_CONFIDENCE = 0.93;
-const MIN_CHARACTER_CONFIDENCE = 0.6;
+const MIN_CHARACTER_CONFIDENCE = 0.8;
 const MIN_MARGIN = 1;
 const SWITCHBOARD_SUFFIX_LENGTH = 3;
 const UNPARSED_LINK_PATTERN = /\w ?@|www/i;
