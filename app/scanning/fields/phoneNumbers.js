@@ -20,7 +20,7 @@ const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\
 function restoreDigits(text) {
   return text
     .replace(
-      /(?<=\d[ .-]?|[+(])[Oo]+(?=[ .)-]{0,2}\d ?[ .)-]?\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
+      /(?<=\d[ .-]?|\+|\((?=O\d)|\+\d{1,3} ?\()[Oo]+(?=[ .)-]{0,2}\d ?[ .)-]?\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
       (letters) => '0'.repeat(letters.length),
     )
     .replace(

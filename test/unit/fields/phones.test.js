@@ -110,3 +110,7 @@ test('reads a number after a word that can also label an identifier', () => {
 test('does not take the state of Washington for a WhatsApp label', () => {
   expect(classifyRows(['Tacoma, WA 98402-1184']).phones).toEqual([]);
 });
+
+test('does not read the office label "(O)" as a trunk prefix', () => {
+  expect(classifyRows(['(O) 0281-2555014']).phones).toEqual(['0281-2555014']);
+});
