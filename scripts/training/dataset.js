@@ -2,43 +2,12 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { createValueInfo, DataType, encodeModel, setOutputs } from '../models/graph';
-import {
-  addFeatures,
-  addPrior,
-  FEATURE_COUNT,
-  loadStockRecognizer,
-} from '../models/stockRecognizer';
-import { pickTrainingConditions } from './captureConditions';
-import { designTrainingLine } from './lineDesign';
-import { createLineRenderer } from './lineRenderer';
+import { FEATURE_COUNT } from '../models/stockRecognizer';
 import { quantizeFeatures, quantizePrior } from './quantization';
 import { createRandom } from './random';
 
 const LINES_PER_SHARD = 500;
 const CALIBRATION_LINE_COUNT = 200;
-
-/** Returns an async function that renders a line and runs the frozen network on it. */
-const createLineSource = async (fontDirectories) => {
-  const { fontLibrary, renderLine } = await createLineRenderer(fontDirectories);
-  const { model, characters } = await loadStockRecognizer();
-  const outputNames = [addFeatures(model.graph), addPrior(model.graph, characters)];
-  const dimensions = ['lineCount', 'stepCount', 'channelCount'];
-  setOutputs(
-    model.graph,
-    outputNames.map((name) => createValueInfo(name, DataType.FLOAT, dimensions)),
-  );
-  const session = await InferenceSession.create(encodeModel(model), { intraOpNumThreads: 1 });
-
-  return async (random) => {
-    const design = designTrainingLine(random, fontLibrary);
-    const { data, width, height } = renderLine(random, design, pickTrainingConditions(random));
-    const outputs = await session.run({ pixels: new Tensor('uint8', data, [1, height, width, 4]) });
-    const [features, prior] = outputNames.map((name) => outputs[name].data);
-    return { label: design.label, stepCount: features.length / FEATURE_COUNT, features, prior };
-  };
-};
 
 const measureFeatures = async (createLine) => {
   const random = createRandom('calibration');
@@ -71,12 +40,17 @@ const createShard = async (createLine, statistics, shardIndex) => {
 };
 
 /**
- * Returns the feature statistics and `loadShard(shardIndex)`, which resolves to samples
- * `{ label, stepCount, features, prior }`. Each shard has its own seed and its own cache file.
+ * Returns the feature statistics and `loadSamples(lineCount)`, which resolves to the first
+ * samples `{ label, stepCount, features, prior }`. Each shard has its own seed and cache file.
  */
-export const openDataset = async ({ fontDirectories, cacheDirectory }) => {
+export const openDataset = async (cacheDirectory) => {
   await mkdir(cacheDirectory, { recursive: true });
-  const createLine = await createLineSource(fontDirectories);
+  let lineSourcePromise;
+  // Loaded on demand: faker's locales make every garbage collection during training slow.
+  const createLine = async (random) => {
+    lineSourcePromise ??= require('./lineSource').createLineSource();
+    return (await lineSourcePromise)(random);
+  };
 
   const loadCached = async (name, createValue) => {
     const cachePath = path.join(cacheDirectory, `${name}.bin`);
@@ -91,5 +65,11 @@ export const openDataset = async ({ fontDirectories, cacheDirectory }) => {
   const statistics = await loadCached('statistics', () => measureFeatures(createLine));
   const loadShard = (shardIndex) =>
     loadCached(`shard-${shardIndex}`, () => createShard(createLine, statistics, shardIndex));
-  return { statistics, loadShard };
+  const samples = [];
+  const loadSamples = async (lineCount) => {
+    while (samples.length < lineCount)
+      samples.push(...(await loadShard(samples.length / LINES_PER_SHARD)));
+    return samples.slice(0, lineCount);
+  };
+  return { statistics, loadSamples };
 };

@@ -2,28 +2,31 @@ import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { encodeWeights, WEIGHTS_PATH } from '../models/latinHead';
 import { openDataset } from './dataset';
-import { getFontDirectories } from './fontLibrary';
 import { trainHead } from './trainHead';
 
-const SHARD_COUNT = 8;
-const EPOCH_COUNT = 3;
+// Each epoch adds unseen lines to those of the previous epoch.
+const LINE_COUNT_BY_EPOCH = [22_000, 22_000, 25_000, 28_000, 32_000, 36_000, 40_000];
+const BATCHES_PER_REPORT = 100;
+
+const createProgressPrinter = () => {
+  let recentLosses = [];
+  return ({ batchIndex, batchCount, losses }) => {
+    recentLosses.push(...losses);
+    if ((batchIndex + 1) % BATCHES_PER_REPORT !== 0) return;
+    const meanLoss = recentLosses.reduce((sum, loss) => sum + loss) / recentLosses.length;
+    console.log(`Batch ${batchIndex + 1} of ${batchCount}: mean loss ${meanLoss.toFixed(2)}`);
+    recentLosses = [];
+  };
+};
 
 const runTraining = async () => {
   const { values } = parseArgs({ options: { cache: { type: 'string' } } });
   if (!values.cache) throw new Error('Usage: npm run train -- --cache DIRECTORY');
-  const { statistics, loadShard } = await openDataset({
-    fontDirectories: getFontDirectories(),
-    cacheDirectory: values.cache,
-  });
-  const samples = [];
-  for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
-    samples.push(...(await loadShard(shardIndex)));
-    console.log(`Shard ${shardIndex + 1} of ${SHARD_COUNT}`);
-  }
-  const parameters = await trainHead(samples, {
-    epochCount: EPOCH_COUNT,
-    onEpochEnd: ({ epochIndex, meanLoss }) =>
-      console.log(`Epoch ${epochIndex + 1} of ${EPOCH_COUNT}: mean loss ${meanLoss.toFixed(3)}`),
+  const { statistics, loadSamples } = await openDataset(values.cache);
+  const parameters = await trainHead({
+    lineCountByEpoch: LINE_COUNT_BY_EPOCH,
+    loadSamples,
+    onBatchEnd: createProgressPrinter(),
   });
   await writeFile(WEIGHTS_PATH, encodeWeights({ ...statistics, parameters }));
   console.log(`Wrote ${WEIGHTS_PATH}`);
