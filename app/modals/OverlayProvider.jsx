@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Snackbar from '../components/Snackbar';
-import { OverlayContext } from '../hooks/useOverlays';
+import { BottomSnackbarContext, OverlayContext } from '../hooks/useOverlays';
 import { durationsMs } from '../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
 
@@ -52,7 +52,9 @@ const OverlayProvider = ({ children }) => {
   return (
     <OverlayContext value={overlays}>
       <View collapsable={false} aria-hidden={dialogs.size > 0} className="flex-1">
-        {children}
+        <BottomSnackbarContext value={snackbar?.isError === false}>
+          {children}
+        </BottomSnackbarContext>
       </View>
       {[...questions.values()]}
       {[...dialogs].map(([id, element], index) => (

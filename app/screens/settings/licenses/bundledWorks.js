@@ -55,6 +55,13 @@ export const BUNDLED_WORK_SECTIONS = [
           'Copyright 2000-2016 by Kevin Atkinson\nDeckle’s list of English words is a modified selection from SCOWL.',
       },
       {
+        id: 'libphonenumber',
+        name: 'libphonenumber',
+        license: APACHE,
+        notice:
+          'Copyright (C) 2009 The Libphonenumber Authors\nPhone numbering plans, as included in libphonenumber-js.',
+      },
+      {
         id: 'public-suffix-list',
         name: 'Public Suffix List',
         license: MPL,
