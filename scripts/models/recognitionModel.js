@@ -30,8 +30,8 @@ const encodeWithOutputs = (model, codePoints, distribution) => {
  * Returns the bytes of the line recognition model, whose outputs `decodeLines` reads. Wherever the
  * Latin head outputs NON_LATIN, the stock head's best non-Latin character replaces it.
  */
-export const buildRecognitionModel = async (weightsPath = WEIGHTS_PATH) => {
-  const weights = decodeWeights(await readFile(weightsPath));
+export const buildRecognitionModel = async () => {
+  const weights = decodeWeights(await readFile(WEIGHTS_PATH));
   const { model, characters } = await loadStockRecognizer();
   const { graph } = model;
   const headInputs = { features: addFeatures(graph), prior: addPrior(graph, characters) };
