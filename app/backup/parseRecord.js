@@ -4,7 +4,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { createTagSchema } from '../contacts/tags';
 import { COLLECTIONS } from '../records/collections';
 import { omitEmptyValues } from '../records/omitEmptyValues';
-import { getRecordLabel, quoteText, serializeRecord } from '../records/serializeRecord';
+import { getRecordLabel, quoteText } from '../records/recordLabel';
+import { serializeRecord } from '../records/serializeRecord';
 import { createDamagedError } from './errors';
 
 const RECORD_NOUNS = {

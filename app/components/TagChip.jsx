@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getTagColor } from '../contacts/tags';
+import { getTagColor } from '../contacts/tagColors';
 import AppText from './AppText';
 
 const TagChip = ({ tag }) => {

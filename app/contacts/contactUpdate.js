@@ -1,10 +1,11 @@
 import { formatShortDate } from '../utils/dates';
 import { foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
+import { shortenWebsite } from './links';
 import { containsNumber, getExtension } from './phoneNumbers';
 import { getSocialLabel } from './socials';
 
 const getTextKey = (text) => foldText(text).replace(/[\s.,]+/g, '');
-const getWebsiteKey = (website) => getTextKey(website.replace(/^(https?:\/\/)?(www\.)?|\/$/gi, ''));
+const getWebsiteKey = (website) => getTextKey(shortenWebsite(website));
 const getSocialKey = ({ network, handle }) => `${network}/${handle}`.toLowerCase();
 
 // Each predicate tells whether an existing value already holds everything in a new one.

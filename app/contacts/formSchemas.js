@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { collapseWhitespace } from '../utils/text';
 import { getPhoneUrl, isEmail, parseWebsite } from './links';
 import { normalizeDigits } from './phoneNumbers';
 import { getSocialNetwork, parseSocialUrl } from './socials';
@@ -56,7 +57,7 @@ const handleSchema = createOptionalSchema(
   'Enter a user name or a full profile link',
 );
 
-const lineSchema = z.string().overwrite((text) => cleanText(text).replace(/\s+/g, ' '));
+const lineSchema = z.string().overwrite((text) => collapseWhitespace(cleanText(text)));
 const paragraphSchema = z.string().overwrite((text) => text.replace(/\r\n?/g, '\n').trim());
 
 // react-hook-form lists hold objects, so each phone and email is a { value } row in a form.

@@ -28,6 +28,11 @@ export function getWebsiteUrl(text) {
   return website && `${website.scheme || 'https://'}${website.host}${website.path}`;
 }
 
+/** Returns a web address as it is printed: without its scheme, "www." and final slash. */
+export function shortenWebsite(website) {
+  return website.trim().replace(/^(https?:\/\/)?(www\.)?|\/$/gi, '');
+}
+
 export function getEmailUrl(text) {
   const email = text.trim();
   return isEmail(email) ? `mailto:${email.split('@').map(encodeURIComponent).join('@')}` : null;

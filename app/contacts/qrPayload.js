@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../utils/text';
 import { buildUnfoldedVCard } from './vCard';
 
 /** Above this size the modules become too small to scan quickly from a phone screen. */
@@ -24,10 +25,8 @@ const OMISSION_NOTICES = {
   'socials,address': 'Social links and your address were left out to keep the code easy to scan.',
 };
 
-const countBytes = (text) => new TextEncoder().encode(text).length;
-
 function getLongestFieldLabel(profile) {
-  const getByteCount = (fieldName) => countBytes([profile[fieldName]].flat().join('\n'));
+  const getByteCount = (fieldName) => countUtf8Bytes([profile[fieldName]].flat().join('\n'));
   const [longestFieldName] = Object.keys(RETAINED_FIELD_LABELS).sort(
     (first, second) => getByteCount(second) - getByteCount(first),
   );
@@ -54,13 +53,13 @@ export function buildQrPayload(profile) {
   const omittedFieldNames = [];
   let text = buildUnfoldedVCard(includedFields);
   for (const { name, emptyValue } of OPTIONAL_FIELDS) {
-    if (profile[name].length > 0 && countBytes(text) > TARGET_PAYLOAD_BYTE_COUNT) {
+    if (profile[name].length > 0 && countUtf8Bytes(text) > TARGET_PAYLOAD_BYTE_COUNT) {
       includedFields[name] = emptyValue;
       omittedFieldNames.push(name);
       text = buildUnfoldedVCard(includedFields);
     }
   }
-  const byteCount = countBytes(text);
+  const byteCount = countUtf8Bytes(text);
   if (byteCount > MAX_PAYLOAD_BYTE_COUNT) {
     const advice = `Shorten your ${getLongestFieldLabel(profile)}.`;
     return { status: 'tooLong', notice: `Your details don’t fit in a QR code. ${advice}` };

@@ -5,7 +5,8 @@ import AppText from '../components/AppText';
 import ColorField from '../components/form/ColorField';
 import FormTextField from '../components/form/FormTextField';
 import TagChip from '../components/TagChip';
-import { createTagSchema, MAX_TAG_NAME_LENGTH, TAG_COLORS } from '../contacts/tags';
+import { TAG_COLORS } from '../contacts/tagColors';
+import { createTagSchema, MAX_TAG_NAME_LENGTH } from '../contacts/tags';
 import { useAppStore } from '../hooks/useAppStore';
 import Dialog from './Dialog';
 

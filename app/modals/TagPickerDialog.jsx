@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Chip from '../components/Chip';
-import { getTagColor } from '../contacts/tags';
+import { getTagColor } from '../contacts/tagColors';
 import { useAppStore } from '../hooks/useAppStore';
 import Dialog from './Dialog';
 import TagDialog from './TagDialog';

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { emailSchema, websiteSchema } from '../contacts/formSchemas';
+import { collapseWhitespace } from '../utils/text';
 import { MAX_POSTING_LENGTH } from './jobMatch/matchJobPosting';
 import { normalizeBullets } from './resumeContent';
 
 export const MAX_TITLE_LENGTH = 80;
 
-const lineSchema = z.string().overwrite((text) => text.replace(/\s+/g, ' ').trim());
+const lineSchema = z.string().overwrite(collapseWhitespace);
 
 export const titleFormSchema = z.object({
   title: lineSchema

@@ -1,5 +1,6 @@
+import { shortenWebsite } from '../contacts/links';
 import { getSocialLabel, getSocialUrl } from '../contacts/socials';
-import { shortenWebsite } from './resumeContent';
+import { joinLines } from '../utils/text';
 
 const DEFAULT_TITLE = 'My resume';
 
@@ -26,7 +27,7 @@ function getPersonalInfo(profile) {
     headline: profile.jobTitle,
     email: profile.emails[0] ?? '',
     phone: profile.phones[0] ?? '',
-    location: profile.address.replace(/\s*\n\s*/g, ', '),
+    location: joinLines(profile.address),
     website: profile.website,
     links: getProfileLinks(profile.socials),
   };

@@ -1,14 +1,9 @@
-import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../contacts/links';
+import { getEmailUrl, getPhoneUrl, getWebsiteUrl, shortenWebsite } from '../contacts/links';
 import { formatEntryDates } from './months';
 import { getSectionEntries, SECTION_TITLES } from './sections';
 
 const LIST_MARKER_PATTERN = /^\s*(?:[•●▪◦‣·\uf0b7]|[-–*](?=\s))/;
 const WRAPPED_LINE_PATTERN = /[ \t]*\r?\n[ \t]*(?=\p{Ll})/gu;
-
-/** Returns a web address as it is printed: without its scheme, "www." and final slash. */
-export function shortenWebsite(website) {
-  return website.trim().replace(/^(https?:\/\/)?(www\.)?|\/$/gi, '');
-}
 
 /** Paper cannot be clicked, so the address is always printed. A label that it repeats is not. */
 function formatLink({ label, url }) {

@@ -1,5 +1,6 @@
 import sanitizeFileName from 'sanitize-filename';
 import truncateBytes from 'truncate-utf8-bytes';
+import { collapseWhitespace } from './text';
 
 // Leaves room for a suffix and an extension within the 255-byte limit of a file name.
 const MAX_STEM_BYTE_COUNT = 200;
@@ -10,10 +11,7 @@ const DEFAULT_STEM = 'Untitled';
  * `suffix` and `extension` are trusted. "%" and "#" are replaced because they are URI syntax.
  */
 export function createFileName(stem, extension, suffix = '') {
-  const shortStem = truncateBytes(
-    stem.normalize('NFC').replace(/\s+/g, ' ').trim(),
-    MAX_STEM_BYTE_COUNT,
-  );
+  const shortStem = truncateBytes(collapseWhitespace(stem.normalize('NFC')), MAX_STEM_BYTE_COUNT);
   const safeStem = sanitizeFileName(shortStem, { replacement: '-' })
     .replace(/[%#]/g, '-')
     .replace(/^[.\s-]+|[.\s-]+$/g, '');

@@ -29,9 +29,14 @@ export function getInitials(name) {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
+/** Returns "1,200". */
+export function formatNumber(number) {
+  return number.toLocaleString('en-US');
+}
+
 /** Returns "1 contact" or "1,200 contacts". */
 export function formatCount(count, singularNoun) {
-  return `${count.toLocaleString('en-US')} ${pluralize(singularNoun, count)}`;
+  return `${formatNumber(count)} ${pluralize(singularNoun, count)}`;
 }
 
 export function joinNonEmpty(values, separator) {
@@ -40,4 +45,17 @@ export function joinNonEmpty(values, separator) {
 
 export function extractDigits(text) {
   return text.replace(/\D/g, '');
+}
+
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a multi-line `text`, such as an address, on one line with commas between its lines. */
+export function joinLines(text) {
+  return text.replace(/\s*\n\s*/g, ', ');
+}
+
+export function countUtf8Bytes(text) {
+  return new TextEncoder().encode(text).length;
 }

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { TAG_COLORS } from '../../app/contacts/tags';
+import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { contactSchema, profileSchema } from '../../app/records/schemas';
 import { createAppStore } from '../../app/store';
 import { toCalendarDate } from '../../app/utils/dates';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { TAG_COLORS } from '../../app/contacts/tags';
+import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { getToday } from '../../app/utils/dates';
 import { buildContact, buildTag } from '../fixtures/factories';
 import { pressRole, readContacts, waitForDetailScreen } from '../support/contactActions';

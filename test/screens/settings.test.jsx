@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { version } from '../../package.json';
-import { TAG_COLORS } from '../../app/contacts/tags';
 import { buildContact, buildTag } from '../fixtures/factories';
 import {
   fillField,

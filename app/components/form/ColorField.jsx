@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { getTagColor, TAG_COLORS } from '../../contacts/tags';
+import { getTagColor, TAG_COLORS } from '../../contacts/tagColors';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';

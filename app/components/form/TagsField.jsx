@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getTagColor } from '../../contacts/tags';
+import { getTagColor } from '../../contacts/tagColors';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import TagPickerDialog from '../../modals/TagPickerDialog';

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../utils/text';
 import { hasKnownTerm } from './knownTerms';
 
 // Removed text leaves this mark, so that the words around it do not form a phrase.
@@ -85,7 +86,7 @@ export function removeBoilerplate(posting) {
   const lines = posting
     .trim()
     .split(/\r\n|[\r\n]/)
-    .map((line) => line.replace(/\s+/g, ' ').trim());
+    .map(collapseWhitespace);
   const text = removeSections(removeHeaderLines(lines))
     .map((line) => filterSentences(line, isAboutRole))
     .join('\n');

@@ -1,4 +1,5 @@
-import { countContactsByTag, createTagSchema, getTagColor } from '../../../app/contacts/tags';
+import { getTagColor } from '../../../app/contacts/tagColors';
+import { countContactsByTag, createTagSchema } from '../../../app/contacts/tags';
 import { buildContact, buildTag } from '../../fixtures/factories';
 import { createTestStore } from '../../support/testStore';
 

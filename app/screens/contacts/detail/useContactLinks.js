@@ -1,6 +1,7 @@
 import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../../../contacts/links';
 import { getSocialNetwork, getSocialUrl } from '../../../contacts/socials';
 import { useServices } from '../../../hooks/useServices';
+import { joinLines } from '../../../utils/text';
 
 const formatHandle = (handle) => (/^[\w.-]+$/.test(handle) ? `@${handle}` : handle);
 
@@ -33,11 +34,6 @@ export function useContactLinks({ phones, emails, website, socials, address }) {
     ...emails.map((email) => createLink('Email', 'email-outline', email, getEmailUrl(email))),
     createLink('Website', 'web', website, getWebsiteUrl(website)),
     ...socials.map(createSocialLink),
-    createLink(
-      'Address',
-      'map-outline',
-      address,
-      linking.getMapsUrl(address.replace(/\s*\n\s*/g, ', ')),
-    ),
+    createLink('Address', 'map-outline', address, linking.getMapsUrl(joinLines(address))),
   ].filter((link) => link.text);
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import Chip from '../../../components/Chip';
-import { getTagColor } from '../../../contacts/tags';
+import { getTagColor } from '../../../contacts/tagColors';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { colors } from '../../../theme/tokens';
 

@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import HeaderBar from '../../../components/HeaderBar';
 import IconButton from '../../../components/IconButton';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { formatNumber } from '../../../utils/text';
 
 const SelectionHeader = ({ selection }) => {
   useAndroidBack(selection.close, useIsFocused());
@@ -25,7 +26,7 @@ const SelectionHeader = ({ selection }) => {
           maxFontSizeMultiplier={1.3}
           className="flex-1"
         >
-          {`${selection.contacts.length.toLocaleString('en-US')} selected`}
+          {`${formatNumber(selection.contacts.length)} selected`}
         </AppText>
         <Button
           label={selection.isAllSelected ? 'Select none' : 'Select all'}

@@ -1,11 +1,9 @@
 import { splitPersonName } from '../../../contacts/personName';
-import { getInitials, joinNonEmpty } from '../../../utils/text';
+import { collapseWhitespace, getInitials, joinNonEmpty } from '../../../utils/text';
 
 const PLACEHOLDER_NAME = 'Your Name';
 const MAX_SINGLE_LINE_NAME_LENGTH = 26;
 const CJK_PATTERN = /^[\p{Script=Han}\p{Script=Hangul}]{1,2}/u;
-
-const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 
 function findMiddleSpaceIndex(text) {
   const getDistance = (index) => Math.abs(index - (text.length - 1) / 2);

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { formatCount } from '../../../utils/text';
+import { formatCount, formatNumber } from '../../../utils/text';
 
 const NOUNS = { contacts: 'Contact', tags: 'Tag', resumes: 'Resume', profile: 'Card' };
 
@@ -15,7 +15,7 @@ const BackupCounts = ({ counts }) => (
         aria-label={formatCount(counts[name], noun.toLowerCase())}
         className={clsx('grow items-center px-1', index > 0 && 'border-l border-outline')}
       >
-        <AppText variant="dialogTitle">{counts[name].toLocaleString('en-US')}</AppText>
+        <AppText variant="dialogTitle">{formatNumber(counts[name])}</AppText>
         <AppText variant="metadata" color="secondary">
           {pluralize(noun, counts[name])}
         </AppText>

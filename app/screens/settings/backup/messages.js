@@ -1,4 +1,4 @@
-import { formatCount, joinNonEmpty } from '../../../utils/text';
+import { formatCount, formatNumber, joinNonEmpty } from '../../../utils/text';
 
 const COLLECTION_NOUNS = { contacts: 'contact', resumes: 'resume', tags: 'tag', profile: 'card' };
 
@@ -31,7 +31,7 @@ export function describeMergeResult(mergeCounts) {
     Object.values(mergeCounts).reduce((sum, counts) => sum + counts[kind], 0),
   );
   if (added + updated === 0) return 'Already up to date';
-  return `Restored: ${added.toLocaleString('en-US')} added, ${updated.toLocaleString('en-US')} updated`;
+  return `Restored: ${formatNumber(added)} added, ${formatNumber(updated)} updated`;
 }
 
 /** Returns what a backup leaves out, or '' when it holds everything. */

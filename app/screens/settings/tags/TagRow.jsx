@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
-import { getTagColor } from '../../../contacts/tags';
+import { getTagColor } from '../../../contacts/tagColors';
 import { formatCount } from '../../../utils/text';
 
 const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {

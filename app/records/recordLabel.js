@@ -1,0 +1,12 @@
+const MAX_QUOTED_LENGTH = 40;
+
+/** Returns `text` in quotation marks, shortened to fit in a message. */
+export const quoteText = (text) =>
+  `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+
+/** Returns the quoted name by which the user knows `record`, or '' if it has none. */
+export function getRecordLabel(record) {
+  const name =
+    record?.fullName || record?.company || record?.name || record?.title || record?.heading;
+  return typeof name === 'string' && name ? quoteText(name) : '';
+}
