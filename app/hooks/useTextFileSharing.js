@@ -1,3 +1,4 @@
+import { createSharedFileUri } from '../utils/cacheDirectories';
 import { useServices } from './useServices';
 
 /** Returns a function that writes `text` to a temporary file and opens the share sheet for it. */
@@ -5,8 +6,7 @@ export function useTextFileSharing() {
   const { device, files, sharing } = useServices();
 
   return async ({ fileName, text, mimeType }) => {
-    // The receiving app may read the file later, so each share has its own directory.
-    const uri = files.getCacheUri(`shared/${device.createUuid()}/${fileName}`);
+    const uri = createSharedFileUri({ device, files }, fileName);
     await files.writeText(uri, text);
     await sharing.shareFile(uri, { mimeType, title: fileName });
   };

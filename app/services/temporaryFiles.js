@@ -1,5 +1,6 @@
 import { Paths } from 'expo-file-system';
 
+import { TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { files } from './files';
 
 /**
@@ -7,7 +8,7 @@ import { files } from './files';
  * store empties at every start, so that a crash leaves no photo or document behind.
  */
 export const moveToTemporaryDirectory = async (uri) => {
-  const temporaryUri = files.getCacheUri(`temporary/${Paths.basename(uri)}`);
+  const temporaryUri = files.getCacheUri(`${TEMPORARY_DIRECTORY}/${Paths.basename(uri)}`);
   await files.move(uri, temporaryUri);
   return temporaryUri;
 };

@@ -5,6 +5,7 @@ import { unifyOwnTags } from '../backup/unifyTags';
 import { writeBackup } from '../backup/writeBackup';
 import { listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
+import { SHARED_DIRECTORY } from '../utils/cacheDirectories';
 import { getToday } from '../utils/dates';
 
 const BACKUP_FAILED_MESSAGE =
@@ -41,7 +42,7 @@ export function createBackupActions({ files, device }, database, getState) {
     database.assertReady();
     const records = omitOrphanEntries(getState());
     const exportedAt = new Date().toISOString();
-    const uri = files.getCacheUri(`shared/Deckle-backup-${getToday()}.json`);
+    const uri = files.getCacheUri(`${SHARED_DIRECTORY}/Deckle-backup-${getToday()}.json`);
     const checkpoint = createCheckpoint(taskOptions);
     try {
       const result = await writeBackup({ files, uri, records, exportedAt, checkpoint });

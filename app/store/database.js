@@ -1,13 +1,14 @@
 import { applyChanges } from '../records/changes';
 import { COLLECTIONS, collectImagePaths, listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
+import { SHARED_DIRECTORY, TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { selectExistingTagIds } from './actions/tags';
 import { createClock } from './clock';
 import { createImageStorage } from './imageStorage';
 import { createRecordStorage } from './recordStorage';
 import { createTransaction } from './transaction';
 
-const TEMPORARY_DIRECTORIES = ['shared', 'temporary'];
+const CACHE_DIRECTORIES = [SHARED_DIRECTORY, TEMPORARY_DIRECTORY];
 const LOAD_FAILED_MESSAGE =
   'Nothing was changed or deleted. Try again, restart your phone, or restore a backup.';
 const WRITE_FAILED_MESSAGE =
@@ -67,7 +68,7 @@ export function createDatabase(services, { getState, setState }) {
     // Screens create temporary files as soon as the state is ready, so these go first.
     if (state.status === 'ready' && getState().status !== 'ready') {
       await Promise.allSettled(
-        TEMPORARY_DIRECTORIES.map((directory) => files.remove(files.getCacheUri(directory))),
+        CACHE_DIRECTORIES.map((directory) => files.remove(files.getCacheUri(directory))),
       );
     }
     setState(state);

@@ -4,6 +4,7 @@ import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
 import { renderResumePdf } from '../../../resumes/renderResumePdf';
 import { getExportFileName, getMissingExportField } from '../../../resumes/resumeExport';
+import { createSharedFileUri } from '../../../utils/cacheDirectories';
 
 const MIME_TYPE = 'application/pdf';
 
@@ -15,7 +16,7 @@ const MISSING_FIELD_TEXTS = {
 /** Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time. */
 export function usePdfActions(resume, entries, onEditField) {
   const services = useServices();
-  const { device, files, printer, sharing } = services;
+  const { files, printer, sharing } = services;
   const { confirm, showSuccess } = useOverlays();
   const [busyAction, setBusyAction] = useState(null);
 
@@ -23,7 +24,7 @@ export function usePdfActions(resume, entries, onEditField) {
   const writeNamedPdf = async (fileName) => {
     try {
       const { uri } = await renderResumePdf(services, resume, entries);
-      const namedUri = files.getCacheUri(`shared/${device.createUuid()}/${fileName}`);
+      const namedUri = createSharedFileUri(services, fileName);
       await files.move(uri, namedUri);
       return namedUri;
     } catch (error) {
