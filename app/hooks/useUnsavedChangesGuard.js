@@ -1,15 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { DISCARD_CONFIRMATION } from '../modals/confirmations';
 import { useOverlays } from './useOverlays';
-
-export const DISCARD_CONFIRMATION = {
-  icon: 'pencil-off-outline',
-  title: 'Discard your changes?',
-  message: 'What you entered here hasn’t been saved.',
-  cancelLabel: 'Keep editing',
-  confirmLabel: 'Discard',
-  isDestructive: true,
-};
 
 /**
  * Asks before the screen is left while `hasChanges` is true.

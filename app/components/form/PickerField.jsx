@@ -13,15 +13,14 @@ const PickerField = ({
   valueText,
   placeholder,
   icon = 'chevron-down',
-  errorText,
-  isInvalid = Boolean(errorText),
+  isInvalid = false,
   onPress,
   onClear,
   className,
 }) => {
   const isClearable = Boolean(onClear && valueText);
   return (
-    <FieldFrame label={label} errorText={errorText} className={className}>
+    <FieldFrame label={label} className={className}>
       <InputBox state={isInvalid ? 'invalid' : 'idle'}>
         <Touchable
           label={`${accessibleName}, ${valueText || 'not set'}`}

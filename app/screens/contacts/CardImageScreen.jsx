@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
 import Photo from '../../components/Photo';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStoredImageSource } from '../../hooks/useStoredImageSource';
 import ZoomableView from './detail/ZoomableView';
 import { useContact } from './useContact';
@@ -16,7 +17,7 @@ const CardImageScreen = ({ route }) => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const goBack = useGoBack();
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [area, onAreaLayout] = useLayoutSize();
   const [isSideways, setIsSideways] = useState(false);
   const sidewaysStyle = {
     width: area.height,
@@ -40,10 +41,7 @@ const CardImageScreen = ({ route }) => {
           onPress={() => setIsSideways(!isSideways)}
         />
       </View>
-      <View
-        className="mb-4 flex-1 overflow-hidden"
-        onLayout={(event) => setArea(event.nativeEvent.layout)}
-      >
+      <View className="mb-4 flex-1 overflow-hidden" onLayout={onAreaLayout}>
         <ZoomableView>
           <Photo
             source={source}

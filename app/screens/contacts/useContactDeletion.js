@@ -1,5 +1,6 @@
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../modals/confirmations';
 import { describeContacts } from './describeContacts';
 
 /** Returns a function that deletes contacts after a confirmation, and resolves to true if so. */
@@ -10,11 +11,9 @@ export function useContactDeletion() {
   return async (contacts) => {
     const description = describeContacts(contacts);
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Delete ${description}?`,
       message: `The card ${contacts.length === 1 ? 'image' : 'images'} and notes go too. This can’t be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await deleteContacts(contacts.map((contact) => contact.id));

@@ -3,14 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useOverlays } from '../../hooks/useOverlays';
+import { DISCARD_CONFIRMATION } from '../../modals/confirmations';
 
-const DISCARD_CONFIRMATION = {
-  icon: 'pencil-off-outline',
-  title: 'Discard your changes?',
+const UNSAVABLE_CONFIRMATION = {
+  ...DISCARD_CONFIRMATION,
   message: 'They can’t be saved as they are.',
-  cancelLabel: 'Keep editing',
-  confirmLabel: 'Discard',
-  isDestructive: true,
 };
 
 /**
@@ -23,7 +20,7 @@ export function useSaveOnExit({ hasChanges, save, saveDraft = save, onDiscard })
 
   const saveAndLeave = useGuardedAction(async ({ data }) => {
     if (!(await save())) {
-      if (!(await confirm(DISCARD_CONFIRMATION))) return;
+      if (!(await confirm(UNSAVABLE_CONFIRMATION))) return;
       await onDiscard?.();
     }
     navigation.dispatch(data.action);

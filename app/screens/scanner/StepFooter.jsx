@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -14,12 +14,7 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  */
 const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
   const isNarrow = useIsNarrow();
-  const [isTouchable, setIsTouchable] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <Footer>

@@ -1,5 +1,6 @@
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../modals/confirmations';
 import { formatCount } from '../../utils/text';
 import SettingsRow from './SettingsRow';
 
@@ -10,11 +11,9 @@ const UnreadableRecordsRow = () => {
 
   const confirmDeletion = async () => {
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Delete ${formatCount(count, 'unreadable item')}?`,
       message: 'Everything that you can see in Deckle stays. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
     if (isConfirmed) await deleteUnreadableRecords();
   };

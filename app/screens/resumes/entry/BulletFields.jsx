@@ -4,6 +4,7 @@ import FormTextField from '../../../components/form/FormTextField';
 import IconButton from '../../../components/IconButton';
 import LinkButton from '../../../components/LinkButton';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 import MoveButtons from '../MoveButtons';
 
 const BulletFields = ({ noun }) => {
@@ -14,10 +15,9 @@ const BulletFields = ({ noun }) => {
   const confirmRemoval = async (index) => {
     const isBlank = !getValues(`bullets.${index}.text`).trim();
     const question = {
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Remove this ${noun.toLowerCase()}?`,
       confirmLabel: 'Remove',
-      isDestructive: true,
     };
     if (isBlank || (await confirm(question))) remove(index);
   };

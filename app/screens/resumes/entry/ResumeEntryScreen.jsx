@@ -6,6 +6,7 @@ import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 import { createEmptyEntry } from '../../../resumes/sections';
 import { SECTION_FORMS } from '../sectionForms';
 import { useResume } from '../useResume';
@@ -38,11 +39,9 @@ const ResumeEntryScreen = ({ route }) => {
 
   const confirmDeletion = async () => {
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Delete ${initialEntry.heading || 'this entry'}?`,
       message: 'This can’t be undone. To leave it out of the PDF, hide it instead.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteEntry();

@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { StoreContext } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 import { getDuplicateValues } from '../../../resumes/newResume';
 import { getDisplayTitle } from '../getDisplayTitle';
 import { selectEntries } from '../useResume';
@@ -28,11 +29,9 @@ export function useResumeListActions() {
 
   const confirmDeletion = async (resume) => {
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Delete ${getDisplayTitle(resume)}?`,
       message: 'All of its entries go too. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
     if (isConfirmed) await store.getState().deleteResume(resume.id);
   };

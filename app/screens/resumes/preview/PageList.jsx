@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { FlatList, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
 import { shadows } from '../../../theme/tokens';
 
@@ -10,7 +10,7 @@ const ZOOMED_PAGE_WIDTH = 720;
 /** The pages of `pdf`, each fitted to the available space or, when `isZoomed`, at reading size. */
 const PageList = ({ pdf, isZoomed, onToggleZoom, onError }) => {
   const { Page } = useServices().pdfViewer;
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [area, onAreaLayout] = useLayoutSize();
   const fittedWidth = Math.min(area.width - 2 * MARGIN, (area.height - MARGIN) * pdf.aspectRatio);
   const width = isZoomed ? ZOOMED_PAGE_WIDTH : Math.max(1, fittedWidth);
   const pageIndexes = Array.from({ length: pdf.pageCount }, (_, pageIndex) => pageIndex);
@@ -33,7 +33,7 @@ const PageList = ({ pdf, isZoomed, onToggleZoom, onError }) => {
   );
 
   return (
-    <View className="flex-1" onLayout={(event) => setArea(event.nativeEvent.layout)}>
+    <View className="flex-1" onLayout={onAreaLayout}>
       <ScrollView horizontal scrollEnabled={isZoomed} className="flex-1">
         <FlatList
           data={pageIndexes}

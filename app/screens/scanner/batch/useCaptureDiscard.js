@@ -1,5 +1,6 @@
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 
 /** Returns a function that deletes captures after a confirmation. */
 export function useCaptureDiscard() {
@@ -8,11 +9,10 @@ export function useCaptureDiscard() {
 
   return async (captures) => {
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: captures.length === 1 ? 'Discard this card?' : `Discard all ${captures.length} cards?`,
       message: 'What you scanned is deleted and no contact is saved.',
       confirmLabel: 'Discard',
-      isDestructive: true,
     });
     if (isConfirmed) await deleteCaptures(captures.map((capture) => capture.id));
   };

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { colors } from '../../../theme/tokens';
 import HintPill from '../HintPill';
 
@@ -31,14 +31,14 @@ function createPaths({ x, y, width, height }, area) {
 
 /** A card-shaped frame that helps to aim. It does not crop: edges are detected in the photo. */
 const CardGuide = ({ hasHint }) => {
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [area, onAreaLayout] = useLayoutSize();
   const width = area.width - 2 * MARGIN;
   const height = width / CARD_ASPECT_RATIO;
   const frame = { x: MARGIN, y: (area.height - height) / 2, width, height };
   const { scrim, brackets } = createPaths(frame, area);
 
   return (
-    <View className="absolute inset-0" onLayout={(event) => setArea(event.nativeEvent.layout)}>
+    <View className="absolute inset-0" onLayout={onAreaLayout}>
       {width > 0 && (
         <Svg width={area.width} height={area.height} aria-hidden>
           <Path d={scrim} fill={colors.inkStrong} fillOpacity={0.45} fillRule="evenodd" />

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import Photo from '../../../components/Photo';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
 import { clampPoint } from '../../../scanning/moveCorner';
 import { colors } from '../../../theme/tokens';
@@ -38,7 +39,7 @@ function createOutlinePath(corners, scale) {
 /** The photo with its draggable outline. A drag runs on the UI thread and reports when it ends. */
 const CropCanvas = ({ photo, onChange }) => {
   const { files } = useServices();
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [area, onAreaLayout] = useLayoutSize();
   const corners = useSharedValue(clampCorners(photo));
   const activeIndex = useSharedValue(-1);
   const layout = fitPhoto(photo, area);
@@ -55,11 +56,7 @@ const CropCanvas = ({ photo, onChange }) => {
   }));
 
   return (
-    <View
-      testID="crop-canvas"
-      className="flex-1"
-      onLayout={(event) => setArea(event.nativeEvent.layout)}
-    >
+    <View testID="crop-canvas" className="flex-1" onLayout={onAreaLayout}>
       {scale > 0 && (
         <>
           <View className="absolute" style={{ left, top, width, height }}>

@@ -10,10 +10,8 @@ import { contactFormSchema, toContactFormValues } from '../../../contacts/formSc
 import { FieldAssistContext } from '../../../hooks/useFieldAssist';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
-import {
-  DISCARD_CONFIRMATION,
-  useUnsavedChangesGuard,
-} from '../../../hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { DISCARD_CONFIRMATION } from '../../../modals/confirmations';
 import StepFooter from '../StepFooter';
 import { useStepBack } from '../useStepBack';
 import { useReviewAssist } from './useReviewAssist';

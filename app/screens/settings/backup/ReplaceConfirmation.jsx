@@ -1,15 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import Dialog from '../../../modals/Dialog';
 
 // The confirm button can appear under the finger that pressed Replace, in time for a second tap.
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const ReplaceConfirmation = ({ onConfirm, onCancel }) => {
-  const [isDisabled, setIsDisabled] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDisabled = !useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <Dialog

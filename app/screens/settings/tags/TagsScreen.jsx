@@ -9,6 +9,7 @@ import StackHeader from '../../../components/StackHeader';
 import { countContactsByTag } from '../../../contacts/tags';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 import TagDialog from '../../../modals/TagDialog';
 import { formatCount } from '../../../utils/text';
 import TagRow from './TagRow';
@@ -25,13 +26,11 @@ const TagsScreen = () => {
   const confirmDeletion = async (tag) => {
     const contactCount = contactCounts.get(tag.id);
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      ...DELETE_CONFIRMATION,
       title: `Delete ${tag.name}?`,
       message: contactCount
         ? `The tag is removed from ${formatCount(contactCount, 'contact')}. No contact is deleted.`
         : 'No contact has this tag.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
     if (isConfirmed) await deleteTag(tag.id);
   };
