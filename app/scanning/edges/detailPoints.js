@@ -1,4 +1,4 @@
-import { createLine, getOffset, getPixelPoint } from './lineGeometry';
+import { createSideLines, getOffset, getPixelPoint } from './lineGeometry';
 
 const MAX_DETAIL_POINT_COUNT = 200;
 /** Points within this many pixels of an outline are on neither side of it. */
@@ -14,9 +14,7 @@ export function sampleDetailPoints(detailIndices, width) {
 
 /** Counts the `points` that are clearly inside and clearly outside the clockwise `corners`. */
 export function countPoints(corners, points) {
-  const [top, right, bottom, left] = corners.map((corner, index) =>
-    createLine(corner, corners[(index + 1) % 4]),
-  );
+  const [top, right, bottom, left] = createSideLines(corners);
   let insideCount = 0;
   let outsideCount = 0;
   for (let index = 0; index < points.length; index += 1) {

@@ -4,7 +4,7 @@ import { findImpliedLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals } from './findQuadrilaterals';
 import { findSegments } from './findSegments';
-import { createLine } from './lineGeometry';
+import { createSideLines } from './lineGeometry';
 import { createSupportMap, traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
@@ -28,9 +28,7 @@ function findCard(pixels) {
 
 /** The top side of clockwise corners is the one that points most nearly to the right. */
 function startAtTopLeft(corners) {
-  const directions = corners.map(
-    (corner, index) => createLine(corner, corners[(index + 1) % 4]).directionX,
-  );
+  const directions = createSideLines(corners).map((side) => side.directionX);
   return shiftCorners(corners, directions.indexOf(Math.max(...directions)));
 }
 

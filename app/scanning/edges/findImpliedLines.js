@@ -1,5 +1,5 @@
 import { getBoxCorners } from '../geometry';
-import { createLine, getOffset, getPointAt, getSine } from './lineGeometry';
+import { createLine, createSideLines, getOffset, getPointAt, getSine } from './lineGeometry';
 
 const MAX_CLOSING_LINE_COUNT = 14;
 const MAX_PAIR_SINE = 0.35;
@@ -53,8 +53,7 @@ function snapToVisibleLine(closingLine, lines) {
 }
 
 function getBorderLines({ width, height }) {
-  const corners = getBoxCorners({ x: -0.5, y: -0.5, width, height });
-  return corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]));
+  return createSideLines(getBoxCorners({ x: -0.5, y: -0.5, width, height }));
 }
 
 /**

@@ -32,6 +32,10 @@ export function createLine([startX, startY], [endX, endY]) {
   };
 }
 
+/** Returns the four sides of a quadrilateral, each from one of `corners` to the next. */
+export const createSideLines = (corners) =>
+  corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]));
+
 export const getPixelPoint = (index, width) => [index % width, Math.floor(index / width)];
 
 /** Total least squares line through the pixels at `indices`. */
