@@ -1,13 +1,11 @@
 import { fitSize } from '../app/scanning/geometry';
+import { SKIA_ENUMS } from './skiaEnums';
 
-const JPEG_FORMAT = 3;
-const LINEAR_FILTER = 1;
-const LINEAR_MIPMAP = 2;
 const DEFAULT_QUALITY = 0.9;
 
-const drawTransformedImage = (skia, image, { crop, rotation = 0, maxSide = Infinity }) => {
-  const region = crop ?? { x: 0, y: 0, width: image.width(), height: image.height() };
-  const { width: scaledWidth, height: scaledHeight } = fitSize(region, maxSide);
+const drawTransformedImage = (skia, image, { rotation = 0, maxSide = Infinity }) => {
+  const size = { width: image.width(), height: image.height() };
+  const { width: scaledWidth, height: scaledHeight } = fitSize(size, maxSide);
   const isSideways = rotation % 180 !== 0;
   const surface = skia.Surface.Make(
     isSideways ? scaledHeight : scaledWidth,
@@ -19,10 +17,10 @@ const drawTransformedImage = (skia, image, { crop, rotation = 0, maxSide = Infin
   canvas.rotate(rotation, 0, 0);
   canvas.drawImageRectOptions(
     image,
-    skia.XYWHRect(region.x, region.y, region.width, region.height),
+    skia.XYWHRect(0, 0, size.width, size.height),
     skia.XYWHRect(-scaledWidth / 2, -scaledHeight / 2, scaledWidth, scaledHeight),
-    LINEAR_FILTER,
-    LINEAR_MIPMAP,
+    SKIA_ENUMS.filterLinear,
+    SKIA_ENUMS.mipmapLinear,
   );
   return surface;
 };
@@ -40,7 +38,7 @@ export const createSkiaImageManipulator = ({ loadSkia, files, createUuid }) => (
     try {
       const uri = files.getCacheUri(`temporary/${createUuid()}.jpg`);
       const quality = Math.round((options.quality ?? DEFAULT_QUALITY) * 100);
-      await files.writeBytes(uri, snapshot.encodeToBytes(JPEG_FORMAT, quality));
+      await files.writeBytes(uri, snapshot.encodeToBytes(SKIA_ENUMS.formatJpeg, quality));
       return { uri, width: snapshot.width(), height: snapshot.height() };
     } finally {
       [snapshot, surface, image].forEach((resource) => resource.dispose());

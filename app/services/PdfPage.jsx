@@ -2,12 +2,11 @@ import { PdfView } from 'react-native-pdf-light';
 
 import { toFilePath } from './fileUris';
 
-const PdfPage = ({ uri, pageIndex, style, onLoad, onError }) => (
+const PdfPage = ({ uri, pageIndex, style, onError }) => (
   <PdfView
     source={toFilePath(uri)}
     page={pageIndex}
     style={style}
-    onLoadComplete={() => onLoad?.()}
     onError={({ message }) => onError?.(new Error(message))}
   />
 );

@@ -17,12 +17,9 @@ const withRenderedImage = async (context, operation) => {
 
 export const imageManipulator = {
   transformImage: async (sourceUri, options = {}) => {
-    const { crop, rotation = 0, maxSide = Infinity, quality = DEFAULT_QUALITY } = options;
+    const { rotation = 0, maxSide = Infinity, quality = DEFAULT_QUALITY } = options;
     const context = ImageManipulator.manipulate(sourceUri);
     try {
-      if (crop) {
-        context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
-      }
       const size = await withRenderedImage(context, ({ width, height }) => ({ width, height }));
       if (Math.max(size.width, size.height) > maxSide) context.resize(fitSize(size, maxSide));
       if (rotation !== 0) context.rotate(rotation);

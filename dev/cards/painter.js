@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { loadSkia } from '../node/skia';
+import { SKIA_ENUMS } from '../skiaEnums';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../node_modules/@expo-google-fonts');
 const FONT_PATHS = {
@@ -15,16 +16,6 @@ const FONT_PATHS = {
   mono: 'jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf',
 };
 const ALIGNMENT_OFFSETS = { left: 0, center: 0.5, right: 1 };
-
-// Values of Skia's enums, whose module does not load under Node.
-export const SKIA_ENUMS = {
-  clipIntersect: 1,
-  filterLinear: 1,
-  formatJpeg: 3,
-  mipmapLinear: 2,
-  styleStroke: 1,
-  tileClamp: 0,
-};
 
 const typefaces = new Map();
 
@@ -40,14 +31,16 @@ function getTypeface(skia, fontName) {
 }
 
 /** Drawing operations on `canvas`. A style is `{color, opacity, blur, strokeWidth, shader}`. */
-function createPainter(skia, canvas, track) {
+function createPainter(skia, canvas, trackResource) {
   function createPaint({ color = '#000000', opacity = 1, blur = 0, strokeWidth = 0, shader }) {
-    const paint = track(skia.Paint());
+    const paint = trackResource(skia.Paint());
     paint.setColor(skia.Color(color));
     paint.setAlphaf(opacity);
-    if (shader) paint.setShader(track(shader));
+    if (shader) paint.setShader(trackResource(shader));
     if (blur > 0) {
-      paint.setImageFilter(track(skia.ImageFilter.MakeBlur(blur, blur, SKIA_ENUMS.tileClamp)));
+      paint.setImageFilter(
+        trackResource(skia.ImageFilter.MakeBlur(blur, blur, SKIA_ENUMS.tileClamp)),
+      );
     }
     if (strokeWidth > 0) {
       paint.setStyle(SKIA_ENUMS.styleStroke);
@@ -69,17 +62,24 @@ function createPainter(skia, canvas, track) {
       canvas.clipRRect(createRoundedRectangle(rectangle), SKIA_ENUMS.clipIntersect, true);
     },
     drawPath(svgPath, style) {
-      canvas.drawPath(track(skia.Path.MakeFromSVGString(svgPath)), createPaint(style));
+      canvas.drawPath(trackResource(skia.Path.MakeFromSVGString(svgPath)), createPaint(style));
     },
     drawText({ text, x, y, size = 30, font = 'sans', align = 'left', color }) {
-      const sizedFont = track(skia.Font(getTypeface(skia, font), size));
+      const sizedFont = trackResource(skia.Font(getTypeface(skia, font), size));
       sizedFont.setSubpixel(true);
       const left = x - ALIGNMENT_OFFSETS[align] * sizedFont.getTextWidth(text);
       canvas.drawText(text, left, y, createPaint({ color }), sizedFont);
     },
     drawImage(image, style = {}) {
       const { filterLinear, mipmapLinear } = SKIA_ENUMS;
-      canvas.drawImageOptions(track(image), 0, 0, filterLinear, mipmapLinear, createPaint(style));
+      canvas.drawImageOptions(
+        trackResource(image),
+        0,
+        0,
+        filterLinear,
+        mipmapLinear,
+        createPaint(style),
+      );
     },
     /** Calls `draw` with a 3 × 3 row-major `matrix` applied, and then restores the canvas. */
     drawTransformed(matrix, draw) {
@@ -96,12 +96,12 @@ export async function paintImage({ width, height }, draw) {
   const skia = await loadSkia();
   const surface = skia.Surface.Make(width, height);
   const resources = [surface];
-  const track = (resource) => {
+  const trackResource = (resource) => {
     resources.push(resource);
     return resource;
   };
   try {
-    draw(createPainter(skia, surface.getCanvas(), track));
+    draw(createPainter(skia, surface.getCanvas(), trackResource));
     return surface.makeImageSnapshot();
   } finally {
     resources.forEach((resource) => resource.dispose());

@@ -1,6 +1,7 @@
 import { createProjection } from '../../app/scanning/geometry';
+import { SKIA_ENUMS } from '../skiaEnums';
 import { drawBackground, drawFingers } from './backgrounds';
-import { encodeJpeg, paintImage, SKIA_ENUMS } from './painter';
+import { encodeJpeg, paintImage } from './painter';
 import { createRandom } from './random';
 import { applyDesignDefaults, paintCard } from './renderCard';
 

@@ -17,9 +17,7 @@ export const createPreviewPickers = ({ writeTemporaryFile }) => ({
   documentPicker: {
     pickFile: async () => {
       const [file] = await chooseFiles();
-      return file
-        ? { uri: await writeTemporaryFile(file), name: file.name, size: file.size }
-        : null;
+      return file ? writeTemporaryFile(file) : null;
     },
   },
 });

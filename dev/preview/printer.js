@@ -61,7 +61,7 @@ export const createPreviewPrinter = ({ files, writeTemporaryFile }) => {
     return pageCount;
   };
 
-  const Page = ({ uri, pageIndex, style, onLoad }) => {
+  const Page = ({ uri, pageIndex, style }) => {
     const [viewWidth, setViewWidth] = useState(0);
     const { html, width, height } = documents.get(uri);
     const frameStyle = {
@@ -79,7 +79,7 @@ export const createPreviewPrinter = ({ files, writeTemporaryFile }) => {
         style={[style, { overflow: 'hidden' }]}
         onLayout={(event) => setViewWidth(event.nativeEvent.layout.width)}
       >
-        <iframe inert title="Page" srcDoc={html} style={frameStyle} onLoad={() => onLoad?.()} />
+        <iframe inert title="Page" srcDoc={html} style={frameStyle} />
       </View>
     );
   };

@@ -16,7 +16,7 @@ export const encodeFakeImage = ({ width = 1200, height = 900, hasCard = true } =
 };
 
 /** Returns {width, height, hasCard}, or null when `bytes` is not a fake image. */
-export const decodeFakeImage = (bytes) => {
+const decodeFakeImage = (bytes) => {
   const text = Buffer.from(bytes.subarray(JPEG_HEADER.length, -JPEG_TRAILER.length)).toString();
   return text.startsWith('{"width"') ? JSON.parse(text) : null;
 };
@@ -48,10 +48,10 @@ export const createFakeImageProcessor = () => ({
 });
 
 export const createFakeImageManipulator = ({ files, createTemporaryUri }) => ({
-  transformImage: async (sourceUri, { crop, rotation = 0, maxSide = Infinity } = {}) => {
+  transformImage: async (sourceUri, { rotation = 0, maxSide = Infinity } = {}) => {
     const image = decodeFakeImage(await files.readBytes(sourceUri));
     if (!image) throw new Error(`Cannot decode the image at ${sourceUri}`);
-    const { width, height } = fitSize(crop ?? image, maxSide);
+    const { width, height } = fitSize(image, maxSide);
     const size = rotation % 180 === 0 ? { width, height } : { width: height, height: width };
     const uri = createTemporaryUri('jpg');
     await files.writeBytes(uri, encodeFakeImage({ ...image, ...size }));

@@ -24,14 +24,12 @@ export const createFakeDocumentPicker = ({ files, createTemporaryUri }) => {
   const queuedFiles = [];
 
   return {
-    queueFile: (content, name = 'backup.json') => queuedFiles.push({ content, name }),
+    queueFile: (content) => queuedFiles.push(content),
     pickFile: async () => {
-      const file = queuedFiles.shift();
-      if (!file) return null;
+      if (queuedFiles.length === 0) return null;
       const uri = createTemporaryUri('json');
-      const bytes = new Uint8Array(Buffer.from(file.content));
-      files.contents.set(uri, bytes);
-      return { uri, name: file.name, size: bytes.length };
+      files.contents.set(uri, new Uint8Array(Buffer.from(queuedFiles.shift())));
+      return uri;
     },
   };
 };

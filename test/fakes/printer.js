@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
 /** A fake PDF file holds its HTML. Concurrent renders fail, as they do on Android. */
@@ -11,13 +10,13 @@ export const createFakePrinter = ({ files, createTemporaryUri }) => {
     renderedDocuments,
     printedFiles,
     supportsPageRules: Platform.OS === 'android',
-    renderPdf: async (document) => {
+    renderPdf: async (resumeDocument) => {
       if (isRendering) throw new Error('Another PDF is being rendered');
       isRendering = true;
       try {
         const uri = createTemporaryUri('pdf');
-        await files.writeText(uri, document.html);
-        renderedDocuments.push({ ...document, uri });
+        await files.writeText(uri, resumeDocument.html);
+        renderedDocuments.push({ ...resumeDocument, uri });
         return { uri };
       } finally {
         isRendering = false;
@@ -29,13 +28,7 @@ export const createFakePrinter = ({ files, createTemporaryUri }) => {
   };
 };
 
-const Page = ({ onLoad, ...props }) => {
-  const notifyLoad = useEffectEvent(() => onLoad?.());
-  useEffect(() => {
-    notifyLoad();
-  }, [props.uri]);
-  return <View testID="pdf-page" {...props} />;
-};
+const Page = (props) => <View testID="pdf-page" {...props} />;
 
 export const createFakePdfViewer = ({ files }) => ({
   Page,

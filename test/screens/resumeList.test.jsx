@@ -61,12 +61,12 @@ test('keeps the resume when the deletion is cancelled', async () => {
 
 test('opens an imported resume after listing what was left out', async () => {
   const services = await renderResumeList();
-  const document = {
+  const jsonResume = {
     basics: { name: 'Sam Lee' },
     work: [{ position: 'Baker' }],
     awards: [{ title: 'Best' }],
   };
-  await services.documentPicker.queueFile(JSON.stringify(document), 'resume.json');
+  await services.documentPicker.queueFile(JSON.stringify(jsonResume));
   await pressButton(IMPORT_BUTTON);
   expect(await screen.findByText('Awards (1 entry)')).toBeOnTheScreen();
   await pressButton('Open resume');
@@ -75,7 +75,7 @@ test('opens an imported resume after listing what was left out', async () => {
 
 test('explains an invalid file and changes nothing', async () => {
   const services = await renderResumeList();
-  await services.documentPicker.queueFile('%PDF-1.7', 'resume.pdf');
+  await services.documentPicker.queueFile('%PDF-1.7');
   await pressButton(IMPORT_BUTTON);
   expect(await screen.findByText(/isn’t valid JSON/)).toBeOnTheScreen();
   expect((await readStoredState(services)).resumes).toHaveLength(1);

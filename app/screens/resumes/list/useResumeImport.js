@@ -17,16 +17,16 @@ export function useResumeImport() {
   const createResume = useAppStore((state) => state.createResume);
 
   const readPickedFile = async () => {
-    const file = await documentPicker.pickFile();
-    if (!file) return null;
+    const uri = await documentPicker.pickFile();
+    if (!uri) return null;
     try {
-      checkImportSize(await files.getSize(file.uri));
-      const text = await files.readText(file.uri).catch((cause) => {
+      checkImportSize(await files.getSize(uri));
+      const text = await files.readText(uri).catch((cause) => {
         throw new ResumeImportError('The file couldn’t be read as UTF-8 text.', { cause });
       });
       return importJsonResume(text);
     } finally {
-      await files.remove(file.uri);
+      await files.remove(uri);
     }
   };
 

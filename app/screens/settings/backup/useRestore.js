@@ -37,9 +37,9 @@ export function useRestore() {
   }
 
   async function pickAndRestoreFile() {
-    const file = await documentPicker.pickFile();
-    if (!file) return;
-    const backup = await stagePickedFile(file.uri);
+    const uri = await documentPicker.pickFile();
+    if (!uri) return;
+    const backup = await stagePickedFile(uri);
     const mode = await ask(RestoreDialog, { backup });
     if (mode === 'merge') {
       showSuccess(describeMergeResult(await runWithSpinner('Restoring', mergeStagedBackup)));
