@@ -7,7 +7,7 @@ const TITLES = {
 };
 
 /** A reason to refuse a backup file. `title` and `message` are both written for the user. */
-export class BackupFileError extends DataError {
+class BackupFileError extends DataError {
   constructor(code, message, cause) {
     super(code, message, cause);
     this.title = TITLES[code];

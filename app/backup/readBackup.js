@@ -39,7 +39,7 @@ function decodeChunk(decoder, bytes) {
   }
 }
 
-async function readDocument({ files, uri, extractor, checkpoint }) {
+async function readRootObject({ files, uri, extractor, checkpoint }) {
   const byteCount = await files.getSize(uri);
   if (byteCount === null) throw createNotBackupError('The file no longer exists.');
   if (byteCount > MAX_BACKUP_BYTES) throw createTooLargeError('A backup can be up to 4 GB.');
@@ -59,29 +59,28 @@ async function readDocument({ files, uri, extractor, checkpoint }) {
     }
     await checkpoint(readByteCount / byteCount);
   }
-  const document = splitter.finish();
+  const root = splitter.finish();
   // Throws if the file ends inside a character.
   decodeChunk(decoder);
-  return document;
+  return root;
 }
 
-function assertSupportedDocument(document) {
-  if (document.format !== BACKUP_FORMAT)
-    throw createNotBackupError('It holds another kind of data.');
-  if (document.version > BACKUP_VERSION) {
+function assertSupportedFormat(root) {
+  if (root.format !== BACKUP_FORMAT) throw createNotBackupError('It holds another kind of data.');
+  if (root.version > BACKUP_VERSION) {
     throw createNotBackupError(
       'It was made by a newer version of Deckle. Update the app to open it.',
     );
   }
-  if (document.version !== BACKUP_VERSION) {
+  if (root.version !== BACKUP_VERSION) {
     throw createNotBackupError(`Its version isn’t the number ${BACKUP_VERSION}.`);
   }
-  if (!BACKUP_COLLECTION_NAMES.some((name) => name in document)) {
+  if (!BACKUP_COLLECTION_NAMES.some((name) => name in root)) {
     throw createDamagedError('It has no contacts, tags, resumes or card.');
   }
 }
 
-async function parseRecords(document, { damagedItems, referenceItems }, checkpoint) {
+async function parseRecords(root, { damagedItems, referenceItems }, checkpoint) {
   const recordsMissingImage = new Set();
   const parseItem = (source) => {
     if (damagedItems.has(source.item)) {
@@ -91,13 +90,13 @@ async function parseRecords(document, { damagedItems, referenceItems }, checkpoi
     if (referenceItems.has(source.item)) recordsMissingImage.add(record);
     return record;
   };
-  const profileItem = document.profile ?? null;
+  const profileItem = root.profile ?? null;
   const records = {
     profile: profileItem === null ? null : parseItem({ collection: 'profile', item: profileItem }),
   };
   const idSets = {};
   for (const collection of BACKUP_LIST_NAMES) {
-    const items = document[collection] ?? [];
+    const items = root[collection] ?? [];
     if (!Array.isArray(items)) throw createDamagedError(`Its ${collection} aren’t a list.`);
     records[collection] = [];
     idSets[collection] = new Set();
@@ -126,11 +125,11 @@ async function parseRecords(document, { damagedItems, referenceItems }, checkpoi
  */
 export async function readBackup({ files, uri, saveImage, checkpoint }) {
   const extractor = createImageExtractor(saveImage);
-  const document = await readDocument({ files, uri, extractor, checkpoint });
-  assertSupportedDocument(document);
-  await extractor.extractImage(document.profile, 'photoUri');
+  const root = await readRootObject({ files, uri, extractor, checkpoint });
+  assertSupportedFormat(root);
+  await extractor.extractImage(root.profile, 'photoUri');
   return {
-    exportedAt: normalizeTimestamp(String(document.exportedAt)),
-    ...(await parseRecords(document, extractor, checkpoint)),
+    exportedAt: normalizeTimestamp(String(root.exportedAt)),
+    ...(await parseRecords(root, extractor, checkpoint)),
   };
 }

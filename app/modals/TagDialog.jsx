@@ -22,14 +22,14 @@ const TagDialog = ({ tag, onAnswer }) => {
     },
   });
   const { name, color } = useWatch({ control });
-  const submit = handleSubmit(async (values) =>
+  const submitForm = handleSubmit(async (values) =>
     onAnswer(await saveTag({ id: tag?.id, ...values })),
   );
 
   return (
     <Dialog
       title={tag ? 'Edit tag' : 'New tag'}
-      confirmButton={{ label: tag ? 'Save' : 'Create', onPress: submit }}
+      confirmButton={{ label: tag ? 'Save' : 'Create', onPress: submitForm }}
       onClose={() => onAnswer(null)}
     >
       <View className="-mt-1 items-center">

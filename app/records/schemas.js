@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const CARD_THEME_IDS = ['ivory', 'obsidianGold', 'emerald', 'cyberDark', 'marble'];
+const CARD_THEME_IDS = ['ivory', 'obsidianGold', 'emerald', 'cyberDark', 'marble'];
 export const RESUME_TEMPLATE_IDS = ['modern', 'clean', 'classic', 'ats', 'executive'];
 export const RESUME_SECTION_IDS = ['experience', 'education', 'skill', 'language', 'certification'];
 

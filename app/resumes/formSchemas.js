@@ -4,7 +4,7 @@ import { collapseWhitespace } from '../utils/text';
 import { MAX_POSTING_LENGTH } from './jobMatch/matchJobPosting';
 import { normalizeBullets } from './resumeContent';
 
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 
 const lineSchema = z.string().overwrite(collapseWhitespace);
 

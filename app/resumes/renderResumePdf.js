@@ -11,11 +11,11 @@ const runExclusively = pLimit(1);
 
 async function renderLayout({ printer, pdfViewer, device, files }, resume, entries, layout) {
   const paperSize = getPaperSize(resume, device.getRegionCode());
-  const document = buildResumeDocument(resume, entries, { paperSize, layout });
-  const { uri } = await printer.renderPdf(document);
+  const resumeDocument = buildResumeDocument(resume, entries, { paperSize, layout });
+  const { uri } = await printer.renderPdf(resumeDocument);
   try {
     const pageCount = await pdfViewer.getPageCount(uri);
-    return { uri, pageCount, aspectRatio: document.width / document.height };
+    return { uri, pageCount, aspectRatio: resumeDocument.width / resumeDocument.height };
   } catch (error) {
     await files.remove(uri);
     throw error;

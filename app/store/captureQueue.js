@@ -25,7 +25,7 @@ export function createCaptureUpdate(
 export function startCaptureQueue({ store, cardScanner, files, onError }) {
   let isBusy = false;
   let isStopped = false;
-  let resumeTimer;
+  let continueTimer;
 
   async function readCapture(draft, capture) {
     const photo = await draft.preparePhoto(files.getDocumentUri(capture.photoUri));
@@ -45,7 +45,7 @@ export function startCaptureQueue({ store, cardScanner, files, onError }) {
     }
   }
 
-  function resume() {
+  function continueQueue() {
     isBusy = false;
     processNextCapture();
   }
@@ -57,11 +57,11 @@ export function startCaptureQueue({ store, cardScanner, files, onError }) {
     processCapture(capture).then(
       // The timer lets touches and rendering run between two cards.
       () => {
-        resumeTimer = setTimeout(resume);
+        continueTimer = setTimeout(continueQueue);
       },
       (error) => {
         onError(error);
-        resumeTimer = setTimeout(resume, RETRY_DELAY_MS);
+        continueTimer = setTimeout(continueQueue, RETRY_DELAY_MS);
       },
     );
   }
@@ -70,7 +70,7 @@ export function startCaptureQueue({ store, cardScanner, files, onError }) {
   processNextCapture();
   return () => {
     isStopped = true;
-    clearTimeout(resumeTimer);
+    clearTimeout(continueTimer);
     unsubscribe();
   };
 }

@@ -25,11 +25,11 @@ async function printResumes(resumes, resumeEntries, outputDirectory) {
     const page = await browser.newPage();
     for (const resume of resumes) {
       const entries = resumeEntries.filter((entry) => entry.resumeId === resume.id);
-      const document = buildResumeDocument(resume, entries, {
+      const resumeDocument = buildResumeDocument(resume, entries, {
         paperSize: getPaperSize(resume, null),
       });
       const outputPath = path.join(outputDirectory, reserveFileName(resume, usedNames));
-      await writeFile(outputPath, await printWithChromium(page, document));
+      await writeFile(outputPath, await printWithChromium(page, resumeDocument));
       console.log(outputPath);
     }
   } finally {

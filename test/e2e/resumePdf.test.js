@@ -47,14 +47,17 @@ const pagesByHtml = new Map();
 
 /** Each document is printed once, however many tests read it. */
 async function printResume({ resume, entries }, template, options) {
-  const document = buildResumeDocument({ ...resume, template }, entries, {
+  const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
     paperSize: 'a4',
     ...options,
   });
-  if (!pagesByHtml.has(document.html)) {
-    pagesByHtml.set(document.html, await readPdf(await printWithChromium(printPage, document)));
+  if (!pagesByHtml.has(resumeDocument.html)) {
+    pagesByHtml.set(
+      resumeDocument.html,
+      await readPdf(await printWithChromium(printPage, resumeDocument)),
+    );
   }
-  return pagesByHtml.get(document.html);
+  return pagesByHtml.get(resumeDocument.html);
 }
 
 const splitWords = (text) => text.toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -40,8 +40,8 @@ test('keeps the previous page on screen until the next one is ready', async () =
   const previousUri = getPageUri();
   const renderPdf = printer.renderPdf;
   let finishRender;
-  printer.renderPdf = (document) =>
-    new Promise((resolve) => (finishRender = () => resolve(renderPdf(document))));
+  printer.renderPdf = (resumeDocument) =>
+    new Promise((resolve) => (finishRender = () => resolve(renderPdf(resumeDocument))));
   await chooseTemplate('Classic');
   await waitFor(() => expect(finishRender).toBeDefined());
   expect(getPageUri()).toBe(previousUri);

@@ -81,6 +81,6 @@ export function exportJsonResume(resume, entries) {
     key,
     getSectionEntries(visibleEntries, section).map(writeEntry),
   ]);
-  const document = { basics: getBasics(resume), ...Object.fromEntries(sections) };
-  return `${JSON.stringify(document, omitEmptyValue, 2)}\n`;
+  const jsonResume = { basics: getBasics(resume), ...Object.fromEntries(sections) };
+  return `${JSON.stringify(jsonResume, omitEmptyValue, 2)}\n`;
 }

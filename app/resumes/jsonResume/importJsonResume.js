@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT } from '../../backup/format';
 import { getSocialUrl } from '../../contacts/socials';
 import { joinNonEmpty } from '../../utils/text';
 import { normalizeBullets } from '../resumeContent';
@@ -7,7 +8,7 @@ import { listUnusedFields } from './listUnusedFields';
 import { readDates } from './readDates';
 
 export const MAX_IMPORT_BYTE_COUNT = 1_000_000;
-export const MAX_IMPORT_ENTRY_COUNT = 300;
+const MAX_IMPORT_ENTRY_COUNT = 300;
 
 /** Its message is written for the user. */
 export class ResumeImportError extends Error {}
@@ -31,7 +32,7 @@ function parseSource(text) {
 }
 
 function parseDocument(source) {
-  if (source?.format === 'app-backup') {
+  if (source?.format === BACKUP_FORMAT) {
     throw new ResumeImportError('The file is a Deckle backup. Open it with Restore in Settings.');
   }
   const { data, error } = documentSchema.safeParse(source);
@@ -118,8 +119,8 @@ function readSections({ work, education, skills, languages, certificates }) {
   };
 }
 
-function readEntries(document, notices) {
-  return Object.entries(readSections(document)).flatMap(([section, items]) =>
+function readEntries(jsonResume, notices) {
+  return Object.entries(readSections(jsonResume)).flatMap(([section, items]) =>
     items
       .filter((item) => Object.values(item).flat().some(Boolean))
       .map(({ dateTexts = ['', ''], bullets = [], ...values }, order) => {
@@ -145,10 +146,10 @@ function readEntries(document, notices) {
 export function importJsonResume(text) {
   checkImportSize(text.length);
   const source = parseSource(text);
-  const document = parseDocument(source);
-  const notices = listUnusedFields(source, document);
-  const resume = readResume(document.basics, notices);
-  const entries = readEntries(document, notices);
+  const jsonResume = parseDocument(source);
+  const notices = listUnusedFields(source, jsonResume);
+  const resume = readResume(jsonResume.basics, notices);
+  const entries = readEntries(jsonResume, notices);
   if (entries.length > MAX_IMPORT_ENTRY_COUNT) {
     throw new ResumeImportError(
       `The file has ${entries.length} entries. The limit is ${MAX_IMPORT_ENTRY_COUNT}.`,

@@ -15,7 +15,7 @@ function describeSuccess(addedCount, skippedCount) {
 
 /**
  * Returns `addToPhone(contacts)`, which resolves to true when all are added, its `progress` or null,
- * and `stop`, which ends it after the current contact.
+ * and `stopExport`, which ends it after the current contact.
  */
 export function useAddressBookExport() {
   const { addressBook, haptics, linking } = useServices();
@@ -81,9 +81,9 @@ export function useAddressBookExport() {
     return addedCount === contactsToAdd.length;
   }
 
-  const stop = () => {
+  const stopExport = () => {
     isStoppedRef.current = true;
   };
 
-  return { addToPhone, progress, stop };
+  return { addToPhone, progress, stopExport };
 }

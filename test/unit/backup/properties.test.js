@@ -104,7 +104,7 @@ describe('the JSON splitter', () => {
   const value = fc.oneof(text, fc.jsonValue({ maxDepth: 2 }), fc.dictionary(text, text));
   const json = fc
     .tuple(fc.dictionary(text, fc.oneof(value, fc.array(value))), fc.nat(2))
-    .map(([document, indentation]) => JSON.stringify(document, null, indentation));
+    .map(([root, indentation]) => JSON.stringify(root, null, indentation));
   const chunkLength = fc.integer({ min: 1, max: 40 });
   const parameters = { ...PARAMETERS, numRuns: 500 };
 

@@ -19,7 +19,7 @@ const SAMPLE_PATHS = [
 
 const readSample = (samplePath) => readFileSync(path.join(PACKAGE_DIRECTORY, samplePath), 'utf8');
 const getSchemaErrors = (text) => validate(JSON.parse(text), (errors) => errors);
-const importDocument = (document) => importJsonResume(JSON.stringify(document));
+const importDocument = (jsonResume) => importJsonResume(JSON.stringify(jsonResume));
 const importJob = (job) => importDocument({ work: [{ position: 'Baker', ...job }] });
 
 describe('export', () => {
@@ -169,9 +169,9 @@ describe('import', () => {
       fc.constantFrom('basics', 'work', 'skills', 'other'),
       fc.jsonValue(),
     );
-    const isHandled = (document) => {
+    const isHandled = (jsonResume) => {
       try {
-        return Array.isArray(importDocument(document).entries);
+        return Array.isArray(importDocument(jsonResume).entries);
       } catch (error) {
         return error instanceof ResumeImportError;
       }

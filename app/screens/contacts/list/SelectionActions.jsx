@@ -15,7 +15,7 @@ import { useContactFileExport } from '../useContactFileExport';
 const SelectionActions = ({ selection }) => {
   const { ask, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
-  const { addToPhone, progress, stop } = useAddressBookExport();
+  const { addToPhone, progress, stopExport } = useAddressBookExport();
   const exportContacts = useContactFileExport();
   const deleteContacts = useContactDeletion();
   const isDisabled = selection.contacts.length === 0;
@@ -69,7 +69,7 @@ const SelectionActions = ({ selection }) => {
           icon="account-plus-outline"
           title="Adding to phone contacts…"
           cancelLabel="Stop"
-          onClose={stop}
+          onClose={stopExport}
         >
           <ProgressBar label="Adding to phone contacts" fraction={progress} />
         </Dialog>

@@ -49,7 +49,7 @@ const ReviewStep = ({
   };
   const guardButton = ({ hasOwnConfirmation, ...button }) =>
     hasOwnConfirmation ? button : { ...button, onPress: guardEdits(button.onPress) };
-  const save = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     onSave({ ...values, rawText: scan.fields.rawText }, allowLeaving),
   );
   useStepBack(guardEdits(onBack));
@@ -70,7 +70,7 @@ const ReviewStep = ({
       <StepFooter
         textButtons={textButtons.map(guardButton)}
         secondaryButton={guardButton(secondaryButton)}
-        primaryButton={{ label: saveLabel, icon: 'check', onPress: save }}
+        primaryButton={{ label: saveLabel, icon: 'check', onPress: submitForm }}
       />
     </Screen>
   );

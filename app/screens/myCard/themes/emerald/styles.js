@@ -1,5 +1,5 @@
 export const MINT = '#6EE7B7';
-export const PALE_MINT = '#A7F3D0';
+const PALE_MINT = '#A7F3D0';
 export const DARK_GREEN = '#022C22';
 
 export const styles = {
