@@ -1,9 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { renderCardPhoto } from './cards/renderCardPhoto';
-import { SAMPLE_PHOTO } from './cards/sampleCard';
-
 const OUTPUT_DIRECTORY = path.join(__dirname, 'public');
 
 // The preview loads these with script tags, because Metro rejects their dynamic imports.
@@ -23,8 +20,6 @@ const copyPreviewRuntime = async () => {
       path.join(OUTPUT_DIRECTORY, path.basename(runtimePath)),
     );
   }
-  const photoBytes = await renderCardPhoto(SAMPLE_PHOTO);
-  await fs.writeFile(path.join(OUTPUT_DIRECTORY, 'sample-photo.jpg'), photoBytes);
 };
 
 copyPreviewRuntime();

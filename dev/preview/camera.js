@@ -1,7 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-// Written by dev/copyPreviewRuntime.js.
+// Written by dev/sample/writeSampleCards.js.
 const SAMPLE_PHOTO_URL = '/sample-photo.jpg';
 const PHOTO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 

@@ -3,7 +3,6 @@ import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { contactSchema, profileSchema } from '../../app/records/schemas';
 import { createAppStore } from '../../app/store';
 import { toCalendarDate } from '../../app/utils/dates';
-import { SAMPLE_RESUMES } from '../sampleResumes';
 import { createManyContacts } from './createManyContacts';
 import {
   getSampleCardName,
@@ -11,6 +10,7 @@ import {
   SAMPLE_PROFILE,
   SAMPLE_TAG_COLORS,
 } from './sampleContacts';
+import { SAMPLE_RESUMES } from './sampleResumes';
 
 const SAMPLE_TAGS = Object.entries(SAMPLE_TAG_COLORS).map(([name, colorName]) => ({
   id: name,

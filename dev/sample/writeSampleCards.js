@@ -1,6 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { renderCard } from '../cards/renderCard';
+import { renderCardPhoto } from '../cards/renderCardPhoto';
+import { SAMPLE_PHOTO } from '../cards/sampleCard';
 import { getSampleCardName, SAMPLE_CONTACTS } from './sampleContacts';
 
 const PUBLIC_DIRECTORY = path.join(__dirname, '../public');
@@ -25,6 +27,10 @@ function createDesign({ fullName, jobTitle, company, phones, emails, website, ca
 }
 
 async function writeSampleCards() {
+  await writeFile(
+    path.join(PUBLIC_DIRECTORY, 'sample-photo.jpg'),
+    await renderCardPhoto(SAMPLE_PHOTO),
+  );
   for (const [index, contact] of SAMPLE_CONTACTS.entries()) {
     if (!contact.card) continue;
     const bytes = await renderCard(createDesign(contact, index));

@@ -1,9 +1,10 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getToday } from '../../app/utils/dates';
 import { buildResume } from '../fixtures/factories';
+import { runCli } from '../support/runCli';
+import { buildBackup } from '../support/testStore';
 
 let directory;
 beforeEach(() => {
@@ -14,21 +15,8 @@ afterEach(() => rmSync(directory, { recursive: true }));
 function runResumeCommand(resumes) {
   const backupPath = path.join(directory, 'backup.json');
   const outputDirectory = path.join(directory, 'output');
-  const records = { profile: null, contacts: [], tags: [], resumes, resumeEntries: [] };
-  writeFileSync(
-    backupPath,
-    JSON.stringify({
-      format: 'app-backup',
-      version: 1,
-      exportedAt: resumes[0].updatedAt,
-      ...records,
-    }),
-  );
-  const result = spawnSync(
-    'npm',
-    ['run', '--silent', 'cli', '--', 'resume', backupPath, outputDirectory],
-    { encoding: 'utf8' },
-  );
+  writeFileSync(backupPath, JSON.stringify(buildBackup({ resumes })));
+  const result = runCli('resume', backupPath, outputDirectory);
   return { ...result, fileNames: readdirSync(outputDirectory).sort() };
 }
 

@@ -4,6 +4,7 @@ import { createFakeFiles } from '../fakes/files';
 import { buildContact, buildTag } from '../fixtures/factories';
 import {
   pressButton,
+  pressRole,
   readStoredState,
   renderApp,
   restartApp,
@@ -38,12 +39,12 @@ async function createBackupText(services) {
 }
 
 async function pickFile(services, text, buttonName = /^Restore/) {
-  await services.documentPicker.queueFile(text, 'backup.json');
+  await services.documentPicker.queueFile(text);
   await pressButton(buttonName);
 }
 
 async function chooseReplace() {
-  await fireEvent.press(await screen.findByRole('radio', { name: /^Replace/ }));
+  await pressRole('radio', /^Replace/);
   await pressButton('Replace');
 }
 

@@ -3,11 +3,12 @@ import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeServices } from '../fakes';
 import { createPeopleScanning, encodePersonPhotos } from '../fakes/peopleScanning';
 import { buildContact, buildTag } from '../fixtures/factories';
-import { pressRole, readContacts } from '../support/contactActions';
+import { readContacts } from '../support/contactActions';
 import { createDeferred } from '../support/createDeferred';
 import {
   fillField,
   pressButton,
+  pressRole,
   readStoredState,
   renderApp,
   restartApp,

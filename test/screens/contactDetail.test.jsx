@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getFollowUpChoices } from '../../app/contacts/followUps';
 import { createFakeServices } from '../fakes';
 import { encodeFakeImage } from '../fakes/images';
-import { openContact, pressRole, readContacts } from '../support/contactActions';
+import { openContact, readContacts } from '../support/contactActions';
 import { createDeferred } from '../support/createDeferred';
-import { pressButton } from '../support/renderApp';
+import { pressButton, pressRole } from '../support/renderApp';
 
 const DETAILS = {
   jobTitle: 'Product Manager',

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { getToday } from '../../app/utils/dates';
 import { buildContact, buildTag } from '../fixtures/factories';
-import { pressRole, readContacts, waitForDetailScreen } from '../support/contactActions';
+import { readContacts, waitForDetailScreen } from '../support/contactActions';
 import { createDeferred } from '../support/createDeferred';
-import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { fillField, pressButton, pressRole, renderApp } from '../support/renderApp';
 
 const dana = buildContact({ company: 'Northwind Ltd', createdAt: '2026-01-10T10:00:00.000Z' });
 const jan = buildContact({ fullName: 'Jan Müller', createdAt: '2026-01-12T10:00:00.000Z' });

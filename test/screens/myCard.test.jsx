@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildProfile } from '../fixtures/factories';
 import { parseVCard } from '../support/parseVCard';
-import { pressButton, renderApp, restartApp, selectTab } from '../support/renderApp';
+import { pressButton, pressRole, renderApp, restartApp, selectTab } from '../support/renderApp';
 
 // Records what the screen encodes. The end-to-end tests decode the drawn code.
 const mockEncodedTexts = [];
@@ -33,7 +33,7 @@ const findCard = () => screen.findByRole('button', { name: /^Your card:/ });
 const tapCard = () => act(() => fireGestureHandler(getByGestureTestId('card-tap')));
 
 async function selectTheme(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressRole('radio', name);
 }
 
 beforeEach(() => {

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton, readStoredState } from '../support/renderApp';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressRole, readStoredState } from '../support/renderApp';
 import { pickMonth, renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
 
 const JOB = {
@@ -38,7 +38,7 @@ test('an end date before the start date blocks the save and is highlighted', asy
 test('a current job is saved whatever its end date was', async () => {
   const services = await openJob();
   await pickMonth('End', 'Feb', 1);
-  await fireEvent.press(await screen.findByRole('switch', { name: 'I work here now' }));
+  await pressRole('switch', 'I work here now');
   await pressButton('Save');
   await waitForEditor();
   expect(await readEntries(services)).toMatchObject([{ current: true, endDate: null }]);

@@ -5,12 +5,11 @@ import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeServices } from '../fakes';
 import {
   getFieldValue,
-  pressRole,
   readContacts,
   scanPhoto,
   waitForDetailScreen,
 } from '../support/contactActions';
-import { fillField, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { fillField, pressButton, pressRole, renderApp, restartApp } from '../support/renderApp';
 
 const waitForReview = () => screen.findByLabelText('Full name');
 const getTemporaryUris = ({ files }) => files.getFileUris(files.getCacheUri('temporary'));

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { version } from '../../package.json';
 import { buildContact, buildTag } from '../fixtures/factories';
 import {
   fillField,
   pressButton,
+  pressRole,
   readStoredState,
   renderApp,
   selectTab,
@@ -85,7 +86,7 @@ describe('tags', () => {
     const services = await openTags(taggedRecords);
     const blue = TAG_COLORS.find(({ name }) => name === 'blue');
     await pressButton(/^Edit Investor/);
-    await fireEvent.press(await screen.findByRole('radio', { name: blue.label }));
+    await pressRole('radio', blue.label);
     await pressButton('Save');
     await screen.findByRole('button', { name: /^Edit Investor/ });
     expect((await readStoredState(services)).tags).toEqual([{ ...tag, color: blue.hex }]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildContact } from '../fixtures/factories';
 import { pressButton, readStoredState, renderApp } from './renderApp';
 
@@ -17,10 +17,6 @@ export const readContacts = async (services) => (await readStoredState(services)
 export const waitForDetailScreen = () => screen.findByRole('button', { name: 'Delete contact' });
 
 export const getFieldValue = (label) => screen.getByLabelText(label).props.value;
-
-export async function pressRole(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 /** From the Contacts tab, photographs the next fake image and confirms its crop. */
 export async function scanPhoto() {

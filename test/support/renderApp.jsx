@@ -23,13 +23,13 @@ export async function restartApp(services) {
   return renderApp({ services });
 }
 
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+export async function pressRole(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-export async function selectTab(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-}
+export const pressButton = (name) => pressRole('button', name);
+
+export const selectTab = (name) => pressRole('tab', name);
 
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

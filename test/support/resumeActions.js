@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
-import { pressButton, renderApp, selectTab } from './renderApp';
+import { pressButton, pressRole, renderApp, selectTab } from './renderApp';
 
 /** Starts the app on the Resumes tab, with one resume that has `values` and `entryValues`. */
 export async function renderResumeList({ values, entryValues = [], services } = {}) {
@@ -27,7 +27,7 @@ export async function renderResumePreview(options) {
 }
 
 export async function chooseTemplate(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressRole('radio', name);
   await screen.findByRole('radio', { name, checked: true });
 }
 

@@ -11,10 +11,10 @@ import StackHeader from '../../components/StackHeader';
 import Surface from '../../components/Surface';
 import { StoreContext, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { getReadyValues, saveReadyCaptures } from '../../store/readyCaptures';
 import { formatCount, joinNonEmpty } from '../../utils/text';
 import BatchProgress from './batch/BatchProgress';
 import CaptureRow from './batch/CaptureRow';
-import { getReadyValues, saveReadyCaptures } from './batch/readyCaptures';
 import { useCaptureDiscard } from './batch/useCaptureDiscard';
 import { useDuplicateIds } from './batch/useDuplicateIds';
 

@@ -1,7 +1,7 @@
-import { SAMPLE_JOB_POSTING } from '../../sampleJobPosting';
+import { SAMPLE_JOB_POSTING } from '../../sample/sampleJobPosting';
+import { createLongResume } from '../../sample/sampleResumes';
 import { exportJsonResume } from '../../../app/resumes/jsonResume/exportJsonResume';
 import { fillField, pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
-import { createLongResume } from '../../sampleResumes';
 
 const IMPORT_BUTTON = 'Import JSON Resume';
 
@@ -124,17 +124,17 @@ export const SCENES = [
     name: 'resumes-import',
     run: async (page, capture) => {
       const { resume, entries } = createLongResume(30);
-      const document = JSON.parse(exportJsonResume(resume, entries));
-      document.basics.name = 'Maximiliana Featherstonehaugh-Cholmondeley';
-      document.basics.label = 'Senior Vice President of International Product Operations';
-      document.basics.image = 'portrait.jpg';
-      document.work[0].position = document.basics.label;
-      document.awards = [{ title: 'Product of the Year' }];
+      const jsonResume = JSON.parse(exportJsonResume(resume, entries));
+      jsonResume.basics.name = 'Maximiliana Featherstonehaugh-Cholmondeley';
+      jsonResume.basics.label = 'Senior Vice President of International Product Operations';
+      jsonResume.basics.image = 'portrait.jpg';
+      jsonResume.work[0].position = jsonResume.basics.label;
+      jsonResume.awards = [{ title: 'Product of the Year' }];
       await selectTab(page, 'Resumes');
       await pickFiles(page, IMPORT_BUTTON, createFile('%PDF-1.7'));
       await waitForText(page, 'can’t be imported');
       await capture('invalid');
-      await pickFiles(page, 'Choose file', createFile(JSON.stringify(document)));
+      await pickFiles(page, 'Choose file', createFile(JSON.stringify(jsonResume)));
       await waitForText(page, 'Resume imported');
       await capture('report');
       await pressButton(page, 'Open resume');

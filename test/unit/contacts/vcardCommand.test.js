@@ -1,21 +1,19 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildProfile } from '../../fixtures/factories';
 import { parseVCard } from '../../support/parseVCard';
+import { runCli } from '../../support/runCli';
+import { buildBackup } from '../../support/testStore';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'vcard-command-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function runVcardCommand(profile) {
   const backupPath = path.join(directory, 'backup.json');
-  const collections = { contacts: [], tags: [], resumes: [], resumeEntries: [] };
-  const header = { format: 'app-backup', version: 1, exportedAt: '2026-01-15T10:00:00.000Z' };
-  writeFileSync(backupPath, JSON.stringify({ ...header, profile, ...collections }));
-  const nodeArguments = ['-r', 'esbuild-register', 'dev/cli/index.js', 'vcard', backupPath];
-  return spawnSync(process.execPath, nodeArguments, { encoding: 'utf8' });
+  writeFileSync(backupPath, JSON.stringify(buildBackup({ profile })));
+  return runCli('vcard', backupPath);
 }
 
 test('prints the QR payload of the profile', () => {

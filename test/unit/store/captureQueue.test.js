@@ -1,5 +1,5 @@
-import { saveReadyCaptures } from '../../../app/screens/scanner/batch/readyCaptures';
 import { startCaptureQueue } from '../../../app/store/captureQueue';
+import { saveReadyCaptures } from '../../../app/store/readyCaptures';
 import { createDeferred } from '../../support/createDeferred';
 import { buildBackup, createTestStore } from '../../support/testStore';
 

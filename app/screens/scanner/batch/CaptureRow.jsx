@@ -5,7 +5,7 @@ import Icon from '../../../components/Icon';
 import Photo from '../../../components/Photo';
 import Touchable from '../../../components/Touchable';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
-import { getReadyValues } from './readyCaptures';
+import { getReadyValues } from '../../../store/readyCaptures';
 
 const THUMBNAIL_STYLE = { width: 72, height: 42 };
 

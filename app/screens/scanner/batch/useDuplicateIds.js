@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { getReadyValues, isDuplicateCapture } from '../../../store/readyCaptures';
 import { processInChunks } from '../../../utils/processInChunks';
-import { getReadyValues, isDuplicateCapture } from './readyCaptures';
 
 function setMembership(ids, id, isMember) {
   if (ids.includes(id) === isMember) return ids;

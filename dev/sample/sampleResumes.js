@@ -1,5 +1,5 @@
-import { RESUME_SECTION_IDS } from '../app/records/schemas';
-import { createEmptyEntry } from '../app/resumes/sections';
+import { RESUME_SECTION_IDS } from '../../app/records/schemas';
+import { createEmptyEntry } from '../../app/resumes/sections';
 
 const PERSONAL = {
   name: 'Nadia Whitlock',

@@ -1,5 +1,5 @@
-import { findDuplicate } from '../../../contacts/duplicates';
-import { contactFormSchema, toContactFormValues } from '../../../contacts/formSchemas';
+import { findDuplicate } from '../contacts/duplicates';
+import { contactFormSchema, toContactFormValues } from '../contacts/formSchemas';
 
 // A changed capture is a new object, so a cached result is never stale.
 const valuesByCapture = new WeakMap();
