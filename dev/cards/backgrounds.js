@@ -22,7 +22,7 @@ function drawGrain(scene, color, maxOpacity) {
     for (let y = -radius; y < radius; y += radius * random.getNumber(0.002, 0.014)) {
       const bend = radius * random.getNumber(-0.03, 0.03);
       painter.drawPath(`M ${-radius} ${y} Q 0 ${y + bend} ${radius} ${y}`, {
-        color: random.getItem(['#2b1708', '#f3d9b0']),
+        color: random.pickItem(['#2b1708', '#f3d9b0']),
         opacity: random.getNumber(0, maxOpacity),
         strokeWidth: radius * random.getNumber(0.001, 0.008),
       });
@@ -30,9 +30,9 @@ function drawGrain(scene, color, maxOpacity) {
   });
 }
 
-const drawDesk = (scene) => drawGrain(scene, scene.random.getItem(WOOD_COLORS), 0.16);
+const drawDesk = (scene) => drawGrain(scene, scene.random.pickItem(WOOD_COLORS), 0.16);
 
-const drawLightDesk = (scene) => drawGrain(scene, scene.random.getItem(LIGHT_COLORS), 0.02);
+const drawLightDesk = (scene) => drawGrain(scene, scene.random.pickItem(LIGHT_COLORS), 0.02);
 
 function drawKeyboard(scene) {
   const { painter, random, width, height } = scene;
@@ -42,7 +42,7 @@ function drawKeyboard(scene) {
     const size = pitch * 0.86;
     for (let y = -radius; y < radius; y += pitch) {
       for (let x = -radius - random.getNumber(0, pitch); x < radius; x += pitch) {
-        const text = random.getItem('ABCDEFGHKMNPRSTW');
+        const text = random.pickItem('ABCDEFGHKMNPRSTW');
         painter.drawRectangle({ x, y, width: size, height: size, radius: 8, color: '#34363b' });
         painter.drawText({ text, x: x + size / 5, y: y + size / 2, size: size / 3, color: '#ddd' });
       }
@@ -73,7 +73,7 @@ function drawClutter(scene) {
         width: unit * random.getNumber(0.05, 0.5),
         height: unit * random.getNumber(0.01, 0.08),
         radius: unit * random.getNumber(0, 0.02),
-        color: random.getItem(OBJECT_COLORS),
+        color: random.pickItem(OBJECT_COLORS),
       }),
     );
   }
@@ -106,7 +106,7 @@ export function drawBackground(scene, background) {
 
 /** Draws a thumb and a finger over the long sides of `card`, in the card's coordinates. */
 export function drawFingers({ painter, random }, card) {
-  const color = random.getItem(SKIN_COLORS);
+  const color = random.pickItem(SKIN_COLORS);
   const width = card.width * 0.2;
   const overlap = card.height * 0.08;
   for (const y of [overlap - card.height, card.height - overlap]) {

@@ -66,23 +66,23 @@ export function createPanelCard({ layout, width = 1050, height = 600, color, pan
 
 export function createRandomCard(seed) {
   const random = createRandom(`card ${seed}`);
-  const [width, height] = random.getItem(CARD_SIZES);
-  const colors = [random.getItem(LIGHT_COLORS), random.getItem(DARK_COLORS)];
+  const [width, height] = random.pickItem(CARD_SIZES);
+  const colors = [random.pickItem(LIGHT_COLORS), random.pickItem(DARK_COLORS)];
   const [color, panelColor] = random.getBoolean(0.7) ? colors : colors.reverse();
-  const layout = random.getItem(Object.keys(PANEL_LAYOUTS));
+  const layout = random.pickItem(Object.keys(PANEL_LAYOUTS));
   const card = createPanelCard({ layout, width, height, color, panelColor });
-  return { ...card, cornerRadius: random.getItem([0, 0, 36]) };
+  return { ...card, cornerRadius: random.pickItem([0, 0, 36]) };
 }
 
 /** Returns options for `renderCardPhoto` in which the whole card is inside the photo. */
 export function createRandomScene(seed) {
   const random = createRandom(`scene ${seed}`);
-  const [width, height] = random.getItem(PHOTO_SIZES);
+  const [width, height] = random.pickItem(PHOTO_SIZES);
   const scene = {
     card: createRandomCard(seed),
     width,
     height,
-    background: random.getItem(BACKGROUND_NAMES),
+    background: random.pickItem(BACKGROUND_NAMES),
     shadow: random.getNumber(0, 0.4),
     blur: random.getNumber(0, 1.5),
     noise: random.getNumber(0, 0.15),

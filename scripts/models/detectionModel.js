@@ -25,18 +25,25 @@ function prependContrastStretch(graph) {
   const stockNodes = graph.node;
   const input = graph.input[0].name;
   graph.node = [];
-  const add = (opType, inputNames, attributes) =>
+  const addOperation = (opType, inputNames, attributes) =>
     addNode(graph, opType, inputNames, attributes, `stretch_${graph.node.length}`);
-  const scalar = (value) => addScalar(graph, value);
+  const addConstant = (value) => addScalar(graph, value);
 
-  const levels = add('Sub', [input, add('ReduceMin', [input])]);
-  const isInside = add('Cast', [add('Less', [input, scalar(WHITE_THRESHOLD)])], {
-    to: DataType.FLOAT,
-  });
-  const range = add('ReduceMax', [add('Mul', [levels, isInside])]);
-  const gain = add('Div', [scalar(2), add('Max', [range, scalar(MIN_STRETCHED_RANGE)])]);
-  const stretched = add('Sub', [add('Mul', [levels, gain]), scalar(1)]);
-  const output = add('Clip', [stretched, scalar(-1), scalar(1)]);
+  const levels = addOperation('Sub', [input, addOperation('ReduceMin', [input])]);
+  const isInside = addOperation(
+    'Cast',
+    [addOperation('Less', [input, addConstant(WHITE_THRESHOLD)])],
+    {
+      to: DataType.FLOAT,
+    },
+  );
+  const range = addOperation('ReduceMax', [addOperation('Mul', [levels, isInside])]);
+  const gain = addOperation('Div', [
+    addConstant(2),
+    addOperation('Max', [range, addConstant(MIN_STRETCHED_RANGE)]),
+  ]);
+  const stretched = addOperation('Sub', [addOperation('Mul', [levels, gain]), addConstant(1)]);
+  const output = addOperation('Clip', [stretched, addConstant(-1), addConstant(1)]);
 
   for (const node of stockNodes) {
     node.input = node.input.map((name) => (name === input ? output : name));

@@ -28,7 +28,7 @@ export const createLineRenderer = async (fontDirectories) => {
   const fontLibrary = createFontLibrary(canvasKit, fontDirectories);
   let resources = [];
 
-  const track = (resource) => {
+  const trackResource = (resource) => {
     resources.push(resource);
     return resource;
   };
@@ -44,7 +44,9 @@ export const createLineRenderer = async (fontDirectories) => {
   const drawPixels = (width, height, draw) => {
     const buffer = canvasKit.Malloc(Uint8Array, 4 * width * height);
     const imageInfo = createImageInfo(width, height);
-    draw(track(canvasKit.MakeRasterDirectSurface(imageInfo, buffer, 4 * width)).getCanvas());
+    draw(
+      trackResource(canvasKit.MakeRasterDirectSurface(imageInfo, buffer, 4 * width)).getCanvas(),
+    );
     const data = buffer.toTypedArray().slice();
     canvasKit.Free(buffer);
     return { data, width, height };
@@ -52,7 +54,7 @@ export const createLineRenderer = async (fontDirectories) => {
 
   const layOutRuns = ({ runs, letterSpacing, wordSpacing }, { fontSizePx }) => {
     const style = new canvasKit.ParagraphStyle({ textStyle: {}, applyRoundingHack: false });
-    const builder = track(
+    const builder = trackResource(
       canvasKit.ParagraphBuilder.MakeFromFontProvider(style, fontLibrary.provider),
     );
     for (const { text, font, scale } of runs) {
@@ -66,7 +68,7 @@ export const createLineRenderer = async (fontDirectories) => {
       builder.pushStyle(textStyle);
       builder.addText(text);
     }
-    const paragraph = track(builder.build());
+    const paragraph = trackResource(builder.build());
     paragraph.layout(1e5);
     return paragraph;
   };
@@ -84,15 +86,17 @@ export const createLineRenderer = async (fontDirectories) => {
       }
       for (const distance of ruleDistances) {
         const y = paddingPx + distance * fontSizePx;
-        canvas.drawRect4f(0, y, width, y + 0.06 * fontSizePx, track(new canvasKit.Paint()));
+        canvas.drawRect4f(0, y, width, y + 0.06 * fontSizePx, trackResource(new canvasKit.Paint()));
       }
     });
   };
 
   const compressPhoto = ({ data, width, height }, jpegQuality) => {
-    const image = track(canvasKit.MakeImage(createImageInfo(width, height), data, 4 * width));
+    const image = trackResource(
+      canvasKit.MakeImage(createImageInfo(width, height), data, 4 * width),
+    );
     const jpegBytes = image.encodeToBytes(canvasKit.ImageFormat.JPEG, jpegQuality);
-    return track(canvasKit.MakeImageFromEncoded(jpegBytes));
+    return trackResource(canvasKit.MakeImageFromEncoded(jpegBytes));
   };
 
   const cropLine = (image, box, conditions, { label, isUpsideDown }) => {

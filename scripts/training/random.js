@@ -1,24 +1,4 @@
 import seedrandom from 'seedrandom';
+import { createRandomSampler } from '../../dev/randomSampler';
 
-export const createRandom = (seed) => {
-  const getFraction = seedrandom.alea(seed);
-  const getNumber = (min, max) => min + (max - min) * getFraction();
-  const getInteger = (min, max) => Math.floor(getNumber(min, max + 1));
-  return {
-    getNumber,
-    getInteger,
-    getBoolean: (probability) => getFraction() < probability,
-    pickItem: (items) => items[getInteger(0, items.length - 1)],
-    /** Picks the value of one `[weight, value]` entry. */
-    pickWeighted: (entries) => {
-      const totalWeight = entries.reduce((sum, [weight]) => sum + weight, 0);
-      let remainder = getNumber(0, totalWeight);
-      return entries.find(([weight]) => (remainder -= weight) < 0)[1];
-    },
-    shuffleItems: (items) =>
-      items
-        .map((item) => ({ item, order: getFraction() }))
-        .sort((first, second) => first.order - second.order)
-        .map(({ item }) => item),
-  };
-};
+export const createRandom = (seed) => createRandomSampler(seedrandom.alea(seed));
