@@ -1,22 +1,27 @@
 import { MIN_SEED_SCORE, growBlock } from './addressBlock';
 import { getAddressSignals } from './addressSignals';
 import { formatAddress } from './formatAddress';
+import { getLineGap } from './layout';
 
 const MIN_ADDRESS_SCORE = 3;
 const MIN_USUAL_SCORE = 4.25;
 const MIN_CERTAIN_SCORE = 6;
+
+const isCjkText = ({ text }) => /[\u3040-\u9fff]{2}/.test(text);
 
 /** A block lists another office where a street or a label follows a complete address. */
 function splitOffices(block, getSignals) {
   const hasSignal = (segments, name) => segments.some((segment) => getSignals(segment)[name]);
   const isComplete = (segments) =>
     hasSignal(segments, 'hasPostcode') && hasSignal(segments, 'hasStreet');
+  const isAddress = (segments) =>
+    segments.some((segment) => getSignals(segment).score >= MIN_SEED_SCORE);
   const index = block.findIndex((segment, position) => {
     if (position === 0) return false;
     const signals = getSignals(segment);
     if (segment.hasAddressLabel) return true;
-    if (signals.isCjkAddress !== getSignals(block[position - 1]).isCjkAddress) {
-      return signals.hasStreet && hasSignal(block.slice(0, position), 'hasStreet');
+    if (isCjkText(segment) !== isCjkText(block[position - 1])) {
+      return isAddress(block.slice(0, position)) && isAddress(block.slice(position));
     }
     const startsAddress = signals.hasStreet || signals.hasNumber || signals.hasLocality;
     return (
@@ -30,14 +35,17 @@ function splitOffices(block, getSignals) {
 function describeOffice(segments, getSignals) {
   const signals = segments.map(getSignals);
   const hasSignal = (name) => signals.some((signal) => signal[name]);
+  const endsWithName =
+    signals[0].hasHouseNumber && signals[0].hasStreet && !signals.at(-1).hasNumber;
   return {
     segments,
     score: signals.reduce((total, { score }) => total + score, 0),
     hasNumber: hasSignal('hasNumber'),
     hasStreet: hasSignal('hasStreet'),
     hasPostcode: hasSignal('hasPostcode'),
-    hasTown: hasSignal('hasPostcode') || hasSignal('hasPlace') || hasSignal('hasCountry'),
-    isCjk: hasSignal('isCjkAddress'),
+    hasTown:
+      hasSignal('hasPostcode') || hasSignal('hasPlace') || hasSignal('hasCountry') || endsWithName,
+    isCjk: segments.some(isCjkText),
   };
 }
 
@@ -53,11 +61,12 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
     textSegments.map((segment) => [segment, getAddressSignals(segment, stems)]),
   );
   const getSignals = (segment) => signalsBySegment.get(segment);
+  const lineGap = getLineGap(neighborsBySegment);
   const offices = [];
   const usedSegments = new Set();
   for (const seed of textSegments) {
     if (usedSegments.has(seed) || getSignals(seed).score < MIN_SEED_SCORE) continue;
-    const block = growBlock(seed, { textSegments, getSignals, neighborsBySegment }).filter(
+    const block = growBlock(seed, { textSegments, getSignals, neighborsBySegment, lineGap }).filter(
       (segment) => !usedSegments.has(segment),
     );
     block.forEach((segment) => usedSegments.add(segment));
@@ -70,11 +79,14 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
   );
   if (!best) return { value: '', segments: [], isDoubtful: false, otherSegments: [] };
   // The street and the town of one address may be set apart.
-  const missingPart = others.find((other) =>
-    best.hasStreet
-      ? !other.hasStreet && (other.hasPostcode ? !best.hasPostcode : other.hasTown && !best.hasTown)
-      : other.hasStreet && !other.hasPostcode,
-  );
+  const missingPart = others
+    .filter(({ isCjk }) => isCjk === best.isCjk)
+    .find((other) =>
+      best.hasStreet
+        ? !other.hasStreet &&
+          (other.hasPostcode ? !best.hasPostcode : other.hasTown && !best.hasTown)
+        : other.hasStreet && !other.hasPostcode,
+    );
   const parts = [best, missingPart ?? []]
     .flat()
     .sort((first, second) => second.hasStreet - first.hasStreet);

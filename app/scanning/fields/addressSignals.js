@@ -1,10 +1,11 @@
 import { repairAddressText } from './formatAddress';
 import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
-import { startsWithIdentifier } from './phoneLabels';
+import { readLabelAfter, startsWithIdentifier } from './phoneLabels';
 import { weighSignals } from './signals';
 import {
   AMBIGUOUS_STREET_WORDS,
   CJK_ADDRESS_PATTERN,
+  INSTITUTION_TERMS,
   LOCALITY_WORDS,
   STREET_SUFFIX_PATTERN,
   STREET_WORDS,
@@ -32,6 +33,7 @@ const WEIGHTS = {
 const POSTCODE_PATTERN = new RegExp(
   [
     String.raw`\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b`, // United Kingdom
+    String.raw`\b[a-z]{1,2}\d[a-z\d]? \d(?!st|nd|rd|th)[a-z]{2}\b`,
     String.raw`\b[A-Z]\d[A-Z][ -]?\d[A-Z]\d\b`, // Canada
     String.raw`\b[A-Z]\d\d [A-Z][A-Z\d]{3}\b`, // Ireland
     String.raw`\b\d{4} ?(?!N[EW]|S[EW])[A-Z]{2},? [A-Z']`, // Netherlands
@@ -51,8 +53,10 @@ const HOUSE_NUMBER_PATTERN =
   /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,| -|$)|#\d|\d\/\d/iu;
 const TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b24 ?[/x] ?7|\d ?%/i;
 const YEAR_PATTERN = /\b(?:since|est|estd|established|seit|depuis|desde|dal|sinds|iso)\W+\d{4}/i;
-const SERIAL_NUMBER_PATTERN = /^\D*(?:\bn[or°º]|#)\W*\d{5,}\w*$/i;
+const SERIAL_NUMBER_PATTERN = /^\D*(?:\bn[or°º]|#)\W*\d{5,}\w*$|(?:\d ?){14}/i;
 const SPELLED_NUMBER_PATTERN = /^(?:one|two|three|four|five|six|seven|eight|nine|ten) /i;
+const BLOCK_NUMBER_PATTERN = /(?:^|, ?)\d{1,2}-\d{1,2}-\d{1,3},? \p{Lu}\p{L}{2}/u; // Japan
+const MIN_READABLE_CONFIDENCE = 0.8;
 const MIN_CJK_ADDRESS_WORD_COUNT = 2;
 const ABBREVIATED_PLACE_PATTERN =
   /\p{L}{2}(?:, ?| ?[-/] ?)([A-Z])\.?([A-Z]{1,2})\b|\b([A-Z]{2,3})[.,]? ?\d{4,5}\b/u;
@@ -85,13 +89,29 @@ function isTownAndRegion(text) {
   return parts.length === 2 && parts.every((part) => isPlace(splitWords(part).join('_')));
 }
 
+/** Whether `text` is a label with an incomplete number, such as "Fax -29". */
+function isPhoneRemainder(text) {
+  const { kind, length } = readLabelAfter(text);
+  const isUnit = hasTerm(splitWords(text), UNIT_WORDS);
+  return (
+    Boolean(kind) &&
+    !isUnit &&
+    text.search(/\p{L}{3}/u) === 0 &&
+    !/\p{L}{3}/u.test(text.slice(length))
+  );
+}
+
 /** Returns how much `segment` resembles other text that holds numbers or place names. */
 function getPenalty(segment, hasNumber, stems) {
   const { text, terms } = segment;
   if (TIME_PATTERN.test(text) || YEAR_PATTERN.test(text)) return 6;
   const isIdentifier = startsWithIdentifier(text) || SERIAL_NUMBER_PATTERN.test(text);
   if (hasNumber && isIdentifier && !hasStreetWord(segment)) return 6;
-  if (hasNumber) return hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
+  if (hasNumber && isPhoneRemainder(text)) return 6;
+  const isNumberedDepartment =
+    hasDepartmentWord(segment) && !hasStreetWord(segment) && !hasTerm(terms, UNIT_WORDS);
+  if (hasNumber) return isNumberedDepartment || hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
+  if (hasTerm(terms, INSTITUTION_TERMS)) return 2.5;
   if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;
   if (hasLegalForm(segment) && !hasRegionCode(text)) return 2.5;
   const isOrganization = hasOrganizationWord(segment) && segment.words.at(-1) !== 'house';
@@ -113,6 +133,7 @@ export function getAddressSignals(segment, stems) {
   const hasStreet =
     hasStreetWord(segment) ||
     (hasAmbiguousStreet && (hasNumber || SPELLED_NUMBER_PATTERN.test(text))) ||
+    BLOCK_NUMBER_PATTERN.test(text) ||
     isCjkAddress;
   const hasCountry = hasTerm(terms, COUNTRIES);
   const hasRegion = hasRegionCode(text) || isTownAndRegion(text);
@@ -135,12 +156,16 @@ export function getAddressSignals(segment, stems) {
     hasUnit,
     hasCountry,
     hasLabel: Boolean(segment.hasAddressLabel),
-    hasHouseNumber: HOUSE_NUMBER_PATTERN.test(text),
+    hasHouseNumber: HOUSE_NUMBER_PATTERN.test(text) || SPELLED_NUMBER_PATTERN.test(text),
     hasPlace,
     hasRegion,
     hasLocality: hasTerm(terms, LOCALITY_WORDS) || (hasAmbiguousStreet && !hasStreet),
     hasComma: text.includes(','),
   };
-  const score = weighSignals(signals, WEIGHTS) - getPenalty(segment, hasNumber, stems);
+  // Text in an unsupported script is read as random letters, but its numbers are read correctly.
+  const isUnreadable =
+    segment.confidence < MIN_READABLE_CONFIDENCE && !hasStreet && !hasCountry && !hasRegion;
+  const penalty = isUnreadable ? 6 : getPenalty(segment, hasNumber, stems);
+  const score = weighSignals(signals, WEIGHTS) - penalty;
   return { ...signals, score };
 }

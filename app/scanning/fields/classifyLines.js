@@ -6,24 +6,36 @@ import { listDoubtfulFields } from './doubts';
 import { findEmailRanges } from './emails';
 import { chooseIdentity } from './identity';
 import { findNeighbors } from './layout';
+import { findMisreadLinkRanges } from './misreadLinks';
 import { formatNotes } from './notes';
-import { findPhoneRanges } from './phones';
+import { continueFaxLists, findPhoneRanges } from './phones';
 import { reconcileDomains, reconcileLocalPart } from './reconcileLinks';
+import { restoreAtSigns } from './restoreAtSigns';
 import { createSegments, filterByKind, joinWrappedEmails, splitSegments } from './segments';
 import { findHandleRanges } from './socials';
 import { refineTextSegments } from './textSegments';
 import { chooseWebsite, findBareUrlRanges, findPrefixedUrlRanges } from './websites';
 
-const LINK_FINDERS = [findEmailRanges, findPrefixedUrlRanges, findHandleRanges, findBareUrlRanges];
+const LINK_FINDERS = [
+  findEmailRanges,
+  findPrefixedUrlRanges,
+  findHandleRanges,
+  findBareUrlRanges,
+  findMisreadLinkRanges,
+];
 
 const getValues = (choices) => choices.map(({ value }) => value);
 
 /** Splits the printed lines into one segment per value and identifies those with a fixed form. */
 function splitValues(lineSegments) {
-  const segments = LINK_FINDERS.reduce(splitSegments, joinWrappedEmails(lineSegments));
+  const segments = LINK_FINDERS.reduce(
+    splitSegments,
+    restoreAtSigns(joinWrappedEmails(lineSegments)),
+  );
   const neighborsBySegment = findNeighbors(segments);
   const findPhones = (segment) => findPhoneRanges(segment, neighborsBySegment);
-  return reconcileDomains(refineTextSegments(splitSegments(segments, findPhones)));
+  const valueSegments = continueFaxLists(splitSegments(segments, findPhones));
+  return reconcileDomains(refineTextSegments(valueSegments));
 }
 
 /** Returns one choice per distinct value; a value that is printed twice keeps both segments. */
@@ -92,5 +104,5 @@ export function classifyLines(lines) {
   const unusedSegments = segments.filter((segment) => !usedSegments.has(segment));
   fields.notes = formatNotes(unusedSegments, choices.fullName);
   fields.rawText = lineSegments.map(({ text }) => text).join('\n');
-  return { fields, doubtfulFields: listDoubtfulFields(choices, unusedSegments), lineFields };
+  return { fields, doubtfulFields: listDoubtfulFields(choices), lineFields };
 }

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { parse } from 'tldts';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 
-const WEBMAIL_STEMS = ['gmail', 'hotmail', 'yahoo', 'rediffmail'];
+export const WEBMAIL_STEMS = ['gmail', 'hotmail', 'yahoo', 'rediffmail'];
 const MISREAD_SUFFIX_PATTERN = /\.(?:corn|c0m|con|cor|cam|conm|comn|ccm|oom|eom)(?=\.[a-z]{2}$|$)/;
 const MISSING_DOT_PATTERN = /^([a-z\d-]{2,}?)(com|net|org|edu)((?:\.[a-z]{2})?)$/;
 const MISSING_COUNTRY_DOT_PATTERN =

@@ -3,7 +3,7 @@ import { foldText } from '../../utils/text';
 import { isPublicHost, repairHost, toLowercaseAddress } from './domains';
 import { isPersonalName } from './lexicon';
 
-const AT_SIGN = String.raw` ?(?:@|[[(]at[\])]|(?<=[a-z\d])[©®](?=[a-z\d-]+\.[a-z])) ?`;
+const AT_SIGN = String.raw` ?(?:@|[[(]at?[\])]|(?<=[a-z\d])[©®](?=[a-z\d-]+\.[a-z])) ?`;
 const LOCAL_PART = String.raw`[a-zÀ-ž\d][a-zÀ-ž\d_+'-]*(?:(?: ?\. ?|,| ?_ ?)[a-zÀ-ž\d_+'-]+)*\.?`;
 const EMAIL_START_PATTERN = new RegExp(`(${LOCAL_PART})${AT_SIGN}(?=[a-z\\d])`, 'gi');
 const HOST_PART_PATTERN = /(?: ?[.,] ?| |^)[a-zÀ-ž\d-]+/gi;
@@ -13,6 +13,7 @@ const PRECEDING_LABEL_PATTERN =
   /(?:\b(?:e[ .-]?)?(?:mail|posta|e)(?: id)?|courriel|correo|邮箱|郵箱|信箱|电邮|電郵)\W*$/i;
 const DETACHED_PREFIX_PATTERN = /(?:^|: ?)([a-z]{2,}) $/;
 const GLUED_PHONE_PATTERN = /^[\d.-]{7,}(?=[a-z]{2})/i;
+const FINAL_COUNTRY_CODE_PATTERN = /^(?:.\.(?:co|ac)|\.(?:com|org|net|edu|gov))(?: |, ?)[a-z]{2}$/;
 const GLUED_WEBSITE_PATTERN = /www\.|https?:/i;
 
 /** Returns { host, length } for the host name at the start of `text`, or null. */
@@ -22,7 +23,9 @@ function readHost(text) {
   let length = 0;
   for (const match of hostText.matchAll(HOST_PART_PATTERN)) {
     // After a complete host, a space starts another value unless a country code follows a dot.
-    const isCountryCode = /^ ?\. ?[a-z]{2}$/.test(match[0]);
+    const isCountryCode =
+      /^ ?\. ?[a-z]{2}$/.test(match[0]) ||
+      FINAL_COUNTRY_CODE_PATTERN.test(hostText.slice(length - 4));
     const isSeparated = /[ ,]/.test(match[0]) && !isCountryCode;
     if (match.index !== length || (longestHost && isSeparated)) break;
     length += match[0].length;
@@ -75,13 +78,13 @@ function readEmail(text, match, minStart) {
     end: hostStart + hostMatch.length,
     kind: 'email',
     value,
-    isDoubtful: Boolean(hostMatch.isDoubtful || detachedPrefix),
+    ...((hostMatch.isDoubtful || detachedPrefix) && { isDoubtful: true }),
   };
 }
 
 /** Returns the ranges of the email addresses in a segment, each with its label. */
 export function findEmailRanges({ text }) {
-  if (!/[@©®]|at[\])]/i.test(text)) return [];
+  if (!/[@©®]|[[(]at?[\])]/i.test(text)) return [];
   const ranges = [];
   for (const match of text.matchAll(EMAIL_START_PATTERN)) {
     const range = readEmail(text, match, ranges.at(-1)?.end ?? 0);

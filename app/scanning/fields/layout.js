@@ -1,6 +1,8 @@
 const MIN_ROW_OVERLAP_RATIO = 0.5;
 const ALIGNMENT_TOLERANCE_LINES = 1.2;
 const BODY_SIZE_QUANTILE = 0.4;
+const LINE_GAP_QUANTILE = 0.3;
+const MIN_LINE_GAP_COUNT = 3;
 const MIN_COLUMN_GAP_LINES = 2;
 
 const getRight = ({ box }) => box.x + box.width;
@@ -46,6 +48,15 @@ export function getSizeRatio(first, second) {
 export function getBodySize(segments) {
   const sizes = segments.map(({ size }) => size).sort((first, second) => first - second);
   return sizes[Math.floor((sizes.length - 1) * BODY_SIZE_QUANTILE)];
+}
+
+/** Returns the usual gap between consecutive lines of one block, in line heights. */
+export function getLineGap(neighborsBySegment) {
+  const gaps = [...neighborsBySegment]
+    .filter(([segment, { below }]) => below && isAligned(segment, below))
+    .map(([segment, { below }]) => getVerticalGap(segment, below))
+    .sort((first, second) => first - second);
+  return gaps.length < MIN_LINE_GAP_COUNT ? 0 : gaps[Math.floor(gaps.length * LINE_GAP_QUANTILE)];
 }
 
 /** Of two lines at about the same distance, the aligned one counts as nearer. */

@@ -1,21 +1,13 @@
 import { extractDigits } from '../../utils/text';
-import { getHorizontalGap, getVerticalGap } from './layout';
-import {
-  endsWithIdentifierLabel,
-  endsWithPostalLabel,
-  getStandaloneLabelKind,
-  readLabelBefore,
-} from './phoneLabels';
+import { endsWithIdentifierLabel, endsWithPostalLabel, readLabelAfter } from './phoneLabels';
 import { WESTERN_STATES } from './vocabulary/places';
 import { endsWithTerm, splitWords } from './words';
 
-const MAX_LABEL_GAP_LINES = 6;
-const MAX_TRAILING_LABEL_GAP_LINES = 2;
-const MAX_HEADING_GAP_LINES = 1;
 const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
 const MAX_POSTAL_DIGIT_COUNT = 9;
 export const WORD_PATTERN = /\p{L}{3}/u;
 const ZIP_CODE_PATTERN = /^\d{5} ?- ?\d{4}$/;
+const EIGHT_DIGIT_NUMBER_PATTERN = /^(?:\d{4}[ -]\d{4}|\d\d(?:[ .]\d\d){3})$/;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
 const NON_PHONE_PATTERN = new RegExp(
   [
@@ -23,6 +15,7 @@ const NON_PHONE_PATTERN = new RegExp(
     String.raw`${TIME} ?- ?${TIME}.*`,
     String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d`,
     String.raw`(?:19|20)\d\d ?- ?20\d\d`,
+    String.raw`[1-9]\d?\.\d{5,6}`, // coordinates
     String.raw`[1-9][\d.]{6,}-\d(?:-\d+)?`, // numbers with a check digit
   ]
     .map((pattern) => `^(?:${pattern})$`)
@@ -31,7 +24,7 @@ const NON_PHONE_PATTERN = new RegExp(
 
 /** The states "WA" and "MO" are spelled like the labels of WhatsApp and mobile numbers. */
 export function followsStateCode(value, textBefore) {
-  return ZIP_CODE_PATTERN.test(value) && /\w,? (?:WA|MO)\.? ?$/i.test(textBefore);
+  return ZIP_CODE_PATTERN.test(value) && /\w[,. ]+(?:WA|MO)[.,]? ?$/i.test(textBefore);
 }
 
 /** Brazilian mobile numbers have the form of the US postcodes that start with 9. */
@@ -39,31 +32,6 @@ export function isZipCode(value, precedingText) {
   if (!ZIP_CODE_PATTERN.test(value)) return false;
   const words = splitWords(precedingText);
   return value[0] !== '9' || endsWithTerm(words, WESTERN_STATES);
-}
-
-/** Returns the text of a label that was detected as a separate line, or ''. */
-export function findDetachedLabel(segment, neighborsBySegment) {
-  const { left, right, above } = neighborsBySegment.get(segment);
-  const isLabel = (other) =>
-    getStandaloneLabelKind(other.text) ||
-    (!/\d/.test(other.text) && other.words.length <= 3 && endsWithIdentifierLabel(other.text));
-  if (left && getHorizontalGap(left, segment) < MAX_LABEL_GAP_LINES && isLabel(left)) {
-    const { left: previous } = neighborsBySegment.get(left);
-    const trailsPrevious =
-      previous &&
-      /\d$/.test(previous.text) &&
-      getHorizontalGap(previous, left) < getHorizontalGap(left, segment);
-    if (!trailsPrevious) return left.text;
-  }
-  const followsOtherValue = left && getHorizontalGap(left, segment) < MAX_TRAILING_LABEL_GAP_LINES;
-  if (followsOtherValue && left.text.endsWith(':') && readLabelBefore(left.text).kind === 'fax')
-    return 'fax';
-  if (right && getHorizontalGap(segment, right) < MAX_TRAILING_LABEL_GAP_LINES && isLabel(right)) {
-    return right.text;
-  }
-  const isHeading =
-    above?.text.length > 2 && getVerticalGap(above, segment) < MAX_HEADING_GAP_LINES;
-  return isHeading && getStandaloneLabelKind(above.text) ? above.text : '';
 }
 
 /** Decides from its form and from the text around it whether a number has no need of a label. */
@@ -76,8 +44,9 @@ export function isUnlabelledPhone(value, textBefore, textAfter) {
   if (/^\(\d+\)/.test(value)) return true;
   if (/[A-Z]{2}$/.test(textBefore) || /^[A-Z]\d/.test(textAfter)) return false;
   const wordBefore = WORD_PATTERN.test(textBefore.split(/[|•·]/).at(-1));
-  const wordAfter = WORD_PATTERN.test(textAfter.split(/[|•·]/)[0]);
-  const isIntroduced = /: ?$/.test(textBefore) || /^\d{4}-\d{4}$/.test(value);
+  const wordAfter =
+    WORD_PATTERN.test(textAfter.split(/[|•·]/)[0]) && !readLabelAfter(textAfter).kind;
+  const isIntroduced = /: ?$/.test(textBefore) || EIGHT_DIGIT_NUMBER_PATTERN.test(value);
   if (!wordAfter && (!wordBefore || isIntroduced)) return true;
   const isHouseNumberAndPostcode =
     wordAfter && /^\d{1,4}(?:[/-]\d{1,3})?[ .·•-]+\d\d-?\d{3}$/.test(value);

@@ -16,18 +16,22 @@ import { hasTerm, listTerms, splitWords } from './words';
 const MIN_MISREAD_LABEL_LENGTH = 5;
 
 const LONG_PHONE_LABELS = ['phone', 'mobile', 'telephone', 'telefon', 'office', 'direct'];
-const LABEL_WORD_PATTERN = /[a-zÀ-ž]+(?:[01][a-z]+)?|[\u3040-\u9fff]+|\d+/gi;
+const LONG_FAX_LABELS = ['telefax', 'facsimile', 'telecopie'];
+const REGISTER_AND_TOWN_PATTERN = /\b(?:R\.?C\.?S?|KvK|R\.?E\.?A|Registered in)\.? [\p{L} -]+$/u;
+const LABEL_WORD_PATTERN = /f ?a ?x\b|[a-zÀ-ž]+(?:[01][a-z]+)?|[\u3040-\u9fff]+|\d+/gi;
 
 /** Returns 'phone', 'fax', 'filler' or null for one word. */
 function getLabelWordKind(text) {
-  const word = foldText(text).replace(/(?<=...)(?:no|nr|number)$/, '');
+  const word = foldText(text).replace(/ |(?<=...)(?:no|nr|number)$/g, '');
   if (FAX_LABELS.has(word) || CJK_FAX_LABEL_PATTERN.test(word)) return 'fax';
   if (PHONE_LABELS.has(word) || CJK_PHONE_LABEL_PATTERN.test(word)) return 'phone';
   if (LABEL_FILLERS.has(word)) return 'filler';
+  if (/^(?:tel|ph|phone)[il]?fax$/.test(word)) return 'phone';
+  if (LONG_FAX_LABELS.some((label) => distance(word, label) <= 1)) return 'fax';
   const isMisread =
     word.length >= MIN_MISREAD_LABEL_LENGTH &&
     LONG_PHONE_LABELS.some((label) => distance(word, label) <= 1);
-  return isMisread || /^(?:tel|ph|phone)[il]?fax$/.test(word) ? 'phone' : null;
+  return isMisread ? 'phone' : null;
 }
 
 /** "Tel/Fax" marks a number that takes calls; "Office fax" marks one that does not. */
@@ -69,7 +73,9 @@ export function getStandaloneLabelKind(text) {
 
 function endsWithLabel(text, labels, cjkPattern) {
   const [tail] = /[^\d|•·,]*$/.exec(text);
-  const words = splitWords(tail);
+  const words = splitWords(tail).map((word) =>
+    labels.has(word) ? word : word.replace(/(?<=...)(?:no|nr|id)$/, ''),
+  );
   // A label may be followed by "No." or a country prefix, as in "VAT No. GB".
   const isSuffix = (word) => word.length <= 2 || LABEL_FILLERS.has(word);
   const lastIndex = words.findLastIndex((word) => !isSuffix(word));
@@ -85,7 +91,10 @@ export function startsWithIdentifier(text) {
 
 /** Whether `text` ends with the label of a tax, license or bank number. */
 export function endsWithIdentifierLabel(text) {
-  return endsWithLabel(text, IDENTIFIER_LABELS, CJK_IDENTIFIER_LABEL_PATTERN);
+  return (
+    REGISTER_AND_TOWN_PATTERN.test(text) ||
+    endsWithLabel(text, IDENTIFIER_LABELS, CJK_IDENTIFIER_LABEL_PATTERN)
+  );
 }
 
 /** Whether `text` ends with the label of a post box or postcode. */

@@ -1,4 +1,5 @@
 import { extractDigits } from '../../utils/text';
+import { restoreDigitGroups } from './digitGroups';
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
@@ -6,10 +7,12 @@ const MAX_NATIONAL_DIGIT_COUNT = 13;
 const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
 const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|,(?=\d))*\d/g;
 const EXTENSION_PATTERN =
-  /^[ ,]*\(?(?:ext(?:n|ension)?|x|ramal|poste|wew|int|dahili|anexo|转|轉|分机|分機|#)[.: ]*\d{1,5}\b\)?/i;
+  /^[ ,]*\(?(?:ext(?:n|ension)?|x|ramal|poste|wew|int|dahili|anexo|转|轉|分机|分機|#)[.: ]*\d{1,5}(?:-\d{1,4}(?![\d-]))?\b\)?/i;
 const VANITY_NUMBER_PATTERN =
   /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
-const BRAZILIAN_TAX_NUMBER_PATTERN = /^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$/;
+// Brazilian tax numbers and bank accounts
+const LONG_IDENTIFIER_PATTERN = /^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$|(?:\d{4} ){4}\d\d/;
+const OPENING_HOURS_PATTERN = /(?<=[ (])24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|[/x] ?7\b))/gi;
 const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
@@ -18,7 +21,7 @@ const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\
 
 /** Replaces letters that resemble digits inside a number. The length is unchanged. */
 function restoreDigits(text) {
-  return text
+  return restoreDigitGroups(text)
     .replace(
       /(?<=\d[ .-]?|\+|\((?=O\d)|\+\d{1,3} ?\()[Oo]+(?=[ .)-]{0,2}\d ?[ .)-]?\d)|(?<=\d\d)[Oo]\b|(?<=^|\W|[EXL])O(?=[1-9] ?\d)/g,
       (letters) => '0'.repeat(letters.length),
@@ -41,12 +44,16 @@ function findSeparatorIndex(text) {
   const explicitSeparator = [...text.matchAll(/[/,·•*]| - /g)].find(separatesNumbers);
   if (explicitSeparator) return explicitSeparator.index;
   if (countNationalDigits(text) <= MAX_NATIONAL_DIGIT_COUNT) return -1;
+  const lastEndingIndex = text.search(/ ?\/ ?\d{1,5}$/);
+  if (lastEndingIndex > 0) return lastEndingIndex;
   const getImbalance = ({ index }) =>
     Math.abs(countNationalDigits(text.slice(0, index)) - countDigits(text.slice(index)));
   const [mostEvenSeparator] = [...text.matchAll(/ |(?=\()/g)]
     .filter(separatesNumbers)
     .sort((first, second) => getImbalance(first) - getImbalance(second));
-  return mostEvenSeparator?.index ?? -1;
+  if (!mostEvenSeparator) return -1;
+  const isOneNumber = countDigits(text) <= MAX_DIGIT_COUNT && getImbalance(mostEvenSeparator) > 0;
+  return isOneNumber ? -1 : mostEvenSeparator.index;
 }
 
 function splitRun(text, start) {
@@ -78,9 +85,11 @@ export function findNumbers(text) {
     return [{ start: vanityMatch.index, end: vanityMatch.index + value.length, value }];
   }
   const numbers = [];
-  for (const match of restoreDigits(text).matchAll(NUMBER_RUN_PATTERN)) {
+  for (const match of restoreDigits(text)
+    .replace(OPENING_HOURS_PATTERN, '##')
+    .matchAll(NUMBER_RUN_PATTERN)) {
     const run = match[0].trimStart();
-    if (BRAZILIAN_TAX_NUMBER_PATTERN.test(run)) continue;
+    if (LONG_IDENTIFIER_PATTERN.test(run)) continue;
     const runStart = match.index + match[0].length - run.length;
     const followsText = /\p{L}{2}[ ,-]*$/u.test(text.slice(0, runStart));
     const prefixPattern = followsText ? LEADING_POSTCODE_PATTERN : LEADING_ICON_PATTERN;

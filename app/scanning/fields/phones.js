@@ -1,28 +1,29 @@
-import {
-  WORD_PATTERN,
-  findDetachedLabel,
-  followsStateCode,
-  isUnlabelledPhone,
-  isZipCode,
-} from './phoneContext';
+import { extractDigits } from '../../utils/text';
+import { findDetachedLabel } from './detachedLabels';
+import { getVerticalGap, isSameRow } from './layout';
+import { WORD_PATTERN, followsStateCode, isUnlabelledPhone, isZipCode } from './phoneContext';
 import {
   endsWithIdentifierLabel,
   endsWithPostalLabel,
-  getStandaloneLabelKind,
   readLabelAfter,
   readLabelBefore,
 } from './phoneLabels';
 import { findNumbers } from './phoneNumbers';
+import { isSameLine } from './segments';
 
 const MAX_WEAK_LABEL_LENGTH = 3;
+const SWITCHBOARD_SUFFIX_LENGTH = 3;
+const MAX_LIST_GAP_LINES = 1;
 const ICON_PATTERN = /(?<=[-|,] )\S ?$/;
+const REMARK_PATTERN = /^ ?(?:\([^()]*\)(?=.*[\p{L},;])|\p{L}+ ?[,;|•·])/u;
 const LIST_SEPARATOR_PATTERN = /^[\s,;/&-]*$/;
 const ALTERNATIVE_ENDING_PATTERN = /(?:\d\D?){7}\/ ?\d{1,4}$/;
 
 /** Returns { kind, lengthBefore, lengthAfter } of the label beside a number. */
 function readLabel(textBefore, textAfter, hasTrailingLabels) {
   const labelAfter = readLabelAfter(textAfter);
-  const isFaxRemark = labelAfter.kind === 'fax' && /^ ?\(\D+\)\W*$/.test(textAfter);
+  const isFaxRemark =
+    labelAfter.kind === 'fax' && /^ ?\([^()]+\)(?:\W*$(?<=[,;/|] ?|\))|[,;])/.test(textAfter);
   if ((hasTrailingLabels || isFaxRemark) && labelAfter.kind) {
     return { kind: labelAfter.kind, lengthBefore: 0, lengthAfter: labelAfter.length };
   }
@@ -32,8 +33,9 @@ function readLabel(textBefore, textAfter, hasTrailingLabels) {
 
 /** A short label may be the end of another one, as the "F" of the tax label "C.F." is. */
 function hasReliableLabel({ lengthBefore }, context) {
+  const labelText = context.slice(context.length - lengthBefore).replace(/\bn[or]\b\W*/i, '');
   return (
-    lengthBefore > MAX_WEAK_LABEL_LENGTH ||
+    labelText.length > MAX_WEAK_LABEL_LENGTH ||
     !(endsWithIdentifierLabel(context) || endsWithPostalLabel(context))
   );
 }
@@ -51,10 +53,12 @@ export function findPhoneRanges(segment, neighborsBySegment) {
     ? ''
     : findDetachedLabel(segment, neighborsBySegment);
   const textAbove = neighborsBySegment.get(segment).above?.text ?? '';
-  let kind = getStandaloneLabelKind(detachedLabel);
+  let kind = endsWithIdentifierLabel(detachedLabel) ? null : readLabelBefore(detachedLabel).kind;
   return numbers.flatMap(({ start, end, value }, index) => {
     const [textBefore, textAfter] = [gaps[index], gaps[index + 1]];
-    const label = readLabel(textBefore, textAfter, hasTrailingLabels);
+    // A remark such as "(office)," belongs to the previous number.
+    const labelText = index === 0 ? textBefore : textBefore.replace(REMARK_PATTERN, '');
+    const label = readLabel(labelText, textAfter, hasTrailingLabels);
     const inheritsLabel = index === 0 || LIST_SEPARATOR_PATTERN.test(textBefore);
     kind = label.kind ?? (inheritsLabel ? kind : null);
     const context = index === 0 ? `${detachedLabel} ${textBefore}` : textBefore;
@@ -73,4 +77,30 @@ export function findPhoneRanges(segment, neighborsBySegment) {
       isDoubtful: followsUnknownWord || ALTERNATIVE_ENDING_PATTERN.test(value),
     };
   });
+}
+
+/** Whether two numbers differ at most in their last digits, as those of one office do. */
+export function haveSameSwitchboard(first, second) {
+  const getPrefix = (number) => extractDigits(number).slice(0, -SWITCHBOARD_SUFFIX_LENGTH);
+  return getPrefix(first) === getPrefix(second);
+}
+
+/** Marks as fax an unlabelled number that repeats a fax number or is listed below a similar one. */
+export function continueFaxLists(segments) {
+  const faxes = segments.filter(({ kind }) => kind === 'fax');
+  const continuesFax = (phone, fax) =>
+    phone.box.y > fax.box.y &&
+    phone.box.x < fax.box.x + fax.box.width &&
+    !isSameRow(phone, fax) &&
+    getVerticalGap(phone, fax) < MAX_LIST_GAP_LINES &&
+    haveSameSwitchboard(phone.value, fax.value);
+  const isAlone = (phone) => !segments.some((other) => other !== phone && isSameLine(phone, other));
+  const isFax = (phone, fax) =>
+    extractDigits(phone.value) === extractDigits(fax.value) ||
+    (continuesFax(phone, fax) && isAlone(phone));
+  return segments.map((segment) =>
+    segment.kind === 'phone' && !segment.hasLabel && faxes.some((fax) => isFax(segment, fax))
+      ? { ...segment, kind: 'fax' }
+      : segment,
+  );
 }

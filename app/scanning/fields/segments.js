@@ -5,10 +5,13 @@ import { CJK_PATTERN, countMatches, listTerms, splitWords } from './words';
 // Its `kind` is 'text' until a pattern identifies it as an email, a phone number and so on.
 
 const MAX_WORD_GAP_LINES = 0.45;
+const MAX_DETAIL_WORD_GAP_LINES = 0.9;
+const LONG_NUMBER_PATTERN = /(?:\d[ ().-]{0,2}){10}/;
 const MAX_WORD_HEIGHT_RATIO = 1.45;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 3.2;
 const WIDE_CHARACTER_PATTERN = new RegExp(CJK_PATTERN, 'g');
-const WRAPPED_EMAIL_PATTERN = /(?:\w@\n|^(?:.*: ?)?[a-z][\w.-]+\n@)[\w.-]+\.[a-z]{2,3}$/i;
+const WRAPPED_EMAIL_PATTERN =
+  /@[\w-]+[.-]\n(?!www)(?:[a-z-]+\.)*[a-z]{2,3}$|(?:\w@\n|^(?:.*: ?)?[a-z][\w.-]+\n@)[\w.-]+\.[a-z]{2,3}$/i;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}(#@+&"“〒]*/u;
 const TRAILING_PUNCTUATION_PATTERN = /[^\p{L}\p{N}\p{M}.,:)&!?"”'+%-]*$/u;
@@ -37,10 +40,21 @@ function estimateTextSize(text, box) {
   return Math.max(1, Math.min(height, (MAX_HEIGHT_IN_CHARACTER_WIDTHS * length) / columnCount));
 }
 
+/** Whether two parts of a row are words and a number, as in an address, and neither is an icon. */
+function isDetailLine(previous, next) {
+  const texts = [previous.text, next.text];
+  return (
+    texts.every((text) => text.length > 1 && !text.includes('@')) &&
+    texts.some((text) => /\d/.test(text)) &&
+    !texts.some((text) => LONG_NUMBER_PATTERN.test(text))
+  );
+}
+
 function isNextWord(previous, next) {
   const heights = [previous.box.height, next.box.height];
+  const maxGap = isDetailLine(previous, next) ? MAX_DETAIL_WORD_GAP_LINES : MAX_WORD_GAP_LINES;
   return (
-    getHorizontalGap(previous, next) < MAX_WORD_GAP_LINES &&
+    getHorizontalGap(previous, next) < maxGap &&
     Math.max(...heights) < MAX_WORD_HEIGHT_RATIO * Math.min(...heights)
   );
 }
@@ -73,7 +87,7 @@ export function createSegments(lines) {
   return sortInReadingOrder(lineGroups.map(joinLines));
 }
 
-/** Joins an email address that wraps before or after its at sign. */
+/** Joins an email address that wraps at its at sign or inside its domain. */
 export function joinWrappedEmails(segments) {
   const joinedSegments = [];
   for (const segment of segments) {

@@ -11,9 +11,15 @@ const HANDLE_PATTERN = new RegExp(
   String.raw`\b(${NETWORK_NAMES.join('|')}) ?(?:[:/] ?@?|@)${HANDLE}(?! [a-z]+$)|(?<!\w{2})@${HANDLE}`,
   'gi',
 );
+const LINKEDIN_PATH_PATTERN = /^\/?in\/([a-z][\w-]{3,})$/;
 
 /** Returns the ranges of "@handle" and of a handle after a network's name. */
 export function findHandleRanges({ text }) {
+  const path = LINKEDIN_PATH_PATTERN.exec(text);
+  if (path)
+    return [
+      { ...getMatchRange(path), kind: 'social', value: { network: 'linkedin', handle: path[1] } },
+    ];
   return [...text.matchAll(HANDLE_PATTERN)].flatMap((match) => {
     const [, label = 'other', labelledHandle, plainHandle] = match;
     const handle = labelledHandle ?? `@${plainHandle}`;

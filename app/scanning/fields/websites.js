@@ -48,7 +48,13 @@ export function findBareUrlRanges({ text }) {
     if (!isPublicHost(host)) return [];
     const suffix = hostText.split('.').at(-1).trim();
     const isWholeLine = match[0].length === text.length;
-    const hasCommonSuffix = COMMON_SUFFIXES.has(suffix.toLowerCase());
+    // In running text, "Av.de" is more likely an abbreviation than a domain.
+    const hasCommonSuffix =
+      host
+        .split('.')
+        .slice(1)
+        .some((part) => COMMON_SUFFIXES.has(part) && (isWholeLine || part.length > 2)) ||
+      /\.co\.[a-z]{2}$/.test(host);
     const isUrlCase = hostText === hostText.toLowerCase() || (isWholeLine && /^[a-z]/.test(suffix));
     const hasLongStem = getDomainStem(host).length >= MIN_BARE_STEM_LENGTH;
     const isCompanyName = /^,? (?:inc|llc|ltd|gmbh)\b/i.test(text.slice(getMatchRange(match).end));

@@ -46,6 +46,20 @@ test('marks the address when the card has two', () => {
   expect(getDoubts([...CLEAR_ROWS, '', ...offices])).toEqual(['address']);
 });
 
-test('marks the notes when they hold an unreadable email address', () => {
-  expect(getDoubts([...CLEAR_ROWS, 'sales@tid'])).toEqual(['notes']);
+test('offers an incomplete email address as a doubtful guess', () => {
+  expect(classifyLines(createColumn([...CLEAR_ROWS, 'sales@tid']))).toMatchObject({
+    fields: { emails: ['nora@tidewell.com', 'sales@tid'] },
+    doubtfulFields: ['emails.1'],
+  });
+});
+
+test('offers an incomplete website as a doubtful guess', () => {
+  expect(classifyLines(createColumn([...CLEAR_ROWS, 'www.tidewel']))).toMatchObject({
+    fields: { website: 'www.tidewel' },
+    doubtfulFields: ['website'],
+  });
+});
+
+test('marks an email address whose at sign was restored', () => {
+  expect(getDoubts([...CLEAR_ROWS, 'salesOtidewell.com'])).toEqual(['emails.1']);
 });

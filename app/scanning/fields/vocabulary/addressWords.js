@@ -18,6 +18,7 @@ export const AMBIGUOUS_STREET_WORDS = createTermSet(`
   route rte pike alley path parade esplanade quay wharf mews grove gardens hill ring weg damm ufer
   markt hof am an_der auf_der av avd cours bp cs cl cll paseo plaza pza largo via v_le p_zza laan
   straat plein al os plac nam tr ut gate gata vei vej box pob cross main real approach green view rise vale boul
+  b_p ro gil daero chome lu dadao anlage wall graben berg stieg pfad ch quartier prol blvr diagonal transversal
 `);
 
 /** Endings of compound street names, such as "Bahnhofstraße" and "Storgatan". */
@@ -27,7 +28,7 @@ export const STREET_SUFFIX_PATTERN =
 /** Parts of a building, which come with a number. */
 export const UNIT_WORDS = createTermSet(`
   suite ste unit floor flr fl level lvl room rm apt apartment flat plot lot block blk bldg sector
-  phase door shop_no shop no nr mail_stop mailstop mail_code pmb km stage wing gala survey
+  phase door shop_no shop no nr mail_stop mailstop mail_code m_s ms mc msc m_c mail_drop mailbox office building pmb km stage wing gala survey
   etage raum gebaude geb og stock bat batiment bureau piso planta oficina of local nave depto int
   andar sala conj cj loja lote quadra bloco piano scala interno lok lokal pok pietro kat daire blok
   lantai lt kav rt rw tingkat aras moo tang
@@ -41,12 +42,23 @@ export const LOCALITY_WORDS = createTermSet(`
   nagar colony layout enclave vihar bazar bazaar chowk bhavan bhawan bagh puram peth society market
   midc gidc indl dist distt taluk taluka tal tehsil post opp opposite near nr behind beside next_to
   bus_stand bus_stop station temple junction bypass extension extn apartments residency compound
+  domaine chateau lieu_dit batiment tour espace technopole pavilion annex wing bldg lodge barn farm
   gewerbegebiet industriegebiet haus immeuble parc zi za zac zone_industrielle residence col colonia
   edificio edif torre barrio urb urbanizacion fracc parque centro bairro jardim jd vila zona
-  localita loc frazione palazzo gebouw bedrijventerrein budynek sitesi is_merkezi ishani hani osb
+  localita loc frazione palazzo gebouw bedrijventerrein budynek sitesi z_i z_a z_a_c o_s_b sit san_sit sanayi_sitesi bolgesi p_i pol_ind toa_nha niwas sadan
+  is_merkezi ishani hani osb
   apt carsisi taman kampung bandar seksyen wisma menara bangunan gedung graha ruko komplek kawasan
   kel kec kelurahan kecamatan kabupaten barangay brgy subdivision tambon amphoe khet khwaeng muang
   phuong quan ward ku shi cho chome gu dong
+`);
+
+/** Names of organizations that contain a locality word. */
+export const INSTITUTION_TERMS = createTermSet(`
+  city_of town_of county_of state_of village_of township_of province_of center_for centre_for
+  center_of centre_of research_center research_centre medical_center medical_centre health_center
+  health_centre cancer_center flight_center service_center service_centre development_center
+  development_centre training_center training_centre care_center state_university state_college
+  school_district city_council county_council district_council real_estate
 `);
 
 export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind beside next_to');

@@ -7,13 +7,16 @@ export const PHONE_LABELS = createTermSet(`
   whatsapp wa viber hp handphone gsm telefon fon handy funk durchwahl zentrale buro privat natel
   portable port fixe bureau standard telefono telefonos tels telf tlf tfno tlfno fono movil celular
   fijo oficina telefone fone fones telemovel tlm cellulare ufficio telefoon mobiel kom komorka
-  pbx bus business infolinia zap is tty mobilni mobiltelefon mobiltelefonu puh puhelin telp telepon dt
+  pbx bus business infolinia zap is tty tdd mobilni mobiltelefon mobiltelefonu puh puhelin telp telepon dt
+  r nextel conm conmutador lada dtdd mp mb mobi ofis sekretariat secretary secretariat
+  appointments reservations emergency general voicemail voip handset centralino
 `);
 
 /** Includes the usual misreadings of "Fax". */
 export const FAX_LABELS = createTermSet(`
   f fx fax faks facsimile telefax telefaks telec telecopie telecopieur efax faxe faksi belgegecer eax fex
-  fay fac fak fox fux ax
+  fay fac fak fox fux ax fa fas faz pax rax fsx fnx faksimile faksimili fernkopie
+  telecop telefacsimile tfx
 `);
 
 /** Words that occur in a phone label without giving its type. */
@@ -29,6 +32,7 @@ export const IDENTIFIER_LABELS = createTermSet(`
   cif rfc ruc rut nit cuit cedula ced cnpj cpf crm cro crp crea creci oab iva piva c_f rea kvk btw
   nip regon krs vergi v_d vkn mersis sicil org orgnr cvr ico dic npwp mst qq icq orcid
   regd registered cert certificate permit provider serial adoszam oib pib cui tunnus bank bca acc
+  ext extn skype wechat msn dx sst brn ssm trn ntn siup crc rpps adeli colegiado matricula
 `);
 
 /** Labels of post box numbers and postcodes, which have fewer digits than most phone numbers. */
