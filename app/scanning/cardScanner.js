@@ -26,7 +26,7 @@ const isFullFrame = (corners, image) =>
 /** The path from a photo to contact fields. Callers delete the temporary files that it returns. */
 export function createCardScanner(services) {
   const photoFiles = createPhotoFiles(services);
-  const serialize = pLimit(1);
+  const runExclusively = pLimit(1);
   // The last prepared photo stays decoded until the next call, which is usually its `readCard`.
   let preparedPhoto = null;
 
@@ -89,5 +89,5 @@ export function createCardScanner(services) {
     }
   }
 
-  return { preparePhoto, rotatePhoto, readCard: (crop) => serialize(() => readCard(crop)) };
+  return { preparePhoto, rotatePhoto, readCard: (crop) => runExclusively(() => readCard(crop)) };
 }

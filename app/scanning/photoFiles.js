@@ -1,3 +1,4 @@
+import { TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { UnreadableImageError } from './UnreadableImageError';
 
 // A square photo of this size and its mipmaps just fit in Skia's 32 MiB cache of decoded images.
@@ -13,7 +14,7 @@ const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8;
  */
 export function createPhotoFiles({ files, imageManipulator, imageProcessor, device }) {
   async function writeTemporaryJpeg(bytes) {
-    const uri = files.getCacheUri(`temporary/${device.createUuid()}.jpg`);
+    const uri = files.getCacheUri(`${TEMPORARY_DIRECTORY}/${device.createUuid()}.jpg`);
     await files.writeBytes(uri, bytes);
     return uri;
   }

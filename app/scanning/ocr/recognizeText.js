@@ -31,28 +31,28 @@ const isClearlyUpright = (lines) =>
     MIN_UPRIGHT_CHARACTERS_PER_HEIGHT * sumBy(lines, ({ corners }) => getAspectRatio(corners));
 
 /** Reads parallel `boxes` in the one of their two directions in which the longest read better. */
-async function readParallelLines(read, boxes) {
+async function readParallelLines(readBoxes, boxes) {
   const sortedBoxes = [...boxes].sort(
     (first, second) => getAspectRatio(second) - getAspectRatio(first),
   );
   const probeBoxes = sortedBoxes.slice(0, PROBE_LINE_COUNT);
   const otherBoxes = sortedBoxes.slice(PROBE_LINE_COUNT);
-  const probeLines = await read(probeBoxes);
+  const probeLines = await readBoxes(probeBoxes);
   if (!isClearlyUpright(probeLines)) {
-    const flippedLines = await read(probeBoxes.map(flipBox));
+    const flippedLines = await readBoxes(probeBoxes.map(flipBox));
     if (getReadingScore(flippedLines) > getReadingScore(probeLines)) {
-      return [...flippedLines, ...(await read(otherBoxes.map(flipBox)))];
+      return [...flippedLines, ...(await readBoxes(otherBoxes.map(flipBox)))];
     }
   }
-  return [...probeLines, ...(await read(otherBoxes))];
+  return [...probeLines, ...(await readBoxes(otherBoxes))];
 }
 
 /** Reads a line of narrow characters again, stretched horizontally, and keeps the better result. */
-async function widenCrowdedLine(read, line) {
+async function widenCrowdedLine(readBoxes, line) {
   const pitch = getCharacterPitch(line.words);
   if (Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
   const widthFactor = Math.min(WIDENED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
-  const [widenedLine] = await read([line.corners], widthFactor);
+  const [widenedLine] = await readBoxes([line.corners], widthFactor);
   return getReadingScore([widenedLine]) > getReadingScore([line]) ? widenedLine : line;
 }
 
@@ -63,7 +63,7 @@ const containsCenterLine = (corners, box) =>
 export async function recognizeText(models, image, { excludedCorners } = {}) {
   const isIncluded = (box) => !excludedCorners || !containsCenterLine(excludedCorners, box);
   const { boxes, angle } = await detectLines(models.detection, image, isIncluded);
-  const read = (lineBoxes, widthFactor) =>
+  const readBoxes = (lineBoxes, widthFactor) =>
     readLines(models.recognition, image, lineBoxes, widthFactor);
 
   // Text along a side of the card can run in either direction, whichever way the rest runs.
@@ -74,8 +74,9 @@ export async function recognizeText(models, image, { excludedCorners } = {}) {
   ];
   const lines = [];
   for (const group of groups) {
-    for (const line of await readParallelLines(read, group)) {
-      if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(await widenCrowdedLine(read, line));
+    for (const line of await readParallelLines(readBoxes, group)) {
+      if (line.confidence >= MIN_LINE_CONFIDENCE)
+        lines.push(await widenCrowdedLine(readBoxes, line));
     }
   }
   return lines.flatMap((line) => splitLine(line, lines));

@@ -1,7 +1,6 @@
-import { spawnSync } from 'node:child_process';
-
 import { getCardCorners, renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_PHOTO } from '../../../dev/cards/sampleCard';
+import { runCli } from '../../support/runCli';
 import { expectCorners, SAMPLE_FIELDS, setUpScanning } from './scanSetup';
 
 const LARGE_PHOTO = { ...SAMPLE_PHOTO, width: 2800, height: 1400, scale: 1, shadow: 0 };
@@ -12,8 +11,7 @@ let result;
 
 beforeAll(async () => {
   photoPath = await context.writeFile(await renderCardPhoto(LARGE_PHOTO));
-  const command = ['dev/cli/index.js', 'scan', 'package.json', photoPath, 'missing.jpg'];
-  result = spawnSync('node', ['-r', 'esbuild-register', ...command], { encoding: 'utf8' });
+  result = runCli('scan', 'package.json', photoPath, 'missing.jpg');
 });
 
 test('prints one JSON line for each readable image', () => {
