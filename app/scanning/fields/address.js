@@ -1,4 +1,4 @@
-import { MIN_SEED_SCORE, growBlock } from './addressBlock';
+import { MIN_SEED_SCORE, growBlock, isSeed } from './addressBlock';
 import { getAddressSignals } from './addressSignals';
 import { formatAddress } from './formatAddress';
 import { getLineGap } from './layout';
@@ -41,6 +41,9 @@ function describeOffice(segments, getSignals) {
     segments,
     score: signals.reduce((total, { score }) => total + score, 0),
     hasNumber: hasSignal('hasNumber'),
+    hasNumberedLine: signals.some(
+      ({ hasHouseNumber, hasPostcode }) => hasHouseNumber && !hasPostcode,
+    ),
     hasStreet: hasSignal('hasStreet'),
     hasPostcode: hasSignal('hasPostcode'),
     hasTown:
@@ -61,14 +64,17 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
     textSegments.map((segment) => [segment, getAddressSignals(segment, stems)]),
   );
   const getSignals = (segment) => signalsBySegment.get(segment);
-  const lineGap = getLineGap(neighborsBySegment);
+  const context = {
+    textSegments,
+    getSignals,
+    neighborsBySegment,
+    lineGap: getLineGap(neighborsBySegment),
+  };
   const offices = [];
   const usedSegments = new Set();
   for (const seed of textSegments) {
-    if (usedSegments.has(seed) || getSignals(seed).score < MIN_SEED_SCORE) continue;
-    const block = growBlock(seed, { textSegments, getSignals, neighborsBySegment, lineGap }).filter(
-      (segment) => !usedSegments.has(segment),
-    );
+    if (usedSegments.has(seed) || !isSeed(seed, context)) continue;
+    const block = growBlock(seed, context).filter((segment) => !usedSegments.has(segment));
     block.forEach((segment) => usedSegments.add(segment));
     offices.push(
       ...splitOffices(block, getSignals).map((segments) => describeOffice(segments, getSignals)),
@@ -85,7 +91,7 @@ export function findAddress(textSegments, neighborsBySegment, stems) {
       best.hasStreet
         ? !other.hasStreet &&
           (other.hasPostcode ? !best.hasPostcode : other.hasTown && !best.hasTown)
-        : other.hasStreet && !other.hasPostcode,
+        : other.hasStreet && !other.hasPostcode && !best.hasNumberedLine,
     );
   const parts = [best, missingPart ?? []]
     .flat()

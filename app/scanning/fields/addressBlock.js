@@ -8,6 +8,7 @@ import {
 } from './layout';
 import { hasLegalForm, hasRole, isCommonWord, isGivenName, isPlace } from './lexicon';
 import { isSameLine } from './segments';
+import { COUNTRIES } from './vocabulary/places';
 import { CJK_PATTERN } from './words';
 
 /** A segment with this score is an address line whatever its neighbors are. */
@@ -78,6 +79,8 @@ function precedesAddressLine(segment, previous, isEnclosed, context) {
   if (hasNumber && score >= MIN_MEMBER_SCORE) return true;
   if (score < 0 || !isTight(segment, previous, context)) return false;
   const lacksStreet = !getSignals(segment).hasStreet;
+  // A country above a street is the heading of one office.
+  if (!lacksStreet && COUNTRIES.has(previous.words.join('_'))) return false;
   return (
     hasLocality ||
     score > MIN_MEMBER_SCORE ||
@@ -96,7 +99,8 @@ function continuesAddress(segment, neighbor, direction, context) {
     return false;
   if (signals.score >= MIN_SEED_SCORE) return true;
   if (neighbor.text.endsWith(':')) return false;
-  if (!signals.hasNumber && (hasRole(neighbor) || hasLegalForm(neighbor))) return false;
+  if (!signals.hasNumber && !signals.hasRegion && (hasRole(neighbor) || hasLegalForm(neighbor)))
+    return false;
   const isNextWord =
     !isSameLine(segment, neighbor) &&
     isSameRow(segment, neighbor) &&
@@ -124,6 +128,21 @@ function continuesAddress(segment, neighbor, direction, context) {
     neighbor,
     (isEnclosed || isBelowStreet) && !getSignals(outer).hasPostcode,
     context,
+  );
+}
+
+/** Whether `segment` is an address line by itself, or a house number above a town. */
+export function isSeed(segment, context) {
+  const { score, hasHouseNumber } = context.getSignals(segment);
+  if (score >= MIN_SEED_SCORE) return true;
+  const { below } = context.neighborsBySegment.get(segment);
+  const town = context.getSignals(below);
+  return (
+    hasHouseNumber &&
+    score > MIN_MEMBER_SCORE &&
+    town?.hasPlace &&
+    town.score > MIN_MEMBER_SCORE &&
+    isTight(segment, below, context)
   );
 }
 

@@ -1,7 +1,15 @@
 import { repairAddressText } from './formatAddress';
-import { hasDepartmentWord, hasLegalForm, hasOrganizationWord, hasRole, isPlace } from './lexicon';
+import {
+  hasDepartmentWord,
+  hasLegalForm,
+  hasOrganizationWord,
+  hasRole,
+  isOrganizationWord,
+  isPlace,
+} from './lexicon';
 import { readLabelAfter, startsWithIdentifier } from './phoneLabels';
 import { weighSignals } from './signals';
+import { scoreStemMatch } from './stemMatch';
 import {
   AMBIGUOUS_STREET_WORDS,
   CJK_ADDRESS_PATTERN,
@@ -53,9 +61,10 @@ const HOUSE_NUMBER_PATTERN =
   /^(?:#|no\.? ?)?[A-Z]?-?\d+[a-z]?\b.*\p{L}{3}|\p{L}{3}\.?,? ?(?:n[º°o]?\.? ?)?\d{1,4} ?[a-z]?(?:[/-]\w+)?(?:,| -|$)|#\d|\d\/\d/iu;
 const TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b24 ?[/x] ?7|\d ?%/i;
 const YEAR_PATTERN = /\b(?:since|est|estd|established|seit|depuis|desde|dal|sinds|iso)\W+\d{4}/i;
-const SERIAL_NUMBER_PATTERN = /^\D*(?:\bn[or°º]|#)\W*\d{5,}\w*$|(?:\d ?){14}/i;
+const SERIAL_NUMBER_PATTERN = /^\D*(?:\bn[or°º]|#)\W*\d{5,}\w*$|(?:\d ?){14}|^\(\d{4,}-[a-z]\)$/i;
 const SPELLED_NUMBER_PATTERN = /^(?:one|two|three|four|five|six|seven|eight|nine|ten) /i;
 const BLOCK_NUMBER_PATTERN = /(?:^|, ?)\d{1,2}-\d{1,2}-\d{1,3},? \p{Lu}\p{L}{2}/u; // Japan
+const COMPASS_STREET_PATTERN = /^\d{2,5} (?:[NSEW]\.?|[NS][EW]|North|South|East|West) [A-Z\d]/;
 const MIN_READABLE_CONFIDENCE = 0.8;
 const MIN_CJK_ADDRESS_WORD_COUNT = 2;
 const ABBREVIATED_PLACE_PATTERN =
@@ -85,6 +94,8 @@ function hasRegionCode(text) {
 }
 
 function isTownAndRegion(text) {
+  const [, town, code] = /^(\D+) ([A-Z]{2})$/.exec(text) ?? [];
+  if (code && REGION_CODES.has(code.toLowerCase())) return isPlace(splitWords(town).join('_'));
   const parts = text.split(',');
   return parts.length === 2 && parts.every((part) => isPlace(splitWords(part).join('_')));
 }
@@ -101,6 +112,16 @@ function isPhoneRemainder(text) {
   );
 }
 
+/** "St. Anne's Hospital" and "Main Street Bakery" are organizations despite their street words. */
+function endsWithOrganizationWord({ text, words }) {
+  const word = words.at(-1) ?? '';
+  return (
+    isOrganizationWord(word) &&
+    !text.includes(',') &&
+    ![LOCALITY_WORDS, STREET_WORDS, AMBIGUOUS_STREET_WORDS].some((termSet) => termSet.has(word))
+  );
+}
+
 /** Returns how much `segment` resembles other text that holds numbers or place names. */
 function getPenalty(segment, hasNumber, stems) {
   const { text, terms } = segment;
@@ -112,10 +133,11 @@ function getPenalty(segment, hasNumber, stems) {
     hasDepartmentWord(segment) && !hasStreetWord(segment) && !hasTerm(terms, UNIT_WORDS);
   if (hasNumber) return isNumberedDepartment || hasTerm(terms, SCHEDULE_WORDS) ? 1.5 : 0;
   if (hasTerm(terms, INSTITUTION_TERMS)) return 2.5;
+  if (endsWithOrganizationWord(segment)) return 2.5;
   if (hasRole(segment) || hasDepartmentWord(segment)) return 2.5;
-  if (hasLegalForm(segment) && !hasRegionCode(text)) return 2.5;
+  if (hasLegalForm(segment) && !hasRegionCode(text) && !isTownAndRegion(text)) return 2.5;
   const isOrganization = hasOrganizationWord(segment) && segment.words.at(-1) !== 'house';
-  const isOwnName = isOrganization && stems.some((stem) => stem.startsWith(segment.words[0]));
+  const isOwnName = isOrganization && stems.some((stem) => scoreStemMatch(segment.words, stem) > 0);
   return Number(isOrganization) + 2 * isOwnName + 1.5 * hasTerm(terms, SLOGAN_WORDS);
 }
 
@@ -134,6 +156,7 @@ export function getAddressSignals(segment, stems) {
     hasStreetWord(segment) ||
     (hasAmbiguousStreet && (hasNumber || SPELLED_NUMBER_PATTERN.test(text))) ||
     BLOCK_NUMBER_PATTERN.test(text) ||
+    COMPASS_STREET_PATTERN.test(text) ||
     isCjkAddress;
   const hasCountry = hasTerm(terms, COUNTRIES);
   const hasRegion = hasRegionCode(text) || isTownAndRegion(text);

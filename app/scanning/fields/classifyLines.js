@@ -8,12 +8,19 @@ import { chooseIdentity } from './identity';
 import { findNeighbors } from './layout';
 import { findMisreadLinkRanges } from './misreadLinks';
 import { formatNotes } from './notes';
-import { continueFaxLists, findPhoneRanges } from './phones';
+import { findPhoneRanges } from './phones';
 import { reconcileDomains, reconcileLocalPart } from './reconcileLinks';
 import { restoreAtSigns } from './restoreAtSigns';
-import { createSegments, filterByKind, joinWrappedEmails, splitSegments } from './segments';
+import {
+  createSegments,
+  filterByKind,
+  joinWrappedEmails,
+  removeLetterSpacing,
+  splitSegments,
+} from './segments';
 import { findHandleRanges } from './socials';
 import { refineTextSegments } from './textSegments';
+import { markUnlabelledFaxes } from './unlabelledFaxes';
 import { chooseWebsite, findBareUrlRanges, findPrefixedUrlRanges } from './websites';
 
 const LINK_FINDERS = [
@@ -30,11 +37,11 @@ const getValues = (choices) => choices.map(({ value }) => value);
 function splitValues(lineSegments) {
   const segments = LINK_FINDERS.reduce(
     splitSegments,
-    restoreAtSigns(joinWrappedEmails(lineSegments)),
+    restoreAtSigns(joinWrappedEmails(lineSegments.map(removeLetterSpacing))),
   );
   const neighborsBySegment = findNeighbors(segments);
   const findPhones = (segment) => findPhoneRanges(segment, neighborsBySegment);
-  const valueSegments = continueFaxLists(splitSegments(segments, findPhones));
+  const valueSegments = markUnlabelledFaxes(splitSegments(segments, findPhones));
   return reconcileDomains(refineTextSegments(valueSegments));
 }
 

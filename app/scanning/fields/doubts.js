@@ -1,5 +1,5 @@
 import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
-import { haveSameSwitchboard } from './phones';
+import { haveSameSwitchboard } from './unlabelledFaxes';
 
 const MIN_LINE_CONFIDENCE = 0.93;
 const MIN_CHARACTER_CONFIDENCE = 0.8;

@@ -1,8 +1,10 @@
+import { foldText } from '../../utils/text';
 import { restoreDigitGroups } from './digitGroups';
 import { AMBIGUOUS_STREET_WORDS, STREET_WORDS, UNIT_WORDS } from './vocabulary/addressWords';
 import { POSTAL_LABELS } from './vocabulary/contactLabels';
 import { hasTerm, listTerms, splitWords } from './words';
 
+const US_ADDRESS_PATTERN = /^\d.* [A-Z]{2} \d{5}(?:-\d{4})?(?:,? USA)?$/;
 const HEADING_PATTERN = /^[\p{L} .&/()]{2,30}:[ -]*(?=.{10})/u;
 
 const toDigits = (text) => text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
@@ -67,10 +69,16 @@ function removeHeading(address) {
   return isAddressPart ? address : address.slice(heading.length);
 }
 
+/** Removes Central European diacritics from a US address, where they are recognition errors. */
+function removeStrayAccents(address) {
+  if (!US_ADDRESS_PATTERN.test(address)) return address;
+  return address.replace(/(?=\p{Ll})[\u0100-\u017f]/gu, foldText);
+}
+
 export function formatAddress(segments) {
   const address = segments
     .map(({ text }) => repairAddressText(text.replace(/^[0OQe] (?=\p{Lu})|[ ,:-]+$/gu, '')))
     .join(', ')
     .replace(/ ,/g, ',');
-  return removeHeading(address);
+  return removeHeading(removeStrayAccents(address));
 }

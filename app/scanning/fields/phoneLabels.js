@@ -16,8 +16,12 @@ import { hasTerm, listTerms, splitWords } from './words';
 const MIN_MISREAD_LABEL_LENGTH = 5;
 
 const LONG_PHONE_LABELS = ['phone', 'mobile', 'telephone', 'telefon', 'office', 'direct'];
+const CONJUNCTIONS = ['e', 'y', 'i', 'et', 've', 'und', 'and', 'or'];
+const SHARED_LABEL_PATTERN = /[/&+,]|^\W*(?:tel|tl?f|ph|fon|t\b)/;
 const LONG_FAX_LABELS = ['telefax', 'facsimile', 'telecopie'];
-const REGISTER_AND_TOWN_PATTERN = /\b(?:R\.?C\.?S?|KvK|R\.?E\.?A|Registered in)\.? [\p{L} -]+$/u;
+// A commercial register with its town, or the start of an IBAN
+const IDENTIFIER_PREFIX_PATTERN =
+  /\b(?:R\.?C\.?S?|KvK|R\.?E\.?A|Registered in)\.? [\p{L} -]+$|\b[A-Z]{2}\d\d ?[A-Z]{4} ?$/u;
 const LABEL_WORD_PATTERN = /f ?a ?x\b|[a-zÀ-ž]+(?:[01][a-z]+)?|[\u3040-\u9fff]+|\d+/gi;
 
 /** Returns 'phone', 'fax', 'filler' or null for one word. */
@@ -25,7 +29,7 @@ function getLabelWordKind(text) {
   const word = foldText(text).replace(/ |(?<=...)(?:no|nr|number)$/g, '');
   if (FAX_LABELS.has(word) || CJK_FAX_LABEL_PATTERN.test(word)) return 'fax';
   if (PHONE_LABELS.has(word) || CJK_PHONE_LABEL_PATTERN.test(word)) return 'phone';
-  if (LABEL_FILLERS.has(word)) return 'filler';
+  if (LABEL_FILLERS.has(word) || CONJUNCTIONS.includes(text)) return 'filler';
   if (/^(?:tel|ph|phone)[il]?fax$/.test(word)) return 'phone';
   if (LONG_FAX_LABELS.some((label) => distance(word, label) <= 1)) return 'fax';
   const isMisread =
@@ -36,9 +40,13 @@ function getLabelWordKind(text) {
 
 /** "Tel/Fax" marks a number that takes calls; "Office fax" marks one that does not. */
 function getLabelKind(labelText) {
-  const kinds = labelText.match(LABEL_WORD_PATTERN)?.map(getLabelWordKind) ?? [];
+  const words = labelText.match(LABEL_WORD_PATTERN) ?? [];
+  const kinds = words.map(getLabelWordKind);
   if (!kinds.includes('fax')) return kinds.includes('phone') ? 'phone' : null;
-  const isShared = kinds.includes('phone') && /[/&+,]|^\W*(?:tel|ph|t\b)/i.test(labelText);
+  const isShared =
+    kinds.includes('phone') &&
+    (SHARED_LABEL_PATTERN.test(foldText(labelText)) ||
+      words.some((word) => CONJUNCTIONS.includes(word)));
   return isShared ? 'phone' : 'fax';
 }
 
@@ -92,7 +100,7 @@ export function startsWithIdentifier(text) {
 /** Whether `text` ends with the label of a tax, license or bank number. */
 export function endsWithIdentifierLabel(text) {
   return (
-    REGISTER_AND_TOWN_PATTERN.test(text) ||
+    IDENTIFIER_PREFIX_PATTERN.test(text) ||
     endsWithLabel(text, IDENTIFIER_LABELS, CJK_IDENTIFIER_LABEL_PATTERN)
   );
 }

@@ -1,6 +1,4 @@
-import { extractDigits } from '../../utils/text';
 import { findDetachedLabel } from './detachedLabels';
-import { getVerticalGap, isSameRow } from './layout';
 import { WORD_PATTERN, followsStateCode, isUnlabelledPhone, isZipCode } from './phoneContext';
 import {
   endsWithIdentifierLabel,
@@ -9,13 +7,10 @@ import {
   readLabelBefore,
 } from './phoneLabels';
 import { findNumbers } from './phoneNumbers';
-import { isSameLine } from './segments';
 
-const MAX_WEAK_LABEL_LENGTH = 3;
-const SWITCHBOARD_SUFFIX_LENGTH = 3;
-const MAX_LIST_GAP_LINES = 1;
 const ICON_PATTERN = /(?<=[-|,] )\S ?$/;
 const REMARK_PATTERN = /^ ?(?:\([^()]*\)(?=.*[\p{L},;])|\p{L}+ ?[,;|•·])/u;
+const MISREAD_LABEL_PATTERN = /^\W*[EF]\p{L}{0,2}\W*$/u;
 const LIST_SEPARATOR_PATTERN = /^[\s,;/&-]*$/;
 const ALTERNATIVE_ENDING_PATTERN = /(?:\d\D?){7}\/ ?\d{1,4}$/;
 
@@ -31,11 +26,11 @@ function readLabel(textBefore, textAfter, hasTrailingLabels) {
   return { kind, lengthBefore: kind ? length : 0, lengthAfter: 0 };
 }
 
-/** A short label may be the end of another one, as the "F" of the tax label "C.F." is. */
+/** A one-letter label may be the end of another one, as the "F" of the tax label "C.F." is. */
 function hasReliableLabel({ lengthBefore }, context) {
   const labelText = context.slice(context.length - lengthBefore).replace(/\bn[or]\b\W*/i, '');
   return (
-    labelText.length > MAX_WEAK_LABEL_LENGTH ||
+    /\p{L}{2}/u.test(labelText) ||
     !(endsWithIdentifierLabel(context) || endsWithPostalLabel(context))
   );
 }
@@ -74,33 +69,8 @@ export function findPhoneRanges(segment, neighborsBySegment) {
       kind: kind ?? 'phone',
       value,
       hasLabel: kind !== null,
+      hasMisreadLabel: kind === null && MISREAD_LABEL_PATTERN.test(textBefore),
       isDoubtful: followsUnknownWord || ALTERNATIVE_ENDING_PATTERN.test(value),
     };
   });
-}
-
-/** Whether two numbers differ at most in their last digits, as those of one office do. */
-export function haveSameSwitchboard(first, second) {
-  const getPrefix = (number) => extractDigits(number).slice(0, -SWITCHBOARD_SUFFIX_LENGTH);
-  return getPrefix(first) === getPrefix(second);
-}
-
-/** Marks as fax an unlabelled number that repeats a fax number or is listed below a similar one. */
-export function continueFaxLists(segments) {
-  const faxes = segments.filter(({ kind }) => kind === 'fax');
-  const continuesFax = (phone, fax) =>
-    phone.box.y > fax.box.y &&
-    phone.box.x < fax.box.x + fax.box.width &&
-    !isSameRow(phone, fax) &&
-    getVerticalGap(phone, fax) < MAX_LIST_GAP_LINES &&
-    haveSameSwitchboard(phone.value, fax.value);
-  const isAlone = (phone) => !segments.some((other) => other !== phone && isSameLine(phone, other));
-  const isFax = (phone, fax) =>
-    extractDigits(phone.value) === extractDigits(fax.value) ||
-    (continuesFax(phone, fax) && isAlone(phone));
-  return segments.map((segment) =>
-    segment.kind === 'phone' && !segment.hasLabel && faxes.some((fax) => isFax(segment, fax))
-      ? { ...segment, kind: 'fax' }
-      : segment,
-  );
 }

@@ -12,6 +12,7 @@ const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 3.2;
 const WIDE_CHARACTER_PATTERN = new RegExp(CJK_PATTERN, 'g');
 const WRAPPED_EMAIL_PATTERN =
   /@[\w-]+[.-]\n(?!www)(?:[a-z-]+\.)*[a-z]{2,3}$|(?:\w@\n|^(?:.*: ?)?[a-z][\w.-]+\n@)[\w.-]+\.[a-z]{2,3}$/i;
+const LETTER_SPACED_PATTERN = /^(?=.*(?:\p{L} ){4})(?:\S{1,2} ){4,}\S{1,2}$/u;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}(#@+&"“〒]*/u;
 const TRAILING_PUNCTUATION_PATTERN = /[^\p{L}\p{N}\p{M}.,:)&!?"”'+%-]*$/u;
@@ -105,6 +106,12 @@ export function joinWrappedEmails(segments) {
 
 export function replaceText(segment, text) {
   return text === segment.text ? segment : createSegment({ ...segment, text });
+}
+
+/** Returns "DESIGNER" for "D E S I G N E R". */
+export function removeLetterSpacing(segment) {
+  const { text } = segment;
+  return LETTER_SPACED_PATTERN.test(text) ? replaceText(segment, text.replace(/ /g, '')) : segment;
 }
 
 function sliceSegment(segment, start, end, properties) {

@@ -9,6 +9,8 @@ const getAddress = (lines) => classifyLines(lines).fields.address;
 test.each([
   ['a mail stop', ['M/S 238-420', ...ADDRESS_ROWS]],
   ['a spelled-out house number', ['One Harborview', 'San Diego', 'California 92101']],
+  ['a street without a street type', ['301 W. Church', 'Ozark, Missouri']],
+  ['a state code that is also a legal form', ['410 Quarry Road', 'Denver CO']],
   ['an industrial zone', ['Z.I. Les Paluds', '245 av. du Douard', '13400 Aubagne']],
 ])('includes %s', (description, rows) => {
   expect(classifyRows(rows).address).toBe(rows.join(', '));
@@ -19,7 +21,14 @@ test('includes a building between the company and the street', () => {
   expect(classifyRows(['Tidewell Ltd', ...rows]).address).toBe(rows.join(', '));
 });
 
-test.each(['City of Salem', 'Tidewell Research Center'])('leaves out "%s" above it', (row) => {
+test.each([
+  'City of Salem',
+  'Tidewell Research Center',
+  "St. Anne's Hospital",
+  'Niederlassung Nord',
+  'USA',
+  '(55512-K)',
+])('leaves out "%s" above it', (row) => {
   expect(classifyRows([row, ...ADDRESS_ROWS]).address).toBe(ADDRESS);
 });
 
@@ -38,6 +47,11 @@ test('leaves out a line in an unsupported script', () => {
 test('chooses the romanized one of two versions', () => {
   const row = '1-2-3 Umeda, Kita-ku, Osaka 530-0001';
   expect(classifyRows(['〒530-0001 大阪市北区梅田1-2-3', row]).address).toBe(row);
+});
+
+test('takes no street from another office', () => {
+  const rows = ['123 Nguyen Hue, District 1', 'Ho Chi Minh City, Vietnam'];
+  expect(classifyRows([...rows, '', '', '45 Trang Thi St.']).address).toBe(rows.join(', '));
 });
 
 test('removes an unknown heading', () => {
@@ -60,6 +74,7 @@ test('joins a line that was detected in two parts', () => {
 
 test.each([
   ['88 Pearl St, Boulder CO 8O3O2', '88 Pearl St, Boulder CO 80302'],
+  ['7 Oak St, Sałem, OR 97301', '7 Oak St, Salem, OR 97301'],
   ['7 Oak St, Elkhart,lN46516', '7 Oak St, Elkhart, IN 46516'],
   ['0 Marktplatz 9, 63065 0ffenbach', 'Marktplatz 9, 63065 Offenbach'],
 ])('repairs "%s"', (row, address) => {

@@ -16,6 +16,10 @@ test('joins an email address that wraps inside its domain', () => {
   expect(classifyRows(['mara@example.', 'co.uk']).emails).toEqual(['mara@example.co.uk']);
 });
 
+test('reads a letter-spaced website', () => {
+  expect(classifyRows(['w w w . e x a m p l e . c o m']).website).toBe('www.example.com');
+});
+
 test('finds no email address in a brand name', () => {
   expect(classifyRows(['Coffee@Home']).emails).toEqual([]);
 });

@@ -48,6 +48,9 @@ test.each([
   ['a remark on the number before', 'Tel 206 555 0101 (Office), Fax 206 555 0102'],
   ['a spaced label', 'Tel 206 555 0101 F a x 206 555 0102'],
   ['a misread label', 'Tel 206 555 0101 Facsimlle 206 555 0102'],
+  ['an F read as an E', 'T 206 555 0101 E 206 555 0102'],
+  ['two joined tax labels', '206 555 0101 P.IVA e C.F. 01555120153'],
+  ['an IBAN', '206 555 0101 | NL55 RABO 0155 5123 45'],
   ['opening hours', '206 555 0101 24 Hours'],
   ['a register and its town', '206 555 0101 - RCS Nantes 555 123 456'],
   ['a registration number', '206 555 0101 Reg No: M2-0055512-3'],
@@ -59,6 +62,7 @@ test.each([
 
 test.each([
   ['letters for digits', '(2O6) 555-O1l8', '(206) 555-0118'],
+  ['phone and fax labels joined by a word', 'Tfno. y Fax 96 555 12 34', '96 555 12 34'],
   ['an unknown label', 'Radio 5555 8890', '5555 8890'],
   ['another ending', '(54-11) 4555-1234 / 5678', '(54-11) 4555-1234'],
   ['a direct extension', '(8610) 6555 1234-808', '(8610) 6555 1234-808'],

@@ -18,7 +18,7 @@ export const AMBIGUOUS_STREET_WORDS = createTermSet(`
   route rte pike alley path parade esplanade quay wharf mews grove gardens hill ring weg damm ufer
   markt hof am an_der auf_der av avd cours bp cs cl cll paseo plaza pza largo via v_le p_zza laan
   straat plein al os plac nam tr ut gate gata vei vej box pob cross main real approach green view rise vale boul
-  b_p ro gil daero chome lu dadao anlage wall graben berg stieg pfad ch quartier prol blvr diagonal transversal
+  rt b_p ro gil daero chome lu dadao anlage wall graben berg stieg pfad ch quartier prol blvr diagonal transversal
 `);
 
 /** Endings of compound street names, such as "Bahnhofstraße" and "Storgatan". */
@@ -42,7 +42,7 @@ export const LOCALITY_WORDS = createTermSet(`
   nagar colony layout enclave vihar bazar bazaar chowk bhavan bhawan bagh puram peth society market
   midc gidc indl dist distt taluk taluka tal tehsil post opp opposite near nr behind beside next_to
   bus_stand bus_stop station temple junction bypass extension extn apartments residency compound
-  domaine chateau lieu_dit batiment tour espace technopole pavilion annex wing bldg lodge barn farm
+  block blok teknokent teknopark technopark airport domaine chateau lieu_dit batiment tour espace technopole pavilion annex wing bldg lodge barn farm
   gewerbegebiet industriegebiet haus immeuble parc zi za zac zone_industrielle residence col colonia
   edificio edif torre barrio urb urbanizacion fracc parque centro bairro jardim jd vila zona
   localita loc frazione palazzo gebouw bedrijventerrein budynek sitesi z_i z_a z_a_c o_s_b sit san_sit sanayi_sitesi bolgesi p_i pol_ind toa_nha niwas sadan
@@ -59,6 +59,7 @@ export const INSTITUTION_TERMS = createTermSet(`
   health_centre cancer_center flight_center service_center service_centre development_center
   development_centre training_center training_centre care_center state_university state_college
   school_district city_council county_council district_council real_estate
+  niederlassung filiale zweigstelle geschaftsstelle oddzial agence subesi centre_national
 `);
 
 export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind beside next_to');

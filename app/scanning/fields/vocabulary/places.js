@@ -57,5 +57,5 @@ export const PLACES = createTermSet(`
   makati quezon_city pasig taguig cebu davao hanoi ha_noi ho_chi_minh hcmc hcm da_nang phnom_penh
   yangon sao_paulo rio_de_janeiro belo_horizonte brasilia curitiba porto_alegre salvador recife
   fortaleza campinas buenos_aires caba santiago lima bogota medellin quito caracas montevideo cdmx
-  guadalajara monterrey
+  guadalajara monterrey calif penna tenn conn mich minn wisc okla ariz colo fla
 `);
