@@ -9,11 +9,13 @@ const FieldFrame = ({ label, labelAccessory, errorText, className, children }) =
   return (
     <View className={clsx('gap-1', className)}>
       {Boolean(label || labelAccessory) && (
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="label" color="secondary" className="shrink">
             {label}
           </AppText>
-          <View className="flex-row items-center gap-3">{labelAccessory}</View>
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-3">
+            {labelAccessory}
+          </View>
         </View>
       )}
       {children}

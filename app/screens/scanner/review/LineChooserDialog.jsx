@@ -90,7 +90,7 @@ const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer 
                 <AppText weight={isChosen ? 'semibold' : 'regular'} className="flex-1">
                   {line.text}
                 </AppText>
-                <AppText variant="metadata" color="secondary">
+                <AppText variant="metadata" color="secondary" maxFontSizeMultiplier={1.2}>
                   {usage ?? 'Not used'}
                 </AppText>
               </Touchable>
