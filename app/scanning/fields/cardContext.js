@@ -1,10 +1,14 @@
 import { getDomainStem } from './domains';
 import { getBodySize, getVerticalGap } from './layout';
+import { MIN_LEGIBLE_CONFIDENCE } from './signals';
 import { PROVIDER_STEMS } from './vocabulary/domains';
-import { splitWords } from './words';
+import { CJK_PATTERN, splitWords } from './words';
 
 const MAX_ADDRESS_GAP_LINES = 0.6;
+const MAX_BILINGUAL_CJK_RATIO = 0.6;
+const MIN_LARGE_SIZE_RATIO = 1.5;
 const MAX_SIZE_SCORE = 3.5;
+const MAX_ILLEGIBLE_SIZE_SCORE = 1;
 const MIN_SIZE_SCORE = -0.75;
 const SIZE_SCORE_PER_DOUBLING = 2;
 
@@ -34,9 +38,21 @@ export function createCardContext({
       .filter((email) => PROVIDER_STEMS.has(getDomainStem(email)))
       .map((email) => getLocalPart(email).replace(/[^a-z]/g, '')),
     stems,
-    scoreSize: ({ size }) => {
+    largestSegment: freeSegments
+      .filter(
+        ({ size, confidence }) =>
+          confidence >= MIN_LEGIBLE_CONFIDENCE && size > MIN_LARGE_SIZE_RATIO * bodySize,
+      )
+      .sort((first, second) => second.size - first.size)[0],
+    isMostlyLatin:
+      freeSegments.filter(({ text }) => CJK_PATTERN.test(text)).length <=
+      freeSegments.length * MAX_BILINGUAL_CJK_RATIO,
+    scoreSize: ({ size, confidence }) => {
       const score = SIZE_SCORE_PER_DOUBLING * Math.log2(size / bodySize);
-      return Math.max(MIN_SIZE_SCORE, Math.min(MAX_SIZE_SCORE, score));
+      // Artwork and unsupported scripts are read as large text with low confidence.
+      const maxScore =
+        confidence < MIN_LEGIBLE_CONFIDENCE ? MAX_ILLEGIBLE_SIZE_SCORE : MAX_SIZE_SCORE;
+      return Math.max(MIN_SIZE_SCORE, Math.min(maxScore, score));
     },
     isAboveAddress: (segment) => {
       const { below } = neighborsBySegment.get(segment);

@@ -1,4 +1,5 @@
 import { listLineGroups } from './companyLines';
+import { isCredentialList } from './credentials';
 import { formatCompany, formatStem } from './formatCompany';
 import {
   hasDepartmentWord,
@@ -9,15 +10,17 @@ import {
   isGenericWord,
   isLegalWord,
 } from './lexicon';
+import { isClearName } from './nameScores';
 import { getLowestConfidence, weighSignals } from './signals';
 import { scoreStemMatch } from './stemMatch';
 import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
-import { SLOGAN_WORDS } from './vocabulary/functionWords';
-import { INSTITUTION_WORDS } from './vocabulary/organizations';
+import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
+import { COMPANY_LABEL_PATTERN, INSTITUTION_WORDS } from './vocabulary/organizations';
 import { CJK_PATTERN, countMatches, hasTerm, listTerms } from './words';
 
 const WEIGHTS = {
   isLegalName: 4,
+  hasLabel: 3,
   hasOrganizationWord: 1.25,
   isNamedOrganization: 0.75,
   stemScore: 1,
@@ -38,6 +41,11 @@ const WEIGHTS = {
   listSeparatorCount: -1,
   excessWordCount: -0.6,
   isTooShort: -2,
+  isUnfinished: -1.5,
+  isCredential: -3,
+  isPersonName: -1.25,
+  // With no domain to go by, the most prominent text names the business.
+  isLargestText: 0.75,
   // A bilingual card gives its Latin name.
   isCjk: -1.5,
   uncertainty: -3,
@@ -48,9 +56,12 @@ const MIN_JOINED_SCORE = 0.75;
 const MIN_FULL_STEM_SCORE = 4;
 const WEBMAIL_MATCH_RATIO = 0.6;
 const MAX_USUAL_WORD_COUNT = 5;
+const MAX_SUBTITLE_SIZE_RATIO = 0.7;
 const MIN_LETTER_COUNT = 3;
 const AFFILIATION_PATTERN =
-  /^\(?an? .* (?:company|enterprise|business|brand|venture|undertaking)\b/i;
+  /^\(?an? .* (?:company|enterprise|business|brand|venture|undertaking)\b|\b(?:(?:managed|operated|owned|powered|printed|designed) by|offered through|(?:member|division|subsidiary|part|affiliate|unit) of the .* group|an? (?:\w+ )?(?:member|division|subsidiary|affiliate|unit) of)\b/i;
+const GOVERNMENT_DEPARTMENT_PATTERN =
+  /\b(?:U\. ?S\.?|United States|State|County|City|Police|Fire) Department/i;
 const TITLE_CASE_PATTERN = /^\p{Lu}.* \p{Lu}\S+$/u;
 const SENTENCE_CASE_PATTERN = /^\S+ (?:.* )?\p{Ll}{5}/u;
 
@@ -69,6 +80,12 @@ function isLogoOf(segment, nameWords) {
 function isDetail({ text, words }) {
   const scheduleWordCount = words.filter((word) => SCHEDULE_WORDS.has(word)).length;
   return /\d{3}|[:!?@]/.test(text) || scheduleWordCount + /\d/.test(text) > 1;
+}
+
+/** Whether the last line is small print, which only lies between the name and the address. */
+function endsWithSubtitle(segments) {
+  const last = segments.at(-1);
+  return last.size < MAX_SUBTITLE_SIZE_RATIO * segments[0].size && !last.words.some(isGenericWord);
 }
 
 function getSignals(segments, card) {
@@ -91,6 +108,7 @@ function getSignals(segments, card) {
   const isShortOrganization = isOrganization && words.length < MAX_USUAL_WORD_COUNT;
   const isConfirmed = isLegalName || isShortOrganization || stemScore >= MIN_FULL_STEM_SCORE;
   const hasSloganWord = hasTerm(phrase.terms, SLOGAN_WORDS);
+  const hasLabel = COMPANY_LABEL_PATTERN.test(text);
   const hasRoleWord = hasRole(phrase);
   return {
     isLegalName,
@@ -98,7 +116,7 @@ function getSignals(segments, card) {
     isNamedOrganization: isOrganization && !isLegalName && !isDescription,
     stemScore,
     sizeScore: Math.max(...[...segments, ...logos].map(card.scoreSize)),
-    isAboveAddress: card.isAboveAddress(segments.at(-1)),
+    isAboveAddress: card.isAboveAddress(segments.at(-1)) && !endsWithSubtitle(segments),
     isUnconfirmedName: card.stems.length === 0 && !isDescription && TITLE_CASE_PATTERN.test(text),
     isOnlyLegalForm: words.every(isLegalWord),
     isGeneric: words.every(isGenericWord),
@@ -106,13 +124,24 @@ function getSignals(segments, card) {
     isSlogan: hasSloganWord && !isConfirmed,
     isSentence: !isLegalName && matchesLine(SENTENCE_CASE_PATTERN),
     isAffiliation: matchesLine(AFFILIATION_PATTERN),
-    isDepartment: hasDepartmentWord(phrase),
+    isDepartment: hasDepartmentWord(phrase) && !GOVERNMENT_DEPARTMENT_PATTERN.test(text),
     hasRoleWord,
     isRole: hasRoleWord && !isLegalName && !INSTITUTION_WORDS.has(words.at(-1)),
-    isDetail: isDetail(phrase),
+    isDetail: !hasLabel && isDetail(phrase),
+    hasLabel,
     listSeparatorCount: Math.max(0, countMatches(text, /,| - /g) - isLegalName),
     excessWordCount: Math.max(0, words.length - MAX_USUAL_WORD_COUNT * (isLegalName ? 2 : 1)),
     isTooShort: words.join('').length < MIN_LETTER_COUNT,
+    isUnfinished:
+      /[&+]$/.test(text) ||
+      (words.length > 1 && words.at(-1).length > 1 && CONNECTORS.has(words.at(-1)) && !isLegalName),
+    isPersonName:
+      !isLegalName &&
+      !isOrganization &&
+      card.stems.every((stem) => scoreStemMatch(words, stem) === 0) &&
+      isClearName(text),
+    isCredential: stemScore === 0 && isCredentialList(text),
+    isLargestText: card.stems.length === 0 && segments.includes(card.largestSegment),
     isCjk: CJK_PATTERN.test(text),
     uncertainty: 1 - getLowestConfidence(segments),
   };

@@ -1,20 +1,26 @@
+import { findCjkBoundary } from './cjkName';
 import {
   hasDepartmentWord,
   hasLegalForm,
   hasOrganizationWord,
   hasRole,
   isCommonWord,
+  isPlace,
+  isRoleWord,
 } from './lexicon';
-import { scoreNameWords } from './nameScores';
+import { isClearGivenName, scoreNameWords } from './nameScores';
 import { parseName } from './parseName';
 import { startsWithIdentifier } from './phoneLabels';
 import { findMatchRanges, sliceContent } from './segments';
 import { FINAL_LEGAL_FORMS, INSTITUTION_WORDS, LEGAL_FORMS } from './vocabulary/organizations';
-import { hasTerm } from './words';
+import { ROLE_MODIFIERS } from './vocabulary/roles';
+import { CJK_PATTERN, hasTerm } from './words';
 
 const MIN_NAME_SCORE = 2.5;
 const MIN_PUNCTUATED_NAME_SCORE = 0.5;
 const PUNCTUATION_PATTERN = / ?[,:/] ?| - | at | ?(?=\()/g;
+
+const UNIT_LEADER_PATTERN = /^(?:deputy )?(?:chief|head|chair|dean|director)$/i;
 
 const isCompany = (part) => hasLegalForm(part) && part.words.length > 1;
 
@@ -22,15 +28,22 @@ function isName(part, isPunctuated) {
   const name = parseName(part.text);
   const minScore = isPunctuated ? MIN_PUNCTUATED_NAME_SCORE : MIN_NAME_SCORE;
   return (
-    Boolean(name) && name.words.length + name.hasInitial > 1 && scoreNameWords(name) >= minScore
+    Boolean(name) &&
+    !name.hasUnknownSuffix &&
+    name.words.length + name.hasInitial > 1 &&
+    scoreNameWords(name) >= minScore
   );
 }
 
 /** "Professional Services" after a title is its area, whereas "Lakeside School" is the employer. */
-function isUnitOrEmployer(part) {
+function isUnitOrEmployer(part, leadsUnit) {
   if (part.words.length < 2) return false;
   if (isCompany(part) || hasTerm(part.terms, INSTITUTION_WORDS)) return true;
-  const hasProperName = hasOrganizationWord(part) && !part.words.every(isCommonWord);
+  // "Chief, Planning Division" names the unit that its holder leads.
+  if (leadsUnit && hasDepartmentWord(part)) return false;
+  const hasProperName =
+    hasOrganizationWord(part) &&
+    !part.words.every((word) => isCommonWord(word) || word.endsWith('ing'));
   return !hasRole(part) && (hasProperName || hasDepartmentWord(part));
 }
 
@@ -49,9 +62,23 @@ function areDifferentFields(left, right, isPunctuated) {
   if (!hasRole(left)) {
     const hasWordBoundary =
       isCommonWord(right.words[0] ?? '') && !isCommonWord(left.words.at(-1) ?? '');
-    return hasRole(right) && (isPunctuated || hasWordBoundary) && isName(left, isPunctuated);
+    const isGivenNameOnly =
+      left.words.length === 1 &&
+      isClearGivenName(left.words[0]) &&
+      !isPlace(left.words[0]) &&
+      right.words.every((word) => isRoleWord(word) || ROLE_MODIFIERS.has(word));
+    return (
+      hasRole(right) &&
+      (isPunctuated || hasWordBoundary) &&
+      (isGivenNameOnly || isName(left, isPunctuated))
+    );
   }
-  if (isPunctuated && (isUnitOrEmployer(right) || startsWithIdentifier(right.text))) return true;
+  if (
+    isPunctuated &&
+    (isUnitOrEmployer(right, UNIT_LEADER_PATTERN.test(left.text)) ||
+      startsWithIdentifier(right.text))
+  )
+    return true;
   const hasWordBoundary = isCommonWord(left.words.at(-1) ?? '') && !right.words.some(isCommonWord);
   return !hasRole(right) && (isPunctuated || hasWordBoundary) && isName(right, isPunctuated);
 }
@@ -62,6 +89,10 @@ export function findFieldBoundary(segment) {
   const mayStartWithCompany =
     /^\D{5,}\d/.test(text) && (hasTerm(terms, LEGAL_FORMS) || hasTerm(terms, FINAL_LEGAL_FORMS));
   if (!hasRole(segment) && !mayStartWithCompany) return [];
+  if (CJK_PATTERN.test(text)) {
+    const cjkBoundary = findCjkBoundary(text);
+    if (cjkBoundary) return [cjkBoundary];
+  }
   const findBoundary = (pattern, isPunctuated) =>
     findMatchRanges(text, pattern).find(({ start, end }) => {
       const [left] = sliceContent(segment, 0, start);

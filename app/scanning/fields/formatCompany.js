@@ -1,5 +1,6 @@
 import { isCommonWord } from './lexicon';
 import { isNearStem } from './stemMatch';
+import { COMPANY_LABEL_PATTERN } from './vocabulary/organizations';
 import { isUppercase } from './words';
 
 const MIN_RESPELLED_LENGTH = 5;
@@ -25,6 +26,7 @@ export function formatCompany(segments, stems) {
   const text = segments
     .map((segment) => segment.text)
     .join(' ')
+    .replace(COMPANY_LABEL_PATTERN, '')
     .replace(/^(?:\p{L} ){3,}\p{L}\b/u, (letters) => letters.replace(/ /g, ''))
     .replace(/(?<=\p{L}{2}[,.]|[a-z]{2})(?=(?:Ltd|LTD|Inc|INC|LL[CP]|GmbH|Pvt)\b)/gu, ' ')
     .replace(/[ ,:-]+$/, '');

@@ -7,7 +7,10 @@ const MAX_CANDIDATE_COUNT = 5;
 const MAX_TITLE_GAP_LINES = 2;
 const MAX_TITLE_ROW_GAP_LINES = 3;
 const MIN_NAME_SCORE_FOR_UNKNOWN_ROLE = 1.5;
+const MIN_NAME_SCORE_FOR_AREA = -1;
 const TITLE_WITHOUT_NAME_SCORE = -2.6;
+// The name may be unreadable, and a shop does not print "Senior Account Manager".
+const STANDARD_TITLE_WITHOUT_NAME_SCORE = -2;
 const EMPTY_CANDIDATE = { value: '', segments: [], score: 0 };
 const FIELD_NAMES = ['fullName', 'jobTitle', 'company'];
 
@@ -24,15 +27,23 @@ function selectBest(candidates, minScore) {
 /** A title is set next to its holder's name, usually directly below it. */
 function scoreTitlePosition(name, title, card) {
   if (!title.value) return 0;
-  if (!name.value) return TITLE_WITHOUT_NAME_SCORE;
+  if (!name.value)
+    return title.isStandard ? STANDARD_TITLE_WITHOUT_NAME_SCORE : TITLE_WITHOUT_NAME_SCORE;
   const [nameEnd, titleStart] = [name.segments.at(-1), title.segments[0]];
   const isFirstBelow =
     card.neighborsBySegment.get(nameEnd).below === titleStart ||
     card.neighborsBySegment.get(titleStart).above === nameEnd;
   const gapBelow = getVerticalGap(nameEnd, titleStart);
   if (!title.hasRoleWord) {
+    const isAreaAbove =
+      title.isArea &&
+      card.neighborsBySegment.get(name.segments[0]).above === title.segments.at(-1) &&
+      getVerticalGap(name.segments[0], title.segments.at(-1)) < 1 &&
+      title.segments[0].size < nameEnd.size;
+    if (isAreaAbove) return 1.75;
     const isSubtitle = isFirstBelow && gapBelow < 1 && titleStart.size < 1.1 * nameEnd.size;
-    return isSubtitle && name.score > MIN_NAME_SCORE_FOR_UNKNOWN_ROLE ? 2.5 : 0;
+    const minNameScore = title.isArea ? MIN_NAME_SCORE_FOR_AREA : MIN_NAME_SCORE_FOR_UNKNOWN_ROLE;
+    return isSubtitle && name.score > minNameScore ? 2.5 : 0;
   }
   if (isFirstBelow && gapBelow < MAX_TITLE_GAP_LINES) return 3;
   if (isSameRow(nameEnd, titleStart)) {

@@ -1,5 +1,7 @@
+import { isCredentialList } from './credentials';
 import { getSizeRatio, getVerticalGap, isAligned } from './layout';
 import {
+  createPhrase,
   hasDepartmentWord,
   hasLegalForm,
   hasOrganizationWord,
@@ -8,10 +10,12 @@ import {
   isGivenName,
   isRoleWord,
 } from './lexicon';
+import { isClearName } from './nameScores';
 import { isSameLine } from './segments';
+import { MIN_LEGIBLE_CONFIDENCE, getLowestConfidence } from './signals';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { INSTITUTION_WORDS } from './vocabulary/organizations';
-import { ROLE_MODIFIERS } from './vocabulary/roles';
+import { OPEN_MODIFIERS, ROLE_MODIFIERS } from './vocabulary/roles';
 import { CJK_PATTERN, hasTerm } from './words';
 
 const ROLE_SCORE = 2.5;
@@ -23,11 +27,33 @@ const MAX_LINE_SIZE_RATIO = 1.35;
 
 const LIST_PATTERN = /(?:,| - ).*(?:,| - )|:$/;
 
-const endsOpen = ({ text, words }) => /[&,/-]$/.test(text) || CONNECTORS.has(words.at(-1));
+const endsOpen = ({ text, words }) =>
+  /[&,/-]$/.test(text) || (CONNECTORS.has(words.at(-1)) && !/ (?:IN|I|E)$/.test(text));
 const startsOpen = ({ text, words }) =>
-  text.startsWith('&') || (CONNECTORS.has(words[0]) && /^\p{Ll}/u.test(text));
-const isModifierLine = ({ words }) =>
-  words.every((word) => ROLE_MODIFIERS.has(word) || CONNECTORS.has(word));
+  /^(?:&|(?:and|of|for)\b)/i.test(text) || (CONNECTORS.has(words[0]) && /^\p{Ll}/u.test(text));
+const hasArea = ({ text, words }) =>
+  /[,-]/.test(text) || words.some((word) => CONNECTORS.has(word));
+const isModifier = (word) => ROLE_MODIFIERS.has(word) || CONNECTORS.has(word);
+const isModifierLine = ({ words }) => words.every(isModifier);
+
+/** Whether `next` completes the area of "Director of Global" or "Responsable du développement". */
+function completesArea(segment, next) {
+  if (!hasRole(segment) || hasDepartmentWord(next) || /\d/.test(next.text)) return false;
+  const isLowercaseRest = /^\p{Lu}/u.test(segment.text) && /^\p{Ll}{4}/u.test(next.text);
+  if (isLowercaseRest)
+    return (
+      next.confidence >= MIN_LEGIBLE_CONFIDENCE &&
+      !hasTerm(next.terms, SLOGAN_WORDS) &&
+      !next.text.includes(',')
+    );
+  return (
+    hasArea(segment) &&
+    !hasRole(next) &&
+    next.words.every(isCommonWord) &&
+    (OPEN_MODIFIERS.has(segment.words.at(-1)) ||
+      (next.words.length === 1 && !isRoleWord(segment.words.at(-1))))
+  );
+}
 
 /** Whether `next` is the rest of a title that wraps after `segment`. */
 function continuesTitle(segment, next) {
@@ -44,8 +70,15 @@ function continuesTitle(segment, next) {
     getSizeRatio(segment, next) < MAX_LINE_SIZE_RATIO &&
     isAligned(segment, next);
   if (!isWrapped) return false;
-  if (endsOpen(segment) || startsOpen(next)) return true;
-  return !hasRole(segment) && isModifierLine(segment) && hasRole(next);
+  if (endsOpen(segment) || startsOpen(next) || completesArea(segment, next)) return true;
+  const isAreaOfLoneRole =
+    next.words.length === 1 &&
+    isRoleWord(next.words[0]) &&
+    segment.words.length > 1 &&
+    ROLE_MODIFIERS.has(segment.words.at(-1)) &&
+    segment.words.every(isCommonWord) &&
+    !hasDepartmentWord(segment);
+  return isAreaOfLoneRole || (!hasRole(segment) && isModifierLine(segment) && hasRole(next));
 }
 
 function collectLines(segment, card) {
@@ -62,6 +95,16 @@ function collectLines(segment, card) {
   return segments;
 }
 
+/** Removes the degrees from "Senior Engineer / Ph.D" and "Ph.D., Director". */
+function removeCredentials(title) {
+  const parts = title.split(/(?=[,/|])/);
+  const isCredential = (part) => isCredentialList(part) && !hasRole(createPhrase(part));
+  return parts
+    .filter((part) => !isCredential(part))
+    .join('')
+    .replace(/^[ ,/|]+| $/g, '');
+}
+
 function joinTitle(segments) {
   return segments
     .map((segment, index) => {
@@ -69,6 +112,7 @@ function joinTitle(segments) {
       return `${isSameLine(segments[index - 1], segment) ? ' |' : ''} ${segment.text}`;
     })
     .join('')
+    .replace(/^(?:(?:job )?title|designation|position) ?: ?/i, '')
     .replace(/(?<=\p{Ll}{3})(?=\p{Lu}\p{Ll}{2})|(?<=\p{L}{2}[,&]|\p{Ll}\.)(?=\p{L}{2})/gu, ' ')
     .replace(/^\((.*)\)$/, '$1')
     .replace(/^\((?!.*\))|[ ,:/-]+$/g, '');
@@ -82,12 +126,17 @@ function scoreTitle(segments) {
     2 * hasAny(({ text }) => /\d(?!st|nd|rd|th|D)|[!?"“]/.test(text)) +
     2 * hasAny(({ terms }) => hasTerm(terms, SLOGAN_WORDS)) +
     0.75 * Math.max(0, words.length - MAX_USUAL_WORD_COUNT * segments.length) +
-    0.75 * hasAny(({ text }) => CJK_PATTERN.test(text));
+    1.25 * hasAny(({ text }) => CJK_PATTERN.test(text)) +
+    3 * (1 - getLowestConfidence(segments));
   if (!hasAny(hasRole)) {
     if (segments.some(({ text }) => LIST_PATTERN.test(text))) return -Infinity;
     if (segments.every(isModifierLine)) return UNKNOWN_ROLE_SCORE + 0.5 - penalty;
     const isOtherLine =
-      hasAny(hasDepartmentWord) || hasAny(hasOrganizationWord) || words.join('').length < 4;
+      hasAny(hasDepartmentWord) ||
+      hasAny(hasOrganizationWord) ||
+      hasAny(({ text }) => isClearName(text)) ||
+      words.join('').length < 4 ||
+      (words.length > 2 && /^\p{Ll}/u.test(segments[0].text));
     return UNKNOWN_ROLE_SCORE - penalty - 2 * isOtherLine;
   }
   const startsWithName = isGivenName(words[0]) && !isCommonWord(words[0]);
@@ -106,9 +155,23 @@ function scoreTitle(segments) {
 
 /** Returns scored candidates. One without a role word has a negative score and needs a name. */
 export function listTitleCandidates(card) {
-  return card.freeSegments.map((segment) => {
+  const segmentsWithoutCredentials = card.freeSegments.filter(
+    (segment) => hasRole(segment) || !isCredentialList(segment.text),
+  );
+  return segmentsWithoutCredentials.map((segment) => {
     const segments = collectLines(segment, card);
     const hasRoleWord = segments.some(hasRole);
-    return { value: joinTitle(segments), segments, score: scoreTitle(segments), hasRoleWord };
+    const isArea = segments.every(isModifierLine);
+    const words = segments.flatMap((line) => line.words);
+    const isStandard =
+      words.length > 1 && words.every((word) => isRoleWord(word) || isModifier(word));
+    return {
+      value: removeCredentials(joinTitle(segments)),
+      segments,
+      score: scoreTitle(segments),
+      hasRoleWord,
+      isArea,
+      isStandard,
+    };
   });
 }

@@ -1,5 +1,5 @@
 import { createTermSet } from './vocabulary/createTermSet';
-import { CONNECTORS } from './vocabulary/functionWords';
+import { CONNECTORS, DERIVED_WORD_PATTERN } from './vocabulary/functionWords';
 import { ENGLISH_WORD_TERMS } from './vocabulary/generated/englishWords';
 import { GIVEN_NAME_TERMS } from './vocabulary/generated/givenNames';
 import { PLACE_TERMS } from './vocabulary/generated/places';
@@ -10,6 +10,7 @@ import {
   FINAL_LEGAL_FORMS,
   INITIAL_LEGAL_FORMS,
   LEGAL_FORMS,
+  LEGAL_FORM_PARTS,
   ORGANIZATION_SUFFIX_PATTERN,
   ORGANIZATION_WORDS,
   TRADE_WORDS,
@@ -23,7 +24,7 @@ import {
   ROLE_MODIFIERS,
   ROLE_SUFFIX_PATTERN,
 } from './vocabulary/roles';
-import { endsWithTerm, hasTerm, startsWithTerm } from './words';
+import { endsWithTerm, hasTerm, listTerms, splitWords, startsWithTerm } from './words';
 
 /** The generated lists are parsed on first use, which keeps them out of the app's start time. */
 function createLookup(generatedTerms, additionalTermSet) {
@@ -57,8 +58,15 @@ export function isCommonWord(word) {
     isDictionaryWord(word) ||
     ROLE_MODIFIERS.has(word) ||
     isOrganizationWord(word) ||
-    isRoleWord(word)
+    isRoleWord(word) ||
+    (DERIVED_WORD_PATTERN.test(word) && !isPersonalName(word))
   );
+}
+
+/** Returns `text` in the form that the `has…` functions take, which segments have too. */
+export function createPhrase(text) {
+  const words = splitWords(text);
+  return { text, words, terms: listTerms(words) };
 }
 
 export function hasRole({ text, words, terms }) {
@@ -88,7 +96,10 @@ export function hasLegalForm({ text, words, terms }) {
 
 export function isLegalWord(word) {
   return (
-    LEGAL_FORMS.has(word) || FINAL_LEGAL_FORMS.has(word) || word === 'private' || word.length === 1
+    LEGAL_FORMS.has(word) ||
+    FINAL_LEGAL_FORMS.has(word) ||
+    LEGAL_FORM_PARTS.has(word) ||
+    word.length === 1
   );
 }
 

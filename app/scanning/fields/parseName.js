@@ -1,4 +1,6 @@
-import { isGivenName, isPersonalName, isSurname } from './lexicon';
+import { isAbbreviation, isCredentialList, toTokenKey } from './credentials';
+import { isCommonWord, isGivenName, isLegalWord, isPersonalName, isPlace } from './lexicon';
+import { repairToken, splitGluedName, splitNameTokens } from './nameTokens';
 import {
   AMBIGUOUS_HONORIFICS,
   HONORIFICS,
@@ -7,102 +9,130 @@ import {
 } from './vocabulary/nameAffixes';
 import { isUppercase, splitWords } from './words';
 
-const MIN_GLUED_PART_LENGTH = 3;
-const NAME_TOKEN_PATTERN = /^\p{L}[\p{L}\p{M}'’.-]*$/u;
-const NICKNAME_PATTERN = /^[("“]\p{L}+[)"”]$/u;
-const OWNER_PREFIX_PATTERN = /^(?:de|di|by)$/;
+const NAME_TOKEN_PATTERN = /^\p{L}[\p{L}\p{M}'’.-]*$|^[asd]\/[lpo]$|^['’][st]$/iu;
+const NICKNAME_PATTERN = /^[("“'][\p{L}.]+[)"”']$/u;
+const SUFFIX_SEPARATOR_PATTERN =
+  / ?, ?| ?(?=\([^)]*\)?$)|(?<!\b[asdASD]) ?\/ ?(?![^(]*\))| - | (?=#\d+$)/;
+const GIVEN_NAMES_PATTERN = /^\p{Lu}[\p{L}.-]*(?: [\p{L}.-]+){0,2}$/u;
+const REMARK_PATTERN = /^\([\p{L}/ .]+\)?$|^#\d+$/u;
+// Mexican professional titles look like initials, but precede a full name with two surnames.
+const PROFESSION_PATTERN =
+  /^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.) ?(?=\p{L}{3,} \S{2,} \S{2})/u;
+const CONSONANTS_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{4,}$/;
+const OWNER_PREFIX_PATTERN = /^(?:de|di|by|BY)$/;
 const GENERATION_PATTERN = /^(?:jr|sr|ii|iii|iv)$/;
 
-const toKey = (token) => splitWords(token).join('');
-
-function isHonorific(token) {
+/** An ambiguous word such as "Sri" needs a full stop, or another honorific before it. */
+function isHonorific(token, followsHonorific) {
   const words = splitWords(token);
+  if (/^\(\p{L}+\.?\)$/u.test(token) || (followsHonorific && /^\p{Ll}+\.$/u.test(token)))
+    return true;
   if (words.length > 1 && HONORIFICS.has(words.join('_'))) return token === token.toLowerCase();
   if (words.length === 0 || !words.every((word) => HONORIFICS.has(word))) return false;
-  return token.includes('.') || !AMBIGUOUS_HONORIFICS.has(words[0]);
+  return (
+    token.includes('.') ||
+    (followsHonorific && !isPersonalName(words[0])) ||
+    !AMBIGUOUS_HONORIFICS.has(words[0])
+  );
 }
 
 /** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
 function isPostNominal(token, index, tokens) {
-  const key = toKey(token);
+  const key = toTokenKey(token);
   const nameText = tokens.slice(0, index).join(' ');
   const isLast = index === tokens.length - 1;
-  if (index < 2 || !POST_NOMINALS.has(key)) return false;
+  if (index < 2) return false;
+  if (!POST_NOMINALS.has(key)) return CONSONANTS_PATTERN.test(token) && !isUppercase(nameText);
   if (/^(?:\p{Lu}\.){2}$/u.test(token) && !isLast) return false;
   const looksAbbreviated = /\..|\p{Lu}.*\p{Lu}/u.test(token) && !isUppercase(nameText);
   return looksAbbreviated || /\../.test(token) || (key.length > 2 && !isPersonalName(key));
 }
 
-/** A name starts with a capital, so a leading "l" is a misread "I". */
-function repairToken(token) {
-  return token
-    .replace(/^l(?=an$|\.)/, 'I')
-    .replace(/(?<=\p{L})0(?=\p{Ll})/gu, 'o')
-    .replace(/(?<=\p{Ll})[1I](?!\p{Lu}|\d)/gu, 'l');
+/** Returns { tokens, hasHonorific, hasPostNominal }, where `tokens` has neither. */
+function removeAffixes(text, localPartWords) {
+  let tokens = splitNameTokens(text.replace(PROFESSION_PATTERN, ''));
+  const tokenCount = tokens.length;
+  while (
+    tokens.length > 1 &&
+    isHonorific(tokens[0], tokens.length < tokenCount && tokens.length > 2)
+  )
+    tokens.shift();
+  const hasHonorific = tokens.length < tokenCount || PROFESSION_PATTERN.test(text);
+  if (tokens.length > 2 && OWNER_PREFIX_PATTERN.test(tokens[0])) tokens.shift();
+  const degreeIndex = tokens.findIndex(isPostNominal);
+  const hasPostNominal = degreeIndex !== -1;
+  if (hasPostNominal) tokens = tokens.slice(0, degreeIndex);
+  tokens = tokens.map(repairToken);
+  if (tokens.length === 1) tokens = splitGluedName(tokens[0], localPartWords);
+  return { tokens, hasHonorific, hasPostNominal };
 }
 
-/** Splits "JANEDOE" where an email's local part or the name lists show the boundary. */
-function splitGluedName(token, localPartWords) {
-  const key = toKey(token);
-  if (key.length !== token.length || isPersonalName(key)) return [token];
-  for (let index = key.length - MIN_GLUED_PART_LENGTH; index >= MIN_GLUED_PART_LENGTH; index -= 1) {
-    const [first, last] = [key.slice(0, index), key.slice(index)];
-    const isInEmail =
-      localPartWords.includes(first) && (localPartWords.includes(last) || isGivenName(first));
-    if (isInEmail || (isGivenName(first) && isSurname(last))) {
-      return [token.slice(0, index), token.slice(index)];
-    }
-  }
-  return [token];
+function areNameTokens(tokens) {
+  const isCouple =
+    tokens.length > 3 && [0, 2].every((index) => isGivenName(toTokenKey(tokens[index])));
+  const isValid = (token, index) =>
+    NAME_TOKEN_PATTERN.test(token) ||
+    NICKNAME_PATTERN.test(token) ||
+    (isCouple && index === 1 && token === '&');
+  return tokens.length > 0 && tokens.every(isValid);
 }
 
-function splitTokens(text) {
-  const isLetterSpaced = /^(?:\p{L} ){4}/u.test(text);
-  return (isLetterSpaced ? text.replace(/ /g, '') : text)
-    .replace(/(?<=\p{Ll}{2})(?<!\b(?:Mac|Van|Del|Fitz))(?=\p{Lu}[\p{L}.])/gu, ' ')
-    .replace(/(?<=\p{L}{2}\.)(?=\p{Lu}\.)|(?<=\.)(?=\p{L}{3})(?!Tech|Com|Arch|Eng|Phil)/gu, ' ')
-    .split(' ')
-    .filter(Boolean);
+/** Whether `suffix` holds the given names of "KIM, Dae-hyun" or of "Tan Wei Ming, Alvin". */
+function isGivenNameSuffix(suffix, tokens) {
+  if (!GIVEN_NAMES_PATTERN.test(suffix) || isCredentialList(suffix)) return false;
+  const words = splitWords(suffix);
+  if (isGivenName(words[0]) && !isCommonWord(words[0])) return !isAbbreviation(suffix);
+  return (
+    tokens.length === 1 &&
+    isPersonalName(toTokenKey(tokens[0])) &&
+    !isPlace(words.join('_')) &&
+    !words.every((word) => isCommonWord(word) || isLegalWord(word))
+  );
+}
+
+/** Returns what the text after a comma, slash or bracket is. */
+function classifySuffix(suffix) {
+  const firstToken = suffix.replace(/^\(|\)$/g, '').split(/[ (]/)[0];
+  if (GENERATION_PATTERN.test(toTokenKey(suffix))) return 'generation';
+  if (isCredentialList(suffix) || isCredentialList(firstToken)) return 'credential';
+  if (isAbbreviation(firstToken) || REMARK_PATTERN.test(suffix)) return 'remark';
+  return 'unknown';
+}
+
+function listNameWords(tokens) {
+  const words = tokens.flatMap((token) => splitWords(token.replace(/['’]/g, '')));
+  const isParticle = (word, index) =>
+    index > 0 && index < words.length - 1 && NAME_PARTICLES.has(word);
+  return words.filter((word, index) => word.length > 1 && !isParticle(word, index));
 }
 
 /**
  * Parses `text` as a person's name. Returns null when it cannot be one, otherwise
- * { value, words, hasHonorific, hasPostNominal, hasInitial }, where `value` has no honorifics or
- * degrees and `words` holds its folded words without initials and particles.
+ * { value, words, hasHonorific, hasPostNominal, hasInitial, hasSuffix, hasUnknownSuffix }. `value`
+ * has no honorifics, degrees or remarks; `words` has its folded words but no initials or particles.
  */
 export function parseName(text, localPartWords = []) {
-  const [nameText, ...suffixes] = text.replace(/[®™]|[,:-]+$/g, '').split(/ ?, ?| (?=\([^)]*\)$)/);
-  let tokens = splitTokens(nameText);
-  const tokenCount = tokens.length;
-  while (tokens.length > 1 && (isHonorific(tokens[0]) || /^\(FH\)$/.test(tokens[0])))
-    tokens.shift();
-  const hasHonorific = tokens.length < tokenCount;
-  if (tokens.length > 2 && OWNER_PREFIX_PATTERN.test(tokens[0])) tokens.shift();
-  const degreeIndex = tokens.findIndex(isPostNominal);
-  let hasPostNominal = degreeIndex !== -1;
-  if (hasPostNominal) tokens = tokens.slice(0, degreeIndex);
-  tokens = tokens.map(repairToken);
-  if (tokens.length === 1) tokens = splitGluedName(tokens[0], localPartWords);
-  const isCouple =
-    tokens.length > 3 &&
-    tokens[1] === '&' &&
-    [0, 2].every((index) => isGivenName(toKey(tokens[index])));
-  const isValidToken = (token) =>
-    NAME_TOKEN_PATTERN.test(token) || NICKNAME_PATTERN.test(token) || (isCouple && token === '&');
-  if (tokens.length === 0 || !tokens.every(isValidToken)) return null;
-
-  let value = tokens.join(' ');
-  for (const suffix of suffixes) {
-    const key = toKey(suffix);
-    if (GENERATION_PATTERN.test(key)) value += `, ${suffix}`;
-    else if (POST_NOMINALS.has(key) || POST_NOMINALS.has(toKey(suffix.split(/[ (]/)[0])))
-      hasPostNominal = true;
-    else if (!/^\(?[A-Z][A-Za-z.]?[A-Z.-]{1,5}\)?$/.test(suffix) && !hasPostNominal) return null;
+  const [head, ...suffixes] = text.replace(/[®™]|[,:-]+$/g, '').split(SUFFIX_SEPARATOR_PATTERN);
+  const { tokens, hasHonorific, hasPostNominal } = removeAffixes(head, localPartWords);
+  if (!areNameTokens(tokens)) return null;
+  const parts = [tokens];
+  const rest = suffixes.length > 0 && removeAffixes(`${tokens[0]} ${suffixes[0]}`, []);
+  if (rest && !hasPostNominal && isGivenNameSuffix(rest.tokens.slice(1).join(' '), tokens)) {
+    parts.push(rest.tokens.slice(1));
+    suffixes.shift();
   }
-  const allWords = tokens.flatMap((token) => splitWords(token.replace(/['’]/g, '')));
-  const isParticle = (word, index) =>
-    index > 0 && index < allWords.length - 1 && NAME_PARTICLES.has(word);
-  const words = allWords.filter((word, index) => word.length > 1 && !isParticle(word, index));
-  const hasInitial = tokens.some((token) => /^(?:\p{Lu}\.)+$|^\p{Lu}$/u.test(token));
-  return words.length > 0 ? { value, words, hasHonorific, hasPostNominal, hasInitial } : null;
+  const words = listNameWords(parts.flat());
+  if (words.length === 0) return null;
+  const kinds = suffixes.map(classifySuffix);
+  const generations = suffixes.filter((suffix, index) => kinds[index] === 'generation');
+  const hasCredential = hasPostNominal || kinds.includes('credential');
+  return {
+    value: [...parts.map((part) => part.join(' ')), ...generations].join(', '),
+    words,
+    hasHonorific,
+    hasPostNominal: hasCredential,
+    hasInitial: tokens.some((token) => /^(?:\p{Lu}\.)+$|^\p{Lu}$/u.test(token)),
+    hasSuffix: suffixes.length > generations.length || Boolean(rest.hasPostNominal),
+    hasUnknownSuffix: !hasCredential && kinds.includes('unknown'),
+  };
 }

@@ -1,3 +1,5 @@
+export const MIN_LEGIBLE_CONFIDENCE = 0.82;
+
 /** Returns the sum of each signal, a boolean or a number, times the weight of the same name. */
 export function weighSignals(signals, weights) {
   let score = 0;

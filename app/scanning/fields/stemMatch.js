@@ -14,6 +14,19 @@ export function isNearStem(text, stem) {
   );
 }
 
+function getInitials(words) {
+  return words
+    .filter((word) => !CONNECTORS.has(word))
+    .map((word) => word[0])
+    .join('');
+}
+
+/** Whether the folded `text` is the initials of the first `words`, except for one misread letter. */
+export function isNearAcronym(text, words) {
+  const initials = getInitials(words).slice(0, text.length);
+  return initials.length === text.length && distance(text, initials) <= Number(text.length > 2);
+}
+
 /** Scores from 0 to 4.5 how well `words` spell a domain stem: in full, in part or by initials. */
 export function scoreStemMatch(words, hyphenatedStem) {
   const stem = hyphenatedStem.replace(/-/g, '');
@@ -23,10 +36,7 @@ export function scoreStemMatch(words, hyphenatedStem) {
   const distinctiveText = words.filter((word) => !isGenericWord(word)).join('');
   if ([compactText, distinctiveText, words.join('')].includes(stem)) return 4.5;
   if (isNearStem(compactText, stem)) return 4;
-  const initials = words
-    .filter((word) => !CONNECTORS.has(word))
-    .map((word) => word[0])
-    .join('');
+  const initials = getInitials(words);
   if (stem.length > 1 && initials.startsWith(stem)) return 3.5;
   if (compactText.startsWith(stem) || coreWords.some((word) => isNearStem(word, stem))) return 3.5;
   if (stem.startsWith(compactText) || (stem.length > 3 && compactText.includes(stem))) return 3;

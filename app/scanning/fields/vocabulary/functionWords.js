@@ -6,6 +6,10 @@ export const CONNECTORS = createTermSet(`
   per van voor ds i w na ve och og dan
 `);
 
+/** Endings that derive ordinary words, which lets a word be recognized without a dictionary. */
+export const DERIVED_WORD_PATTERN =
+  /...(?:olog(?:y|ie|ia|ii)|[st]ion(?:s|al)?|ical|tics|nics|ments?|ness|ship|ities|[aiu]tive|ative|ables?|cion|ciones|miento|idad|idades|cao|coes|idade|zion[ei]|ique|iques|..ungen|..[lrt]ung|keit|schaft|isch(?:e[rs]?)?|owe|owych|czn[aey]|nosci?|anie|enie|[cl][iu]l[iu]k|l[iu]g[iu]|leri|lari)$/;
+
 /** Words that occur in slogans and sentences but rarely in names. */
 export const SLOGAN_WORDS = createTermSet(`
   we our your you us my is are be with all any every that this it_s from since best more make makes
@@ -16,4 +20,7 @@ export const SLOGAN_WORDS = createTermSet(`
   wir ihr ihre ihren sie ist mit seit alle nach vous votre vos nous notre nos avec depuis tous
   tu su sus nuestro nuestra con desde todo todos sua seu nossa nosso voce com tuo tua dal uw jouw
   wij met sinds twoj twoja dla oraz icin ile her
+  authentic welcome managed_by operated_by affiliate affiliated_with offered_through equal_housing
+  equal_opportunity registered_in registered_office recycled stockist stockists exporters_of
+  importers_of zapraszamy oferujemy menerima melayani
 `);

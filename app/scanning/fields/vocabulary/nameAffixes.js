@@ -6,11 +6,18 @@ export const HONORIFICS = createTermSet(`
   phil jur habil h_c univ priv doz fh mme mlle me pr sr sra srta dra lic licda arq mtro mtra enga profa
   dott ssa avv arch geom rag sig ir drs mgr inz hab lek adw av op uzm doc yrd dt ecz bc mudr judr
   rndr phdr mvdr assoc asst dato datuk hj ts
+  assist em emer hajah hjh haji datin puan encik cik khun inform psych volksw chem biol math bw ew
+  techn rabbi reverend judge cdr lcdr cpt brig amb atty ogr gor ars uz dyt psk mim muh mak smmm mec
+  psic arqta abg abog econ mtr ths pgs gs
+  stom wet drg
+  rt
 `);
 
 /** Honorifics that are also given names, initials or words, and need a full stop. */
 export const AMBIGUOUS_HONORIFICS = createTermSet(`
   er ar ca eng sri me pr sr med nat pol phil mag dent col hon op av doc ir arch rag sig ts bc hab
+  em inform psych chem biol math bw ew techn judge brig amb gor ars uz mim mak muh mec econ gs cik
+  assist
 `);
 
 /** Degrees and professional certifications that follow a name. */
@@ -20,6 +27,13 @@ export const POST_NOMINALS = createTermSet(`
   frcs mrcp frcp facs facp rn bsn msn np aprn fnp lmt lcsw lmft lpc rd pt cpa cfa cfp clu chfc cma
   cia aca acca fca fcca cissp cisa pmp pe peng ceng aia riba asid leed ap mrics frics gri crs abr
   ccim sres sphr phr cic cpcu obe mbe cbe kc qc hons ing faap faia cpm cissp se st sh mm mt msi skom spd
+  dsc scd dba drph dnp mha mhs msee msce mse bse bsee mcs mca bca bba pgdm mphil mla mls mlis mdiv
+  dmin ias ips ifs irs mimeche miet mieee fieee fice mistructe mciob cipd mcipd fcipd acma fcma acs
+  fcs cgma cta dippfs frsa freng frs frcog mrcog mrcgp mrcs facc facog faan fache faad crna cnm otr
+  atc cscs rdn rph lac lpcc ncc bcba cism ccna ccnp ccie mcse itil csm cmp cae cfre cha chme shrm
+  lutcf ricp cima crpc aif sior cpsm aicp asla ncarb iida pls eit msp mkom mpd mkes mhum spsi ssi
+  ssos apt usaf usn usmc ret
+  mp jp
 `);
 
 export const NAME_PARTICLES = createTermSet(`
@@ -44,6 +58,12 @@ export const ASIAN_SURNAMES = createTermSet(`
   sheikh shetty shinde shukla siddiqui singh sinha soni srinivasan srivastava subramanian thakur
   tiwari trivedi uddin varma verma yadav abdullah bautista gunawan ibrahim ismail kusuma pratama
   santoso saputra setiawan wijaya
+  ang bae baek bui byun cha chae chee cheah cheong chew chia chien chin chiou chuang dang dinh du
+  duong foo gan ha hao heng heo hoang hsiao hsueh hung huynh hyun im jeon jia jo joo kao khoo ko koo
+  ku kwak le lei lew liew ling liou lui ma mak meng moon nam neo ngo nguyen noh ooi pang pham phan
+  phua poon quek rhee ryu seah shao shih shim sim sohn son soh suh sun sung tai tam teng teoh tong
+  tran truong tsang tsao tso tu vo vu wen weng xiong xue yeung yin yong yuen yun zhan zou
+  bhai
 `);
 
 /** Given names of South Asia and the Middle East, which the generated list covers poorly. */
@@ -63,8 +83,12 @@ export const ASIAN_GIVEN_NAMES = createTermSet(`
   giorgos nikos avi moshe yossi
 `);
 
+/** One or two syllables in Pinyin, Wade-Giles, or Korean or Vietnamese romanization. */
+export const ROMANIZED_SYLLABLES_PATTERN =
+  /^(?:(?:[b-df-hj-np-tw-z]|[cknpstz]h|hs|t[rsz]|ng|v)?[wy]?[aeiou]{1,3}(?:n[gh]?|[ckmlt])?){1,2}$/;
+
 export const SURNAME_SUFFIX_PATTERN =
-  /...(?:[sc]k[iay]|wicz|czyk|iak|oglu|sson|sen|nen|[oe]va?|enko|escu|vic|mann|berg|stein|poulos|[aiu]kis|bhai|kar|wala|appa|swamy|rajan|ez)$/;
+  /...(?:[sc]k[iay]|wicz|czyk|iak|oglu|sson|sen|nen|[oe]va?|enko|escu|vic|mann|berg|stein|poulos|[aiu]kis|bhai|kar|wala|appa|swamy|rajan|nathan|murthy|ez|[kg]awa|moto|mura|yama|[sz]aki|shima|hara|uchi|kul|korn|porn|chai|wong|wati|[ny]anto|awan)$/;
 
 export const CJK_SURNAME_PATTERN =
   /^[王李张張刘劉陈陳杨楊黄黃赵趙吴吳周徐孙孫马馬朱胡郭何高林罗羅郑鄭梁谢謝宋唐许許韩韓冯馮邓鄧曹彭曾肖萧蕭田董袁潘于蒋蔣蔡余杜叶葉程苏蘇魏吕呂丁任沈姚卢盧姜崔钟鍾谭譚陆陸汪范金石廖贾夏韦付方白邹孟熊秦邱江尹薛段雷侯龙史陶黎贺顾毛郝龚邵万钱严戴莫孔向汤洪赖賴庄莊游詹施柯翁欧歐佐鈴铃伊渡山中小加吉松井木清森池橋]/;

@@ -5,14 +5,19 @@ export const LEGAL_FORMS = createTermSet(`
   inc incorporated corp corporation ltd limited llc llp pllc plc pvt pty pte l_l_c l_l_p gmbh mbh
   ggmbh gesmbh gbr ohg kgaa partg sarl s_a_r eurl sasu selarl sprl bvba ltda ltee eireli cia srl
   s_r_l s_p_a s_n_c s_a_s s_a_c sa_de_cv a_de_c slu s_l_u lda unipessoal sp_z spzoo z_o_o sp_j sp_k
-  spolka sti sirketi oyj aps sro s_r_o spol kft zrt nyrt d_o_o sdn bhd berhad tbk tnhh jsc ojsc fze
+  spolka ltd_sti sirketi oyj aps sro s_r_o spol kft zrt nyrt d_o_o sdn bhd berhad tbk tnhh jsc ojsc fze
   fzco fzc dmcc wll w_l_l coltd pvtltd vof v_o_f
 `);
 
 /** Legal forms that are also words or abbreviations, and count only at the end of a line. */
 export const FINAL_LEGAL_FORMS = createTermSet(`
   co company ag kg ug se eg e_v e_k sa s_a sas spa snc sl s_l s_c bv b_v nv n_v ab as a_s asa oy
-  lp l_p p_c p_a k_k
+  sti lp l_p p_c p_a k_k
+`);
+
+/** Words of longer legal forms, which identify no company by themselves. */
+export const LEGAL_FORM_PARTS = createTermSet(`
+  private san tic sp oo cv persero
 `);
 
 /** Legal forms that precede the name. */
@@ -66,6 +71,25 @@ export const ORGANIZATION_WORDS = createTermSet(`
   sistemleri tekstil teknoloji ticaret turizm universitesi vakfi yapi yazilim hogskola kommun
   kommune universitet yliopisto univerzita egyetem kedai koperasi perniagaan syarikat toko
   universitas universiti yayasan
+  air_force army navy police state_of commonwealth_of town_of village_of consulate parliament senate
+  administration_of school_district credit_union wealth_management asset_management
+  property_management tree_service aerospace appliances autoparts bancorp barbers biosciences
+  biotechnology brewhouse butchers buffet cabinets cantina carpets ceramics chiropractic computing
+  conservatory dairy dermatology detailing diagnostics eatery electricians eyecare fabricators
+  flooring forwarders freight furnishings granites guesthouse hospitality hostel jewels joinery
+  lodge machinery marbles metals microsystems motel movers optics optometry orthodontics outfitters
+  paints pediatrics petroleum physiotherapy plywood polymers publishers pumps railways refrigeration
+  removals robotics seafood seminary steakhouse suites surveyors tavern telecommunications
+  therapeutics tiles timber tyres veterinary vineyards bhandar udyog dhaba sangh vidyalaya mandir
+  bistrot creperie auberge mairie taqueria cafeteria gobierno consultorio optica despacho notaria
+  cerveceria brauerei gaststatte ministerium stadtwerke landratsamt bundesamt metzgerei schreinerei
+  tischlerei piekarnia cukiernia kwiaciarnia przychodnia szpital ministerstwo zaklady bakanligi
+  eczane klinigi kuyumculuk pastanesi restoran salonu tasimacilik kementerian warung bengkel apotek
+  rumah_makan rumah_sakit politeknik kolej sekolah dai_hoc benh_vien khach_san nha_hang ngan_hang
+  tap_doan
+  san_tic san_ve_tic tic rice_mill brokerage industrie handels
+
+  contracting takeaway
 `);
 
 /** Organization nouns that never name the area of a job. */
@@ -75,10 +99,13 @@ export const INSTITUTION_WORDS = createTermSet(`
 
 /** Endings of compound organization nouns, such as "Zahnarztpraxis". */
 export const ORGANIZATION_SUFFIX_PATTERN =
-  /...(?:praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|service|gmbh)$/;
+  /...(?:ministerium|institut|universitat|verband|kammer|stiftung|praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|service|gmbh)$/;
+
+export const COMPANY_LABEL_PATTERN =
+  /^(?:company(?: name)?|organi[sz]ation|employer|firma) ?: ?(?=\S)/i;
 
 export const CJK_ORGANIZATION_PATTERN =
-  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|商行|中心$|[厂廠店]$/;
+  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|酒家|酒楼|酒樓|餐厅|餐廳|餐馆|旅行社|诊所|診所|科技|实业|實業|企业|企業|商事|商会|基金会|基金會|委员会|政府|商行|中心$|[厂廠店]$/;
 
 /** Nouns of shop names and service lists that the English dictionary file lacks. */
 export const TRADE_WORDS = createTermSet(`
@@ -96,4 +123,5 @@ export const TRADE_WORDS = createTermSet(`
   vendita advies bouw diensten onderhoud techniek budowlane doradztwo handlowe hurt meble montaz
   naprawa nieruchomosci produkcja serwis sprzedaz ubezpieczenia uslugowe bakim danismanlik dekorasyon
   hizmet imalat ithalat ihracat malzemeleri merkezi montaj oto servis toptan urunleri yedek jasa
+  szechuan cantonese lebanese mediterranean malaysian indonesian persian authentic halal vegan
 `);

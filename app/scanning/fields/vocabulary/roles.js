@@ -87,11 +87,29 @@ export const ROLES = createTermSet(`
   reditelka riaditel vedouci veduci zastupce igazgato mernok tanacsado tulajdonos ugyvezeto vezeto
   direktur dosen kepala ketua komisaris konsultan manajer pemilik pengarah pengurus pegawai
   eksekutif jurutera pensyarah giam_doc truong_phong nhan_vien chuyen_vien ky_su chu_tich
+  admiral aide alderman assemblyman chairlady co_owner commodore congressman congresswoman constable
+  coroner courier custodian deacon demonstrator diplomat docent driver envoy ethnographer
+  firefighter fundraiser goldsmith groomer guru headmistress headteacher host hostess imam innkeeper
+  integrator jeweler masseuse modeler ombudsman paramedic pathologist physio preacher priest
+  prosecutor rabbi ranger reader restaurateur saleswoman scout sheriff steward storyteller
+  superviser technologist therapist trooper undersecretary vicar warden wrangler member_of_technical
+  tech_lead smts pmts cxo cbo cgo cfe dekan dekanin kanzler kanzlerin rektor rektorin sprecher
+  sprecherin hebamme friseurin friseur professorin burgermeister vorstandin syndikus assistenz
+  cheffe conseil_en doctorant doctorante doyen maire gerants huissier infographiste psychiatre
+  alcalde alcaldesa apoderado becario decano decana doctorando licenciado maestra perito presidenta
+  procurador promotor promotora rectora subdirectora subsecretario tesorero titular kinesiologo
+  pediatra dyrektora kierownika prezesa dziekan prodziekan prorektor naczelnik burmistrz wojt
+  opiekun ekspert architektka fizjoterapeuta wykladowca doktorant komornik inzyniera kosmetolog
+  dietetyk psycholog geodeta dekani rektoru bashekim operatoru analisti psikolog diyetisyen eczaci
+  veteriner hekim tekniker teknisyen lideri vekili sekretaris staf wakil bendahara pimpinan
+  penasihat penolong setiausaha timbalan juruteknik peguam akauntan pengerusi pho_phong ke_toan
+  giang_vien quan_ly luat_su bac_si
+  c_e_o c_f_o c_o_o c_t_o v_p g_m doctor_of
 `);
 
 /** Endings of compound role nouns, such as "Vertriebsleiter" and "cardiologist". */
 export const ROLE_SUFFIX_PATTERN =
-  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue)$/;
+  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|inhaber|inhaberin|fachmann|fachfrau|fachkraft|angestellter?|sekretarin|planer|planerin|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue|ographer|iatrist|dontist|phoniste|therapeute|terapeuta)$/;
 
 /** Words that qualify a role: rank, area and department. */
 export const ROLE_MODIFIERS = createTermSet(`
@@ -120,6 +138,17 @@ export const ROLE_MODIFIERS = createTermSet(`
   desarrollo operaciones proyectos ventas geral projetos vendas acquisti delegato vendite algemeen
   verkoop handlowy regionalny sprzedazy starszy techniczny zarzadu glowny bolge genel kurulu
   pazarlama proje satis yonetim
+  leasing americas latam asean admin advisory banking compensation benefits intelligence investor
+  licensing membership outreach recruiting regulatory sustainability
+  guest
+`);
+
+/** Modifiers that need a noun after them, so a title that ends with one wraps. */
+export const OPEN_MODIFIERS = createTermSet(`
+  academic advanced applied artificial business chemical civil clinical commercial community computer
+  corporate customer digital electrical emerging environmental external financial global government
+  graduate human industrial information institutional internal international mechanical national new
+  product professional public regional regulatory social special strategic student supply technical
 `);
 
 /** Words that mark a line as an organizational unit. */
