@@ -1,10 +1,12 @@
 import { getDomainStem } from './domains';
 import { getBodySize, getVerticalGap } from './layout';
+import { hasRole } from './lexicon';
 import { MIN_LEGIBLE_CONFIDENCE } from './signals';
 import { PROVIDER_STEMS } from './vocabulary/domains';
 import { CJK_PATTERN, splitWords } from './words';
 
 const MAX_ADDRESS_GAP_LINES = 0.6;
+const MAX_ROLE_GAP_LINES = 2.5;
 const MAX_BILINGUAL_CJK_RATIO = 0.6;
 const MIN_LARGE_SIZE_RATIO = 1.5;
 const MAX_SIZE_SCORE = 3.5;
@@ -58,6 +60,14 @@ export function createCardContext({
       const { below } = neighborsBySegment.get(segment);
       return (
         address.segments.includes(below) && getVerticalGap(segment, below) < MAX_ADDRESS_GAP_LINES
+      );
+    },
+    isBelowRole: (segment) => {
+      const { above } = neighborsBySegment.get(segment);
+      return (
+        freeSegmentSet.has(above) &&
+        hasRole(above) &&
+        getVerticalGap(above, segment) < MAX_ROLE_GAP_LINES
       );
     },
     getFreeNeighbors: (segment) => {

@@ -9,13 +9,19 @@ import {
   isCommonWord,
   isGenericWord,
   isLegalWord,
+  isPlace,
 } from './lexicon';
 import { isClearName } from './nameScores';
 import { getLowestConfidence, weighSignals } from './signals';
 import { scoreStemMatch } from './stemMatch';
 import { SCHEDULE_WORDS } from './vocabulary/contactLabels';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
-import { COMPANY_LABEL_PATTERN, INSTITUTION_WORDS } from './vocabulary/organizations';
+import {
+  COMPANY_LABEL_PATTERN,
+  INSTITUTION_WORDS,
+  PARENT_INSTITUTION_WORDS,
+} from './vocabulary/organizations';
+import { ROLE_MODIFIERS } from './vocabulary/roles';
 import { CJK_PATTERN, countMatches, hasTerm, listTerms } from './words';
 
 const WEIGHTS = {
@@ -26,10 +32,14 @@ const WEIGHTS = {
   stemScore: 1,
   sizeScore: 1,
   isAboveAddress: 1,
+  isBelowTitle: 0.75,
+  // A university or ministry is the employer, rather than its center or laboratory.
+  isParentInstitution: 1,
   // With no domain to go by, a capitalized phrase is the best guess.
   isUnconfirmedName: 0.55,
   isOnlyLegalForm: -4,
   isGeneric: -2,
+  isTradeDescription: -1,
   hasSloganWord: -1,
   isSlogan: -2,
   isSentence: -1,
@@ -109,6 +119,11 @@ function getSignals(segments, card) {
   const isConfirmed = isLegalName || isShortOrganization || stemScore >= MIN_FULL_STEM_SCORE;
   const hasSloganWord = hasTerm(phrase.terms, SLOGAN_WORDS);
   const hasLabel = COMPANY_LABEL_PATTERN.test(text);
+  const isBelowTitle =
+    !isDescription &&
+    /^\p{Lu}/u.test(text) &&
+    card.isBelowRole(segments[0]) &&
+    !isPlace(words.join('_'));
   const hasRoleWord = hasRole(phrase);
   return {
     isLegalName,
@@ -118,8 +133,16 @@ function getSignals(segments, card) {
     sizeScore: Math.max(...[...segments, ...logos].map(card.scoreSize)),
     isAboveAddress: card.isAboveAddress(segments.at(-1)) && !endsWithSubtitle(segments),
     isUnconfirmedName: card.stems.length === 0 && !isDescription && TITLE_CASE_PATTERN.test(text),
+    isBelowTitle,
+    isParentInstitution:
+      words.length > 1 &&
+      hasTerm(phrase.terms, PARENT_INSTITUTION_WORDS) &&
+      !words.every((word) => isGenericWord(word) || ROLE_MODIFIERS.has(word)),
     isOnlyLegalForm: words.every(isLegalWord),
     isGeneric: words.every(isGenericWord),
+    isTradeDescription:
+      words.some((word) => !isGenericWord(word)) &&
+      words.every((word) => isGenericWord(word) || ROLE_MODIFIERS.has(word)),
     hasSloganWord,
     isSlogan: hasSloganWord && !isConfirmed,
     isSentence: !isLegalName && matchesLine(SENTENCE_CASE_PATTERN),
@@ -136,6 +159,7 @@ function getSignals(segments, card) {
       /[&+]$/.test(text) ||
       (words.length > 1 && words.at(-1).length > 1 && CONNECTORS.has(words.at(-1)) && !isLegalName),
     isPersonName:
+      !isBelowTitle &&
       !isLegalName &&
       !isOrganization &&
       card.stems.every((stem) => scoreStemMatch(words, stem) === 0) &&

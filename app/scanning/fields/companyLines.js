@@ -10,7 +10,7 @@ import {
   isOrganizationWord,
 } from './lexicon';
 import { isSameLine } from './segments';
-import { isNearAcronym } from './stemMatch';
+import { getInitials, isNearAcronym } from './stemMatch';
 import { getLowestConfidence, MIN_LEGIBLE_CONFIDENCE } from './signals';
 import { CONNECTORS, SLOGAN_WORDS } from './vocabulary/functionWords';
 import { INITIAL_LEGAL_FORMS } from './vocabulary/organizations';
@@ -65,7 +65,8 @@ function isUnfinished(segment, next, stems) {
     (hasOrganizationWord(segment) &&
       /^["“]\S+(?: \S+){0,2}$/.test(next.text) &&
       !hasTerm(next.terms, SLOGAN_WORDS)) ||
-    stems.some((stem) => stem.replace(/-/g, '').includes(joinedText))
+    stems.some((stem) => stem.replace(/-/g, '').includes(joinedText)) ||
+    (segment.words.length > 1 && stems.includes(getInitials([...segment.words, ...next.words])))
   );
 }
 

@@ -10,7 +10,11 @@ const isDegree = (token) => POST_NOMINALS.has(toTokenKey(token));
 
 function isKnownCredential(token) {
   const words = splitWords(token);
-  return isDegree(token) || (words.length > 0 && words.every((word) => HONORIFICS.has(word)));
+  return (
+    isDegree(token) ||
+    /^Dipl(?:\.-?|om-)\p{L}/iu.test(token) ||
+    (words.length > 0 && words.every((word) => HONORIFICS.has(word)))
+  );
 }
 
 /** Whether `token` has the form of "FRSA" or "M.Kom", as degrees that no list holds do. */

@@ -6,7 +6,7 @@ import { getHorizontalGap, getVerticalGap, isSameRow } from './layout';
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_TITLE_GAP_LINES = 2;
 const MAX_TITLE_ROW_GAP_LINES = 3;
-const MIN_NAME_SCORE_FOR_UNKNOWN_ROLE = 1.5;
+const MIN_NAME_SCORE_FOR_UNKNOWN_ROLE = 0.75;
 const MIN_NAME_SCORE_FOR_AREA = -1;
 const TITLE_WITHOUT_NAME_SCORE = -2.6;
 // The name may be unreadable, and a shop does not print "Senior Account Manager".

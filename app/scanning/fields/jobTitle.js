@@ -25,6 +25,7 @@ const MAX_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 1.1;
 const MAX_LINE_SIZE_RATIO = 1.35;
 
+const OPEN_RANK_PATTERN = /(?:and|&|,) (?:chief|deputy|senior|vice|managing|general|executive)$/i;
 const LIST_PATTERN = /(?:,| - ).*(?:,| - )|:$/;
 
 const endsOpen = ({ text, words }) =>
@@ -71,6 +72,7 @@ function continuesTitle(segment, next) {
     isAligned(segment, next);
   if (!isWrapped) return false;
   if (endsOpen(segment) || startsOpen(next) || completesArea(segment, next)) return true;
+  if (OPEN_RANK_PATTERN.test(segment.text) && hasRole(next)) return true;
   const isAreaOfLoneRole =
     next.words.length === 1 &&
     isRoleWord(next.words[0]) &&
@@ -124,7 +126,7 @@ function scoreTitle(segments) {
   const penalty =
     4 * hasAny(hasLegalForm) +
     2 * hasAny(({ text }) => /\d(?!st|nd|rd|th|D)|[!?"“]/.test(text)) +
-    2 * hasAny(({ terms }) => hasTerm(terms, SLOGAN_WORDS)) +
+    2 * segments.flatMap(({ terms }) => terms).filter((term) => SLOGAN_WORDS.has(term)).length +
     0.75 * Math.max(0, words.length - MAX_USUAL_WORD_COUNT * segments.length) +
     1.25 * hasAny(({ text }) => CJK_PATTERN.test(text)) +
     3 * (1 - getLowestConfidence(segments));

@@ -4,7 +4,7 @@ import { ENGLISH_WORD_TERMS } from './vocabulary/generated/englishWords';
 import { GIVEN_NAME_TERMS } from './vocabulary/generated/givenNames';
 import { PLACE_TERMS } from './vocabulary/generated/places';
 import { SURNAME_TERMS } from './vocabulary/generated/surnames';
-import { ASIAN_GIVEN_NAMES, ASIAN_SURNAMES } from './vocabulary/nameAffixes';
+import { ASIAN_GIVEN_NAMES, ASIAN_SURNAMES, NOUN_SURNAMES } from './vocabulary/nameAffixes';
 import {
   CJK_ORGANIZATION_PATTERN,
   FINAL_LEGAL_FORMS,
@@ -36,7 +36,10 @@ function createLookup(generatedTerms, additionalTermSet) {
 }
 
 export const isGivenName = createLookup(GIVEN_NAME_TERMS, ASIAN_GIVEN_NAMES);
-export const isSurname = createLookup(SURNAME_TERMS, ASIAN_SURNAMES);
+export const isSurname = createLookup(
+  SURNAME_TERMS,
+  new Set([...ASIAN_SURNAMES, ...NOUN_SURNAMES]),
+);
 export const isPlace = createLookup(PLACE_TERMS, PLACES);
 export const isDictionaryWord = createLookup(ENGLISH_WORD_TERMS, TRADE_WORDS);
 

@@ -1,6 +1,12 @@
 import { isCredentialList } from './credentials';
 import { getHorizontalGap, getSizeRatio, getVerticalGap, isAligned } from './layout';
-import { hasOrganizationWord, hasRole, isCommonWord, isOrganizationWord } from './lexicon';
+import {
+  hasOrganizationWord,
+  hasRole,
+  isCommonWord,
+  isOrganizationWord,
+  isPersonalName,
+} from './lexicon';
 
 const MIN_SIGN_SIZE_SCORE = 1.75;
 const MAX_EQUAL_SIZE_RATIO = 1.15;
@@ -76,6 +82,8 @@ export function findContinuations(segment, card) {
       (segment.words.length === 1 ||
         (next.words.length === 1 &&
           getSizeRatio(segment, next) < MAX_EQUAL_SIZE_RATIO &&
-          !isCommonWord(next.words[0]))),
+          !isCommonWord(next.words[0]) &&
+          (isPersonalName(next.words[0]) ||
+            card.localParts.some((part) => part.includes(next.words[0]))))),
   );
 }

@@ -18,7 +18,7 @@ const REMARK_PATTERN = /^\([\p{L}/ .]+\)?$|^#\d+$/u;
 // Mexican professional titles look like initials, but precede a full name with two surnames.
 const PROFESSION_PATTERN =
   /^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.) ?(?=\p{L}{3,} \S{2,} \S{2})/u;
-const CONSONANTS_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{4,}$/;
+const UNLISTED_DEGREE_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{4,}$|^[BDFM][A-Z]{1,3}[A-Z][a-z]{1,3}$/;
 const OWNER_PREFIX_PATTERN = /^(?:de|di|by|BY)$/;
 const GENERATION_PATTERN = /^(?:jr|sr|ii|iii|iv)$/;
 
@@ -42,7 +42,7 @@ function isPostNominal(token, index, tokens) {
   const nameText = tokens.slice(0, index).join(' ');
   const isLast = index === tokens.length - 1;
   if (index < 2) return false;
-  if (!POST_NOMINALS.has(key)) return CONSONANTS_PATTERN.test(token) && !isUppercase(nameText);
+  if (!POST_NOMINALS.has(key)) return UNLISTED_DEGREE_PATTERN.test(token) && !isUppercase(nameText);
   if (/^(?:\p{Lu}\.){2}$/u.test(token) && !isLast) return false;
   const looksAbbreviated = /\..|\p{Lu}.*\p{Lu}/u.test(token) && !isUppercase(nameText);
   return looksAbbreviated || /\../.test(token) || (key.length > 2 && !isPersonalName(key));

@@ -14,7 +14,7 @@ export function isNearStem(text, stem) {
   );
 }
 
-function getInitials(words) {
+export function getInitials(words) {
   return words
     .filter((word) => !CONNECTORS.has(word))
     .map((word) => word[0])
@@ -25,6 +25,27 @@ function getInitials(words) {
 export function isNearAcronym(text, words) {
   const initials = getInitials(words).slice(0, text.length);
   return initials.length === text.length && distance(text, initials) <= Number(text.length > 2);
+}
+
+/** Whether `stem` joins the start and some further letters of each word: "apxd", "Apex Dynamics". */
+function isContraction(stem, words) {
+  const nameWords = words.filter(
+    (word) => /^[a-z]+$/.test(word) && !isLegalWord(word) && !CONNECTORS.has(word),
+  );
+  if (nameWords.length < 2 || nameWords.length > stem.length || stem.length < MIN_STEM_PART_LENGTH)
+    return false;
+  let rest = stem;
+  return (
+    nameWords.every((word, index) => {
+      if (rest[0] !== word[0]) return false;
+      const nextInitial = nameWords[index + 1]?.[0];
+      rest = rest.slice(1);
+      for (const letter of word.slice(1)) {
+        if (rest[0] === letter && letter !== nextInitial) rest = rest.slice(1);
+      }
+      return true;
+    }) && rest === ''
+  );
 }
 
 /** Scores from 0 to 4.5 how well `words` spell a domain stem: in full, in part or by initials. */
@@ -41,6 +62,7 @@ export function scoreStemMatch(words, hyphenatedStem) {
   if (compactText.startsWith(stem) || coreWords.some((word) => isNearStem(word, stem))) return 3.5;
   if (stem.startsWith(compactText) || (stem.length > 3 && compactText.includes(stem))) return 3;
   if (initials.length > 2 && stem.startsWith(initials)) return 2.5;
+  if (isContraction(stem, words)) return 2.5;
   const isInStem = (word) =>
     word.length >= MIN_STEM_PART_LENGTH &&
     (isGenericWord(word) || isCommonWord(word) ? stem.startsWith(word) : stem.includes(word));

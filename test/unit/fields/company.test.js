@@ -50,3 +50,26 @@ test('large text that is read with low confidence is not the company', () => {
   ];
   expect(classifyLines(lines).fields.company).toBe('Tidewell');
 });
+
+test('a printed name is preferred to the domain that contracts it', () => {
+  expect(readCompany(['Apex Dynamics', '', 'info@apxd.com'])).toBe('Apex Dynamics');
+});
+
+test('two lines whose initials spell the domain are one name', () => {
+  const rows = ['Yendrick Platt', 'Corwin & Bayer', '', 'info@ypcb.com'];
+  expect(readCompany(rows)).toBe('Yendrick Platt Corwin & Bayer');
+});
+
+test('a proper name below the title is the company when no domain is printed', () => {
+  expect(readCompany(['## Nora Lindqvist', 'Director', 'Tidewell'])).toBe('Tidewell');
+});
+
+test('a university is preferred to its center', () => {
+  const rows = [
+    'Eastmoor University',
+    '',
+    'Kendrick Imaging Center',
+    '12 High Street, Salem, OR 97301',
+  ];
+  expect(readCompany(rows)).toBe('Eastmoor University');
+});

@@ -40,3 +40,18 @@ test('a standard title is kept when the name is unreadable', () => {
     'Senior Account Manager',
   );
 });
+
+test('a title wraps inside its second role', () => {
+  expect(readTitle(['Founder and Chief', 'Executive Officer'])).toBe(
+    'Founder and Chief Executive Officer',
+  );
+});
+
+test('an advertisement with a role word is no title', () => {
+  const rows = ['Specialist in All Types of Pumps', '## Nora Lindqvist', '555-0134'];
+  expect(classifyRows(rows).jobTitle).toBe('');
+});
+
+test('a Spanish directorate below the title is no part of it', () => {
+  expect(readTitle(['Gerente', 'Dirección de Ingeniería'])).toBe('Gerente');
+});

@@ -23,4 +23,5 @@ export const SLOGAN_WORDS = createTermSet(`
   authentic welcome managed_by operated_by affiliate affiliated_with offered_through equal_housing
   equal_opportunity registered_in registered_office recycled stockist stockists exporters_of
   importers_of zapraszamy oferujemy menerima melayani
+  por
 `);

@@ -11,6 +11,7 @@ export const HONORIFICS = createTermSet(`
   psic arqta abg abog econ mtr ths pgs gs
   stom wet drg
   rt
+  pd apl hna pbro
 `);
 
 /** Honorifics that are also given names, initials or words, and need a full stop. */
@@ -64,6 +65,12 @@ export const ASIAN_SURNAMES = createTermSet(`
   phua poon quek rhee ryu seah shao shih shim sim sohn son soh suh sun sung tai tam teng teoh tong
   tran truong tsang tsao tso tu vo vu wen weng xiong xue yeung yin yong yuen yun zhan zou
   bhai
+`);
+
+/** Surnames that are also role or organization nouns. */
+export const NOUN_SURNAMES = createTermSet(`
+  barber church driver foreman house judge lodge painter priest ranger reader sheriff singer steel
+  steward warden
 `);
 
 /** Given names of South Asia and the Middle East, which the generated list covers poorly. */

@@ -90,11 +90,19 @@ export const ORGANIZATION_WORDS = createTermSet(`
   san_tic san_ve_tic tic rice_mill brokerage industrie handels
 
   contracting takeaway
+  optik optyk optique
 `);
 
 /** Organization nouns that never name the area of a job. */
 export const INSTITUTION_WORDS = createTermSet(`
   academy church clinic college hospital hotel institute museum school university
+`);
+
+/** Nouns of organizations that are not part of a larger one. */
+export const PARENT_INSTITUTION_WORDS = createTermSet(`
+  university universitat universite universidad universidade universita universiteit universitet
+  universitas universiti universitesi uniwersytet univerzita politechnika hochschule polytechnic
+  institute_of_technology ministry ministerio ministere ministerium embassy organisation organization
 `);
 
 /** Endings of compound organization nouns, such as "Zahnarztpraxis". */

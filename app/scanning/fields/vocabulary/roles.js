@@ -105,11 +105,13 @@ export const ROLES = createTermSet(`
   penasihat penolong setiausaha timbalan juruteknik peguam akauntan pengerusi pho_phong ke_toan
   giang_vien quan_ly luat_su bac_si
   c_e_o c_f_o c_o_o c_t_o v_p g_m doctor_of
+  barber grafiker grafikerin isletmeci orthophoniste
+  optisyen oberrat oberratin regierungsrat studienrat lehrer lehrerin
 `);
 
 /** Endings of compound role nouns, such as "Vertriebsleiter" and "cardiologist". */
 export const ROLE_SUFFIX_PATTERN =
-  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|inhaber|inhaberin|fachmann|fachfrau|fachkraft|angestellter?|sekretarin|planer|planerin|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue|ographer|iatrist|dontist|phoniste|therapeute|terapeuta)$/;
+  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|lehrer|lehrerin|inhaber|inhaberin|fachmann|fachfrau|fachkraft|angestellter?|sekretarin|planer|planerin|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue|ographer|iatrist|dontist|phoniste|therapeute|terapeuta)$/;
 
 /** Words that qualify a role: rank, area and department. */
 export const ROLE_MODIFIERS = createTermSet(`
@@ -141,6 +143,7 @@ export const ROLE_MODIFIERS = createTermSet(`
   leasing americas latam asean admin advisory banking compensation benefits intelligence investor
   licensing membership outreach recruiting regulatory sustainability
   guest
+  innendienst
 `);
 
 /** Modifiers that need a noun after them, so a title that ends with one wraps. */
