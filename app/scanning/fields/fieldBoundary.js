@@ -38,7 +38,10 @@ function isName(part, isPunctuated) {
 /** "Professional Services" after a title is its area, whereas "Lakeside School" is the employer. */
 function isUnitOrEmployer(part, leadsUnit) {
   if (part.words.length < 2) return false;
-  if (isCompany(part) || hasTerm(part.terms, INSTITUTION_WORDS)) return true;
+  const isArea =
+    INSTITUTION_WORDS.has(part.words[0]) &&
+    part.words.slice(1).every((word) => ROLE_MODIFIERS.has(word));
+  if (isCompany(part) || (hasTerm(part.terms, INSTITUTION_WORDS) && !isArea)) return true;
   // "Chief, Planning Division" names the unit that its holder leads.
   if (leadsUnit && hasDepartmentWord(part)) return false;
   const hasProperName =

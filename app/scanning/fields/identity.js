@@ -11,6 +11,9 @@ const MIN_NAME_SCORE_FOR_AREA = -1;
 const TITLE_WITHOUT_NAME_SCORE = -2.6;
 // The name may be unreadable, and a shop does not print "Senior Account Manager".
 const STANDARD_TITLE_WITHOUT_NAME_SCORE = -2;
+// A role word in text far larger than the name belongs to the name of a business.
+const MAX_TITLE_SIZE_RATIO = 1.9;
+const OVERSIZED_TITLE_SCORE = -2.25;
 const EMPTY_CANDIDATE = { value: '', segments: [], score: 0 };
 const FIELD_NAMES = ['fullName', 'jobTitle', 'company'];
 
@@ -30,6 +33,7 @@ function scoreTitlePosition(name, title, card) {
   if (!name.value)
     return title.isStandard ? STANDARD_TITLE_WITHOUT_NAME_SCORE : TITLE_WITHOUT_NAME_SCORE;
   const [nameEnd, titleStart] = [name.segments.at(-1), title.segments[0]];
+  if (titleStart.size > MAX_TITLE_SIZE_RATIO * nameEnd.size) return OVERSIZED_TITLE_SCORE;
   const isFirstBelow =
     card.neighborsBySegment.get(nameEnd).below === titleStart ||
     card.neighborsBySegment.get(titleStart).above === nameEnd;

@@ -55,3 +55,12 @@ test('an advertisement with a role word is no title', () => {
 test('a Spanish directorate below the title is no part of it', () => {
   expect(readTitle(['Gerente', 'Dirección de Ingeniería'])).toBe('Gerente');
 });
+
+test('an area that starts with a type of institution stays in the title', () => {
+  expect(readTitle(['Manager, University Relations'])).toBe('Manager, University Relations');
+});
+
+test('a role word in a sign far larger than the name is no title', () => {
+  const rows = ['# The Merry Gardener', 'Nora Lindqvist', '', '555-0134', '555-0135'];
+  expect(classifyRows(rows)).toMatchObject({ jobTitle: '', company: 'The Merry Gardener' });
+});
