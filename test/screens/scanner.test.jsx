@@ -143,6 +143,17 @@ describe('review', () => {
     await waitFor(() => expect(getFieldValue('Company')).toBe('Product Manager'));
   });
 
+  test('the line chooser adds a line to the notes', async () => {
+    await scanToReview();
+    await fillField('Notes', 'Wants a demo');
+
+    await pressButton('Choose a line for notes');
+    await pressRole('checkbox', 'Northwind Ltd');
+    await pressButton('Use line');
+
+    await waitFor(() => expect(getFieldValue('Notes')).toBe('Wants a demo\nNorthwind Ltd'));
+  });
+
   test('a doubtful field is marked until it is edited', async () => {
     const lines = [
       { text: 'Dana Reyes', top: 0.2, height: 0.13 },

@@ -7,6 +7,7 @@ import FollowUpField from './FollowUpField';
 import FormSection from './FormSection';
 import FormTextField from './FormTextField';
 import IdentityFields from './IdentityFields';
+import PersonTextField from './PersonTextField';
 import TagsField from './TagsField';
 
 /** Every field of a contact, for the FormProvider of Review and of Edit. */
@@ -27,7 +28,7 @@ const ContactFields = () => {
           <DateField label="Date" value={metOn.value} onChange={metOn.onChange} />
         </FieldRow>
         <TagsField tagIds={tagIds.value} onChange={tagIds.onChange} />
-        <FormTextField
+        <PersonTextField
           name="notes"
           label="Notes"
           lineCount={4}

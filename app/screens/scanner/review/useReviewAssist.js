@@ -2,6 +2,8 @@ import { useOverlays } from '../../../hooks/useOverlays';
 import { classifyLines } from '../../../scanning/fields/classifyLines';
 import LineChooserDialog from './LineChooserDialog';
 
+const MULTILINE_FIELD_NAMES = ['address', 'notes'];
+
 const getFieldName = (formPath) => formPath.split('.')[0];
 
 function getGuess(fields, path) {
@@ -34,7 +36,7 @@ export function useReviewAssist(form, scan, imageSource) {
       scan,
       imageSource,
       label,
-      allowsMultiple: fieldName === 'address',
+      allowsMultiple: MULTILINE_FIELD_NAMES.includes(fieldName),
     });
     if (!lines) return;
     const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
@@ -43,8 +45,13 @@ export function useReviewAssist(form, scan, imageSource) {
       .getValues('notes')
       .split('\n')
       .filter((noteLine) => !isChosen(noteLine));
-    form.setValue(name, extractValue(fieldName, lines), options);
-    form.setValue('notes', remainingNotes.join('\n'), options);
+    const value = extractValue(fieldName, lines);
+    if (fieldName === 'notes') {
+      form.setValue('notes', [...remainingNotes, value].join('\n').trim(), options);
+    } else {
+      form.setValue(name, value, options);
+      form.setValue('notes', remainingNotes.join('\n'), options);
+    }
   };
 
   return { isDoubtful, chooseLine: scan.lines.length > 0 ? chooseLine : null };
