@@ -28,3 +28,10 @@ textarea {
     text-decoration: underline;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. Otherwise its list rows measure 0 pixels and
+   FlashList mounts hundreds of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

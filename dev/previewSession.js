@@ -18,10 +18,10 @@ async function servePreviewBuild() {
 }
 
 /** Opens Chromium on the running preview at PREVIEW_URL, or on the build in dev/dist. */
-export async function startPreviewSession() {
+export async function startPreviewSession({ browserArguments } = {}) {
   const { PREVIEW_URL } = process.env;
   const server = PREVIEW_URL ? { url: PREVIEW_URL } : await servePreviewBuild();
-  const browser = await launchChromium();
+  const browser = await launchChromium(browserArguments);
 
   /** Returns a page on a new, empty install. `query` holds the options that dev/index.js reads. */
   async function openApp({
