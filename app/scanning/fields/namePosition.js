@@ -28,7 +28,7 @@ export function isBesidePhone(segment, card) {
   );
 }
 
-/** The line above "Family Restaurant" usually names the business. */
+/** The line above "Seafood Restaurant" usually names the business. */
 export function isAboveBusinessType(segment, card) {
   const { below } = card.getFreeNeighbors(segment);
   return (

@@ -37,7 +37,7 @@ describe('full name', () => {
   });
 
   test('is empty on a shop card', () => {
-    const rows = ['# Rose Garden', 'Family Restaurant', '', '555-0134'];
+    const rows = ['# Rose Garden', 'Seafood Restaurant', '', '555-0134'];
     expect(classifyRows(rows)).toMatchObject({ fullName: '', company: 'Rose Garden' });
   });
 });
