@@ -89,6 +89,29 @@ function chooseFields(segments) {
   };
 }
 
+function describeChoices(choices, flaggedFields, segments, lines) {
+  const entries = Object.entries(choices).flatMap(([fieldName, choice]) =>
+    Array.isArray(choice)
+      ? choice.map((item, index) => [`${fieldName}.${index}`, item])
+      : [[fieldName, choice]],
+  );
+  const fieldEvidence = {};
+  for (const [path, choice] of entries) {
+    fieldEvidence[path] = {
+      lineIndexes: choice.segments.flatMap((segment) => segment.lineIndexes),
+      alternatives: [],
+      ...(flaggedFields.includes(path) && { reason: 'ambiguous' }),
+    };
+  }
+  const lineValues = lines.map(() => []);
+  for (const segment of segments) {
+    const path = entries.find(([, choice]) => choice.segments.includes(segment))?.[0] ?? null;
+    const text = segment.value?.handle ?? segment.value ?? segment.text;
+    lineValues[segment.lineIndexes[0]].push({ text, kind: segment.kind, path });
+  }
+  return { fieldEvidence, lineValues };
+}
+
 /**
  * Assigns recognized lines, [{ text, box, confidence }] in any order, to contact fields.
  * Returns `fields`, the form paths of `doubtfulFields`, and `lineFields`: for each input line the
@@ -111,5 +134,13 @@ export function classifyLines(lines) {
   const unusedSegments = segments.filter((segment) => !usedSegments.has(segment));
   fields.notes = formatNotes(unusedSegments, choices.fullName);
   fields.rawText = lineSegments.map(({ text }) => text).join('\n');
-  return { fields, doubtfulFields: listDoubtfulFields(choices), lineFields };
+  const flaggedFields = listDoubtfulFields(choices);
+  return {
+    fields,
+    flaggedFields,
+    isReady: flaggedFields.length === 0 && Boolean(fields.fullName || fields.company),
+    ...describeChoices(choices, flaggedFields, segments, lines),
+    doubtfulFields: flaggedFields,
+    lineFields,
+  };
 }
