@@ -8,7 +8,7 @@ export const BottomSnackbarContext = createContext(false);
 /**
  * Returns the functions of OverlayProvider:
  * - showSuccess(text) and showError(errorOrText) show a snackbar.
- * - ask(Question, props) mounts a dialog component and resolves to what it passes to `onAnswer`.
+ * - showDialog(Question, props) mounts a dialog component and resolves to what it passes to `onAnswer`.
  * - confirm(props) asks with a ConfirmDialog and resolves to a boolean.
  */
 export function useOverlays() {

@@ -23,7 +23,7 @@ const OverlayProvider = ({ children }) => {
   const [questions, setQuestions] = useState(new Map());
 
   const overlays = useMemo(() => {
-    const ask = (Question, props) =>
+    const showDialog = (Question, props) =>
       new Promise((resolve) => {
         const key = nextQuestionKey++;
         const onAnswer = (answer) => {
@@ -34,8 +34,8 @@ const OverlayProvider = ({ children }) => {
         setQuestions((current) => replaceElement(current, key, element));
       });
     return {
-      ask,
-      confirm: (props) => ask(ConfirmDialog, props),
+      showDialog,
+      confirm: (props) => showDialog(ConfirmDialog, props),
       setDialog: (id, element) => setDialogs((current) => replaceElement(current, id, element)),
       showSuccess: (text) => setSnackbar({ text, isError: false }),
       showError: (error) => setSnackbar({ text: error?.message ?? String(error), isError: true }),

@@ -1,13 +1,12 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from '../theme/tokens';
-import { CONTACT_ROUTES } from './contactRoutes';
-import { MY_CARD_ROUTES } from './myCardRoutes';
-import { RESUME_ROUTES } from './resumeRoutes';
-import { SETTINGS_ROUTES } from './settingsRoutes';
-import TabNavigator from './TabNavigator';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
 
 const THEME = {
   ...DefaultTheme,
@@ -16,19 +15,24 @@ const THEME = {
 const DOCUMENT_TITLE = { enabled: false };
 // By default, iOS 26 goes back on a swipe that starts anywhere, such as on a crop handle.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
-const STACK_SCREENS = {
-  ...CONTACT_ROUTES.stackScreens,
-  ...MY_CARD_ROUTES.stackScreens,
-  ...RESUME_ROUTES.stackScreens,
-  ...SETTINGS_ROUTES.stackScreens,
-};
+
+const TabNavigator = () => (
+  <Tab.Navigator
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => <TabBar tabs={TAB_ROUTES} {...props} />}
+  >
+    {TAB_ROUTES.map(({ name, component }) => (
+      <Tab.Screen key={name} name={name} component={component} />
+    ))}
+  </Tab.Navigator>
+);
 
 /** One stack above the tabs, so that every pushed screen covers the tab bar. */
 const RootNavigator = () => (
   <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {Object.entries(STACK_SCREENS).map(([name, component]) => (
+      {Object.entries(STACK_ROUTES).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

@@ -4,7 +4,7 @@ import { PAPER_SIZES } from './paperSizes';
 import { getResumeContent } from './resumeContent';
 import { TEMPLATES } from './templates';
 import { BASE_STYLES } from './templates/baseStyles';
-import { markup } from './templates/markup';
+import { renderHtml } from './templates/html';
 
 const POINTS_PER_PIXEL = 0.75;
 const FRAME_WIDTH_POINTS = 27;
@@ -59,7 +59,7 @@ export function buildResumeDocument(resume, entries, { paperSize, layout = 'page
     getPageStyles(template, layout, page),
   ];
   // The resume's title is the owner's private label, so the PDF's metadata has the name instead.
-  const title = markup`<title>${joinNonEmpty([content.name, 'Resume'], ' – ')}</title>`;
+  const title = renderHtml`<title>${joinNonEmpty([content.name, 'Resume'], ' – ')}</title>`;
   const html = `<!DOCTYPE html>
 <html>
 <head>

@@ -1,7 +1,7 @@
 import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
 import { renderStackedHeader } from './header';
-import { markup, renderElement } from './markup';
+import { renderHtml, renderElement } from './html';
 import {
   renderEntrySection,
   renderInlineSection,
@@ -51,7 +51,7 @@ const SECTION_RENDERERS = {
 };
 
 function renderBody(content) {
-  return markup`
+  return renderHtml`
     ${renderStackedHeader(content, NAME_FIT, ' | ')}
     ${renderSummarySection(content.summary)}
     ${renderSections(content.sections, SECTION_RENDERERS)}`;

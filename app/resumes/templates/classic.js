@@ -1,6 +1,6 @@
 import { SERIF } from './baseStyles';
 import { renderStackedHeader } from './header';
-import { joinMarkup, markup, renderElement } from './markup';
+import { joinHtml, renderHtml, renderElement } from './html';
 import {
   renderEntrySection,
   renderInlineSection,
@@ -28,7 +28,7 @@ section > article.continued, .continued .bullets { margin-top: 0; }
 `;
 
 function renderJobHead({ heading, subheading, place, level, dates }) {
-  const role = joinMarkup([subheading && heading, level], ', ');
+  const role = joinHtml([subheading && heading, level], ', ');
   const title = renderElement('h3', 'heading', subheading || heading);
   const italicDates = renderElement('i', 'dates', dates);
   if (!role && !place) return renderRow(title, italicDates);
@@ -36,7 +36,7 @@ function renderJobHead({ heading, subheading, place, level, dates }) {
 }
 
 function renderCompactHead(title, { place, level, dates }, subtitle) {
-  const content = joinMarkup([renderElement('b', 'heading', title), subtitle, level, place], ', ');
+  const content = joinHtml([renderElement('b', 'heading', title), subtitle, level, place], ', ');
   return renderRow(content, renderElement('i', 'dates', dates));
 }
 
@@ -55,7 +55,7 @@ const SECTION_RENDERERS = {
 };
 
 function renderBody(content) {
-  return markup`
+  return renderHtml`
     ${renderStackedHeader(content, NAME_FIT, ' • ')}
     ${renderSummarySection(content.summary)}
     ${renderSections(content.sections, SECTION_RENDERERS)}`;

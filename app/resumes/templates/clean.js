@@ -2,7 +2,7 @@ import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
 import { getLongestWord } from './fontSizes';
 import { renderSplitHeader } from './header';
-import { joinMarkup, keepWordsWhole, markup, renderElement } from './markup';
+import { joinHtml, keepWordsWhole, renderHtml, renderElement } from './html';
 import {
   joinItemDetails,
   renderEntrySection,
@@ -48,7 +48,7 @@ function renderJobHead({ heading, subheading, place, level, dates }) {
 
 function renderCompactHead({ heading, subheading, place, level, dates }) {
   return renderRow(
-    joinMarkup([renderElement('b', 'heading', heading), subheading, place, level], ', '),
+    joinHtml([renderElement('b', 'heading', heading), subheading, place, level], ', '),
     dates,
   );
 }
@@ -62,7 +62,7 @@ function renderGridSection(section) {
   const columnCount = hasLongWord ? GRID_COLUMN_COUNT / 2 : GRID_COLUMN_COUNT;
   const cells = section.entries.map((entry) => {
     const level = renderElement('span', 'level', joinItemDetails(entry));
-    return markup`<p style="width:${100 / columnCount}%">${keepWordsWhole(entry.heading)} ${level}</p>`;
+    return renderHtml`<p style="width:${100 / columnCount}%">${keepWordsWhole(entry.heading)} ${level}</p>`;
   });
   const rows = Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) =>
     renderElement('div', 'grid', cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)),
@@ -79,7 +79,7 @@ const SECTION_RENDERERS = {
 };
 
 function renderBody(content) {
-  return markup`
+  return renderHtml`
     ${renderSplitHeader(content, NAME_FIT)}
     ${renderSummarySection(content.summary)}
     ${renderSections(content.sections, SECTION_RENDERERS)}`;

@@ -1,5 +1,5 @@
 import { fitFontSize, getLongestWord } from './fontSizes';
-import { renderElement } from './markup';
+import { renderElement } from './html';
 import { estimateLineCount, joinItemDetails, renderRow, renderSection } from './parts';
 
 const SIDE_CHARACTERS_PER_LINE = 26;

@@ -2,7 +2,7 @@ import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF, SERIF } from './baseStyles';
 import { renderListSection, renderSideText, splitColumns } from './columns';
 import { renderSplitHeader } from './header';
-import { joinMarkup, markup, renderElement } from './markup';
+import { joinHtml, renderHtml, renderElement } from './html';
 import { renderEntrySection, renderRow, renderSections, renderSummary } from './parts';
 
 const DISPLAY_SERIF = `"Cormorant Garamond", ${SERIF}`;
@@ -49,7 +49,7 @@ const LAYOUT_STYLES = {
 };
 
 function renderMainHead({ heading, subheading, place, level, dates }) {
-  const details = joinMarkup([renderElement('b', 'company', subheading), place, level], ' · ');
+  const details = joinHtml([renderElement('b', 'company', subheading), place, level], ' · ');
   return [
     renderElement('h3', 'heading', heading),
     renderRow(renderElement('p', 'details', details), dates),
@@ -68,7 +68,7 @@ const renderEducationHead = ({ heading, subheading, place, level, dates }) =>
 
 const renderCertificationHead = ({ heading, subheading, place, level, dates }) =>
   renderRailHead(heading, [
-    joinMarkup([subheading, place, level, renderElement('span', 'word', dates)], ', '),
+    joinHtml([subheading, place, level, renderElement('span', 'word', dates)], ', '),
   ]);
 
 const renderMainSection = (section) => renderEntrySection(section, renderMainHead);
@@ -82,7 +82,7 @@ const RAIL_RENDERERS = {
 
 function renderBody(content) {
   const { mainSections, sideSections } = splitColumns(content.sections, COLUMNS);
-  return markup`
+  return renderHtml`
     ${renderSplitHeader(content, NAME_FIT)}
     <div class="content">
       ${renderSummary(content.summary)}

@@ -1,5 +1,5 @@
 import { estimateTextWidth, fitFontSize, getLongestWord } from './fontSizes';
-import { joinMarkup, markup, renderElement } from './markup';
+import { joinHtml, renderHtml, renderElement } from './html';
 
 // Below its template's `minSize`, a name shrinks only to keep its longest word whole.
 const MIN_NAME_FONT_SIZE = 20;
@@ -16,26 +16,26 @@ export function renderName(name, fit) {
 }
 
 function renderContactDetail({ text, url }) {
-  return url ? markup`<a href="${url}">${text}</a>` : markup`<span>${text}</span>`;
+  return url ? renderHtml`<a href="${url}">${text}</a>` : renderHtml`<span>${text}</span>`;
 }
 
 export function renderContactLine(contactDetails, separator) {
-  const details = joinMarkup(contactDetails.map(renderContactDetail), separator);
+  const details = joinHtml(contactDetails.map(renderContactDetail), separator);
   return renderElement('p', 'contact contact-line', details);
 }
 
 export function renderContactRows(contactDetails) {
-  return contactDetails.map((detail) => markup`<p>${renderContactDetail(detail)}</p>`);
+  return contactDetails.map((detail) => renderHtml`<p>${renderContactDetail(detail)}</p>`);
 }
 
 function renderIdentity({ name, headline }, fit) {
-  return markup`<div>${renderName(name, fit)}${renderElement('p', 'headline', headline)}</div>`;
+  return renderHtml`<div>${renderName(name, fit)}${renderElement('p', 'headline', headline)}</div>`;
 }
 
 /** Prints the contact details as one paragraph below the name. */
 export function renderStackedHeader(content, fit, separator) {
   const contactLine = renderContactLine(content.contactDetails, separator);
-  return markup`<header>${renderIdentity(content, fit)}${contactLine}</header>`;
+  return renderHtml`<header>${renderIdentity(content, fit)}${contactLine}</header>`;
 }
 
 /** Prints the contact details beside the name, or below it when both do not fit `fit.width`. */
@@ -49,5 +49,5 @@ export function renderSplitHeader(content, fit) {
   if (width < Math.max(minNameWidth, fit.width / 3))
     return renderStackedHeader(content, fit, ' · ');
   const contactList = renderElement('div', 'contact', renderContactRows(contactDetails));
-  return markup`<header class="split">${renderIdentity(content, { ...fit, width })}${contactList}</header>`;
+  return renderHtml`<header class="split">${renderIdentity(content, { ...fit, width })}${contactList}</header>`;
 }

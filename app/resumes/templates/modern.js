@@ -4,7 +4,7 @@ import { SANS_SERIF } from './baseStyles';
 import { renderListSection, renderSideText, splitColumns } from './columns';
 import { estimateTextWidth, fitFontSize, getLongestWord } from './fontSizes';
 import { renderContactLine, renderContactRows, renderName } from './header';
-import { markup, renderElement } from './markup';
+import { renderHtml, renderElement } from './html';
 import {
   renderEntrySection,
   renderRow,
@@ -131,7 +131,7 @@ function renderBody({ name, headline, contactDetails, summary, sections }) {
   // An address that wraps is no longer one word to an applicant tracking system.
   const wideDetails = contactDetails.filter((detail) => !fitsSidebar(detail));
   const { mainSections, sideSections } = splitColumns(sections, COLUMNS);
-  return markup`
+  return renderHtml`
     <div class="margin-top"><div></div></div>
     <div class="columns">
       <main>

@@ -1,5 +1,5 @@
 import { joinNonEmpty } from '../../utils/text';
-import { keepWordsWhole, markup, renderElement } from './markup';
+import { keepWordsWhole, renderHtml, renderElement } from './html';
 
 // An entry above this estimate may continue on the next page; keeping it whole would leave a large gap.
 const MAX_UNBROKEN_LINE_COUNT = 14;
@@ -8,7 +8,7 @@ const CHARACTERS_PER_LINE = 65;
 /** Returns a line with `content` at the left and `note` at the right. */
 export function renderRow(content, note) {
   if (!content && !note) return '';
-  return markup`<div class="row"><div>${keepWordsWhole(content)}</div> ${renderElement('p', 'note', note)}</div>`;
+  return renderHtml`<div class="row"><div>${keepWordsWhole(content)}</div> ${renderElement('p', 'note', note)}</div>`;
 }
 
 /** Returns everything but the heading of an entry that is printed as a list item. */
@@ -34,18 +34,18 @@ const isBreakable = (bullets) => estimateLineCount(bullets) > MAX_UNBROKEN_LINE_
 function renderEntryBlocks(entry, renderHead) {
   const { bullets } = entry;
   const renderFirstBlock = (firstBullets) =>
-    markup`<article>${renderHead(entry)}${renderBullets(firstBullets)}</article>`;
+    renderHtml`<article>${renderHead(entry)}${renderBullets(firstBullets)}</article>`;
   if (!isBreakable(bullets)) return [renderFirstBlock(bullets)];
   const keptCount = isBreakable(bullets.slice(0, 1)) ? 0 : 1;
   return [
     renderFirstBlock(bullets.slice(0, keptCount)),
-    markup`<article class="continued">${renderBullets(bullets.slice(keptCount))}</article>`,
+    renderHtml`<article class="continued">${renderBullets(bullets.slice(keptCount))}</article>`,
   ];
 }
 
 /** WebKit ignores `break-after`, so the heading shares an unbreakable box with the first block. */
 export function renderSection({ id, title }, [firstBlock, ...otherBlocks]) {
-  return markup`<section class="${id}"><div class="opening"><h2>${title}</h2>${firstBlock}</div>${otherBlocks}</section>`;
+  return renderHtml`<section class="${id}"><div class="opening"><h2>${title}</h2>${firstBlock}</div>${otherBlocks}</section>`;
 }
 
 export function renderSummarySection(summary) {

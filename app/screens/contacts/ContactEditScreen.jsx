@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
-import ContactFields from '../../components/form/ContactFields';
+import ContactFields from '../../forms/ContactFields';
 import Screen from '../../components/Screen';
 import ScrollArea from '../../components/ScrollArea';
 import StackHeader from '../../components/StackHeader';
 import { contactFormSchema, toContactFormValues } from '../../contacts/formSchemas';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useContactCreation } from '../../hooks/useContactCreation';
+import { useContactCreation } from '../../forms/useContactCreation';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '../../forms/useUnsavedChangesGuard';
 import { useContact } from './useContact';
 
 /** Edits the contact `contactId`, or adds a contact when the route has none. */

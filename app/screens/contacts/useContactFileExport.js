@@ -29,13 +29,16 @@ const FORMATS = [
 
 /** Returns a function that asks for a format and shares the contacts as one file. */
 export function useContactFileExport() {
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const shareTextFile = useTextFileSharing();
   const tags = useAppStore((state) => state.tags);
 
   return async (contacts) => {
     const description = describeContacts(contacts);
-    const extension = await ask(OptionDialog, { title: `Export ${description}`, options: FORMATS });
+    const extension = await showDialog(OptionDialog, {
+      title: `Export ${description}`,
+      options: FORMATS,
+    });
     if (!extension) return false;
     const { mimeType, buildText } = FORMATS.find((format) => format.value === extension);
     const stem = contacts.length === 1 ? description : `Contacts-${getToday()}`;

@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import Button from '../../components/Button';
-import ContactMethodFields from '../../components/form/ContactMethodFields';
+import ContactMethodFields from '../../forms/ContactMethodFields';
 import FormSection from '../../components/form/FormSection';
-import IdentityFields from '../../components/form/IdentityFields';
+import IdentityFields from '../../forms/IdentityFields';
 import Screen from '../../components/Screen';
 import ScrollArea from '../../components/ScrollArea';
 import StackHeader from '../../components/StackHeader';
 import { personFormSchema, toPersonFormValues } from '../../contacts/formSchemas';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '../../forms/useUnsavedChangesGuard';
 import PhotoField from './profile/PhotoField';
 import { usePhotoDraft } from './profile/usePhotoDraft';
 

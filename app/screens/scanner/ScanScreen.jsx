@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useContactCreation } from '../../hooks/useContactCreation';
+import { useContactCreation } from '../../forms/useContactCreation';
 import { useGoBack } from '../../hooks/useGoBack';
 import CropStep from './crop/CropStep';
 import ReadingStep from './review/ReadingStep';

@@ -31,7 +31,7 @@ function getTitle(contact, today) {
 
 const FollowUpRow = ({ contact }) => {
   const { Picker } = useServices().datePicker;
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const updateContact = useAppStore((state) => state.updateContact);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = useToday();
@@ -40,7 +40,10 @@ const FollowUpRow = ({ contact }) => {
 
   const saveDate = (followUpOn) => updateContact(contact.id, { followUpOn });
   const chooseDate = async () => {
-    const answer = await ask(OptionDialog, { title: 'Follow up when?', options: createOptions() });
+    const answer = await showDialog(OptionDialog, {
+      title: 'Follow up when?',
+      options: createOptions(),
+    });
     if (answer === OTHER_DATE_OPTION.value) setIsPickerOpen(true);
     else if (answer) await saveDate(answer);
   };

@@ -13,7 +13,7 @@ import { useContactDeletion } from '../useContactDeletion';
 import { useContactFileExport } from '../useContactFileExport';
 
 const SelectionActions = ({ selection }) => {
-  const { ask, showSuccess } = useOverlays();
+  const { showDialog, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
   const { addToPhone, progress, stopExport } = useAddressBookExport();
   const exportContacts = useContactFileExport();
@@ -21,7 +21,7 @@ const SelectionActions = ({ selection }) => {
   const isDisabled = selection.contacts.length === 0;
 
   const addTag = async (contacts) => {
-    const tag = await ask(TagPickerDialog);
+    const tag = await showDialog(TagPickerDialog);
     if (!tag) return false;
     const untaggedIds = contacts
       .filter(({ tagIds }) => !tagIds.includes(tag.id))

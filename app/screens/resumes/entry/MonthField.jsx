@@ -12,9 +12,9 @@ const MonthField = ({
   isInvalid,
   onChange,
 }) => {
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const pickMonth = async () => {
-    const month = await ask(MonthDialog, { title: label, value, nearbyValue });
+    const month = await showDialog(MonthDialog, { title: label, value, nearbyValue });
     if (month) onChange(month);
   };
 

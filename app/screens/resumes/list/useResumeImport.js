@@ -12,7 +12,7 @@ import ImportReportDialog from './ImportReportDialog';
 /** Returns a function that imports a picked JSON Resume file and resolves to the resume, or null. */
 export function useResumeImport() {
   const { documentPicker, files } = useServices();
-  const { ask, confirm, showSuccess } = useOverlays();
+  const { showDialog, confirm, showSuccess } = useOverlays();
   const resumes = useAppStore((state) => state.resumes);
   const createResume = useAppStore((state) => state.createResume);
 
@@ -52,7 +52,8 @@ export function useResumeImport() {
     if (!result) return null;
     const title = createUniqueTitle(result.resume.title, resumes);
     const resume = await createResume({ ...result.resume, title }, result.entries);
-    if (result.notices.length > 0) await ask(ImportReportDialog, { notices: result.notices });
+    if (result.notices.length > 0)
+      await showDialog(ImportReportDialog, { notices: result.notices });
     else showSuccess('Resume imported');
     return resume;
   };

@@ -12,13 +12,13 @@ const OPTIONS = [
 
 const PaperSizeButton = ({ resume }) => {
   const { device } = useServices();
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const updateResume = useAppStore((state) => state.updateResume);
   const selectedValue = getPaperSize(resume, device.getRegionCode());
   const { label } = PAPER_SIZES[selectedValue];
 
   const choosePaperSize = async () => {
-    const paperSize = await ask(OptionDialog, {
+    const paperSize = await showDialog(OptionDialog, {
       title: 'Paper size',
       options: OPTIONS,
       selectedValue,

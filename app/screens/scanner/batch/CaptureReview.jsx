@@ -2,7 +2,7 @@ import { useState } from 'react';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useContactCreation } from '../../../hooks/useContactCreation';
+import { useContactCreation } from '../../../forms/useContactCreation';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
 import NoTextFound from '../review/NoTextFound';

@@ -21,7 +21,7 @@ function extractValue(fieldName, lines) {
 
 /** Returns the FieldAssistContext value for reviewing `scan` in `form`. */
 export function useReviewAssist(form, scan, imageSource) {
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
 
   // A field is doubtful only while it holds the doubtful guess, so an edit clears the mark.
   const isDoubtful = (formPath, value) =>
@@ -32,7 +32,7 @@ export function useReviewAssist(form, scan, imageSource) {
 
   const chooseLine = async ({ name, label }) => {
     const fieldName = getFieldName(name);
-    const lines = await ask(LineChooserDialog, {
+    const lines = await showDialog(LineChooserDialog, {
       scan,
       imageSource,
       label,

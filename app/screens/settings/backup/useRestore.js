@@ -24,7 +24,7 @@ export function useRestore() {
   const mergeStagedBackup = useAppStore((state) => state.mergeStagedBackup);
   const replaceWithStagedBackup = useAppStore((state) => state.replaceWithStagedBackup);
   const discardStagedBackup = useAppStore((state) => state.discardStagedBackup);
-  const { ask, confirm, showSuccess } = useOverlays();
+  const { showDialog, confirm, showSuccess } = useOverlays();
   const { runWithProgress, runWithSpinner } = useProgressDialog();
 
   async function stagePickedFile(uri) {
@@ -40,7 +40,7 @@ export function useRestore() {
     const uri = await documentPicker.pickFile();
     if (!uri) return;
     const backup = await stagePickedFile(uri);
-    const mode = await ask(RestoreDialog, { backup });
+    const mode = await showDialog(RestoreDialog, { backup });
     if (mode === 'merge') {
       showSuccess(describeMergeResult(await runWithSpinner('Restoring', mergeStagedBackup)));
     } else if (mode === 'replace') {

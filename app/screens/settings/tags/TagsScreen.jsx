@@ -19,9 +19,9 @@ const TagsScreen = () => {
   const contacts = useAppStore((state) => state.contacts);
   const deleteTag = useAppStore((state) => state.deleteTag);
   const contactCounts = useMemo(() => countContactsByTag(contacts), [contacts]);
-  const { ask, confirm } = useOverlays();
+  const { showDialog, confirm } = useOverlays();
   const insets = useSafeAreaInsets();
-  const createTag = () => ask(TagDialog);
+  const createTag = () => showDialog(TagDialog);
 
   const confirmDeletion = async (tag) => {
     const contactCount = contactCounts.get(tag.id);
@@ -41,7 +41,7 @@ const TagsScreen = () => {
       contactCount={contactCounts.get(tag.id) ?? 0}
       isFirst={index === 0}
       isLast={index === tags.length - 1}
-      onEdit={() => ask(TagDialog, { tag })}
+      onEdit={() => showDialog(TagDialog, { tag })}
       onDelete={() => confirmDeletion(tag)}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { DISCARD_CONFIRMATION } from '../modals/confirmations';
-import { useOverlays } from './useOverlays';
+import { useOverlays } from '../hooks/useOverlays';
 
 /**
  * Asks before the screen is left while `hasChanges` is true.

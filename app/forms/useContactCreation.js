@@ -2,8 +2,8 @@ import { useContext } from 'react';
 import { planContactUpdate } from '../contacts/contactUpdate';
 import { findDuplicate } from '../contacts/duplicates';
 import DuplicateDialog from '../modals/DuplicateDialog';
-import { StoreContext } from './useAppStore';
-import { useOverlays } from './useOverlays';
+import { StoreContext } from '../hooks/useAppStore';
+import { useOverlays } from '../hooks/useOverlays';
 
 /**
  * Returns a function that saves `values` as a contact, after asking about a duplicate.
@@ -11,7 +11,7 @@ import { useOverlays } from './useOverlays';
  */
 export function useContactCreation() {
   const store = useContext(StoreContext);
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
 
   return async (values, imageOptions) => {
     const { contacts, tags, createContact, updateContact } = store.getState();
@@ -25,7 +25,7 @@ export function useContactCreation() {
         after: duplicate.cardImageUri ? 'This scan replaces the image' : 'This scan',
       });
     }
-    const answer = await ask(DuplicateDialog, { contact: duplicate, differences });
+    const answer = await showDialog(DuplicateDialog, { contact: duplicate, differences });
     if (answer === 'update') return updateContact(duplicate.id, changes, imageOptions);
     return answer === 'keepBoth' ? createContact(values, imageOptions) : null;
   };

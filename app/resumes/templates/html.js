@@ -4,25 +4,25 @@ import escapeHtml from 'escape-html';
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
 const HYPHENATED_PATTERN = /[\p{L}\p{N}]-[\p{L}\p{N}]/u;
 
-class Markup {
+class SafeHtml {
   constructor(source) {
     this.source = source;
   }
 }
 
 function serializeValue(value) {
-  if (value instanceof Markup) return value.source;
+  if (value instanceof SafeHtml) return value.source;
   if (Array.isArray(value)) return value.map(serializeValue).join('');
   if (!value) return '';
   return escapeHtml(String(value).normalize('NFC').replace(CONTROL_CHARACTER_PATTERN, ' '));
 }
 
 /**
- * Template tag for HTML. Every value is escaped unless it is itself markup.
+ * Template tag for HTML. Every value is escaped unless it is a SafeHtml.
  * Arrays are concatenated and falsy values are omitted.
  */
-export function markup(strings, ...values) {
-  return new Markup(
+export function renderHtml(strings, ...values) {
+  return new SafeHtml(
     strings.reduce((source, string, index) => source + serializeValue(values[index - 1]) + string),
   );
 }
@@ -36,20 +36,20 @@ export function keepWordsWhole(content) {
   return content
     .split(/(\s+)/)
     .map((word) =>
-      HYPHENATED_PATTERN.test(word) ? markup`<span class="word">${word}</span>` : word,
+      HYPHENATED_PATTERN.test(word) ? renderHtml`<span class="word">${word}</span>` : word,
     );
 }
 
 /** Returns the non-empty `values` with `separator` between them, or '' when there are none. */
-export function joinMarkup(values, separator) {
+export function joinHtml(values, separator) {
   const presentValues = values.filter(Boolean).map(keepWordsWhole);
   if (presentValues.length === 0) return '';
-  return markup`${presentValues.map((value, index) => [index > 0 && separator, value])}`;
+  return renderHtml`${presentValues.map((value, index) => [index > 0 && separator, value])}`;
 }
 
 /** Returns `content` inside an element, or '' when it is empty. `fontSize` is optional, in pixels. */
 export function renderElement(tagName, className, content, fontSize) {
   if (!content || content.length === 0) return '';
-  const style = fontSize && markup` style="font-size:${fontSize}px"`;
-  return markup`<${tagName} class="${className}"${style}>${keepWordsWhole(content)}</${tagName}>`;
+  const style = fontSize && renderHtml` style="font-size:${fontSize}px"`;
+  return renderHtml`<${tagName} class="${className}"${style}>${keepWordsWhole(content)}</${tagName}>`;
 }

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
-import { getTagColor } from '../../contacts/tagColors';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useOverlays } from '../../hooks/useOverlays';
-import TagPickerDialog from '../../modals/TagPickerDialog';
-import Chip from '../Chip';
-import FieldFrame from './FieldFrame';
+import { getTagColor } from '../contacts/tagColors';
+import { useAppStore } from '../hooks/useAppStore';
+import { useOverlays } from '../hooks/useOverlays';
+import TagPickerDialog from '../modals/TagPickerDialog';
+import Chip from '../components/Chip';
+import FieldFrame from '../components/form/FieldFrame';
 
 const TagsField = ({ tagIds, onChange }) => {
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const tags = useAppStore((state) => state.tags);
 
   const addTag = async () => {
-    const tag = await ask(TagPickerDialog, { excludedTagIds: tagIds });
+    const tag = await showDialog(TagPickerDialog, { excludedTagIds: tagIds });
     if (tag) onChange([...tagIds, tag.id]);
   };
 

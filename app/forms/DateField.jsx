@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useServices } from '../../hooks/useServices';
-import { formatShortDate, parseDate, toCalendarDate } from '../../utils/dates';
-import PickerField from './PickerField';
+import { useServices } from '../hooks/useServices';
+import { formatShortDate, parseDate, toCalendarDate } from '../utils/dates';
+import PickerField from '../components/form/PickerField';
 
 /** Edits a calendar date ("YYYY-MM-DD" or null) with the system's date picker. */
 const DateField = ({ label, value, onChange, isClearable = true }) => {

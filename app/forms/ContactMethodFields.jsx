@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import { SOCIAL_NETWORKS } from '../../contacts/socials';
-import LinkButton from '../LinkButton';
-import FieldFrame from './FieldFrame';
+import { SOCIAL_NETWORKS } from '../contacts/socials';
+import LinkButton from '../components/LinkButton';
+import FieldFrame from '../components/form/FieldFrame';
 import PersonTextField from './PersonTextField';
 import SocialRow from './SocialRow';
 import ValueListField from './ValueListField';

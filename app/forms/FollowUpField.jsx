@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { getFollowUpChoices } from '../../contacts/followUps';
-import Chip from '../Chip';
+import { getFollowUpChoices } from '../contacts/followUps';
+import Chip from '../components/Chip';
 import DateField from './DateField';
 
 const FollowUpField = ({ value, onChange }) => (

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
-import { useFieldAssist } from '../../hooks/useFieldAssist';
-import FieldRow from './FieldRow';
+import { useFieldAssist } from './useFieldAssist';
+import FieldRow from '../components/form/FieldRow';
 import PersonTextField from './PersonTextField';
 
 /** Name, title and company of the surrounding FormProvider. */

@@ -1,23 +1,23 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { getSocialLabel, SOCIAL_NETWORKS } from '../../contacts/socials';
-import { useFieldAssist } from '../../hooks/useFieldAssist';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useOverlays } from '../../hooks/useOverlays';
-import OptionDialog from '../../modals/OptionDialog';
+import { getSocialLabel, SOCIAL_NETWORKS } from '../contacts/socials';
+import { useFieldAssist } from './useFieldAssist';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useOverlays } from '../hooks/useOverlays';
+import OptionDialog from '../modals/OptionDialog';
 import PersonTextField from './PersonTextField';
-import PickerField from './PickerField';
+import PickerField from '../components/form/PickerField';
 
 const NETWORK_OPTIONS = SOCIAL_NETWORKS.map(({ id, label, icon }) => ({ value: id, label, icon }));
 
 const SocialRow = ({ index, onRemove }) => {
-  const { ask } = useOverlays();
+  const { showDialog } = useOverlays();
   const isInReview = Boolean(useFieldAssist());
   const isStacked = useIsNarrow() || isInReview;
   const { field: network } = useController({ name: `socials.${index}.network` });
 
   const pickNetwork = async () => {
-    const networkId = await ask(OptionDialog, {
+    const networkId = await showDialog(OptionDialog, {
       title: 'Which network?',
       options: NETWORK_OPTIONS,
       selectedValue: network.value,

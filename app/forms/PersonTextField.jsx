@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useFieldAssist } from '../../hooks/useFieldAssist';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import Touchable from '../Touchable';
-import FormTextField from './FormTextField';
+import { useFieldAssist } from './useFieldAssist';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import IconButton from '../components/IconButton';
+import Touchable from '../components/Touchable';
+import FormTextField from '../components/form/FormTextField';
 
 /** A field of a person's details. In Review it also has the line chooser and "Check this". */
 const PersonTextField = ({

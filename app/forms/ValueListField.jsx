@@ -1,6 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
-import LinkButton from '../LinkButton';
+import LinkButton from '../components/LinkButton';
 import PersonTextField from './PersonTextField';
 
 /** Any number of phones or emails. The list always shows at least one row. */

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { useFieldAssist } from '../../hooks/useFieldAssist';
+import { useFieldAssist } from './useFieldAssist';
 import ContactMethodFields from './ContactMethodFields';
 import DateField from './DateField';
-import FieldRow from './FieldRow';
+import FieldRow from '../components/form/FieldRow';
 import FollowUpField from './FollowUpField';
-import FormSection from './FormSection';
-import FormTextField from './FormTextField';
+import FormSection from '../components/form/FormSection';
+import FormTextField from '../components/form/FormTextField';
 import IdentityFields from './IdentityFields';
 import PersonTextField from './PersonTextField';
 import TagsField from './TagsField';

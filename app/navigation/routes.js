@@ -1,0 +1,47 @@
+import CardImageScreen from '../screens/contacts/CardImageScreen';
+import ContactDetailScreen from '../screens/contacts/ContactDetailScreen';
+import ContactEditScreen from '../screens/contacts/ContactEditScreen';
+import ContactListScreen from '../screens/contacts/ContactListScreen';
+import MyCardScreen from '../screens/myCard/MyCardScreen';
+import ProfileEditScreen from '../screens/myCard/ProfileEditScreen';
+import ResumeEditorScreen from '../screens/resumes/editor/ResumeEditorScreen';
+import ResumeEntryScreen from '../screens/resumes/entry/ResumeEntryScreen';
+import JobMatchScreen from '../screens/resumes/jobMatch/JobMatchScreen';
+import ResumeListScreen from '../screens/resumes/list/ResumeListScreen';
+import BatchReviewScreen from '../screens/scanner/BatchReviewScreen';
+import BatchScreen from '../screens/scanner/BatchScreen';
+import ScannerScreen from '../screens/scanner/ScannerScreen';
+import ScanScreen from '../screens/scanner/ScanScreen';
+import LicenseScreen from '../screens/settings/licenses/LicenseScreen';
+import LicensesScreen from '../screens/settings/licenses/LicensesScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import TagsScreen from '../screens/settings/tags/TagsScreen';
+
+export const TAB_ROUTES = [
+  { name: 'Contacts', label: 'Contacts', icon: 'account-multiple', component: ContactListScreen },
+  { name: 'MyCard', label: 'My Card', icon: 'card-account-details', component: MyCardScreen },
+  { name: 'Resumes', label: 'Resumes', icon: 'file-document', component: ResumeListScreen },
+  { name: 'Settings', label: 'Settings', icon: 'cog', component: SettingsScreen },
+];
+
+/** The screens that are pushed above the tabs, by route name. */
+export const STACK_ROUTES = {
+  ContactDetail: ContactDetailScreen,
+  ContactEdit: ContactEditScreen,
+  CardImage: CardImageScreen,
+
+  Scanner: ScannerScreen,
+  Scan: ScanScreen,
+  Batch: BatchScreen,
+  BatchReview: BatchReviewScreen,
+
+  ProfileEdit: ProfileEditScreen,
+
+  ResumeEditor: ResumeEditorScreen,
+  ResumeEntry: ResumeEntryScreen,
+  JobMatch: JobMatchScreen,
+
+  Tags: TagsScreen,
+  Licenses: LicensesScreen,
+  License: LicenseScreen,
+};
