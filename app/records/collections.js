@@ -17,7 +17,7 @@ const compareValues = (left, right) => (left < right ? -1 : left > right ? 1 : 0
 export const COLLECTIONS = {
   contacts: {
     schema: contactSchema,
-    imageFields: ['cardImageUri'],
+    imageFields: ['cardImageUri', 'cardBackImageUri'],
     compare: (a, b) => compareValues(b.createdAt, a.createdAt) || compareValues(a.id, b.id),
   },
   tags: {
@@ -42,7 +42,12 @@ export const COLLECTIONS = {
     compare: (a, b) => compareValues(a.createdAt, b.createdAt) || compareValues(a.id, b.id),
     isDeviceLocal: true,
   },
-  settings: { schema: settingsSchema, imageFields: [], isDeviceLocal: true },
+  settings: {
+    schema: settingsSchema,
+    imageFields: [],
+    isDeviceLocal: true,
+    hasDefaultRecord: true,
+  },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
@@ -52,15 +57,14 @@ export const BACKUP_COLLECTION_NAMES = COLLECTION_NAMES.filter(
 
 export const isSingleton = (collectionName) => !COLLECTIONS[collectionName].compare;
 
-export const createEmptyRecords = () => ({
-  contacts: [],
-  tags: [],
-  profile: null,
-  resumes: [],
-  resumeEntries: [],
-  captures: [],
-  settings: settingsSchema.parse({}),
-});
+function createEmptyCollection(collectionName) {
+  if (!isSingleton(collectionName)) return [];
+  const { schema, hasDefaultRecord } = COLLECTIONS[collectionName];
+  return hasDefaultRecord ? schema.parse({}) : null;
+}
+
+export const createEmptyRecords = () =>
+  Object.fromEntries(COLLECTION_NAMES.map((name) => [name, createEmptyCollection(name)]));
 
 /** Returns the collection as an array, also when it holds a single record or is absent. */
 export function listRecords(records, collectionName) {

@@ -3,9 +3,13 @@ import { z } from 'zod';
 const CARD_THEME_IDS = ['ivory', 'obsidianGold', 'emerald', 'cyberDark', 'marble'];
 export const RESUME_TEMPLATE_IDS = ['modern', 'clean', 'classic', 'ats', 'executive'];
 export const RESUME_SECTION_IDS = ['experience', 'education', 'skill', 'language', 'certification'];
+export const PHONE_LABELS = ['mobile', 'work', 'home'];
+/** `nextStep` records a completed follow-up. */
+export const ACTIVITY_TYPES = ['meeting', 'call', 'email', 'note', 'nextStep'];
 
 // These schemas check types and fill in defaults. Rules about content belong to each form, so
-// that a restored contact with an unusual email address still loads.
+// that a restored contact with an unusual email address still loads. Objects keep unknown keys, so
+// that this release loses nothing that a later one wrote.
 const id = z.string().min(1);
 const text = z.string().default('');
 const flag = z.boolean().default(false);
@@ -17,54 +21,106 @@ const calendarDate = createNullableSchema(z.iso.date());
 const month = createNullableSchema(z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 const imagePath = createNullableSchema(z.string());
 
-const personShape = {
+export const namePartsSchema = z.looseObject({
+  prefix: text,
+  givenName: text,
+  middleName: text,
+  familyName: text,
+  suffix: text,
+});
+
+export const addressPartsSchema = z.looseObject({
+  street: text,
+  city: text,
+  region: text,
+  postalCode: text,
+  country: text,
+});
+
+/**
+ * A contact, an own card or the `fields` of a scan.
+ * @typedef {z.infer<typeof personSchema>} Person
+ */
+export const personSchema = z.looseObject({
   fullName: text,
+  // The name in a second script.
+  alternateName: text,
+  // Null unless a file or the user supplied the parts. The same holds for `addressParts`.
+  nameParts: createNullableSchema(namePartsSchema),
   jobTitle: text,
+  department: text,
   company: text,
   phones: textList,
+  // Maps a number in `phones` to one of PHONE_LABELS, or to a label of a later release.
+  phoneLabels: z.record(z.string(), z.string()).default(() => ({})),
+  faxes: textList,
   emails: textList,
   website: text,
-  socials: createListSchema(z.object({ network: z.string().default('other'), handle: text })),
+  socials: createListSchema(z.looseObject({ network: z.string().default('other'), handle: text })),
   address: text,
-};
+  addressParts: createNullableSchema(addressPartsSchema),
+});
+
+export const PERSON_FIELD_NAMES = Object.keys(personSchema.shape);
+
+export const activitySchema = z.looseObject({
+  id,
+  // One of ACTIVITY_TYPES, or a type of a later release.
+  type: z.string().default('note'),
+  date: z.iso.date(),
+  text,
+});
+
+// See timestamps.js for `supersededUpdatedAt`.
+const versionShape = { updatedAt: timestamp, supersededUpdatedAt: timestamp.optional() };
 
 const eventShape = { metAt: text, metOn: calendarDate, tagIds: textList };
 
-export const contactSchema = z.object({
+export const contactSchema = z.looseObject({
   id,
-  ...personShape,
+  ...personSchema.shape,
   ...eventShape,
   notes: text,
+  activities: createListSchema(activitySchema),
   followUpOn: calendarDate,
+  followUpNote: text,
   cardImageUri: imagePath,
+  cardBackImageUri: imagePath,
   rawText: text,
   exportedToDevice: flag,
   createdAt: timestamp,
-  updatedAt: timestamp,
+  ...versionShape,
 });
 
-export const tagSchema = z.object({ id, name: z.string().min(1), color: z.string() });
+export const tagSchema = z.looseObject({
+  id,
+  name: z.string().min(1),
+  color: z.string(),
+  ...versionShape,
+  // A tag without it is older than a tag with it.
+  updatedAt: createNullableSchema(timestamp),
+});
 
-export const profileSchema = z.object({
-  ...personShape,
+export const profileSchema = z.looseObject({
+  ...personSchema.shape,
   photoUri: imagePath,
   theme: z.enum(CARD_THEME_IDS).default('ivory'),
-  updatedAt: timestamp,
+  ...versionShape,
 });
 
-export const resumeSchema = z.object({
+export const resumeSchema = z.looseObject({
   id,
   title: text,
   template: z.enum(RESUME_TEMPLATE_IDS).default('modern'),
   personal: z
-    .object({
+    .looseObject({
       name: text,
       headline: text,
       email: text,
       phone: text,
       location: text,
       website: text,
-      links: createListSchema(z.object({ label: text, url: text })),
+      links: createListSchema(z.looseObject({ label: text, url: text })),
     })
     .prefault({}),
   summary: text,
@@ -73,10 +129,10 @@ export const resumeSchema = z.object({
   sectionOrder: createListSchema(z.enum(RESUME_SECTION_IDS)).transform((sections) => [
     ...new Set([...sections, ...RESUME_SECTION_IDS]),
   ]),
-  updatedAt: timestamp,
+  ...versionShape,
 });
 
-export const resumeEntrySchema = z.object({
+export const resumeEntrySchema = z.looseObject({
   id,
   resumeId: id,
   section: z.enum(RESUME_SECTION_IDS),
@@ -92,18 +148,18 @@ export const resumeEntrySchema = z.object({
   hidden: flag,
 });
 
-export const captureSchema = z.object({
+export const captureSchema = z.looseObject({
   id,
   createdAt: timestamp,
   photoUri: z.string(),
   status: z.enum(['queued', 'recognized', 'failed']).default('queued'),
-  event: z.object(eventShape).prefault({}),
+  event: z.looseObject(eventShape).prefault({}),
   corners: createNullableSchema(z.array(z.tuple([z.number(), z.number()])).length(4)),
   cardImageUri: imagePath,
   scan: createNullableSchema(z.looseObject({})),
 });
 
-export const settingsSchema = z.object({
+export const settingsSchema = z.looseObject({
   lastBackupAt: createNullableSchema(timestamp),
-  scanEvent: createNullableSchema(z.object({ ...eventShape, setOn: calendarDate })),
+  scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
 });
