@@ -8,8 +8,12 @@ export const BottomSnackbarContext = createContext(false);
 /**
  * Returns the functions of OverlayProvider:
  * - showSuccess(text) and showError(errorOrText) show a snackbar.
- * - showDialog(Question, props) mounts a dialog component and resolves to what it passes to `onAnswer`.
- * - confirm(props) asks with a ConfirmDialog and resolves to a boolean.
+ * - showDialog(Component, props) mounts a dialog and resolves to what it passes to `onAnswer`.
+ * - confirm(props) shows a ConfirmDialog and resolves to a boolean.
+ * - openDialog(Component, props) mounts a dialog that the caller controls, and returns
+ *   { update(changedProps), close() }.
+ * A dialog is mounted above the navigator with `props` as they were at the call. It reads live
+ * data from the store, and has no navigation or form context.
  */
 export function useOverlays() {
   return useContext(OverlayContext);

@@ -1,25 +1,125 @@
-import { useId, useLayoutEffect } from 'react';
-import { Keyboard } from 'react-native';
-import { useOverlays } from '../hooks/useOverlays';
-import DialogCard from './DialogCard';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import IconBadge from '../components/IconBadge';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useServices } from '../hooks/useServices';
+import { durationsMs, shadows } from '../theme/tokens';
+
+/** True inside the layer in which OverlayProvider renders dialogs. */
+export const DialogLayerContext = createContext(false);
 
 /**
- * Shows a DialogCard above the whole app while mounted. It is not a native Modal, because iOS
- * cannot present a dialog, picker or share sheet while another Modal is closing.
- * `children` render outside the screen, so they cannot use its navigation or form context.
- * They also update one commit late, so a text input must own its value, as FormTextField does.
+ * The scrim and the centered card, for a component that `showDialog` or `openDialog` mounts.
+ * `confirmButton` holds Button props. `actions` replaces that button and Cancel.
+ * Without `onClose` the dialog cannot be dismissed; a null `cancelLabel` hides only its button.
  */
-const Dialog = (cardProps) => {
-  const id = useId();
-  const { setDialog } = useOverlays();
+const Dialog = ({
+  icon,
+  tone,
+  title,
+  message,
+  confirmButton,
+  cancelLabel = 'Cancel',
+  actions,
+  onClose,
+  children,
+}) => {
+  if (!useContext(DialogLayerContext)) {
+    throw new Error(`Dialog "${title}" is rendered inside a screen. Mount it with showDialog().`);
+  }
+  const { screenReader } = useServices();
+  const insets = useSafeAreaInsets();
+  const titleRef = useRef(null);
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useAndroidBack(onClose);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: durationsMs.dialog }));
+  }, [opacity]);
+  // A transparent view cannot take the screen reader's focus, so this waits for the fade.
+  useEffect(() => {
+    const timer = setTimeout(() => screenReader.moveFocus(titleRef.current), durationsMs.dialog);
+    return () => clearTimeout(timer);
+  }, [screenReader, title]);
 
-  useLayoutEffect(() => setDialog(id, <DialogCard {...cardProps} />));
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => setDialog(id, null);
-  }, [id, setDialog]);
-
-  return null;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={Keyboard.dismiss}
+        className="absolute inset-0 bg-ink-strong/50"
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="w-[326px] max-w-[92%] shrink overflow-hidden rounded-dialog bg-surface"
+          style={{
+            boxShadow: shadows.dialog,
+            marginTop: insets.top + 12,
+            marginBottom: insets.bottom + 12,
+          }}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerClassName="gap-4 px-5 pb-1 pt-6"
+          >
+            <View className="items-center gap-1.5">
+              {icon && (
+                <View className="mb-1.5">
+                  <IconBadge icon={icon} tone={tone} shape="circle" />
+                </View>
+              )}
+              <AppText
+                ref={titleRef}
+                variant="dialogTitle"
+                role="heading"
+                numberOfLines={4}
+                className="max-w-full text-center"
+              >
+                {title}
+              </AppText>
+              {Boolean(message) && (
+                <AppText variant="subtitle" color="secondary" className="max-w-full text-center">
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+          <View className="p-5 pt-4">
+            {actions ?? (
+              <ButtonRow>
+                {onClose && cancelLabel && (
+                  <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+                )}
+                {confirmButton && <Button {...confirmButton} />}
+              </ButtonRow>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
 };
+
+const styles = StyleSheet.create({
+  keyboardArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
 
 export default Dialog;

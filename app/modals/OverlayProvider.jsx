@@ -1,42 +1,56 @@
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Snackbar from '../components/Snackbar';
 import { BottomSnackbarContext, OverlayContext } from '../hooks/useOverlays';
 import { durationsMs } from '../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
+import { DialogLayerContext } from './Dialog';
 
 const ERROR_DURATION_FACTOR = 2;
 
-let nextQuestionKey = 0;
+let nextDialogKey = 0;
 
-function replaceElement(elements, id, element) {
-  const nextElements = new Map(elements);
-  if (element) nextElements.set(id, element);
-  else nextElements.delete(id);
-  return nextElements;
-}
-
-/** Draws dialogs and the snackbar above `children`. Screen readers reach only the top layer. */
+/**
+ * Renders the open dialogs and the snackbar above `children`. A dialog is not a native Modal,
+ * because iOS cannot present a picker or share sheet while a Modal is closing.
+ */
 const OverlayProvider = ({ children }) => {
-  const [dialogs, setDialogs] = useState(new Map());
+  const [dialogs, setDialogs] = useState([]);
   const [snackbar, setSnackbar] = useState(null);
-  const [questions, setQuestions] = useState(new Map());
 
   const overlays = useMemo(() => {
-    const showDialog = (Question, props) =>
-      new Promise((resolve) => {
-        const key = nextQuestionKey++;
-        const onAnswer = (answer) => {
-          setQuestions((current) => replaceElement(current, key, null));
-          resolve(answer);
-        };
-        const element = <Question key={key} {...props} onAnswer={onAnswer} />;
-        setQuestions((current) => replaceElement(current, key, element));
+    function openDialog(Component, props) {
+      const key = nextDialogKey++;
+      const createDialog = (changedProps) => ({
+        key,
+        element: <Component {...props} {...changedProps} />,
       });
+      Keyboard.dismiss();
+      setDialogs((current) => [...current, createDialog()]);
+      return {
+        update: (changedProps) =>
+          setDialogs((current) =>
+            current.map((dialog) => (dialog.key === key ? createDialog(changedProps) : dialog)),
+          ),
+        close: () => setDialogs((current) => current.filter((dialog) => dialog.key !== key)),
+      };
+    }
+
+    const showDialog = (Component, props) =>
+      new Promise((resolve) => {
+        const dialog = openDialog(Component, {
+          ...props,
+          onAnswer: (answer) => {
+            dialog.close();
+            resolve(answer);
+          },
+        });
+      });
+
     return {
+      openDialog,
       showDialog,
       confirm: (props) => showDialog(ConfirmDialog, props),
-      setDialog: (id, element) => setDialogs((current) => replaceElement(current, id, element)),
       showSuccess: (text) => setSnackbar({ text, isError: false }),
       showError: (error) => setSnackbar({ text: error?.message ?? String(error), isError: true }),
     };
@@ -49,24 +63,26 @@ const OverlayProvider = ({ children }) => {
     return () => clearTimeout(timer);
   }, [snackbar]);
 
+  // Screen readers reach only the top layer.
   return (
     <OverlayContext value={overlays}>
-      <View collapsable={false} aria-hidden={dialogs.size > 0} className="flex-1">
+      <View collapsable={false} aria-hidden={dialogs.length > 0} className="flex-1">
         <BottomSnackbarContext value={snackbar?.isError === false}>
           {children}
         </BottomSnackbarContext>
       </View>
-      {[...questions.values()]}
-      {[...dialogs].map(([id, element], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          aria-hidden={index < dialogs.size - 1}
-          className="absolute inset-0"
-        >
-          {element}
-        </View>
-      ))}
+      <DialogLayerContext value>
+        {dialogs.map(({ key, element }, index) => (
+          <View
+            key={key}
+            collapsable={false}
+            aria-hidden={index < dialogs.length - 1}
+            className="absolute inset-0"
+          >
+            {element}
+          </View>
+        ))}
+      </DialogLayerContext>
       {snackbar && <Snackbar {...snackbar} />}
     </OverlayContext>
   );

@@ -2,7 +2,7 @@ import { device } from '../../app/services/device';
 import { createFixedTextRecognizer } from '../fixedTextRecognizer';
 import { createSimulatedPermission } from '../simulatedPermission';
 import { createPreviewCamera } from './camera';
-import DateInputDialog from './DateInputDialog';
+import DateInput from './DateInput';
 import { createPreviewFiles } from './files';
 import { createPreviewPickers } from './pickers';
 import { createPreviewPrinter } from './printer';
@@ -72,7 +72,7 @@ export const createPreviewServices = async ({
       getMapsUrl: (address) => `geo:0,0?q=${encodeURIComponent(address)}`,
     },
     haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalImpact: doNothing },
-    datePicker: { Picker: DateInputDialog },
+    datePicker: { Calendar: DateInput },
     device,
     screenReader: { moveFocus: doNothing },
     splashScreen: { hide: doNothing },

@@ -1,4 +1,4 @@
 import { View } from 'react-native';
 
-/** Tests answer it with `fireEvent(getByTestId('date-picker'), 'confirm', date)` or 'cancel'. */
-export const fakeDatePicker = { Picker: (props) => <View testID="date-picker" {...props} /> };
+/** Tests choose a date with `fireEvent(getByTestId('date-picker'), 'change', date)`, then press Set. */
+export const fakeDatePicker = { Calendar: (props) => <View testID="date-picker" {...props} /> };

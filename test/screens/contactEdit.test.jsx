@@ -66,7 +66,8 @@ test('stores the picked day, whatever its time', async () => {
   const services = await openEditForm();
 
   await pressButton('Date, not set');
-  await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2026, 9, 13, 23, 59));
+  await fireEvent(screen.getByTestId('date-picker'), 'change', new Date(2026, 9, 13, 23, 59));
+  await pressButton('Set');
 
   expect((await saveContact(services)).metOn).toBe('2026-10-13');
 });

@@ -20,7 +20,7 @@ import { useContactFileExport } from './useContactFileExport';
 const ContactDetailScreen = ({ navigation, route }) => {
   const { contactId } = route.params;
   const contact = useContact(contactId);
-  const { addToPhone, progress } = useAddressBookExport();
+  const { addToPhone, isAdding } = useAddressBookExport();
   const deleteContacts = useContactDeletion();
   const exportContacts = useContactFileExport();
   const goBack = useGoBack();
@@ -76,7 +76,7 @@ const ContactDetailScreen = ({ navigation, route }) => {
           {...(contact.exportedToDevice
             ? { label: 'In phone contacts', icon: 'check', variant: 'secondary' }
             : { label: 'Add to phone contacts', icon: 'account-plus-outline' })}
-          isBusy={progress !== null}
+          isBusy={isAdding}
           onPress={() => addToPhone([contact])}
         />
       </Footer>

@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { buildAddressBookRecord } from '../../contacts/addressBookRecord';
 import { getDisplayName } from '../../contacts/displayName';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
+import { useProgressDialog } from '../../modals/useProgressDialog';
 import { formatCount } from '../../utils/text';
 import { describeContacts } from './describeContacts';
 
@@ -13,16 +14,13 @@ function describeSuccess(addedCount, skippedCount) {
   return `Added ${formatCount(addedCount, 'contact')} to your phone${skippedText}`;
 }
 
-/**
- * Returns `addToPhone(contacts)`, which resolves to true when all are added, its `progress` or null,
- * and `stopExport`, which ends it after the current contact.
- */
+/** Returns `addToPhone(contacts)`, which resolves to true when all are added, and `isAdding`. */
 export function useAddressBookExport() {
   const { addressBook, haptics, linking } = useServices();
   const { confirm, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
-  const [progress, setProgress] = useState(null);
-  const isStoppedRef = useRef(false);
+  const { runWithProgress } = useProgressDialog();
+  const [isAdding, setIsAdding] = useState(false);
 
   const confirmRepeat = (contacts) =>
     confirm({
@@ -46,14 +44,13 @@ export function useAddressBookExport() {
   }
 
   /** Resolves to the number of contacts added. */
-  async function writeContacts(contacts) {
+  async function writeContacts(contacts, { onProgress, signal } = {}) {
     const addedIds = [];
-    isStoppedRef.current = false;
+    setIsAdding(true);
     try {
       for (const contact of contacts) {
-        if (isStoppedRef.current) break;
-        // Whole percentages bound the number of renders.
-        setProgress(Math.floor((100 * addedIds.length) / contacts.length) / 100);
+        if (signal?.aborted) break;
+        onProgress?.(addedIds.length / contacts.length);
         await addressBook.addContact(buildAddressBookRecord(contact)).catch((cause) => {
           throw new Error(
             `${getDisplayName(contact)} couldn’t be added to your phone contacts: ${cause.message}`,
@@ -63,10 +60,19 @@ export function useAddressBookExport() {
         addedIds.push(contact.id);
       }
     } finally {
-      setProgress(null);
+      setIsAdding(false);
       await updateContacts(addedIds, () => ({ exportedToDevice: true }));
     }
     return addedIds.length;
+  }
+
+  function writeContactsWithProgress(contacts) {
+    if (contacts.length === 1) return writeContacts(contacts);
+    return runWithProgress(
+      'Adding to phone contacts…',
+      (options) => writeContacts(contacts, options),
+      { icon: 'account-plus-outline', cancelLabel: 'Stop' },
+    );
   }
 
   async function addToPhone(contacts) {
@@ -75,15 +81,11 @@ export function useAddressBookExport() {
     if (isRepeat && !(await confirmRepeat(contacts))) return false;
     const contactsToAdd = isRepeat ? contacts : newContacts;
     if (!(await obtainPermission(contactsToAdd))) return false;
-    const addedCount = await writeContacts(contactsToAdd);
+    const addedCount = await writeContactsWithProgress(contactsToAdd);
     haptics.signalSuccess();
     showSuccess(describeSuccess(addedCount, contacts.length - contactsToAdd.length));
     return addedCount === contactsToAdd.length;
   }
 
-  const stopExport = () => {
-    isStoppedRef.current = true;
-  };
-
-  return { addToPhone, progress, stopExport };
+  return { addToPhone, isAdding };
 }

@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import Button from '../../../components/Button';
 import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
 import { getFollowUpChoices, isFollowUpDue } from '../../../contacts/followUps';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import OptionDialog from '../../../modals/OptionDialog';
-import { formatLongDate, parseDate, toCalendarDate } from '../../../utils/dates';
+import { useDatePicker } from '../../../modals/useDatePicker';
+import { formatLongDate } from '../../../utils/dates';
 import DetailRow from './DetailRow';
 
 const OTHER_DATE_OPTION = { value: 'other', label: 'Pick a date', icon: 'calendar-edit' };
@@ -30,10 +28,9 @@ function getTitle(contact, today) {
 }
 
 const FollowUpRow = ({ contact }) => {
-  const { Picker } = useServices().datePicker;
+  const pickDate = useDatePicker();
   const { showDialog } = useOverlays();
   const updateContact = useAppStore((state) => state.updateContact);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = useToday();
   const title = getTitle(contact, today);
   const dateText = contact.followUpOn && formatLongDate(contact.followUpOn);
@@ -44,13 +41,9 @@ const FollowUpRow = ({ contact }) => {
       title: 'Follow up when?',
       options: createOptions(),
     });
-    if (answer === OTHER_DATE_OPTION.value) setIsPickerOpen(true);
-    else if (answer) await saveDate(answer);
+    const date = answer === OTHER_DATE_OPTION.value ? await pickDate(contact.followUpOn) : answer;
+    if (date) await saveDate(date);
   };
-  const confirmPickedDate = useGuardedAction((date) => {
-    setIsPickerOpen(false);
-    return saveDate(toCalendarDate(date));
-  });
 
   return (
     <Surface className="flex-row items-center">
@@ -68,13 +61,6 @@ const FollowUpRow = ({ contact }) => {
           size="small"
           className="mr-3"
           onPress={() => saveDate(null)}
-        />
-      )}
-      {isPickerOpen && (
-        <Picker
-          value={parseDate(contact.followUpOn ?? today)}
-          onConfirm={confirmPickedDate}
-          onCancel={() => setIsPickerOpen(false)}
         />
       )}
     </Surface>

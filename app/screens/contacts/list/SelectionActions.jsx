@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import ProgressBar from '../../../components/ProgressBar';
 import Touchable from '../../../components/Touchable';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import Dialog from '../../../modals/Dialog';
 import TagPickerDialog from '../../../modals/TagPickerDialog';
 import { describeContacts } from '../describeContacts';
 import { useAddressBookExport } from '../useAddressBookExport';
@@ -15,7 +13,7 @@ import { useContactFileExport } from '../useContactFileExport';
 const SelectionActions = ({ selection }) => {
   const { showDialog, showSuccess } = useOverlays();
   const updateContacts = useAppStore((state) => state.updateContacts);
-  const { addToPhone, progress, stopExport } = useAddressBookExport();
+  const { addToPhone } = useAddressBookExport();
   const exportContacts = useContactFileExport();
   const deleteContacts = useContactDeletion();
   const isDisabled = selection.contacts.length === 0;
@@ -64,16 +62,6 @@ const SelectionActions = ({ selection }) => {
           </AppText>
         </Touchable>
       ))}
-      {progress !== null && (
-        <Dialog
-          icon="account-plus-outline"
-          title="Adding to phone contacts…"
-          cancelLabel="Stop"
-          onClose={stopExport}
-        >
-          <ProgressBar label="Adding to phone contacts" fraction={progress} />
-        </Dialog>
-      )}
     </View>
   );
 };

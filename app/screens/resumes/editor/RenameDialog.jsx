@@ -6,7 +6,7 @@ import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import Dialog from '../../../modals/Dialog';
 import { titleFormSchema } from '../../../resumes/formSchemas';
 
-const RenameDialog = ({ resume, onClose }) => {
+const RenameDialog = ({ resume, onAnswer }) => {
   const updateResume = useAppStore((state) => state.updateResume);
   const { control, handleSubmit } = useForm({
     defaultValues: { title: resume.title },
@@ -15,7 +15,7 @@ const RenameDialog = ({ resume, onClose }) => {
   const saveTitle = useGuardedAction(() =>
     handleSubmit(async (changes) => {
       await updateResume(resume.id, changes);
-      onClose();
+      onAnswer();
     })(),
   );
 
@@ -23,7 +23,7 @@ const RenameDialog = ({ resume, onClose }) => {
     <Dialog
       title="Rename resume"
       message="The title is also the PDF’s file name."
-      onClose={onClose}
+      onClose={onAnswer}
       confirmButton={{ label: 'Save', onPress: saveTitle }}
     >
       <FormTextField

@@ -5,6 +5,7 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import StackHeader from '../../../components/StackHeader';
+import { useOverlays } from '../../../hooks/useOverlays';
 import { detailsDraftSchema, detailsFormSchema } from '../../../resumes/formSchemas';
 import { getDisplayTitle } from '../getDisplayTitle';
 import PreviewPane from '../preview/PreviewPane';
@@ -22,7 +23,7 @@ const ResumeEditorScreen = ({ route }) => {
   const { resume, entries } = useResume(route.params.resumeId);
   const [mode, setMode] = useState('edit');
   const [openSection, setOpenSection] = useState(resume.personal.name ? 'experience' : 'personal');
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { showDialog } = useOverlays();
   const { form, save } = useResumeForm(resume, {
     defaultValues: { personal: resume.personal, summary: resume.summary },
     schema: detailsFormSchema,
@@ -41,9 +42,11 @@ const ResumeEditorScreen = ({ route }) => {
     if (nextMode === 'edit' || (await save())) setMode(nextMode);
   };
 
+  const renameResume = () => showDialog(RenameDialog, { resume });
+
   const editField = (fieldName) => {
     if (fieldName === 'title') {
-      setIsRenaming(true);
+      renameResume();
       return;
     }
     setOpenSection('personal');
@@ -58,7 +61,7 @@ const ResumeEditorScreen = ({ route }) => {
           <IconButton
             icon="rename-outline"
             label="Rename resume"
-            onPress={() => setIsRenaming(true)}
+            onPress={renameResume}
             className="-mr-2.5"
           />
         }
@@ -80,7 +83,6 @@ const ResumeEditorScreen = ({ route }) => {
       ) : (
         <PreviewPane resume={resume} entries={entries} onEditField={editField} />
       )}
-      {isRenaming && <RenameDialog resume={resume} onClose={() => setIsRenaming(false)} />}
     </Screen>
   );
 };

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext } from 'react';
 import DividedList from '../../../components/DividedList';
 import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
 import { StoreContext } from '../../../hooks/useAppStore';
+import { useOverlays } from '../../../hooks/useOverlays';
 import { useTextFileSharing } from '../../../hooks/useTextFileSharing';
 import { exportJsonResume } from '../../../resumes/jsonResume/exportJsonResume';
 import { getExportFileName } from '../../../resumes/resumeExport';
@@ -15,7 +16,7 @@ const ResumeTools = ({ resume, saveForm }) => {
   const navigation = useNavigation();
   const store = useContext(StoreContext);
   const shareTextFile = useTextFileSharing();
-  const [isOrdering, setIsOrdering] = useState(false);
+  const { showDialog } = useOverlays();
 
   const openJobMatch = async () => {
     if (await saveForm()) navigation.navigate('JobMatch', { resumeId: resume.id });
@@ -40,12 +41,11 @@ const ResumeTools = ({ resume, saveForm }) => {
           <EditorRow
             icon="swap-vertical"
             title="Section order"
-            onPress={() => setIsOrdering(true)}
+            onPress={() => showDialog(SectionOrderDialog, { resumeId: resume.id })}
           />
           <EditorRow icon="code-json" title="Export JSON Resume" onPress={shareJsonResume} />
         </DividedList>
       </Surface>
-      {isOrdering && <SectionOrderDialog resume={resume} onClose={() => setIsOrdering(false)} />}
     </>
   );
 };

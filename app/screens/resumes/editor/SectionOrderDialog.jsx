@@ -5,8 +5,10 @@ import Dialog from '../../../modals/Dialog';
 import { SECTION_TITLES } from '../../../resumes/sections';
 import MoveButtons from '../MoveButtons';
 import ReorderableRow from '../ReorderableRow';
+import { selectResume } from '../useResume';
 
-const SectionOrderDialog = ({ resume, onClose }) => {
+const SectionOrderDialog = ({ resumeId, onAnswer }) => {
+  const resume = useAppStore((state) => selectResume(state, resumeId));
   const updateResume = useAppStore((state) => state.updateResume);
   const moveSection = (index, offset) => {
     const sectionOrder = [...resume.sectionOrder];
@@ -19,8 +21,8 @@ const SectionOrderDialog = ({ resume, onClose }) => {
       title="Section order"
       message="Modern and Executive keep this order within each column."
       cancelLabel={null}
-      onClose={onClose}
-      confirmButton={{ label: 'Done', onPress: onClose }}
+      onClose={onAnswer}
+      confirmButton={{ label: 'Done', onPress: onAnswer }}
     >
       <View>
         {resume.sectionOrder.map((section, index) => (

@@ -9,30 +9,29 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import Dialog from '../../../modals/Dialog';
 import { getToday } from '../../../utils/dates';
 
-const EventDialog = ({ event, isSet, onClose }) => {
+const EventDialog = ({ event, isSet, onAnswer }) => {
   const updateSettings = useAppStore((state) => state.updateSettings);
-  // Dialog children render one commit late, so the text input must hold its own state.
   const { control, getValues } = useForm({ defaultValues: { metAt: event.metAt } });
   const [metOn, setMetOn] = useState(event.metOn);
   const [tagIds, setTagIds] = useState(event.tagIds);
 
   const saveEvent = async (scanEvent) => {
     await updateSettings({ scanEvent });
-    onClose();
+    onAnswer();
   };
 
   return (
     <Dialog
       title="Where are you today?"
       message="Every card you scan gets these details until the day ends."
-      onClose={onClose}
+      onClose={onAnswer}
       actions={
         <ButtonRow>
           <Button
             variant="secondary"
             {...(isSet
               ? { label: 'Clear', onPress: () => saveEvent(null) }
-              : { label: 'Cancel', onPress: onClose })}
+              : { label: 'Cancel', onPress: onAnswer })}
           />
           <Button
             label="Set"

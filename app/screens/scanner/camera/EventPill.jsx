@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
+import { useOverlays } from '../../../hooks/useOverlays';
 import { useToday } from '../../../hooks/useToday';
 import { formatShortDate } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
@@ -19,47 +19,38 @@ function describeEvent({ metAt, metOn, tagIds }, today) {
 
 /** Shows and edits the event that the following scans get. */
 const EventPill = ({ event }) => {
-  const [isEditing, setIsEditing] = useState(false);
+  const { showDialog } = useOverlays();
   const description = describeEvent(event, useToday());
   const prefix = event.metAt ? 'Met at: ' : '';
 
   return (
-    <>
-      <Touchable
-        label={description ? prefix + description : 'Add an event'}
-        onPress={() => setIsEditing(true)}
-        className={clsx(
-          'min-h-11 max-w-full flex-row items-center gap-1.5 self-center rounded-full px-3.5',
-          description ? 'bg-surface' : 'bg-ink-strong/80',
-        )}
-      >
-        <Icon
-          name={description ? 'map-marker' : 'map-marker-plus-outline'}
-          size={20}
-          color={description ? 'accent' : 'surface'}
-        />
-        <AppText
-          variant="subtitle"
-          weight="medium"
-          color={description ? 'ink' : 'surface'}
-          numberOfLines={1}
-          className="shrink"
-        >
-          {description ? prefix : 'Add an event'}
-          <AppText variant="subtitle" weight="bold">
-            {description}
-          </AppText>
-        </AppText>
-        {Boolean(description) && <Icon name="pencil-outline" size={16} />}
-      </Touchable>
-      {isEditing && (
-        <EventDialog
-          event={event}
-          isSet={Boolean(description)}
-          onClose={() => setIsEditing(false)}
-        />
+    <Touchable
+      label={description ? prefix + description : 'Add an event'}
+      onPress={() => showDialog(EventDialog, { event, isSet: Boolean(description) })}
+      className={clsx(
+        'min-h-11 max-w-full flex-row items-center gap-1.5 self-center rounded-full px-3.5',
+        description ? 'bg-surface' : 'bg-ink-strong/80',
       )}
-    </>
+    >
+      <Icon
+        name={description ? 'map-marker' : 'map-marker-plus-outline'}
+        size={20}
+        color={description ? 'accent' : 'surface'}
+      />
+      <AppText
+        variant="subtitle"
+        weight="medium"
+        color={description ? 'ink' : 'surface'}
+        numberOfLines={1}
+        className="shrink"
+      >
+        {description ? prefix : 'Add an event'}
+        <AppText variant="subtitle" weight="bold">
+          {description}
+        </AppText>
+      </AppText>
+      {Boolean(description) && <Icon name="pencil-outline" size={16} />}
+    </Touchable>
   );
 };
 

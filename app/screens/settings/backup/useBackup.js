@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { convertToDataError } from '../../../records/DataError';
 import { formatCount } from '../../../utils/text';
 import { describeOmissions } from './messages';
-import { useProgressDialog } from './useProgressDialog';
+import { useProgressDialog } from '../../../modals/useProgressDialog';
 
 /** Returns a function that takes the user from creating a backup file to the share sheet. */
 export function useBackup() {

@@ -5,7 +5,7 @@ import { convertToDataError } from '../../../records/DataError';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { describeMergeResult } from './messages';
 import RestoreDialog from './RestoreDialog';
-import { useProgressDialog } from './useProgressDialog';
+import { useProgressDialog } from '../../../modals/useProgressDialog';
 
 const PICKER_FAILED_MESSAGE =
   'The file couldn’t be opened. If it’s in cloud storage, download it first. Your phone also needs free space for a copy of it.';

@@ -1,4 +1,3 @@
-import DatePickerDialog from '../../app/services/DatePickerDialog';
 import { colors, interFamilies } from '../../app/theme/tokens';
 import { parseDate, toCalendarDate } from '../../app/utils/dates';
 
@@ -21,6 +20,4 @@ const DateInput = ({ date, onChange }) => (
   />
 );
 
-const DateInputDialog = (props) => <DatePickerDialog Calendar={DateInput} {...props} />;
-
-export default DateInputDialog;
+export default DateInput;

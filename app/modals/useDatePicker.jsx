@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useOverlays } from '../hooks/useOverlays';
+import { useServices } from '../hooks/useServices';
+import { parseDate, toCalendarDate } from '../utils/dates';
+import Dialog from './Dialog';
+
+const CalendarDialog = ({ Calendar, initialDate, onAnswer }) => {
+  const [date, setDate] = useState(initialDate);
+  return (
+    <Dialog
+      title="Choose a date"
+      onClose={() => onAnswer(null)}
+      confirmButton={{ label: 'Set', onPress: () => onAnswer(date) }}
+    >
+      <Calendar date={date} onChange={setDate} />
+    </Dialog>
+  );
+};
+
+/**
+ * Returns `pickDate(calendarDate)`, which opens the system's picker on `calendarDate`, or on today
+ * for null. It resolves to the chosen date as "YYYY-MM-DD", or to null when cancelled.
+ */
+export function useDatePicker() {
+  const { Calendar, showSystemDialog } = useServices().datePicker;
+  const { showDialog } = useOverlays();
+
+  return async (calendarDate) => {
+    Keyboard.dismiss();
+    const initialDate = calendarDate ? parseDate(calendarDate) : new Date();
+    const date = await (Calendar
+      ? showDialog(CalendarDialog, { Calendar, initialDate })
+      : showSystemDialog(initialDate));
+    return date && toCalendarDate(date);
+  };
+}
