@@ -34,12 +34,17 @@ async function renderBestLayout(services, resume, entries) {
   return renderLayout(services, resume, entries, 'framed');
 }
 
+/** A WebView can fail or stall for reasons unrelated to the document, so there is one retry. */
+function renderWithRetry(services, resume, entries, isCancelled) {
+  const render = async () =>
+    isCancelled() ? null : pTimeout(renderBestLayout(services, resume, entries), RENDER_TIMEOUT_MS);
+  return render().catch(render);
+}
+
 /**
  * Resolves to { uri, pageCount, aspectRatio } of a temporary PDF that the caller deletes, or to
  * null when `isCancelled()` is true by the time that earlier renders have finished.
  */
 export function renderResumePdf(services, resume, entries, isCancelled = () => false) {
-  return runExclusively(() =>
-    isCancelled() ? null : pTimeout(renderBestLayout(services, resume, entries), RENDER_TIMEOUT_MS),
-  );
+  return runExclusively(() => renderWithRetry(services, resume, entries, isCancelled));
 }

@@ -1,7 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { joinUri } from './fileUris';
-import { saveToUserDirectory } from './saveToUserDirectory';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
 
@@ -16,6 +15,18 @@ const prepareDestination = (uri) => {
 
 const writeFile = async (uri, content, options = {}) =>
   prepareDestination(uri).write(content, options);
+
+/** On a full disk, iOS ends the process in an appending `File.write`, while a handle throws. */
+async function appendText(uri, text) {
+  const file = prepareDestination(uri);
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
 
 async function* readChunks(uri) {
   const handle = new File(uri).open(FileMode.ReadOnly);
@@ -37,7 +48,7 @@ export const files = {
   writeBytes: (uri, bytes) => writeFile(uri, bytes),
   writeText: (uri, text) => writeFile(uri, text),
   writeBase64: (uri, base64) => writeFile(uri, base64, { encoding: 'base64' }),
-  appendText: (uri, text) => writeFile(uri, text, { append: true }),
+  appendText,
   getSize: async (uri) => {
     const file = new File(uri);
     return file.exists ? file.size : null;
@@ -54,5 +65,4 @@ export const files = {
     const directory = new Directory(directoryUri);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
-  saveToUserDirectory,
 };

@@ -4,6 +4,7 @@ import { datePicker } from './datePicker';
 import { device } from './device';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
+import { fileSaver } from './fileSaver';
 import { haptics } from './haptics';
 import { imageManipulator } from './imageManipulator';
 import { imagePicker } from './imagePicker';
@@ -24,6 +25,7 @@ export const createNativeServices = () => ({
   device,
   documentPicker,
   files,
+  fileSaver,
   haptics,
   imageManipulator,
   imagePicker,

@@ -17,3 +17,5 @@ export function createFileName(stem, extension, suffix = '') {
     .replace(/^[.\s-]+|[.\s-]+$/g, '');
   return `${safeStem || DEFAULT_STEM}${suffix}.${extension}`;
 }
+
+export const getFileName = (uri) => decodeURIComponent(uri.split('/').at(-1));

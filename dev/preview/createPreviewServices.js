@@ -1,4 +1,5 @@
 import { device } from '../../app/services/device';
+import { getFileName } from '../../app/utils/fileNames';
 import { createFixedTextRecognizer } from '../fixedTextRecognizer';
 import { createSimulatedPermission } from '../simulatedPermission';
 import { createPreviewCamera } from './camera';
@@ -10,6 +11,13 @@ import { createPreviewScanning } from './scanning';
 import { createPreviewStorage } from './storage';
 
 const doNothing = async () => {};
+
+const downloadBlob = (blob, fileName) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+};
 
 const createAddressBook = (permissionStatus) => {
   const addedContacts = [];
@@ -42,15 +50,17 @@ export const createPreviewServices = async ({
   const { printer, pdfViewer } = createPreviewPrinter({ files, writeTemporaryFile });
 
   // A rendered "PDF" holds HTML here. The browser's print dialog can save it as a real one.
-  const saveToUserDirectory = async (uri, options) => {
-    if (options.mimeType !== 'application/pdf') return files.saveToUserDirectory(uri, options);
-    await printer.printPdf(uri);
-    return true;
+  const saveFile = async (uri, { mimeType }) => {
+    const fileName = getFileName(uri);
+    if (mimeType === 'application/pdf') await printer.printPdf(uri);
+    else downloadBlob(new Blob([await files.readBytes(uri)], { type: mimeType }), fileName);
+    return { status: 'saved', fileName };
   };
 
   return {
     storage: createPreviewStorage(),
-    files: { ...files, saveToUserDirectory },
+    files,
+    fileSaver: { saveFile },
     camera: createPreviewCamera({
       permission: createSimulatedPermission(cameraPermission),
       writeTemporaryFile,
@@ -61,11 +71,7 @@ export const createPreviewServices = async ({
     printer,
     pdfViewer,
     addressBook: createAddressBook(contactsPermission),
-    sharing: {
-      shareFile: async (uri, { mimeType }) => {
-        await saveToUserDirectory(uri, { fileName: uri.split('/').pop(), mimeType });
-      },
-    },
+    sharing: { shareFile: saveFile },
     linking: {
       openUrl: doNothing,
       openSettings: doNothing,

@@ -37,14 +37,6 @@ export const createPreviewFiles = async () => {
     }
   };
 
-  const saveToUserDirectory = async (uri, { fileName, mimeType }) => {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([await readBytes(uri)], { type: mimeType }));
-    link.download = fileName;
-    link.click();
-    return true;
-  };
-
   return createFiles({
     documentDirectory: DOCUMENT_DIRECTORY,
     cacheDirectory: 'file:///cache',
@@ -55,6 +47,5 @@ export const createPreviewFiles = async () => {
     getSize: async (uri) => blobs.get(uri)?.size ?? null,
     remove,
     list: async (directoryUri) => listChildNames(blobs.keys(), directoryUri),
-    saveToUserDirectory,
   });
 };

@@ -15,9 +15,11 @@ export const createPreviewPickers = ({ writeTemporaryFile }) => ({
     },
   },
   documentPicker: {
-    pickFile: async () => {
+    pickFile: async ({ checkSize } = {}) => {
       const [file] = await chooseFiles();
-      return file ? writeTemporaryFile(file) : null;
+      if (!file) return null;
+      checkSize?.(file.size);
+      return writeTemporaryFile(file);
     },
   },
 });

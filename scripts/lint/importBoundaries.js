@@ -5,10 +5,10 @@ const SCREEN_LAYERS = ['navigation', 'screens'];
 const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
+  '@react-native-documents/picker',
   '@shopify/react-native-skia',
   'expo-camera',
   'expo-contacts',
-  'expo-document-picker',
   'expo-file-system',
   'expo-haptics',
   'expo-image-manipulator',

@@ -14,8 +14,6 @@ export const createFakeFiles = ({
   contents = new Map(),
   faults = createWriteFaults(),
 } = {}) => {
-  const savedFiles = [];
-
   const readBytes = async (uri) => {
     if (!contents.has(uri)) throw new Error(`No such file: ${uri}`);
     return contents.get(uri).slice();
@@ -32,7 +30,6 @@ export const createFakeFiles = ({
     cacheDirectory,
     contents,
     faults,
-    savedFiles,
     /** Every file URI inside `directoryUri`, at any depth. */
     getFileUris: (directoryUri) => findSubtreeUris(contents.keys(), directoryUri),
     readBytes,
@@ -45,9 +42,5 @@ export const createFakeFiles = ({
       findSubtreeUris(contents.keys(), uri).forEach((fileUri) => contents.delete(fileUri));
     },
     list: async (directoryUri) => listChildNames(contents.keys(), directoryUri),
-    saveToUserDirectory: async (uri, options) => {
-      savedFiles.push({ uri, ...options, text: Buffer.from(await readBytes(uri)).toString() });
-      return true;
-    },
   });
 };

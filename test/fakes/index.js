@@ -8,7 +8,12 @@ import { createFakeImageManipulator, createFakeImageProcessor } from './images';
 import { createFakeDocumentPicker, createFakeImagePicker } from './pickers';
 import { createFakePdfViewer, createFakePrinter } from './printer';
 import { createFakeStorage } from './storage';
-import { createFakeAddressBook, createFakeLinking, createFakeSharing } from './system';
+import {
+  createFakeAddressBook,
+  createFakeFileSaver,
+  createFakeLinking,
+  createFakeSharing,
+} from './system';
 import { createWriteFaults } from './writeFaults';
 
 /** Every service as a fake. Pass the `storage` and `files` of an earlier call to restart an app. */
@@ -22,6 +27,7 @@ export const createFakeServices = (overrides = {}) => {
   return {
     storage: createFakeStorage({ faults }),
     files,
+    fileSaver: createFakeFileSaver(dependencies),
     camera: createFakeCamera(dependencies),
     imagePicker: createFakeImagePicker(dependencies),
     documentPicker: createFakeDocumentPicker(dependencies),

@@ -25,10 +25,12 @@ export const createFakeDocumentPicker = ({ files, createTemporaryUri }) => {
 
   return {
     queueFile: (content) => queuedFiles.push(content),
-    pickFile: async () => {
+    pickFile: async ({ checkSize } = {}) => {
       if (queuedFiles.length === 0) return null;
+      const bytes = new Uint8Array(Buffer.from(queuedFiles.shift()));
+      checkSize?.(bytes.length);
       const uri = createTemporaryUri('json');
-      files.contents.set(uri, new Uint8Array(Buffer.from(queuedFiles.shift())));
+      files.contents.set(uri, bytes);
       return uri;
     },
   };

@@ -1,3 +1,4 @@
+import { getFileName } from '../../app/utils/fileNames';
 import { createSimulatedPermission } from '../../dev/simulatedPermission';
 
 export const createFakeAddressBook = () => {
@@ -23,6 +24,25 @@ export const createFakeSharing = ({ files }) => {
     sharedFiles,
     shareFile: async (uri, options) => {
       sharedFiles.push({ uri, ...options, text: await files.readText(uri) });
+    },
+  };
+};
+
+/** Each `queueStatus` call answers one opening of the dialog. With no answer, the user saves. */
+export const createFakeFileSaver = ({ files }) => {
+  const queuedStatuses = [];
+  const savedFiles = [];
+
+  return {
+    savedFiles,
+    queueStatus: (status) => queuedStatuses.push(status),
+    saveFile: async (uri, { mimeType }) => {
+      const fileName = getFileName(uri);
+      const status = queuedStatuses.shift() ?? 'saved';
+      if (status === 'saved') {
+        savedFiles.push({ uri, fileName, mimeType, text: await files.readText(uri) });
+      }
+      return { status, fileName };
     },
   };
 };

@@ -182,6 +182,7 @@ describe('selection', () => {
 
     await pressButton('Export');
     await pressButton('Contact file (.vcf)');
+    await pressButton('Share');
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
     expect(sharing.sharedFiles[0].text.match(/^FN:.*/gm)).toEqual([
@@ -191,11 +192,23 @@ describe('selection', () => {
     expect(sharing.sharedFiles[0].text).not.toContain('Private remark');
   });
 
+  test('saves an export to a file', async () => {
+    const { fileSaver } = await selectDana();
+
+    await pressButton('Export');
+    await pressButton('Contact file (.vcf)');
+    await pressButton('Save to file');
+
+    await screen.findByText('Saved Dana Reyes.vcf');
+    expect(fileSaver.savedFiles[0].text).toContain('FN:Dana Reyes');
+  });
+
   test('exports a CSV file with the notes', async () => {
     const { sharing } = await selectDana();
 
     await pressButton('Export');
     await pressButton('Spreadsheet (.csv)');
+    await pressButton('Share');
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
     expect(sharing.sharedFiles[0]).toMatchObject({

@@ -135,6 +135,7 @@ test('exports JSON Resume with the text that was just typed', async () => {
   const { sharing } = await renderResumeEditor();
   await typeSummary('Last words');
   await pressButton('Export JSON Resume');
+  await pressButton('Share');
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
   expect(JSON.parse(sharing.sharedFiles[0].text).basics.summary).toBe('Last words');
 });

@@ -60,7 +60,10 @@ test('deletes the preview file when the preview closes', async () => {
 
 test('offers another attempt after a failed render', async () => {
   const services = createFakeServices();
-  jest.spyOn(services.printer, 'renderPdf').mockRejectedValueOnce(new Error('Failed'));
+  jest
+    .spyOn(services.printer, 'renderPdf')
+    .mockRejectedValueOnce(new Error('Failed'))
+    .mockRejectedValueOnce(new Error('Failed again'));
   await renderResumePreview({ services });
   await pressButton('Try again');
   expect(await waitForPreview()).toBeOnTheScreen();
@@ -90,29 +93,45 @@ test('keeps a printed file, which Android reads later', async () => {
   expect(await files.getSize(printer.printedFiles[0].uri)).toBeGreaterThan(0);
 });
 
-test('a cancelled export shows no message', async () => {
-  const { files } = await renderResumePreview();
-  const saveToUserDirectory = jest.spyOn(files, 'saveToUserDirectory').mockResolvedValue(false);
+test('exports the PDF through the save dialog', async () => {
+  const { fileSaver } = await renderResumePreview();
   await pressButton('Export PDF');
-  await waitFor(() => expect(saveToUserDirectory).toHaveBeenCalled());
+  await screen.findByText(`Saved ${FILE_NAME}`);
+  expect(fileSaver.savedFiles).toMatchObject([
+    { fileName: FILE_NAME, mimeType: 'application/pdf' },
+  ]);
+});
+
+test('a cancelled export shows no message', async () => {
+  const { fileSaver } = await renderResumePreview();
+  fileSaver.queueStatus('cancelled');
+  const saveFile = jest.spyOn(fileSaver, 'saveFile');
+  await pressButton('Export PDF');
+  await waitFor(() => expect(saveFile).toHaveBeenCalled());
   await screen.findByRole('button', { name: 'Export PDF' });
-  expect([screen.queryByRole('alert'), screen.queryByText(FILE_NAME)]).toEqual([null, null]);
+  expect([screen.queryByRole('alert'), screen.queryByText(/^Saved /)]).toEqual([null, null]);
+});
+
+test('an unconfirmed export is not called saved', async () => {
+  const { fileSaver } = await renderResumePreview();
+  fileSaver.queueStatus('unknown');
+  await pressButton('Export PDF');
+  await screen.findByText(/couldn’t confirm the save/);
+  expect(screen.queryByText(/^Saved /)).toBeNull();
 });
 
 test('deletes its file when the export cannot be written', async () => {
-  const { files } = await renderResumePreview();
-  const saveToUserDirectory = jest
-    .spyOn(files, 'saveToUserDirectory')
-    .mockRejectedValue(new Error('Disk full'));
+  const { files, fileSaver } = await renderResumePreview();
+  const saveFile = jest.spyOn(fileSaver, 'saveFile').mockRejectedValue(new Error('Disk full'));
   await pressButton('Export PDF');
-  await screen.findByRole('alert');
-  expect(await files.getSize(saveToUserDirectory.mock.calls[0][0])).toBeNull();
+  await screen.findByText(/couldn’t be saved there/);
+  expect(await files.getSize(saveFile.mock.calls[0][0])).toBeNull();
 });
 
 test('a failed export shows an error', async () => {
   const { printer } = await renderResumePreview();
   await waitForPreview();
-  jest.spyOn(printer, 'renderPdf').mockRejectedValueOnce(new Error('Failed'));
+  jest.spyOn(printer, 'renderPdf').mockRejectedValue(new Error('Failed'));
   await pressButton('Export PDF');
   expect(await screen.findByText(/The PDF couldn’t be created/)).toBeOnTheScreen();
 });

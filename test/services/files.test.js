@@ -1,7 +1,6 @@
-import { createNativeError } from './support/nativeModules';
+import './support/nativeModules';
 
-import { Directory } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { File } from 'expo-file-system';
 
 import { files } from '../../app/services/files';
 import { createCacheFile } from './support/cacheFiles';
@@ -29,6 +28,24 @@ test('appendText creates a file and then extends it', async () => {
   await files.appendText(uri, 'a');
   await files.appendText(uri, 'b');
   expect(await files.readText(uri)).toBe('ab');
+});
+
+test('appendText encodes UTF-8', async () => {
+  const uri = await createCacheFile('encodedText', 'é');
+  await files.appendText(uri, '名😀');
+  expect(await files.readText(uri)).toBe('é名😀');
+});
+
+test('appendText rejects on a full disk and closes its handle', async () => {
+  const handle = {
+    writeBytes: () => {
+      throw new Error('No space left on device');
+    },
+    close: jest.fn(),
+  };
+  jest.spyOn(File.prototype, 'open').mockReturnValueOnce(handle);
+  await expect(files.appendText(files.getCacheUri('full'), 'a')).rejects.toThrow('No space left');
+  expect(handle.close).toHaveBeenCalled();
 });
 
 test('readChunks yields the whole file in several chunks', async () => {
@@ -77,50 +94,4 @@ test.each(['removed', 'removed/file'])('remove of "%s" deletes the file', async 
 
 test('remove accepts a missing file', async () => {
   await expect(files.remove(files.getCacheUri('missing'))).resolves.toBeUndefined();
-});
-
-describe('saveToUserDirectory', () => {
-  const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
-  const save = async () =>
-    files.saveToUserDirectory(await createCacheFile('export', 'PDF'), {
-      fileName: 'CV.pdf',
-      mimeType: 'application/pdf',
-    });
-
-  const pickNewDirectory = (name) => {
-    const directory = new Directory(files.getDocumentUri(`${name}/`));
-    directory.create();
-    pickDirectory.mockResolvedValue(directory);
-  };
-
-  test('writes the file to the picked directory', async () => {
-    pickNewDirectory('picked');
-    expect(await save()).toBe(true);
-    expect(await files.readText(files.getDocumentUri('picked/CV.pdf'))).toBe('PDF');
-  });
-
-  if (Platform.OS === 'ios') {
-    test('numbers a name that is taken', async () => {
-      pickNewDirectory('taken');
-      await save();
-      await save();
-      expect(await files.list(files.getDocumentUri('taken'))).toEqual(
-        expect.arrayContaining(['CV.pdf', 'CV (1).pdf']),
-      );
-    });
-  }
-
-  test('resolves to false when the user cancels', async () => {
-    const code = Platform.select({
-      ios: 'ERR_FILE_PICKING_CANCELLED',
-      android: 'ERR_PICKER_CANCELLED',
-    });
-    pickDirectory.mockRejectedValue(createNativeError(code));
-    expect(await save()).toBe(false);
-  });
-
-  test('rejects on any other picker error', async () => {
-    pickDirectory.mockRejectedValue(createNativeError('ERR_PICKING_IN_PROGRESS'));
-    await expect(save()).rejects.toThrow('ERR_PICKING_IN_PROGRESS');
-  });
 });

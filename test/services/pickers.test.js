@@ -1,6 +1,5 @@
 import { expoModules } from './support/nativeModules';
 
-import { documentPicker } from '../../app/services/documentPicker';
 import { files } from '../../app/services/files';
 import { imagePicker } from '../../app/services/imagePicker';
 import { createCacheFile } from './support/cacheFiles';
@@ -39,31 +38,5 @@ describe('imagePicker', () => {
   test('resolves to an empty list when cancelled', async () => {
     launchImageLibraryAsync.mockResolvedValue(CANCELLED);
     expect(await imagePicker.pickImages()).toEqual([]);
-  });
-});
-
-describe('documentPicker', () => {
-  const { getDocumentAsync } = expoModules.ExpoDocumentPicker;
-
-  test('asks for a copy of a file of any type', async () => {
-    getDocumentAsync.mockResolvedValue(CANCELLED);
-    await documentPicker.pickFile();
-    expect(getDocumentAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: true }),
-    );
-  });
-
-  test('moves the copy to the temporary directory', async () => {
-    const uri = await createCacheFile('DocumentPicker/a.json', '{}');
-    getDocumentAsync.mockResolvedValue({
-      canceled: false,
-      assets: [{ uri }],
-    });
-    expect(await documentPicker.pickFile()).toBe(files.getCacheUri('temporary/a.json'));
-  });
-
-  test('resolves to null when cancelled', async () => {
-    getDocumentAsync.mockResolvedValue(CANCELLED);
-    expect(await documentPicker.pickFile()).toBeNull();
   });
 });

@@ -2,8 +2,8 @@ import { buildCsv, CSV_MIME_TYPE } from '../../contacts/csv';
 import { buildVCardFile, VCARD_MIME_TYPE } from '../../contacts/vCard';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useTextFileSharing } from '../../hooks/useTextFileSharing';
 import OptionDialog from '../../modals/OptionDialog';
+import { useFileExport } from '../../modals/useFileExport';
 import { getToday } from '../../utils/dates';
 import { createFileName } from '../../utils/fileNames';
 import { describeContacts } from './describeContacts';
@@ -27,10 +27,10 @@ const FORMATS = [
   },
 ];
 
-/** Returns a function that asks for a format and shares the contacts as one file. */
+/** Returns a function that asks for a format and exports the contacts as one file. */
 export function useContactFileExport() {
   const { showDialog } = useOverlays();
-  const shareTextFile = useTextFileSharing();
+  const { exportText } = useFileExport();
   const tags = useAppStore((state) => state.tags);
 
   return async (contacts) => {
@@ -42,11 +42,11 @@ export function useContactFileExport() {
     if (!extension) return false;
     const { mimeType, buildText } = FORMATS.find((format) => format.value === extension);
     const stem = contacts.length === 1 ? description : `Contacts-${getToday()}`;
-    await shareTextFile({
+    const { status } = await exportText({
       fileName: createFileName(stem, extension),
       text: buildText(contacts, tags),
       mimeType,
     });
-    return true;
+    return status !== 'cancelled';
   };
 }

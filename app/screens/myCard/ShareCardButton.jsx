@@ -1,13 +1,13 @@
 import IconButton from '../../components/IconButton';
 import { buildVCard, VCARD_MIME_TYPE } from '../../contacts/vCard';
-import { useTextFileSharing } from '../../hooks/useTextFileSharing';
+import { useFileExport } from '../../modals/useFileExport';
 import { createFileName } from '../../utils/fileNames';
 
 /** Shares the whole profile as a .vcf file, including fields that the QR code omits. */
 const ShareCardButton = ({ profile }) => {
-  const shareTextFile = useTextFileSharing();
+  const { shareText } = useFileExport();
   const shareCard = () =>
-    shareTextFile({
+    shareText({
       fileName: createFileName(profile.fullName, 'vcf'),
       text: buildVCard(profile),
       mimeType: VCARD_MIME_TYPE,

@@ -15,7 +15,6 @@ class NativeContact {
 export const expoModules = {
   ExpoCamera: createMock(['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   ExpoContactsNext: createMock(['requestPermissionsAsync'], { Contact: NativeContact }),
-  ExpoDocumentPicker: createMock(['getDocumentAsync']),
   ExpoHaptics: createMock(['selectionAsync', 'notificationAsync', 'impactAsync']),
   ExpoImageManipulator: createMock(['manipulate']),
   ExponentImagePicker: createMock(['launchImageLibraryAsync']),
@@ -32,6 +31,7 @@ export const turboModules = {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
   RNCTimePicker: {},
+  RNDocumentPicker: createMock(['pick', 'releaseSecureAccess', 'saveDocument', 'writeDocuments']),
 };
 
 Object.assign(globalThis.expo.modules, expoModules);

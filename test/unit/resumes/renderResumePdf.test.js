@@ -53,7 +53,29 @@ test('starts the next render only after a stalled one has timed out', async () =
   await jest.advanceTimersByTimeAsync(RENDER_TIMEOUT_MS - 1);
   expect(services.printer.renderPdf).toHaveBeenCalledTimes(1);
   await jest.advanceTimersByTimeAsync(1);
-  expect((await results).map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect((await results).map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled']);
+});
+
+test('retries a render that fails', async () => {
+  const services = createServices();
+  services.printer.renderPdf.mockRejectedValueOnce(new Error('Write failed'));
+  expect(await renderResumePdf(services, modernResume, [])).toMatchObject({ uri: '1.pdf' });
+});
+
+test('retries a render that times out', async () => {
+  jest.useFakeTimers();
+  const services = createServices();
+  services.printer.renderPdf.mockImplementationOnce(() => new Promise(() => {}));
+  const result = renderResumePdf(services, modernResume, []);
+  await jest.advanceTimersByTimeAsync(RENDER_TIMEOUT_MS);
+  expect(await result).toMatchObject({ uri: '1.pdf' });
+});
+
+test('rejects after the second failure', async () => {
+  const services = createServices();
+  services.printer.renderPdf.mockRejectedValue(new Error('Write failed'));
+  await expect(renderResumePdf(services, modernResume, [])).rejects.toThrow('Write failed');
+  expect(services.printer.renderPdf).toHaveBeenCalledTimes(2);
 });
 
 test('deletes a file whose pages cannot be counted', async () => {

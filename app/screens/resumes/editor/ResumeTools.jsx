@@ -5,7 +5,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
 import { StoreContext } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { useTextFileSharing } from '../../../hooks/useTextFileSharing';
+import { useFileExport } from '../../../modals/useFileExport';
 import { exportJsonResume } from '../../../resumes/jsonResume/exportJsonResume';
 import { getExportFileName } from '../../../resumes/resumeExport';
 import { selectEntries, selectResume } from '../useResume';
@@ -15,17 +15,17 @@ import SectionOrderDialog from './SectionOrderDialog';
 const ResumeTools = ({ resume, saveForm }) => {
   const navigation = useNavigation();
   const store = useContext(StoreContext);
-  const shareTextFile = useTextFileSharing();
+  const { exportText } = useFileExport();
   const { showDialog } = useOverlays();
 
   const openJobMatch = async () => {
     if (await saveForm()) navigation.navigate('JobMatch', { resumeId: resume.id });
   };
 
-  const shareJsonResume = async () => {
+  const exportResumeFile = async () => {
     if (!(await saveForm())) return;
     const state = store.getState();
-    await shareTextFile({
+    await exportText({
       fileName: getExportFileName(resume, 'json'),
       text: exportJsonResume(selectResume(state, resume.id), selectEntries(state, resume.id)),
       mimeType: 'application/json',
@@ -43,7 +43,7 @@ const ResumeTools = ({ resume, saveForm }) => {
             title="Section order"
             onPress={() => showDialog(SectionOrderDialog, { resumeId: resume.id })}
           />
-          <EditorRow icon="code-json" title="Export JSON Resume" onPress={shareJsonResume} />
+          <EditorRow icon="code-json" title="Export JSON Resume" onPress={exportResumeFile} />
         </DividedList>
       </Surface>
     </>

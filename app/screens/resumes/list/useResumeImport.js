@@ -9,6 +9,9 @@ import {
 import { createUniqueTitle } from '../../../resumes/newResume';
 import ImportReportDialog from './ImportReportDialog';
 
+const PICKER_FAILED_MESSAGE =
+  'The file couldn’t be opened. If it’s in cloud storage, download it first.';
+
 /** Returns a function that imports a picked JSON Resume file and resolves to the resume, or null. */
 export function useResumeImport() {
   const { documentPicker, files } = useServices();
@@ -17,7 +20,10 @@ export function useResumeImport() {
   const createResume = useAppStore((state) => state.createResume);
 
   const readPickedFile = async () => {
-    const uri = await documentPicker.pickFile();
+    const uri = await documentPicker.pickFile({ checkSize: checkImportSize }).catch((cause) => {
+      if (cause instanceof ResumeImportError) throw cause;
+      throw new ResumeImportError(PICKER_FAILED_MESSAGE, { cause });
+    });
     if (!uri) return null;
     try {
       checkImportSize(await files.getSize(uri));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
+import { useFileExport } from '../../../modals/useFileExport';
 import { renderResumePdf } from '../../../resumes/renderResumePdf';
 import { getExportFileName, getMissingExportField } from '../../../resumes/resumeExport';
 import { createSharedFileUri } from '../../../utils/cacheDirectories';
@@ -16,8 +17,9 @@ const MISSING_FIELD_TEXTS = {
 /** Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time. */
 export function usePdfActions(resume, entries, onEditField) {
   const services = useServices();
-  const { files, printer, sharing } = services;
-  const { confirm, showSuccess } = useOverlays();
+  const { files, printer } = services;
+  const { confirm } = useOverlays();
+  const { saveTemporaryFile, shareFile } = useFileExport();
   const [busyAction, setBusyAction] = useState(null);
 
   // The system reads a printed or shared file later, so the store deletes it at the next start.
@@ -36,15 +38,8 @@ export function usePdfActions(resume, entries, onEditField) {
 
   const actions = {
     print: (uri) => printer.printPdf(uri),
-    share: (uri, fileName) => sharing.shareFile(uri, { mimeType: MIME_TYPE, title: fileName }),
-    export: async (uri, fileName) => {
-      try {
-        if (await files.saveToUserDirectory(uri, { fileName, mimeType: MIME_TYPE }))
-          showSuccess(fileName);
-      } finally {
-        await files.remove(uri);
-      }
-    },
+    share: (uri) => shareFile(uri, { mimeType: MIME_TYPE }),
+    export: (uri) => saveTemporaryFile(uri, { mimeType: MIME_TYPE }),
   };
 
   const askForField = async (fieldName) => {
@@ -62,7 +57,7 @@ export function usePdfActions(resume, entries, onEditField) {
     setBusyAction(action);
     try {
       const fileName = getExportFileName(resume, 'pdf');
-      return await actions[action](await writeNamedPdf(fileName), fileName);
+      return await actions[action](await writeNamedPdf(fileName));
     } finally {
       setBusyAction(null);
     }

@@ -1,0 +1,83 @@
+import { createNativeError, turboModules } from './support/nativeModules';
+
+import nativeCrypto from 'expo-crypto/build/ExpoCrypto';
+import { File } from 'expo-file-system';
+
+import { documentPicker } from '../../app/services/documentPicker';
+import { files } from '../../app/services/files';
+import { createCacheFile } from './support/cacheFiles';
+
+const { pick, releaseSecureAccess } = turboModules.RNDocumentPicker;
+const TEMPORARY_URI = files.getCacheUri('temporary/');
+
+async function queueDocument(text, size = text.length) {
+  const uri = await createCacheFile('provider/backup.json', text);
+  pick.mockResolvedValue([{ uri, size, type: 'application/json' }]);
+  return uri;
+}
+
+function refuseSize(byteCount) {
+  throw new Error(`Too large: ${byteCount}`);
+}
+
+beforeEach(async () => {
+  nativeCrypto.randomUUID.mockReturnValue('uuid');
+  await files.remove(TEMPORARY_URI);
+});
+
+test('opens the original, so the system makes no copy', async () => {
+  await queueDocument('{}');
+  await documentPicker.pickFile();
+  expect(pick).toHaveBeenCalledWith(expect.objectContaining({ mode: 'open' }));
+});
+
+test('resolves to a copy in the temporary directory', async () => {
+  await queueDocument('{}');
+  expect(await documentPicker.pickFile()).toBe(`${TEMPORARY_URI}uuid`);
+  expect(await files.readText(`${TEMPORARY_URI}uuid`)).toBe('{}');
+});
+
+test("keeps the user's original", async () => {
+  const uri = await queueDocument('{}');
+  await documentPicker.pickFile();
+  expect(await files.readText(uri)).toBe('{}');
+});
+
+test('checks the size before any copy', async () => {
+  await queueDocument('{}', 5e9);
+  const copy = jest.spyOn(files, 'copy');
+  await expect(documentPicker.pickFile({ checkSize: refuseSize })).rejects.toThrow('5000000000');
+  expect(copy).not.toHaveBeenCalled();
+});
+
+test('copies a document of unknown size', async () => {
+  await queueDocument('{}', null);
+  expect(await documentPicker.pickFile({ checkSize: refuseSize })).not.toBeNull();
+});
+
+test('releases its access to a refused document', async () => {
+  const uri = await queueDocument('{}');
+  await Promise.allSettled([documentPicker.pickFile({ checkSize: refuseSize })]);
+  expect(releaseSecureAccess).toHaveBeenCalledWith([uri]);
+});
+
+test('rejects a copy that lost the content, and removes it', async () => {
+  await queueDocument('', 100);
+  await expect(documentPicker.pickFile()).rejects.toThrow('is empty');
+  expect(await files.list(TEMPORARY_URI)).toEqual([]);
+});
+
+test('copies an empty document', async () => {
+  await queueDocument('');
+  expect(await files.getSize(await documentPicker.pickFile())).toBe(0);
+});
+
+test('expo-file-system keeps the escapes in a document URI', () => {
+  const uri = 'content://com.android.externalstorage.documents/document/primary%3AA%2Fb%20c.json';
+  expect(new File(uri).uri).toBe(uri);
+});
+
+test('resolves to null when cancelled', async () => {
+  pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
+  expect(await documentPicker.pickFile()).toBeNull();
+});
