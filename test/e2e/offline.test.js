@@ -26,7 +26,7 @@ async function tourApp(page) {
   await pressButton(page, /^Product leadership/);
   await selectTab(page, 'Preview');
   await pressButton(page, 'Export PDF');
-  await waitForText(page, /^Product leadership-.*\.pdf$/);
+  await waitForText(page, /^Saved Product leadership-.*\.pdf$/);
   await pressButton(page, 'Back');
 
   await selectTab(page, 'Settings');

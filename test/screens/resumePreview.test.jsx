@@ -12,7 +12,7 @@ const getPageUri = () => screen.getByTestId('pdf-page').props.uri;
 
 // test/e2e/resumePdf.test.js reads the text of this document back from a real PDF.
 test('a new ATS resume with two jobs previews in one column and exports that document', async () => {
-  const { files } = await renderApp({ records: { profile: buildProfile() } });
+  const { files, fileSaver } = await renderApp({ records: { profile: buildProfile() } });
   await selectTab('Resumes');
   await pressButton('New resume');
   for (const heading of ['Baker', 'Chef']) {
@@ -25,13 +25,13 @@ test('a new ATS resume with two jobs previews in one column and exports that doc
   await waitForPreview();
   const previewHtml = await files.readText(getPageUri());
   await pressButton('Export PDF');
-  await screen.findByText(`My resume-${getToday()}.pdf`);
+  await screen.findByText(`Saved My resume-${getToday()}.pdf`);
 
   expect(previewHtml.split('<body>')[1].match(/<aside|<table|class="row"|Baker|Chef/g)).toEqual([
     'Baker',
     'Chef',
   ]);
-  expect(files.savedFiles).toMatchObject([{ mimeType: 'application/pdf', text: previewHtml }]);
+  expect(fileSaver.savedFiles).toMatchObject([{ mimeType: 'application/pdf', text: previewHtml }]);
 });
 
 test('keeps the previous page on screen until the next one is ready', async () => {
@@ -140,9 +140,9 @@ test.each([
   [{ personal: {} }, 'Add name', 'Name'],
   [{ title: '' }, 'Add title', 'Title'],
 ])('the export of %j leads to the missing field', async (values, buttonName, fieldLabel) => {
-  const { files } = await renderResumePreview({ values });
+  const { fileSaver } = await renderResumePreview({ values });
   await pressButton('Export PDF');
   await pressButton(buttonName);
   expect(await screen.findByLabelText(fieldLabel)).toBeOnTheScreen();
-  expect(files.savedFiles).toEqual([]);
+  expect(fileSaver.savedFiles).toEqual([]);
 });
