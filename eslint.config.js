@@ -4,6 +4,7 @@ const globals = require('globals');
 
 const importBoundaries = require('./scripts/lint/importBoundaries');
 const phoneRuntime = require('./scripts/lint/phoneRuntime');
+const themeColors = require('./scripts/lint/themeColors');
 
 module.exports = defineConfig([
   globalIgnores([
@@ -32,4 +33,5 @@ module.exports = defineConfig([
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   importBoundaries,
   phoneRuntime,
+  themeColors,
 ]);

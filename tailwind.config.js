@@ -1,16 +1,20 @@
-const { colors } = require('./app/theme/tokens');
+const { getColorClassName, getColorVariableName, LIGHT_PALETTE } = require('./app/theme/palettes');
 
-const toKebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+// ThemeProvider sets these variables from the current palette.
+const tokenColors = Object.fromEntries(
+  Object.keys(LIGHT_PALETTE.colors).map((token) => [
+    getColorClassName(token),
+    `var(${getColorVariableName(token)})`,
+  ]),
+);
 
 module.exports = {
   content: { relative: true, files: ['./app/**/*.{js,jsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
+    colors: { transparent: 'transparent', ...tokenColors },
     extend: {
-      colors: Object.fromEntries(
-        Object.entries(colors).map(([name, color]) => [toKebabCase(name), color]),
-      ),
       borderRadius: {
         thumbnail: '5px',
         input: '10px',

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,8 +9,10 @@ import OverlayProvider from './modals/OverlayProvider';
 import Startup from './navigation/Startup';
 import CrashScreen from './screens/CrashScreen';
 import { createAppStore } from './store';
+import { LIGHT_PALETTE } from './theme/palettes';
+import ThemeProvider from './theme/ThemeProvider';
 
-const App = ({ services }) => {
+const App = ({ services, palette = LIGHT_PALETTE }) => {
   const [store] = useState(() => createAppStore(services));
   return (
     <GestureHandlerRootView>
@@ -19,12 +20,13 @@ const App = ({ services }) => {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StoreContext value={store}>
-              <StatusBar style="dark" />
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={services.splashScreen.hide}>
-                <OverlayProvider>
-                  <Startup />
-                </OverlayProvider>
-              </ErrorBoundary>
+              <ThemeProvider palette={palette}>
+                <ErrorBoundary FallbackComponent={CrashScreen} onError={services.splashScreen.hide}>
+                  <OverlayProvider>
+                    <Startup />
+                  </OverlayProvider>
+                </ErrorBoundary>
+              </ThemeProvider>
             </StoreContext>
           </ServicesContext>
         </KeyboardProvider>

@@ -1,10 +1,8 @@
-import { colors } from '../app/theme/tokens';
-
 const DEVELOPMENT_PATH_PATTERN = /^\/?(dev|scripts|test)\//;
 const FONT_TYPES = ['otf', 'ttf'];
 const MODEL_NAMES = ['detection', 'recognition'];
-// The source spells colors in uppercase, and only the compiled Tailwind classes in lowercase.
-const COMPILED_STYLE_MARKER = colors.primary.toLowerCase();
+// The source builds variable names at run time, so only the compiled classes contain one.
+const COMPILED_STYLE_MARKER = '--color-primary';
 
 export const isFont = ({ type }) => FONT_TYPES.includes(type);
 export const isModel = ({ type }) => type === 'onnx';

@@ -1,19 +1,19 @@
 import { clsx } from 'clsx';
-import { ActivityIndicator } from 'react-native';
-import { colors, shadows } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
+import Spinner from './Spinner';
 import Touchable from './Touchable';
 
 const VARIANTS = {
-  primary: { className: 'bg-primary', color: 'inkStrong', boxShadow: shadows.button },
+  primary: { className: 'bg-primary', color: 'inkStrong', shadow: 'button' },
   secondary: {
     className: 'border border-outline bg-surface',
     color: 'ink',
-    boxShadow: shadows.surface,
+    shadow: 'surface',
   },
   tonal: { className: 'bg-accent-soft', color: 'accentStrong' },
-  destructive: { className: 'bg-danger', color: 'surface', boxShadow: shadows.button },
+  destructive: { className: 'bg-danger', color: 'onDark', shadow: 'button' },
   text: { color: 'accent' },
   quiet: { color: 'secondary' },
   disabled: { className: 'bg-divider', color: 'secondary' },
@@ -41,9 +41,10 @@ const Button = ({
   className,
   ...touchableProps
 }) => {
+  const { shadows } = useTheme();
   const {
     color,
-    boxShadow,
+    shadow,
     className: variantClassName,
   } = VARIANTS[isDisabled ? 'disabled' : variant];
   const { iconSize, fontSize, hitSlop, className: sizeClassName } = SIZES[size];
@@ -59,10 +60,10 @@ const Button = ({
         sizeClassName,
         className,
       )}
-      style={{ boxShadow: size === 'floating' ? shadows.floating : boxShadow }}
+      style={{ boxShadow: shadows[size === 'floating' ? 'floating' : shadow] }}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {isBusy && <Spinner size="small" color={color} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={iconSize} color={color} />}
       <AppText
         variant="button"

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shadows } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import Photo from './Photo';
 
 const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 /** A card image at its own aspect ratio, within `maxWidth` and `maxHeight`. `children` overlay it. */
 const CardImage = ({ source, size, maxWidth = 264, maxHeight = 200, children }) => {
+  const { shadows } = useTheme();
   const [loadedSize, setLoadedSize] = useState(STANDARD_CARD_SIZE);
   const { width, height } = size ?? loadedSize;
   return (
@@ -26,6 +27,7 @@ const CardImage = ({ source, size, maxWidth = 264, maxHeight = 200, children }) 
         style={StyleSheet.absoluteFill}
       />
       {children}
+      <View className="pointer-events-none absolute inset-0 rounded-lg border border-image-outline" />
     </View>
   );
 };

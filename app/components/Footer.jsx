@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_BOTTOM_PADDING = 12;
 
-/** The white bar that holds a screen's main actions, clear of the home indicator. */
+/** The bar that holds a screen's main actions, clear of the home indicator. */
 const Footer = ({ children }) => {
   const insets = useSafeAreaInsets();
   return (

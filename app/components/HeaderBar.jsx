@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The white area under the status bar that both kinds of header share. */
+/** The area under the status bar that both kinds of header share. */
 const HeaderBar = ({ hasDivider = true, children }) => {
   const insets = useSafeAreaInsets();
   return (

@@ -1,51 +1,54 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { shadows } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** `options` holds { value, label, icon? }. */
-const SegmentedControl = ({ options, value, onChange }) => (
-  <View role="tablist" className="flex-row rounded-button bg-background">
-    {options.map((option) => {
-      const isSelected = option.value === value;
-      return (
-        <Touchable
-          key={option.value}
-          role="tab"
-          label={option.label}
-          aria-selected={isSelected}
-          onPress={() => onChange(option.value)}
-          className="min-h-11 flex-1 rounded-button p-1"
-        >
-          {/* Android recreates a collapsed view without its radius when it gains a background. */}
-          <View
-            collapsable={false}
-            className={clsx(
-              'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-1',
-              isSelected && 'bg-surface',
-            )}
-            style={isSelected && { boxShadow: shadows.button }}
+const SegmentedControl = ({ options, value, onChange }) => {
+  const { shadows } = useTheme();
+  return (
+    <View role="tablist" className="flex-row rounded-button bg-background">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 rounded-button p-1"
           >
-            {option.icon && (
-              <Icon name={option.icon} size={18} color={isSelected ? 'accent' : 'secondary'} />
-            )}
-            <AppText
-              variant="subtitle"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={isSelected ? 'ink' : 'secondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              className="shrink"
+            {/* Android recreates a collapsed view without its radius when it gains a background. */}
+            <View
+              collapsable={false}
+              className={clsx(
+                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-1',
+                isSelected && 'bg-surface-raised',
+              )}
+              style={isSelected && { boxShadow: shadows.button }}
             >
-              {option.label}
-            </AppText>
-          </View>
-        </Touchable>
-      );
-    })}
-  </View>
-);
+              {option.icon && (
+                <Icon name={option.icon} size={18} color={isSelected ? 'accent' : 'secondary'} />
+              )}
+              <AppText
+                variant="subtitle"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'ink' : 'secondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                className="shrink"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
 
 export default SegmentedControl;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { shadows } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -11,6 +11,7 @@ const MIN_BOTTOM_INSET = 12;
 
 /** An error shows at the top, where the keyboard cannot cover it. */
 const Snackbar = ({ text, isError }) => {
+  const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);
   const position = isError
@@ -20,7 +21,7 @@ const Snackbar = ({ text, isError }) => {
     <View
       accessible
       role={isError ? 'alert' : 'status'}
-      className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-ink px-4 py-3"
+      className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"
       style={{ ...position, boxShadow: shadows.floating, pointerEvents: 'none' }}
     >
       <Icon
@@ -28,7 +29,7 @@ const Snackbar = ({ text, isError }) => {
         size={20}
         color={isError ? 'dangerOnDark' : 'successOnDark'}
       />
-      <AppText variant="subtitle" weight="medium" color="surface" className="flex-1">
+      <AppText variant="subtitle" weight="medium" color="onDark" className="flex-1">
         {text}
       </AppText>
     </View>

@@ -1,9 +1,10 @@
 import { ActivityIndicator } from 'react-native';
-import { colors } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 /** `color` is a color token. */
-const Spinner = ({ color = 'primary', size = 'large', ...indicatorProps }) => (
-  <ActivityIndicator color={colors[color]} size={size} {...indicatorProps} />
-);
+const Spinner = ({ color = 'primary', size = 'large', ...indicatorProps }) => {
+  const { colors } = useTheme();
+  return <ActivityIndicator color={colors[color]} size={size} {...indicatorProps} />;
+};
 
 export default Spinner;

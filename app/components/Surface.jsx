@@ -1,13 +1,16 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { shadows } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
-const Surface = ({ className, ...viewProps }) => (
-  <View
-    className={clsx('overflow-hidden rounded-surface bg-surface', className)}
-    style={{ boxShadow: shadows.surface }}
-    {...viewProps}
-  />
-);
+const Surface = ({ className, ...viewProps }) => {
+  const { shadows } = useTheme();
+  return (
+    <View
+      className={clsx('overflow-hidden rounded-surface bg-surface', className)}
+      style={{ boxShadow: shadows.surface }}
+      {...viewProps}
+    />
+  );
+};
 
 export default Surface;

@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { useGuardedAction } from '../hooks/useGuardedAction';
-import { colors } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
-const RIPPLE = { color: `${colors.primaryPressed}80`, foreground: true };
-
-/** The base of every control. An async `onPress` runs once at a time and its failure is shown. */
+/** The base of buttons and rows. An async `onPress` runs once at a time and its failure is shown. */
 const Touchable = ({ label, onPress, isDisabled = false, className, ...pressableProps }) => {
+  const { colors } = useTheme();
   const handlePress = useGuardedAction(onPress);
   return (
     <Pressable
@@ -14,7 +13,7 @@ const Touchable = ({ label, onPress, isDisabled = false, className, ...pressable
       aria-label={label}
       aria-disabled={isDisabled}
       disabled={isDisabled}
-      android_ripple={RIPPLE}
+      android_ripple={{ color: colors.pressOverlay, foreground: true }}
       onPress={() => handlePress()}
       className={clsx('android:overflow-hidden active:opacity-70', className)}
       {...pressableProps}

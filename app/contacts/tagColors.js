@@ -1,13 +1,13 @@
-/** `hex` is the stored value and the swatch; `fill` and `text` color the chip. */
+/** `hex` is the stored value and the swatch. The theme has the chip's colors for each `name`. */
 export const TAG_COLORS = [
-  { name: 'red', label: 'Red', hex: '#DC2626', fill: '#FEE2E2', text: '#991B1B' },
-  { name: 'amber', label: 'Amber', hex: '#D97706', fill: '#FEF3C7', text: '#92400E' },
-  { name: 'green', label: 'Green', hex: '#16A34A', fill: '#DCFCE7', text: '#166534' },
-  { name: 'teal', label: 'Teal', hex: '#0D9488', fill: '#CCFBF1', text: '#115E59' },
-  { name: 'blue', label: 'Blue', hex: '#2563EB', fill: '#DBEAFE', text: '#1E40AF' },
-  { name: 'violet', label: 'Violet', hex: '#7C3AED', fill: '#EDE9FE', text: '#5B21B6' },
-  { name: 'pink', label: 'Pink', hex: '#DB2777', fill: '#FCE7F3', text: '#9D174D' },
-  { name: 'gray', label: 'Gray', hex: '#4B5563', fill: '#F3F4F6', text: '#1F2937' },
+  { name: 'red', label: 'Red', hex: '#DC2626' },
+  { name: 'amber', label: 'Amber', hex: '#D97706' },
+  { name: 'green', label: 'Green', hex: '#16A34A' },
+  { name: 'teal', label: 'Teal', hex: '#0D9488' },
+  { name: 'blue', label: 'Blue', hex: '#2563EB' },
+  { name: 'violet', label: 'Violet', hex: '#7C3AED' },
+  { name: 'pink', label: 'Pink', hex: '#DB2777' },
+  { name: 'gray', label: 'Gray', hex: '#4B5563' },
 ];
 
 const GRAY = TAG_COLORS.find((color) => color.name === 'gray');

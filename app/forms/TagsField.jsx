@@ -1,13 +1,14 @@
 import { View } from 'react-native';
-import { getTagColor } from '../contacts/tagColors';
 import { useAppStore } from '../hooks/useAppStore';
 import { useOverlays } from '../hooks/useOverlays';
+import { useTagPalette } from '../hooks/useTagPalette';
 import TagPickerDialog from '../modals/TagPickerDialog';
 import Chip from '../components/Chip';
 import FieldFrame from '../components/form/FieldFrame';
 
 const TagsField = ({ tagIds, onChange }) => {
   const { showDialog } = useOverlays();
+  const getTagPalette = useTagPalette();
   const tags = useAppStore((state) => state.tags);
 
   const addTag = async () => {
@@ -25,8 +26,8 @@ const TagsField = ({ tagIds, onChange }) => {
               key={tag.id}
               text={tag.name}
               label={`Remove tag ${tag.name}`}
-              palette={getTagColor(tag.color)}
-              dotColor={getTagColor(tag.color).hex}
+              palette={getTagPalette(tag)}
+              dotColor={getTagPalette(tag).dot}
               trailingIcon="close"
               onPress={() => onChange(tagIds.filter((tagId) => tagId !== tag.id))}
             />

@@ -9,7 +9,8 @@ import ButtonRow from '../components/ButtonRow';
 import IconBadge from '../components/IconBadge';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useServices } from '../hooks/useServices';
-import { durationsMs, shadows } from '../theme/tokens';
+import { durationsMs } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 /** True inside the layer in which OverlayProvider renders dialogs. */
 export const DialogLayerContext = createContext(false);
@@ -30,6 +31,7 @@ const Dialog = ({
   onClose,
   children,
 }) => {
+  const { shadows } = useTheme();
   if (!useContext(DialogLayerContext)) {
     throw new Error(`Dialog "${title}" is rendered inside a screen. Mount it with showDialog().`);
   }
@@ -54,7 +56,7 @@ const Dialog = ({
         aria-hidden
         tabIndex={-1}
         onPress={Keyboard.dismiss}
-        className="absolute inset-0 bg-ink-strong/50"
+        className="absolute inset-0 bg-scrim"
       />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         <View
@@ -62,7 +64,7 @@ const Dialog = ({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="w-[326px] max-w-[92%] shrink overflow-hidden rounded-dialog bg-surface"
+          className="w-[326px] max-w-[92%] shrink overflow-hidden rounded-dialog bg-surface-raised"
           style={{
             boxShadow: shadows.dialog,
             marginTop: insets.top + 12,

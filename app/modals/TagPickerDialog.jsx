@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Chip from '../components/Chip';
-import { getTagColor } from '../contacts/tagColors';
 import { useAppStore } from '../hooks/useAppStore';
+import { useTagPalette } from '../hooks/useTagPalette';
 import Dialog from './Dialog';
 import TagDialog from './TagDialog';
 
 /** Answers with an existing or a newly created tag, or null when cancelled. */
 const TagPickerDialog = ({ excludedTagIds = [], onAnswer }) => {
+  const getTagPalette = useTagPalette();
   const availableTags = useAppStore((state) => state.tags).filter(
     (tag) => !excludedTagIds.includes(tag.id),
   );
@@ -30,8 +31,8 @@ const TagPickerDialog = ({ excludedTagIds = [], onAnswer }) => {
           <Chip
             key={tag.id}
             text={tag.name}
-            palette={getTagColor(tag.color)}
-            dotColor={getTagColor(tag.color).hex}
+            palette={getTagPalette(tag)}
+            dotColor={getTagPalette(tag).dot}
             onPress={() => onAnswer(tag)}
           />
         ))}

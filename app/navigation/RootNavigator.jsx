@@ -1,20 +1,34 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { colors } from '../theme/tokens';
+import { useMemo } from 'react';
+import { useTheme } from '../theme/useTheme';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: colors.background, primary: colors.primary },
-};
 const DOCUMENT_TITLE = { enabled: false };
 // By default, iOS 26 goes back on a swipe that starts anywhere, such as on a crop handle.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.background,
+        card: colors.surface,
+        primary: colors.primary,
+      },
+    }),
+    [scheme, colors],
+  );
+}
 
 const TabNavigator = () => (
   <Tab.Navigator
@@ -28,15 +42,18 @@ const TabNavigator = () => (
 );
 
 /** One stack above the tabs, so that every pushed screen covers the tab bar. */
-const RootNavigator = () => (
-  <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {Object.entries(STACK_ROUTES).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
-    </Stack.Navigator>
-  </NavigationContainer>
-);
+const RootNavigator = () => {
+  const navigationTheme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(STACK_ROUTES).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
 
 export default RootNavigator;

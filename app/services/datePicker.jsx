@@ -1,22 +1,24 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
-
-import { colors } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 // The native calendar keeps its own width of about 320 points, so it spans the dialog's padding.
 const CALENDAR_STYLE = { alignSelf: 'center' };
 
-const Calendar = ({ date, onChange }) => (
-  <DateTimePicker
-    mode="date"
-    display="inline"
-    themeVariant="light"
-    accentColor={colors.accent}
-    style={CALENDAR_STYLE}
-    value={date}
-    onValueChange={(_event, selectedDate) => onChange(selectedDate)}
-  />
-);
+const Calendar = ({ date, onChange }) => {
+  const { scheme, colors } = useTheme();
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      themeVariant={scheme}
+      accentColor={colors.accent}
+      style={CALENDAR_STYLE}
+      value={date}
+      onValueChange={(_event, selectedDate) => onChange(selectedDate)}
+    />
+  );
+};
 
 /** Resolves to the chosen Date, or to null when the dialog is dismissed. */
 const showSystemDialog = (initialDate) =>

@@ -1,23 +1,26 @@
-import { colors, interFamilies } from '../../app/theme/tokens';
+import { interFamilies } from '../../app/theme/tokens';
+import { useTheme } from '../../app/theme/useTheme';
 import { parseDate, toCalendarDate } from '../../app/utils/dates';
 
 const INPUT_STYLE = {
   height: 44,
   padding: '0 12px',
-  border: `1px solid ${colors.outlineStrong}`,
   borderRadius: 10,
   font: `16px ${interFamilies.regular}`,
 };
 
-const DateInput = ({ date, onChange }) => (
-  <input
-    type="date"
-    aria-label="Date"
-    max="9999-12-31"
-    style={INPUT_STYLE}
-    defaultValue={toCalendarDate(date)}
-    onChange={({ target }) => target.value && onChange(parseDate(target.value))}
-  />
-);
+const DateInput = ({ date, onChange }) => {
+  const { scheme, colors } = useTheme();
+  return (
+    <input
+      type="date"
+      aria-label="Date"
+      max="9999-12-31"
+      style={{ ...INPUT_STYLE, border: `1px solid ${colors.outlineStrong}`, colorScheme: scheme }}
+      defaultValue={toCalendarDate(date)}
+      onChange={({ target }) => target.value && onChange(parseDate(target.value))}
+    />
+  );
+};
 
 export default DateInput;

@@ -1,5 +1,6 @@
 const LOGIC_LAYERS = ['backup', 'contacts', 'records', 'resumes', 'scanning', 'utils'];
-const SHARED_UI_LAYERS = ['components', 'hooks', 'modals'];
+// Each of these layers can import only the ones after it.
+const SHARED_UI_LAYERS = ['forms', 'modals', 'components', 'hooks', 'theme'];
 const SCREEN_LAYERS = ['navigation', 'screens'];
 
 const NATIVE_ONLY_PACKAGES = [
@@ -27,7 +28,7 @@ const toGlobs = (layers) => layers.map((layer) => `app/${layer}/**/*.{js,jsx}`);
 const createZone = (importingLayers, forbiddenLayers) => ({
   target: toPaths(importingLayers),
   from: toPaths(forbiddenLayers),
-  message: 'Imports point from screens to shared UI, then to the store, then to logic.',
+  message: `The import order is screens, ${SHARED_UI_LAYERS.join(', ')}, store, logic.`,
 });
 
 const zones = [
@@ -44,7 +45,14 @@ const zones = [
     from: './app/services',
     message: 'Use the services object that the entry point passes in.',
   },
-  createZone(SHARED_UI_LAYERS, ['screens']),
+  {
+    target: './app/services',
+    from: toPaths([...SCREEN_LAYERS, 'forms', 'modals', 'components', 'hooks', 'store']),
+    message: 'A service can import only the theme and logic.',
+  },
+  ...SHARED_UI_LAYERS.map((layer, index) =>
+    createZone([layer], [...SCREEN_LAYERS, ...SHARED_UI_LAYERS.slice(0, index)]),
+  ),
   createZone(['store'], [...SCREEN_LAYERS, ...SHARED_UI_LAYERS]),
   createZone(LOGIC_LAYERS, [...SCREEN_LAYERS, ...SHARED_UI_LAYERS, 'store']),
 ];

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { TAG_COLORS } from '../../app/contacts/tagColors';
+import { LIGHT_PALETTE } from '../../app/theme/palettes';
 import { getToday } from '../../app/utils/dates';
 import { buildContact, buildTag } from '../fixtures/factories';
 import { readContacts, waitForDetailScreen } from '../support/contactActions';
@@ -89,7 +89,7 @@ test('filtering by a new green tag shows only its contact, with a green chip', a
   await fireEvent.press(await screen.findByLabelText('Investor'));
 
   await expectListedNames(['Dana Reyes']);
-  const { fill } = TAG_COLORS.find(({ name }) => name === 'green');
+  const { fill } = LIGHT_PALETTE.tagColors.green;
   expect(screen.getByTestId('tag-chip')).toHaveStyle({ backgroundColor: fill });
 });
 

@@ -2,7 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Platform, StyleSheet } from 'react-native';
 import SegmentedControl from '../../app/components/SegmentedControl';
 import OverlayProvider from '../../app/modals/OverlayProvider';
-import { colors, shadows } from '../../app/theme/tokens';
+import { LIGHT_PALETTE } from '../../app/theme/palettes';
 import { registerNativeStyles } from '../support/registerNativeStyles';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
@@ -14,8 +14,8 @@ test('classes and the style prop merge into one native style', async () => {
   await renderApp();
 
   expect(getButton('Scan')).toHaveStyle({
-    backgroundColor: colors.primary.toLowerCase(),
-    boxShadow: shadows.button,
+    backgroundColor: LIGHT_PALETTE.colors.primary,
+    boxShadow: LIGHT_PALETTE.shadows.button,
     minHeight: 48,
   });
 });

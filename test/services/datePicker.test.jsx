@@ -1,5 +1,3 @@
-import Button from '../../app/components/Button';
-import { useDatePicker } from '../../app/modals/useDatePicker';
 import { turboModules } from './support/nativeModules';
 import '../support/setupScreens';
 
@@ -7,8 +5,10 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import Button from '../../app/components/Button';
 import { ServicesContext } from '../../app/hooks/useServices';
 import OverlayProvider from '../../app/modals/OverlayProvider';
+import { useDatePicker } from '../../app/modals/useDatePicker';
 import { datePicker } from '../../app/services/datePicker';
 import { screenReader } from '../../app/services/screenReader';
 

@@ -40,7 +40,7 @@ const ColorField = ({ value, onChange }) => {
                   className="h-11 w-11 items-center justify-center rounded-full"
                   style={{ backgroundColor: color.hex }}
                 >
-                  {isSelected && <Icon name="check-bold" color="surface" />}
+                  {isSelected && <Icon name="check-bold" color="onDark" />}
                 </View>
               </View>
             </Touchable>

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
-import { colors, textStyles } from '../../theme/tokens';
+import { textStyles } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import Icon from '../Icon';
 import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
@@ -10,13 +11,9 @@ const { fontFamily, fontSize } = textStyles.body;
 const INPUT_STYLE = {
   fontFamily,
   fontSize,
-  color: colors.ink,
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
-
-// iOS draws the caret in this color and lightens it for a selection. Android uses it unchanged.
-const SELECTION_COLOR = Platform.select({ ios: colors.focus, default: colors.primaryPressed });
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const KEYBOARD_PROPS = {
@@ -49,8 +46,11 @@ const TextField = ({
   onBlur,
   ...inputProps
 }) => {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lineCount > 1;
+  // iOS draws the caret in this color and lightens it for a selection. Android uses it unchanged.
+  const selectionColor = Platform.select({ ios: colors.focus, default: colors.pressOverlay });
   const handleBlur = () => {
     setIsFocused(false);
     onBlur?.();
@@ -73,19 +73,19 @@ const TextField = ({
           textAlignVertical={isMultiline ? 'top' : 'center'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.focus}
-          selectionColor={SELECTION_COLOR}
+          selectionColor={selectionColor}
           selectionHandleColor={colors.focus}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           className={clsx('-my-0.5 min-w-0 flex-1 px-3', isMultiline ? 'py-3' : 'py-0')}
-          style={[INPUT_STYLE, { minHeight: 44 + 20 * (lineCount - 1) }]}
+          style={[INPUT_STYLE, { color: colors.ink, minHeight: 44 + 20 * (lineCount - 1) }]}
           {...KEYBOARD_PROPS[kind]}
           {...inputProps}
         />
         {isInvalid && (
           <View className="pr-2.5">
-            <Icon name="alert-circle" size={20} color="danger" />
+            <Icon name="alert-circle" size={20} color="dangerOutline" />
           </View>
         )}
         {trailing}

@@ -32,10 +32,10 @@ const CardImageScreen = ({ route }) => {
     >
       {isFocused && <StatusBar style="light" />}
       <View className="flex-row justify-between p-1.5">
-        <IconButton icon="close" size={24} color="surface" label="Close" onPress={goBack} />
+        <IconButton icon="close" size={24} color="onDark" label="Close" onPress={goBack} />
         <IconButton
           icon="phone-rotate-landscape"
-          color="surface"
+          color="onDark"
           label="Turn sideways"
           aria-selected={isSideways}
           onPress={() => setIsSideways(!isSideways)}

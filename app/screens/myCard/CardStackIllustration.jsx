@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { shadows } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from './card/dimensions';
 import { getCardContent } from './card/cardContent';
 import FrontFace from './card/FrontFace';
@@ -24,6 +24,7 @@ const CARDS = [
 
 /** Three themes fanned out over a circle, for the empty state. */
 const CardStackIllustration = () => {
+  const { shadows } = useTheme();
   const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   const sizeRatio = size / FULL_SIZE;
   return (

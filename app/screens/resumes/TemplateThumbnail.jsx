@@ -2,12 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { fitFontSize } from '../../resumes/templates/fontSizes';
-import { shadows } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { THUMBNAIL_LAYOUTS } from './thumbnailLayouts';
 
 const ASPECT_RATIO = 100 / 141;
 
 const TemplateThumbnail = ({ template, name, width }) => {
+  const { shadows } = useTheme();
   const {
     paths,
     name: { width: nameWidth, fontSize, ...nameProps },
@@ -16,7 +17,7 @@ const TemplateThumbnail = ({ template, name, width }) => {
   return (
     <View
       aria-hidden
-      className="overflow-hidden rounded-thumbnail border border-divider bg-surface"
+      className="overflow-hidden rounded-thumbnail border border-divider bg-paper"
       style={{ boxShadow: shadows.button }}
     >
       <Svg width={width} height={width / ASPECT_RATIO} viewBox="0 0 100 141">

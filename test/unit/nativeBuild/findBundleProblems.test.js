@@ -3,7 +3,7 @@ import { findBundleProblems } from '../../../scripts/findBundleProblems';
 const createAsset = (name, type) => ({ name, type, path: `assets/${name}.${type}` });
 const MODELS = [createAsset('detection', 'onnx'), createAsset('recognition', 'onnx')];
 const FONT = createAsset('Inter_700Bold', 'ttf');
-const OUTPUT = '{"bg-primary":{backgroundColor:"#f97316"}}';
+const OUTPUT = '{"bg-primary":{backgroundColor:["var","--color-primary"]}}';
 
 test('accepts a bundle with both models and a used font', () => {
   const modules = [{ path: '/app/a.js', code: "({ fontFamily: 'Inter_700Bold' })" }];

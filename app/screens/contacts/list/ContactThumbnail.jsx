@@ -5,11 +5,12 @@ import Icon from '../../../components/Icon';
 import Photo from '../../../components/Photo';
 import { getDisplayName } from '../../../contacts/displayName';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
-import { shadows } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { getInitials } from '../../../utils/text';
 
 /** The card image, over initials that also show when its file is missing. */
 const ContactThumbnail = ({ contact, isSelected }) => {
+  const { shadows } = useTheme();
   const source = useStoredImageSource(contact.cardImageUri);
   return (
     <View
@@ -21,6 +22,9 @@ const ContactThumbnail = ({ contact, isSelected }) => {
       </AppText>
       {source && (
         <Photo source={source} recyclingKey={contact.id} style={StyleSheet.absoluteFill} />
+      )}
+      {source && (
+        <View className="absolute inset-0 rounded-thumbnail border border-image-outline" />
       )}
       {isSelected && (
         <View className="absolute inset-0 items-center justify-center bg-primary">

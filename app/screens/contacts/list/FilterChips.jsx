@@ -1,25 +1,26 @@
 import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import Chip from '../../../components/Chip';
-import { getTagColor } from '../../../contacts/tagColors';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { colors } from '../../../theme/tokens';
+import { useTagPalette } from '../../../hooks/useTagPalette';
+import { useTheme } from '../../../theme/useTheme';
 
-const ALL_PALETTE = { fill: colors.ink, text: colors.surface };
-const DUE_PALETTE = { fill: colors.accentSoft, text: colors.accentStrong, border: colors.focus };
-
-function getTagChipStyle(tag, isSelected) {
-  const color = getTagColor(tag.color);
+function getTagChipStyle(palette, isSelected) {
   return isSelected
-    ? { icon: 'check', palette: { ...color, border: color.hex } }
-    : { dotColor: color.hex };
+    ? { icon: 'check', palette: { ...palette, border: palette.dot } }
+    : { dotColor: palette.dot };
 }
 
 const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
+  const { colors } = useTheme();
+  const getTagPalette = useTagPalette();
   const tags = useAppStore((state) => state.tags);
   const hasDueChip = dueCount > 0 || isDueOnly;
   const isAllSelected = !selectedTag && !isDueOnly;
   if (tags.length === 0 && !hasDueChip) return null;
+
+  const allPalette = { fill: colors.ink, text: colors.surface };
+  const duePalette = { fill: colors.accentSoft, text: colors.accentStrong, border: colors.focus };
 
   return (
     <ScrollView
@@ -31,7 +32,7 @@ const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
       <Chip
         text="All"
         aria-selected={isAllSelected}
-        palette={isAllSelected ? ALL_PALETTE : undefined}
+        palette={isAllSelected ? allPalette : undefined}
         onPress={() => onChange({})}
       />
       {hasDueChip && (
@@ -39,7 +40,7 @@ const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
           text={`Due · ${dueCount}`}
           icon={isDueOnly ? 'check' : 'calendar-clock-outline'}
           aria-selected={isDueOnly}
-          palette={isDueOnly ? DUE_PALETTE : undefined}
+          palette={isDueOnly ? duePalette : undefined}
           onPress={() => onChange({ isDueOnly: !isDueOnly })}
         />
       )}
@@ -48,7 +49,7 @@ const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
           key={tag.id}
           text={tag.name}
           aria-selected={tag === selectedTag}
-          {...getTagChipStyle(tag, tag === selectedTag)}
+          {...getTagChipStyle(getTagPalette(tag), tag === selectedTag)}
           onPress={() => onChange(tag === selectedTag ? {} : { tagId: tag.id })}
         />
       ))}

@@ -2,27 +2,31 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { getQrCodeSize, QR_TILE_SIZE } from './qrCodeSize';
 
 /**
  * The QR code on an opaque white tile. One byte segment skips the encoder's search for mixed modes,
  * and lets a scanner detect UTF-8 from the whole text.
  */
-const QrTile = ({ text, byteCount }) => (
-  <View
-    className="items-center justify-center rounded-xl bg-surface"
-    style={{ width: QR_TILE_SIZE, height: QR_TILE_SIZE }}
-  >
-    <QRCode
-      testID="qr-code"
-      value={[{ data: text, mode: 'byte' }]}
-      ecl="L"
-      size={getQrCodeSize(byteCount)}
-      color={colors.inkStrong}
-    />
-  </View>
-);
+const QrTile = ({ text, byteCount }) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      className="items-center justify-center rounded-xl bg-paper"
+      style={{ width: QR_TILE_SIZE, height: QR_TILE_SIZE }}
+    >
+      <QRCode
+        testID="qr-code"
+        value={[{ data: text, mode: 'byte' }]}
+        ecl="L"
+        size={getQrCodeSize(byteCount)}
+        color={colors.inkStrong}
+        backgroundColor={colors.paper}
+      />
+    </View>
+  );
+};
 
 // Memoized so that only a change of `text` encodes again, not a flip or a new theme.
 export default memo(QrTile);

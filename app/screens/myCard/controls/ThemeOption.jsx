@@ -28,7 +28,7 @@ const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (
         style={{ width: size, height: size }}
       >
         <theme.Swatch size={size} monogram={monogram} />
-        <View className="absolute inset-0 rounded-button border border-black/10" />
+        <View className="absolute inset-0 rounded-button border border-swatch-outline" />
       </View>
       {isSelected && (
         <View className="absolute -right-1 -top-1.5 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-surface bg-primary">

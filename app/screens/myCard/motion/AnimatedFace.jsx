@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { shadows } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { BACK_HEIGHT, CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from '../card/dimensions';
 
 const PERSPECTIVE = 800;
@@ -14,6 +14,7 @@ const HALFWAY_GROWTH = 0.4;
  * a parent's rotation when it applies `backfaceVisibility`.
  */
 const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
+  const { colors, shadows } = useTheme();
   const { progress, horizontalTilt, verticalTilt, isReduceMotionOn } = motion;
   const { front, back } = layout;
   const isBack = side === 'back';
@@ -45,6 +46,7 @@ const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
       ],
     };
   });
+  const boxShadow = `${shadows.floating}, 0px 0px 64px ${colors.cardGlow}`;
   const edgeStyle = useAnimatedStyle(() => {
     const getOffset = (degrees) => -EDGE_THICKNESS * Math.sin((degrees * Math.PI) / 180);
     return {
@@ -63,7 +65,9 @@ const AnimatedFace = ({ side, layout, motion, edgeColor, children }) => {
       style={[styles.layer, positionStyle]}
     >
       <Animated.View testID={`card-${side}`} style={[{ width: CARD_WIDTH, height }, rotationStyle]}>
-        <Animated.View style={[styles.edge, { backgroundColor: edgeColor }, edgeStyle]} />
+        <Animated.View
+          style={[styles.edge, { backgroundColor: edgeColor, boxShadow }, edgeStyle]}
+        />
         <View style={styles.face}>{children}</View>
       </Animated.View>
     </Animated.View>
@@ -76,7 +80,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0.5,
     borderRadius: CARD_RADIUS,
-    boxShadow: shadows.floating,
   },
   face: { flex: 1, borderRadius: CARD_RADIUS, overflow: 'hidden' },
 });

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import Artwork from '../card/Artwork';
 import Gradient from '../card/Gradient';
 
@@ -11,6 +11,7 @@ const GAP = 12;
 
 /** The elliptical shadow under the front face. `front` is that side's layout. */
 const GroundShadow = ({ front, motion: { progress, horizontalTilt } }) => {
+  const { colors } = useTheme();
   const id = useId();
   const { width } = front;
   const top = front.centerY + front.height / 2 + GAP;
@@ -24,7 +25,7 @@ const GroundShadow = ({ front, motion: { progress, horizontalTilt } }) => {
       <Artwork width={width} height={HEIGHT}>
         <Gradient
           id={id}
-          colors={[colors.ink, colors.ink, colors.ink]}
+          colors={[colors.groundShadow, colors.groundShadow, colors.groundShadow]}
           opacities={[0.2, 0.07, 0]}
           r="50%"
         />

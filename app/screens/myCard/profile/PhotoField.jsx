@@ -1,9 +1,9 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
-import { colors } from '../../../theme/tokens';
+import Spinner from '../../../components/Spinner';
 import CardPhoto from '../card/CardPhoto';
 
 const PHOTO_SIZE = 72;
@@ -16,7 +16,7 @@ const PhotoField = ({ photo: { source, isLoading, choosePhoto, clearPhoto } }) =
       className="items-center justify-center rounded-full bg-accent-soft"
       style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}
     >
-      {isLoading && <ActivityIndicator color={colors.accent} />}
+      {isLoading && <Spinner size="small" color="accent" />}
       {!isLoading && source && <CardPhoto source={source} size={PHOTO_SIZE} />}
       {!isLoading && !source && <Icon name="account-outline" size={36} color="accent" />}
     </View>

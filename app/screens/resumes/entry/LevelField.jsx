@@ -2,13 +2,13 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Chip from '../../../components/Chip';
 import FormTextField from '../../../components/form/FormTextField';
-import { colors } from '../../../theme/tokens';
-
-const SELECTED_PALETTE = { fill: colors.accentSoft, text: colors.accentStrong };
+import { useTheme } from '../../../theme/useTheme';
 
 const LevelField = ({ label, suggestions = [] }) => {
+  const { colors } = useTheme();
   const { setValue } = useFormContext();
   const level = useWatch({ name: 'level' });
+  const selectedPalette = { fill: colors.accentSoft, text: colors.accentStrong };
   return (
     <View className="gap-1">
       <FormTextField name="level" label={label} placeholder="Optional" />
@@ -19,7 +19,7 @@ const LevelField = ({ label, suggestions = [] }) => {
               key={suggestion}
               text={suggestion}
               aria-selected={suggestion === level}
-              palette={suggestion === level ? SELECTED_PALETTE : undefined}
+              palette={suggestion === level ? selectedPalette : undefined}
               onPress={() =>
                 setValue('level', suggestion === level ? '' : suggestion, { shouldDirty: true })
               }

@@ -1,7 +1,7 @@
 import { FlatList, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
-import { shadows } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 
 const MARGIN = 12;
 // At this width the smallest text of a template is about 11 points high.
@@ -9,6 +9,7 @@ const ZOOMED_PAGE_WIDTH = 720;
 
 /** The pages of `pdf`, each fitted to the available space or, when `isZoomed`, at reading size. */
 const PageList = ({ pdf, isZoomed, onToggleZoom, onError }) => {
+  const { shadows } = useTheme();
   const { Page } = useServices().pdfViewer;
   const [area, onAreaLayout] = useLayoutSize();
   const fittedWidth = Math.min(area.width - 2 * MARGIN, (area.height - MARGIN) * pdf.aspectRatio);
@@ -20,7 +21,7 @@ const PageList = ({ pdf, isZoomed, onToggleZoom, onError }) => {
       role="img"
       aria-label={`Page ${pageIndex + 1} of ${pdf.pageCount}`}
       onPress={onToggleZoom}
-      className="self-center bg-surface"
+      className="self-center bg-paper"
       style={{
         width,
         height: width / pdf.aspectRatio,

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Footer from '../../../components/Footer';
 import IconButton from '../../../components/IconButton';
+import Spinner from '../../../components/Spinner';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { colors } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import PageList from './PageList';
 import PaperSizeButton from './PaperSizeButton';
@@ -49,12 +49,7 @@ const PreviewPane = ({ resume, entries, onEditField }) => {
               onError={reportError}
             />
           ) : (
-            <ActivityIndicator
-              aria-hidden
-              size="large"
-              color={colors.primary}
-              style={{ flex: 1 }}
-            />
+            <Spinner aria-hidden size="large" style={{ flex: 1 }} />
           )}
         </View>
       )}

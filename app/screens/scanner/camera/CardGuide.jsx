@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import HintPill from '../HintPill';
 
 const CARD_ASPECT_RATIO = 1.75;
@@ -31,6 +31,7 @@ function createPaths({ x, y, width, height }, area) {
 
 /** A card-shaped frame that helps to aim. It does not crop: edges are detected in the photo. */
 const CardGuide = ({ hasHint }) => {
+  const { colors } = useTheme();
   const [area, onAreaLayout] = useLayoutSize();
   const width = area.width - 2 * MARGIN;
   const height = width / CARD_ASPECT_RATIO;
@@ -42,7 +43,7 @@ const CardGuide = ({ hasHint }) => {
       {width > 0 && (
         <Svg width={area.width} height={area.height} aria-hidden>
           <Path d={scrim} fill={colors.inkStrong} fillOpacity={0.45} fillRule="evenodd" />
-          <Rect {...frame} rx={RADIUS} fill="none" stroke={colors.surface} strokeOpacity={0.6} />
+          <Rect {...frame} rx={RADIUS} fill="none" stroke={colors.onDark} strokeOpacity={0.6} />
           <Path
             d={brackets}
             fill="none"

@@ -29,18 +29,18 @@ const EventPill = ({ event }) => {
       onPress={() => showDialog(EventDialog, { event, isSet: Boolean(description) })}
       className={clsx(
         'min-h-11 max-w-full flex-row items-center gap-1.5 self-center rounded-full px-3.5',
-        description ? 'bg-surface' : 'bg-ink-strong/80',
+        description ? 'bg-surface' : 'bg-scrim-strong',
       )}
     >
       <Icon
         name={description ? 'map-marker' : 'map-marker-plus-outline'}
         size={20}
-        color={description ? 'accent' : 'surface'}
+        color={description ? 'accent' : 'onDark'}
       />
       <AppText
         variant="subtitle"
         weight="medium"
-        color={description ? 'ink' : 'surface'}
+        color={description ? 'ink' : 'onDark'}
         numberOfLines={1}
         className="shrink"
       >

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { interpolatePoint } from '../../../scanning/geometry';
 import { moveCorner } from '../../../scanning/moveCorner';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 
 export const HANDLE_SIZE = 48;
 
@@ -14,6 +14,7 @@ const STEP_FRACTIONS = { increment: -0.02, decrement: 0.02 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEP_FRACTIONS).map((name) => ({ name }));
 
 const CornerHandle = ({ index, corners, activeIndex, imageSize, layout, onChange }) => {
+  const { colors } = useTheme();
   const { scale, left, top } = layout;
   const startPoint = useSharedValue([0, 0]);
 
@@ -44,7 +45,7 @@ const CornerHandle = ({ index, corners, activeIndex, imageSize, layout, onChange
   const positionStyle = useAnimatedStyle(() => {
     const [x, y] = corners.get()[index];
     return {
-      backgroundColor: activeIndex.get() === index ? `${colors.primaryPressed}80` : 'transparent',
+      backgroundColor: activeIndex.get() === index ? colors.pressOverlay : 'transparent',
       transform: [
         { translateX: left + x * scale - HANDLE_SIZE / 2 },
         { translateY: top + y * scale - HANDLE_SIZE / 2 },
@@ -62,7 +63,7 @@ const CornerHandle = ({ index, corners, activeIndex, imageSize, layout, onChange
         onAccessibilityAction={stepCorner}
         style={[styles.target, positionStyle]}
       >
-        <View className="h-6 w-6 rounded-full border-[3px] border-primary bg-surface" />
+        <View className="h-6 w-6 rounded-full border-[3px] border-primary bg-on-dark" />
       </Animated.View>
     </GestureDetector>
   );

@@ -6,7 +6,7 @@ import Photo from '../../../components/Photo';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
 import { clampPoint } from '../../../scanning/moveCorner';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import CornerHandle, { HANDLE_SIZE } from './CornerHandle';
 import Magnifier from './Magnifier';
 
@@ -38,6 +38,7 @@ function createOutlinePath(corners, scale) {
 
 /** The photo with its draggable outline. A drag runs on the UI thread and reports when it ends. */
 const CropCanvas = ({ photo, onChange }) => {
+  const { colors } = useTheme();
   const { files } = useServices();
   const [area, onAreaLayout] = useLayoutSize();
   const corners = useSharedValue(clampCorners(photo));

@@ -1,7 +1,7 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import Screen from '../../../components/Screen';
+import Spinner from '../../../components/Spinner';
 import StackHeader from '../../../components/StackHeader';
-import { colors } from '../../../theme/tokens';
 import HintPill from '../HintPill';
 import UnreadablePhoto from '../UnreadablePhoto';
 import { usePromiseResult } from '../usePromiseResult';
@@ -33,7 +33,7 @@ const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm }) => {
       )}
       {!photo && !error && (
         <View className="flex-1 justify-center gap-3 bg-ink-strong">
-          <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+          <Spinner aria-hidden />
           <HintPill text="Finding the card…" />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Photo from '../../../components/Photo';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { getLensPosition, LENS_SIZE } from './getLensPosition';
 
 const ZOOM = 2;
@@ -9,6 +9,7 @@ const RADIUS = LENS_SIZE / 2;
 
 /** Shows the photo around the held corner. */
 const Magnifier = ({ source, corners, activeIndex, layout }) => {
+  const { colors } = useTheme();
   const { scale, left, top, width, height, areaWidth } = layout;
   const point = useDerivedValue(() =>
     corners.get()[Math.max(activeIndex.get(), 0)].map((value) => value * scale),
@@ -26,11 +27,14 @@ const Magnifier = ({ source, corners, activeIndex, layout }) => {
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.lens, lensStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.lens, { backgroundColor: colors.inkStrong }, lensStyle]}
+    >
       <Animated.View style={[styles.photo, photoStyle]}>
         <Photo source={source} style={{ width: width * ZOOM, height: height * ZOOM }} />
       </Animated.View>
-      <View className="absolute inset-0 items-center justify-center rounded-full border-[3px] border-surface">
+      <View className="absolute inset-0 items-center justify-center rounded-full border-[3px] border-on-dark">
         <View className="h-4 w-4 rounded-full border-2 border-primary" />
       </View>
     </Animated.View>
@@ -46,7 +50,6 @@ const styles = StyleSheet.create({
     height: LENS_SIZE,
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.inkStrong,
     pointerEvents: 'none',
   },
   photo: { position: 'absolute', left: 0, top: 0 },

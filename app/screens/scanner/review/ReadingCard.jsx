@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,16 +11,22 @@ import CardImage from '../../../components/CardImage';
 import Photo from '../../../components/Photo';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 
 const SWEEP_DURATION_MS = 900;
 const TITLE = 'Reading the card…';
 
 /** The photo under a sweeping line, shown while recognition runs. `crop` is a crop layout. */
 const ReadingCard = ({ source, crop }) => {
+  const { colors } = useTheme();
   const isMotionReduced = useReduceMotion();
   const progress = useSharedValue(0);
   const sweepStyle = useAnimatedStyle(() => ({ height: `${100 * progress.get()}%` }));
+  const sweepLineStyle = {
+    backgroundColor: colors.sweep,
+    borderBottomWidth: 2,
+    borderColor: colors.primary,
+  };
   useAnnouncement(TITLE);
   useEffect(() => {
     progress.set(withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1, true));
@@ -30,7 +36,7 @@ const ReadingCard = ({ source, crop }) => {
     <View className="flex-1 items-center justify-center px-6 pb-10">
       <CardImage source={crop ? null : source} size={crop?.size} maxHeight={260}>
         {crop && <Photo source={source} style={crop.photoStyle} />}
-        {!isMotionReduced && <Animated.View style={[styles.sweep, sweepStyle]} />}
+        {!isMotionReduced && <Animated.View style={[sweepLineStyle, sweepStyle]} />}
       </CardImage>
       <AppText variant="rowTitle" role="heading" className="mt-6 text-center">
         {TITLE}
@@ -41,13 +47,5 @@ const ReadingCard = ({ source, crop }) => {
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  sweep: {
-    backgroundColor: `${colors.primary}26`,
-    borderBottomWidth: 2,
-    borderColor: colors.primary,
-  },
-});
 
 export default ReadingCard;

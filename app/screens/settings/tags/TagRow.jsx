@@ -4,10 +4,11 @@ import AppText from '../../../components/AppText';
 import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
-import { getTagColor } from '../../../contacts/tagColors';
+import { useTagPalette } from '../../../hooks/useTagPalette';
 import { formatCount } from '../../../utils/text';
 
 const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
+  const getTagPalette = useTagPalette();
   const countText = formatCount(contactCount, 'contact');
   return (
     <View
@@ -26,7 +27,7 @@ const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
         >
           <View
             className="h-4 w-4 rounded-full"
-            style={{ backgroundColor: getTagColor(tag.color).hex }}
+            style={{ backgroundColor: getTagPalette(tag).dot }}
           />
           <View className="flex-1">
             <AppText variant="rowTitle" weight="semibold">
