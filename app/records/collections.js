@@ -6,6 +6,7 @@ import {
   resumeSchema,
   settingsSchema,
   tagSchema,
+  unknownKeyPartSchema,
 } from './schemas';
 
 const compareValues = (left, right) => (left < right ? -1 : left > right ? 1 : 0);
@@ -35,6 +36,11 @@ export const COLLECTIONS = {
     schema: resumeEntrySchema,
     imageFields: [],
     compare: (a, b) => a.order - b.order || compareValues(a.id, b.id),
+  },
+  unknownKeyParts: {
+    schema: unknownKeyPartSchema,
+    imageFields: [],
+    compare: (a, b) => Number(a.id) - Number(b.id),
   },
   captures: {
     schema: captureSchema,

@@ -148,6 +148,9 @@ export const resumeEntrySchema = z.looseObject({
   hidden: flag,
 });
 
+/** A part of the JSON text that holds the unknown top-level keys of restored backups. */
+export const unknownKeyPartSchema = z.looseObject({ id, text });
+
 export const captureSchema = z.looseObject({
   id,
   createdAt: timestamp,
@@ -161,5 +164,8 @@ export const captureSchema = z.looseObject({
 
 export const settingsSchema = z.looseObject({
   lastBackupAt: createNullableSchema(timestamp),
+  // The `exportedAt` of the backup that supplied all records, through Replace or a first Merge.
+  restoredBackupAt: createNullableSchema(timestamp),
+  backupReminderDismissedAt: createNullableSchema(timestamp),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
 });

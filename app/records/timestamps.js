@@ -1,7 +1,8 @@
 // Two phones' clocks may differ by this much, for example through a wrong time zone.
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 
-const isInFuture = (timestamp, nowMs) => Date.parse(timestamp) > nowMs + MAX_CLOCK_SKEW_MS;
+export const isInFuture = (timestamp, nowMs = Date.now()) =>
+  Date.parse(timestamp) > nowMs + MAX_CLOCK_SKEW_MS;
 
 /**
  * Returns the timestamp fields of an edit of `previous` made at the timestamp `now`. If `previous`

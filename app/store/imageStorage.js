@@ -14,7 +14,8 @@ export function createImageStorage({ files, device }) {
   }
 
   return {
-    createImagePath: () => `${IMAGE_DIRECTORY}/${device.createUuid()}.jpg`,
+    createImagePath: (extension = 'jpg') =>
+      `${IMAGE_DIRECTORY}/${device.createUuid()}.${extension}`,
     removeImages,
     removeImagesExcept,
   };
