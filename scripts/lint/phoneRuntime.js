@@ -1,5 +1,7 @@
 const globals = require('globals');
 
+const { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } = require('./hermes');
+
 const NETWORK_GLOBALS = ['EventSource', 'fetch', 'WebSocket', 'XMLHttpRequest'];
 
 /** The browser globals that React Native and Expo also provide, apart from the network ones. */
@@ -24,32 +26,6 @@ const PROVIDED_GLOBALS = [
   'URL',
   'URLSearchParams',
 ];
-
-const MISSING_GLOBALS = [
-  'Atomics',
-  'Buffer',
-  'FinalizationRegistry',
-  'Float16Array',
-  'Iterator',
-  'SharedArrayBuffer',
-];
-const MISSING_METHODS = ['toBase64', 'toHex', 'toSorted'];
-const MISSING_STATIC_MEMBERS = {
-  Array: ['fromAsync'],
-  Intl: [
-    'DisplayNames',
-    'DurationFormat',
-    'ListFormat',
-    'Locale',
-    'PluralRules',
-    'RelativeTimeFormat',
-    'Segmenter',
-  ],
-  Map: ['groupBy'],
-  Object: ['groupBy'],
-  RegExp: ['escape'],
-  Uint8Array: ['fromBase64', 'fromHex'],
-};
 
 const HERMES_MESSAGE = 'Hermes lacks it, although Node and Chromium have it.';
 

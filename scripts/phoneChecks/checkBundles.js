@@ -1,39 +1,20 @@
-import { execFileSync } from 'node:child_process';
-import fs from 'node:fs';
 import path from 'node:path';
 
-import { findBundleProblems, isFont, isModel } from './findBundleProblems';
+import { findBundleProblems, isFont, isModel } from '../findBundleProblems';
+import {
+  exportBundles,
+  PLATFORMS,
+  readExportedFile,
+  readExportedJson,
+  REPOSITORY_ROOT,
+} from './exportBundles';
 
-const REPOSITORY_ROOT = path.resolve(__dirname, '..');
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
-const PLATFORMS = ['android', 'ios'];
-
-const readJson = (fileName) => JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, fileName)));
-const getByteCount = (fileName) => fs.statSync(path.join(OUTPUT_DIRECTORY, fileName)).size;
-
-/** Extra command-line arguments, such as --no-bytecode, go to `expo export`. */
-const exportBundles = () =>
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      '--source-maps',
-      '--dump-assetmap',
-      ...process.argv.slice(2),
-    ],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: { ...process.env, EXPO_OFFLINE: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+const getByteCount = (fileName) => readExportedFile(fileName).length;
 
 const readBundle = (platform) => {
-  const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
-  const { sources, sourcesContent } = readJson(`${bundle}.map`);
-  const assetRecords = Object.values(readJson('assetmap.json'));
+  const { bundle, assets } = readExportedJson('metadata.json').fileMetadata[platform];
+  const { sources, sourcesContent } = readExportedJson(`${bundle}.map`);
+  const assetRecords = Object.values(readExportedJson('assetmap.json'));
 
   const describeAsset = (fileName) => {
     const hash = path.basename(fileName);
@@ -43,7 +24,7 @@ const readBundle = (platform) => {
   };
 
   return {
-    output: fs.readFileSync(path.join(OUTPUT_DIRECTORY, bundle)),
+    output: readExportedFile(bundle),
     codeByteCount: getByteCount(bundle),
     modules: sources.map((source, index) => ({ path: source, code: sourcesContent[index] ?? '' })),
     assets: [...new Set(assets.map((asset) => asset.path))].map(describeAsset),
@@ -62,7 +43,8 @@ const measureMegabytes = ({ codeByteCount, assets }) => {
   };
 };
 
-exportBundles();
+// Extra command-line arguments, such as --no-bytecode, go to `expo export`.
+exportBundles(['--source-maps', '--dump-assetmap', ...process.argv.slice(2)]);
 const sizes = {};
 for (const platform of PLATFORMS) {
   const bundle = readBundle(platform);
