@@ -1,7 +1,7 @@
 import { formatShortDate } from '../utils/dates';
 import { foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
 import { shortenWebsite } from './links';
-import { containsNumber, getExtension } from './phoneNumbers';
+import { containsPhone } from './phoneNumbers';
 import { getSocialLabel } from './socials';
 
 const getTextKey = (text) => foldText(text).replace(/[\s.,]+/g, '');
@@ -11,9 +11,6 @@ const getSocialKey = ({ network, handle }) => `${network}/${handle}`.toLowerCase
 // Each predicate tells whether an existing value already holds everything in a new one.
 const compareBy = (getKey) => (existing, value) => getKey(existing) === getKey(value);
 const coversText = compareBy(getTextKey);
-const coversPhone = (existing, phone) =>
-  existing === phone ||
-  (containsNumber(existing, phone) && ['', getExtension(existing)].includes(getExtension(phone)));
 
 /** "Dana Reyes" covers "D. Reyes" and "Dana". */
 function coversName(existing, name) {
@@ -52,7 +49,7 @@ function planTextFields(contact, values) {
 
 function planLists(contact, values, tags) {
   const lists = [
-    ['phones', 'Phone', coversPhone, String],
+    ['phones', 'Phone', containsPhone, String],
     ['emails', 'Email', compareBy(foldText), String],
     [
       'socials',

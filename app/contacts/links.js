@@ -1,26 +1,28 @@
-import { getDialDigits, getExtension } from './phoneNumbers';
+import { getDialNumber, parsePhones } from './phoneNumbers';
 
 // Every URL that the app opens is built here, so user text never chooses the scheme.
 
 const HOST = String.raw`(?:[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?\.)+(?:\p{L}[\p{L}\p{M}]+|xn--[a-z\d-]+)`;
 const WEBSITE_PATTERN = new RegExp(
-  String.raw`^(https?:\/\/)?(${HOST})((?::\d{1,5})?(?:[/?#][^\s<>"\\]*)?)$`,
+  String.raw`^(https?:\/\/)?(${HOST})((?::\d{1,5})?(?:[/?#][^\s<>"\\\p{Cc}\p{Cs}]*)?)$`,
   'iu',
 );
 const EMAIL_ATOM = String.raw`[\p{L}\p{M}\p{N}!#$%&'*+/=?^_{|}~-]+`;
 const EMAIL_PATTERN = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST}$`, 'iu');
-const MIN_DIAL_DIGIT_COUNT = 3;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_WEBSITE_LENGTH = 2048;
 
 /** Returns { scheme, host, path } of a web address, or null. `scheme` and `path` may be empty. */
 export function parseWebsite(text) {
-  const match = WEBSITE_PATTERN.exec(text.trim());
+  const url = text.trim();
+  const match = url.length <= MAX_WEBSITE_LENGTH && WEBSITE_PATTERN.exec(url);
   if (!match) return null;
   const [, scheme = '', host, path] = match;
   return { scheme: scheme.toLowerCase(), host: host.toLowerCase(), path };
 }
 
 export function isEmail(text) {
-  return EMAIL_PATTERN.test(text);
+  return text.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(text);
 }
 
 export function getWebsiteUrl(text) {
@@ -38,10 +40,9 @@ export function getEmailUrl(text) {
   return isEmail(email) ? `mailto:${email.split('@').map(encodeURIComponent).join('@')}` : null;
 }
 
-export function getPhoneUrl(phone) {
-  const digits = getDialDigits(phone);
-  if (digits.length < MIN_DIAL_DIGIT_COUNT) return null;
-  const prefix = /^\D*\+/.test(phone) ? '+' : '';
-  const extension = getExtension(phone);
-  return `tel:${prefix}${digits}${extension ? `,${extension}` : ''}`;
+/** Returns the URL that dials the first number in `fieldText`, or null. */
+export function getPhoneUrl(fieldText) {
+  const [phone] = parsePhones(fieldText);
+  if (!phone) return null;
+  return `tel:${getDialNumber(phone)}${phone.extension ? `,${phone.extension}` : ''}`;
 }

@@ -1,90 +1,214 @@
-const createWordSet = (words) => new Set(words.trim().split(/\s+/));
+import { collapseWhitespace, foldText, splitFoldedWords } from '../utils/text';
+import { CJK_WORD_PATTERN, isEastAsianSurname, splitFamilyFirstName } from './familyFirstNames';
+import {
+  AMBIGUOUS_HONORIFICS,
+  GENERATION_PATTERN,
+  HONORIFICS,
+  IBERIAN_SURNAMES,
+  NAME_PARTICLES,
+  OCCUPATIONS,
+  POST_NOMINALS,
+} from './vocabulary/names';
 
-const PREFIXES = createWordSet(`
-  mr mrs ms miss mx dr dra prof professor sir dame rev fr hon capt col lt sgt ing dipl-ing dr-ing
-  mag mgr inż hab med herr frau mme mlle sr sra srta lic dott avv
-`);
-const SUFFIXES = createWordSet(`
-  jr jnr sr snr ii iii iv phd md mba msc bsc esq cpa cfa pmp dds dvm jd llm rn mph obe mbe cbe
-`);
-const FAMILY_NAME_PARTICLES = createWordSet(`
-  van von der den ter ten zu zur de del della di da das do dos du des la las le los el al bin binti
-  ibn ap af av st
-`);
+/**
+ * @typedef {object} NameParts Absent parts are empty strings.
+ * @property {string} prefix Honorifics.
+ * @property {string} givenName
+ * @property {string} middleName
+ * @property {string} familyName
+ * @property {string} suffix Generation, credentials or occupation.
+ */
+
+export const EMPTY_NAME_PARTS = {
+  prefix: '',
+  givenName: '',
+  middleName: '',
+  familyName: '',
+  suffix: '',
+};
+
+// Longer text is not a name. The limit also bounds the time of every rule below.
+const MAX_NAME_LENGTH = 200;
+const REMARK_PATTERN =
+  /[(（[][^()（）[\]]*[)）\]]|["“«][^"“”«»]+["”»]|\b(?:she|he|they|ze|sie|er|elle|il|ella)(?: ?\/ ?(?:hers?|him|his|them|theirs?|they|she|he|zir|ihr|ihm|lui|ella)\b)+/gi;
+const SEGMENT_SEPARATOR_PATTERN = /[,，、]|\s[-–—|·•]\s/;
+const CJK_HONORIFIC_PATTERN = /(?<=\S\S ?)(?:博士|先生|女士|小姐|様|さん|님)$/;
+// "MBA", "P.E." or "M.Eng.", but not the initials "J." or "J. R.".
+const ABBREVIATION_PATTERN = /^[A-Z]\.?[A-Z][A-Za-z.®™-]*$/;
+const UNPRONOUNCEABLE_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{3,}$/;
+const INITIALS_PATTERN = /^(?:\p{Lu}\.)+$|^\p{Lu}$/u;
+const OCCUPATION_ENDING_PATTERN = /.{4}(?:er|or|ist|ant|ent|ician|ect|ive|ate|ing|walt|waltin)$/;
+const PATRONYMIC_MARKER_PATTERN = /^[asd]\/[lpo]$/i;
 const CONJUNCTIONS = new Set(['y', 'e', 'i']);
 
-// Katakana is absent because it spells foreign names, which keep the given name first.
-const FAMILY_NAME_FIRST_PATTERN = /^[\p{Script=Han}\p{Script=Hangul}\p{Script=Hiragana}]/u;
-// "MBA", "P.E." or "M.Eng.", but not the initials "J." or "J. R.".
-const ABBREVIATION_PATTERN = /^[A-Z]\.?[A-Z][A-Za-z.®-]*$/;
+const getWordKey = (word) => foldText(word).replace(/[.®™]/g, '');
+const splitAtSpaces = (text) => text.match(/\S+/g) ?? [];
+const hasLowercase = (text) => text !== text.toUpperCase();
+const isSyllable = (word) => /^[a-z]{0,2}[aeiou]{1,3}(?:ng?|k)?$/i.test(word);
+const isParticle = (word) => word.length > 1 && NAME_PARTICLES.has(getWordKey(word));
+const isIberianSurname = (word) => /...ez$/i.test(word) || IBERIAN_SURNAMES.has(foldText(word));
 
-const normalizeWord = (word) => word.toLowerCase().replace(/\./g, '');
-const splitWords = (text) => text.split(/\s+/).filter(Boolean);
-const isPrefix = (word) => PREFIXES.has(normalizeWord(word));
-const isSuffix = (word) => SUFFIXES.has(normalizeWord(word));
-const isParticle = (word) => FAMILY_NAME_PARTICLES.has(normalizeWord(word));
+/** True for "Dr", "Dipl.-Ing." and "Sri.", but not for "Sri", which is also a given name. */
+export function isHonorific(word) {
+  const keys = splitFoldedWords(word);
+  if (HONORIFICS.has(keys.join('_')) && keys.length > 1) return !/^\p{Lu}/u.test(word);
+  return (
+    keys.length > 0 &&
+    keys.every((key) => HONORIFICS.has(key)) &&
+    (word.includes('.') || !AMBIGUOUS_HONORIFICS.has(keys[0]))
+  );
+}
 
-/** Removes the suffixes from `segments`, the word lists between commas, and returns them. */
-function extractSuffixes(segments) {
-  const suffixes = [];
-  const canHaveAbbreviation = segments[0].length > 1 && /[a-z]/.test(segments[0].join(''));
-  const isCredential = (word) =>
-    isSuffix(word) || (canHaveAbbreviation && ABBREVIATION_PATTERN.test(word));
-  while (segments.length > 1 && segments.at(-1).every(isCredential)) {
-    suffixes.unshift(segments.pop().join(' '));
+/** True for a listed degree or certification in any spelling: "PhD", "Ph.D." or "CFP®". */
+export function isCredential(word) {
+  return POST_NOMINALS.has(getWordKey(word).split('-')[0]);
+}
+
+export const isGeneration = (word) => GENERATION_PATTERN.test(getWordKey(word));
+
+/** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
+function isTrailingSuffix(words) {
+  const word = words.at(-1);
+  if (isGeneration(word)) return true;
+  const isMixedCase = hasLowercase(words.slice(0, -1).join(''));
+  if (!isCredential(word)) {
+    return words.length > 2 && isMixedCase && UNPRONOUNCEABLE_PATTERN.test(word);
   }
-  const words = segments.at(-1);
-  while (words.length > 1 && isSuffix(words.at(-1))) suffixes.unshift(words.pop());
+  if (words.length === 2) return /^(?:ph\.?d|esq|mba)\.?$/i.test(word);
+  const isAbbreviated = /\.|.\p{Lu}/u.test(word) && isMixedCase;
+  return isAbbreviated || /\.|^[^aeiouy]+$|^(?:esq|mba|cpa|cfa|cissp)$/i.test(word);
+}
+
+/** True if `words`, which follow `nameWords` and a comma, are not the given names. */
+function isSuffixSegment(words, nameWords) {
+  if (words.every(isGeneration) || CJK_HONORIFIC_PATTERN.test(nameWords[0] + words[0])) return true;
+  const keys = words.map(getWordKey);
+  if (keys.some((key) => OCCUPATIONS.has(key))) return true;
+  if (nameWords.length === 1) {
+    return keys[0].length > 2 && isCredential(words[0]) && !/^\p{Lu}\p{Ll}+$/u.test(words[0]);
+  }
+  const isAbbreviation = (word) =>
+    UNPRONOUNCEABLE_PATTERN.test(word) ||
+    (ABBREVIATION_PATTERN.test(word) && hasLowercase(nameWords.join('')));
+  if (isCredential(words[0]) || words.every(isAbbreviation) || words.every(isHonorific))
+    return true;
+  if (isParticle(nameWords[0]) || isIberianSurname(nameWords[0])) return false;
+  return (
+    nameWords.length > 2 ||
+    words.filter((word) => !INITIALS_PATTERN.test(word)).length > 1 ||
+    OCCUPATION_ENDING_PATTERN.test(keys[0])
+  );
+}
+
+/** Removes the leading honorifics from `words` and returns them. At least one word remains. */
+function extractPrefixes(words) {
+  const prefixes = [];
+  const continuesPrefix = (word) => prefixes.length > 0 && /^\p{Ll}+\.$/u.test(word);
+  while (words.length > 1 && (isHonorific(words[0]) || continuesPrefix(words[0]))) {
+    prefixes.push(words.shift());
+  }
+  return prefixes;
+}
+
+/** Removes the trailing suffixes from `words` and returns them. At least one word remains. */
+function extractSuffixes(words) {
+  const suffixes = [];
+  while (words.length > 1 && isTrailingSuffix(words)) suffixes.unshift(words.pop());
   return suffixes;
 }
 
-/** Removes the leading titles from `words` and returns them. At least one word remains. */
-function extractPrefixes(words) {
-  const prefixes = [];
-  while (words.length > 1 && isPrefix(words[0])) prefixes.push(words.shift());
-  return prefixes;
+/** Removes the CJK words of "David Wang 王小明" from `words` and returns them. */
+function extractTranslation(words) {
+  const otherWords = words.filter((word) => !CJK_WORD_PATTERN.test(word));
+  if (otherWords.length < 2 || otherWords.length === words.length) return [];
+  return words.splice(0, words.length, ...otherWords).filter((word) => CJK_WORD_PATTERN.test(word));
+}
+
+function joinNameWords(givenWords, familyWords) {
+  const familyName = familyWords.join(' ');
+  const isOneGivenName = givenWords.length === 2 && isEastAsianSurname(familyName);
+  const givenWordCount = isOneGivenName && givenWords.every(isSyllable) ? 2 : 1;
+  return {
+    givenName: givenWords.slice(0, givenWordCount).join(' '),
+    middleName: givenWords.slice(givenWordCount).join(' '),
+    familyName,
+  };
+}
+
+/** Splits "YAMADA Taro" and "Jean DE LA FONTAINE", but not "AJ Smith". */
+function splitAtUppercaseSurname(words) {
+  const isUppercase = (word) => /^[\p{Lu}\p{M}'’-]{2,}$/u.test(word);
+  const familyWords = words.filter(isUppercase);
+  const givenWords = words.filter((word) => !isUppercase(word));
+  const isSurname = (word) =>
+    isEastAsianSurname(word) || /^(?=.*[aeiouy]).{3}/.test(foldText(word));
+  if (!familyWords.some(isSurname) || !givenWords.some(hasLowercase)) return null;
+  while (givenWords.length > 1 && isParticle(givenWords.at(-1))) {
+    familyWords.unshift(givenWords.pop());
+  }
+  return joinNameWords(givenWords, familyWords);
 }
 
 function findFamilyNameIndex(words, hasPrefix) {
   if (words.length === 1) return hasPrefix ? 0 : 1;
   // "Dr. van der Berg" has no given name, unlike "Van Morrison".
-  if (hasPrefix && FAMILY_NAME_PARTICLES.has(words[0])) return 0;
+  if (hasPrefix && NAME_PARTICLES.has(words[0])) return 0;
   for (let index = 1; index < words.length - 1; index += 1) {
-    if (isParticle(words[index])) return index;
-    if (index > 1 && CONJUNCTIONS.has(words[index])) return index - 1;
+    const word = words[index];
+    if (isParticle(word) || PATRONYMIC_MARKER_PATTERN.test(word)) return index;
+    if (index > 1 && CONJUNCTIONS.has(word)) return index - 1;
+    if (index === words.length - 2 && isIberianSurname(word)) return index;
   }
   return words.length - 1;
 }
 
-function separateFamilyName([words, ...laterSegments], hasPrefix) {
-  if (laterSegments.length > 0) return { familyWords: words, givenWords: laterSegments.flat() };
-  if (words.length === 2 && words.every((word) => FAMILY_NAME_FIRST_PATTERN.test(word))) {
-    return { familyWords: [words[0]], givenWords: [words[1]] };
-  }
+function splitGivenFirstName(words, hasPrefix) {
   const familyNameIndex = findFamilyNameIndex(words, hasPrefix);
-  return { familyWords: words.slice(familyNameIndex), givenWords: words.slice(0, familyNameIndex) };
+  return joinNameWords(words.slice(0, familyNameIndex), words.slice(familyNameIndex));
+}
+
+function parseSegments([nameWords, ...laterSegments]) {
+  const prefixes = extractPrefixes(nameWords);
+  const suffixes = extractSuffixes(nameWords);
+  const isInverted =
+    laterSegments.length > 0 &&
+    suffixes.every(isGeneration) &&
+    !isSuffixSegment(laterSegments[0], nameWords);
+  const givenWords = isInverted ? laterSegments.shift() : [];
+  prefixes.push(...extractPrefixes(givenWords));
+  suffixes.push(...extractSuffixes(givenWords), ...laterSegments.map((words) => words.join(' ')));
+  const names = isInverted
+    ? joinNameWords(givenWords, nameWords)
+    : (splitAtUppercaseSurname(nameWords) ??
+      splitFamilyFirstName(nameWords) ??
+      splitGivenFirstName(nameWords, prefixes.length > 0));
+  return { ...names, prefix: prefixes.join(' '), suffix: suffixes.join(', ') };
 }
 
 /**
- * Splits `fullName` into the parts that address books store. Absent parts are empty strings, and
- * no word is lost. "Reyes, Dana" and "山田 太郎" have the family name first.
+ * Parses a typed or scanned `fullName`. `remark` holds pronouns, nicknames, text in brackets and a
+ * translation. Every letter of `fullName` is in exactly one part.
+ * @returns {NameParts & { remark: string }}
  */
-export function splitPersonName(fullName) {
-  const segments = fullName
-    .split(',')
-    .map(splitWords)
+export function parsePersonName(fullName) {
+  const emptyName = { ...EMPTY_NAME_PARTS, remark: '' };
+  const text = collapseWhitespace(fullName);
+  if (text.length > MAX_NAME_LENGTH) return { ...emptyName, givenName: text };
+  const remarks = text.match(REMARK_PATTERN) ?? [];
+  const segments = text
+    .replace(REMARK_PATTERN, ' ')
+    .trim()
+    .replace(CJK_HONORIFIC_PATTERN, ', $&')
+    .split(SEGMENT_SEPARATOR_PATTERN)
+    .map(splitAtSpaces)
     .filter((words) => words.length > 0);
-  if (segments.length === 0) {
-    return { prefix: '', givenName: '', middleName: '', familyName: '', suffix: '' };
-  }
-  const suffixes = extractSuffixes(segments);
-  const prefixes = segments.flatMap(extractPrefixes);
-  const { familyWords, givenWords } = separateFamilyName(segments, prefixes.length > 0);
-  return {
-    prefix: prefixes.join(' '),
-    givenName: givenWords[0] ?? '',
-    middleName: givenWords.slice(1).join(' '),
-    familyName: familyWords.join(' '),
-    suffix: suffixes.join(', '),
-  };
+  if (segments.length === 0) return { ...emptyName, givenName: remarks.join(' ') };
+  const remark = [...extractTranslation(segments[0]), ...remarks].join(' ');
+  return { ...emptyName, ...parseSegments(segments), remark };
+}
+
+/** @returns {NameParts} The parts of `fullName` that address books store. */
+export function splitPersonName(fullName) {
+  const { prefix, givenName, middleName, familyName, suffix } = parsePersonName(fullName);
+  return { prefix, givenName, middleName, familyName, suffix };
 }

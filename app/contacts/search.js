@@ -1,11 +1,6 @@
-import { extractDigits, foldText } from '../utils/text';
+import { foldText } from '../utils/text';
 import { isFollowUpDue } from './followUps';
-import { getDialDigits } from './phoneNumbers';
-
-const PHONE_QUERY_PATTERN = /^[\d\s+().\-/]+$/;
-const MIN_PHONE_QUERY_DIGIT_COUNT = 3;
-// The end of a whole number is the same with and without its country code.
-const MAX_PHONE_QUERY_DIGIT_COUNT = 9;
+import { getPhoneQueries, getSearchDigits } from './phoneNumbers';
 
 // An edit replaces the contact object, so a cached text is never stale.
 const searchTexts = new WeakMap();
@@ -16,7 +11,7 @@ export function getSearchText(contact) {
   if (text === undefined) {
     const { fullName, company, jobTitle, metAt, notes, emails, phones } = contact;
     const values = [fullName, company, jobTitle, metAt, notes, ...emails];
-    text = [...values.map(foldText), ...phones.map(getDialDigits)].join('\n');
+    text = [...values.map(foldText), ...phones.map(getSearchDigits)].join('\n');
     searchTexts.set(contact, text);
   }
   return text;
@@ -27,24 +22,14 @@ export function indexContacts(contacts) {
   contacts.forEach(getSearchText);
 }
 
-/** Returns the digits of a query that is a phone number, without its trunk prefix, or null. */
-function getPhoneQueryDigits(query) {
-  if (!PHONE_QUERY_PATTERN.test(query)) return null;
-  const digits = extractDigits(query.replace('(0)', '')).replace(/^0+/, '');
-  return digits.length >= MIN_PHONE_QUERY_DIGIT_COUNT
-    ? digits.slice(-MAX_PHONE_QUERY_DIGIT_COUNT)
-    : null;
-}
-
 function searchContacts(contacts, query) {
   const terms = foldText(query).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return contacts;
-  const phoneDigits = getPhoneQueryDigits(query);
+  const phoneQueries = getPhoneQueries(query);
   return contacts.filter((contact) => {
     const text = getSearchText(contact);
-    return (
-      terms.every((term) => text.includes(term)) || (phoneDigits && text.includes(phoneDigits))
-    );
+    const isInText = (term) => text.includes(term);
+    return terms.every(isInText) || phoneQueries.some(isInText);
   });
 }
 

@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { listPhoneFields, listPhones, toPhoneFields } from '../../../app/contacts/person';
+import { isPossiblePhone, isSamePhone, parsePhones } from '../../../app/contacts/phoneNumbers';
+
+test.each([
+  ['020 7946 0111', '+44 20 7946 0111'],
+  ['0044 20 7946 0111', '+44 (0)20 7946 0111'],
+  ['8 (495) 555-01-47', '+7 495 555 01 47'],
+  ['06 30 555 0147', '+36 30 555 0147'],
+  ['1-212-555-0147', '+1 212 555 0147'],
+  ['555 0147', '(212) 555-0147'],
+  ['212 555 0147 x12', '212 555 0147'],
+])('%s is the same number as %s', (first, second) => {
+  expect(isSamePhone(first, second)).toBe(true);
+});
+
+test.each([
+  ['+44 20 7946 0111', '+49 20 7946 0111'],
+  ['212 555 0147', '312 555 0147'],
+  ['212 555 0147 x12', '212 555 0147 x13'],
+  ['0147', '212 555 0147'],
+])('%s is not the same number as %s', (first, second) => {
+  expect(isSamePhone(first, second)).toBe(false);
+});
+
+test.each([
+  ['+44 20 7946 0111', true],
+  ['+44 20 7946 011122', false],
+  ['+999 555 0147', false],
+])('the length of %s is possible: %s', (phone, isPossible) => {
+  expect(isPossiblePhone(phone)).toBe(isPossible);
+});
+
+test('the digits of a parsed number are in its text', () => {
+  fc.assert(
+    fc.property(
+      fc.stringOf(fc.constantFrom(...'0123456789 +()/,-x'), { maxLength: 40 }),
+      (text) => {
+        for (const { number } of parsePhones(text)) {
+          expect(text.replace(/\D/g, '')).toContain(number.replace(/\D/g, ''));
+        }
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('lists both numbers of one field with its label', () => {
+  const field = '020 7946 0111 / 020 7946 0112';
+
+  expect(listPhones({ phones: [field], phoneLabels: { [field]: 'work' } })).toEqual([
+    { number: '020 7946 0111', label: 'work' },
+    { number: '020 7946 0112', label: 'work' },
+  ]);
+});
+
+test('labelled phones convert back to the same fields', () => {
+  const fields = { phones: ['101', 'constructor'], phoneLabels: { 101: 'home' }, faxes: ['101'] };
+
+  expect(toPhoneFields(listPhoneFields(fields))).toEqual(fields);
+});
