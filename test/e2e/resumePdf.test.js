@@ -13,6 +13,7 @@ import {
   TYPICAL_RESUME,
 } from '../fixtures/resumes';
 import { createPdfReader } from '../support/createPdfReader';
+import { getMissingWords, getPrintedWords, getTypedWords, splitWords } from '../support/pdfWords';
 
 const SAMPLES = {
   minimal: MINIMAL_RESUME,
@@ -58,34 +59,6 @@ async function printResume({ resume, entries }, template, options) {
     );
   }
   return pagesByHtml.get(resumeDocument.html);
-}
-
-const splitWords = (text) => text.toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-const getPrintedWords = (pages) => pages.flatMap((page) => splitWords(page.text));
-
-/** Returns the words that the user typed, in the order of a one-column resume. */
-function getTypedWords({ resume: { personal, summary }, entries }) {
-  const { name, headline, email, phone, location, website } = personal;
-  const entryTexts = entries.flatMap(({ heading, subheading, place, level, bullets }) => [
-    heading,
-    subheading,
-    place,
-    level,
-    ...bullets,
-  ]);
-  return splitWords(
-    [name, headline, email, phone, location, website, summary, ...entryTexts].join(' '),
-  );
-}
-
-/** Returns the `words` that `printedWords` lacks; each printed word accounts for one. */
-function getMissingWords(words, printedWords) {
-  const remainingWords = [...printedWords];
-  return words.filter((word) => {
-    const index = remainingWords.indexOf(word);
-    if (index >= 0) remainingWords.splice(index, 1);
-    return index < 0;
-  });
 }
 
 function getRunsInMargins(pages) {

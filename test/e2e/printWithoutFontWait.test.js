@@ -1,0 +1,37 @@
+import { RESUME_TEMPLATE_IDS } from '../../app/records/schemas';
+import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
+import { launchChromium } from '../../dev/launchChromium';
+import { printWithChromium } from '../../dev/printWithChromium';
+import { LONG_RESUME } from '../fixtures/resumes';
+import { createPdfReader } from '../support/createPdfReader';
+
+let browser;
+let readPdf;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  readPdf = await createPdfReader(browser);
+});
+
+afterAll(() => browser.close());
+
+/** Each print has its own page, so that no font is cached. */
+async function printOnNewPage(resumeDocument, options) {
+  const page = await browser.newPage();
+  const pages = await readPdf(await printWithChromium(page, resumeDocument, options));
+  await page.close();
+  return pages;
+}
+
+test.each(RESUME_TEMPLATE_IDS)(
+  'the %s template prints the same pages without waiting for its fonts',
+  async (template) => {
+    const { resume, entries } = LONG_RESUME;
+    const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
+      paperSize: 'a4',
+    });
+    expect(await printOnNewPage(resumeDocument, { waitsForFonts: false })).toEqual(
+      await printOnNewPage(resumeDocument),
+    );
+  },
+);
