@@ -7,6 +7,8 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 import { createImageStorage } from '../../../app/store/imageStorage';
 import { createNativeProjects } from './prebuild';
 
+const PATCH_FILE_NAMES = fs.readdirSync(path.join(__dirname, '../../../patches'));
+
 let projects;
 
 beforeAll(() => {
@@ -29,14 +31,17 @@ describe('Android', () => {
   const readApplication = async () =>
     AndroidConfig.Manifest.getMainApplicationOrThrow(await readXml(MAIN_MANIFEST));
 
-  /** Applies the manifests as Gradle does: the libraries, then main, then the build type. */
-  const mergePermissions = async (buildType) => {
-    const libraryManifests = [
+  const findLibraryFiles = (relativePath) =>
+    [
       ...expoModules.modules.flatMap((module) => module.projects ?? []),
       ...Object.values(libraries).map(({ platforms }) => platforms.android),
     ]
-      .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
+      .map(({ sourceDir }) => path.join(sourceDir, relativePath))
       .filter((filePath) => fs.existsSync(filePath));
+
+  /** Applies the manifests as Gradle does: the libraries, then main, then the build type. */
+  const mergePermissions = async (buildType) => {
+    const libraryManifests = findLibraryFiles('src/main/AndroidManifest.xml');
     const buildTypeManifest = `android/app/src/${buildType}/AndroidManifest.xml`;
 
     const permissions = new Set();
@@ -84,6 +89,23 @@ describe('Android', () => {
     );
   });
 
+  test('every patched Expo module is built from source', () => {
+    const patchedModules = expoModules.modules
+      .map(({ packageName }) => packageName)
+      .filter((name) => PATCH_FILE_NAMES.some((fileName) => fileName.startsWith(`${name}+`)));
+    expect(patchedModules).toContain('expo-print');
+    expect(expoModules.configuration.buildFromSource).toEqual(
+      expect.arrayContaining(patchedModules),
+    );
+  });
+
+  test('no library puts a test framework in the app', () => {
+    const runtimeDependencies = findLibraryFiles('build.gradle').flatMap(
+      (filePath) => projects.readFile(filePath).match(/^\s*(api|implementation)\b.*/gm) ?? [],
+    );
+    expect(runtimeDependencies.filter((line) => /junit|mockito/i.test(line))).toEqual([]);
+  });
+
   test('Google Play is not asked to install the barcode module', async () => {
     expect((await readApplication())['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
@@ -123,6 +145,19 @@ describe('iOS', () => {
     });
   });
 
+  test("the scene manifest names Expo's scene delegate", () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  test('the app delegate leaves the start of React Native to the scene', () => {
+    const appDelegate = projects.readFile('ios/Deckle/AppDelegate.swift');
+    expect(appDelegate).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   test('usage texts cover only the camera, contacts and photos', () => {
     // A build phase of expo-dev-launcher removes its local network text from a release.
     const usageTexts = Object.entries(readPlist('Info.plist')).filter(
@@ -147,11 +182,11 @@ describe('iOS', () => {
     expect(readPlist('Deckle.entitlements')).toEqual({});
   });
 
-  test("the store's image directory is excluded from backup", () => {
+  test("the store's image directory is excluded from backup at launch", () => {
     const imagePath = createImageStorage({ device: { createUuid: () => 'a' } }).createImagePath();
     expect(projects.readFile('ios/Deckle/AppDelegate.swift')).toMatch(
       new RegExp(
-        `appendingPathComponent\\("${path.dirname(imagePath)}"[^}]+isExcludedFromBackup = true`,
+        `didFinishLaunchingWithOptions[^}]+appendingPathComponent\\("${path.dirname(imagePath)}"[^}]+isExcludedFromBackup = true`,
       ),
     );
   });

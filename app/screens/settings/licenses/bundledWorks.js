@@ -38,6 +38,17 @@ export const BUNDLED_WORK_SECTIONS = [
     ],
   },
   {
+    title: 'Files',
+    works: [
+      {
+        id: 'document-picker',
+        name: 'React Native Document Picker',
+        license: MIT,
+        notice: 'Copyright (c) 2025 Vojtech Novak',
+      },
+    ],
+  },
+  {
     title: 'Word lists',
     works: [
       {
