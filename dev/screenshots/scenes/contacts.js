@@ -26,6 +26,8 @@ async function captureList(page, capture) {
   await capture('selection');
   await pressButton(page, 'Export');
   await capture('export');
+  await pressButton(page, 'Contact file (.vcf)');
+  await capture('export-destination');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Add tag');
   await capture('tag-picker');
