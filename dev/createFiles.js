@@ -11,7 +11,7 @@ const encodeText = (text) => new Uint8Array(Buffer.from(text, 'utf8'));
 export const createFiles = ({ documentDirectory, cacheDirectory, appendBytes, ...operations }) => {
   const { readBytes, writeBytes, remove } = operations;
   const readEncoded = async (uri, encoding) => Buffer.from(await readBytes(uri)).toString(encoding);
-  const copy = async (fromUri, toUri) => writeBytes(toUri, await readBytes(fromUri));
+  const copyFile = async (fromUri, toUri) => writeBytes(toUri, await readBytes(fromUri));
 
   return {
     getDocumentUri: (relativePath) => `${documentDirectory}/${relativePath}`,
@@ -28,9 +28,9 @@ export const createFiles = ({ documentDirectory, cacheDirectory, appendBytes, ..
     writeText: (uri, text) => writeBytes(uri, encodeText(text)),
     writeBase64: (uri, base64) => writeBytes(uri, new Uint8Array(Buffer.from(base64, 'base64'))),
     appendText: (uri, text) => appendBytes(uri, encodeText(text)),
-    copy,
+    copy: copyFile,
     move: async (fromUri, toUri) => {
-      await copy(fromUri, toUri);
+      await copyFile(fromUri, toUri);
       await remove(fromUri);
     },
     ...operations,

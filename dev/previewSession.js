@@ -47,10 +47,10 @@ export async function startPreviewSession({ browserArguments } = {}) {
     return page;
   }
 
-  async function close() {
+  async function closeSession() {
     await browser.close();
     server.close?.();
   }
 
-  return { url: server.url, openApp, close };
+  return { url: server.url, openApp, close: closeSession };
 }

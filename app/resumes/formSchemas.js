@@ -79,7 +79,7 @@ export const entryFormSchema = entryFieldsSchema
   })
   .transform(toEntryValues);
 
-/** Returns the record values of an unfinished form. Reversed dates give way to `storedEntry`'s. */
+/** Returns the record values of an unfinished form. Reversed dates fall back to `storedEntry`'s. */
 export function toEntryDraft(formValues, storedEntry) {
   const values = entryFieldsSchema.parse(formValues);
   const { startDate, endDate, current } = hasReversedDates(values) ? storedEntry : values;

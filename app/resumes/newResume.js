@@ -4,7 +4,7 @@ import { joinLines } from '../utils/text';
 
 const DEFAULT_TITLE = 'My resume';
 
-/** Returns `title`, with the lowest number that sets it apart from the titles of `resumes`. */
+/** Returns `title`, with the lowest number that makes it unique among the titles of `resumes`. */
 export function createUniqueTitle(title, resumes) {
   const usedTitles = new Set(resumes.map((resume) => resume.title));
   let uniqueTitle = title;

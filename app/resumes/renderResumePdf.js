@@ -36,9 +36,9 @@ async function renderBestLayout(services, resume, entries) {
 
 /** A WebView can fail or stall for reasons unrelated to the document, so there is one retry. */
 function renderWithRetry(services, resume, entries, isCancelled) {
-  const render = async () =>
+  const renderOnce = async () =>
     isCancelled() ? null : pTimeout(renderBestLayout(services, resume, entries), RENDER_TIMEOUT_MS);
-  return render().catch(render);
+  return renderOnce().catch(renderOnce);
 }
 
 /**

@@ -5,7 +5,7 @@ import { getSectionEntries, SECTION_TITLES } from './sections';
 const LIST_MARKER_PATTERN = /^\s*(?:[•●▪◦‣·\uf0b7]|[-–*](?=\s))/;
 const WRAPPED_LINE_PATTERN = /[ \t]*\r?\n[ \t]*(?=\p{Ll})/gu;
 
-/** Paper cannot be clicked, so the address is always printed. A label that it repeats is not. */
+/** A printed link is not clickable, so the URL is always shown. A label that it repeats is omitted. */
 function formatLink({ label, url }) {
   const address = shortenWebsite(url);
   if (!address) return label.trim();
@@ -48,7 +48,7 @@ function getEntryContent(entry) {
 
 const hasText = (entryContent) => Object.values(entryContent).some((value) => value.length > 0);
 
-/** Returns what a reader sees of a resume: no hidden entry, blank value or empty section. */
+/** Returns the printable content: no hidden entry, blank value or empty section. */
 export function getResumeContent(resume, entries) {
   const visibleEntries = entries.filter((entry) => !entry.hidden);
   return {

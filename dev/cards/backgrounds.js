@@ -20,8 +20,8 @@ function drawGrain(scene, color, maxOpacity) {
   painter.drawRectangle({ width, height, color });
   drawRotated(scene, (radius) => {
     for (let y = -radius; y < radius; y += radius * random.getNumber(0.002, 0.014)) {
-      const bend = radius * random.getNumber(-0.03, 0.03);
-      painter.drawPath(`M ${-radius} ${y} Q 0 ${y + bend} ${radius} ${y}`, {
+      const curveOffset = radius * random.getNumber(-0.03, 0.03);
+      painter.drawPath(`M ${-radius} ${y} Q 0 ${y + curveOffset} ${radius} ${y}`, {
         color: random.pickItem(['#2b1708', '#f3d9b0']),
         opacity: random.getNumber(0, maxOpacity),
         strokeWidth: radius * random.getNumber(0.001, 0.008),

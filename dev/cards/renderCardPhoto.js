@@ -99,14 +99,14 @@ export async function renderCardPhoto(options) {
   const settings = { ...DEFAULT_SCENE, ...options };
   const cardImage = settings.card && (await paintCard(settings.card));
   const random = createRandom(settings.seed);
-  const sharpImage = await paintImage(settings, (painter) => {
+  const unblurredImage = await paintImage(settings, (painter) => {
     const scene = { ...settings, painter, random };
     drawBackground(scene, settings.background);
     if (cardImage) drawCard(scene, applyDesignDefaults(settings.card), cardImage);
     if (settings.shadow > 0) drawShadow(scene);
   });
   const photo = await paintImage(settings, (painter) => {
-    painter.drawImage(sharpImage, { blur: settings.blur });
+    painter.drawImage(unblurredImage, { blur: settings.blur });
     if (settings.noise > 0) drawNoise({ ...settings, painter, random });
   });
   return encodeJpeg(photo);

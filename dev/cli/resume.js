@@ -37,7 +37,7 @@ async function printResumes(resumes, resumeEntries, outputDirectory) {
   }
 }
 
-/** Writes one PDF per exportable resume and prints its path. Fails afterwards if one was skipped. */
+/** Writes one PDF per exportable resume and prints its path. Throws afterwards if one was skipped. */
 export async function runCommand([backupPath, outputDirectory]) {
   if (!outputDirectory) throw new Error('Usage: resume BACKUP_JSON OUTPUT_DIRECTORY');
   const { resumes, resumeEntries } = await readBackupFile(backupPath);

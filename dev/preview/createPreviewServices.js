@@ -10,7 +10,7 @@ import { createPreviewPrinter } from './printer';
 import { createPreviewScanning } from './scanning';
 import { createPreviewStorage } from './storage';
 
-const doNothing = async () => {};
+const noop = async () => {};
 
 const downloadBlob = (blob, fileName) => {
   const link = document.createElement('a');
@@ -73,14 +73,14 @@ export const createPreviewServices = async ({
     addressBook: createAddressBook(contactsPermission),
     sharing: { shareFile: saveFile },
     linking: {
-      openUrl: doNothing,
-      openSettings: doNothing,
+      openUrl: noop,
+      openSettings: noop,
       getMapsUrl: (address) => `geo:0,0?q=${encodeURIComponent(address)}`,
     },
-    haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalImpact: doNothing },
+    haptics: { signalSelection: noop, signalSuccess: noop, signalImpact: noop },
     datePicker: { Calendar: DateInput },
     device,
-    screenReader: { moveFocus: doNothing },
-    splashScreen: { hide: doNothing },
+    screenReader: { moveFocus: noop },
+    splashScreen: { hide: noop },
   };
 };

@@ -28,7 +28,7 @@ export const createPreviewFiles = async () => {
     return objectUrls.get(blob);
   };
 
-  const remove = async (uri) => {
+  const removeSubtree = async (uri) => {
     const fileUris = findSubtreeUris(blobs.keys(), uri);
     await delMany(fileUris, database);
     for (const fileUri of fileUris) {
@@ -45,7 +45,7 @@ export const createPreviewFiles = async () => {
     writeBytes: (uri, bytes) => writeParts(uri, [bytes]),
     appendBytes: (uri, bytes) => writeParts(uri, [blobs.get(uri) ?? '', bytes]),
     getSize: async (uri) => blobs.get(uri)?.size ?? null,
-    remove,
+    remove: removeSubtree,
     list: async (directoryUri) => listChildNames(blobs.keys(), directoryUri),
   });
 };

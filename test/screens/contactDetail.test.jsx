@@ -110,7 +110,7 @@ test('Done clears the follow-up', async () => {
 });
 
 describe('Add to phone contacts', () => {
-  test('writes the details, without the notes, and marks the contact as exported', async () => {
+  test('writes the details', async () => {
     const services = await openContact(DETAILS);
 
     await pressButton('Add to phone contacts');
@@ -131,6 +131,23 @@ describe('Add to phone contacts', () => {
         ],
       },
     ]);
+  });
+
+  test('omits the notes', async () => {
+    const { addressBook } = await openContact({ notes: 'Private remark' });
+
+    await pressButton('Add to phone contacts');
+
+    await screen.findByText('Added to phone contacts');
+    expect(JSON.stringify(addressBook.addedContacts)).not.toContain('Private remark');
+  });
+
+  test('marks the contact as exported', async () => {
+    const services = await openContact();
+
+    await pressButton('Add to phone contacts');
+
+    await screen.findByText('Added to phone contacts');
     expect((await readContacts(services))[0].exportedToDevice).toBe(true);
   });
 

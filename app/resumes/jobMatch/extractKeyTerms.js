@@ -1,7 +1,13 @@
 import { AMBIGUOUS_TERMS, getKnownLength } from './knownTerms';
 import { removeBoilerplate } from './removeBoilerplate';
-import { joinKeys, tokenize } from './tokenize';
-import { DEPENDENT_WORDS, FILLER_WORDS, PHRASE_HEADS, SKILL_CUES, TASK_WORDS } from './vocabulary';
+import { joinKeys, tokenizeText } from './tokenize';
+import {
+  DEPENDENT_WORDS,
+  FILLER_WORDS,
+  PHRASE_HEADS,
+  SKILL_PREFIXES,
+  TASK_WORDS,
+} from './vocabulary';
 
 export const MAX_TERM_COUNT = 40;
 // A short posting names few skills, so its plain words fill the list up to this length.
@@ -20,7 +26,7 @@ const INNER_CAPITAL_PATTERN = /^[\p{L}\d]*\p{Ll}\p{Lu}/u;
 const isCapitalized = (token) => /^\p{Lu}/u.test(token?.text ?? '');
 const isLowercase = (token) => /^\p{Ll}/u.test(token?.text ?? '');
 
-/** Tells the skill in "reports in Excel" from the ordinary word in "you excel at". */
+/** Distinguishes the skill in "reports in Excel" from the ordinary word in "you excel at". */
 export function isSkillMention(tokens, index) {
   const next = tokens[index + 1];
   if (!next?.isWord || LIST_SEPARATORS.has(next.key) || SKILL_NOUNS.has(next.key)) return true;
@@ -38,7 +44,7 @@ function isContentWord(token) {
   );
 }
 
-/** Returns the word count of the list item or cued skill that starts at `index`, or 0. */
+/** Returns the word count of the list item or prefixed skill that starts at `index`, or 0. */
 function getListedLength(tokens, index) {
   let length = 0;
   const isItemWord = (offset) =>
@@ -46,7 +52,7 @@ function getListedLength(tokens, index) {
   while (length <= MAX_ITEM_LENGTH && isItemWord(length)) length += 1;
   const [previous, next] = [tokens[index - 1], tokens[index + length]];
   if (length > MAX_ITEM_LENGTH || getKnownLength(tokens, index + length)) return 0;
-  if (SKILL_CUES.has(joinKeys(tokens.slice(Math.max(0, index - 2), index)))) return length;
+  if (SKILL_PREFIXES.has(joinKeys(tokens.slice(Math.max(0, index - 2), index)))) return length;
   const isItemStart =
     !previous || ITEM_STARTS.has(previous.key) || LIST_SEPARATORS.has(previous.key);
   const isFirstItem = length === 1 && !previous?.isWord && previous?.key !== ',';
@@ -112,7 +118,7 @@ function isRedundant(term, terms) {
 
 /** Returns the key terms of `posting` as [{ text, key }], the most prominent first. */
 export function extractKeyTerms(posting) {
-  const tokens = tokenize(removeBoilerplate(posting));
+  const tokens = tokenizeText(removeBoilerplate(posting));
   const termsByKey = new Map();
   for (let index = 0; index < tokens.length;) {
     const match = readTerm(tokens, index);

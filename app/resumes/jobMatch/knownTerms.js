@@ -1,4 +1,4 @@
-import { createKeySet, joinKeys, tokenize } from './tokenize';
+import { createKeySet, joinKeys, tokenizeText } from './tokenize';
 
 const MAX_KNOWN_LENGTH = 3;
 
@@ -62,7 +62,7 @@ export function getKnownLength(tokens, index) {
 }
 
 export function hasKnownTerm(text) {
-  return tokenize(text).some(
+  return tokenizeText(text).some(
     (token, index, tokens) => AMBIGUOUS_TERMS.has(token.key) || getKnownLength(tokens, index) > 0,
   );
 }

@@ -1,7 +1,7 @@
 import { getResumeContent } from '../resumeContent';
 import { extractKeyTerms, isSkillMention } from './extractKeyTerms';
 import { AMBIGUOUS_TERMS } from './knownTerms';
-import { joinKeys, tokenize } from './tokenize';
+import { joinKeys, tokenizeText } from './tokenize';
 
 export const MAX_POSTING_LENGTH = 20_000;
 
@@ -29,7 +29,7 @@ export function matchJobPosting(posting, resume, entries) {
       `posting has ${posting.length} characters; the limit is ${MAX_POSTING_LENGTH}`,
     );
   }
-  const tokens = tokenize(getVisibleText(resume, entries));
+  const tokens = tokenizeText(getVisibleText(resume, entries));
   const resumeKeys = ` ${joinKeys(tokens)} `;
   const hasTerm = (key) =>
     AMBIGUOUS_TERMS.has(key)

@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '../../utils/text';
 import { hasKnownTerm } from './knownTerms';
 
-// Removed text leaves this mark, so that the words around it do not form a phrase.
+// This separator replaces removed text, so that the words around it do not form a phrase.
 const GAP = '|';
 const MAX_HEADER_LINE_COUNT = 4;
 
@@ -30,7 +30,7 @@ const LOCATION_PATTERN = new RegExp(
   'gu',
 );
 const PROSE_PATTERN = /( \p{Ll}+){3}|^[^\p{L}\d]|:/u;
-const PLACE_PATTERN = /[,·|•(–]| - /;
+const HEADER_LOCATION_PATTERN = /[,·|•(–]| - /;
 
 const mentionsRole = (sentence) => ROLE_SENTENCE_PATTERN.test(sentence) || hasKnownTerm(sentence);
 
@@ -67,7 +67,7 @@ function removeHeaderLines(lines) {
     (line) => PROSE_PATTERN.test(line) || ROLE_HEADING_PATTERN.test(line),
   );
   const headerLines = lines.slice(0, Math.min(Math.max(0, bodyIndex), MAX_HEADER_LINE_COUNT));
-  const lastIndex = headerLines.findLastIndex((line) => PLACE_PATTERN.test(line));
+  const lastIndex = headerLines.findLastIndex((line) => HEADER_LOCATION_PATTERN.test(line));
   return lines.map((line, index) =>
     index > 0 && index <= lastIndex && !hasKnownTerm(line) ? GAP : line,
   );

@@ -8,7 +8,7 @@ export const PHRASE_HEADS = createKeySet(`
   planning, reporting, research, security, strategy, testing, therapy, writing`);
 
 /** Words after which a posting names a skill, as in "experience with Zendesk". */
-export const SKILL_CUES = createKeySet(`
+export const SKILL_PREFIXES = createKeySet(`
   background in, certified in, degree in, experience in, experience of, experience using,
   experience with, expertise in, familiar with, familiarity with, fluency in, fluent in,
   knowledge of, proficiency in, proficiency with, proficient in, proficient with, skilled in,

@@ -10,7 +10,7 @@ import { readDates } from './readDates';
 export const MAX_IMPORT_BYTE_COUNT = 1_000_000;
 const MAX_IMPORT_ENTRY_COUNT = 300;
 
-/** Its message is written for the user. */
+/** `message` is user-facing text. */
 export class ResumeImportError extends Error {}
 
 export function checkImportSize(byteCount) {

@@ -2,7 +2,7 @@ import { joinNonEmpty } from '../../utils/text';
 import { SANS_SERIF } from './baseStyles';
 import { getLongestWord } from './fontSizes';
 import { renderSplitHeader } from './header';
-import { joinHtml, keepWordsWhole, renderHtml, renderElement } from './html';
+import { joinHtml, preventHyphenBreaks, renderHtml, renderElement } from './html';
 import {
   joinItemDetails,
   renderEntrySection,
@@ -62,7 +62,7 @@ function renderGridSection(section) {
   const columnCount = hasLongWord ? GRID_COLUMN_COUNT / 2 : GRID_COLUMN_COUNT;
   const cells = section.entries.map((entry) => {
     const level = renderElement('span', 'level', joinItemDetails(entry));
-    return renderHtml`<p style="width:${100 / columnCount}%">${keepWordsWhole(entry.heading)} ${level}</p>`;
+    return renderHtml`<p style="width:${100 / columnCount}%">${preventHyphenBreaks(entry.heading)} ${level}</p>`;
   });
   const rows = Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) =>
     renderElement('div', 'grid', cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)),

@@ -31,7 +31,7 @@ export function renderHtml(strings, ...values) {
  * Gives each hyphenated word of a string its own box. Text extraction drops a hyphen at the end of
  * a line, which would turn "on-call" into "oncall". Returns any other `content` unchanged.
  */
-export function keepWordsWhole(content) {
+export function preventHyphenBreaks(content) {
   if (typeof content !== 'string' || !HYPHENATED_PATTERN.test(content)) return content;
   return content
     .split(/(\s+)/)
@@ -42,7 +42,7 @@ export function keepWordsWhole(content) {
 
 /** Returns the non-empty `values` with `separator` between them, or '' when there are none. */
 export function joinHtml(values, separator) {
-  const presentValues = values.filter(Boolean).map(keepWordsWhole);
+  const presentValues = values.filter(Boolean).map(preventHyphenBreaks);
   if (presentValues.length === 0) return '';
   return renderHtml`${presentValues.map((value, index) => [index > 0 && separator, value])}`;
 }
@@ -51,5 +51,5 @@ export function joinHtml(values, separator) {
 export function renderElement(tagName, className, content, fontSize) {
   if (!content || content.length === 0) return '';
   const style = fontSize && renderHtml` style="font-size:${fontSize}px"`;
-  return renderHtml`<${tagName} class="${className}"${style}>${keepWordsWhole(content)}</${tagName}>`;
+  return renderHtml`<${tagName} class="${className}"${style}>${preventHyphenBreaks(content)}</${tagName}>`;
 }

@@ -28,7 +28,7 @@ const COLUMNS = {
   maxSideLineCount: 32,
 };
 
-// The sidebar follows the main column in the markup, so that the PDF's text starts with the name.
+// The sidebar follows the main column in the HTML, so that the PDF's text starts with the name.
 // A margin moves it to the left, because reversing the flex direction also reverses the text.
 const STYLES = `
 body { font: 13px/19.5px ${SANS_SERIF}; color: #1F2937; --sidebar-width: 236px; }

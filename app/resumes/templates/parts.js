@@ -1,5 +1,5 @@
 import { joinNonEmpty } from '../../utils/text';
-import { keepWordsWhole, renderHtml, renderElement } from './html';
+import { preventHyphenBreaks, renderHtml, renderElement } from './html';
 
 // An entry above this estimate may continue on the next page; keeping it whole would leave a large gap.
 const MAX_UNBROKEN_LINE_COUNT = 14;
@@ -8,7 +8,7 @@ const CHARACTERS_PER_LINE = 65;
 /** Returns a line with `content` at the left and `note` at the right. */
 export function renderRow(content, note) {
   if (!content && !note) return '';
-  return renderHtml`<div class="row"><div>${keepWordsWhole(content)}</div> ${renderElement('p', 'note', note)}</div>`;
+  return renderHtml`<div class="row"><div>${preventHyphenBreaks(content)}</div> ${renderElement('p', 'note', note)}</div>`;
 }
 
 /** Returns everything but the heading of an entry that is printed as a list item. */

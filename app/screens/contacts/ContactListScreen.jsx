@@ -62,7 +62,7 @@ const ContactListScreen = ({ navigation }) => {
             heading={filter.isActive ? formatCount(filter.matches.length, 'contact') : null}
             filterKey={filter.key}
             selectedIds={selection.selectedIds}
-            onToggle={selection.toggle}
+            onToggle={selection.toggleContact}
           />
         ) : (
           <NoMatches filter={filter} />

@@ -22,7 +22,7 @@ const CARDS = [
   { themeId: 'ivory', x: 10, y: 31, rotation: '6deg', scale: 0.65 },
 ];
 
-/** Three themes fanned out over a circle, for the empty state. */
+/** Three rotated cards over a circle, for the empty state. */
 const CardStackIllustration = () => {
   const { shadows } = useTheme();
   const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_FRACTION);

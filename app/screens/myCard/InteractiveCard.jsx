@@ -28,7 +28,7 @@ const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMoti
   const motion = { progress, horizontalTilt, verticalTilt, isReduceMotionOn };
   const theme = CARD_THEMES[profile.theme];
   const photoSource = useStoredImageSource(profile.photoUri);
-  // The code is encoded after the front has been painted and before the user asks for it.
+  // The code is encoded after the front has been painted and before the first flip.
   const deferredPayload = useDeferredValue(payload, null);
   const canFlip = payload.status === 'ready';
   const { width, height, centerY } = isFlipped ? layout.back : layout.front;

@@ -1,4 +1,4 @@
-// Sketches of the templates on a page of 100 by 141 units.
+// Simplified layouts of the templates on a page of 100 by 141 units.
 
 const BOTTOM = 130;
 const LINE_SPACING = 3.1;

@@ -11,7 +11,7 @@ const AUTOSAVE_DELAY_MS = 600;
 
 /**
  * A form over fields of `resume` that saves itself. `schema` decides which errors show, and
- * `draftSchema` which values are saved. Returns { form, save }; `save` resolves to its success.
+ * `draftSchema` which values are saved. Returns { form, saveForm }; `saveForm` resolves to its success.
  */
 export function useResumeForm(resume, { defaultValues, schema, draftSchema = schema, mode }) {
   const updateResume = useAppStore((state) => state.updateResume);
@@ -38,25 +38,25 @@ export function useResumeForm(resume, { defaultValues, schema, draftSchema = sch
     return true;
   };
 
-  // A save compares with the stored text, so it must wait for a write that is under way.
-  const [runInOrder] = useState(() => pLimit(1));
-  const save = () => runInOrder(writeChanges);
+  // A save compares with the stored text, so it must wait for a pending write.
+  const [runSerially] = useState(() => pLimit(1));
+  const saveForm = () => runSerially(writeChanges);
 
-  const saveLater = useDebouncedCallback(save, AUTOSAVE_DELAY_MS);
+  const scheduleSave = useDebouncedCallback(saveForm, AUTOSAVE_DELAY_MS);
   useEffect(() => {
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback: () => {
         setHasChanges(true);
-        saveLater();
+        scheduleSave();
       },
     });
     return () => {
       unsubscribe();
-      saveLater.cancel();
+      scheduleSave.cancel();
     };
-  }, [form, saveLater]);
-  useSaveOnExit({ hasChanges, save });
+  }, [form, scheduleSave]);
+  useSaveOnExit({ hasChanges, saveForm });
 
-  return { form, save };
+  return { form, saveForm };
 }

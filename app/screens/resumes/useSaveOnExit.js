@@ -11,15 +11,15 @@ const UNSAVABLE_CONFIRMATION = {
 };
 
 /**
- * While `hasChanges`, calls `save` before the screen is left and `saveDraft` when the app leaves
- * the foreground. `save` resolves to false when it could not save; the user then chooses.
+ * While `hasChanges`, calls `saveForm` before the screen is left and `saveDraft` when the app leaves
+ * the foreground. `saveForm` resolves to false when it could not save; the user then chooses.
  */
-export function useSaveOnExit({ hasChanges, save, saveDraft = save, onDiscard }) {
+export function useSaveOnExit({ hasChanges, saveForm, saveDraft = saveForm, onDiscard }) {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
 
   const saveAndLeave = useGuardedAction(async ({ data }) => {
-    if (!(await save())) {
+    if (!(await saveForm())) {
       if (!(await confirm(UNSAVABLE_CONFIRMATION))) return;
       await onDiscard?.();
     }

@@ -9,11 +9,11 @@ const toFile = (bytes) => ({
   buffer: Buffer.from(bytes),
 });
 const CORRUPT_FILE = toFile('not an image');
-const renderWall = async () =>
+const renderBlankPhoto = async () =>
   toFile(await renderCardPhoto({ background: '#57534E', width: 800, height: 600 }));
 
 // Nothing on this card confirms its company, so Review marks it.
-const DOUBTFUL_CARD = {
+const FLAGGED_CARD = {
   color: '#F6F1E3',
   lines: [
     { text: 'Mara Lindqvist', x: 80, y: 250, size: 76, font: 'serifBold' },
@@ -53,7 +53,7 @@ async function captureProblems(page, capture) {
   await waitForText(page, 'Can’t open this photo');
   await capture('corrupt');
   await pressButton(page, 'Retake');
-  await pickFiles(page, 'From photos', await renderWall());
+  await pickFiles(page, 'From photos', await renderBlankPhoto());
   await waitForText(page, 'No edges found');
   await capture('no-edges');
   await pressButton(page, 'Confirm');
@@ -62,10 +62,14 @@ async function captureProblems(page, capture) {
 }
 
 async function captureBatch(page, capture) {
-  const cards = await Promise.all([DOUBTFUL_CARD, SAMPLE_CARD].map(renderCard));
+  const cards = await Promise.all([FLAGGED_CARD, SAMPLE_CARD].map(renderCard));
   await pressButton(page, 'Scan');
   await page.getByRole('switch', { name: 'Batch' }).click();
-  await pickFiles(page, 'From photos', [...cards.map(toFile), CORRUPT_FILE, await renderWall()]);
+  await pickFiles(page, 'From photos', [
+    ...cards.map(toFile),
+    CORRUPT_FILE,
+    await renderBlankPhoto(),
+  ]);
   await waitForText(page, '4 cards');
   await capture('camera');
   await pressButton(page, 'Review');
@@ -115,7 +119,7 @@ export const SCENES = [
   { name: 'scanner-batch', query: 'sample', run: captureBatch },
   {
     name: 'scanner-reading',
-    // The models never arrive, so recognition stays pending.
+    // The model requests never resolve, so recognition stays pending.
     preparePage: (page) => page.route(/\.onnx/, () => {}),
     run: captureReading,
   },

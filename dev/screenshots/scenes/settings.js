@@ -18,14 +18,14 @@ const pickBackup = (page, buttonName, content) =>
 /** Overwrites the first stored value whose key contains `keyText`, then restarts the app. */
 async function damageStoredValue(page, keyText) {
   await page.evaluate(async (text) => {
-    const awaitRequest = (request) =>
+    const promisifyRequest = (request) =>
       new Promise((resolve) => {
         request.onsuccess = () => resolve(request.result);
       });
-    const database = await awaitRequest(globalThis.indexedDB.open('deckle-storage'));
+    const database = await promisifyRequest(globalThis.indexedDB.open('deckle-storage'));
     const items = database.transaction('items', 'readwrite').objectStore('items');
-    const key = (await awaitRequest(items.getAllKeys())).find((name) => name.includes(text));
-    await awaitRequest(items.put('{', key));
+    const key = (await promisifyRequest(items.getAllKeys())).find((name) => name.includes(text));
+    await promisifyRequest(items.put('{', key));
   }, keyText);
   await page.goto(page.url().split('?')[0]);
 }

@@ -7,7 +7,7 @@ import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice
 import { useAppStore } from '../../../hooks/useAppStore';
 import { formatCount } from '../../../utils/text';
 
-/** What needs the user's attention above the list: damaged records and unreviewed scans. */
+/** The notices above the list: unreadable records and unreviewed scans. */
 const ListNotices = () => {
   const navigation = useNavigation();
   const captureCount = useAppStore((state) => state.captures.length);

@@ -30,7 +30,7 @@ const SelectionActions = ({ selection }) => {
   };
 
   const runAction = async (action) => {
-    if (await action(selection.contacts)) selection.close();
+    if (await action(selection.contacts)) selection.exitSelection();
   };
 
   const buttons = [

@@ -8,7 +8,7 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { formatNumber } from '../../../utils/text';
 
 const SelectionHeader = ({ selection }) => {
-  useAndroidBack(selection.close, useIsFocused());
+  useAndroidBack(selection.exitSelection, useIsFocused());
   return (
     <HeaderBar hasDivider={false}>
       <View className="min-h-14 flex-row items-center gap-1 pl-1.5 pr-4">
@@ -17,7 +17,7 @@ const SelectionHeader = ({ selection }) => {
           size={24}
           color="ink"
           label="Cancel selection"
-          onPress={selection.close}
+          onPress={selection.exitSelection}
         />
         <AppText
           variant="dialogTitle"
@@ -32,7 +32,7 @@ const SelectionHeader = ({ selection }) => {
           label={selection.isAllSelected ? 'Select none' : 'Select all'}
           variant="tonal"
           size="small"
-          onPress={selection.toggleAll}
+          onPress={selection.toggleAllContacts}
         />
       </View>
     </HeaderBar>

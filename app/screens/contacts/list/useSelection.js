@@ -1,17 +1,17 @@
 import { useCallback, useMemo, useState } from 'react';
 
-/** The selection mode of the list. Only `visibleContacts` count, so no action hits a hidden one. */
+/** The selection mode of the list. Only `visibleContacts` count, so actions exclude filtered ones. */
 export function useSelection(visibleContacts) {
   const [selectedIds, setSelectedIds] = useState(null);
   const isActive = selectedIds !== null;
-  const close = () => setSelectedIds(null);
+  const exitSelection = () => setSelectedIds(null);
 
   const contacts = useMemo(
     () => (selectedIds ? visibleContacts.filter(({ id }) => selectedIds.has(id)) : []),
     [visibleContacts, selectedIds],
   );
 
-  const toggle = useCallback((id) => {
+  const toggleContact = useCallback((id) => {
     setSelectedIds((currentIds) => {
       const nextIds = new Set(currentIds);
       if (!nextIds.delete(id)) nextIds.add(id);
@@ -20,8 +20,16 @@ export function useSelection(visibleContacts) {
   }, []);
 
   const isAllSelected = contacts.length > 0 && contacts.length === visibleContacts.length;
-  const toggleAll = () =>
+  const toggleAllContacts = () =>
     setSelectedIds(new Set(isAllSelected ? [] : visibleContacts.map(({ id }) => id)));
 
-  return { isActive, selectedIds, contacts, isAllSelected, toggle, toggleAll, close };
+  return {
+    isActive,
+    selectedIds,
+    contacts,
+    isAllSelected,
+    toggleContact,
+    toggleAllContacts,
+    exitSelection,
+  };
 }

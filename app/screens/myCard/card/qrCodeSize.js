@@ -1,7 +1,7 @@
 export const QR_TILE_SIZE = 310;
 
 const QUIET_ZONE_MODULE_COUNT = 4;
-// Keeps the code's corners away from the tile's rounded corners.
+// Leaves a margin between the code and the tile's rounded corners.
 const MAX_CODE_SIZE = 284;
 // No QR version stores payload bits in more than this share of its modules.
 const MAX_BITS_PER_MODULE = 0.76;

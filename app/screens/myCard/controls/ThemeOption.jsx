@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 
-// Under smaller swatches, neighboring labels would touch.
+// Below this swatch size, adjacent labels would overlap.
 const MIN_FULL_LABEL_SIZE = 48;
 
 const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (

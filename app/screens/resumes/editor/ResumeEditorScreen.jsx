@@ -24,7 +24,7 @@ const ResumeEditorScreen = ({ route }) => {
   const [mode, setMode] = useState('edit');
   const [openSection, setOpenSection] = useState(resume.personal.name ? 'experience' : 'personal');
   const { showDialog } = useOverlays();
-  const { form, save } = useResumeForm(resume, {
+  const { form, saveForm } = useResumeForm(resume, {
     defaultValues: { personal: resume.personal, summary: resume.summary },
     schema: detailsFormSchema,
     draftSchema: detailsDraftSchema,
@@ -39,7 +39,7 @@ const ResumeEditorScreen = ({ route }) => {
   // The preview shows the stored resume, so it opens only once the typed text is stored.
   const changeMode = async (nextMode) => {
     Keyboard.dismiss();
-    if (nextMode === 'edit' || (await save())) setMode(nextMode);
+    if (nextMode === 'edit' || (await saveForm())) setMode(nextMode);
   };
 
   const renameResume = () => showDialog(RenameDialog, { resume });
@@ -77,7 +77,7 @@ const ResumeEditorScreen = ({ route }) => {
             entries={entries}
             openSection={openSection}
             onOpenSection={setOpenSection}
-            saveForm={save}
+            saveForm={saveForm}
           />
         </FormProvider>
       ) : (

@@ -19,7 +19,7 @@ const ResumeEntryScreen = ({ route }) => {
   const [initialEntry] = useState(
     () => entries.find(({ id }) => id === entryId) ?? { ...createEmptyEntry(section), resumeId },
   );
-  const { form, hasChanges, save, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
+  const { form, hasChanges, saveForm, deleteEntry, startNextEntry } = useEntryForm(initialEntry);
   const { confirm, showSuccess } = useOverlays();
   const [addedCount, setAddedCount] = useState(0);
   const goBack = useGoBack();
@@ -27,11 +27,11 @@ const ResumeEntryScreen = ({ route }) => {
 
   const saveAndLeave = async () => {
     const isUnusedNextForm = addedCount > 0 && !hasChanges;
-    if (isUnusedNextForm || (await save())) goBack();
+    if (isUnusedNextForm || (await saveForm())) goBack();
   };
 
   const saveAndContinue = async () => {
-    if (!(await save())) return;
+    if (!(await saveForm())) return;
     showSuccess(`Added ${form.getValues('heading') || noun}`);
     startNextEntry();
     setAddedCount(addedCount + 1);

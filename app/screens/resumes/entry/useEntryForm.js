@@ -8,7 +8,7 @@ import { entryFormSchema, toEntryDraft, toEntryFormValues } from '../../../resum
 import { useSaveOnExit } from '../useSaveOnExit';
 
 /**
- * The form of one entry; `initialEntry` has no id when it is new. The returned `save` resolves to
+ * The form of one entry; `initialEntry` has no id when it is new. The returned `saveForm` resolves to
  * false when the form is invalid or the write failed.
  */
 export function useEntryForm(initialEntry) {
@@ -21,10 +21,10 @@ export function useEntryForm(initialEntry) {
   const entryIdRef = useRef(initialEntry.id);
   const isFinishedRef = useRef(false);
   // A second write must wait for the id that the first one gives a new entry.
-  const [runInOrder] = useState(() => pLimit(1));
+  const [runSerially] = useState(() => pLimit(1));
 
   const writeEntry = (values) =>
-    runInOrder(async () => {
+    runSerially(async () => {
       const { resumeId, section } = initialEntry;
       try {
         entryIdRef.current = (
@@ -37,7 +37,7 @@ export function useEntryForm(initialEntry) {
       }
     });
 
-  const save = async () => {
+  const saveForm = async () => {
     if (isFinishedRef.current) return true;
     await form.handleSubmit(async (values) => {
       isFinishedRef.current = await writeEntry(values);
@@ -69,10 +69,10 @@ export function useEntryForm(initialEntry) {
   const hasChanges = form.formState.isDirty || hasStoredDraft;
   useSaveOnExit({
     hasChanges,
-    save,
+    saveForm,
     saveDraft,
     onDiscard: revertDraft,
   });
 
-  return { form, hasChanges, save, deleteEntry, startNextEntry };
+  return { form, hasChanges, saveForm, deleteEntry, startNextEntry };
 }

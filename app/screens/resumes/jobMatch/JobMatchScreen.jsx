@@ -14,7 +14,7 @@ import MatchResult from './MatchResult';
 
 const JobMatchScreen = ({ route }) => {
   const { resume, entries } = useResume(route.params.resumeId);
-  const { form, save } = useResumeForm(resume, {
+  const { form, saveForm } = useResumeForm(resume, {
     defaultValues: { jobPosting: resume.jobPosting },
     schema: postingFormSchema,
     mode: 'onChange',
@@ -27,7 +27,7 @@ const JobMatchScreen = ({ route }) => {
   const showResult = async () => {
     if (!form.getValues('jobPosting').trim()) {
       form.setError('jobPosting', { message: 'Paste the text of a job posting' });
-    } else if ((await form.trigger()) && (await save())) {
+    } else if ((await form.trigger()) && (await saveForm())) {
       Keyboard.dismiss();
       setIsEditing(false);
     }

@@ -26,7 +26,7 @@ const ResumeListScreen = ({ navigation }) => {
     if (resume) navigation.navigate('ResumeEditor', { resumeId: resume.id });
   };
   const startResume = async () => {
-    // The button still takes taps while the editor slides in.
+    // The button still receives presses during the transition to the editor.
     if (navigation.isFocused())
       openEditor(await createResume(getNewResumeValues(profile, resumes)));
   };

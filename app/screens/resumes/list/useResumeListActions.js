@@ -13,7 +13,7 @@ export function useResumeListActions() {
   const store = useContext(StoreContext);
   const { confirm, showSuccess } = useOverlays();
 
-  // A copy appears under the finger before the second tap of a double tap lands.
+  // The copy renders at the same position, where it would receive the second tap of a double tap.
   const duplicateResume = useDebouncedCallback(
     async (resume) => {
       const state = store.getState();

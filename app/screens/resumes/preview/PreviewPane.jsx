@@ -17,7 +17,7 @@ import { usePreviewPdf } from './usePreviewPdf';
 const FAILURE_TITLE = 'The preview didn’t load';
 
 const PreviewPane = ({ resume, entries, onEditField }) => {
-  const { pdf, status, retry, reportError } = usePreviewPdf(resume, entries);
+  const { pdf, status, retryRender, reportError } = usePreviewPdf(resume, entries);
   const [isZoomed, setIsZoomed] = useState(false);
   const toggleZoom = () => setIsZoomed(!isZoomed);
   useAnnouncement(status === 'failed' && FAILURE_TITLE);
@@ -26,7 +26,7 @@ const PreviewPane = ({ resume, entries, onEditField }) => {
     <>
       {status === 'failed' ? (
         <EmptyState title={FAILURE_TITLE} message="Your resume is saved.">
-          <Button variant="tonal" icon="refresh" label="Try again" onPress={retry} />
+          <Button variant="tonal" icon="refresh" label="Try again" onPress={retryRender} />
         </EmptyState>
       ) : (
         <View className="flex-1">

@@ -42,7 +42,7 @@ export function usePdfActions(resume, entries, onEditField) {
     export: (uri) => saveTemporaryFile(uri, { mimeType: MIME_TYPE }),
   };
 
-  const askForField = async (fieldName) => {
+  const promptForMissingField = async (fieldName) => {
     const isEditing = await confirm({
       icon: 'file-document-edit-outline',
       message: 'A resume needs a title and your name before it can be exported.',
@@ -53,7 +53,7 @@ export function usePdfActions(resume, entries, onEditField) {
 
   const runAction = useGuardedAction(async (action) => {
     const missingField = getMissingExportField(resume);
-    if (missingField) return askForField(missingField);
+    if (missingField) return promptForMissingField(missingField);
     setBusyAction(action);
     try {
       const fileName = getExportFileName(resume, 'pdf');

@@ -6,7 +6,7 @@ import { renderResumePdf } from '../../../resumes/renderResumePdf';
 const RENDER_DELAY_MS = 120;
 
 /**
- * Renders the resume after each change. Returns { pdf, status, retry, reportError }, where `pdf`
+ * Renders the resume after each change. Returns { pdf, status, retryRender, reportError }, where `pdf`
  * is the latest finished document and `status` is 'rendering', 'ready' or 'failed'.
  */
 export function usePreviewPdf(resume, entries) {
@@ -53,7 +53,7 @@ export function usePreviewPdf(resume, entries) {
   return {
     pdf,
     status: failedRequest === request ? 'failed' : settledStatus,
-    retry: () => setAttemptNumber(attemptNumber + 1),
+    retryRender: () => setAttemptNumber(attemptNumber + 1),
     reportError: () => setFailedRequest(pdf.request),
   };
 }
