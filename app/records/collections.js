@@ -14,25 +14,30 @@ const compareValues = (left, right) => (left < right ? -1 : left > right ? 1 : 0
 /**
  * Every kind of record, by its name in the store's state. A collection without `compare` holds a
  * single record. `isDeviceLocal` collections are left out of backups and survive a restore.
+ * `noun` names a record in messages. Storage, state and image cleanup follow from this table.
  */
 export const COLLECTIONS = {
   contacts: {
+    noun: 'contact',
     schema: contactSchema,
     imageFields: ['cardImageUri', 'cardBackImageUri'],
     compare: (a, b) => compareValues(b.createdAt, a.createdAt) || compareValues(a.id, b.id),
   },
   tags: {
+    noun: 'tag',
     schema: tagSchema,
     imageFields: [],
     compare: (a, b) => a.name.localeCompare(b.name) || compareValues(a.id, b.id),
   },
   profile: { schema: profileSchema, imageFields: ['photoUri'] },
   resumes: {
+    noun: 'resume',
     schema: resumeSchema,
     imageFields: [],
     compare: (a, b) => compareValues(b.updatedAt, a.updatedAt) || compareValues(a.id, b.id),
   },
   resumeEntries: {
+    noun: 'entry',
     schema: resumeEntrySchema,
     imageFields: [],
     compare: (a, b) => a.order - b.order || compareValues(a.id, b.id),
@@ -43,6 +48,7 @@ export const COLLECTIONS = {
     compare: (a, b) => Number(a.id) - Number(b.id),
   },
   captures: {
+    noun: 'scan',
     schema: captureSchema,
     imageFields: ['photoUri', 'cardImageUri'],
     compare: (a, b) => compareValues(a.createdAt, b.createdAt) || compareValues(a.id, b.id),

@@ -19,7 +19,7 @@ export function getEditTimestamps(previous, now) {
   const isSlightlyAhead = updatedAt >= now && !isInFuture(updatedAt, nowMs);
   return {
     updatedAt: isSlightlyAhead ? new Date(Date.parse(updatedAt) + 1).toISOString() : now,
-    supersededUpdatedAt: futureTimestamp,
+    ...(futureTimestamp && { supersededUpdatedAt: futureTimestamp }),
   };
 }
 

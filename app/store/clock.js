@@ -1,13 +1,12 @@
-/**
- * Returns `createTimestamp(previousTimestamp)`. Its results strictly increase and are later than
- * `previousTimestamp`, so creation order and "the newer record wins" survive equal milliseconds
- * and a device clock that was set back.
- */
+// A larger step back is a correction of the device clock, which new timestamps must follow.
+const MAX_LEAD_MS = 60_000;
+
+/** Returns `createTimestamp()`, whose results keep their order within one millisecond. */
 export function createClock() {
   let lastTimeMs = 0;
-  return (previousTimestamp) => {
-    lastTimeMs = Math.max(Date.now(), lastTimeMs + 1);
-    const earliestTimeMs = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
-    return new Date(Math.max(lastTimeMs, earliestTimeMs)).toISOString();
+  return function createTimestamp() {
+    const nowMs = Date.now();
+    lastTimeMs = lastTimeMs - nowMs > MAX_LEAD_MS ? nowMs : Math.max(nowMs, lastTimeMs + 1);
+    return new Date(lastTimeMs).toISOString();
   };
 }

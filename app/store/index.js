@@ -5,9 +5,27 @@ import { createEmptyRecords } from '../records/collections';
 import { RECORD_ACTIONS } from './actions';
 import { createBackupActions } from './backupActions';
 import { createDatabase } from './database';
+import { createRecoveredImageActions } from './recoveredImageActions';
 
-const mapValues = (object, mapValue) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+function createActions(services, stateAccess) {
+  const database = createDatabase(services, stateAccess);
+  const backupActions = createBackupActions(services, database, stateAccess.getState);
+
+  const actions = {
+    ...backupActions,
+    ...createRecoveredImageActions(database, stateAccess),
+    deleteUnreadableRecords: database.deleteUnreadableRecords,
+  };
+  // These load the records, which removes the unreferenced images that a staged backup needs.
+  for (const name of ['load', 'undoRestore', 'discardUndoCopy']) {
+    actions[name] = () => backupActions.discardStagedBackup().then(database[name]);
+  }
+  for (const [name, action] of Object.entries(RECORD_ACTIONS)) {
+    actions[name] = (...actionArguments) =>
+      database.runTransaction((transaction) => action(transaction, ...actionArguments));
+  }
+  return actions;
+}
 
 /**
  * Creates the app's one store. Its actions run one at a time, write to storage before they update
@@ -15,40 +33,18 @@ const mapValues = (object, mapValue) =>
  */
 export function createAppStore(services) {
   return createStore((setState, getState) => {
-    const database = createDatabase(services, { getState, setState });
-    const bindTransaction =
-      (action) =>
-      (...actionArguments) =>
-        database.runTransaction((transaction) => action(transaction, ...actionArguments));
-    const enqueue = pLimit(1);
-    const serializeAction =
-      (action) =>
-      (...actionArguments) =>
-        enqueue(action, ...actionArguments);
-
-    const backupActions = createBackupActions(services, database, getState);
-    // Loading removes unreferenced images, which a staged backup would still need.
-    const discardStagedBackupBefore =
-      (action) =>
-      async (...actionArguments) => {
-        await backupActions.discardStagedBackup();
-        return action(...actionArguments);
-      };
-
-    const actions = {
-      ...backupActions,
-      load: discardStagedBackupBefore(database.load),
-      replaceRecords: discardStagedBackupBefore(database.replaceRecords),
-      deleteUnreadableRecords: database.deleteUnreadableRecords,
-      ...mapValues(RECORD_ACTIONS, bindTransaction),
-    };
-
-    return {
+    const state = {
       status: 'loading',
       loadError: null,
       unreadableRecordCount: 0,
+      recoveredImagePaths: [],
+      undoCopy: null,
       ...createEmptyRecords(),
-      ...mapValues(actions, serializeAction),
     };
+    const enqueue = pLimit(1);
+    for (const [name, action] of Object.entries(createActions(services, { getState, setState }))) {
+      state[name] = (...actionArguments) => enqueue(action, ...actionArguments);
+    }
+    return state;
   });
 }

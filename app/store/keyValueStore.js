@@ -1,3 +1,5 @@
+import { createYielder } from '../utils/timeSlices';
+
 // AsyncStorage's multiGet is quadratic in the number of keys of one call.
 const READ_BATCH_SIZE = 250;
 // iOS rewrites its whole manifest in each call that writes.
@@ -34,13 +36,16 @@ export function createKeyValueStore(storage, createId) {
   const readValue = async (key) => (await storage.getItems([key]))[0][1];
 
   async function writeEntries(entries) {
+    const yieldIfDue = createYielder();
     const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
     for (const batch of splitIntoBatches(removedKeys, WRITE_BATCH_SIZE)) {
       await storage.removeItems(batch);
+      await yieldIfDue();
     }
     const puts = entries.filter(([, value]) => value !== null);
     for (const batch of splitIntoBatches(puts, WRITE_BATCH_SIZE)) {
       await storage.setItems(batch);
+      await yieldIfDue();
     }
   }
 
@@ -83,12 +88,12 @@ export function createKeyValueStore(storage, createId) {
     [COMMIT_KEY, ...journalKeys].map((key) => [key, null]),
   ];
 
-  /** Writes `stagedEntries`, which no reader sees until `switchEntry` is written after them. */
-  async function writeBehindSwitch(stagedEntries, switchEntry) {
+  /** Writes `stagedEntries`, which no reader sees until `commitEntry` is written after them. */
+  async function writeAndCommit(stagedEntries, commitEntry) {
     await flushPendingSteps();
     try {
       await writeEntries(stagedEntries);
-      await writeEntry(switchEntry);
+      await writeEntry(commitEntry);
     } catch (error) {
       // Keys that remain are unreferenced, and the next start removes them.
       const removals = stagedEntries.map(([key]) => [key, null]);
@@ -110,7 +115,7 @@ export function createKeyValueStore(storage, createId) {
       `${JOURNAL_PREFIX}${transactionId}/${key}`,
       value ?? TOMBSTONE,
     ]);
-    await writeBehindSwitch(journalEntries, [COMMIT_KEY, transactionId]);
+    await writeAndCommit(journalEntries, [COMMIT_KEY, transactionId]);
     // The change is durable from here on. Steps that fail run again before the next write.
     pendingSteps = getApplySteps(
       entries,
@@ -137,6 +142,15 @@ export function createKeyValueStore(storage, createId) {
     }
   }
 
+  /** Calls `visitValue(value)` for each of `keys`. The value of an unreadable key is ''. */
+  async function visitValues(keys, visitValue) {
+    const yieldIfDue = createYielder();
+    for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) {
+      for (const [, value] of await readBatch(batch)) visitValue(value ?? '');
+      await yieldIfDue();
+    }
+  }
+
   async function readCommittedJournal(allKeys, isLive) {
     const transactionId = await readValue(COMMIT_KEY);
     if (transactionId === null) return { journalKeys: [], entries: [], isCommitted: false };
@@ -155,11 +169,10 @@ export function createKeyValueStore(storage, createId) {
   }
 
   /**
-   * Returns `values`, a map of the keys that `isLive` accepts, and `staleKeys`, all other keys
+   * Returns `values`, a map of those of `allKeys` that `isLive` accepts, and `staleKeys`, all other keys
    * that no committed transaction needs.
    */
-  async function readAll(isLive) {
-    const allKeys = await storage.getAllKeys();
+  async function readAll(allKeys, isLive, yieldIfDue) {
     const journal = await readCommittedJournal(allKeys, isLive);
     const values = new Map();
     const liveKeys = [];
@@ -171,6 +184,7 @@ export function createKeyValueStore(storage, createId) {
     }
     for (const batch of splitIntoBatches(liveKeys, READ_BATCH_SIZE)) {
       for (const [key, value] of await readBatch(batch)) values.set(key, value);
+      await yieldIfDue();
     }
     for (const [key, value] of journal.entries) {
       if (value === null) values.delete(key);
@@ -183,8 +197,9 @@ export function createKeyValueStore(storage, createId) {
   return {
     readValue,
     readAll,
+    visitValues,
     writeAtomically,
-    writeBehindSwitch,
+    writeAndCommit,
     resetPendingSteps,
     removeKeys,
     /** True while a rejected write may still be in storage because reverting it failed too. */

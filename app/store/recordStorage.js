@@ -1,28 +1,19 @@
-import { z } from 'zod';
-
 import { applyChanges, createPut } from '../records/changes';
 import {
-  BACKUP_COLLECTION_NAMES,
+  COLLECTION_NAMES,
   COLLECTIONS,
   createEmptyRecords,
   listRecords,
 } from '../records/collections';
-import { DataError } from '../records/DataError';
+import { migrateRecord } from '../records/migrations';
 import { serializeRecord } from '../records/serializeRecord';
+import { createYielder, forEachInSlices, mapInSlices } from '../utils/timeSlices';
+import { DEVICE_GENERATION, getGenerationPrefix } from './generationPointer';
+import { createGenerations } from './generations';
+import { findImagePaths } from './imageStorage';
 import { createKeyValueStore } from './keyValueStore';
 
-const SCHEMA_VERSION = 1;
-const KEY_PREFIX = 'deckle/';
-const POINTER_KEY = `${KEY_PREFIX}pointer`;
-const DEVICE_PREFIX = `${KEY_PREFIX}device/`;
-
-const pointerSchema = z.object({ schemaVersion: z.int(), generation: z.string().min(1) });
-
-const getGenerationPrefix = (generation) => `${KEY_PREFIX}${generation}/`;
-const createPointerEntry = (generation) => [
-  POINTER_KEY,
-  JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation }),
-];
+const DEVICE_PREFIX = getGenerationPrefix(DEVICE_GENERATION);
 
 function createEntry(generation, { collection, id, record }) {
   const prefix = COLLECTIONS[collection].isDeviceLocal
@@ -36,7 +27,8 @@ function createEntry(generation, { collection, id, record }) {
 function parseEntry(key, value) {
   const collection = key.split('/')[2];
   try {
-    return createPut(collection, COLLECTIONS[collection].schema.parse(JSON.parse(value)));
+    const values = migrateRecord(collection, JSON.parse(value));
+    return createPut(collection, COLLECTIONS[collection].schema.parse(values));
   } catch {
     return null;
   }
@@ -44,59 +36,56 @@ function parseEntry(key, value) {
 
 /** Stores one record per key, under the generation that the pointer key names. */
 export function createRecordStorage({ storage, device }) {
-  const keyValueStore = createKeyValueStore(storage, () => device.createUuid());
-  let generation = null;
+  const createId = () => device.createUuid();
+  const keyValueStore = createKeyValueStore(storage, createId);
+  const generations = createGenerations(keyValueStore, createId);
   let unreadableKeys = new Set();
-  let staleKeys = [];
-
-  async function readGeneration() {
-    const value = await keyValueStore.readValue(POINTER_KEY);
-    if (value === null) {
-      if ((await storage.getAllKeys()).some((key) => key.startsWith(KEY_PREFIX))) {
-        throw new Error(`Storage holds records but no ${POINTER_KEY} key`);
-      }
-      const firstGeneration = device.createUuid();
-      await keyValueStore.writeAtomically([createPointerEntry(firstGeneration)]);
-      return firstGeneration;
-    }
-    const pointer = pointerSchema.parse(JSON.parse(value));
-    if (pointer.schemaVersion > SCHEMA_VERSION) {
-      throw new DataError(
-        'newerSchema',
-        'Your data was saved by a newer version of Deckle. Update the app to open it.',
-      );
-    }
-    return pointer.generation;
-  }
+  let undoImagePaths = null;
 
   async function loadRecords() {
     await keyValueStore.resetPendingSteps();
-    generation = await readGeneration();
-    const prefix = getGenerationPrefix(generation);
-    const snapshot = await keyValueStore.readAll(
-      (key) => key.startsWith(prefix) || key.startsWith(DEVICE_PREFIX),
-    );
-    staleKeys = snapshot.staleKeys.filter(
-      (key) => key.startsWith(KEY_PREFIX) && key !== POINTER_KEY,
-    );
+    const yieldIfDue = createYielder();
+    const allKeys = await storage.getAllKeys();
+    await generations.loadPointer(allKeys);
+    const prefix = getGenerationPrefix(generations.getCurrentGeneration());
+    const isLive = (key) => key.startsWith(prefix) || key.startsWith(DEVICE_PREFIX);
+    const snapshot = await keyValueStore.readAll(allKeys, isLive, yieldIfDue);
+    generations.findStaleKeys(snapshot.staleKeys);
+    undoImagePaths = null;
     unreadableKeys = new Set();
     const puts = [];
-    snapshot.values.forEach((value, key) => {
+    const collectPut = ([key, value]) => {
       const put = parseEntry(key, value);
       if (put) puts.push(put);
       else unreadableKeys.add(key);
-    });
+    };
+    await forEachInSlices([...snapshot.values], collectPut, yieldIfDue);
     const emptyRecords = createEmptyRecords();
-    return { ...emptyRecords, ...applyChanges(emptyRecords, puts) };
+    const records = { ...emptyRecords, ...applyChanges(emptyRecords, puts) };
+    await yieldIfDue();
+    return records;
   }
 
+  const createEntries = (generation, changes, yieldIfDue) =>
+    mapInSlices(changes, (change) => createEntry(generation, change), yieldIfDue);
+
+  const createUnreadableEntry = (generation, key, value) => [
+    `${getGenerationPrefix(generation)}unreadable/${createId()}`,
+    JSON.stringify({ key, value }),
+  ];
+
   /** Writes all of `changes` or none. An unreadable value in their way moves to a new key. */
-  async function writeChanges(changes) {
-    const entries = new Map(changes.map((change) => createEntry(generation, change)));
+  async function writeChanges(changes, yieldIfDue) {
+    const generation = generations.getCurrentGeneration();
+    const entries = new Map(await createEntries(generation, changes, yieldIfDue));
     const nextUnreadableKeys = new Set(unreadableKeys);
     for (const key of [...unreadableKeys].filter((key) => entries.has(key))) {
-      const newKey = `${getGenerationPrefix(generation)}unreadable/${device.createUuid()}`;
-      entries.set(newKey, JSON.stringify({ key, value: await keyValueStore.readValue(key) }));
+      const [newKey, value] = createUnreadableEntry(
+        generation,
+        key,
+        await keyValueStore.readValue(key),
+      );
+      entries.set(newKey, value);
       nextUnreadableKeys.delete(key);
       nextUnreadableKeys.add(newKey);
     }
@@ -104,15 +93,44 @@ export function createRecordStorage({ storage, device }) {
     unreadableKeys = nextUnreadableKeys;
   }
 
-  /** Writes `records` as a new generation and switches the pointer to it. */
-  async function writeGeneration(records) {
-    const nextGeneration = device.createUuid();
-    const entries = BACKUP_COLLECTION_NAMES.flatMap((name) =>
-      listRecords(records, name).map((record) =>
-        createEntry(nextGeneration, createPut(name, record)),
-      ),
+  /** Returns the entries that carry the current generation's unreadable values to `generation`. */
+  async function copyUnreadableEntries(generation) {
+    const entries = [];
+    for (const key of [...unreadableKeys].filter((key) => !key.startsWith(DEVICE_PREFIX))) {
+      const [{ value }] = await Promise.allSettled([keyValueStore.readValue(key)]);
+      entries.push(createUnreadableEntry(generation, key, value));
+    }
+    return entries;
+  }
+
+  /**
+   * Writes `records` as a new generation and switches the pointer to it. With `undoCreatedAt`, the
+   * generation that was current becomes the undo copy.
+   */
+  async function writeGeneration(records, { undoCreatedAt, keepsUnreadableRecords } = {}) {
+    const generation = createId();
+    const puts = COLLECTION_NAMES.filter((name) => !COLLECTIONS[name].isDeviceLocal).flatMap(
+      (name) => listRecords(records, name).map((record) => createPut(name, record)),
     );
-    await keyValueStore.writeBehindSwitch(entries, createPointerEntry(nextGeneration));
+    const entries = await createEntries(generation, puts);
+    if (keepsUnreadableRecords) entries.push(...(await copyUnreadableEntries(generation)));
+    await generations.switchGeneration(generation, entries, undoCreatedAt);
+  }
+
+  /** Returns the set of image paths that the undo copy refers to. Reads them once per load. */
+  async function collectUndoImagePaths() {
+    const undoCopy = generations.getUndoCopy();
+    if (!undoCopy) return new Set();
+    if (!undoImagePaths) {
+      const prefix = getGenerationPrefix(undoCopy.generation);
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const paths = new Set();
+      await keyValueStore.visitValues(keys, (value) => {
+        for (const path of findImagePaths(value)) paths.add(path);
+      });
+      undoImagePaths = paths;
+    }
+    return undoImagePaths;
   }
 
   async function removeUnreadableRecords() {
@@ -120,18 +138,13 @@ export function createRecordStorage({ storage, device }) {
     unreadableKeys = new Set();
   }
 
-  /** Removes the earlier generations and abandoned journals that the last load found. */
-  async function removeStaleKeys() {
-    await keyValueStore.removeKeys(staleKeys);
-    staleKeys = [];
-  }
-
   return {
     loadRecords,
     writeChanges,
     writeGeneration,
     removeUnreadableRecords,
-    removeStaleKeys,
+    collectUndoImagePaths,
+    generations,
     countUnreadableRecords: () => unreadableKeys.size,
     hasUncertainOutcome: keyValueStore.hasUncertainOutcome,
   };

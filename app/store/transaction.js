@@ -1,36 +1,59 @@
 import { createDeletion, createPut } from '../records/changes';
 import { COLLECTIONS } from '../records/collections';
 import { DataError } from '../records/DataError';
-import { omitEmptyValues } from '../records/omitEmptyValues';
+import { hasSameContent } from '../records/recordContent';
+import { applyFieldChanges, omitEmptyFields } from '../records/schemaFields';
+import { getEditTimestamps } from '../records/timestamps';
+import { createYielder } from '../utils/timeSlices';
 
-const NOT_FOUND_MESSAGES = {
-  contacts: 'This contact no longer exists.',
-  tags: 'This tag no longer exists.',
-  resumes: 'This resume no longer exists.',
-  resumeEntries: 'This entry no longer exists.',
-  captures: 'This scan no longer exists.',
-};
+function validateRecord(collection, values) {
+  const { schema } = COLLECTIONS[collection];
+  const result = schema.safeParse(omitEmptyFields(schema, values));
+  if (result.success) return result.data;
+  const message = 'Some of these details can’t be saved. Check them and try again.';
+  throw new DataError('invalidRecord', message, result.error);
+}
 
-/** Collects the changes of one action. `records` is the state from before the action. */
+/** Returns the valid record that `changes` make of `previous`, which is null for a new record. */
+export function buildRecord(collection, previous, changes) {
+  const { schema } = COLLECTIONS[collection];
+  return validateRecord(collection, applyFieldChanges(schema, previous, changes));
+}
+
+/**
+ * Collects the changes of one action. `records` is the state from before the action. A loop over
+ * many records passes `yieldIfDue` to `forEachInSlices`.
+ */
 export function createTransaction({ records, services, imageStorage, createTimestamp }) {
   const { files, device } = services;
   const changes = [];
   const addedImagePaths = [];
+  let editTimestamp;
 
   function getRecord(collection, id) {
     const record = records[collection].find((candidate) => candidate.id === id);
-    if (!record) throw new DataError('notFound', NOT_FOUND_MESSAGES[collection]);
+    if (record) return record;
+    throw new DataError('notFound', `This ${COLLECTIONS[collection].noun} no longer exists.`);
+  }
+
+  function putValidRecord(collection, record) {
+    changes.push(createPut(collection, record));
     return record;
   }
 
-  function putRecord(collection, values) {
-    const result = COLLECTIONS[collection].schema.safeParse(omitEmptyValues(values));
-    if (!result.success) {
-      const message = 'Some of these details can’t be saved. Check them and try again.';
-      throw new DataError('invalidRecord', message, result.error);
+  /** Puts `record` as a later version than `previous`, whether or not its content differs. */
+  function putNewVersion(collection, previous, record) {
+    editTimestamp ??= createTimestamp();
+    const { supersededUpdatedAt, ...fields } = record;
+    return putValidRecord(collection, { ...fields, ...getEditTimestamps(previous, editTimestamp) });
+  }
+
+  /** Puts `record`, a result of `buildRecord`. `updatedAt` advances only if content changed. */
+  function putEditedRecord(collection, previous, record) {
+    if (!previous || !hasSameContent(previous, record)) {
+      return putNewVersion(collection, previous, record);
     }
-    changes.push(createPut(collection, result.data));
-    return result.data;
+    return putValidRecord(collection, { ...record, updatedAt: previous.updatedAt });
   }
 
   /** Copies the file at `sourceUri` into the image directory and returns its relative path. */
@@ -46,10 +69,15 @@ export function createTransaction({ records, services, imageStorage, createTimes
     changes,
     addedImagePaths,
     getRecord,
-    putRecord,
+    putRecord: (collection, values) =>
+      putValidRecord(collection, validateRecord(collection, values)),
+    putValidRecord,
+    putEditedRecord,
+    putNewVersion,
     deleteRecord: (collection, id) => changes.push(createDeletion(collection, id)),
     addImage,
     createId: () => device.createUuid(),
     createTimestamp,
+    yieldIfDue: createYielder(),
   };
 }

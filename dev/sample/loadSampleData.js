@@ -3,6 +3,7 @@ import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { contactSchema, profileSchema } from '../../app/records/schemas';
 import { createAppStore } from '../../app/store';
 import { toCalendarDate } from '../../app/utils/dates';
+import { seedRecords } from '../seedRecords';
 import { createManyContacts } from './createManyContacts';
 import {
   getSampleCardName,
@@ -47,7 +48,7 @@ async function createContact(files, now, sample, index) {
 export async function loadSampleData(services, extraContactCount = 0) {
   const store = createAppStore(services);
   await store.getState().load();
-  const { contacts, tags, replaceRecords, createResume } = store.getState();
+  const { contacts, tags, load, createResume } = store.getState();
   if (contacts.length > 0 || tags.length > 0) return;
 
   const now = new Date();
@@ -55,11 +56,12 @@ export async function loadSampleData(services, extraContactCount = 0) {
     SAMPLE_CONTACTS.map((sample, index) => createContact(services.files, now, sample, index)),
   );
   const tagIds = SAMPLE_TAGS.map((tag) => tag.id);
-  await replaceRecords({
+  await seedRecords(services, {
     contacts: [...sampleContacts, ...createManyContacts(extraContactCount, tagIds)],
     tags: SAMPLE_TAGS,
     profile: profileSchema.parse({ ...SAMPLE_PROFILE, updatedAt: now.toISOString() }),
   });
+  await load();
   for (const { resume, entries } of [...SAMPLE_RESUMES].reverse()) {
     await createResume(resume, entries);
   }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { seedRecords } from '../../dev/seedRecords';
 import { createFakeServices } from '../fakes';
 import { createFakeFiles } from '../fakes/files';
 import { buildContact, buildTag } from '../fixtures/factories';
@@ -23,9 +24,9 @@ const otherBackupText = JSON.stringify(
 /** Opens Settings with one contact, its tag and its image. `prepare` runs before the app starts. */
 async function openSettings(prepare) {
   const services = createFakeServices();
-  const actions = await readStoredState(services);
   await services.files.writeBytes(services.files.getDocumentUri(IMAGE_PATH), imageBytes);
-  await actions.replaceRecords({ contacts: [contact], tags: [tag] });
+  await seedRecords(services, { contacts: [contact], tags: [tag] });
+  const actions = await readStoredState(services);
   await prepare?.(services, actions);
   await renderApp({ services });
   await selectTab('Settings');

@@ -53,10 +53,10 @@ test('removing the first email keeps the second', async () => {
 test('editing keeps the fields that the form does not show', async () => {
   const services = await openEditForm({ rawText: 'Dana Reyes', exportedToDevice: true });
 
-  await fillField('Company', 'Kestrel');
+  await fillField('Notes', 'Likes maps');
 
   expect(await saveContact(services)).toMatchObject({
-    company: 'Kestrel',
+    notes: 'Likes maps',
     rawText: 'Dana Reyes',
     exportedToDevice: true,
   });

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../app/App';
 import { createAppStore } from '../../app/store';
+import { seedRecords } from '../../dev/seedRecords';
 import { createFakeServices } from '../fakes';
 
 /** Returns the state that a restart would load from `services`. */
@@ -12,7 +13,7 @@ export async function readStoredState(services) {
 
 /** Starts the whole app on fake services that hold `records`, and returns the services. */
 export async function renderApp({ records, services = createFakeServices() } = {}) {
-  if (records) await (await readStoredState(services)).replaceRecords(records);
+  if (records) await seedRecords(services, records);
   await render(<App services={services} />);
   await screen.findAllByRole('heading');
   return services;

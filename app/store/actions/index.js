@@ -1,5 +1,11 @@
 import { addCapture, deleteCaptures, updateCapture } from './captures';
-import { createContact, deleteContacts, updateContact, updateContacts } from './contacts';
+import {
+  createContact,
+  createContacts,
+  deleteContacts,
+  updateContact,
+  updateContacts,
+} from './contacts';
 import { saveProfile } from './profile';
 import {
   createResume,
@@ -15,6 +21,7 @@ import { deleteTag, saveTag } from './tags';
 /** The store calls each action with a new transaction, followed by the caller's arguments. */
 export const RECORD_ACTIONS = {
   createContact,
+  createContacts,
   updateContact,
   updateContacts,
   deleteContacts,

@@ -1,10 +1,12 @@
+import { buildRecord } from '../transaction';
+
 export async function saveProfile(transaction, changes, { imageUri, removePhoto } = {}) {
   const { profile } = transaction.records;
   const currentPhotoUri = removePhoto ? null : profile?.photoUri;
-  return transaction.putRecord('profile', {
-    ...profile,
+  const edited = buildRecord('profile', profile, {
     ...changes,
     photoUri: imageUri ? await transaction.addImage(imageUri) : currentPhotoUri,
-    updatedAt: transaction.createTimestamp(profile?.updatedAt),
+    updatedAt: profile?.updatedAt ?? transaction.createTimestamp(),
   });
+  return transaction.putEditedRecord('profile', profile, edited);
 }

@@ -1,31 +1,34 @@
+import { hasSameContent } from '../../records/recordContent';
+import { buildRecord } from '../transaction';
+
 const listSectionEntries = ({ records }, { resumeId, section }) =>
   records.resumeEntries.filter((entry) => entry.resumeId === resumeId && entry.section === section);
 
+/** Entries have no version of their own, so a change to one is a change to its resume. */
+function advanceResumeVersion(transaction, resumeId) {
+  const resume = transaction.getRecord('resumes', resumeId);
+  transaction.putNewVersion('resumes', resume, resume);
+}
+
 export function createResume(transaction, values, entryValues = []) {
-  const resume = transaction.putRecord('resumes', {
+  const { createId, createTimestamp, putValidRecord } = transaction;
+  const resume = buildRecord('resumes', null, {
     ...values,
-    id: transaction.createId(),
-    updatedAt: transaction.createTimestamp(),
+    id: createId(),
+    updatedAt: createTimestamp(),
   });
+  putValidRecord('resumes', resume);
   entryValues.forEach((entry, index) => {
-    transaction.putRecord('resumeEntries', {
-      ...entry,
-      id: transaction.createId(),
-      resumeId: resume.id,
-      order: entry.order ?? index,
-    });
+    const changes = { ...entry, id: createId(), resumeId: resume.id, order: entry.order ?? index };
+    putValidRecord('resumeEntries', buildRecord('resumeEntries', null, changes));
   });
   return resume;
 }
 
 export function updateResume(transaction, id, changes) {
   const resume = transaction.getRecord('resumes', id);
-  return transaction.putRecord('resumes', {
-    ...resume,
-    ...changes,
-    id,
-    updatedAt: transaction.createTimestamp(resume.updatedAt),
-  });
+  const edited = buildRecord('resumes', resume, { ...changes, id });
+  return transaction.putEditedRecord('resumes', resume, edited);
 }
 
 export function deleteResume(transaction, id) {
@@ -38,18 +41,18 @@ export function deleteResume(transaction, id) {
 export function saveResumeEntry(transaction, values) {
   const existingEntry = values.id ? transaction.getRecord('resumeEntries', values.id) : null;
   const lastOrder = listSectionEntries(transaction, values).pop()?.order ?? -1;
-  const entry = transaction.putRecord('resumeEntries', {
-    ...existingEntry,
+  const entry = buildRecord('resumeEntries', existingEntry, {
     ...values,
     id: existingEntry?.id ?? transaction.createId(),
     order: existingEntry?.order ?? lastOrder + 1,
   });
-  updateResume(transaction, entry.resumeId, {});
-  return entry;
+  if (existingEntry && hasSameContent(existingEntry, entry)) return existingEntry;
+  advanceResumeVersion(transaction, entry.resumeId);
+  return transaction.putValidRecord('resumeEntries', entry);
 }
 
 export function deleteResumeEntry(transaction, id) {
-  updateResume(transaction, transaction.getRecord('resumeEntries', id).resumeId, {});
+  advanceResumeVersion(transaction, transaction.getRecord('resumeEntries', id).resumeId);
   transaction.deleteRecord('resumeEntries', id);
 }
 
@@ -64,5 +67,5 @@ export function moveResumeEntry(transaction, id, offset) {
   entries.forEach((entry, order) => {
     if (entry.order !== order) transaction.putRecord('resumeEntries', { ...entry, order });
   });
-  updateResume(transaction, movedEntry.resumeId, {});
+  advanceResumeVersion(transaction, movedEntry.resumeId);
 }

@@ -5,20 +5,30 @@ import { createAppStore } from '../../../app/store';
 import { createFakeFiles } from '../../fakes/files';
 import { buildContact } from '../../fixtures/factories';
 import { createIosDisk, createIosStorage } from '../../support/createIosStorage';
+import { buildBackup } from '../../support/testStore';
 
 const LONG_NOTES = 'x'.repeat(2000);
 
 let disk;
 let canWrite;
+let services;
 
 async function startStore() {
-  const store = createAppStore({
+  services = {
     storage: createIosStorage(disk, (operation) => canWrite(operation)),
     files: createFakeFiles(),
     device: { createUuid: randomUUID },
-  });
+  };
+  const store = createAppStore(services);
   await store.getState().load();
   return store;
+}
+
+async function replaceContacts(state, contacts) {
+  const uri = services.files.getCacheUri('backup.json');
+  await services.files.writeText(uri, JSON.stringify(buildBackup({ contacts })));
+  await state.stageBackup(uri);
+  await state.replaceWithStagedBackup();
 }
 
 /** Returns a store on a new disk, with the contacts 'long' and 'short'. */
@@ -27,7 +37,7 @@ async function createPopulatedStore() {
   canWrite = () => true;
   const store = await startStore();
   const contacts = [buildContact({ id: 'long', notes: LONG_NOTES }), buildContact({ id: 'short' })];
-  await store.getState().replaceRecords({ contacts });
+  await replaceContacts(store.getState(), contacts);
   return store;
 }
 
@@ -68,9 +78,7 @@ test('any sequence of saves, full disks and crashes keeps exactly the accepted c
   const count = fc.integer({ min: 1, max: 3 });
   const action = fc.oneof(
     notes.map((text) => (state) => state.createContact({ notes: text })),
-    notes.map(
-      (text) => (state) => state.replaceRecords({ contacts: [buildContact({ notes: text })] }),
-    ),
+    notes.map((text) => (state) => replaceContacts(state, [buildContact({ notes: text })])),
     count.map((length) => (state) => state.deleteContacts(getIds(state, length))),
     fc.tuple(count, notes).map(
       ([length, text]) =>
