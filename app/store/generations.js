@@ -97,6 +97,7 @@ export function createGenerations(keyValueStore, createId) {
     switchGeneration,
     repairStorage,
     getUndoCopy,
+    isPointerLoaded: () => pointer !== null,
     getCurrentGeneration: () => pointer.generation,
     /** A load must follow. */
     discardUndoCopy: () =>

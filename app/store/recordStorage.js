@@ -108,6 +108,10 @@ export function createRecordStorage({ storage, device }) {
    * generation that was current becomes the undo copy.
    */
   async function writeGeneration(records, { undoCreatedAt, keepsUnreadableRecords } = {}) {
+    // After a failed load the pointer may be readable again, and then names the undo copy.
+    if (!generations.isPointerLoaded()) {
+      await Promise.allSettled([storage.getAllKeys().then(generations.loadPointer)]);
+    }
     const generation = createId();
     const puts = COLLECTION_NAMES.filter((name) => !COLLECTIONS[name].isDeviceLocal).flatMap(
       (name) => listRecords(records, name).map((record) => createPut(name, record)),

@@ -37,8 +37,7 @@ describe('after a failed load', () => {
   });
 
   test('Replace restores a backup', async () => {
-    app.storage.items.set('deckle/pointer', 'x'.repeat(3_000_000));
-    const restarted = await app.restart();
+    const restarted = await restartWithFailedRead();
     const restoredContact = buildContact();
     await restarted.replaceWithFile(buildBackup({ contacts: [restoredContact] }));
     expect(restarted.getState()).toMatchObject({ status: 'ready', contacts: [restoredContact] });
