@@ -14,7 +14,7 @@ const DESTINATIONS = [
   {
     value: 'save',
     label: 'Save to file',
-    description: 'Choose a folder, such as Downloads.',
+    description: 'Choose where to keep it.',
     icon: 'content-save-outline',
   },
   {

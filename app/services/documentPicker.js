@@ -1,18 +1,25 @@
 import { pick, releaseSecureAccess } from '@react-native-documents/picker';
+import { copyAsync, makeDirectoryAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import { TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { device } from './device';
 import { awaitDocument } from './documentDialogs';
 import { files } from './files';
 
-async function copyToTemporaryDirectory({ uri, size }) {
-  const temporaryUri = files.getCacheUri(`${TEMPORARY_DIRECTORY}/${device.createUuid()}`);
+const TEMPORARY_DIRECTORY_URI = files.getCacheUri(TEMPORARY_DIRECTORY);
+
+/** `File.copy` copies no bytes from a provider that answers with a pipe. `copyAsync` streams. */
+async function copyContentUri(fromUri, toUri) {
+  await makeDirectoryAsync(TEMPORARY_DIRECTORY_URI, { intermediates: true });
+  await copyAsync({ from: fromUri, to: toUri });
+}
+
+async function copyToTemporaryDirectory(uri) {
+  const temporaryUri = `${TEMPORARY_DIRECTORY_URI}/${device.createUuid()}`;
   try {
-    await files.copy(uri, temporaryUri);
-    // On Android, expo-file-system copies no bytes from a provider that answers with a pipe.
-    if (size !== 0 && (await files.getSize(temporaryUri)) === 0) {
-      throw new Error(`The copy of a document of size ${size} is empty`);
-    }
+    if (Platform.OS === 'android') await copyContentUri(uri, temporaryUri);
+    else await files.copy(uri, temporaryUri);
     return temporaryUri;
   } catch (error) {
     await files.remove(temporaryUri);
@@ -32,7 +39,7 @@ export const documentPicker = {
     if (!document) return null;
     try {
       if (typeof document.size === 'number') checkSize?.(document.size);
-      return await copyToTemporaryDirectory(document);
+      return await copyToTemporaryDirectory(document.uri);
     } finally {
       await releaseSecureAccess([document.uri]);
     }
