@@ -19,10 +19,10 @@ const PersonTextField = ({
 }) => {
   const assist = useFieldAssist();
   const value = useWatch({ name });
-  const isDoubtful = assist?.isDoubtful(name, value) ?? false;
+  const needsReview = assist?.needsReview(name, value) ?? false;
   const lowercaseName = accessibleName.toLowerCase();
 
-  const doubtMark = isDoubtful && (
+  const reviewMark = needsReview && (
     <View className="flex-row items-center gap-1">
       <Icon name="alert" size={16} color="warningText" />
       <AppText variant="label" weight="semibold" color="warningText">
@@ -36,12 +36,12 @@ const PersonTextField = ({
       name={name}
       label={label}
       aria-label={accessibleName}
-      accessibilityHint={isDoubtful ? 'Check this' : undefined}
-      isDoubtful={isDoubtful}
+      accessibilityHint={needsReview ? 'Check this' : undefined}
+      needsReview={needsReview}
       labelAccessory={
-        (doubtMark || labelAccessory) && (
+        (reviewMark || labelAccessory) && (
           <>
-            {doubtMark}
+            {reviewMark}
             {labelAccessory}
           </>
         )
@@ -64,7 +64,7 @@ const PersonTextField = ({
               onPress={() => assist.chooseLine({ name, label: lowercaseName })}
               className={clsx(
                 '-my-0.5 -mr-0.5 w-11 items-center justify-center self-stretch border-l',
-                isDoubtful
+                needsReview
                   ? 'border-warning-outline bg-warning-soft'
                   : 'border-divider bg-surface-muted',
               )}
@@ -72,7 +72,7 @@ const PersonTextField = ({
               <Icon
                 name="format-list-bulleted"
                 size={20}
-                color={isDoubtful ? 'warningText' : 'secondary'}
+                color={needsReview ? 'warningText' : 'secondary'}
               />
             </Touchable>
           )}

@@ -4,7 +4,7 @@ export const FieldAssistContext = createContext(null);
 
 /**
  * Returns null outside Review. In Review, returns the help that recognition adds to each field:
- * { isDoubtful(name, value), chooseLine({ name, label }) }. Without lines, `chooseLine` is null.
+ * { needsReview(name, value), chooseLine({ name, label }) }. Without lines, `chooseLine` is null.
  */
 export function useFieldAssist() {
   return useContext(FieldAssistContext);

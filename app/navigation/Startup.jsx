@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import LoadErrorScreen from '../screens/LoadErrorScreen';
-import ScanningProvider from '../screens/scanner/ScanningProvider';
+import CaptureQueueRunner from '../screens/scanner/batch/CaptureQueueRunner';
 import { FONT_SOURCES } from '../theme/fonts';
 import RootNavigator from './RootNavigator';
 
@@ -27,9 +27,9 @@ const Startup = () => {
   if (!isSettled) return null;
   if (status === 'failed') return <LoadErrorScreen />;
   return (
-    <ScanningProvider>
+    <CaptureQueueRunner>
       <RootNavigator />
-    </ScanningProvider>
+    </CaptureQueueRunner>
   );
 };
 

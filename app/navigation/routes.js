@@ -10,8 +10,8 @@ import JobMatchScreen from '../screens/resumes/jobMatch/JobMatchScreen';
 import ResumeListScreen from '../screens/resumes/list/ResumeListScreen';
 import BatchReviewScreen from '../screens/scanner/BatchReviewScreen';
 import BatchScreen from '../screens/scanner/BatchScreen';
+import PhotoReviewScreen from '../screens/scanner/PhotoReviewScreen';
 import ScannerScreen from '../screens/scanner/ScannerScreen';
-import ScanScreen from '../screens/scanner/ScanScreen';
 import LicenseScreen from '../screens/settings/licenses/LicenseScreen';
 import LicensesScreen from '../screens/settings/licenses/LicensesScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
@@ -31,7 +31,7 @@ export const STACK_ROUTES = {
   CardImage: CardImageScreen,
 
   Scanner: ScannerScreen,
-  Scan: ScanScreen,
+  PhotoReview: PhotoReviewScreen,
   Batch: BatchScreen,
   BatchReview: BatchReviewScreen,
 

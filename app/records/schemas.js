@@ -151,6 +151,34 @@ export const resumeEntrySchema = z.looseObject({
 /** A part of the JSON text that holds the unknown top-level keys of restored backups. */
 export const unknownKeyPartSchema = z.looseObject({ id, text });
 
+const sizeShape = { width: z.number(), height: z.number() };
+
+/**
+ * The stored part of a CardReading (scanning/readCard.js). Lines drop their other keys, since the
+ * probabilities of each character would multiply the size of a capture.
+ */
+const scanSchema = z.looseObject({
+  cardSize: z.object(sizeShape),
+  lines: z.array(z.object({ text, box: z.object({ x: z.number(), y: z.number(), ...sizeShape }) })),
+  fields: personSchema.extend({ notes: text, rawText: text }),
+  flaggedFields: z.array(z.string()),
+  isReady: z.boolean(),
+  fieldEvidence: z
+    .record(
+      z.string(),
+      z.looseObject({
+        lineIndexes: createListSchema(z.int()),
+        alternatives: textList,
+        reason: z.string().optional(),
+      }),
+    )
+    .default(() => ({})),
+  lineValues: z.array(
+    z.array(z.looseObject({ text, kind: z.string(), path: createNullableSchema(z.string()) })),
+  ),
+});
+
+/** A photo of a batch. It has `corners` once its card is located, and a `scan` once it is read. */
 export const captureSchema = z.looseObject({
   id,
   createdAt: timestamp,
@@ -159,7 +187,14 @@ export const captureSchema = z.looseObject({
   event: z.looseObject(eventShape).prefault({}),
   corners: createNullableSchema(z.array(z.tuple([z.number(), z.number()])).length(4)),
   cardImageUri: imagePath,
-  scan: createNullableSchema(z.looseObject({})),
+  scan: createNullableSchema(scanSchema),
+  photoDefect: createNullableSchema(z.enum(['blurred', 'truncated'])),
+  // Attempts at the current step that were started and never ended.
+  attemptCount: z.int().default(0),
+  // Null if the status is 'failed' only because the photo has no text.
+  failure: createNullableSchema(
+    z.object({ reason: z.enum(['photo', 'recognizer', 'interrupted']), message: text }),
+  ),
 });
 
 export const settingsSchema = z.looseObject({

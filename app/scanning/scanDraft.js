@@ -1,52 +1,109 @@
-/**
- * One card on its way from a photo to a contact. It has the methods of `cardScanner`, remembers
- * the latest reading, and owns the temporary files that it creates until `dispose`.
- */
-export function createScanDraft({ cardScanner, files }) {
-  const pendingUris = [];
-  let latestReading = null;
+import pLimit from 'p-limit';
 
-  function trackFile(promise, getUri) {
-    // The caller receives the rejection; a failed step leaves no file.
-    pendingUris.push(promise.then(getUri, () => null));
+import { shiftCorners } from './geometry';
+import { importPhoto, PHOTO_FORMAT } from './importPhoto';
+import { locateCard } from './locateCard';
+import { readCard } from './readCard';
+import { isBlurred } from './sharpness';
+
+/**
+ * @typedef {object} Photo A photo and the outline of one card in it.
+ * @property {string} imageUri A JPEG within PHOTO_FORMAT.
+ * @property {object} image That file, decoded by `imageProcessor`; valid until the draft's disposal.
+ * @property {number} width
+ * @property {number} height
+ * @property {number[][]} corners The crop, clockwise from top-left.
+ * @property {boolean} hasDetectedEdges
+ * @property {'blurred' | 'truncated' | null} defect A card with a defect always needs review.
+ */
+
+function findDefect({ image, corners }, isTruncated) {
+  if (isTruncated) return 'truncated';
+  return isBlurred(image, corners) ? 'blurred' : null;
+}
+
+/**
+ * Runs the steps from a file to contact fields, `openPhoto` and then `readCard`, and owns the
+ * temporary files and decoded images that they create until `dispose`.
+ */
+export function createScanDraft(services) {
+  const { files, imageManipulator, imageProcessor } = services;
+  const temporaryUris = [];
+  const images = [];
+  const startedSteps = [];
+  const runExclusively = pLimit(1);
+  let cachedReading = null;
+
+  const registerTemporaryFile = (uri) => temporaryUris.push(uri);
+
+  function registerStep(promise) {
+    startedSteps.push(Promise.allSettled([promise]));
     return promise;
   }
 
-  async function preparePhoto(uri) {
-    const photo = await trackFile(cardScanner.preparePhoto(uri), ({ imageUri }) => imageUri);
-    return { ...photo, isCropAutomatic: true };
+  async function decodePhoto(imageUri) {
+    const image = await imageProcessor.decodeImage(await files.readBytes(imageUri));
+    images.push(image);
+    return { imageUri, image, width: image.width, height: image.height };
   }
 
-  function readCard({ imageUri, corners, isCropAutomatic }) {
-    const key = JSON.stringify([imageUri, corners, isCropAutomatic]);
-    if (latestReading?.key !== key) {
-      const promise = trackFile(
-        cardScanner.readCard({ imageUri, corners, isCropAutomatic }),
-        (scan) => scan.cardImage.uri,
-      );
-      latestReading = { key, promise };
-      // A failure may be temporary, so the next call reads again.
-      const forgetReading = () => {
-        if (latestReading?.promise === promise) latestReading = null;
-      };
-      promise.then((scan) => scan.recognitionError && forgetReading(), forgetReading);
-    }
-    return latestReading.promise;
+  /** Resolves to a Photo. Rejects with UnreadableImageError if `sourceUri` is not an image. */
+  async function openPhoto(sourceUri) {
+    const { uri, isTruncated } = await importPhoto(services, sourceUri);
+    registerTemporaryFile(uri);
+    const decodedPhoto = await decodePhoto(uri);
+    const photo = { ...decodedPhoto, ...locateCard(decodedPhoto.image) };
+    return { ...photo, defect: findDefect(photo, isTruncated) };
+  }
+
+  /** Resolves to the Photo of a capture whose card has been located. */
+  async function openCapture({ photoUri, corners, photoDefect }) {
+    const decodedPhoto = await decodePhoto(files.getDocumentUri(photoUri));
+    return { ...decodedPhoto, corners, hasDetectedEdges: true, defect: photoDefect };
+  }
+
+  /** Resolves to a copy of `photo` that is turned 90° clockwise. */
+  async function rotatePhoto(photo) {
+    const options = { ...PHOTO_FORMAT, rotation: 90 };
+    const { uri } = await imageManipulator.transformImage(photo.imageUri, options);
+    registerTemporaryFile(uri);
+    const corners = shiftCorners(photo.corners, 3).map(([x, y]) => [photo.height - y, x]);
+    return { ...photo, ...(await decodePhoto(uri)), corners };
+  }
+
+  async function readAndRegisterCard(photo) {
+    const reading = await readCard(services, photo);
+    registerTemporaryFile(reading.cardImage.uri);
+    return reading;
+  }
+
+  /** Resolves to a CardReading. The latest one is cached, unless it failed. */
+  function readCachedCard(photo) {
+    const key = JSON.stringify([photo.imageUri, photo.corners]);
+    if (cachedReading?.key === key) return cachedReading.promise;
+    const promise = runExclusively(readAndRegisterCard, photo);
+    const invalidateCache = () => {
+      if (cachedReading?.promise === promise) cachedReading = null;
+    };
+    promise.then(({ recognitionError }) => recognitionError && invalidateCache(), invalidateCache);
+    cachedReading = { key, promise };
+    return promise;
   }
 
   /** Waits for unfinished steps. A file that cannot be removed now is removed at the next start. */
   async function dispose() {
-    latestReading = null;
-    const uris = await Promise.all(pendingUris.splice(0));
-    await Promise.allSettled(uris.filter(Boolean).map((uri) => files.remove(uri)));
+    cachedReading = null;
+    await Promise.all(startedSteps.splice(0));
+    for (const image of images.splice(0)) image.dispose();
+    await Promise.allSettled(temporaryUris.splice(0).map((uri) => files.remove(uri)));
   }
 
   return {
-    adoptFile: (uri) => pendingUris.push(uri),
-    preparePhoto,
-    rotatePhoto: (photo) =>
-      trackFile(cardScanner.rotatePhoto(photo), (rotated) => rotated.imageUri),
-    readCard,
+    registerTemporaryFile,
+    openPhoto: (sourceUri) => registerStep(openPhoto(sourceUri)),
+    openCapture: (capture) => registerStep(openCapture(capture)),
+    rotatePhoto: (photo) => registerStep(rotatePhoto(photo)),
+    readCard: (photo) => registerStep(readCachedCard(photo)),
     dispose,
   };
 }

@@ -1,9 +1,11 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 
+import { CAMERA_ZOOM } from './cameraZoom';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
-const PHOTO_QUALITY = 0.92;
+// Without `skipProcessing`, Android decodes and re-encodes the full-size photo. iOS ignores it.
+const PICTURE_OPTIONS = { quality: 0.92, skipProcessing: true };
 
 /** Holds the camera for as long as it is mounted. Call `ref.takePhoto` only after `onReady`. */
 const CameraPreview = ({ ref, isTorchOn, onReady, onError, style }) => {
@@ -11,7 +13,7 @@ const CameraPreview = ({ ref, isTorchOn, onReady, onError, style }) => {
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => {
-      const { uri } = await cameraViewRef.current.takePictureAsync({ quality: PHOTO_QUALITY });
+      const { uri } = await cameraViewRef.current.takePictureAsync(PICTURE_OPTIONS);
       return moveToTemporaryDirectory(uri);
     },
   }));
@@ -20,6 +22,7 @@ const CameraPreview = ({ ref, isTorchOn, onReady, onError, style }) => {
     <CameraView
       ref={cameraViewRef}
       style={style}
+      zoom={CAMERA_ZOOM.setting}
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={({ message }) => onError?.(new Error(message))}

@@ -1,34 +1,42 @@
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { fitSize } from '../scanning/geometry';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
 const DEFAULT_QUALITY = 0.9;
 
-/** Calls `operation` with the rendered image, then frees its native bitmap. */
-const withRenderedImage = async (context, operation) => {
-  const image = await context.renderAsync();
+/** Calls `operation` with a native object, then frees its memory. */
+const withNativeObject = async (nativeObject, operation) => {
   try {
-    return await operation(image);
+    return await operation(nativeObject);
   } finally {
-    image.release();
+    nativeObject.release();
   }
 };
 
+const saveJpeg = (source, { rotation = 0, quality = DEFAULT_QUALITY }) =>
+  withNativeObject(ImageManipulator.manipulate(source), async (context) => {
+    if (rotation !== 0) context.rotate(rotation);
+    return withNativeObject(await context.renderAsync(), (image) =>
+      image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+    );
+  });
+
 export const imageManipulator = {
-  transformImage: async (sourceUri, options = {}) => {
-    const { rotation = 0, maxSide = Infinity, quality = DEFAULT_QUALITY } = options;
-    const context = ImageManipulator.manipulate(sourceUri);
+  /**
+   * expo-image downsamples to `maxSide` while it decodes. Given a URI, the manipulator would decode
+   * the full size first: 800 MB for 200 megapixels.
+   */
+  transformImage: async (sourceUri, { maxSide, ...options }) => {
+    const source = await Image.loadAsync(sourceUri, { maxWidth: maxSide, maxHeight: maxSide });
     try {
-      const size = await withRenderedImage(context, ({ width, height }) => ({ width, height }));
-      if (Math.max(size.width, size.height) > maxSide) context.resize(fitSize(size, maxSide));
-      if (rotation !== 0) context.rotate(rotation);
-      const { uri, width, height } = await withRenderedImage(context, (image) =>
-        image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+      const { uri, width, height } = await withNativeObject(source, () =>
+        saveJpeg(source, options),
       );
       return { uri: await moveToTemporaryDirectory(uri), width, height };
     } finally {
-      context.release();
+      // `loadAsync` always caches on disk, where the photo would outlive its contact.
+      await Image.clearDiskCache();
     }
   },
 };

@@ -6,6 +6,9 @@ export const imagePicker = {
   pickImages: async ({ allowsMultiple = false } = {}) => {
     const { canceled, assets } = await launchImageLibraryAsync({
       mediaTypes: ['images'],
+      // With any other values, the picker decodes the full-size photo to re-encode it.
+      quality: 1,
+      preferredAssetRepresentationMode: 'current',
       allowsMultipleSelection: allowsMultiple,
     });
     if (canceled) return [];

@@ -1,4 +1,3 @@
-import { createCardScanner } from '../../app/scanning/cardScanner';
 import { createNodeServices } from '../node/createNodeServices';
 import { scanFile } from '../node/scanFile';
 
@@ -14,14 +13,16 @@ async function getSourceCorners({ files, imageProcessor }, file, photo) {
   ]);
 }
 
-async function createScanRecord(services, scanner, file) {
+async function createScanRecord(services, file) {
   if ((await services.files.getSize(file)) === null) throw new Error('No such file');
-  const { photo, card, durationMs } = await scanFile(services, scanner, file);
+  const { photo, scan, durationMs } = await scanFile(services, file);
   return {
     file,
     corners: await getSourceCorners(services, file, photo),
-    lines: card.lines,
-    fields: card.fields,
+    lines: scan.lines,
+    fields: scan.fields,
+    flaggedFields: scan.flaggedFields,
+    isReady: scan.isReady,
     durationMs: roundToTenth(durationMs),
   };
 }
@@ -32,10 +33,9 @@ export async function runCommand(imagePaths) {
   const failures = [];
   try {
     await services.textRecognizer.load();
-    const scanner = createCardScanner(services);
     for (const file of imagePaths) {
       try {
-        console.log(JSON.stringify(await createScanRecord(services, scanner, file)));
+        console.log(JSON.stringify(await createScanRecord(services, file)));
       } catch (error) {
         failures.push(`${file}: ${error.message}`);
       }

@@ -1,13 +1,18 @@
+import { createScanDraft } from '../../app/scanning/scanDraft';
+
 /**
  * Scans the image at `filePath` as the app does when the user accepts the detected corners, and
- * deletes the temporary files. Resolves to {photo, card, durationMs}.
+ * deletes the temporary files. Resolves to { photo, scan, durationMs }.
  */
-export async function scanFile({ files }, scanner, filePath) {
-  const startTime = performance.now();
-  const photo = await scanner.preparePhoto(filePath);
-  const card = await scanner.readCard({ ...photo, isCropAutomatic: true });
-  const durationMs = performance.now() - startTime;
-  await Promise.all([photo.imageUri, card.cardImage.uri].map((uri) => files.remove(uri)));
-  if (card.recognitionError) throw card.recognitionError;
-  return { photo, card, durationMs };
+export async function scanFile(services, filePath) {
+  const draft = createScanDraft(services);
+  try {
+    const startTime = performance.now();
+    const photo = await draft.openPhoto(filePath);
+    const scan = await draft.readCard(photo);
+    if (scan.recognitionError) throw new Error(scan.recognitionError);
+    return { photo, scan, durationMs: performance.now() - startTime };
+  } finally {
+    await draft.dispose();
+  }
 }

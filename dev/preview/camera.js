@@ -24,5 +24,5 @@ export const createPreviewCamera = ({ permission, writeTemporaryFile }) => {
     );
   };
 
-  return { ...permission, Preview };
+  return { ...permission, minZoomFactor: 2, Preview };
 };

@@ -25,6 +25,7 @@ export const createFakeCamera = ({ files, createTemporaryUri }) => {
 
   return {
     ...createSimulatedPermission(),
+    minZoomFactor: 1,
     Preview,
     queuePhoto: (bytes) => queuedPhotos.push(bytes),
   };

@@ -10,12 +10,17 @@ const CARD_BRIGHTNESS = 240;
 const CARD_BOUNDS = { left: 0.15, right: 0.85, top: 0.25, bottom: 0.75 };
 
 /** Bytes that the fakes decode: a description between JPEG markers. Without a card it is blank. */
-export const encodeFakeImage = ({ width = 1200, height = 900, hasCard = true } = {}) => {
-  const description = Buffer.from(JSON.stringify({ width, height, hasCard }));
+export const encodeFakeImage = ({
+  width = 1200,
+  height = 900,
+  hasCard = true,
+  isBlurred = false,
+} = {}) => {
+  const description = Buffer.from(JSON.stringify({ width, height, hasCard, isBlurred }));
   return new Uint8Array(Buffer.concat([JPEG_HEADER, description, JPEG_TRAILER]));
 };
 
-/** Returns {width, height, hasCard}, or null when `bytes` is not a fake image. */
+/** Returns {width, height, hasCard, isBlurred}, or null when `bytes` is not a fake image. */
 const decodeFakeImage = (bytes) => {
   const text = Buffer.from(bytes.subarray(JPEG_HEADER.length, -JPEG_TRAILER.length)).toString();
   return text.startsWith('{"width"') ? JSON.parse(text) : null;
@@ -33,6 +38,14 @@ const drawPixels = ({ width, height }, hasCard) => {
   return { data, width, height };
 };
 
+const drawSoftStripes = ({ width, height }) => {
+  const row = Uint8Array.from(
+    { length: width * 4 },
+    (_, offset) => 128 + 100 * Math.sin(offset / 32),
+  );
+  return { data: new Uint8Array(Buffer.alloc(row.length * height, row)), width, height };
+};
+
 export const createFakeImageProcessor = () => ({
   decodeImage: async (bytes) => {
     const image = decodeFakeImage(bytes);
@@ -40,7 +53,8 @@ export const createFakeImageProcessor = () => ({
     return {
       width: image.width,
       height: image.height,
-      readPixels: (region) => drawPixels(region, image.hasCard),
+      readPixels: (region) =>
+        image.isBlurred ? drawSoftStripes(region) : drawPixels(region, image.hasCard),
       encodeJpeg: ({ width, height }) => encodeFakeImage({ ...image, width, height }),
       dispose: () => {},
     };

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeServices } from '../fakes';
+import { encodeFakeImage } from '../fakes/images';
 import { createPeopleScanning, encodePersonPhotos } from '../fakes/peopleScanning';
 import { buildContact, buildTag } from '../fixtures/factories';
 import { readContacts } from '../support/contactActions';
@@ -15,6 +16,7 @@ import {
 } from '../support/renderApp';
 
 const CORRUPT_IMAGE = new Uint8Array([1, 2, 3]);
+const LARGE_BATCH_WAIT = { timeout: 120_000 };
 
 async function startBatch({ records, ...overrides } = {}) {
   const services = await renderApp({
@@ -38,39 +40,96 @@ async function importImages(images, options) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('60 captures become 60 tagged contacts with the event in at most 130 taps', async () => {
+test('every card of a batch gets the event and its tags', async () => {
   const tag = buildTag();
-  const services = await renderApp({
-    records: { tags: [tag] },
-    services: createFakeServices(createPeopleScanning()),
-  });
-  encodePersonPhotos(60).forEach(services.camera.queuePhoto);
-  let tapCount = 0;
-  const tapControl = (name, role = 'button') => {
-    tapCount += 1;
-    return pressRole(role, name);
-  };
-
-  for (const name of ['Scan', 'Add an event', 'Add tag', 'Investor']) await tapControl(name);
+  const services = await startBatch({ records: { tags: [tag] } });
+  for (const name of ['Add an event', 'Add tag', 'Investor']) await pressButton(name);
   await fillField('Event or place', 'Harbour Summit');
-  await tapControl('Set');
-  await tapControl('Batch', 'switch');
-  for (let count = 1; count <= 60; count += 1) {
-    await tapControl('Take photo');
-    await screen.findByText(new RegExp(`^${count} cards?$`));
-  }
-  await tapControl('Review');
-  await tapControl('Review one by one');
-  for (let number = 1; number <= 60; number += 1) {
-    await screen.findByText(`Card ${number} of 60`);
-    await tapControl('Save and next');
-  }
+  await pressButton('Set');
+  services.imagePicker.queueImages(encodePersonPhotos(2));
 
-  await screen.findByText('All cards reviewed');
-  const events = (await readContacts(services)).map(({ metAt, tagIds }) => ({ metAt, tagIds }));
-  expect(events).toEqual(Array(60).fill({ metAt: 'Harbour Summit', tagIds: [tag.id] }));
-  expect(tapCount).toBeLessThanOrEqual(130);
+  for (const name of ['From photos', 'Review', 'Save 2 ready cards']) await pressButton(name);
+
+  await screen.findByText('Saved 2 contacts');
+  const event = { metAt: 'Harbour Summit', tagIds: [tag.id] };
+  expect(await readContacts(services)).toMatchObject([event, event]);
+});
+
+test('60 ready cards are saved with one button', async () => {
+  const services = await startBatch();
+  services.imagePicker.queueImages(encodePersonPhotos(60));
+  await pressButton('From photos');
+  await screen.findByText('60 cards', {}, LARGE_BATCH_WAIT);
+  await screen.findByText('All read', {}, LARGE_BATCH_WAIT);
+  await pressButton('Review');
+
+  await pressButton('Save 60 ready cards');
+
+  await screen.findByText('Saved 60 contacts', {}, LARGE_BATCH_WAIT);
+  expect(await readContacts(services)).toHaveLength(60);
 }, 400_000);
+
+describe('a blurred photo', () => {
+  const BLUR_WARNING = 'This looks blurred. Move back a little';
+
+  beforeEach(async () => {
+    const { camera } = await startBatch();
+    camera.queuePhoto(encodeFakeImage({ isBlurred: true }));
+    await pressButton('Take photo');
+  });
+
+  test('is reported over the camera', async () => {
+    expect(await screen.findByText(BLUR_WARNING)).toBeOnTheScreen();
+  });
+
+  test('is no longer reported after a sharp one', async () => {
+    await screen.findByText(BLUR_WARNING);
+
+    await pressButton('Take photo');
+
+    await screen.findByText('2 cards');
+    expect(screen.queryByText(BLUR_WARNING)).toBeNull();
+  });
+
+  test('is not ready to save', async () => {
+    await pressButton('Review');
+
+    expect(await screen.findByText('Blurred. Needs a check')).toBeOnTheScreen();
+  });
+});
+
+describe('after a failed model load', () => {
+  const CAUSE = 'Cannot load the detection model: Out of memory';
+
+  beforeEach(async () => {
+    const scanning = createPeopleScanning();
+    const recognize = jest.spyOn(scanning.textRecognizer, 'recognize');
+    recognize.mockRejectedValue(new Error(CAUSE));
+    await importImages(encodePersonPhotos(2), scanning);
+    recognize.mockRestore();
+  });
+
+  test('a card shows the cause', async () => {
+    await pressButton('Card 1, Couldn’t be read');
+
+    await screen.findByText('No text found — try better light');
+    expect(screen.getByText(CAUSE)).toBeOnTheScreen();
+  });
+
+  test('Try again reads one card', async () => {
+    await pressButton('Card 1, Couldn’t be read');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Anna Smith');
+  });
+
+  test('Try all again reads every card', async () => {
+    await pressButton('Try all again');
+
+    expect(await screen.findByRole('button', { name: 'Save 2 ready cards' })).toBeOnTheScreen();
+  });
+});
 
 test('the shutter does not wait for recognition', async () => {
   await startBatch(createPeopleScanning({ readableCount: 0 }));
@@ -144,7 +203,7 @@ test('Try again reads a photo after a temporary failure', async () => {
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Anna Smith');
 });
 
-test('a card with a doubtful field is not offered for saving at once', async () => {
+test('a card with a flagged field is not offered for saving at once', async () => {
   const lines = [
     { text: 'Dana Reyes', top: 0.2, height: 0.13 },
     { text: 'dana@kestrelworks.com', top: 0.7, height: 0.06 },
@@ -162,6 +221,13 @@ describe('stepping through Review', () => {
     services = await importImages(encodePersonPhotos(2));
     await pressButton('Review one by one');
     await screen.findByText('Card 1 of 2');
+  });
+
+  test('Save and next saves the card and shows the next one', async () => {
+    await pressButton('Save and next');
+
+    await screen.findByText('Card 2 of 2');
+    expect(await readContacts(services)).toMatchObject([{ fullName: 'Anna Smith' }]);
   });
 
   test('Skip shows the next card and keeps this one', async () => {

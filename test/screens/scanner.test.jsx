@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getToday } from '../../app/utils/dates';
 import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeServices } from '../fakes';
+import { encodeFakeImage } from '../fakes/images';
 import {
   getFieldValue,
   readContacts,
@@ -93,7 +94,7 @@ describe('camera', () => {
 
     await screen.findByText('Adjust crop');
     expect(
-      screen.container.queryAll(({ props }) => props.screenId?.startsWith('Scan-'))[0],
+      screen.container.queryAll(({ props }) => props.screenId?.startsWith('PhotoReview-'))[0],
     ).toHaveProp('gestureEnabled', false);
   });
 
@@ -104,6 +105,39 @@ describe('camera', () => {
     await pressButton('From photos');
 
     expect(await screen.findByText('Can’t open this photo')).toBeOnTheScreen();
+  });
+});
+
+describe('crop', () => {
+  const BLUR_WARNING = 'This looks blurred. Move back a little';
+
+  async function openCrop(photoOptions) {
+    const { camera } = await openScanner();
+    camera.queuePhoto(encodeFakeImage(photoOptions));
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Confirm' });
+  }
+
+  test('warns about a blurred photo', async () => {
+    await openCrop({ isBlurred: true });
+
+    expect(screen.getByText(BLUR_WARNING)).toBeOnTheScreen();
+  });
+
+  test('does not warn about a sharp photo', async () => {
+    await openCrop();
+
+    expect(screen.queryByText(BLUR_WARNING)).toBeNull();
+  });
+
+  test('a handle has the role that lets VoiceOver adjust it', async () => {
+    await openCrop();
+
+    await fireEvent(screen.getByTestId('crop-canvas'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 600 } },
+    });
+
+    expect(screen.getByLabelText('Top left corner')).toHaveProp('accessibilityRole', 'adjustable');
   });
 });
 
@@ -154,7 +188,7 @@ describe('review', () => {
     await waitFor(() => expect(getFieldValue('Notes')).toBe('Wants a demo\nNorthwind Ltd'));
   });
 
-  test('a doubtful field is marked until it is edited', async () => {
+  test('a flagged field is marked until it is edited', async () => {
     const lines = [
       { text: 'Dana Reyes', top: 0.2, height: 0.13 },
       { text: 'dana@kestrelworks.com', top: 0.7, height: 0.06 },
@@ -244,5 +278,29 @@ describe.each([
     await pressButton('Enter manually');
 
     expect(await waitForReview()).toHaveDisplayValue('');
+  });
+});
+
+describe('after a failed model load', () => {
+  const CAUSE = 'Cannot load the detection model: Out of memory';
+  let recognize;
+
+  beforeEach(async () => {
+    const { textRecognizer } = await renderApp();
+    recognize = jest.spyOn(textRecognizer, 'recognize').mockRejectedValue(new Error(CAUSE));
+    await scanPhoto();
+    await screen.findByText('No text found — try better light');
+  });
+
+  test('the cause is shown', () => {
+    expect(screen.getByText(CAUSE)).toBeOnTheScreen();
+  });
+
+  test('Try again reads the same photo', async () => {
+    recognize.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await waitForReview()).toHaveDisplayValue('Dana Reyes');
   });
 });

@@ -2,6 +2,7 @@ import { expoModules } from './support/nativeModules';
 
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { camera } from '../../app/services/camera';
 import { files } from '../../app/services/files';
@@ -60,3 +61,27 @@ test('moves a photo to the temporary directory', async () => {
   await render(<camera.Preview ref={ref} />);
   expect(await ref.current.takePhoto()).toBe(files.getCacheUri('temporary/a.jpg'));
 });
+
+test('skips the re-encoding of the full-size photo', async () => {
+  const ref = createRef();
+  mockNativeView.takePicture.mockResolvedValue({ uri: await createCacheFile('Camera/b.jpg') });
+  await render(<camera.Preview ref={ref} />);
+  await ref.current.takePhoto();
+  expect(mockNativeView.takePicture.mock.calls[0][0]).toMatchObject({ skipProcessing: true });
+});
+
+// The formulas of CameraSessionManager.swift and ExpoCameraView.kt, and a range of maximum zooms.
+const { getZoomFactor, maxZooms } = Platform.select({
+  ios: { getZoomFactor: (maxZoom, zoom) => maxZoom ** zoom, maxZooms: [16, 189] },
+  android: { getZoomFactor: (maxZoom, zoom) => Math.max(1, maxZoom * zoom), maxZooms: [4, 30] },
+});
+
+test.each(maxZooms)(
+  'magnifies as the guide assumes when the maximum zoom is %i',
+  async (maxZoom) => {
+    await render(<camera.Preview />);
+    const zoomFactor = getZoomFactor(maxZoom, mockNativeView.props.zoom);
+    expect(zoomFactor).toBeGreaterThanOrEqual(camera.minZoomFactor);
+    expect(zoomFactor).toBeLessThan(1.5 * camera.minZoomFactor);
+  },
+);

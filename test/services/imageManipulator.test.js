@@ -1,70 +1,75 @@
 import { expoModules } from './support/nativeModules';
 
+import { requireNativeModule } from 'expo';
+
 import { files } from '../../app/services/files';
 import { imageManipulator } from '../../app/services/imageManipulator';
 import { createCacheFile } from './support/cacheFiles';
 
-/** A native context that tracks the image size through its transformations. */
-const mockContext = (sourceSize) => {
-  let size = sourceSize;
-  const saveAsync = jest.fn(async () => ({
-    uri: await createCacheFile('ImageManipulator/a.jpg'),
-    ...size,
-  }));
-  const releaseImage = jest.fn();
-  const setSize = ({ width, height }) => {
-    size = { width, height };
-  };
-  const context = {
-    resize: jest.fn(setSize),
-    rotate: jest.fn(() => setSize({ width: size.height, height: size.width })),
-    renderAsync: jest.fn(async () => ({ ...size, saveAsync, release: releaseImage })),
-    release: jest.fn(),
-  };
-  expoModules.ExpoImageManipulator.manipulate.mockReturnValue(context);
-  return { context, saveAsync, releaseImage };
+const SIZE = { width: 1500, height: 2000 };
+const expoImage = requireNativeModule('ExpoImage');
+const { manipulate } = expoModules.ExpoImageManipulator;
+const source = { release: jest.fn() };
+const renderedImage = {
+  saveAsync: jest.fn(async () => ({ uri: await createCacheFile('Manipulator/a.jpg'), ...SIZE })),
+  release: jest.fn(),
+};
+const context = {
+  rotate: jest.fn(),
+  renderAsync: jest.fn(async () => renderedImage),
+  release: jest.fn(),
 };
 
-const transformPhoto = (options) => imageManipulator.transformImage('file:///photo.heic', options);
-
-test('scales the long side down to maxSide', async () => {
-  mockContext({ width: 3000, height: 4000 });
-  expect(await transformPhoto({ maxSide: 2000 })).toEqual({
-    uri: files.getCacheUri('temporary/a.jpg'),
-    width: 1500,
-    height: 2000,
-  });
+beforeEach(() => {
+  expoImage.loadAsync = jest.fn(async () => source);
+  expoImage.clearDiskCache = jest.fn(async () => true);
+  manipulate.mockReturnValue(context);
 });
 
-test('never scales up', async () => {
-  const { context } = mockContext({ width: 300, height: 400 });
-  await transformPhoto({ maxSide: 2000 });
-  expect(context.resize).not.toHaveBeenCalled();
+const transformPhoto = (options) =>
+  imageManipulator.transformImage('file:///photo.heic', { maxSide: 2000, ...options });
+
+test('resolves to a temporary file and its size', async () => {
+  expect(await transformPhoto()).toEqual({ uri: files.getCacheUri('temporary/a.jpg'), ...SIZE });
 });
 
-test('scales, then rotates', async () => {
-  mockContext({ width: 3000, height: 4000 });
-  expect(await transformPhoto({ maxSide: 1000, rotation: 90 })).toMatchObject({
-    width: 1000,
-    height: 750,
-  });
+test('downsamples to maxSide while decoding', async () => {
+  await transformPhoto();
+  expect(expoImage.loadAsync).toHaveBeenCalledWith(
+    { uri: 'file:///photo.heic' },
+    { maxWidth: 2000, maxHeight: 2000 },
+  );
+});
+
+test('gives the manipulator the downsampled image, never the URI', async () => {
+  await transformPhoto();
+  expect(manipulate.mock.calls).toEqual([[source]]);
+});
+
+test('leaves no copy in the disk cache', async () => {
+  await transformPhoto();
+  expect(expoImage.clearDiskCache).toHaveBeenCalled();
+});
+
+test('rotates', async () => {
+  await transformPhoto({ rotation: 90 });
+  expect(context.rotate).toHaveBeenCalledWith(90);
 });
 
 test('saves a JPEG of the given quality', async () => {
-  const { saveAsync } = mockContext({ width: 300, height: 400 });
   await transformPhoto({ quality: 0.7 });
-  expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+  expect(renderedImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 
-test('releases every rendered bitmap', async () => {
-  const { context, releaseImage } = mockContext({ width: 300, height: 400 });
-  await transformPhoto();
-  expect(releaseImage).toHaveBeenCalledTimes(context.renderAsync.mock.calls.length);
+test('rejects an undecodable file', async () => {
+  expoImage.loadAsync.mockRejectedValue(new Error('Failed to load an image'));
+  await expect(transformPhoto()).rejects.toThrow('Failed to load an image');
 });
 
-test('rejects an undecodable file and releases its context', async () => {
-  const { context } = mockContext({ width: 0, height: 0 });
-  context.renderAsync.mockRejectedValue(new Error('Could not load the image'));
-  await expect(transformPhoto()).rejects.toThrow('Could not load the image');
-  expect(context.release).toHaveBeenCalledTimes(1);
+test('releases every native object when saving fails', async () => {
+  renderedImage.saveAsync.mockRejectedValueOnce(new Error('Disk full'));
+  await expect(transformPhoto()).rejects.toThrow('Disk full');
+  for (const { release } of [source, context, renderedImage]) {
+    expect(release).toHaveBeenCalledTimes(1);
+  }
 });

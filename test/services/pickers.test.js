@@ -12,9 +12,18 @@ describe('imagePicker', () => {
   test('asks for several images when allowed', async () => {
     launchImageLibraryAsync.mockResolvedValue(CANCELLED);
     await imagePicker.pickImages({ allowsMultiple: true });
-    expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
+    });
+  });
+
+  test('asks for the original file, which the picker copies without decoding', async () => {
+    launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+    await imagePicker.pickImages();
+    expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
+      quality: 1,
+      preferredAssetRepresentationMode: 'current',
     });
   });
 

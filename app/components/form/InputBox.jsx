@@ -6,7 +6,7 @@ const STATE_CLASS_NAMES = {
   idle: 'border border-outline-strong bg-surface p-px',
   focused: 'border-2 border-focus bg-surface',
   invalid: 'border-2 border-danger-outline bg-surface',
-  doubtful: 'border-2 border-warning-outline bg-warning-faint',
+  flagged: 'border-2 border-warning-outline bg-warning-faint',
 };
 
 const InputBox = ({ state = 'idle', children }) => (

@@ -25,10 +25,10 @@ const KEYBOARD_PROPS = {
   search: { inputMode: 'search', enterKeyHint: 'search', ...VERBATIM },
 };
 
-function getBoxState({ isInvalid, isFocused, isDoubtful }) {
+function getBoxState({ isInvalid, isFocused, needsReview }) {
   if (isInvalid) return 'invalid';
   if (isFocused) return 'focused';
-  return isDoubtful ? 'doubtful' : 'idle';
+  return needsReview ? 'flagged' : 'idle';
 }
 
 /** `kind` selects the keyboard. `lineCount` above 1 makes a multiline field of that minimum height. */
@@ -37,7 +37,7 @@ const TextField = ({
   labelAccessory,
   errorText,
   isInvalid = Boolean(errorText),
-  isDoubtful = false,
+  needsReview = false,
   kind = 'text',
   lineCount = 1,
   leading,
@@ -63,7 +63,7 @@ const TextField = ({
       errorText={errorText}
       className={className}
     >
-      <InputBox state={getBoxState({ isInvalid, isFocused, isDoubtful })}>
+      <InputBox state={getBoxState({ isInvalid, isFocused, needsReview })}>
         {leading}
         <TextInput
           aria-label={label}

@@ -11,9 +11,10 @@ import StackHeader from '../../components/StackHeader';
 import Surface from '../../components/Surface';
 import { StoreContext, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { getReadyValues, saveReadyCaptures } from '../../store/readyCaptures';
+import { getReadyValues, saveReadyCaptures } from '../../scanning/batch/readyCaptures';
 import { formatCount, joinNonEmpty } from '../../utils/text';
 import BatchProgress from './batch/BatchProgress';
+import BatchRetry from './batch/BatchRetry';
 import CaptureRow from './batch/CaptureRow';
 import { useCaptureDiscard } from './batch/useCaptureDiscard';
 import { useDuplicateIds } from './batch/useDuplicateIds';
@@ -96,8 +97,9 @@ const BatchScreen = ({ navigation }) => {
         keyExtractor={(capture) => capture.id}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          <Surface className="mb-1 p-4">
+          <Surface className="mb-1 gap-3 p-4">
             <BatchProgress captures={captures} />
+            <BatchRetry captures={captures} />
           </Surface>
         }
         renderItem={({ item, index }) => (

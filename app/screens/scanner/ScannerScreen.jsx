@@ -31,7 +31,7 @@ const ScannerScreen = ({ navigation }) => {
     if (uris.length === 0) return;
     // The import is not awaited, so the shutter is free at once.
     if (isBatch) importCaptures(uris);
-    else if (navigation.isFocused()) navigation.navigate('Scan', { sourceUri: uris[0] });
+    else if (navigation.isFocused()) navigation.navigate('PhotoReview', { sourceUri: uris[0] });
     else await files.remove(uris[0]);
   };
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createCardScanner } from '../../../app/scanning/cardScanner';
+import { scanFile } from '../../node/scanFile';
 import { createRandom } from '../random';
 import { renderCardPhoto } from '../renderCardPhoto';
 import { parseDesign } from './parseDesign';
@@ -27,14 +27,13 @@ function createScene(seed) {
  */
 export async function scanDesigns(setName, services) {
   const designTexts = readFileSync(path.join(__dirname, `${setName}.txt`), 'utf8').split('===\n');
-  const scanner = createCardScanner(services);
   const photoUri = services.files.getCacheUri('design.jpg');
   const results = [];
   for (const [index, designText] of designTexts.entries()) {
     const { card, expected, logos } = parseDesign(designText, index);
     const photoBytes = await renderCardPhoto({ card, ...createScene(index + 1) });
     await services.files.writeBytes(photoUri, photoBytes);
-    const scan = await scanner.readCard(await scanner.preparePhoto(photoUri));
+    const { scan } = await scanFile(services, photoUri);
     results.push({ expected, logos, scan });
   }
   return results;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getBoxCorners, isConvex } from '../../../app/scanning/geometry';
-import { moveCorner } from '../../../app/scanning/moveCorner';
+import { moveCorner } from '../../../app/screens/scanner/crop/moveCorner';
 
 const IMAGE_SIZE = { width: 1000, height: 800 };
 const CORNERS = getBoxCorners({ x: 200, y: 200, width: 600, height: 400 });

@@ -19,6 +19,8 @@ test('prints one JSON line for each readable image', () => {
     file: photoPath,
     lines: expect.arrayContaining([expect.objectContaining({ text: 'Dana Reyes' })]),
     fields: SAMPLE_FIELDS,
+    flaggedFields: expect.any(Array),
+    isReady: expect.any(Boolean),
     durationMs: expect.any(Number),
   });
 });

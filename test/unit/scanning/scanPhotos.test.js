@@ -20,7 +20,9 @@ const { scanBytes } = context;
 const getTexts = ({ lines }) => lines.map(({ text }) => text);
 
 async function readCrop(bytes, crop) {
-  return context.createScanner().readCard({ imageUri: await context.writeFile(bytes), ...crop });
+  const draft = context.createDraft();
+  const photo = await draft.openPhoto(await context.writeFile(bytes));
+  return draft.readCard({ ...photo, ...crop });
 }
 
 test('reads the fields of a card that lies at an angle on a desk', async () => {
@@ -37,7 +39,7 @@ test('finds no text and no edges on a blank wall', async () => {
   });
   const result = await scanBytes(wall);
   expect(result).toMatchObject({ lines: [], photo: { hasDetectedEdges: false } });
-  expect(result.recognitionError).toBeUndefined();
+  expect(result.recognitionError).toBeNull();
 });
 
 describe.each([90, 180, 270])('a card photographed at %i°', (rotation) => {
@@ -133,25 +135,36 @@ test('gives boxes whose heights follow the font sizes', async () => {
   expect(Math.max(...ratios) / Math.min(...ratios)).toBeLessThan(1.35);
 });
 
-describe('corners around the upper half of the card', () => {
+test('reads nothing outside the corners', async () => {
   const projection = createProjection({ width: 1, height: 1 }, getCardCorners(SMALL_PHOTO));
   const corners = transformPoints(projection, getBoxCorners({ x: 0, y: 0, width: 1, height: 0.6 }));
-
-  test('yield to the whole photo if they were detected', async () => {
-    const bytes = await renderCardPhoto(SMALL_PHOTO);
-    const { fields } = await readCrop(bytes, { corners, isCropAutomatic: true });
-    expect(fields).toMatchObject(SAMPLE_FIELDS);
-  });
-
-  test('are obeyed if the user set them', async () => {
-    const result = await readCrop(await renderCardPhoto(SMALL_PHOTO), { corners });
-    expect(getTexts(result)).toEqual(['Dana Reyes', 'Product Manager', 'Northwind Ltd']);
-  });
+  const result = await readCrop(await renderCardPhoto(SMALL_PHOTO), { corners });
+  expect(getTexts(result)).toEqual(['Dana Reyes', 'Product Manager', 'Northwind Ltd']);
 });
 
-test('keeps the crop when the text around the card adds no contact details', async () => {
-  const scene = { ...SMALL_PHOTO, background: 'keyboard' };
-  const corners = getCardCorners(scene);
-  const result = await readCrop(await renderCardPhoto(scene), { corners, isCropAutomatic: true });
-  expect(result.corners).toEqual(corners);
+describe('a card that is ready in an intact photo', () => {
+  const lines = SAMPLE_CARD.lines.map((line) => ({
+    ...line,
+    text: line.text.replace('user@example', 'dana.reyes@northwind'),
+  }));
+  const scene = { ...SMALL_PHOTO, card: { ...SAMPLE_CARD, lines } };
+
+  test('is ready', async () => {
+    expect((await scanBytes(await renderCardPhoto(scene))).isReady).toBe(true);
+  });
+
+  test('is not ready if the file is truncated', async () => {
+    const bytes = await renderCardPhoto(scene);
+    expect(await scanBytes(bytes.slice(0, -200))).toMatchObject({
+      isReady: false,
+      photo: { defect: 'truncated' },
+    });
+  });
+
+  test('is not ready if it is blurred', async () => {
+    expect(await scanBytes(await renderCardPhoto({ ...scene, blur: 1.6 }))).toMatchObject({
+      isReady: false,
+      photo: { defect: 'blurred' },
+    });
+  });
 });

@@ -1,4 +1,4 @@
-import { createCardScanner } from '../../../app/scanning/cardScanner';
+import { createScanDraft } from '../../../app/scanning/scanDraft';
 import { createNodeServices } from '../../../dev/node/createNodeServices';
 
 export const SAMPLE_FIELDS = {
@@ -11,8 +11,14 @@ export const SAMPLE_FIELDS = {
 
 /** Sets up the Node services, with the real models, for the tests of the calling file. */
 export function setUpScanning() {
+  const drafts = [];
   const context = {
-    createScanner: (overrides) => createCardScanner({ ...context.services, ...overrides }),
+    disposeDrafts: () => Promise.all(drafts.splice(0).map((draft) => draft.dispose())),
+    createDraft(overrides) {
+      const draft = createScanDraft({ ...context.services, ...overrides });
+      drafts.push(draft);
+      return draft;
+    },
     async writeFile(bytes) {
       const { files, device } = context.services;
       const uri = files.getCacheUri(device.createUuid());
@@ -20,9 +26,9 @@ export function setUpScanning() {
       return uri;
     },
     async scanBytes(bytes, overrides) {
-      const scanner = context.createScanner(overrides);
-      const photo = await scanner.preparePhoto(await context.writeFile(bytes));
-      return { photo, ...(await scanner.readCard({ ...photo, isCropAutomatic: true })) };
+      const draft = context.createDraft(overrides);
+      const photo = await draft.openPhoto(await context.writeFile(bytes));
+      return { photo, ...(await draft.readCard(photo)) };
     },
     /** Resolves to the lines that the recognizer finds in a whole image. */
     async recognizeBytes(bytes) {
@@ -35,7 +41,10 @@ export function setUpScanning() {
     process.env.OCR_THREAD_COUNT = '1';
     context.services = await createNodeServices();
   });
-  afterAll(() => context.services.dispose());
+  afterAll(async () => {
+    await context.disposeDrafts();
+    await context.services.dispose();
+  });
   return context;
 }
 

@@ -1,26 +1,23 @@
 import { useRef } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useServices } from '../../../hooks/useServices';
-import { createCaptureUpdate } from '../../../store/captureQueue';
+import { toCaptureChanges } from '../../../scanning/batch/captureQueue';
 import CropStep from '../crop/CropStep';
 import { useScanDraft } from '../useScanDraft';
 
 /** Lets the user move a capture's corners, then reads it again. */
 const CaptureCrop = ({ capture, onClose }) => {
-  const { files } = useServices();
   const updateCapture = useAppStore((state) => state.updateCapture);
   const draft = useScanDraft();
   const isCancelledRef = useRef(false);
 
-  const loadPhoto = async () => {
-    const photo = await draft.preparePhoto(files.getDocumentUri(capture.photoUri));
-    return { ...photo, corners: capture.corners, hasDetectedEdges: true, isCropAutomatic: false };
-  };
-
   const saveCrop = async (photo) => {
-    const scan = await draft.readCard(photo);
+    const reading = await draft.readCard(photo);
     if (isCancelledRef.current) return;
-    await updateCapture(capture.id, ...createCaptureUpdate(photo, scan));
+    await updateCapture(
+      capture.id,
+      { ...toCaptureChanges(reading), corners: photo.corners },
+      { photoUri: photo.imageUri, cardImageUri: reading.cardImage.uri },
+    );
     onClose();
   };
 
@@ -32,7 +29,7 @@ const CaptureCrop = ({ capture, onClose }) => {
   return (
     <CropStep
       draft={draft}
-      loadPhoto={loadPhoto}
+      loadPhoto={() => draft.openCapture(capture)}
       cancelLabel="Cancel"
       onCancel={cancelCrop}
       onConfirm={saveCrop}

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { StoreContext } from '../../../hooks/useAppStore';
 import { useContactCreation } from '../../../forms/useContactCreation';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
+import { retryCaptures } from '../../../scanning/batch/captureQueue';
 import NoTextFound from '../review/NoTextFound';
 import ReadingCard from '../review/ReadingCard';
 import ReviewStep from '../review/ReviewStep';
@@ -15,13 +16,13 @@ import { useCaptureDiscard } from './useCaptureDiscard';
 
 const CaptureReview = ({ capture, title, onSkip }) => {
   const { files } = useServices();
-  const updateCapture = useAppStore((state) => state.updateCapture);
+  const store = useContext(StoreContext);
   const createContact = useContactCreation();
   const discardCaptures = useCaptureDiscard();
   const goBack = useGoBack();
   const [isCropping, setIsCropping] = useState(false);
   const [isEnteredManually, setIsEnteredManually] = useState(false);
-  const { status, scan, event } = capture;
+  const { status, scan, event, failure } = capture;
   const imageUri = files.getDocumentUri(capture.cardImageUri ?? capture.photoUri);
 
   const skipButton = { label: 'Skip', onPress: onSkip };
@@ -49,19 +50,27 @@ const CaptureReview = ({ capture, title, onSkip }) => {
     );
   }
 
-  const source = files.getImageSource(imageUri);
+  // Until its card is located, the photo is the original, which may be too large to decode.
+  const source = capture.corners && files.getImageSource(imageUri);
+  const retry = () => retryCaptures(store, [capture]);
   return (
     <Screen>
       <StackHeader title={title} />
       {status === 'queued' && <ReadingCard source={source} />}
-      {status === 'failed' && scan && <NoTextFound source={source} />}
+      {status === 'failed' && scan && (
+        <NoTextFound source={source} errorMessage={failure?.message} onRetry={retry} />
+      )}
       {status === 'failed' && !scan && (
         <UnreadablePhoto
-          message="It may be damaged, or the phone may be short of space."
+          message={
+            failure?.reason === 'interrupted'
+              ? 'Deckle closed twice while reading it. It may be too large for this phone.'
+              : 'It may be damaged, or the phone may be short of space.'
+          }
           button={{
             label: 'Try again',
             icon: 'refresh',
-            onPress: () => updateCapture(capture.id, { status: 'queued' }),
+            onPress: retry,
           }}
         />
       )}

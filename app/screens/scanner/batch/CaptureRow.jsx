@@ -5,16 +5,23 @@ import Icon from '../../../components/Icon';
 import Photo from '../../../components/Photo';
 import Touchable from '../../../components/Touchable';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
-import { getReadyValues } from '../../../store/readyCaptures';
+import { getReadyValues } from '../../../scanning/batch/readyCaptures';
 
 const THUMBNAIL_STYLE = { width: 72, height: 42 };
+
+const DEFECT_TEXTS = { blurred: 'Blurred. Needs a check', truncated: 'Photo is incomplete' };
+
+function describeFailure({ scan, failure }) {
+  if (!scan) return 'Can’t open this photo';
+  return failure ? 'Couldn’t be read' : 'No text found';
+}
 
 function describeStatus(capture, isDuplicate) {
   if (capture.status === 'queued')
     return { text: 'Waiting to be read', icon: 'timer-sand', color: 'muted' };
   if (capture.status === 'failed') {
     return {
-      text: capture.scan ? 'No text found' : 'Can’t open this photo',
+      text: describeFailure(capture),
       icon: 'alert-circle',
       color: 'dangerText',
     };
@@ -23,7 +30,11 @@ function describeStatus(capture, isDuplicate) {
     return { text: 'Already a contact', icon: 'account-multiple', color: 'warningText' };
   return getReadyValues(capture)
     ? { text: 'Ready to save', icon: 'check-circle', color: 'success' }
-    : { text: 'Needs a check', icon: 'alert', color: 'warningText' };
+    : {
+        text: DEFECT_TEXTS[capture.photoDefect] ?? 'Needs a check',
+        icon: 'alert',
+        color: 'warningText',
+      };
 }
 
 const CaptureRow = ({ capture, number, isDuplicate, isDisabled, onOpen }) => {

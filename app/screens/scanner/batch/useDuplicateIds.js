@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { getReadyValues, isDuplicateCapture } from '../../../store/readyCaptures';
+import { getReadyValues, isDuplicateCapture } from '../../../scanning/batch/readyCaptures';
 import { processInChunks } from '../../../utils/processInChunks';
 
 function setMembership(ids, id, isMember) {

@@ -3,11 +3,10 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTheme } from '../../../theme/useTheme';
 import HintPill from '../HintPill';
+import { getGuideFrame } from './getGuideFrame';
 
-const CARD_ASPECT_RATIO = 1.75;
-const MARGIN = 20;
 const RADIUS = 14;
-const BRACKET_LENGTH = 36;
+const BRACKET_LENGTH = 28;
 const HINT_GAP = 20;
 
 /** Returns the path of the rounded corner at (x, y) whose arms point along `signX` and `signY`. */
@@ -30,12 +29,11 @@ function createPaths({ x, y, width, height }, area) {
 }
 
 /** A card-shaped frame that helps to aim. It does not crop: edges are detected in the photo. */
-const CardGuide = ({ hasHint }) => {
+const CardGuide = ({ minZoomFactor, hasHint }) => {
   const { colors } = useTheme();
   const [area, onAreaLayout] = useLayoutSize();
-  const width = area.width - 2 * MARGIN;
-  const height = width / CARD_ASPECT_RATIO;
-  const frame = { x: MARGIN, y: (area.height - height) / 2, width, height };
+  const frame = getGuideFrame(area, minZoomFactor);
+  const { width, height } = frame;
   const { scrim, brackets } = createPaths(frame, area);
 
   return (

@@ -45,7 +45,7 @@ const Viewfinder = ({
             style={StyleSheet.absoluteFill}
           />
         )}
-        <CardGuide hasHint={!bottomOverlay} />
+        <CardGuide minZoomFactor={camera.minZoomFactor} hasHint={!bottomOverlay} />
         <View className="flex-1 justify-between py-3">
           <View className="px-4">{topOverlay}</View>
           {bottomOverlay}

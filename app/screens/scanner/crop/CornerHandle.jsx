@@ -3,8 +3,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { interpolatePoint } from '../../../scanning/geometry';
-import { moveCorner } from '../../../scanning/moveCorner';
 import { useTheme } from '../../../theme/useTheme';
+import { moveCorner } from './moveCorner';
 
 export const HANDLE_SIZE = 48;
 
@@ -57,7 +57,8 @@ const CornerHandle = ({ index, corners, activeIndex, imageSize, layout, onChange
     <GestureDetector gesture={pan}>
       <Animated.View
         accessible
-        role="slider"
+        // `role="slider"` sets no trait on iOS, so VoiceOver could not adjust the handle.
+        accessibilityRole="adjustable"
         aria-label={`${CORNER_NAMES[index]} corner`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepCorner}

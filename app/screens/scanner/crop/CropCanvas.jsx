@@ -5,14 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import Photo from '../../../components/Photo';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
-import { clampPoint } from '../../../scanning/moveCorner';
 import { useTheme } from '../../../theme/useTheme';
 import CornerHandle, { HANDLE_SIZE } from './CornerHandle';
 import Magnifier from './Magnifier';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-const clampCorners = (photo) => photo.corners.map((corner) => clampPoint(corner, photo));
 
 /** Centers the photo in `area`, with room for a handle on every side. */
 function fitPhoto(photo, area) {
@@ -41,14 +38,14 @@ const CropCanvas = ({ photo, onChange }) => {
   const { colors } = useTheme();
   const { files } = useServices();
   const [area, onAreaLayout] = useLayoutSize();
-  const corners = useSharedValue(clampCorners(photo));
+  const corners = useSharedValue(photo.corners);
   const activeIndex = useSharedValue(-1);
   const layout = fitPhoto(photo, area);
   const { scale, width, height, left, top } = layout;
   const source = files.getImageSource(photo.imageUri);
 
   useEffect(() => {
-    corners.set(clampCorners(photo));
+    corners.set(photo.corners);
   }, [corners, photo]);
 
   const outlineProps = useAnimatedProps(() => ({ d: createOutlinePath(corners.get(), scale) }));

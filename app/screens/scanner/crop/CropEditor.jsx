@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { getFullFrameCorners } from '../../../scanning/geometry';
 import StepFooter from '../StepFooter';
 import HintPill from '../HintPill';
+import PhotoDefectNotice from '../PhotoDefectNotice';
 import CropCanvas from './CropCanvas';
 
 const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirming, setIsConfirming] = useState(false);
-  const setCorners = (corners) =>
-    setPhoto((current) => ({ ...current, corners, isCropAutomatic: false }));
+  const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
 
   const confirmCrop = async () => {
     setIsConfirming(true);
@@ -28,6 +28,11 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
   return (
     <>
       <View className="flex-1 bg-ink-strong pb-2">
+        {photo.defect && (
+          <View className="px-4 pt-3">
+            <PhotoDefectNotice defect={photo.defect} />
+          </View>
+        )}
         <CropCanvas key={photo.imageUri} photo={photo} onChange={setCorners} />
         <HintPill
           text={

@@ -13,15 +13,21 @@ import { getRelativeBoxStyle } from './boxLayout';
 
 const USAGE_LABELS = {
   fullName: 'Name',
+  alternateName: 'Name',
   jobTitle: 'Title',
+  department: 'Department',
   company: 'Company',
   phones: 'Phone',
+  faxes: 'Fax',
   emails: 'Email',
   website: 'Website',
   socials: 'Social',
   address: 'Address',
 };
 const OUTLINE_MARGIN_FRACTION = 0.015;
+
+const getUsageLabel = (values) =>
+  values.map(({ path }) => USAGE_LABELS[path?.split('.')[0]]).find(Boolean);
 
 const getOutlineStyle = (box, cardSize) =>
   getRelativeBoxStyle(expandBox(box, OUTLINE_MARGIN_FRACTION * cardSize.width), cardSize);
@@ -32,7 +38,7 @@ const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer 
   const rows = scan.lines.map((line, index) => ({
     line,
     index,
-    usage: USAGE_LABELS[scan.lineFields[index]],
+    usage: getUsageLabel(scan.lineValues[index]),
   }));
   const sortedRows = [...rows.filter(({ usage }) => !usage), ...rows.filter(({ usage }) => usage)];
 

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import CardImage from '../../../components/CardImage';
 import DividedList from '../../../components/DividedList';
 import Icon from '../../../components/Icon';
@@ -9,11 +10,12 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 const TITLE = 'No text found — try better light';
 const TIPS = {
   'white-balance-sunny': 'Move near a window, or use the torch',
-  'crop-free': 'Fill the frame with the card',
+  'crop-free': 'Fit the card inside the frame',
   flare: 'Tilt shiny cards away from glare',
 };
 
-const NoTextFound = ({ source }) => {
+/** `errorMessage` says why the recognizer failed, if it did; photo tips would not help then. */
+const NoTextFound = ({ source, errorMessage, onRetry }) => {
   useAnnouncement(TITLE);
   return (
     <ScrollView className="flex-1" contentContainerClassName="grow justify-center p-4">
@@ -28,16 +30,32 @@ const NoTextFound = ({ source }) => {
       >
         {TITLE}
       </AppText>
-      <Surface>
-        <DividedList inset={50}>
-          {Object.entries(TIPS).map(([icon, text]) => (
-            <View key={icon} className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
-              <Icon name={icon} color="accent" />
-              <AppText className="flex-1">{text}</AppText>
-            </View>
-          ))}
-        </DividedList>
-      </Surface>
+      {errorMessage ? (
+        <Surface className="gap-1 p-4">
+          <AppText weight="semibold">The text reader stopped. Your photo may be fine.</AppText>
+          <AppText variant="subtitle" color="secondary" selectable>
+            {errorMessage}
+          </AppText>
+          <Button
+            label="Try again"
+            icon="refresh"
+            variant="tonal"
+            className="mt-2"
+            onPress={onRetry}
+          />
+        </Surface>
+      ) : (
+        <Surface>
+          <DividedList inset={50}>
+            {Object.entries(TIPS).map(([icon, text]) => (
+              <View key={icon} className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
+                <Icon name={icon} color="accent" />
+                <AppText className="flex-1">{text}</AppText>
+              </View>
+            ))}
+          </DividedList>
+        </Surface>
+      )}
     </ScrollView>
   );
 };

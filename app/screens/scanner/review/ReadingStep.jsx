@@ -14,7 +14,7 @@ import ReadingCard from './ReadingCard';
 const ReadingStep = ({ draft, photo, onDone, onRetake, onBack }) => {
   const { files } = useServices();
   const { showError } = useOverlays();
-  const { value: scan, error } = usePromiseResult(() => draft.readCard(photo));
+  const { value: scan, error, retry } = usePromiseResult(() => draft.readCard(photo));
   const isEmpty = scan?.lines.length === 0;
   useStepBack(onBack);
 
@@ -33,7 +33,11 @@ const ReadingStep = ({ draft, photo, onDone, onRetake, onBack }) => {
       <StackHeader title="Review scan" onLeave={onBack} />
       {isEmpty ? (
         <>
-          <NoTextFound source={files.getImageSource(scan.cardImage.uri)} />
+          <NoTextFound
+            source={files.getImageSource(scan.cardImage.uri)}
+            errorMessage={scan.recognitionError}
+            onRetry={retry}
+          />
           <StepFooter
             secondaryButton={{ label: 'Enter manually', onPress: () => onDone(scan) }}
             primaryButton={{ label: 'Retake', icon: 'camera-outline', onPress: onRetake }}

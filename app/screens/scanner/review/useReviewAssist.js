@@ -1,5 +1,5 @@
 import { useOverlays } from '../../../hooks/useOverlays';
-import { classifyLines } from '../../../scanning/fields/classifyLines';
+import { parseFieldValue } from '../../../scanning/fields/parseFieldValue';
 import LineChooserDialog from './LineChooserDialog';
 
 const MULTILINE_FIELD_NAMES = ['address', 'notes'];
@@ -9,23 +9,18 @@ const getFieldName = (formPath) => formPath.split('.')[0];
 function getGuess(fields, path) {
   const [fieldName, index] = path.split('.');
   const guess = index === undefined ? fields[fieldName] : fields[fieldName][index];
+  // The path of a whole list flags a missing value, which the form shows as an empty field.
+  if (Array.isArray(guess)) return '';
   return guess?.handle ?? guess;
-}
-
-/** Returns the value that `lines` give the field, such as a number without its "Tel:" label. */
-function extractValue(fieldName, lines) {
-  const text = lines.map((line) => line.text).join('\n');
-  if (!['phones', 'emails', 'website'].includes(fieldName)) return text;
-  return [classifyLines(lines).fields[fieldName]].flat()[0] || text;
 }
 
 /** Returns the FieldAssistContext value for reviewing `scan` in `form`. */
 export function useReviewAssist(form, scan, imageSource) {
   const { showDialog } = useOverlays();
 
-  // A field is doubtful only while it holds the doubtful guess, so an edit clears the mark.
-  const isDoubtful = (formPath, value) =>
-    scan.doubtfulFields.some(
+  // A field needs review only while it holds the flagged guess, so an edit clears the mark.
+  const needsReview = (formPath, value) =>
+    scan.flaggedFields.some(
       (path) =>
         getFieldName(path) === getFieldName(formPath) && getGuess(scan.fields, path) === value,
     );
@@ -45,7 +40,7 @@ export function useReviewAssist(form, scan, imageSource) {
       .getValues('notes')
       .split('\n')
       .filter((noteLine) => !isChosen(noteLine));
-    const value = extractValue(fieldName, lines);
+    const value = parseFieldValue(fieldName, lines.map((line) => line.text).join('\n'));
     if (fieldName === 'notes') {
       form.setValue('notes', [...remainingNotes, value].join('\n').trim(), options);
     } else {
@@ -54,5 +49,5 @@ export function useReviewAssist(form, scan, imageSource) {
     }
   };
 
-  return { isDoubtful, chooseLine: scan.lines.length > 0 ? chooseLine : null };
+  return { needsReview, chooseLine: scan.lines.length > 0 ? chooseLine : null };
 }

@@ -1,19 +1,19 @@
-import { findDuplicate } from '../contacts/duplicates';
-import { contactFormSchema, toContactFormValues } from '../contacts/formSchemas';
+import { findDuplicate } from '../../contacts/duplicates';
+import { contactFormSchema, toContactFormValues } from '../../contacts/formSchemas';
 
 // A changed capture is a new object, so a cached result is never stale.
 const valuesByCapture = new WeakMap();
 const duplicateChecks = new WeakMap();
 
 function parseCapture({ status, scan, event }) {
-  if (status !== 'recognized' || scan.doubtfulFields.length > 0) return null;
+  if (status !== 'recognized' || !scan.isReady) return null;
   const { success, data } = contactFormSchema.safeParse(
     toContactFormValues({ ...scan.fields, ...event }),
   );
   return success ? { ...data, rawText: scan.fields.rawText } : null;
 }
 
-/** Returns the contact values of a capture with no doubtful or invalid field, otherwise null. */
+/** Returns the contact values of a capture that needs no review, otherwise null. */
 export function getReadyValues(capture) {
   if (!valuesByCapture.has(capture)) valuesByCapture.set(capture, parseCapture(capture));
   return valuesByCapture.get(capture);
@@ -29,7 +29,7 @@ export function isDuplicateCapture(capture, contacts) {
 }
 
 /**
- * Saves the captures with `captureIds` that are still ready when their turn comes, and returns
+ * Saves the captures with `captureIds` that are still ready when dequeued, and returns
  * { savedCount, duplicateCount }. Duplicates stay for review.
  */
 export async function saveReadyCaptures(store, captureIds) {

@@ -3,7 +3,7 @@
 // The least distance between a corner and the line through its neighbors, per longer image side.
 const MIN_CLEARANCE_FRACTION = 0.02;
 
-export function clampPoint([x, y], { width, height }) {
+function clampPoint([x, y], { width, height }) {
   'worklet';
   return [Math.min(Math.max(x, 0), width), Math.min(Math.max(y, 0), height)];
 }

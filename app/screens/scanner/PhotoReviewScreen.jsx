@@ -8,7 +8,7 @@ import { useScanDraft } from './useScanDraft';
 import { useScanEvent } from './useScanEvent';
 
 /** Takes the photo `sourceUri` through the crop and the review to a saved contact. */
-const ScanScreen = ({ navigation, route }) => {
+const PhotoReviewScreen = ({ navigation, route }) => {
   const { sourceUri } = route.params;
   const draft = useScanDraft();
   const event = useScanEvent();
@@ -18,7 +18,7 @@ const ScanScreen = ({ navigation, route }) => {
   const returnToCrop = () => setState({ step: 'crop', photo });
 
   useEffect(() => {
-    draft.adoptFile(sourceUri);
+    draft.registerTemporaryFile(sourceUri);
   }, [draft, sourceUri]);
 
   const saveContact = async (values, allowLeaving) => {
@@ -36,7 +36,7 @@ const ScanScreen = ({ navigation, route }) => {
     return (
       <CropStep
         draft={draft}
-        loadPhoto={async () => photo ?? draft.preparePhoto(sourceUri)}
+        loadPhoto={async () => photo ?? draft.openPhoto(sourceUri)}
         cancelLabel="Retake"
         onCancel={retake}
         onConfirm={(croppedPhoto) => setState({ step: 'reading', photo: croppedPhoto })}
@@ -69,4 +69,4 @@ const ScanScreen = ({ navigation, route }) => {
   );
 };
 
-export default ScanScreen;
+export default PhotoReviewScreen;
