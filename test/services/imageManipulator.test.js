@@ -1,13 +1,11 @@
 import { expoModules } from './support/nativeModules';
 
-import { requireNativeModule } from 'expo';
-
 import { files } from '../../app/services/files';
 import { imageManipulator } from '../../app/services/imageManipulator';
 import { createCacheFile } from './support/cacheFiles';
 
 const SIZE = { width: 1500, height: 2000 };
-const expoImage = requireNativeModule('ExpoImage');
+const expoImage = expoModules.ExpoImage;
 const { manipulate } = expoModules.ExpoImageManipulator;
 const source = { release: jest.fn() };
 const renderedImage = {
@@ -21,8 +19,7 @@ const context = {
 };
 
 beforeEach(() => {
-  expoImage.loadAsync = jest.fn(async () => source);
-  expoImage.clearDiskCache = jest.fn(async () => true);
+  expoImage.loadAsync.mockResolvedValue(source);
   manipulate.mockReturnValue(context);
 });
 

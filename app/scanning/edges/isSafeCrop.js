@@ -11,7 +11,7 @@ const MIN_QUALITY_ON_PLAIN_BACKGROUND = -3.5;
 const MIN_QUALITY_ON_BUSY_BACKGROUND = -2.5;
 
 /** A frame at least this elongated is not a 4:3 photo, and may be a card itself. */
-const MIN_CROPPED_ASPECT_RATIO = 1.38;
+export const MIN_CROPPED_ASPECT_RATIO = 1.38;
 /** Phones take elongated photos in portrait, so a landscape frame is the more suspect. */
 const CROPPED_FRAME_LIMITS = {
   landscape: { maxPanelSine: 0.035, minCardQuality: -2 },
@@ -21,7 +21,14 @@ const CROPPED_FRAME_LIMITS = {
 /** The periphery is this fraction of the frame's width or height at each border. */
 const PERIPHERY_FRACTION = 0.1;
 const MAX_PERIPHERAL_SHARE = 0.03;
-const MIN_STRAY_TEXT_FRACTION = 0.08;
+const MIN_OUTSIDE_TEXT_FRACTION = 0.08;
+
+/** An outline this close to a perfect card, with most of the text, is no panel of a larger card. */
+const MIN_CERTAIN_QUALITY = -0.5;
+const MIN_CERTAIN_DETAIL_RATIO = 1.5;
+
+const isCertainCard = ({ quality, insideCount, outsideCount }) =>
+  quality >= MIN_CERTAIN_QUALITY && insideCount >= MIN_CERTAIN_DETAIL_RATIO * outsideCount;
 
 function isFullFrame({ corners }, frameSize) {
   const tolerance = MAX_FULL_FRAME_DISTANCE * Math.hypot(frameSize.width, frameSize.height);
@@ -40,7 +47,7 @@ function isPartOfCroppedCard({ lines, quality }, { width, height }) {
 }
 
 /** A busy background reaches the frame's periphery. Detail that does not is the card's own text. */
-function hasStrayText({ outsideCount }, detailPoints, { width, height }) {
+function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, height }) {
   const interior = getBoxCorners({
     x: PERIPHERY_FRACTION * width,
     y: PERIPHERY_FRACTION * height,
@@ -48,7 +55,7 @@ function hasStrayText({ outsideCount }, detailPoints, { width, height }) {
     height: (1 - 2 * PERIPHERY_FRACTION) * height,
   });
   return (
-    outsideCount >= MIN_STRAY_TEXT_FRACTION * detailPoints.length &&
+    outsideCount >= MIN_OUTSIDE_TEXT_FRACTION * detailPoints.length &&
     countPoints(interior, detailPoints).outsideCount <= MAX_PERIPHERAL_SHARE * outsideCount
   );
 }
@@ -63,6 +70,6 @@ export function isSafeCrop(candidate, detailPoints, frameSize) {
   return (
     quality >= MIN_QUALITY_ON_BUSY_BACKGROUND &&
     !isPartOfCroppedCard(candidate, frameSize) &&
-    !hasStrayText(candidate, detailPoints, frameSize)
+    (isCertainCard(candidate) || !hasTextOutsideCrop(candidate, detailPoints, frameSize))
   );
 }

@@ -16,6 +16,7 @@ export const expoModules = {
   ExpoCamera: createMock(['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   ExpoContactsNext: createMock(['requestPermissionsAsync'], { Contact: NativeContact }),
   ExpoHaptics: createMock(['selectionAsync', 'notificationAsync', 'impactAsync']),
+  ExpoImage: createMock(['loadAsync', 'clearDiskCache']),
   ExpoImageManipulator: createMock(['manipulate']),
   ExponentImagePicker: createMock(['launchImageLibraryAsync']),
   ExpoPrint: createMock(['print', 'printToFileAsync']),

@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   canRetryCapture,
   retryCaptures,
   startCaptureQueue,
 } from '../../../app/scanning/batch/captureQueue';
 import { saveReadyCaptures } from '../../../app/scanning/batch/readyCaptures';
-import { createFakeServices } from '../../fakes';
+import { createFakeImageManipulator } from '../../fakes/images';
 import { createPeopleScanning, encodePersonPhotos } from '../../fakes/peopleScanning';
 import { createDeferred } from '../../support/createDeferred';
 import { buildBackup, createTestStore } from '../../support/testStore';
@@ -23,11 +25,15 @@ afterEach(() => stopQueue());
 
 function startQueue(overrides) {
   stopQueue?.();
-  const services = createFakeServices({
-    files: app.files,
+  const { files } = app;
+  const createTemporaryUri = () => files.getCacheUri(`temporary/${randomUUID()}.jpg`);
+  const services = {
+    files,
+    device: { createUuid: randomUUID },
+    imageManipulator: createFakeImageManipulator({ files, createTemporaryUri }),
     ...createPeopleScanning(),
     ...overrides,
-  });
+  };
   stopQueue = startCaptureQueue({ store: app, services, onError });
 }
 
