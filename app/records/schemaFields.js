@@ -1,17 +1,13 @@
 import isEqual from 'fast-deep-equal';
-import { z } from 'zod';
 
 const isEmpty = (value) => value === null || value === undefined || value === '';
 const isObject = (value) => typeof value === 'object' && value !== null;
 const isKnownField = (objectSchema, name) => Object.hasOwn(objectSchema.shape, name);
 
-const hasDefault = (schema) =>
-  schema instanceof z.ZodDefault ||
-  schema instanceof z.ZodPrefault ||
-  schema instanceof z.ZodOptional;
+const hasDefault = ({ type }) => type === 'default' || type === 'prefault' || type === 'optional';
 
 const unwrapSchema = (schema) =>
-  hasDefault(schema) || schema instanceof z.ZodNullable ? unwrapSchema(schema.unwrap()) : schema;
+  hasDefault(schema) || schema.type === 'nullable' ? unwrapSchema(schema.unwrap()) : schema;
 
 /**
  * Copies `values` without the null and '' fields, at any depth, for which `schema` has a default.
@@ -21,15 +17,16 @@ export function omitEmptyFields(schema, values) {
   if (!isObject(values)) return values;
   const innerSchema = unwrapSchema(schema);
   if (Array.isArray(values)) {
-    if (!(innerSchema instanceof z.ZodArray)) return values;
+    if (innerSchema.type !== 'array') return values;
     return values.map((item) => omitEmptyFields(innerSchema.element, item));
   }
-  if (innerSchema instanceof z.ZodRecord) {
+  if (innerSchema.type === 'record') {
     return Object.fromEntries(Object.entries(values).filter(([, value]) => !isEmpty(value)));
   }
-  if (!(innerSchema instanceof z.ZodObject)) return values;
+  if (innerSchema.type !== 'object') return values;
   const result = { ...values };
-  for (const [name, fieldSchema] of Object.entries(innerSchema.shape)) {
+  for (const name of Object.keys(values).filter((key) => isKnownField(innerSchema, key))) {
+    const fieldSchema = innerSchema.shape[name];
     const value = values[name];
     if (isObject(value)) result[name] = omitEmptyFields(fieldSchema, value);
     else if (isEmpty(value) && hasDefault(fieldSchema)) delete result[name];
@@ -51,14 +48,14 @@ function replaceValue(schema, previous, value) {
   if (!isObject(value)) return value;
   const innerSchema = unwrapSchema(schema);
   if (Array.isArray(value)) {
-    if (!(innerSchema instanceof z.ZodArray)) return value;
+    if (innerSchema.type !== 'array') return value;
     return value.map((item, index) =>
       isObject(item)
         ? replaceValue(innerSchema.element, findPreviousItem(previous ?? [], value, index), item)
         : item,
     );
   }
-  if (!(innerSchema instanceof z.ZodObject)) return value;
+  if (innerSchema.type !== 'object') return value;
   const unknownEntries = Object.entries(previous ?? {}).filter(
     ([name]) => !isKnownField(innerSchema, name),
   );
@@ -69,11 +66,14 @@ function replaceValue(schema, previous, value) {
 }
 
 /**
- * Returns `record` with the fields of `changes` that `schema` declares. Unknown fields come from
- * `record` only, at any depth: a form neither drops them nor adds its own.
+ * Returns `record` with the fields of `changes` that `schema` declares. An empty change becomes
+ * undefined, so that its default applies. Unknown fields come from `record` only, at any depth: a
+ * form neither drops them nor adds its own.
  */
 export function applyFieldChanges(schema, record, changes) {
-  return { ...record, ...selectKnownChanges(schema, record, changes) };
+  const knownChanges = selectKnownChanges(schema, record, changes);
+  const cleared = Object.fromEntries(Object.keys(knownChanges).map((name) => [name, undefined]));
+  return { ...record, ...cleared, ...omitEmptyFields(schema, knownChanges) };
 }
 
 function selectKnownChanges(objectSchema, previous, changes) {

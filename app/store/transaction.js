@@ -7,8 +7,7 @@ import { getEditTimestamps } from '../records/timestamps';
 import { createYielder } from '../utils/timeSlices';
 
 function validateRecord(collection, values) {
-  const { schema } = COLLECTIONS[collection];
-  const result = schema.safeParse(omitEmptyFields(schema, values));
+  const result = COLLECTIONS[collection].schema.safeParse(values);
   if (result.success) return result.data;
   const message = 'Some of these details can’t be saved. Check them and try again.';
   throw new DataError('invalidRecord', message, result.error);
@@ -41,6 +40,11 @@ export function createTransaction({ records, services, imageStorage, createTimes
     return record;
   }
 
+  function putRecord(collection, values) {
+    const { schema } = COLLECTIONS[collection];
+    return putValidRecord(collection, validateRecord(collection, omitEmptyFields(schema, values)));
+  }
+
   /** Puts `record` as a later version than `previous`, whether or not its content differs. */
   function putNewVersion(collection, previous, record) {
     editTimestamp ??= createTimestamp();
@@ -69,8 +73,7 @@ export function createTransaction({ records, services, imageStorage, createTimes
     changes,
     addedImagePaths,
     getRecord,
-    putRecord: (collection, values) =>
-      putValidRecord(collection, validateRecord(collection, values)),
+    putRecord,
     putValidRecord,
     putEditedRecord,
     putNewVersion,

@@ -8,5 +8,7 @@ export async function saveProfile(transaction, changes, { imageUri, removePhoto 
     photoUri: imageUri ? await transaction.addImage(imageUri) : currentPhotoUri,
     updatedAt: profile?.updatedAt ?? transaction.createTimestamp(),
   });
-  return transaction.putEditedRecord('profile', profile, edited);
+  return profile
+    ? transaction.putEditedRecord('profile', profile, edited)
+    : transaction.putValidRecord('profile', edited);
 }

@@ -2,10 +2,8 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { filterContacts, indexContacts } from '../../../contacts/search';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
-import { processInChunks } from '../../../utils/processInChunks';
+import { startInSlices } from '../../../utils/timeSlices';
 
-// One chunk takes a few milliseconds without a JIT, so indexing does not delay a frame.
-const INDEX_CHUNK_SIZE = 200;
 const NO_CHIP = {};
 
 /** Holds the search text and the selected chip, and returns the contacts that match both. */
@@ -16,7 +14,7 @@ export function useContactFilter() {
   const [query, setQuery] = useState('');
   const [chip, setChip] = useState(NO_CHIP);
   const deferredQuery = useDeferredValue(query).trim();
-  useEffect(() => processInChunks(contacts, INDEX_CHUNK_SIZE, indexContacts), [contacts]);
+  useEffect(() => startInSlices(contacts, (contact) => indexContacts([contact])), [contacts]);
 
   // The empty list has no filter controls, and an old filter would hide the next contact.
   if (contacts.length === 0 && (query !== '' || chip !== NO_CHIP)) {

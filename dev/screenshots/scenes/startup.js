@@ -1,0 +1,34 @@
+import { pressButton, selectTab, waitForText } from '../../pageActions';
+
+/** Empties the storage service but not the files, then restarts the app. */
+async function resetStorage(page) {
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        globalThis.indexedDB.open('deckle-storage').onsuccess = ({ target }) => {
+          const transaction = target.result.transaction('items', 'readwrite');
+          transaction.objectStore('items').clear();
+          transaction.oncomplete = resolve;
+        };
+      }),
+  );
+  await page.goto(page.url().split('?')[0]);
+}
+
+export const SCENES = [
+  {
+    name: 'startup-recovered',
+    query: 'sample',
+    run: async (page, capture) => {
+      await selectTab(page, 'Settings');
+      await resetStorage(page);
+      await waitForText(page, 'without details');
+      await capture('images');
+      await pressButton(page, 'Discard');
+      await capture('discard');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Scan again');
+      await capture('scanning');
+    },
+  },
+];
