@@ -1,23 +1,37 @@
 import { getWebsiteUrl } from './links';
-import { splitPersonName } from './personName';
+import { getAddressParts, getNameParts, listExportedPhones } from './person';
 import { getSocialLabel, getSocialUrl } from './socials';
 
-const LABEL = 'work';
+const WORK_LABEL = 'work';
+
+const omitEmptyTexts = (texts) =>
+  Object.fromEntries(Object.entries(texts).filter(([, text]) => text));
+
+function listAddresses(contact) {
+  const { street, city, region, postalCode, country } = getAddressParts(contact);
+  const parts = omitEmptyTexts({ street, city, region, postcode: postalCode, country });
+  return Object.keys(parts).length > 0 ? [{ label: WORK_LABEL, ...parts }] : [];
+}
 
 /** Returns `contact` in the shape of expo-contacts. Notes, tags and meetings stay private. */
 export function buildAddressBookRecord(contact) {
-  const { fullName, company, jobTitle, phones, emails, website, socials, address } = contact;
-  const texts = Object.entries({ ...splitPersonName(fullName), company, jobTitle });
-  const websiteLinks = website ? [{ label: LABEL, url: getWebsiteUrl(website) ?? website }] : [];
+  const { alternateName, company, department, jobTitle, emails, website, socials } = contact;
+  const { prefix, givenName, middleName, familyName, suffix } = getNameParts(contact);
   const socialLinks = socials.map((social) => ({
     label: getSocialLabel(social.network),
-    url: getSocialUrl(social) ?? social.handle,
+    url: getSocialUrl(social),
   }));
   return {
-    ...Object.fromEntries(texts.filter(([, text]) => text)),
-    phones: phones.map((number) => ({ label: LABEL, number })),
-    emails: emails.map((email) => ({ label: LABEL, address: email })),
-    addresses: address ? [{ label: LABEL, street: address }] : [],
-    urlAddresses: [...websiteLinks, ...socialLinks],
+    ...omitEmptyTexts({ prefix, givenName, middleName, familyName, suffix }),
+    ...omitEmptyTexts({ nickname: alternateName, company, department, jobTitle }),
+    phones: listExportedPhones(contact).map(({ number, label }) => ({
+      label: label === 'fax' ? 'faxWork' : label,
+      number,
+    })),
+    emails: emails.map((email) => ({ label: WORK_LABEL, address: email })),
+    addresses: listAddresses(contact),
+    urlAddresses: [{ label: WORK_LABEL, url: getWebsiteUrl(website) }, ...socialLinks].filter(
+      ({ url }) => url,
+    ),
   };
 }

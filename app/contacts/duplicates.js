@@ -1,68 +1,101 @@
-import { foldText, splitFoldedWords } from '../utils/text';
-import {
-  areNamesCompatible,
-  isMailboxNamedAfter,
-  isSameName,
-  parseComparableName,
-} from './nameComparison';
-import { isSamePhone } from './phoneNumbers';
-import { getSearchText } from './search';
+import { extractDigits, foldText } from '../utils/text';
+import { areNamesCompatible, isSameName, parseComparableName } from './nameComparison';
+import { getCompanyKey, isSharedMailbox } from './organizations';
+import { isSamePhone, parsePhones } from './phoneNumbers';
+import { createPrintedText, isMisreading } from './printedText';
 
-// Mailboxes that a whole office prints on its cards.
-const SHARED_MAILBOX_PATTERN =
-  /^(info\w*|contact[oe]?|contat+[oi]|kontakt|iletisim|bilgi|hello|hallo|hola|bonjour|hi|office|b(ue|iu|u)ro|bureau|e?mail|post|admin\w*|sales|ventas|vendas|vertrieb|comm?ercial\w*|marketing|support|help|service\w*|team|[ei]nquir(y|ies)|reception|accueil|se[ck]retariat|orders?|bookings?|accounts?|billing|press|hr|jobs|careers|studio|shop|general|geral)([._-].*)?@/;
-const LEGAL_FORM_PATTERN = /\b(inc|llc|llp|ltd|limited|plc|corp|co|gmbh|ag|sa|srl|bv|pty|pvt)\b/g;
+const COMPARED_DIGIT_COUNT = 4;
+// A shorter `rawText`, such as a logo alone, can be the same on different cards.
+const MIN_IDENTIFYING_TEXT_LENGTH = 20;
 
-const getCompanyKey = (company) =>
-  splitFoldedWords(foldText(company).replace(/\./g, '').replace(LEGAL_FORM_PATTERN, '')).join('');
+/** Returns `compute`, which then runs once per argument. */
+function memoize(compute) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key);
+  };
+}
 
-/** Two different names share an unlisted mailbox too, unless it is named after one of them. */
-function isPersonalEmail(email, names) {
-  if (SHARED_MAILBOX_PATTERN.test(email)) return false;
-  return areNamesCompatible(...names) || names.some((name) => isMailboxNamedAfter(email, name));
+/** Returns a predicate for a stored phone. A test of the last digits rejects most without parsing. */
+function createPhoneMatcher(phones) {
+  const endings = phones
+    .flatMap(parsePhones)
+    .map(({ number }) => [...extractDigits(number).slice(-COMPARED_DIGIT_COUNT)].join('\\D{0,3}'));
+  if (endings.length === 0) return () => false;
+  const endingPattern = new RegExp(endings.join('|'));
+  const isSame = memoize((phone) => phones.some((other) => isSamePhone(phone, other)));
+  return (phone) => endingPattern.test(phone) && isSame(phone);
+}
+
+/** Returns a predicate that tells whether a text has each of the folded `words` as a whole word. */
+function createWordMatcher(words) {
+  const patterns = words.map((word) => new RegExp(`(?:^|[^a-z])${word}(?![a-z])`));
+  return (text) => {
+    const foldedText = foldText(text);
+    return patterns.every((pattern) => pattern.test(foldedText));
+  };
 }
 
 /** Returns a predicate that tells whether a contact is the person that `values` describe. */
 function createMatcher(values) {
-  const emails = values.emails.map((email) => email.toLowerCase());
-  const name = parseComparableName(values.fullName);
+  const name = parseComparableName(values);
+  const emails = new Set(values.emails.map((email) => email.toLowerCase()));
   const companyKey = getCompanyKey(values.company);
+  const isSharedPhone = createPhoneMatcher(values.phones);
+  const hasNameWords = memoize(createWordMatcher(name.words));
+  const parseFullName = memoize((fullName) => parseComparableName({ fullName }));
+  const isSameCompany = memoize(
+    (company) => companyKey !== '' && isMisreading(getCompanyKey(company), companyKey),
+  );
 
-  const isCommonEmail = (email) => emails.includes(email.toLowerCase());
-  const hasSameEmail = (contact) => contact.emails.some(isCommonEmail);
-  const hasSamePersonalEmail = (contact) =>
+  const getName = (contact) =>
+    contact.nameParts ? parseComparableName(contact) : parseFullName(contact.fullName);
+  const hasSharedEmail = (contact) =>
+    contact.emails.some((email) => emails.has(email.toLowerCase()));
+  const hasPersonalEmail = (contact) =>
     contact.emails.some(
       (email) =>
-        isCommonEmail(email) &&
-        isPersonalEmail(email.toLowerCase(), [name, parseComparableName(contact.fullName)]),
+        emails.has(email.toLowerCase()) &&
+        !isSharedMailbox(email) &&
+        areNamesCompatible(name, getName(contact), email),
     );
-  const hasSamePhone = (contact) =>
-    contact.phones.some((phone) => values.phones.some((other) => isSamePhone(phone, other)));
+  const hasSharedPhoneOrEmail = (contact) =>
+    contact.phones.some(isSharedPhone) || hasSharedEmail(contact);
+  // The user may have corrected what the earlier scan read, so its `rawText` counts too.
+  const isPrinted = (contact, text) => contact.rawText.includes(text);
   const hasSameCompany = (contact) =>
-    companyKey !== '' && getCompanyKey(contact.company) === companyKey;
+    isSameCompany(contact.company) || (companyKey !== '' && isPrinted(contact, values.company));
+  const hasCorrectedName = (contact) =>
+    isPrinted(contact, values.fullName) &&
+    !createPrintedText(contact.rawText).hasText(contact.fullName);
+  const hasSameName = (contact) =>
+    hasNameWords(contact.fullName) ? isSameName(name, getName(contact)) : hasCorrectedName(contact);
 
-  const hasSameName = (contact) => isSameName(name, parseComparableName(contact.fullName));
-
-  // A card without a person is identified by its company, which then needs a second match.
-  const isSameBusiness = (contact) =>
-    contact.fullName === '' &&
-    hasSameCompany(contact) &&
-    (hasSamePhone(contact) || hasSameEmail(contact));
+  // Namesakes at one company have different personal mailboxes, and usually a middle name.
+  const isNamesake = (contact) =>
+    getName(contact).middle !== name.middle &&
+    [contact.emails, values.emails].every((list) =>
+      list.some((email) => !isSharedMailbox(email)),
+    ) &&
+    haveSameDomain(contact.emails, values.emails);
   const isSamePerson = (contact) =>
     hasSameName(contact) &&
-    (hasSamePhone(contact) || hasSameCompany(contact) || hasSameEmail(contact));
+    (hasSharedPhoneOrEmail(contact) || hasSameCompany(contact)) &&
+    !isNamesake(contact);
+  // A card without a person is identified by its company, which then needs a second match.
+  const isSameBusiness = (contact) =>
+    contact.fullName === '' && hasSharedPhoneOrEmail(contact) && hasSameCompany(contact);
   const isSameOwner = name.words.length > 0 ? isSamePerson : isSameBusiness;
+  const isSameCard = (contact) =>
+    contact.rawText.length >= MIN_IDENTIFYING_TEXT_LENGTH && contact.rawText === values.rawText;
 
-  // Substring tests on the cached search text reject nearly every contact before the slower rules.
-  const foldedEmails = emails.map(foldText);
-  return (contact) => {
-    const text = getSearchText(contact);
-    const isInText = (part) => text.includes(part);
-    return (
-      (foldedEmails.some(isInText) && hasSamePersonalEmail(contact)) ||
-      (name.words.every(isInText) && isSameOwner(contact))
-    );
-  };
+  return (contact) => hasPersonalEmail(contact) || isSameOwner(contact) || isSameCard(contact);
+}
+
+function haveSameDomain(emails, otherEmails) {
+  const getDomain = (email) => email.toLowerCase().split('@')[1];
+  return emails.some((email) => otherEmails.some((other) => getDomain(email) === getDomain(other)));
 }
 
 /** Returns the first of `contacts` that is probably the same person as `values`, or null. */

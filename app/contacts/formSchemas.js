@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { collapseWhitespace } from '../utils/text';
-import { getPhoneUrl, isEmail, parseWebsite } from './links';
-import { normalizeDigits } from './phoneNumbers';
+import { isEmail, parseWebsite } from './links';
+import { listPhoneFields, toPhoneFields } from './person';
+import { normalizeDigits, parsePhones, splitPhoneField } from './phoneNumbers';
 import { getSocialNetwork, parseSocialUrl } from './socials';
 
 // Zero-width and direction marks, which come along when text is copied from other apps.
@@ -9,11 +10,13 @@ const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/
 
 const cleanText = (text) => text.replace(INVISIBLE_PATTERN, '').trim();
 
+const normalizePhone = (text) => normalizeDigits(cleanText(text)).replace(/^tel:\s*/i, '');
+
 function normalizeEmail(text) {
   const address = /<([^<>]+)>/.exec(text)?.[1] ?? text;
   return cleanText(address)
     .normalize('NFKC')
-    .replace(/^mailto:\s*([^?]*).*$/i, '$1')
+    .replace(/^mailto:([^?]*).*$/is, (url, mailbox) => mailbox.trim())
     .replace(/[.,;]$/, '')
     .toLowerCase();
 }
@@ -46,11 +49,16 @@ export const websiteSchema = createOptionalSchema(
   parseWebsite,
   'Enter a web address, like example.com',
 );
-const phoneSchema = createOptionalSchema(
-  (text) => normalizeDigits(cleanText(text)).replace(/^tel:\s*/i, ''),
-  getPhoneUrl,
-  'Enter a phone number, like +44 20 7946 0000',
-);
+// An unchanged `storedValue` is valid, so that a number stored under older rules blocks no edit.
+const phoneRowSchema = z
+  .object({ value: z.string(), label: z.string(), storedValue: z.string() })
+  .refine(
+    ({ value, storedValue }) =>
+      value === storedValue ||
+      cleanText(value) === '' ||
+      parsePhones(normalizePhone(value)).length > 0,
+    { path: ['value'], message: 'Enter a phone number, like +44 20 7946 0000' },
+  );
 const handleSchema = createOptionalSchema(
   cleanText,
   (handle) => !/[/:]/.test(handle) || parseWebsite(handle),
@@ -60,26 +68,69 @@ const handleSchema = createOptionalSchema(
 const lineSchema = z.string().overwrite((text) => collapseWhitespace(cleanText(text)));
 const paragraphSchema = z.string().overwrite((text) => text.replace(/\r\n?/g, '\n').trim());
 
-// react-hook-form lists hold objects, so each phone and email is a { value } row in a form.
+// Parts that a file or the user supplied apply only while the field still holds `text`.
+const createSuppliedPartsSchema = (textSchema) =>
+  z.object({ text: textSchema, parts: z.looseObject({}) }).nullable();
+
+// react-hook-form lists hold objects, so each phone and email is a { value } row in a form. Faxes
+// follow the phones, so the row `phones.0` holds the record's `phones[0]`.
 const personShape = {
   fullName: lineSchema,
+  alternateName: lineSchema,
   jobTitle: lineSchema,
+  department: lineSchema,
   company: lineSchema,
-  phones: z.array(z.object({ value: phoneSchema })),
+  phones: z.array(phoneRowSchema),
   emails: z.array(z.object({ value: emailSchema })),
   website: websiteSchema,
-  socials: z.array(z.object({ network: z.string(), handle: handleSchema })),
+  socials: z.array(z.looseObject({ network: z.string(), handle: handleSchema })),
   address: paragraphSchema,
+  suppliedName: createSuppliedPartsSchema(lineSchema),
+  suppliedAddress: createSuppliedPartsSchema(paragraphSchema),
 };
 
 const toRows = (values = []) => (values.length > 0 ? values : ['']).map((value) => ({ value }));
 const fromRows = (rows) => [...new Set(rows.map(({ value }) => value).filter(Boolean))];
 
-const toRecordValues = (formValues) => ({
+export const EMPTY_PHONE_ROW = { value: '', label: '', storedValue: '' };
+
+function toPhoneRows(person) {
+  // Only a stored record has `updatedAt`.
+  const rows = listPhoneFields(person).map(({ number, label }) => ({
+    value: number,
+    label,
+    storedValue: person.updatedAt ? number : '',
+  }));
+  return rows.length > 0 ? rows : [EMPTY_PHONE_ROW];
+}
+
+const fromPhoneRows = (rows) =>
+  toPhoneFields(
+    rows.flatMap(({ value, label, storedValue }) =>
+      (value === storedValue ? [value] : splitPhoneField(normalizePhone(value))).map((number) => ({
+        number,
+        label,
+      })),
+    ),
+  );
+
+const toSuppliedParts = (text = '', parts) => (parts ? { text, parts } : null);
+
+function fromSuppliedParts(supplied, text) {
+  if (supplied?.text !== text) return null;
+  const trimPart = ([name, part]) => [name, typeof part === 'string' ? part.trim() : part];
+  return Object.fromEntries(Object.entries(supplied.parts).map(trimPart));
+}
+
+const toRecordValues = ({ suppliedName, suppliedAddress, ...formValues }) => ({
   ...formValues,
-  phones: fromRows(formValues.phones),
+  nameParts: fromSuppliedParts(suppliedName, formValues.fullName),
+  addressParts: fromSuppliedParts(suppliedAddress, formValues.address),
+  ...fromPhoneRows(formValues.phones),
   emails: fromRows(formValues.emails),
-  socials: formValues.socials.map(normalizeSocial).filter(({ handle }) => handle),
+  socials: formValues.socials
+    .map((social) => ({ ...social, ...normalizeSocial(social) }))
+    .filter(({ handle }) => handle),
 });
 
 /** Turns the values of the profile form into record values. */
@@ -104,13 +155,17 @@ export const contactFormSchema = z
 export function toPersonFormValues(person) {
   return {
     fullName: person?.fullName ?? '',
+    alternateName: person?.alternateName ?? '',
     jobTitle: person?.jobTitle ?? '',
+    department: person?.department ?? '',
     company: person?.company ?? '',
-    phones: toRows(person?.phones),
+    phones: toPhoneRows(person ?? {}),
     emails: toRows(person?.emails),
     website: person?.website ?? '',
     socials: person?.socials ?? [],
     address: person?.address ?? '',
+    suppliedName: toSuppliedParts(person?.fullName, person?.nameParts),
+    suppliedAddress: toSuppliedParts(person?.address, person?.addressParts),
   };
 }
 

@@ -1,56 +1,75 @@
-import { distance } from 'fastest-levenshtein';
 import { splitFoldedWords } from '../utils/text';
-import { splitPersonName } from './personName';
+import { getNameParts } from './person';
+import { isMisreading, normalizeHomoglyphs } from './printedText';
+import { GENERATION_PATTERN, NICKNAME_GROUPS } from './vocabulary/names';
 
-// In a shorter word, one different letter is more often another name than a recognition error.
-const MIN_MISREAD_WORD_LENGTH = 5;
-const GENERATION_PATTERN = /^(?:jn?r|sn?r|ii|iii|iv)$/;
+const MAX_WORD_COUNT = 12;
+// "Paul" and "Paula" are two names, whereas "Chris" is short for "Christopher".
+const MIN_SHORTENED_LETTER_COUNT = 3;
+const FEMININE_ENDING_PATTERN = /(?:in[ae]|ett[ae]|ell[ae]|ienne)$/;
 
-/** Returns the comparable parts of `fullName`. `words` holds the given and family name, sorted. */
-export function parseComparableName(fullName) {
-  const { givenName, middleName, familyName, suffix } = splitPersonName(fullName);
-  const [givenWords, familyWords] = [givenName, familyName].map(splitFoldedWords);
+/** Returns the comparable parts of a person's name. `words` holds the given and family name, sorted. */
+export function parseComparableName(person) {
+  const { givenName, middleName, familyName, suffix } = getNameParts(person);
+  const [givenWords, familyWords] = [givenName, familyName].map((name) =>
+    splitFoldedWords(name).slice(0, MAX_WORD_COUNT),
+  );
   return {
     given: givenWords.join(''),
     family: familyWords.join(''),
     words: [...givenWords, ...familyWords].sort(),
-    middleInitial: splitFoldedWords(middleName)[0]?.[0],
+    middle: splitFoldedWords(middleName)[0],
     generation: splitFoldedWords(suffix)
       .find((word) => GENERATION_PATTERN.test(word))
       ?.replace('n', ''),
   };
 }
 
+const isShortForm = (word, fullWord) =>
+  fullWord.startsWith(word) &&
+  (word.length === 1 ||
+    (fullWord.length - word.length >= MIN_SHORTENED_LETTER_COUNT &&
+      !FEMININE_ENDING_PATTERN.test(fullWord)));
+
+const isSameWord = (first, second) =>
+  normalizeHomoglyphs(first) === normalizeHomoglyphs(second) ||
+  isShortForm(first, second) ||
+  isShortForm(second, first);
+
 const hasConflictingPart = (first, second) =>
-  ['middleInitial', 'generation'].some(
-    (part) => first[part] && second[part] && first[part] !== second[part],
-  );
+  (first.middle && second.middle && !isSameWord(first.middle, second.middle)) ||
+  (first.generation && second.generation && first.generation !== second.generation);
 
 /** Ignores word order, titles, and a middle name or "Jr." that only one of the names has. */
 export function isSameName(first, second) {
   return first.words.join() === second.words.join() && !hasConflictingPart(first, second);
 }
 
-const isSimilarWord = (first, second) =>
-  first.startsWith(second) ||
-  second.startsWith(first) ||
-  (first.length >= MIN_MISREAD_WORD_LENGTH && distance(first, second) === 1);
+const isNickname = (first, second) =>
+  NICKNAME_GROUPS.some((group) => group.includes(first) && group.includes(second));
 
-const hasSimilarWords = (name, otherName) =>
-  name.words.every((word) => otherName.words.some((other) => isSimilarWord(word, other)));
+const hasAllWords = (name, otherName) =>
+  name.words.every((word) => otherName.words.some((other) => isSameWord(word, other)));
 
-/** True if the names can be one person's: one may be shortened, misread or empty. */
-export function areNamesCompatible(first, second) {
-  return (
-    (hasSimilarWords(first, second) || hasSimilarWords(second, first)) &&
-    !hasConflictingPart(first, second)
-  );
+const getMailboxWords = (email) => splitFoldedWords(email.split('@')[0].replace(/\d/g, ''));
+
+/** True for dana@, dana.r@ or danareyes@, but not for dreyes@, which fits relatives too. */
+function hasGivenName(email, { given, family }) {
+  const words = getMailboxWords(email);
+  return words.includes(given) || [given + family, family + given].includes(words.join(''));
 }
 
-/** True for dana@, dana.r@, dreyes@ or reyesd@, but not for reyes@, which relatives may share. */
-export function isMailboxNamedAfter(email, { given, family }) {
-  if (!given) return false;
-  const mailboxWords = splitFoldedWords(email.split('@')[0].replace(/\d/g, ''));
-  const combinations = [given + family, given[0] + family, family + given, family + given[0]];
-  return mailboxWords.includes(given) || combinations.includes(mailboxWords.join(''));
+/** True if two names that share `email` can be one person's: shortened, misread, changed or empty. */
+export function areNamesCompatible(first, second, email) {
+  if (hasConflictingPart(first, second)) return false;
+  if (hasAllWords(first, second) || hasAllWords(second, first)) return true;
+  const isNamedAfterEither = hasGivenName(email, first) || hasGivenName(email, second);
+  const hasSameFamily = isMisreading(first.family, second.family);
+  if (isSameWord(first.given, second.given) || isNickname(first.given, second.given)) {
+    return hasSameFamily || isNamedAfterEither;
+  }
+  // A different last letter makes another name, such as Mario and Maria.
+  const hasMisreadGivenName =
+    isMisreading(first.given, second.given) && first.given.at(-1) === second.given.at(-1);
+  return hasSameFamily && hasMisreadGivenName && isNamedAfterEither;
 }

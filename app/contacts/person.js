@@ -1,5 +1,5 @@
 import { splitPersonName } from './personName';
-import { splitPhoneField } from './phoneNumbers';
+import { formatForDialler, splitPhoneField } from './phoneNumbers';
 import { parseAddress } from './postalAddress';
 
 // Forms and exporters read a contact, an own card or a scan's fields through this module.
@@ -12,7 +12,11 @@ import { parseAddress } from './postalAddress';
 
 export const PHONE_LABEL_TITLES = { mobile: 'Mobile', work: 'Work', home: 'Home', fax: 'Fax' };
 
-export const getPhoneLabelTitle = (label) => PHONE_LABEL_TITLES[label] ?? 'Phone';
+/** A later release may store other labels, which are shown as unlabelled. */
+export const isKnownPhoneLabel = (label) => Object.hasOwn(PHONE_LABEL_TITLES, label);
+
+export const getPhoneLabelTitle = (label) =>
+  isKnownPhoneLabel(label) ? PHONE_LABEL_TITLES[label] : 'Phone';
 
 /** @returns {LabelledPhone[]} The stored phone fields of `person` in order, then its faxes. */
 export function listPhoneFields({ phones = [], phoneLabels = {}, faxes = [] }) {
@@ -30,6 +34,14 @@ export function listPhones(person) {
     .flatMap(({ number, label }) =>
       splitPhoneField(number).map((text) => ({ number: text, label })),
     );
+}
+
+/** @returns {LabelledPhone[]} The numbers for an address book, where each needs a label. */
+export function listExportedPhones(person) {
+  return listPhones(person).map(({ number, label }) => ({
+    number: formatForDialler(number),
+    label: isKnownPhoneLabel(label) ? label : 'work',
+  }));
 }
 
 /** Returns { phones, phoneLabels, faxes } for `labelledPhones`, without empty or repeated ones. */

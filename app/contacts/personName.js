@@ -1,4 +1,4 @@
-import { collapseWhitespace, foldText, splitFoldedWords } from '../utils/text';
+import { collapseWhitespace, foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
 import { CJK_WORD_PATTERN, isEastAsianSurname, splitFamilyFirstName } from './familyFirstNames';
 import {
   AMBIGUOUS_HONORIFICS,
@@ -211,4 +211,28 @@ export function parsePersonName(fullName) {
 export function splitPersonName(fullName) {
   const { prefix, givenName, middleName, familyName, suffix } = parsePersonName(fullName);
   return { prefix, givenName, middleName, familyName, suffix };
+}
+
+/** Returns `fullName` as written, but without its honorifics, credentials and remarks. */
+export function removeNameAffixes(fullName) {
+  const { prefix, suffix, remark } = parsePersonName(fullName);
+  const suffixWords = splitAtSpaces(suffix.replace(/,/g, ' ')).filter(
+    (word) => !isGeneration(word),
+  );
+  const removeLastMatch = (text, word) => {
+    const index = text.lastIndexOf(word);
+    return text.slice(0, index) + text.slice(index + word.length);
+  };
+  const removeFirstMatch = (text, word) => text.replace(word, '');
+  const start = [...splitAtSpaces(remark), ...suffixWords].reduceRight(removeLastMatch, fullName);
+  const name = collapseWhitespace(splitAtSpaces(prefix).reduce(removeFirstMatch, start));
+  return name.replace(/[ ,，、|·•–—-]+$/, '').replace(/ ,/g, ',');
+}
+
+/** Returns "Given name Dana · Family name Reyes". */
+export function formatNameParts({ givenName, familyName }) {
+  return joinNonEmpty(
+    [givenName && `Given name ${givenName}`, familyName && `Family name ${familyName}`],
+    ' · ',
+  );
 }

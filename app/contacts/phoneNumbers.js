@@ -1,5 +1,5 @@
 import { AsYouType, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { collapseWhitespace, extractDigits } from '../utils/text';
+import { collapseWhitespace, extractDigits, joinNonEmpty } from '../utils/text';
 
 /**
  * @typedef {object} Phone
@@ -142,6 +142,22 @@ export function getDialNumber({ number }) {
   const prefix = isInternational(number) ? '+' : '';
   return (
     parseInternationalNumber(number)?.number ?? prefix + extractDigits(removeTrunkZero(number))
+  );
+}
+
+/**
+ * Returns the single number `text` for another app's dialler, which would dial words and opening
+ * hours as digits. A comma precedes the extension. Text without a number stays unchanged.
+ */
+export function formatForDialler(text) {
+  const [phone] = parsePhones(text);
+  if (!phone) return text;
+  const mayBeRange = isInternational(phone.number) && /\d{3}[-–]\d{1,2}$/.test(phone.number);
+  const rangeStart = mayBeRange && parseInternationalNumber(phone.number);
+  const isRange = rangeStart && !parseDigits(phone.number)?.isPossible();
+  return joinNonEmpty(
+    [isRange ? rangeStart.formatInternational() : phone.number, phone.extension],
+    ',',
   );
 }
 

@@ -8,14 +8,17 @@ export const MAX_PAYLOAD_BYTE_COUNT = 2953;
 
 // In the order of omission.
 const OPTIONAL_FIELDS = [
-  { name: 'socials', emptyValue: [] },
-  { name: 'address', emptyValue: '' },
+  { name: 'socials', emptyFields: { socials: [] } },
+  { name: 'address', emptyFields: { address: '', addressParts: null } },
 ];
 const RETAINED_FIELD_LABELS = {
   fullName: 'name',
+  alternateName: 'name in another script',
   jobTitle: 'job title',
+  department: 'department',
   company: 'company name',
   phones: 'list of phone numbers',
+  faxes: 'list of fax numbers',
   emails: 'list of emails',
   website: 'website address',
 };
@@ -52,9 +55,9 @@ export function buildQrPayload(profile) {
   const includedFields = { ...profile };
   const omittedFieldNames = [];
   let text = buildUnfoldedVCard(includedFields);
-  for (const { name, emptyValue } of OPTIONAL_FIELDS) {
+  for (const { name, emptyFields } of OPTIONAL_FIELDS) {
     if (profile[name].length > 0 && countUtf8Bytes(text) > TARGET_PAYLOAD_BYTE_COUNT) {
-      includedFields[name] = emptyValue;
+      Object.assign(includedFields, emptyFields);
       omittedFieldNames.push(name);
       text = buildUnfoldedVCard(includedFields);
     }

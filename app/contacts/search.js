@@ -2,16 +2,26 @@ import { foldText } from '../utils/text';
 import { isFollowUpDue } from './followUps';
 import { getPhoneQueries, getSearchDigits } from './phoneNumbers';
 
+const TEXT_FIELD_NAMES = [
+  'fullName',
+  'alternateName',
+  'company',
+  'department',
+  'jobTitle',
+  'metAt',
+  'notes',
+];
+
 // An edit replaces the contact object, so a cached text is never stale.
 const searchTexts = new WeakMap();
 
 /** Returns the folded text of the searchable fields of `contact`. */
-export function getSearchText(contact) {
+function getSearchText(contact) {
   let text = searchTexts.get(contact);
   if (text === undefined) {
-    const { fullName, company, jobTitle, metAt, notes, emails, phones } = contact;
-    const values = [fullName, company, jobTitle, metAt, notes, ...emails];
-    text = [...values.map(foldText), ...phones.map(getSearchDigits)].join('\n');
+    const texts = [...TEXT_FIELD_NAMES.map((name) => contact[name]), ...contact.emails];
+    const phones = [...contact.phones, ...contact.faxes];
+    text = [...texts.map(foldText), ...phones.map(getSearchDigits)].join('\n');
     searchTexts.set(contact, text);
   }
   return text;

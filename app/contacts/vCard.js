@@ -1,5 +1,7 @@
+import { joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
+import { mapInSlices } from '../utils/timeSlices';
 import { getWebsiteUrl } from './links';
-import { splitPersonName } from './personName';
+import { getAddressParts, getNameParts, listExportedPhones } from './person';
 import { getSocialLabel, getSocialUrl } from './socials';
 
 export const VCARD_MIME_TYPE = 'text/vcard';
@@ -11,41 +13,55 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 // RFC 2425 allows no ASCII control character in a value except the tab.
 const CONTROL_PATTERN = /[\u0000-\u0008\u000e-\u001f\u007f]/g;
+const PLAIN_TEXT_PATTERN = /^[\w .@+-]*$/;
+const PHONE_TYPES = { mobile: 'CELL', work: 'WORK', home: 'HOME', fax: 'WORK,FAX' };
 
 function escapeText(text) {
-  return text
+  if (PLAIN_TEXT_PATTERN.test(text)) return text;
+  return replaceLoneSurrogates(text)
     .replace(CONTROL_PATTERN, '')
     .replace(/[\\,;]/g, '\\$&')
     .replace(LINE_BREAK_PATTERN, '\\n');
 }
 
-/** A URI value has no backslash escapes, so unsafe characters are percent-encoded. */
-function formatUrl(website) {
-  return (getWebsiteUrl(website) ?? website.trim())
-    .replace(CONTROL_PATTERN, '')
-    .replace(/[\s\u0085\\]/g, encodeURIComponent);
-}
+const joinComponents = (components) => components.map(escapeText).join(';');
 
 function formatSocial(social) {
   return `${getSocialLabel(social.network)}: ${getSocialUrl(social) ?? social.handle}`;
 }
 
-function buildLines({ fullName, jobTitle, company, phones, emails, website, socials, address }) {
-  const { familyName, givenName, middleName, prefix, suffix } = splitPersonName(fullName);
+function buildAddressLine(person) {
+  const { street, city, region, postalCode, country } = getAddressParts(person);
+  const components = [street, city, region, postalCode, country];
+  return components.some(Boolean) && `ADR;TYPE=WORK:;;${joinComponents(components)}`;
+}
+
+function buildLines(person) {
+  const { fullName, alternateName, jobTitle, department, company, emails, website } = person;
+  const { familyName, givenName, middleName, prefix, suffix } = getNameParts(person);
   const hasName = fullName.trim() !== '';
+  const websiteUrl = getWebsiteUrl(website);
+  // A `website` that is not a web URL stays text, so that no other app opens it.
+  const note = joinNonEmpty(
+    [website && !websiteUrl && `Website: ${website}`, ...person.socials.map(formatSocial)],
+    '\n',
+  );
   return [
     'BEGIN:VCARD',
     'VERSION:3.0',
-    `N:${[familyName, givenName, middleName, prefix, suffix].map(escapeText).join(';')}`,
+    `N:${joinComponents([familyName, givenName, middleName, prefix, suffix])}`,
     `FN:${escapeText(hasName ? fullName : company)}`,
-    company && `ORG:${escapeText(company)}`,
+    alternateName && `NICKNAME:${escapeText(alternateName)}`,
+    (company || department) &&
+      `ORG:${joinComponents(department ? [company, department] : [company])}`,
     jobTitle && `TITLE:${escapeText(jobTitle)}`,
-    ...phones.map((phone) => phone && `TEL:${escapeText(phone)}`),
+    ...listExportedPhones(person).map(
+      ({ number, label }) => `TEL;TYPE=${PHONE_TYPES[label]}:${escapeText(number)}`,
+    ),
     ...emails.map((email) => email && `EMAIL:${escapeText(email)}`),
-    website && `URL:${formatUrl(website)}`,
-    // The address is free text, so all of it goes in the street component.
-    address && `ADR;TYPE=WORK:;;${escapeText(address)};;;;`,
-    socials.length > 0 && `NOTE:${escapeText(socials.map(formatSocial).join('\n'))}`,
+    websiteUrl && `URL:${websiteUrl}`,
+    buildAddressLine(person),
+    note && `NOTE:${escapeText(note)}`,
     // Apple Contacts lists the record under its company.
     !hasName && 'X-ABShowAs:COMPANY',
     'END:VCARD',
@@ -83,9 +99,9 @@ export function buildVCard(person) {
   return buildLines(person).map(foldLine).join(LINE_END) + LINE_END;
 }
 
-/** Returns the text of a .vcf file that holds all of `people`. */
-export function buildVCardFile(people) {
-  return people.map(buildVCard).join('');
+/** Resolves to the text of a .vcf file that holds all of `people`. */
+export async function buildVCardFile(people, yieldIfDue) {
+  return (await mapInSlices(people, buildVCard, yieldIfDue)).join('');
 }
 
 /** Returns the vCard without line folding, which would add bytes to a QR code. */

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { EMPTY_PHONE_ROW } from '../contacts/formSchemas';
 import { SOCIAL_NETWORKS } from '../contacts/socials';
 import LinkButton from '../components/LinkButton';
 import FieldFrame from '../components/form/FieldFrame';
 import PersonTextField from './PersonTextField';
+import PhoneField from './PhoneField';
 import SocialRow from './SocialRow';
 import ValueListField from './ValueListField';
 
@@ -25,7 +27,13 @@ const ContactMethodFields = ({ isAddressAlwaysShown = false }) => {
 
   return (
     <>
-      <ValueListField name="phones" label="Phone" kind="phone" />
+      <ValueListField
+        name="phones"
+        label="Phone"
+        kind="phone"
+        emptyRow={EMPTY_PHONE_ROW}
+        Field={PhoneField}
+      />
       <ValueListField name="emails" label="Email" kind="email" />
       <PersonTextField name="website" label="Website" kind="url" />
       {hasSocials && (

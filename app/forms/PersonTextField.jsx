@@ -14,6 +14,7 @@ const PersonTextField = ({
   label,
   accessibleName = label,
   labelAccessory,
+  inputAccessory,
   onRemove,
   ...fieldProps
 }) => {
@@ -48,6 +49,7 @@ const PersonTextField = ({
       }
       trailing={
         <>
+          {inputAccessory}
           {onRemove && (
             <IconButton
               icon="close"

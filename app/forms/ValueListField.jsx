@@ -3,20 +3,26 @@ import { View } from 'react-native';
 import LinkButton from '../components/LinkButton';
 import PersonTextField from './PersonTextField';
 
-/** Any number of phones or emails. The list always shows at least one row. */
-const ValueListField = ({ name, label, kind }) => {
+/** Any number of phones or emails, each in a `Field`. The list always shows at least one row. */
+const ValueListField = ({
+  name,
+  label,
+  kind,
+  emptyRow = { value: '' },
+  Field = PersonTextField,
+}) => {
   const { fields: rows, append, remove } = useFieldArray({ name });
   const addButton = (
     <LinkButton
       label={`Add ${label.toLowerCase()}`}
-      onPress={() => append({ value: '' })}
+      onPress={() => append(emptyRow, { focusName: `${name}.${rows.length}.value` })}
       className="-my-[13px]"
     />
   );
   return (
     <View className="gap-2">
       {rows.map((row, index) => (
-        <PersonTextField
+        <Field
           key={row.id}
           name={`${name}.${index}.value`}
           kind={kind}

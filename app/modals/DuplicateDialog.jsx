@@ -1,70 +1,89 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
-import DividedList from '../components/DividedList';
-import { getDisplayName } from '../contacts/displayName';
+import ButtonRow from '../components/ButtonRow';
+import Photo from '../components/Photo';
+import ChangeRow from './ChangeRow';
 import Dialog from './Dialog';
 
-/** Shows what an update of `contact` would change. Answers 'update', 'keepBoth' or null. */
-const DuplicateDialog = ({ contact, differences, onAnswer }) => (
-  <Dialog
-    icon="account-multiple-outline"
-    title={`You already have ${getDisplayName(contact)}`}
-    message={
-      differences.length > 0
-        ? 'Updating makes these changes. Details it replaces move to the notes.'
-        : 'There is nothing new in these details.'
-    }
-    onClose={() => onAnswer(null)}
-    actions={
-      <View className="gap-2.5">
-        <Button label="Update existing" onPress={() => onAnswer('update')} />
-        <View className="flex-row gap-2.5">
+/**
+ * Lets the user accept or refuse each of `changes`, which are ContactChange objects. `images` holds
+ * a { source, caption } for each card. Answers { action: 'update', acceptedChanges },
+ * { action: 'keepBoth' } or null.
+ */
+const DuplicateDialog = ({
+  title,
+  message,
+  images,
+  changes,
+  updateLabel = 'Update existing',
+  onAnswer,
+}) => {
+  const [acceptedFlags, setAcceptedFlags] = useState(() =>
+    changes.map((change) => change.isRecommended),
+  );
+  const acceptedChanges = changes.filter((change, index) => acceptedFlags[index]);
+  const toggleChange = (toggledIndex) =>
+    setAcceptedFlags((flags) =>
+      flags.map((flag, index) => (index === toggledIndex ? !flag : flag)),
+    );
+
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onClose={() => onAnswer(null)}
+      actions={
+        <View className="gap-2.5">
           <Button
-            label="Cancel"
-            variant="secondary"
-            className="flex-1"
-            onPress={() => onAnswer(null)}
+            label={updateLabel}
+            onPress={() => onAnswer({ action: 'update', acceptedChanges })}
           />
-          <Button
-            label="Keep both"
-            variant="secondary"
-            className="flex-1"
-            onPress={() => onAnswer('keepBoth')}
-          />
+          <ButtonRow>
+            <Button label="Cancel" variant="secondary" onPress={() => onAnswer(null)} />
+            <Button
+              label="Keep both"
+              variant="secondary"
+              onPress={() => onAnswer({ action: 'keepBoth' })}
+            />
+          </ButtonRow>
         </View>
-      </View>
-    }
-  >
-    {differences.length > 0 && (
-      <View className="rounded-button bg-background">
-        <DividedList inset={12}>
-          {differences.map(({ label, before, after }) => (
-            <View key={`${label} ${after}`} accessible className="flex-row gap-3 px-3 py-2">
-              <AppText variant="label" color="secondary" className="w-[72px] pt-px">
-                {label}
-              </AppText>
-              <View className="flex-1">
-                {Boolean(before) && (
-                  <AppText
-                    variant="subtitle"
-                    color="secondary"
-                    aria-label={`Was ${before}`}
-                    className="line-through"
-                  >
-                    {before}
-                  </AppText>
-                )}
-                <AppText variant="subtitle" weight="medium">
-                  {after}
-                </AppText>
+      }
+    >
+      {images.length > 0 && (
+        <View className="flex-row justify-center gap-2.5">
+          {images.map(({ source, caption }) => (
+            <View key={caption} className="max-w-[50%] flex-1 gap-1">
+              <View className="overflow-hidden rounded-lg border border-divider bg-surface-muted">
+                <Photo
+                  source={source}
+                  label={`Card: ${caption}`}
+                  contentFit="contain"
+                  style={{ width: '100%', aspectRatio: 1.75 }}
+                />
               </View>
+              <AppText variant="metadata" color="secondary" className="text-center">
+                {caption}
+              </AppText>
             </View>
           ))}
-        </DividedList>
-      </View>
-    )}
-  </Dialog>
-);
+        </View>
+      )}
+      {changes.length > 0 && (
+        <View>
+          {changes.map((change, index) => (
+            <ChangeRow
+              key={index}
+              change={change}
+              isAccepted={acceptedFlags[index]}
+              onToggle={() => toggleChange(index)}
+            />
+          ))}
+        </View>
+      )}
+    </Dialog>
+  );
+};
 
 export default DuplicateDialog;

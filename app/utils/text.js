@@ -53,7 +53,12 @@ export function collapseWhitespace(text) {
 
 /** Returns a multi-line `text`, such as an address, on one line with commas between its lines. */
 export function joinLines(text) {
-  return text.replace(/\s*\n\s*/g, ', ');
+  return text.replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? ', ' : whitespace));
+}
+
+/** Replaces each half of a surrogate pair that stands alone, on which URL encoding throws. */
+export function replaceLoneSurrogates(text) {
+  return NON_ASCII_PATTERN.test(text) ? text.replace(/\p{Cs}/gu, '\ufffd') : text;
 }
 
 export function countUtf8Bytes(text) {

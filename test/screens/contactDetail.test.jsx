@@ -200,3 +200,24 @@ describe('Add to phone contacts', () => {
     await waitFor(() => expect(addressBook.addedContacts).toHaveLength(1));
   });
 });
+
+test('names each number by its label', async () => {
+  await openContact({ phones: ['101'], phoneLabels: { 101: 'mobile' }, faxes: ['102'] });
+
+  expect(screen.getAllByRole('link', { name: /^(Mobile: 101|Fax: 102)$/ })).toHaveLength(2);
+});
+
+test('does not offer to call a fax', async () => {
+  await openContact({ faxes: ['555 0147'] });
+
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('opens with a lone surrogate in every text', async () => {
+  const text = 'a\ud83d';
+  const lists = { phones: [text], emails: [text], socials: [{ network: 'x', handle: text }] };
+
+  await openContact({ ...lists, company: text, website: text, address: text });
+
+  expect(screen.getByRole('link', { name: `Address: ${text}` })).toBeOnTheScreen();
+});

@@ -42,6 +42,42 @@ test('adds a contact with several phones and a social link', async () => {
   });
 });
 
+test.each([
+  ['Mobile', { phones: ['555 0147'], phoneLabels: { '555 0147': 'mobile' }, faxes: [] }],
+  ['Fax', { phones: [], faxes: ['555 0147'] }],
+])('stores the phone label %s', async (label, expectedFields) => {
+  const services = await openEditForm({ phones: ['555 0147'] });
+
+  await pressButton('Label of phone, not set');
+  await fireEvent.press(screen.getByRole('radio', { name: label }));
+
+  expect(await saveContact(services)).toMatchObject(expectedFields);
+});
+
+test('stores a corrected family name', async () => {
+  const services = await openEditForm({ fullName: 'Dana Reyes Prado' });
+
+  await pressButton(/Given name Dana · Family name Prado/);
+  await fillField('Family name', 'Reyes Prado');
+
+  expect((await saveContact(services)).nameParts).toMatchObject({
+    givenName: 'Dana',
+    familyName: 'Reyes Prado',
+  });
+});
+
+test.each([
+  ['Add department', 'Department', 'department'],
+  ['Add name in another script', 'Name in another script', 'alternateName'],
+])('"%s" opens its field', async (buttonLabel, label, fieldName) => {
+  const services = await openEditForm();
+
+  await pressButton(buttonLabel);
+  await fillField(label, 'Склад');
+
+  expect((await saveContact(services))[fieldName]).toBe('Склад');
+});
+
 test('removing the first email keeps the second', async () => {
   const services = await openEditForm({ emails: ['a@example.com', 'b@example.com'] });
 
@@ -158,10 +194,20 @@ describe('a duplicate', () => {
     return services;
   }
 
+  test('a refused change is not stored', async () => {
+    const services = await saveDuplicate();
+
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Phone, Add 555 0148' }));
+    await pressButton('Update existing');
+
+    await waitForDetailScreen();
+    expect((await readContacts(services))[0].phones).toEqual(['555 0147']);
+  });
+
   test('shows what would change', async () => {
     await saveDuplicate();
 
-    expect(screen.getByText('555 0148')).toBeOnTheScreen();
+    expect(screen.getByText('Add 555 0148')).toBeOnTheScreen();
   });
 
   test.each([

@@ -83,3 +83,15 @@ export const COMPOUND_CJK_SURNAMES = new Set(
   藤井 岡本 藤原 三浦 中野 中川 原田 松田 竹内 小野 田村 中山 和田 石田 森田 上田 内田 柴田 酒井 宮崎
   佐々木 長谷川 五十嵐 久保田 小野寺 大久保 小笠原 佐久間 長谷部 宇佐美`.split(/\s+/),
 );
+
+/** Given names with the nicknames that are not simply their first three or more letters. */
+export const NICKNAME_GROUPS = `
+  robert/bob/rob/bobby william/bill/billy/will richard/rick/dick james/jim/jimmy john/jack/johnny
+  michael/mike thomas/tom anthony/tony joseph/joe david/dave stephen/steven/steve andrew/andy/drew
+  edward/ted/eddie charles/chuck/charlie nicholas/nick elizabeth/liz/beth/betty margaret/maggie/peggy
+  katherine/catherine/kate/katie/kathy susan/sue rebecca/becky jennifer/jenny deborah/debbie
+  alexander/sasha francisco/paco jose/pepe
+`
+  .trim()
+  .split(/\s+/)
+  .map((group) => group.split('/'));

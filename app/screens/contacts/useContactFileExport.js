@@ -4,10 +4,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import OptionDialog from '../../modals/OptionDialog';
 import { useFileExport } from '../../modals/useFileExport';
+import { useProgressDialog } from '../../modals/useProgressDialog';
 import { getToday } from '../../utils/dates';
 import { createFileName } from '../../utils/fileNames';
 import { describeContacts } from './describeContacts';
 
+const MAX_COUNT_WITHOUT_SPINNER = 500;
 const FORMATS = [
   {
     value: 'vcf',
@@ -15,7 +17,7 @@ const FORMATS = [
     description: 'For address books. Your notes stay private.',
     icon: 'card-account-details-outline',
     mimeType: VCARD_MIME_TYPE,
-    buildText: buildVCardFile,
+    buildText: (contacts) => buildVCardFile(contacts),
   },
   {
     value: 'csv',
@@ -31,6 +33,7 @@ const FORMATS = [
 export function useContactFileExport() {
   const { showDialog } = useOverlays();
   const { exportText } = useFileExport();
+  const { runWithSpinner } = useProgressDialog();
   const tags = useAppStore((state) => state.tags);
 
   return async (contacts) => {
@@ -42,9 +45,13 @@ export function useContactFileExport() {
     if (!extension) return false;
     const { mimeType, buildText } = FORMATS.find((format) => format.value === extension);
     const stem = contacts.length === 1 ? description : `Contacts-${getToday()}`;
+    const buildFileText = () => buildText(contacts, tags);
+    const text = await (contacts.length > MAX_COUNT_WITHOUT_SPINNER
+      ? runWithSpinner(`Preparing ${description}…`, buildFileText)
+      : buildFileText());
     const { status } = await exportText({
       fileName: createFileName(stem, extension),
-      text: buildText(contacts, tags),
+      text,
       mimeType,
     });
     return status !== 'cancelled';

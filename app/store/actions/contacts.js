@@ -5,11 +5,12 @@ import { selectExistingTagIds } from './tags';
 
 /**
  * Returns the contact's new image paths, and consumes the capture. `imageUri` and `backImageUri`
- * are temporary files.
+ * are temporary files. With `keepsImages` there are no new images.
  */
-async function takeCardImages(transaction, { imageUri, backImageUri, captureId }) {
+async function takeCardImages(transaction, { imageUri, backImageUri, captureId, keepsImages }) {
   const capture = captureId ? transaction.getRecord('captures', captureId) : null;
   if (capture) transaction.deleteRecord('captures', captureId);
+  if (keepsImages) return {};
   return {
     cardImageUri: imageUri ? await transaction.addImage(imageUri) : capture?.cardImageUri,
     cardBackImageUri: backImageUri ? await transaction.addImage(backImageUri) : null,

@@ -87,6 +87,26 @@ async function captureEdit(page, capture) {
   await capture('duplicate');
 }
 
+async function capturePersonFields(page, capture) {
+  await pressButton(page, /^Dana/);
+  await pressButton(page, 'Edit');
+  await capture('closed');
+  await pressButton(page, /^Correct the name parts/);
+  await pressButton(page, 'Add name in another script');
+  await fillField(page, 'Name in another script', 'Дана Рейес');
+  await pressButton(page, 'Add department');
+  await fillField(page, 'Department', 'Platform');
+  await capture('names');
+  await pressButton(page, /^Label of phone,/);
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await pressButton(page, 'Add phone');
+  await pressButton(page, /^Label of phone,/);
+  await scrollToEnd(page, 'Company');
+  await capture('phone-labels');
+  await pressButton(page, 'Save');
+  await capture('detail');
+}
+
 async function captureLongValues(page, capture) {
   await fillField(page, 'Search contacts', 'muller');
   await capture('row');
@@ -109,5 +129,6 @@ export const SCENES = [
   { name: 'contacts-detail', query: 'sample', run: captureDetail },
   { name: 'contacts-follow-up', query: 'sample', run: captureFollowUps },
   { name: 'contacts-edit', query: 'sample', run: captureEdit },
+  { name: 'contacts-person', query: 'sample', run: capturePersonFields },
   { name: 'contacts-long', query: 'sample&contacts=denied', run: captureLongValues },
 ];

@@ -6,8 +6,8 @@ import { buildContact, buildTag } from '../../fixtures/factories';
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const FORMULA_START_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
-const exportRows = (contacts, tags = []) =>
-  parse(buildCsv(contacts, tags), { bom: true, columns: true });
+const exportRows = async (contacts, tags = []) =>
+  parse(await buildCsv(contacts, tags), { bom: true, columns: true });
 const textArbitrary = fc
   .array(
     fc.oneof(
@@ -18,7 +18,7 @@ const textArbitrary = fc
   )
   .map((parts) => parts.join(''));
 
-test('uses conventional column names', () => {
+test('uses conventional column names', async () => {
   const tag = buildTag();
   const contact = buildContact({
     fullName: 'Ana de la Cruz',
@@ -32,7 +32,7 @@ test('uses conventional column names', () => {
     notes: 'Likes tea',
   });
 
-  expect(exportRows([contact], [tag])[0]).toMatchObject({
+  expect((await exportRows([contact], [tag]))[0]).toMatchObject({
     'First Name': 'Ana',
     'Last Name': 'de la Cruz',
     Company: 'Northwind',
@@ -46,33 +46,58 @@ test('uses conventional column names', () => {
   });
 });
 
-test('has a column for every phone of the longest list', () => {
-  const rows = exportRows([buildContact(), buildContact({ phones: ['101', '102', '103'] })]);
+test('has a column for every phone of the longest list', async () => {
+  const rows = await exportRows([buildContact(), buildContact({ phones: ['101', '102', '103'] })]);
 
   expect(rows.map((row) => row['Phone 3'])).toEqual(['', '103']);
 });
 
-test('starts with the byte order mark that Excel needs for accents', () => {
-  expect(buildCsv([buildContact()], []).codePointAt(0)).toBe(0xfeff);
+test('starts with the byte order mark that Excel needs for accents', async () => {
+  expect((await buildCsv([buildContact()], [])).codePointAt(0)).toBe(0xfeff);
 });
 
-test('escapes an international phone number', () => {
-  expect(exportRows([buildContact({ phones: ['+44 20 7946 0000'] })])[0].Phone).toBe(
-    "'+44 20 7946 0000",
-  );
+test.each([
+  ['+44 20 7946 0000', '+44 20 7946 0000'],
+  ['+1-212-555-0147', "'+1-212-555-0147"],
+  ['+44 20 7946 0000+A1', "'+44 20 7946 0000+A1"],
+])('escapes the phone %s only if a spreadsheet could calculate it', async (phone, expectedCell) => {
+  const [row] = await exportRows([buildContact({ phones: [phone] })]);
+
+  expect(row.Phone).toBe(expectedCell);
 });
 
-test('no cell starts a formula', () => {
-  fc.assert(
-    fc.property(textArbitrary, (text) => {
-      const [row] = exportRows([buildContact({ fullName: text, notes: text, phones: [text] })]);
+test.each([
+  ['a single name', { fullName: 'Wulandari' }, { 'First Name': '', 'Last Name': 'Wulandari' }],
+  [
+    'phone labels',
+    { phones: ['101', '102'], phoneLabels: { 102: 'home' } },
+    { 'Phone Label': '', 'Phone Label 2': 'Home' },
+  ],
+  ['a fax', { faxes: ['103'] }, { Phone: '', Fax: '103' }],
+  [
+    'address parts',
+    { address: 'Lindenweg 1, 89073 Ulm' },
+    { Street: 'Lindenweg 1', City: 'Ulm', 'Postal Code': '89073' },
+  ],
+])('has columns for %s', async (_, values, expectedCells) => {
+  const [row] = await exportRows([buildContact(values)]);
+
+  expect(row).toMatchObject(expectedCells);
+});
+
+test('no cell starts a formula', async () => {
+  await fc.assert(
+    fc.asyncProperty(textArbitrary, async (text) => {
+      const [row] = await exportRows([
+        buildContact({ fullName: text, notes: text, phones: [text] }),
+      ]);
       for (const cell of Object.values(row)) expect(cell).not.toMatch(FORMULA_START_PATTERN);
     }),
     PROPERTY_OPTIONS,
   );
 });
 
-test('an independent parser reads any text back unchanged, apart from the formula escape', () => {
+test('an independent parser reads any text back unchanged, apart from the formula escape', async () => {
   const columns = {
     fullName: 'Full Name',
     company: 'Company',
@@ -83,16 +108,19 @@ test('an independent parser reads any text back unchanged, apart from the formul
   const valuesArbitrary = fc.record(
     Object.fromEntries(Object.keys(columns).map((name) => [name, textArbitrary])),
   );
-  fc.assert(
-    fc.property(fc.array(valuesArbitrary, { minLength: 1, maxLength: 3 }), (valuesList) => {
-      const rows = exportRows(valuesList.map(buildContact));
-      const toCell = (text) => (FORMULA_START_PATTERN.test(text) ? `'${text}` : text);
-      const toRow = (values) =>
-        Object.fromEntries(
-          Object.entries(columns).map(([name, title]) => [title, toCell(values[name])]),
-        );
-      expect(rows).toMatchObject(valuesList.map(toRow));
-    }),
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(valuesArbitrary, { minLength: 1, maxLength: 3 }),
+      async (valuesList) => {
+        const rows = await exportRows(valuesList.map(buildContact));
+        const toCell = (text) => (FORMULA_START_PATTERN.test(text) ? `'${text}` : text);
+        const toRow = (values) =>
+          Object.fromEntries(
+            Object.entries(columns).map(([name, title]) => [title, toCell(values[name])]),
+          );
+        expect(rows).toMatchObject(valuesList.map(toRow));
+      },
+    ),
     PROPERTY_OPTIONS,
   );
 });

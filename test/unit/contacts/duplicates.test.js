@@ -48,6 +48,31 @@ test.each([
     { emails: ['user@example.com'] },
     { fullName: '', company: 'Northwind', emails: ['user@example.com'] },
   ],
+  [
+    'a card whose company the user corrected',
+    { company: 'Tern Freight', rawText: 'Dana Reyes\nTem Frelqht' },
+    { company: 'Tem Frelqht', rawText: 'Dana Reyes\nTem Frelqht\nSince 1990' },
+  ],
+  [
+    'a card whose name the user corrected',
+    { ...OFFICE, rawText: 'Oana Rayes\nNorthwind Ltd' },
+    { ...OFFICE, fullName: 'Oana Rayes', rawText: 'Oana Rayes\nNorthwind' },
+  ],
+  [
+    'a card whose every field the user corrected',
+    { company: 'Tern', rawText: 'Oana Rayes\nTem Frelqht' },
+    { fullName: 'Oana Rayes', company: 'Tem Frelqht', rawText: 'Oana Rayes\nTem Frelqht' },
+  ],
+  [
+    'a middle initial',
+    { fullName: 'Omar A. Khan', ...OFFICE },
+    { fullName: 'Omar Ali Khan', ...OFFICE },
+  ],
+  [
+    'a Chinese name with a space',
+    { fullName: '王小明', ...OFFICE },
+    { fullName: '王 小明', ...OFFICE },
+  ],
   ['a shop card scanned twice', { fullName: '', ...OFFICE }, { fullName: '', ...OFFICE }],
 ])('finds %s', (_, existingValues, newValues) => {
   const contact = buildContact(existingValues);
@@ -86,6 +111,23 @@ test.each([
     { phones: ['212 555 0147'] },
     { phones: ['312 555 0147'] },
   ],
+  ...['Mohammed Ali Khan', 'Mohammed A. Khan', 'Mohammed Khan'].map((fullName) => [
+    `${fullName} and a namesake with another middle name and mailbox`,
+    { ...OFFICE, fullName, emails: ['ali@example.com'] },
+    { ...OFFICE, fullName: 'Mohammed Asif Khan', emails: ['asif@example.com'] },
+  ]),
+  ...[
+    ['Mario', 'Maria', 'rossi'],
+    ['Mario', 'Maria', 'm.rossi'],
+    ['Mario', 'Maria', 'mario.rossi'],
+    ['Daniel', 'Daniela', 'drossi'],
+    ['Paul', 'Pauline', 'paul'],
+    ['Marco', 'Mario', 'mrossi'],
+  ].map(([givenName, otherGivenName, mailbox]) => [
+    `${givenName} and ${otherGivenName} Rossi with the mailbox ${mailbox}`,
+    { ...OFFICE, fullName: `${givenName} Rossi`, emails: [`${mailbox}@example.com`] },
+    { ...OFFICE, fullName: `${otherGivenName} Rossi`, emails: [`${mailbox}@example.com`] },
+  ]),
   ['relatives in one company', OFFICE, { fullName: 'Daniel Reyes', ...OFFICE }],
   ['namesakes with nothing else in common', { company: 'Northwind' }, { company: 'Kestrel' }],
   ['namesakes without other details', {}, {}],

@@ -1,4 +1,5 @@
 import { contactFormSchema, toContactFormValues } from '../../../app/contacts/formSchemas';
+import { buildContact } from '../../fixtures/factories';
 
 const parseForm = (values) =>
   contactFormSchema.safeParse(toContactFormValues({ fullName: 'Dana Reyes', ...values }));
@@ -74,4 +75,51 @@ test('reports every invalid field at once', () => {
   };
 
   expect(getErrorPaths(values).sort()).toEqual(['emails.1.value', 'fullName', 'website']);
+});
+
+test('keeps phone labels and faxes', () => {
+  const values = { phones: ['555 0147'], phoneLabels: { '555 0147': 'home' }, faxes: ['555 0148'] };
+
+  expect(parseForm(values).data).toMatchObject(values);
+});
+
+test('stores two numbers typed in one field as two', () => {
+  const { phones } = parseForm({ phones: ['020 7946 0111 / 020 7946 0112'] }).data;
+
+  expect(phones).toEqual(['020 7946 0111', '020 7946 0112']);
+});
+
+test('refuses a sentence as a phone', () => {
+  expect(getErrorPaths({ phones: ['call me 123 maybe'] })).toEqual(['phones.0.value']);
+});
+
+test('a stored phone that is no longer accepted does not block an edit', () => {
+  const contact = buildContact({ phones: ['call me 123 maybe'] });
+
+  expect(parseForm(contact).data.phones).toEqual(contact.phones);
+});
+
+describe.each([
+  ['fullName', 'nameParts', { givenName: 'Reyes', laterKey: 1 }],
+  ['address', 'addressParts', { city: 'Ulm', laterKey: 1 }],
+])('the parts of %s', (textName, partsName, parts) => {
+  const formValues = toContactFormValues({
+    fullName: 'Dana Reyes',
+    address: 'Ulm',
+    [partsName]: parts,
+  });
+
+  test('survive an edit of another field', () => {
+    expect(contactFormSchema.parse({ ...formValues, company: 'Tern' })[partsName]).toEqual(parts);
+  });
+
+  test('are cleared by an edit of the text', () => {
+    expect(contactFormSchema.parse({ ...formValues, [textName]: 'Other' })[partsName]).toBeNull();
+  });
+});
+
+test('keeps unknown keys of a social link', () => {
+  const socials = [{ network: 'github', handle: 'dana', laterKey: 1 }];
+
+  expect(parseForm({ socials }).data.socials).toEqual(socials);
 });

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { parsePersonName, splitPersonName } from '../../../app/contacts/personName';
+import {
+  parsePersonName,
+  removeNameAffixes,
+  splitPersonName,
+} from '../../../app/contacts/personName';
 
 const EMPTY_NAME = { prefix: '', givenName: '', middleName: '', familyName: '', suffix: '' };
 
@@ -110,4 +114,13 @@ test('keeps every letter of a name with remarks or without spaces exactly once',
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test.each([
+  ['Prof. Dr. Eva Roth, MBA (she/her)', 'Eva Roth'],
+  ['Sam Cole, Jr., CPA', 'Sam Cole, Jr.'],
+  ['Robert "Bob" King', 'Robert King'],
+  ['Reyes, Dr. Dana', 'Reyes, Dana'],
+])('removes the affixes of %s', (fullName, expectedName) => {
+  expect(removeNameAffixes(fullName)).toBe(expectedName);
 });

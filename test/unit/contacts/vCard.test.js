@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { listExportedPhones } from '../../../app/contacts/person';
 import { buildUnfoldedVCard, buildVCard, buildVCardFile } from '../../../app/contacts/vCard';
 import { buildContact } from '../../fixtures/factories';
 import { parseVCard, parseVCardFile } from '../../support/parseVCard';
@@ -22,6 +23,8 @@ test('writes every field as vCard 3.0 with CRLF line ends', () => {
     jobTitle: 'Product Manager',
     company: 'Co., Ltd.; R&D',
     phones: ['+44 20 7946 0000', '+44 7700 900000'],
+    phoneLabels: { '+44 7700 900000': 'mobile' },
+    faxes: ['+44 20 7946 0001'],
     emails: ['dana@example.com'],
     website: 'example.com',
     socials: [{ network: 'github', handle: '@dana' }],
@@ -34,8 +37,9 @@ test('writes every field as vCard 3.0 with CRLF line ends', () => {
     'FN:Dana Reyes',
     String.raw`ORG:Co.\, Ltd.\; R&D`,
     'TITLE:Product Manager',
-    'TEL:+44 20 7946 0000',
-    'TEL:+44 7700 900000',
+    'TEL;TYPE=WORK:+44 20 7946 0000',
+    'TEL;TYPE=CELL:+44 7700 900000',
+    'TEL;TYPE=WORK,FAX:+44 20 7946 0001',
     'EMAIL:dana@example.com',
     'URL:https://example.com',
     String.raw`ADR;TYPE=WORK:;;1 High St\nLondon;;;;`,
@@ -44,6 +48,41 @@ test('writes every field as vCard 3.0 with CRLF line ends', () => {
     '',
   ]);
 });
+
+test.each([
+  ['the department', { company: 'Tern', department: 'R&D' }, { org: [['Tern', 'R&D']] }],
+  ['the name in another script', { alternateName: '雷丹娜' }, { nickname: ['雷丹娜'] }],
+  [
+    'corrected name parts',
+    { nameParts: { givenName: 'Reyes', familyName: 'Dana' } },
+    { n: [['Dana', 'Reyes', '', '', '']] },
+  ],
+  [
+    'the parts of an address',
+    { address: '12 Elm St, Portland, OR 97201' },
+    { adr: [['', '', '12 Elm St', 'Portland', 'OR', '97201', '']] },
+  ],
+  [
+    'an extension as a pause',
+    { phones: ['01 99 00 12 34 poste 12'] },
+    { tel: ['01 99 00 12 34,12'] },
+  ],
+  [
+    'the first number of a range',
+    { phones: ['+44 20 7946 0111-3'] },
+    { tel: ['+44 20 7946 0111'] },
+  ],
+  ['a lone surrogate as U+FFFD', { jobTitle: 'a\ud83d' }, { title: ['a\ufffd'] }],
+])('writes %s', (_, fields, expectedProperties) => {
+  expect(parsePerson(fields)).toMatchObject(expectedProperties);
+});
+
+test.each(['javascript:alert(1)', 'file:///card', 'example.com/\ud83d'])(
+  'does not write the website %j as a URL',
+  (website) => {
+    expect(Object.keys(parsePerson({ website }))).toEqual(['version', 'n', 'fn', 'note']);
+  },
+);
 
 test('omits empty fields', () => {
   expect(Object.keys(parsePerson({}))).toEqual(['version', 'n', 'fn']);
@@ -117,18 +156,18 @@ describe('with arbitrary text', () => {
     );
   });
 
-  test('a file of many contacts reads back unchanged and in order', () => {
+  test('a file of many contacts reads back unchanged and in order', async () => {
     const phone = fc.stringMatching(/^\+?\d[\d ().,;x-]{4,20}\d$/);
     const contact = fc
       .tuple(createPerson(printableText), fc.array(phone, { minLength: 1, maxLength: 3 }))
       .map(([person, phones]) => ({ ...person, phones }));
-    fc.assert(
-      fc.property(fc.array(contact, { minLength: 2, maxLength: 12 }), (contacts) => {
-        expect(parseVCardFile(buildVCardFile(contacts))).toMatchObject(
+    await fc.assert(
+      fc.asyncProperty(fc.array(contact, { minLength: 2, maxLength: 12 }), async (contacts) => {
+        expect(parseVCardFile(await buildVCardFile(contacts))).toMatchObject(
           contacts.map(({ fullName, company, phones, emails }) => ({
             fn: [fullName],
             org: [company],
-            tel: phones,
+            tel: listExportedPhones({ phones }).map(({ number }) => number),
             email: emails,
           })),
         );
@@ -142,7 +181,7 @@ describe('with arbitrary text', () => {
       fc.property(createPerson(anyText), (person) => {
         const properties = Object.entries(parseVCard(buildVCard(person)));
         expect(properties.flatMap(([name, values]) => values.map(() => name)).join(' ')).toBe(
-          'version n fn org title tel email url adr note',
+          'version n fn org title tel email adr note',
         );
       }),
       PROPERTY_OPTIONS,

@@ -12,9 +12,9 @@ import { getInitials, joinNonEmpty } from '../../../utils/text';
 import { useContactLinks } from './useContactLinks';
 
 const QUICK_ACTIONS = [
-  { linkLabel: 'Phone', label: 'Call', icon: 'phone' },
-  { linkLabel: 'Email', label: 'Email', icon: 'email' },
-  { linkLabel: 'Website', label: 'Website', icon: 'web' },
+  { linkKind: 'phone', label: 'Call', icon: 'phone' },
+  { linkKind: 'email', label: 'Email', icon: 'email' },
+  { linkKind: 'website', label: 'Website', icon: 'web' },
 ];
 
 const ContactSummary = ({ contact, onOpenImage }) => {
@@ -23,10 +23,13 @@ const ContactSummary = ({ contact, onOpenImage }) => {
   const links = useContactLinks(contact);
   const isNarrow = useIsNarrow();
   const name = getDisplayName(contact);
-  const role = joinNonEmpty([contact.jobTitle, contact.fullName && contact.company], ' · ');
+  const role = joinNonEmpty(
+    [contact.jobTitle, contact.department, contact.fullName && contact.company],
+    ' · ',
+  );
   const actions = QUICK_ACTIONS.map((action) => ({
     ...action,
-    open: links.find((link) => link.label === action.linkLabel && link.open)?.open,
+    open: links.find((link) => link.kind === action.linkKind && link.open)?.open,
   })).filter((action) => action.open);
 
   return (
@@ -53,6 +56,11 @@ const ContactSummary = ({ contact, onOpenImage }) => {
       <AppText variant="headline" role="heading" selectable className="max-w-full text-center">
         {name}
       </AppText>
+      {Boolean(contact.alternateName) && (
+        <AppText color="secondary" selectable className="max-w-full text-center">
+          {contact.alternateName}
+        </AppText>
+      )}
       {Boolean(role) && (
         <AppText variant="subtitle" color="secondary" selectable className="max-w-full text-center">
           {role}

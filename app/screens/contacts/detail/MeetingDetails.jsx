@@ -5,7 +5,8 @@ import DetailRow from './DetailRow';
 
 const MeetingDetails = ({ contact }) => {
   const { metAt, metOn, notes } = contact;
-  if (!metAt && !metOn && !notes) return null;
+  const laterMeetings = contact.activities.filter(({ type }) => type === 'meeting');
+  if (!metAt && !metOn && !notes && laterMeetings.length === 0) return null;
 
   return (
     <Surface>
@@ -17,6 +18,14 @@ const MeetingDetails = ({ contact }) => {
             text={metOn && formatLongDate(metOn)}
           />
         )}
+        {laterMeetings.map(({ id, date, text }) => (
+          <DetailRow
+            key={id}
+            icon="account-multiple-outline"
+            title={text ? `Met again at ${text}` : 'Met again'}
+            text={formatLongDate(date)}
+          />
+        ))}
         {Boolean(notes) && <DetailRow icon="note-text-outline" title="Notes" text={notes} />}
       </DividedList>
     </Surface>

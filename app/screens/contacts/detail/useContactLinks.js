@@ -1,12 +1,19 @@
 import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../../../contacts/links';
+import { getPhoneLabelTitle, listPhones } from '../../../contacts/person';
 import { getSocialNetwork, getSocialUrl } from '../../../contacts/socials';
 import { useServices } from '../../../hooks/useServices';
-import { joinLines } from '../../../utils/text';
+import { joinLines, replaceLoneSurrogates } from '../../../utils/text';
+
+const PHONE_ICONS = new Map([
+  ['mobile', 'cellphone'],
+  ['fax', 'fax'],
+]);
 
 const formatHandle = (handle) => (/^[\w.-]+$/.test(handle) ? `@${handle}` : handle);
 
-/** Returns the contact's details as { label, icon, text, open }. `open` is null without a URL. */
-export function useContactLinks({ phones, emails, website, socials, address }) {
+/** Returns the contact's details as { kind, label, icon, text, open }. `open` is null without a URL. */
+export function useContactLinks(contact) {
+  const { emails, website, socials, address } = contact;
   const { linking } = useServices();
 
   const openUrl = (url) =>
@@ -14,10 +21,20 @@ export function useContactLinks({ phones, emails, website, socials, address }) {
       throw new Error('No app on this phone can open that.', { cause });
     });
   const createLink = (label, icon, text, url) => ({
+    kind: label.toLowerCase(),
     label,
     icon,
     text,
     open: url && (() => openUrl(url)),
+  });
+  const createPhoneLink = ({ number, label }) => ({
+    ...createLink(
+      getPhoneLabelTitle(label),
+      PHONE_ICONS.get(label) ?? 'phone-outline',
+      number,
+      getPhoneUrl(number),
+    ),
+    kind: label === 'fax' ? 'fax' : 'phone',
   });
   const createSocialLink = (social) => {
     const { label, icon, profileUrlPrefix } = getSocialNetwork(social.network);
@@ -30,10 +47,15 @@ export function useContactLinks({ phones, emails, website, socials, address }) {
   };
 
   return [
-    ...phones.map((phone) => createLink('Phone', 'phone-outline', phone, getPhoneUrl(phone))),
+    ...listPhones(contact).map(createPhoneLink),
     ...emails.map((email) => createLink('Email', 'email-outline', email, getEmailUrl(email))),
     createLink('Website', 'web', website, getWebsiteUrl(website)),
     ...socials.map(createSocialLink),
-    createLink('Address', 'map-outline', address, linking.getMapsUrl(joinLines(address))),
+    createLink(
+      'Address',
+      'map-outline',
+      address,
+      linking.getMapsUrl(replaceLoneSurrogates(joinLines(address))),
+    ),
   ].filter((link) => link.text);
 }

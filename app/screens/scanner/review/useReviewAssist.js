@@ -4,7 +4,8 @@ import LineChooserDialog from './LineChooserDialog';
 
 const MULTILINE_FIELD_NAMES = ['address', 'notes'];
 
-const getFieldName = (formPath) => formPath.split('.')[0];
+// The form shows faxes as rows of the phone list.
+const getFieldName = (formPath) => formPath.split('.')[0].replace('faxes', 'phones');
 
 function getGuess(fields, path) {
   const [fieldName, index] = path.split('.');
