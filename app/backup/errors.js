@@ -1,22 +1,36 @@
 import { DataError } from '../records/DataError';
 
-const TITLES = {
-  notBackup: "This file isn't an app backup",
-  damagedBackup: 'This backup is damaged',
-  backupTooLarge: 'This file is too large',
-};
+const CHOOSE_BACKUP = 'Choose a backup file made by Deckle.';
 
-/** A reason to refuse a backup file. `title` and `message` are both written for the user. */
+/** A reason to refuse a backup file. Its `message` says what to do, and then names the cause. */
 class BackupFileError extends DataError {
-  constructor(code, message, cause) {
-    super(code, message, cause);
-    this.title = TITLES[code];
+  constructor({ code, title, advice, reason, cause }) {
+    super(code, `${advice} ${reason}`, cause);
+    this.title = title;
   }
 }
 
-export const createNotBackupError = (message, cause) =>
-  new BackupFileError('notBackup', message, cause);
+export const createNotBackupError = (reason, { advice = CHOOSE_BACKUP, cause } = {}) =>
+  new BackupFileError({
+    code: 'notBackup',
+    title: "This file isn't an app backup",
+    advice,
+    reason,
+    cause,
+  });
 
-export const createDamagedError = (message) => new BackupFileError('damagedBackup', message);
+export const createDamagedError = (reason) =>
+  new BackupFileError({
+    code: 'damagedBackup',
+    title: 'This backup is damaged',
+    advice: 'Choose another backup, or make a new one.',
+    reason,
+  });
 
-export const createTooLargeError = (message) => new BackupFileError('backupTooLarge', message);
+export const createTooLargeError = (reason) =>
+  new BackupFileError({
+    code: 'backupTooLarge',
+    title: 'This file is too large',
+    advice: CHOOSE_BACKUP,
+    reason,
+  });

@@ -3,6 +3,8 @@ import { MAX_ITEM_LENGTH } from './format';
 
 // The containers that are open around an item: the root object and one of its arrays.
 const ITEM_DEPTH = 2;
+const LIST_KEY_PATTERN = /[{,]\s*"(\w+)"\s*:\s*\[$/;
+const MAX_LIST_KEY_LENGTH = 200;
 
 function isEscaped(text, index) {
   let runStart = index;
@@ -20,14 +22,15 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createNotBackupError('It isn’t valid JSON.', error);
+    throw createNotBackupError('This one isn’t valid JSON.', { cause: error });
   }
 }
 
 /**
  * Parses a JSON object that is too large for one string. An item is an object directly inside one
- * of its arrays. `push(text)` returns the items that `text` completes, and `finish()` returns the
- * whole object, which holds those same item objects.
+ * of its arrays. `push(text)` returns {key, item} for each item that `text` completes, where `key`
+ * is the array's key if that is a plain word. `finish()` returns the whole object, which holds
+ * those same item objects.
  *
  * This only locates brackets. JSON.parse checks all syntax: of each item, and of the skeleton that
  * remains. Strings are skipped with indexOf, because a tokenizer that visits each character is
@@ -42,20 +45,21 @@ export function createJsonSplitter() {
   let depth = 0;
   let isInString = false;
   let isInRootArray = false;
+  let listKey;
   let hasStarted = false;
 
   function appendText(text) {
     if (itemText === null) skeleton += text;
     else itemText += text;
     if ((itemText ?? skeleton).length > MAX_ITEM_LENGTH) {
-      throw createTooLargeError('It holds an image or a text above 20 MB.');
+      throw createTooLargeError('This one holds an image or a text above 20 MB.');
     }
   }
 
   function assertObjectStart(text) {
     const firstCharacter = /\S/.exec(text)?.[0];
     if (firstCharacter && firstCharacter !== '{') {
-      throw createNotBackupError('It isn’t a JSON object.');
+      throw createNotBackupError('This one isn’t a JSON object.');
     }
     hasStarted = Boolean(firstCharacter);
   }
@@ -83,7 +87,12 @@ export function createJsonSplitter() {
       if (character === '"') {
         isInString = true;
       } else if (character === '{' || character === '[') {
-        if (depth === ITEM_DEPTH - 1) isInRootArray = character === '[';
+        if (depth === ITEM_DEPTH - 1) {
+          isInRootArray = character === '[';
+          appendText(text.slice(segmentStart, index));
+          segmentStart = index;
+          listKey = LIST_KEY_PATTERN.exec(skeleton.slice(-MAX_LIST_KEY_LENGTH))?.[1];
+        }
         if (depth === ITEM_DEPTH && isInRootArray && character === '{') {
           appendText(`${text.slice(segmentStart, index - 1)}{"index":${items.length}}`);
           segmentStart = index - 1;
@@ -98,7 +107,7 @@ export function createJsonSplitter() {
           const item = parseJson(itemText);
           itemText = null;
           items.push(item);
-          completedItems.push(item);
+          completedItems.push({ key: listKey, item });
         }
       }
     }
@@ -107,15 +116,17 @@ export function createJsonSplitter() {
   }
 
   function finish() {
-    if (!hasStarted) throw createNotBackupError('The file is empty.');
+    if (!hasStarted) throw createNotBackupError('This one is empty.');
     if (depth > 0) {
-      throw createNotBackupError('The file is incomplete: it ends too early.');
+      throw createNotBackupError('It is incomplete.', {
+        advice: 'Download or copy the file again.',
+      });
     }
     const root = parseJson(skeleton + carriedBackslash);
     const isPlaceholder = (value) => value?.constructor === Object;
     for (const list of Object.values(root).filter(Array.isArray)) {
-      list.forEach((value, position) => {
-        if (isPlaceholder(value)) list[position] = items[value.index];
+      list.forEach((value, index) => {
+        if (isPlaceholder(value)) list[index] = items[value.index];
       });
     }
     return root;

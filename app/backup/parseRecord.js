@@ -3,18 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { createTagSchema } from '../contacts/tags';
 import { COLLECTIONS } from '../records/collections';
-import { omitEmptyValues } from '../records/omitEmptyValues';
+import { migrateRecord } from '../records/migrations';
 import { getRecordLabel, quoteText } from '../records/recordLabel';
+import { omitEmptyFields } from '../records/schemaFields';
 import { serializeRecord } from '../records/serializeRecord';
 import { createDamagedError } from './errors';
 
-const RECORD_NOUNS = {
-  contacts: 'Contact',
-  tags: 'Tag',
-  profile: 'Your card',
-  resumes: 'Resume',
-  resumeEntries: 'Resume entry',
-};
 const EXPECTED_FORMS = {
   createdAt: '2026-10-13T09:30:00Z',
   updatedAt: '2026-10-13T09:30:00Z',
@@ -29,9 +23,6 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 // An id becomes part of a storage key, which must be short and valid Unicode.
 const ID_PATTERN = /^[^\p{Cs}]{1,200}$/u;
-
-// The deepest field is a resume's personal.links[].label.
-const MAX_FIELD_DEPTH = 4;
 
 const TAG_RULES = createTagSchema([]);
 
@@ -56,9 +47,10 @@ const FIELD_NORMALIZERS = Object.entries({
 });
 
 function normalizeFields({ collection, index, item }) {
-  const values = omitEmptyValues(item, MAX_FIELD_DEPTH);
+  const { schema } = COLLECTIONS[collection];
+  const values = omitEmptyFields(schema, migrateRecord(collection, item));
   for (const [field, normalizeField] of FIELD_NORMALIZERS) {
-    if (typeof values?.[field] === 'string') {
+    if (field in schema.shape && typeof values?.[field] === 'string') {
       values[field] = normalizeField(values[field].trim()) ?? values[field];
     }
   }
@@ -80,10 +72,9 @@ function describeProblem(item, { path, values: allowedValues }) {
 /** Returns the error for `item`, such as: Contact 3 (“Dana Reyes”) has no id. */
 export function createRecordError({ collection, index, item }, problem) {
   const label = getRecordLabel(item);
-  const position = index === undefined ? '' : ` ${index + 1}`;
-  return createDamagedError(
-    `${RECORD_NOUNS[collection]}${position}${label && ` (${label})`} ${problem}.`,
-  );
+  const noun = COLLECTIONS[collection].noun.replace(/^./, (letter) => letter.toUpperCase());
+  const ordinal = index === undefined ? '' : ` ${index + 1}`;
+  return createDamagedError(`${noun}${ordinal}${label && ` (${label})`} ${problem}.`);
 }
 
 /** Returns the record for `source.item`, an item of a backup file. Throws if it is invalid. */

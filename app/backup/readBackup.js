@@ -1,108 +1,123 @@
-import { BACKUP_COLLECTION_NAMES } from '../records/collections';
-import { extractJpegBase64, isImageReference } from './embeddedImage';
+import { COLLECTIONS, isSingleton } from '../records/collections';
+import { getEditTimestamps, isInFuture } from '../records/timestamps';
+import { isImageReference, parseEmbeddedImage } from './embeddedImage';
 import { createDamagedError, createNotBackupError, createTooLargeError } from './errors';
 import {
   BACKUP_FORMAT,
-  BACKUP_LIST_NAMES,
   BACKUP_VERSION,
+  FILE_COLLECTION_NAMES,
   MAX_BACKUP_BYTES,
   MAX_ITEM_LENGTH,
   MAX_TEXT_LENGTH,
 } from './format';
 import { createJsonSplitter } from './jsonSplitter';
 import { createRecordError, normalizeTimestamp, parseRecord } from './parseRecord';
+import { readTextChunks } from './readTextChunks';
+import { createUnknownKeyParts } from './unknownKeys';
 
-/** Takes embedded images out of items, so that only one image is in memory at a time. */
+/**
+ * A validated backup file. `records` has one entry per collection that a restore writes, and
+ * `missingImageCount` counts the images that the file names but does not embed.
+ * @typedef {{ exportedAt: string | null, records: object, missingImageCount: number }} Backup
+ */
+
+/** Throws if a file of `byteCount` bytes is too large to be a backup. */
+export function checkBackupSize(byteCount) {
+  if (byteCount > MAX_BACKUP_BYTES) throw createTooLargeError('A backup can be up to 4 GB.');
+}
+
+/** Takes embedded images out of items, so that only one item's images are in memory at a time. */
 function createImageExtractor(saveImage) {
-  const extractor = { damagedItems: new Set(), referenceItems: new Set(), extractedLength: 0 };
-  extractor.extractImage = async (item, field) => {
-    const value = item?.[field];
-    if (typeof value !== 'string' || value === '') return;
+  const visitedItems = new Set();
+  const extractor = { damagedItems: new Set(), missingImageCount: 0, extractedLength: 0 };
+
+  async function extractImage(item, field) {
+    const value = item[field];
     extractor.extractedLength += value.length;
     item[field] = null;
     if (isImageReference(value)) {
-      extractor.referenceItems.add(item);
+      extractor.missingImageCount += 1;
       return;
     }
-    const base64 = extractJpegBase64(value);
-    if (base64 === null) extractor.damagedItems.add(item);
-    else item[field] = await saveImage(base64);
+    const image = parseEmbeddedImage(value);
+    if (image) item[field] = await saveImage(image);
+    else extractor.damagedItems.add(item);
+  }
+
+  extractor.extractImages = async (collection, item) => {
+    if (visitedItems.has(item)) return;
+    visitedItems.add(item);
+    for (const field of COLLECTIONS[collection].imageFields) {
+      if (typeof item?.[field] === 'string' && item[field] !== '') await extractImage(item, field);
+    }
   };
   return extractor;
 }
 
-function decodeChunk(decoder, bytes) {
-  try {
-    return decoder.decode(bytes, { stream: bytes !== undefined });
-  } catch (error) {
-    throw createNotBackupError('It isn’t UTF-8 text.', error);
-  }
-}
+async function readRootObject({ files, uri, scratchUri, extractor, yieldIfDue }) {
+  const totalByteCount = await files.getSize(uri);
+  if (totalByteCount === null) throw createNotBackupError('This one no longer exists.');
+  checkBackupSize(totalByteCount);
 
-async function readRootObject({ files, uri, extractor, checkpoint }) {
-  const byteCount = await files.getSize(uri);
-  if (byteCount === null) throw createNotBackupError('The file no longer exists.');
-  if (byteCount > MAX_BACKUP_BYTES) throw createTooLargeError('A backup can be up to 4 GB.');
-
-  const decoder = new TextDecoder('utf-8', { fatal: true });
   const splitter = createJsonSplitter();
   let readByteCount = 0;
   let readLength = 0;
-  for await (const bytes of files.readChunks(uri)) {
-    const text = decodeChunk(decoder, bytes);
-    for (const item of splitter.push(text)) await extractor.extractImage(item, 'cardImageUri');
-    readByteCount += bytes.length;
+  for await (const { text, byteCount } of readTextChunks(files, uri, scratchUri)) {
+    for (const { key, item } of splitter.push(text)) {
+      if (FILE_COLLECTION_NAMES.includes(key)) await extractor.extractImages(key, item);
+    }
+    readByteCount += byteCount;
     readLength += text.length;
-    // The item that is still open may be an image.
+    // The incomplete item may be an image.
     if (readLength - extractor.extractedLength > MAX_TEXT_LENGTH + MAX_ITEM_LENGTH) {
       throw createTooLargeError('A backup can hold up to 100 MB of text, apart from its images.');
     }
-    await checkpoint(readByteCount / byteCount);
+    await yieldIfDue(readByteCount / totalByteCount);
   }
-  const root = splitter.finish();
-  // Throws if the file ends inside a character.
-  decodeChunk(decoder);
-  return root;
+  return splitter.finish();
 }
 
 function assertSupportedFormat(root) {
-  if (root.format !== BACKUP_FORMAT) throw createNotBackupError('It holds another kind of data.');
+  if (root.format !== BACKUP_FORMAT) {
+    throw createNotBackupError('This one holds another kind of data.');
+  }
   if (root.version > BACKUP_VERSION) {
-    throw createNotBackupError(
-      'It was made by a newer version of Deckle. Update the app to open it.',
-    );
+    throw createNotBackupError('It was made by a newer version.', {
+      advice: 'Update Deckle to open this file.',
+    });
   }
   if (root.version !== BACKUP_VERSION) {
-    throw createNotBackupError(`Its version isn’t the number ${BACKUP_VERSION}.`);
+    throw createNotBackupError(`The version of this one isn’t the number ${BACKUP_VERSION}.`);
   }
-  if (!BACKUP_COLLECTION_NAMES.some((name) => name in root)) {
+  if (!FILE_COLLECTION_NAMES.some((name) => name in root)) {
     throw createDamagedError('It has no contacts, tags, resumes or card.');
   }
 }
 
-async function parseRecords(root, { damagedItems, referenceItems }, checkpoint) {
-  const recordsMissingImage = new Set();
-  const parseItem = (source) => {
-    if (damagedItems.has(source.item)) {
-      throw createRecordError(source, 'has an image that is damaged or isn’t a JPEG');
-    }
-    const record = parseRecord(source);
-    if (referenceItems.has(source.item)) recordsMissingImage.add(record);
-    return record;
-  };
-  const profileItem = root.profile ?? null;
-  const records = {
-    profile: profileItem === null ? null : parseItem({ collection: 'profile', item: profileItem }),
-  };
+/** No edit is later than its backup, so `exportedAt` replaces an `updatedAt` in the future. */
+function correctFutureTimestamp(record, exportedAt) {
+  const isCorrectable = exportedAt && isInFuture(record.updatedAt) && !isInFuture(exportedAt);
+  return isCorrectable ? { ...record, ...getEditTimestamps(record, exportedAt) } : record;
+}
+
+async function parseRecords({ root, exportedAt, extractor, yieldIfDue }) {
   const idSets = {};
-  for (const collection of BACKUP_LIST_NAMES) {
-    const items = root[collection] ?? [];
+
+  async function parseItem(source) {
+    await extractor.extractImages(source.collection, source.item);
+    if (extractor.damagedItems.has(source.item)) {
+      throw createRecordError(source, 'has an image that is damaged, or isn’t a JPEG or PNG');
+    }
+    return correctFutureTimestamp(parseRecord(source), exportedAt);
+  }
+
+  async function parseList(collection, items) {
     if (!Array.isArray(items)) throw createDamagedError(`Its ${collection} aren’t a list.`);
-    records[collection] = [];
+    const list = [];
     idSets[collection] = new Set();
     for (const [index, item] of items.entries()) {
       const source = { collection, index, item };
-      const record = parseItem(source);
+      const record = await parseItem(source);
       if (idSets[collection].has(record.id)) {
         throw createRecordError(source, 'has the same id as an earlier one');
       }
@@ -110,26 +125,34 @@ async function parseRecords(root, { damagedItems, referenceItems }, checkpoint) 
         throw createRecordError(source, 'belongs to a resume that isn’t in the file');
       }
       idSets[collection].add(record.id);
-      records[collection].push(record);
-      await checkpoint();
+      list.push(record);
+      await yieldIfDue();
+    }
+    return list;
+  }
+
+  const records = { unknownKeyParts: createUnknownKeyParts(Object.entries(root)) };
+  for (const collection of FILE_COLLECTION_NAMES) {
+    const value = root[collection] ?? null;
+    if (isSingleton(collection)) {
+      records[collection] = value === null ? null : await parseItem({ collection, item: value });
+    } else {
+      records[collection] = await parseList(collection, value ?? []);
     }
   }
-  return { records, recordsMissingImage };
+  return records;
 }
 
 /**
- * Streams and validates the whole backup file at `uri`. Each image goes to `saveImage(base64)`,
- * whose result becomes the record's image field; no value from the file is used as a path.
- * Returns {exportedAt, records, recordsMissingImage}, the last being the set of records whose
- * image the file names but does not embed. Throws a DataError that names the cause.
+ * Streams and validates the whole file at `uri`, and returns a Backup. Each EmbeddedImage goes to
+ * `saveImage`, whose result becomes the record's image field; no value from the file is used as a
+ * path. `scratchUri` is an unused temporary file. Throws a DataError that names the cause.
  */
-export async function readBackup({ files, uri, saveImage, checkpoint }) {
+export async function readBackup({ files, uri, scratchUri, saveImage, yieldIfDue }) {
   const extractor = createImageExtractor(saveImage);
-  const root = await readRootObject({ files, uri, extractor, checkpoint });
+  const root = await readRootObject({ files, uri, scratchUri, extractor, yieldIfDue });
   assertSupportedFormat(root);
-  await extractor.extractImage(root.profile, 'photoUri');
-  return {
-    exportedAt: normalizeTimestamp(String(root.exportedAt)),
-    ...(await parseRecords(root, extractor, checkpoint)),
-  };
+  const exportedAt = normalizeTimestamp(String(root.exportedAt));
+  const records = await parseRecords({ root, exportedAt, extractor, yieldIfDue });
+  return { exportedAt, records, missingImageCount: extractor.missingImageCount };
 }

@@ -29,7 +29,7 @@ export const COLLECTIONS = {
     imageFields: [],
     compare: (a, b) => a.name.localeCompare(b.name) || compareValues(a.id, b.id),
   },
-  profile: { schema: profileSchema, imageFields: ['photoUri'] },
+  profile: { noun: 'own card', schema: profileSchema, imageFields: ['photoUri'] },
   resumes: {
     noun: 'resume',
     schema: resumeSchema,

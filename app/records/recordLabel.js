@@ -4,9 +4,15 @@ const MAX_QUOTED_LENGTH = 40;
 export const quoteText = (text) =>
   `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 
-/** Returns the quoted name by which the user knows `record`, or '' if it has none. */
-export function getRecordLabel(record) {
+/** Returns the name by which the user knows `record`, or '' if it has none. */
+export function getRecordName(record) {
   const name =
     record?.fullName || record?.company || record?.name || record?.title || record?.heading;
-  return typeof name === 'string' && name ? quoteText(name) : '';
+  return typeof name === 'string' ? name : '';
+}
+
+/** Returns the quoted name of `record`, or '' if it has none. */
+export function getRecordLabel(record) {
+  const name = getRecordName(record);
+  return name && quoteText(name);
 }

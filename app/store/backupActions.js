@@ -1,27 +1,26 @@
-import { createCheckpoint } from '../backup/checkpoint';
-import { planMerge } from '../backup/planMerge';
+import { readStoredImage } from '../backup/embeddedImage';
+import { DATED_COLLECTION_NAMES } from '../backup/format';
+import { planMerge, planReplace } from '../backup/planRestore';
 import { readBackup } from '../backup/readBackup';
-import { unifyOwnTags } from '../backup/unifyTags';
 import { writeBackup } from '../backup/writeBackup';
 import { listRecords } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
-import { SHARED_DIRECTORY } from '../utils/cacheDirectories';
+import { SHARED_DIRECTORY, TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { getToday } from '../utils/dates';
+import { createYielder } from '../utils/timeSlices';
 
 const BACKUP_FAILED_MESSAGE =
-  'The backup file couldn’t be written. Free up some space on your phone and try again.';
+  'Free up some space on your phone and try again. The backup file couldn’t be written.';
 const READ_FAILED_MESSAGE =
-  'The file couldn’t be read, or your phone is out of storage. Nothing was changed.';
+  'Free up some space on your phone and choose the file again. It couldn’t be read, and nothing was changed.';
 
+/** Returns the number of records by collection. */
 const countRecords = (records) =>
   Object.fromEntries(
-    ['contacts', 'tags', 'resumes', 'profile'].map((name) => [
-      name,
-      listRecords(records, name).length,
-    ]),
+    DATED_COLLECTION_NAMES.map((name) => [name, listRecords(records, name).length]),
   );
 
-/** Entries whose resume is unreadable are left out with it, since Restore would refuse them. */
+/** Omits the entries of an unreadable resume, since `readBackup` would refuse them. */
 function omitOrphanEntries(records) {
   const resumeIds = new Set(records.resumes.map(({ id }) => id));
   const resumeEntries = records.resumeEntries.filter(({ resumeId }) => resumeIds.has(resumeId));
@@ -43,9 +42,9 @@ export function createBackupActions({ files, device }, database, getState) {
     const records = omitOrphanEntries(getState());
     const exportedAt = new Date().toISOString();
     const uri = files.getCacheUri(`${SHARED_DIRECTORY}/Deckle-backup-${getToday()}.json`);
-    const checkpoint = createCheckpoint(taskOptions);
+    const yieldIfDue = createYielder(taskOptions);
     try {
-      const result = await writeBackup({ files, uri, records, exportedAt, checkpoint });
+      const result = await writeBackup({ files, uri, records, exportedAt, yieldIfDue });
       const orphanCount = getState().resumeEntries.length - records.resumeEntries.length;
       return {
         ...result,
@@ -67,24 +66,45 @@ export function createBackupActions({ files, device }, database, getState) {
     await imageStorage.removeImages(imagePaths);
   }
 
+  /** A file with the size of its counterpart in the backup counts as intact without being read. */
+  async function isImageDamaged(localPath, incomingPath) {
+    const getSize = (path) => files.getSize(files.getDocumentUri(path));
+    if ((await getSize(localPath)) === (await getSize(incomingPath))) return false;
+    return (await readStoredImage(files, localPath)) === null;
+  }
+
+  const planMergeWithStore = (incoming, yieldIfDue = createYielder()) =>
+    planMerge({ local: getState(), incoming, createId, isImageDamaged, yieldIfDue });
+
+  /** Returns {exportedAt, missingImageCount, counts, mergeEffects, isPhoneEmpty}. */
   async function stageBackup(uri, taskOptions) {
     await discardStagedBackup();
     const imagePaths = [];
-    const saveImage = async (base64) => {
-      const path = imageStorage.createImagePath();
+    const saveImage = async ({ base64, extension }) => {
+      const path = imageStorage.createImagePath(extension);
       imagePaths.push(path);
       await files.writeBase64(files.getDocumentUri(path), base64);
       return path;
     };
     try {
-      const checkpoint = createCheckpoint(taskOptions);
-      const backup = await readBackup({ files, uri, saveImage, checkpoint });
-      staged = { backup, imagePaths };
+      const yieldIfDue = createYielder(taskOptions);
+      const scratchUri = files.getCacheUri(`${TEMPORARY_DIRECTORY}/restore-chunk.txt`);
+      const { records, exportedAt, missingImageCount } = await readBackup({
+        files,
+        uri,
+        scratchUri,
+        saveImage,
+        yieldIfDue,
+      });
+      const { effects } = await planMergeWithStore(records, yieldIfDue);
+      const isPhoneEmpty = Object.values(countRecords(getState())).every((count) => count === 0);
+      staged = { records, imagePaths };
       return {
-        exportedAt: backup.exportedAt,
-        missingImageCount: backup.recordsMissingImage.size,
-        counts: countRecords(backup.records),
-        mergeCounts: planMerge(getState(), backup, createId).counts,
+        exportedAt,
+        missingImageCount,
+        counts: countRecords(records),
+        mergeEffects: effects,
+        isPhoneEmpty,
       };
     } catch (error) {
       await imageStorage.removeImages(imagePaths);
@@ -100,20 +120,25 @@ export function createBackupActions({ files, device }, database, getState) {
     return stagedBackup;
   }
 
+  /** Returns the MergeEffects by collection. A Merge without changes keeps the earlier undo copy. */
   async function mergeStagedBackup() {
     database.assertReady();
-    const { backup, imagePaths } = takeStagedBackup();
-    return database.runTransaction((transaction) => {
-      const plan = planMerge(transaction.records, backup, createId);
-      imagePaths.forEach((path) => transaction.addedImagePaths.push(path));
-      plan.changes.forEach((change) => transaction.changes.push(change));
-      return plan.counts;
-    });
+    const { records, imagePaths } = takeStagedBackup();
+    const { changes, effects } = await planMergeWithStore(records);
+    await database.runTransaction(
+      (transaction) => {
+        imagePaths.forEach((path) => transaction.addedImagePaths.push(path));
+        changes.forEach((change) => transaction.changes.push(change));
+      },
+      { keepUndoCopy: changes.length > 0 },
+    );
+    return effects;
   }
 
   async function replaceWithStagedBackup() {
-    const { backup, imagePaths } = takeStagedBackup();
-    await database.replaceRecords(unifyOwnTags(backup.records), imagePaths);
+    const { records, imagePaths } = takeStagedBackup();
+    const plannedRecords = await planReplace(getState(), records);
+    await database.replaceRecords(plannedRecords, imagePaths, { keepUndoCopy: true });
   }
 
   return {

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createCheckpoint } from '../../app/backup/checkpoint';
 import { createDataUri } from '../../app/backup/embeddedImage';
 import { readBackup } from '../../app/backup/readBackup';
 import { applyChanges, createPut } from '../../app/records/changes';
 import { createEmptyRecords } from '../../app/records/collections';
+import { createYielder } from '../../app/utils/timeSlices';
 import { createNodeFiles } from '../node/nodeFiles';
 
 /** Returns an Error for the terminal that names `filePath` and holds the app's whole message. */
@@ -20,8 +21,9 @@ export async function readBackupFile(filePath) {
     const { records } = await readBackup({
       files: createNodeFiles(tmpdir()),
       uri: path.resolve(filePath),
+      scratchUri: path.join(tmpdir(), `deckle-${randomUUID()}`),
       saveImage: createDataUri,
-      checkpoint: createCheckpoint(),
+      yieldIfDue: createYielder(),
     });
     const entryPuts = records.resumeEntries.map((entry) => createPut('resumeEntries', entry));
     // Entries get the order that they have in the store.

@@ -31,7 +31,8 @@ async function tourApp(page) {
 
   await selectTab(page, 'Settings');
   await pressButton(page, /^Back up/);
-  await waitForText(page, 'Backup ready');
+  await pressButton(page, /^Save to file/);
+  await waitForText(page, 'Backup saved');
 }
 
 test('a full tour requests nothing but the preview’s own files', async () => {

@@ -6,6 +6,7 @@ import UnreadableRecordsNotice from '../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatShortDate } from '../../utils/dates';
 import AppIdentity from './AppIdentity';
+import UndoRestoreRow from './backup/UndoRestoreRow';
 import { useBackup } from './backup/useBackup';
 import { useRestore } from './backup/useRestore';
 import SettingsRow from './SettingsRow';
@@ -17,6 +18,7 @@ const MAX_TAG_CHIP_COUNT = 8;
 const SettingsScreen = ({ navigation }) => {
   const tags = useAppStore((state) => state.tags);
   const lastBackupAt = useAppStore((state) => state.settings.lastBackupAt);
+  const undoCopy = useAppStore((state) => state.undoCopy);
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
   const startBackup = useBackup();
   const startRestore = useRestore();
@@ -51,6 +53,7 @@ const SettingsScreen = ({ navigation }) => {
             subtitle="From a backup file"
             onPress={startRestore}
           />
+          {undoCopy && <UndoRestoreRow undoCopy={undoCopy} />}
           {hasUnreadableRecords && <UnreadableRecordsRow />}
         </SettingsSection>
         <SettingsSection title="Privacy">

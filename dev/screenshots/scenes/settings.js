@@ -16,17 +16,20 @@ const pickBackup = (page, buttonName, content) =>
   });
 
 /** Overwrites the first stored value whose key contains `keyText`, then restarts the app. */
-async function damageStoredValue(page, keyText) {
-  await page.evaluate(async (text) => {
-    const promisifyRequest = (request) =>
-      new Promise((resolve) => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    const database = await promisifyRequest(globalThis.indexedDB.open('deckle-storage'));
-    const items = database.transaction('items', 'readwrite').objectStore('items');
-    const key = (await promisifyRequest(items.getAllKeys())).find((name) => name.includes(text));
-    await promisifyRequest(items.put('{', key));
-  }, keyText);
+async function damageStoredValue(page, keyText, storedValue = '{') {
+  await page.evaluate(
+    async ([text, value]) => {
+      const promisifyRequest = (request) =>
+        new Promise((resolve) => {
+          request.onsuccess = () => resolve(request.result);
+        });
+      const database = await promisifyRequest(globalThis.indexedDB.open('deckle-storage'));
+      const items = database.transaction('items', 'readwrite').objectStore('items');
+      const key = (await promisifyRequest(items.getAllKeys())).find((name) => name.includes(text));
+      await promisifyRequest(items.put(value, key));
+    },
+    [keyText, storedValue],
+  );
   await page.goto(page.url().split('?')[0]);
 }
 
@@ -38,8 +41,13 @@ export const SCENES = [
       await selectTab(page, 'Settings');
       await capture('top');
       await pressButton(page, /^Back up/);
-      await waitForText(page, 'Backup ready');
-      await capture('backup-ready');
+      await waitForText(page, 'Save your backup');
+      await capture('backup-destination');
+      await pressButton(page, /^Share/);
+      await waitForText(page, 'Did you save');
+      await capture('backup-question');
+      await pressButton(page, 'Yes');
+      await capture('backup-saved');
       await pressButton(page, 'Licenses');
       await capture('licenses');
       await pressButton(page, /^PP-OCRv4/);
@@ -72,13 +80,36 @@ export const SCENES = [
       await capture('damaged');
       await pickBackup(page, 'Choose file', BACKUP);
       await capture('choice');
+      await pressButton(page, 'See all names');
+      await capture('names');
+      await pressButton(page, 'Back');
       await page.getByRole('radio', { name: /^Replace/ }).click();
+      await capture('replace');
       await pressButton(page, 'Replace');
       await capture('confirm');
       await pressButton(page, 'Cancel');
       await page.getByRole('radio', { name: /^Merge/ }).click();
       await pressButton(page, 'Merge');
+      await waitForText(page, 'Undo restore');
       await capture('merged');
+      await pressButton(page, 'Undo restore');
+      await capture('undo');
+    },
+  },
+  {
+    name: 'settings-reminder',
+    run: async (page, capture) => {
+      await selectTab(page, 'Settings');
+      await pickBackup(page, /^Restore/, {
+        ...BACKUP,
+        exportedAt: '2020-01-01',
+        contacts: createManyContacts(24),
+      });
+      await pressButton(page, 'Merge');
+      await waitForText(page, 'Undo restore');
+      await selectTab(page, 'Contacts');
+      await waitForText(page, 'not backed up');
+      await capture('contacts');
     },
   },
   {
@@ -102,7 +133,7 @@ export const SCENES = [
       await capture('choice');
       await pressButton(page, 'Merge');
       await capture('restoring');
-      await page.getByText('Restored').waitFor({ timeout: 120_000 });
+      await page.getByText('Restored:').waitFor({ timeout: 120_000 });
       await capture('long-tags');
       await pressButton(page, /^Manage tags/);
       await capture('long-tag-list');
@@ -119,7 +150,7 @@ export const SCENES = [
       await pressButton(page, /^Back up/);
       await waitForText(page, 'incomplete');
       await capture('incomplete-backup');
-      await damageStoredValue(page, 'pointer');
+      await damageStoredValue(page, 'pointer', '{"schemaVersion":2,"generation":"next"}');
       await waitForText(page, 'couldn’t be loaded');
       await capture('load-error');
       await pickBackup(page, 'Restore', BACKUP);

@@ -1,9 +1,13 @@
 import { Buffer } from 'node:buffer';
 import { setTimeout } from 'node:timers/promises';
 
+import { writeBackup } from '../../../app/backup/writeBackup';
+import { createEmptyRecords } from '../../../app/records/collections';
+import { createYielder } from '../../../app/utils/timeSlices';
+import { buildContact } from '../../fixtures/factories';
 import storedData from '../../fixtures/version1/storedData.json';
 import version1Backup from '../../fixtures/version1/backup.json';
-import { createJpegDataUri, createTestStore } from '../../support/testStore';
+import { buildBackup, createJpegDataUri, createTestStore } from '../../support/testStore';
 
 describe('creating a backup', () => {
   let app;
@@ -72,6 +76,26 @@ describe('creating a backup', () => {
     expect(onProgress).toHaveBeenCalledWith(1);
   });
 
+  test.each([
+    ['4 GB in all', 400, 10_000_000, 'up to 4 GB'],
+    ['20 MB of images for one contact', 1, 25_000_000, 'Replace the images of “Dana Reyes”'],
+  ])('refuses more than %s before it writes', async (_, length, imageByteCount, message) => {
+    const cardImageUri = createJpegDataUri('card');
+    const contacts = Array.from({ length }, () => buildContact({ cardImageUri }));
+    await app.replaceWithFile(buildBackup({ contacts }));
+    jest.spyOn(app.files, 'getSize').mockResolvedValue(imageByteCount);
+    const writeText = jest.spyOn(app.files, 'writeText');
+    await expect(app.actions.createBackup()).rejects.toThrow(message);
+    expect(writeText).not.toHaveBeenCalled();
+  });
+
+  test('refuses more than 100 MB of text', async () => {
+    const contacts = new Array(112).fill(buildContact({ notes: 'x'.repeat(900_000) }));
+    const records = { ...createEmptyRecords(), contacts };
+    const backup = writeBackup({ files: app.files, records, yieldIfDue: createYielder() });
+    await expect(backup).rejects.toThrow('100 MB of text');
+  });
+
   test('can be cancelled', async () => {
     const backup = app.actions.createBackup({ signal: AbortSignal.abort() });
     await expect(backup).rejects.toMatchObject({ code: 'cancelled' });
@@ -103,6 +127,9 @@ describe('data of release 1.0', () => {
   test('restores from a backup', async () => {
     const app = await createTestStore();
     await app.replaceWithFile(version1Backup);
-    expect(JSON.parse(await app.readBackupText())).toMatchObject(expectedBackup);
+    expect(JSON.parse(await app.readBackupText())).toMatchObject({
+      ...expectedBackup,
+      contacts: expectedBackup.contacts.map((contact) => ({ ...contact, exportedToDevice: false })),
+    });
   });
 });

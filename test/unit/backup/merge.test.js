@@ -17,15 +17,16 @@ const LATER = '2026-06-01T00:00:00.000Z';
 async function mergeRecords(local, incoming) {
   const app = await createTestStore();
   await app.replaceWithFile(buildBackup(local));
-  const counts = await app.mergeFile(buildBackup(incoming));
-  return { ...app.getState(), counts, images: app.listImages() };
+  const effects = await app.mergeFile(buildBackup(incoming));
+  await app.actions.discardUndoCopy();
+  return { ...app.getState(), effects, images: app.listImages() };
 }
 
 test.each([
   ['newer', LATER, 'Incoming'],
   ['equally old', '2026-01-15T10:00:00Z', 'Local'],
   ['older in UTC but later as text', '2026-01-15T11:00:00+05:00', 'Local'],
-])('an incoming contact that is %s gives the expected winner', async (_, updatedAt, expected) => {
+])('an incoming contact that is %s gives the expected version', async (_, updatedAt, expected) => {
   const contact = buildContact({ fullName: 'Local', updatedAt: '2026-01-15T10:00:00.000Z' });
   const { contacts } = await mergeRecords(
     { contacts: [contact] },
@@ -41,16 +42,16 @@ test('the newer profile wins', async () => {
   );
 });
 
-test('added and updated contacts are counted', async () => {
-  const [same, changed] = [buildContact(), buildContact()];
-  const { counts } = await mergeRecords(
+test('added and overwritten contacts are named', async () => {
+  const [same, changed] = [buildContact(), buildContact({ fullName: 'Jonas' })];
+  const { effects } = await mergeRecords(
     { contacts: [same, changed] },
-    { contacts: [same, { ...changed, updatedAt: LATER }, buildContact(), buildContact()] },
+    { contacts: [same, { ...changed, updatedAt: LATER }, buildContact({ fullName: 'Amara' })] },
   );
-  expect(counts.contacts).toEqual({ added: 2, updated: 1 });
+  expect(effects.contacts).toEqual({ added: ['Amara'], overwritten: ['Jonas'], repaired: [] });
 });
 
-test('the images of losing contacts are removed', async () => {
+test('the images of superseded contacts are removed', async () => {
   const cardImageUri = createJpegDataUri('card');
   const [same, changed] = [buildContact({ cardImageUri }), buildContact({ cardImageUri })];
   const { images } = await mergeRecords(
@@ -69,7 +70,7 @@ test('a newer contact whose image is not embedded keeps the local image', async 
   expect(app.getSnapshot().contacts).toEqual([{ ...newer, cardImageUri: createJpegBytes('card') }]);
 });
 
-test('a tag with the same id keeps its local name', async () => {
+test('an equally old tag keeps its local name', async () => {
   const tag = buildTag();
   const { tags } = await mergeRecords({ tags: [tag] }, { tags: [{ ...tag, name: 'Renamed' }] });
   expect(tags).toEqual([tag]);

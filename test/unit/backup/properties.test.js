@@ -18,13 +18,14 @@ const text = fc.oneof(fc.string16bits(), fc.stringOf(fc.constantFrom(...'"\\{}[]
 const id = fc.constantFrom('a', 'A', '__proto__', '../b', 'c/d', '名');
 const updatedAt = fc.constantFrom(...[1, 2, 3].map((day) => `2026-01-0${day}T00:00:00.000Z`));
 const image = fc.option(fc.uint8Array().map(createJpegDataUri));
+const tagName = fc.constantFrom('vip', 'VIP', 'Client', 'Café', 'Lead');
 const createList = (shape, buildRecord) =>
   fc.uniqueArray(fc.record(shape).map(buildRecord), { selector: (record) => record.id });
 
 const backup = fc
   .record({
     profile: fc.option(fc.record({ fullName: text, photoUri: image, updatedAt }).map(buildProfile)),
-    tags: createList({ id, name: fc.constantFrom('vip', 'VIP', 'Client', 'Café') }, buildTag),
+    tags: createList({ id, name: tagName, updatedAt: fc.option(updatedAt) }, buildTag),
     contacts: createList(
       {
         id,
@@ -32,6 +33,7 @@ const backup = fc
         phones: fc.array(text),
         tagIds: fc.array(id),
         cardImageUri: image,
+        cardBackImageUri: image,
         updatedAt,
       },
       buildContact,
@@ -94,6 +96,48 @@ test('a merge leaves no contact with an unknown tag', () =>
     const usedIds = contacts.flatMap(({ tagIds }) => tagIds);
     expect(tags.map((tag) => tag.id)).toEqual(expect.arrayContaining(usedIds));
   }));
+
+/** Calls `checkContact(merged, versions)` with each side's {contact, tags} for that contact. */
+const assertMergedContacts = (checkContact) =>
+  fc.assert(
+    fc.asyncProperty(backup, backup, async (local, incoming) => {
+      const app = await createTestStore();
+      await app.replaceWithFile(local);
+      const sides = [JSON.parse(await app.readBackupText()), incoming];
+      await app.mergeFile(incoming);
+      const { contacts, tags } = JSON.parse(await app.readBackupText());
+      for (const contact of contacts) {
+        const versions = sides.flatMap((side) => {
+          const version = side.contacts.find((candidate) => candidate.id === contact.id);
+          return version ? { contact: version, tags: side.tags } : [];
+        });
+        checkContact({ contact, tags }, versions);
+      }
+    }),
+    { ...PARAMETERS, numRuns: 200 },
+  );
+
+test('a merge gives no contact a tag that neither side gave it', () =>
+  assertMergedContacts(({ contact, tags }, versions) => {
+    const givenIds = versions.flatMap((version) => version.contact.tagIds);
+    const givenNames = versions.flatMap((version) =>
+      version.tags
+        .filter((tag) => version.contact.tagIds.includes(tag.id))
+        .map(({ name }) => getTagNameKey(name)),
+    );
+    const isGiven = (tag) =>
+      givenIds.includes(tag.id) || givenNames.includes(getTagNameKey(tag.name));
+    expect(tags.filter((tag) => contact.tagIds.includes(tag.id) && !isGiven(tag))).toEqual([]);
+  }));
+
+test.each(['cardImageUri', 'cardBackImageUri'])(
+  'a merge gives a contact the %s of one side, and none only if neither has one',
+  (field) =>
+    assertMergedContacts(({ contact }, versions) => {
+      const givenImages = versions.flatMap((version) => version.contact[field] ?? []);
+      expect(givenImages.length > 0 ? givenImages : [null]).toContain(contact[field]);
+    }),
+);
 
 test('a merged store is the same after a restart', () =>
   assertAfterMerge(async (app) => {

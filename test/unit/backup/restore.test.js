@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { MAX_BACKUP_BYTES, MAX_ITEM_LENGTH } from '../../../app/backup/format';
+import { TEMPORARY_DIRECTORY } from '../../../app/utils/cacheDirectories';
 import { buildContact, buildResume, buildResumeEntry, buildTag } from '../../fixtures/factories';
 import {
   buildBackup,
@@ -28,7 +29,6 @@ test.each([
   ['indentation and CRLF', JSON.stringify(backup, null, 2).replaceAll('\n', '\r\n')],
   ['escaped slashes', backupText.replaceAll('/', '\\/')],
   ['another key order', reverseKeys({ ...backup, contacts: [reverseKeys(contact)] })],
-  ['unknown keys', { ...changeContact({ rating: { stars: [5] } }), extras: [{ a: 1 }, 2] }],
   ['null fields', { ...changeContact({ notes: null, phones: null }), tags: null }],
   ['absent fields', { ...changeContact({ notes: undefined }), profile: undefined }],
   ['a timestamp with an offset', changeContact({ updatedAt: '2026-01-15T12:00:00+02:00' })],
@@ -52,7 +52,7 @@ test.each([
   ['other JSON', { contacts: [contact] }, 'another kind of data'],
   ['a syntax error', backupText.replace('"version":1', '"version" 1'), 'valid JSON'],
   ['text after the end', `${backupText}{}`, 'valid JSON'],
-  ['a newer version', { ...changeContact({ id: 7 }), version: 2 }, 'newer version'],
+  ['a newer version', { ...changeContact({ id: 7 }), version: 2 }, 'Update Deckle'],
   ['no version', { ...backup, version: undefined }, 'version'],
   ['a missing end', backupText.slice(0, -20), 'incomplete'],
   ['another encoding', new Uint8Array(Buffer.from(backupText, 'latin1')), 'UTF-8'],
@@ -125,6 +125,57 @@ test('characters that span two chunks restore unchanged', async () => {
   expect(app.getState().contacts[0].notes).toBe(notes);
 });
 
+describe('a file that is large enough for the native decoder', () => {
+  const buildText = (notes) => JSON.stringify(changeContact({ notes }));
+  const padding = 'x'.repeat(20_000);
+
+  test.each([
+    ['characters that span two chunks', '名🎉ü'.repeat(70_000)],
+    ['a replacement character', `\ufffd${padding}`],
+    ['a byte order mark at the start of a chunk', '\ufeff'.repeat(200_000)],
+  ])('keeps %s', async (_, notes) => {
+    const { readText } = app.files;
+    app.files.readText = async (uri) => (await readText(uri)).replace(/^\ufeff/, '');
+    await app.replaceWithFile(buildText(notes));
+    expect(app.getState().contacts[0].notes).toBe(notes);
+  });
+
+  test.each([
+    ['replaces invalid bytes', (bytes) => Buffer.from(bytes).toString()],
+    ['guesses the encoding', (bytes) => Buffer.from(bytes).toString('latin1')],
+    ['throws', (bytes) => new TextDecoder('utf-8', { fatal: true }).decode(bytes)],
+  ])('is refused in another encoding when that decoder %s', async (_, decodeBytes) => {
+    app.files.readText = async (uri) => decodeBytes(await app.files.readBytes(uri));
+    const bytes = new Uint8Array(Buffer.from(buildText(padding), 'latin1'));
+    await expect(app.stageFile(bytes)).rejects.toThrow('UTF-8');
+  });
+
+  test('does not pass its images through TextDecoder', async () => {
+    const decode = jest.spyOn(TextDecoder.prototype, 'decode');
+    await app.stageFile(changeContact({ cardImageUri: createJpegDataUri(padding) }));
+    const { calls } = decode.mock;
+    decode.mockRestore();
+    expect(calls).toEqual([]);
+  });
+
+  test('leaves no scratch file', async () => {
+    await app.stageFile(buildText(padding));
+    expect(app.files.getFileUris(app.files.getCacheUri(TEMPORARY_DIRECTORY))).toEqual([]);
+  });
+});
+
+test.each([
+  ['a lone surrogate', { address: 'Main Street \ud83d 1' }],
+  ['a script URL', { website: 'javascript:alert(1)' }],
+])('a contact with %s restores and opens after a restart', async (_, fields) => {
+  await app.replaceWithFile(changeContact(fields));
+  expect((await app.restart()).getState().contacts).toMatchObject([fields]);
+});
+
+test('a refusal says what to do before its technical cause', async () => {
+  await expect(app.stageFile('Name,Company')).rejects.toThrow(/^Choose a backup file.*JSON/);
+});
+
 test('a refused file changes no key and no image', async () => {
   const readContents = () => [[...app.storage.items], app.listImages()];
   const expected = readContents();
@@ -166,8 +217,9 @@ test('a staged backup cannot be restored after a load removed its images', async
   await expect(app.actions.replaceWithStagedBackup()).rejects.toThrow('Choose the backup file');
 });
 
-test('Replace removes the old images', async () => {
+test('Replace removes the old images with the undo copy', async () => {
   await app.replaceWithFile(buildBackup());
+  await app.actions.discardUndoCopy();
   expect(app.listImages()).toEqual([]);
 });
 

@@ -6,6 +6,7 @@ const BACKUP_PATH = 'test/fixtures/version1/backup.json';
 test('prints a backup of the restored and merged files', () => {
   expect(JSON.parse(runCli('restore', BACKUP_PATH, BACKUP_PATH).stdout)).toMatchObject({
     ...version1Backup,
+    contacts: version1Backup.contacts.map((contact) => ({ ...contact, exportedToDevice: false })),
     exportedAt: expect.any(String),
   });
 });

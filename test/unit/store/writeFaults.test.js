@@ -6,7 +6,7 @@ import {
 } from '../../fixtures/factories';
 import { buildBackup, createJpegDataUri, createTestStore } from '../../support/testStore';
 
-const LATER = '2099-01-01T00:00:00.000Z';
+const LATER = '2026-10-13T10:00:00.000Z';
 
 beforeEach(() => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-10-13T09:00:00Z'));
@@ -107,7 +107,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
   test('leaves no key or image behind after a crash and a restart', async () => {
     for await (const { app, expectedSnapshot } of runWithEachFault(operation, crashFromWrite)) {
       app.faults.recover();
-      await app.restart();
+      await (await app.restart()).actions.discardUndoCopy();
       const { settings, ...collections } = expectedSnapshot;
       const records = Object.values(collections).flat();
       const images = records.flatMap(Object.values).filter((value) => value instanceof Uint8Array);

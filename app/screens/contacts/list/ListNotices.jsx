@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { countOverdueChanges } from '../../../backup/backupReminder';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { formatCount } from '../../../utils/text';
+import BackupReminder from '../../settings/backup/BackupReminder';
 
-/** The notices above the list: unreadable records and unreviewed scans. */
+/** The notices above the list: unreadable records, unreviewed scans and the backup reminder. */
 const ListNotices = () => {
   const navigation = useNavigation();
   const captureCount = useAppStore((state) => state.captures.length);
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
-  if (captureCount === 0 && !hasUnreadableRecords) return null;
+  const overdueChangeCount = useAppStore(countOverdueChanges);
+  if (captureCount === 0 && !hasUnreadableRecords && overdueChangeCount === 0) return null;
 
   const text = `${formatCount(captureCount, 'card')} waiting for review`;
   return (
@@ -31,6 +34,7 @@ const ListNotices = () => {
           <Icon name="chevron-right" color="accentStrong" />
         </Touchable>
       )}
+      {overdueChangeCount > 0 && <BackupReminder changeCount={overdueChangeCount} />}
     </View>
   );
 };

@@ -4,7 +4,7 @@ import Dialog from '../../../modals/Dialog';
 // The confirm button can appear under the finger that pressed Replace, in time for a second tap.
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-const ReplaceConfirmation = ({ onConfirm, onCancel }) => {
+const ReplaceConfirmation = ({ canUndo, onConfirm, onCancel }) => {
   const isDisabled = !useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
@@ -12,7 +12,7 @@ const ReplaceConfirmation = ({ onConfirm, onCancel }) => {
       icon="trash-can-outline"
       tone="danger"
       title="Replace all data?"
-      message="The contacts, tags, resumes and card on this phone are erased, and the backup takes their place. This can’t be undone."
+      message={`The contacts, tags, resumes and card on this phone are erased, and the backup takes their place. ${canUndo ? 'You can undo this for 7 days.' : 'You may not be able to undo this.'}`}
       confirmButton={{
         label: 'Replace all',
         variant: 'destructive',

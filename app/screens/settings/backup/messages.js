@@ -1,40 +1,71 @@
+import { COLLECTIONS } from '../../../records/collections';
 import { formatCount, formatNumber, joinNonEmpty } from '../../../utils/text';
 
-const COLLECTION_NOUNS = { contacts: 'contact', resumes: 'resume', tags: 'tag', profile: 'card' };
+const MAX_SUMMARY_NAME_COUNT = 3;
+const MAX_NAME_LENGTH = 40;
+const MERGE_EFFECTS = {
+  added: { verb: 'Adds', icon: 'plus', color: 'success' },
+  overwritten: { verb: 'Overwrites', icon: 'swap-horizontal', color: 'accent' },
+  repaired: { verb: 'Brings back images or tags of', icon: 'restore', color: 'success' },
+};
 
 function joinPhrases(phrases) {
   const [last, ...others] = phrases.filter(Boolean).reverse();
   return joinNonEmpty([others.reverse().join(', '), last], ' and ');
 }
 
-/** Returns "12 contacts, 2 resumes and 1 card" for the non-zero `getCount(collectionName)`. */
-function describeCounts(getCount) {
-  return joinPhrases(
-    Object.entries(COLLECTION_NOUNS).map(
-      ([name, noun]) => getCount(name) > 0 && formatCount(getCount(name), noun),
+/** Returns "12 contacts, 2 resumes and 1 card" for the non-zero `counts` by collection. */
+export const describeCounts = (counts) =>
+  joinPhrases(
+    Object.entries(counts).map(
+      ([name, count]) => count > 0 && formatCount(count, COLLECTIONS[name].noun),
     ),
   );
+
+export function formatName(name) {
+  if (!name) return 'Unnamed';
+  return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH)}…` : name;
 }
 
-export function describeMergePlan(mergeCounts) {
-  const added = describeCounts((name) => mergeCounts[name].added);
-  const updated = describeCounts((name) => mergeCounts[name].updated);
-  if (!added && !updated) return 'Changes nothing. This phone is already up to date.';
-  return joinNonEmpty(
-    [added && `Adds ${added}.`, updated && `Updates ${updated}.`, 'The newer version is kept.'],
-    ' ',
-  );
+/** Returns "Amara Diallo, Bruno Keller, Ines Carvalho and 9 more". */
+export function summarizeNames(names) {
+  const otherCount = names.length - MAX_SUMMARY_NAME_COUNT;
+  return joinPhrases([
+    ...names.slice(0, MAX_SUMMARY_NAME_COUNT).map(formatName),
+    otherCount > 0 && `${formatNumber(otherCount)} more`,
+  ]);
 }
 
-export function describeMergeResult(mergeCounts) {
-  const [added, updated] = ['added', 'updated'].map((kind) =>
-    Object.values(mergeCounts).reduce((sum, counts) => sum + counts[kind], 0),
-  );
-  if (added + updated === 0) return 'Already up to date';
-  return `Restored: ${formatNumber(added)} added, ${formatNumber(updated)} updated`;
+/**
+ * Returns one {icon, color, title, detail, names} for each kind of change in `mergeEffects`.
+ * `hasMoreNames` is true if `detail` omits some of `names`.
+ */
+export function listMergeEffects(mergeEffects) {
+  const collections = Object.entries(mergeEffects);
+  return Object.entries(MERGE_EFFECTS).flatMap(([kind, { verb, ...style }]) => {
+    const names = collections.flatMap(([, effects]) => effects[kind]);
+    if (names.length === 0) return [];
+    const counts = collections.map(([name, effects]) => [name, effects[kind].length]);
+    return {
+      ...style,
+      title: `${verb} ${describeCounts(Object.fromEntries(counts))}`,
+      detail: summarizeNames(names),
+      names,
+      hasMoreNames: names.length > MAX_SUMMARY_NAME_COUNT,
+    };
+  });
 }
 
-/** Returns what a backup leaves out, or '' when it holds everything. */
+export function describeMergeResult(mergeEffects) {
+  const countEffect = (kind) =>
+    Object.values(mergeEffects).reduce((sum, effects) => sum + effects[kind].length, 0);
+  const addedCount = countEffect('added');
+  const updatedCount = countEffect('overwritten') + countEffect('repaired');
+  if (addedCount + updatedCount === 0) return 'Already up to date';
+  return `Restored: ${formatNumber(addedCount)} added, ${formatNumber(updatedCount)} updated`;
+}
+
+/** Returns what a backup omits, or '' when it holds everything. */
 export function describeOmissions({ missingImageCount, omittedRecordCount, pendingCaptureCount }) {
   const omissions = joinPhrases([
     missingImageCount > 0 && formatCount(missingImageCount, 'missing or damaged image'),

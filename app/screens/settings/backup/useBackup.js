@@ -1,21 +1,39 @@
 import { BACKUP_MIME_TYPE } from '../../../backup/format';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { useServices } from '../../../hooks/useServices';
+import { useFileExport } from '../../../modals/useFileExport';
+import { useProgressDialog } from '../../../modals/useProgressDialog';
 import { convertToDataError } from '../../../records/DataError';
 import { formatCount } from '../../../utils/text';
 import { describeOmissions } from './messages';
-import { useProgressDialog } from '../../../modals/useProgressDialog';
 
-/** Returns a function that takes the user from creating a backup file to the share sheet. */
+const SHARE_FAILED_MESSAGE = 'Try again and choose Save to file. The share sheet didn’t open.';
+
+/** Returns a function that takes the user from creating a backup file to saving it. */
 export function useBackup() {
-  const { sharing } = useServices();
+  const { exportFile } = useFileExport();
   const createBackup = useAppStore((state) => state.createBackup);
   const updateSettings = useAppStore((state) => state.updateSettings);
   const { confirm, showSuccess } = useOverlays();
   const { runWithProgress } = useProgressDialog();
 
-  async function createAndShareBackup() {
+  /** Resolves to true only if the system or the user confirms that the file is saved. */
+  async function exportBackupFile(uri) {
+    const { status } = await exportFile(uri, {
+      mimeType: BACKUP_MIME_TYPE,
+      title: 'Save your backup',
+    });
+    if (status !== 'unknown') return status === 'saved';
+    return confirm({
+      icon: 'help-circle-outline',
+      title: 'Did you save the backup?',
+      message: 'Deckle can’t see whether the file was saved or sent.',
+      cancelLabel: 'No',
+      confirmLabel: 'Yes',
+    });
+  }
+
+  async function createAndExportBackup() {
     const backup = await runWithProgress('Creating backup', createBackup);
     const omissions = describeOmissions(backup);
     if (omissions) {
@@ -27,23 +45,22 @@ export function useBackup() {
       });
       if (!isConfirmed) return;
     }
-    await sharing.shareFile(backup.uri, { mimeType: BACKUP_MIME_TYPE, title: 'Save your backup' });
-    // The backup was shared, so a date that cannot be recorded is no failure of it.
+    if (!(await exportBackupFile(backup.uri))) return;
+    // The file is saved, so a date that cannot be stored is no failure of the backup.
     await Promise.allSettled([updateSettings({ lastBackupAt: backup.exportedAt })]);
-    // The share sheet does not report whether the file was saved.
-    showSuccess(`Backup ready: ${formatCount(backup.counts.contacts, 'contact')}`);
+    showSuccess(`Backup saved: ${formatCount(backup.counts.contacts, 'contact')}`);
   }
 
   return async function startBackup() {
     try {
-      await createAndShareBackup();
+      await createAndExportBackup();
     } catch (error) {
       if (error.code === 'cancelled') return;
       const shouldRetry = await confirm({
         icon: 'file-alert-outline',
         tone: 'danger',
         title: 'Couldn’t back up',
-        message: convertToDataError(error, 'shareFailed', 'The share sheet didn’t open.').message,
+        message: convertToDataError(error, 'shareFailed', SHARE_FAILED_MESSAGE).message,
         cancelLabel: 'Close',
         confirmLabel: 'Try again',
       });

@@ -1,20 +1,21 @@
+import { checkBackupSize } from '../../../backup/readBackup';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
+import { useProgressDialog } from '../../../modals/useProgressDialog';
 import { convertToDataError } from '../../../records/DataError';
-import { formatCount, joinNonEmpty } from '../../../utils/text';
+import { formatCount } from '../../../utils/text';
 import { describeMergeResult } from './messages';
 import RestoreDialog from './RestoreDialog';
-import { useProgressDialog } from '../../../modals/useProgressDialog';
 
 const PICKER_FAILED_MESSAGE =
-  'The file couldn’t be opened. If it’s in cloud storage, download it first. Your phone also needs free space for a copy of it.';
+  'If the file is in cloud storage, download it first, and make sure your phone has space for a copy. It couldn’t be opened.';
 
 function describeFailure(error) {
-  const { code, title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
-  if (!title) return { title: 'Couldn’t restore', message };
-  const advice = code === 'notBackup' ? 'Choose a backup file made by Deckle.' : '';
-  return { title, message: joinNonEmpty([message, 'Nothing was changed.', advice], ' ') };
+  const { title, message } = convertToDataError(error, 'pickFailed', PICKER_FAILED_MESSAGE);
+  return title
+    ? { title, message: `Nothing was changed. ${message}` }
+    : { title: 'Couldn’t restore', message };
 }
 
 /** Returns a function that takes the user from picking a backup file to restoring it. */
@@ -24,6 +25,7 @@ export function useRestore() {
   const mergeStagedBackup = useAppStore((state) => state.mergeStagedBackup);
   const replaceWithStagedBackup = useAppStore((state) => state.replaceWithStagedBackup);
   const discardStagedBackup = useAppStore((state) => state.discardStagedBackup);
+  const updateSettings = useAppStore((state) => state.updateSettings);
   const { showDialog, confirm, showSuccess } = useOverlays();
   const { runWithProgress, runWithSpinner } = useProgressDialog();
 
@@ -31,23 +33,26 @@ export function useRestore() {
     try {
       return await runWithProgress('Checking backup', (options) => stageBackup(uri, options));
     } finally {
-      // A copy that cannot be removed now goes with the other temporary files at the next start.
+      // A copy that cannot be removed now is removed at the next start.
       await Promise.allSettled([files.remove(uri)]);
     }
   }
 
   async function pickAndRestoreFile() {
-    const uri = await documentPicker.pickFile();
+    const uri = await documentPicker.pickFile({ checkSize: checkBackupSize });
     if (!uri) return;
     const backup = await stagePickedFile(uri);
     const mode = await showDialog(RestoreDialog, { backup });
+    if (!mode) return discardStagedBackup();
     if (mode === 'merge') {
       showSuccess(describeMergeResult(await runWithSpinner('Restoring', mergeStagedBackup)));
-    } else if (mode === 'replace') {
+    } else {
       await runWithSpinner('Restoring', replaceWithStagedBackup);
       showSuccess(`Restored: ${formatCount(backup.counts.contacts, 'contact')}`);
-    } else {
-      await discardStagedBackup();
+    }
+    // The file now holds every record, so the backup reminder counts from its date.
+    if (mode === 'replace' || backup.isPhoneEmpty) {
+      await Promise.allSettled([updateSettings({ restoredBackupAt: backup.exportedAt })]);
     }
   }
 
