@@ -1,9 +1,8 @@
+import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
 import {
   captureSchema,
   contactSchema,
   profileSchema,
-  resumeEntrySchema,
-  resumeSchema,
   settingsSchema,
   tagSchema,
   unknownKeyPartSchema,
@@ -33,7 +32,7 @@ export const COLLECTIONS = {
   resumes: {
     noun: 'resume',
     schema: resumeSchema,
-    imageFields: [],
+    imageFields: ['photoUri'],
     compare: (a, b) => compareValues(b.updatedAt, a.updatedAt) || compareValues(a.id, b.id),
   },
   resumeEntries: {

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
 const CARD_THEME_IDS = ['ivory', 'obsidianGold', 'emerald', 'cyberDark', 'marble'];
-export const RESUME_TEMPLATE_IDS = ['modern', 'clean', 'classic', 'ats', 'executive'];
-export const RESUME_SECTION_IDS = ['experience', 'education', 'skill', 'language', 'certification'];
 export const PHONE_LABELS = ['mobile', 'work', 'home'];
 /** `nextStep` records a completed follow-up. */
 export const ACTIVITY_TYPES = ['meeting', 'call', 'email', 'note', 'nextStep'];
@@ -10,16 +8,15 @@ export const ACTIVITY_TYPES = ['meeting', 'call', 'email', 'note', 'nextStep'];
 // These schemas check types and fill in defaults. Rules about content belong to each form, so
 // that a restored contact with an unusual email address still loads. Objects keep unknown keys, so
 // that this release loses nothing that a later one wrote.
-const id = z.string().min(1);
-const text = z.string().default('');
-const flag = z.boolean().default(false);
+export const id = z.string().min(1);
+export const text = z.string().default('');
+export const flag = z.boolean().default(false);
 const timestamp = z.iso.datetime();
-const createListSchema = (itemSchema) => z.array(itemSchema).default(() => []);
-const createNullableSchema = (schema) => schema.nullable().default(null);
-const textList = createListSchema(z.string());
+export const createListSchema = (itemSchema) => z.array(itemSchema).default(() => []);
+export const createNullableSchema = (schema) => schema.nullable().default(null);
+export const textList = createListSchema(z.string());
 const calendarDate = createNullableSchema(z.iso.date());
-const month = createNullableSchema(z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/));
-const imagePath = createNullableSchema(z.string());
+export const imagePath = createNullableSchema(z.string());
 
 export const namePartsSchema = z.looseObject({
   prefix: text,
@@ -72,7 +69,7 @@ export const activitySchema = z.looseObject({
 });
 
 // See timestamps.js for `supersededUpdatedAt`.
-const versionShape = { updatedAt: timestamp, supersededUpdatedAt: timestamp.optional() };
+export const versionShape = { updatedAt: timestamp, supersededUpdatedAt: timestamp.optional() };
 
 const eventShape = { metAt: text, metOn: calendarDate, tagIds: textList };
 
@@ -106,46 +103,6 @@ export const profileSchema = z.looseObject({
   photoUri: imagePath,
   theme: z.enum(CARD_THEME_IDS).default('ivory'),
   ...versionShape,
-});
-
-export const resumeSchema = z.looseObject({
-  id,
-  title: text,
-  template: z.enum(RESUME_TEMPLATE_IDS).default('modern'),
-  personal: z
-    .looseObject({
-      name: text,
-      headline: text,
-      email: text,
-      phone: text,
-      location: text,
-      website: text,
-      links: createListSchema(z.looseObject({ label: text, url: text })),
-    })
-    .prefault({}),
-  summary: text,
-  jobPosting: text,
-  paperSize: createNullableSchema(z.enum(['a4', 'letter'])),
-  sectionOrder: createListSchema(z.enum(RESUME_SECTION_IDS)).transform((sections) => [
-    ...new Set([...sections, ...RESUME_SECTION_IDS]),
-  ]),
-  ...versionShape,
-});
-
-export const resumeEntrySchema = z.looseObject({
-  id,
-  resumeId: id,
-  section: z.enum(RESUME_SECTION_IDS),
-  order: z.int().default(0),
-  heading: text,
-  subheading: text,
-  place: text,
-  startDate: month,
-  endDate: month,
-  current: flag,
-  bullets: textList,
-  level: text,
-  hidden: flag,
 });
 
 /** A part of the JSON text that holds the unknown top-level keys of restored backups. */

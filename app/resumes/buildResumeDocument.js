@@ -49,7 +49,17 @@ function getPageStyles(template, layout, { width, height, margins }) {
  */
 export function buildResumeDocument(resume, entries, { paperSize, layout = 'pageRules' }) {
   const template = TEMPLATES[resume.template];
-  const content = getResumeContent(resume, entries);
+  const { sections, ...header } = getResumeContent(resume, entries);
+  const content = {
+    ...header,
+    summary: resume.summary.trim(),
+    sections: sections
+      .filter(({ kind }) => kind !== 'summary')
+      .map((section) => ({
+        ...section,
+        entries: section.entries.map(({ id, link, bulletIds, ...entry }) => entry),
+      })),
+  };
   const { width, height } = PAPER_SIZES[paperSize];
   const page = { width, height, margins: getPrinterMargins(template, layout) };
   const styles = [

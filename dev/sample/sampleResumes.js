@@ -1,4 +1,4 @@
-import { RESUME_SECTION_IDS } from '../../app/records/schemas';
+import { RESUME_SECTION_IDS, resumeSchema } from '../../app/records/resumeSchemas';
 import { createEmptyEntry } from '../../app/resumes/sections';
 
 const PERSONAL = {
@@ -104,18 +104,25 @@ const ENTRIES_BY_SECTION = {
 };
 
 const entries = Object.entries(ENTRIES_BY_SECTION).flatMap(([section, sectionEntries]) =>
-  sectionEntries.map((values, order) => ({ ...createEmptyEntry(section), order, ...values })),
+  sectionEntries.map((values, order) => ({
+    ...createEmptyEntry(section),
+    id: `${section}-${order}`,
+    order,
+    ...values,
+  })),
 );
 
 const createSample = (title, template, sectionOrder = RESUME_SECTION_IDS) => ({
-  resume: {
+  resume: resumeSchema.parse({
+    id: template,
+    updatedAt: '2026-10-01T09:00:00.000Z',
     title,
     template,
     personal: PERSONAL,
     summary: SUMMARY,
     paperSize: 'a4',
     sectionOrder,
-  },
+  }),
   entries,
 });
 
@@ -138,7 +145,7 @@ export function createLongResume(entryCount) {
   const otherEntries = entries.filter((entry) => entry.section !== 'experience');
   const numberedJobs = Array.from({ length: entryCount - otherEntries.length }, (_, order) => {
     const job = jobs[order % jobs.length];
-    return { ...job, order, heading: `${job.heading} ${order + 1}` };
+    return { ...job, id: `job-${order}`, order, heading: `${job.heading} ${order + 1}` };
   });
   return { resume: SAMPLE_RESUMES[0].resume, entries: [...numberedJobs, ...otherEntries] };
 }

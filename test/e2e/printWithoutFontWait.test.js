@@ -1,4 +1,4 @@
-import { RESUME_TEMPLATE_IDS } from '../../app/records/schemas';
+import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { launchChromium } from '../../dev/launchChromium';
 import { printWithChromium } from '../../dev/printWithChromium';

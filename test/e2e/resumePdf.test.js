@@ -1,4 +1,4 @@
-import { RESUME_TEMPLATE_IDS } from '../../app/records/schemas';
+import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { PAPER_SIZES } from '../../app/resumes/paperSizes';
 import { SECTION_TITLES } from '../../app/resumes/sections';

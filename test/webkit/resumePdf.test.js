@@ -1,4 +1,4 @@
-import { RESUME_TEMPLATE_IDS } from '../../app/records/schemas';
+import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
 import { PAPER_SIZES } from '../../app/resumes/paperSizes';
 import { renderResumePdf } from '../../app/resumes/renderResumePdf';
 import { launchChromium } from '../../dev/launchChromium';

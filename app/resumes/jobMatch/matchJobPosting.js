@@ -6,17 +6,20 @@ import { joinKeys, tokenizeText } from './tokenize';
 export const MAX_POSTING_LENGTH = 20_000;
 
 function getVisibleText(resume, entries) {
-  const { headline, contactDetails, summary, sections } = getResumeContent(resume, entries);
+  const { headline, contactDetails, sections } = getResumeContent(resume, entries);
   const entryTexts = sections
     .flatMap((section) => section.entries)
-    .flatMap(({ heading, subheading, place, level, bullets }) => [
+    .flatMap(({ heading, subheading, place, level, description, bullets }) => [
       heading,
       subheading,
       place,
       level,
+      description,
       ...bullets,
     ]);
-  return [headline, ...contactDetails.map(({ text }) => text), summary, ...entryTexts].join(' | ');
+  const texts = [...contactDetails, ...sections].map(({ text }) => text);
+  const groupLabels = sections.flatMap(({ groups }) => groups.map(({ label }) => label));
+  return [headline, ...texts, ...groupLabels, ...entryTexts].join(' | ');
 }
 
 /**

@@ -1,5 +1,5 @@
 import { getWebsiteUrl } from '../../contacts/links';
-import { normalizeBullets } from '../resumeContent';
+import { normalizeBullets } from '../highlights';
 import { getSectionEntries } from '../sections';
 
 const toUrl = (website) => getWebsiteUrl(website) ?? website;

@@ -1,7 +1,7 @@
 import { BACKUP_FORMAT } from '../../backup/format';
 import { getSocialUrl } from '../../contacts/socials';
 import { joinNonEmpty } from '../../utils/text';
-import { normalizeBullets } from '../resumeContent';
+import { normalizeBullets } from '../highlights';
 import { createEmptyEntry, SECTION_TITLES } from '../sections';
 import { documentSchema } from './documentSchema';
 import { listUnusedFields } from './listUnusedFields';

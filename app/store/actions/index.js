@@ -13,6 +13,8 @@ import {
   deleteResumeEntry,
   moveResumeEntry,
   saveResumeEntry,
+  setHighlightsHidden,
+  setResumePhoto,
   updateResume,
 } from './resumes';
 import { updateSettings } from './settings';
@@ -34,6 +36,8 @@ export const RECORD_ACTIONS = {
   saveResumeEntry,
   deleteResumeEntry,
   moveResumeEntry,
+  setHighlightsHidden,
+  setResumePhoto,
   addCapture,
   updateCapture,
   deleteCaptures,

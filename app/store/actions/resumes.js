@@ -1,8 +1,14 @@
 import { hasSameContent } from '../../records/recordContent';
+import { getHighlightFields, getHighlights } from '../../resumes/highlights';
+import { getEntrySectionId } from '../../resumes/sections';
 import { buildRecord } from '../transaction';
 
-const listSectionEntries = ({ records }, { resumeId, section }) =>
-  records.resumeEntries.filter((entry) => entry.resumeId === resumeId && entry.section === section);
+const listSectionEntries = ({ records }, sibling) =>
+  records.resumeEntries.filter(
+    (entry) =>
+      entry.resumeId === sibling.resumeId &&
+      getEntrySectionId(entry) === getEntrySectionId(sibling),
+  );
 
 /** Entries have no version of their own, so a change to one is a change to its resume. */
 function advanceResumeVersion(transaction, resumeId) {
@@ -29,6 +35,27 @@ export function updateResume(transaction, id, changes) {
   const resume = transaction.getRecord('resumes', id);
   const edited = buildRecord('resumes', resume, { ...changes, id });
   return transaction.putEditedRecord('resumes', resume, edited);
+}
+
+/** Stores a copy of the image at `imageUri` as the resume's photo. Null removes the photo. */
+export async function setResumePhoto(transaction, id, imageUri) {
+  const photoUri = imageUri && (await transaction.addImage(imageUri));
+  return updateResume(transaction, id, { photoUri });
+}
+
+/** Hides or shows the highlights with `highlightIds`, in any entries of the resume. */
+export function setHighlightsHidden(transaction, resumeId, highlightIds, hidden) {
+  for (const entry of transaction.records.resumeEntries) {
+    if (entry.resumeId !== resumeId) continue;
+    const highlights = getHighlights(entry);
+    const selected = highlights.filter(({ id }) => highlightIds.includes(id));
+    if (selected.length === 0) continue;
+    const changed = highlights.map((item) =>
+      selected.includes(item) ? { ...item, hidden } : item,
+    );
+    transaction.putRecord('resumeEntries', { ...entry, ...getHighlightFields(changed) });
+  }
+  advanceResumeVersion(transaction, resumeId);
 }
 
 export function deleteResume(transaction, id) {

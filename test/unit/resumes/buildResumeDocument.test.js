@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { RESUME_TEMPLATE_IDS } from '../../../app/records/schemas';
+import { RESUME_TEMPLATE_IDS } from '../../../app/records/resumeSchemas';
 import { buildResumeDocument } from '../../../app/resumes/buildResumeDocument';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 import { TYPICAL_RESUME } from '../../fixtures/resumes';

@@ -1,5 +1,6 @@
 import { formatCompactEntryDates, formatEntryDates } from '../../../app/resumes/months';
-import { getResumeContent, normalizeBullets } from '../../../app/resumes/resumeContent';
+import { normalizeBullets } from '../../../app/resumes/highlights';
+import { getResumeContent } from '../../../app/resumes/resumeContent';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 
 test.each([
