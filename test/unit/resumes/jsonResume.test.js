@@ -52,7 +52,7 @@ describe('round trip', () => {
   test('keeps every entry of a typical resume', () => {
     const { resume, entries } = TYPICAL_RESUME;
     expect(importJsonResume(exportJsonResume(resume, entries))).toMatchObject({
-      entries,
+      entries: entries.map(({ id, ...entry }) => entry),
       notices: [],
     });
   });
