@@ -36,10 +36,11 @@ export function listPhones(person) {
     );
 }
 
-/** @returns {LabelledPhone[]} The numbers for an address book, where each needs a label. */
+/** Returns { number, label, text } for an address book. `text` is the number as written. */
 export function listExportedPhones(person) {
   return listPhones(person).map(({ number, label }) => ({
     number: formatForDialler(number),
+    text: number,
     label: isKnownPhoneLabel(label) ? label : 'work',
   }));
 }

@@ -31,13 +31,16 @@ export const EMPTY_NAME_PARTS = {
 const MAX_NAME_LENGTH = 200;
 const REMARK_PATTERN =
   /[(（[][^()（）[\]]*[)）\]]|["“«][^"“”«»]+["”»]|\b(?:she|he|they|ze|sie|er|elle|il|ella)(?: ?\/ ?(?:hers?|him|his|them|theirs?|they|she|he|zir|ihr|ihm|lui|ella)\b)+/gi;
-const SEGMENT_SEPARATOR_PATTERN = /[,，、]|\s[-–—|·•]\s/;
+// "Dr.Jane" and "ジョン・スミス" are two words each.
+const WORD_BOUNDARY_PATTERN = /^((?:Dr|Mrs?|Ms|Prof)\.)(?=\p{L}{2})|・/gu;
+const SEGMENT_SEPARATOR_PATTERN = /[,，、]|\s[-–—|·•](?:\s|$)/;
 const CJK_HONORIFIC_PATTERN = /(?<=\S\S ?)(?:博士|先生|女士|小姐|様|さん|님)$/;
 // "MBA", "P.E." or "M.Eng.", but not the initials "J." or "J. R.".
 const ABBREVIATION_PATTERN = /^[A-Z]\.?[A-Z][A-Za-z.®™-]*$/;
 const UNPRONOUNCEABLE_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{3,}$/;
 const INITIALS_PATTERN = /^(?:\p{Lu}\.)+$|^\p{Lu}$/u;
-const OCCUPATION_ENDING_PATTERN = /.{4}(?:er|or|ist|ant|ent|ician|ect|ive|ate|ing|walt|waltin)$/;
+const OCCUPATION_ENDING_PATTERN =
+  /^(?!alexander|christopher|jennifer|heather|esther|oliver|walter|[jx]avier|victor|hector|vincent|laurent)\S{4,}(?:er|or|ist|ant|ent|ician|ect|ive|ate|ing|walt|waltin)$/;
 const PATRONYMIC_MARKER_PATTERN = /^[asd]\/[lpo]$/i;
 const CONJUNCTIONS = new Set(['y', 'e', 'i']);
 
@@ -103,7 +106,7 @@ function isSuffixSegment(words, nameWords) {
 /** Removes the leading honorifics from `words` and returns them. At least one word remains. */
 function extractPrefixes(words) {
   const prefixes = [];
-  const continuesPrefix = (word) => prefixes.length > 0 && /^\p{Ll}+\.$/u.test(word);
+  const continuesPrefix = (word) => prefixes.length > 0 && /^(?:\p{Ll}+\.|&)$/u.test(word);
   while (words.length > 1 && (isHonorific(words[0]) || continuesPrefix(words[0]))) {
     prefixes.push(words.shift());
   }
@@ -115,6 +118,13 @@ function extractSuffixes(words) {
   const suffixes = [];
   while (words.length > 1 && isTrailingSuffix(words)) suffixes.unshift(words.pop());
   return suffixes;
+}
+
+/** Removes the trailing words without a letter or digit, such as emoji, and returns them. */
+function extractSymbols(words) {
+  const symbols = [];
+  while (words.length > 1 && !/[\p{L}\p{N}]/u.test(words.at(-1))) symbols.unshift(words.pop());
+  return symbols;
 }
 
 /** Removes the CJK words of "David Wang 王小明" from `words` and returns them. */
@@ -142,7 +152,8 @@ function splitAtUppercaseSurname(words) {
   const givenWords = words.filter((word) => !isUppercase(word));
   const isSurname = (word) =>
     isEastAsianSurname(word) || /^(?=.*[aeiouy]).{3}/.test(foldText(word));
-  if (!familyWords.some(isSurname) || !givenWords.some(hasLowercase)) return null;
+  if (!familyWords.some(isSurname) || !givenWords.some((word) => /\p{Ll}$/u.test(word)))
+    return null;
   while (givenWords.length > 1 && isParticle(givenWords.at(-1))) {
     familyWords.unshift(givenWords.pop());
   }
@@ -192,7 +203,7 @@ function parseSegments([nameWords, ...laterSegments]) {
  */
 export function parsePersonName(fullName) {
   const emptyName = { ...EMPTY_NAME_PARTS, remark: '' };
-  const text = collapseWhitespace(fullName);
+  const text = collapseWhitespace(fullName.replace(WORD_BOUNDARY_PATTERN, '$1 '));
   if (text.length > MAX_NAME_LENGTH) return { ...emptyName, givenName: text };
   const remarks = text.match(REMARK_PATTERN) ?? [];
   const segments = text
@@ -203,7 +214,11 @@ export function parsePersonName(fullName) {
     .map(splitAtSpaces)
     .filter((words) => words.length > 0);
   if (segments.length === 0) return { ...emptyName, givenName: remarks.join(' ') };
-  const remark = [...extractTranslation(segments[0]), ...remarks].join(' ');
+  const remark = [
+    ...extractSymbols(segments[0]),
+    ...extractTranslation(segments[0]),
+    ...remarks,
+  ].join(' ');
   return { ...emptyName, ...parseSegments(segments), remark };
 }
 

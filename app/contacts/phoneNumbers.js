@@ -20,15 +20,17 @@ const MAX_QUERY_DIGIT_COUNT = 9;
 export const EXTENSION_LABEL_SOURCE =
   'e?xt(?:n|ensi[oó]n)?|x|poste|durchwahl|dw|app|nst|ramal|anexo|int(?:erno)?|toestel|tst|wewn?|dahili|ankn|доб|вн|内線|内线|내선|分机|分機|转|轉|#';
 
-const PLAIN_NUMBER_PATTERN = /^\+?\d[\d .-]{1,14}\d$/;
-const NUMBER_PATTERN = /(?:\(? ?\+ ?)?\(?\d(?:[\d ()./·‐-―−-]*\d)?/;
+const PLAIN_NUMBER_PATTERN = /^\+?\d[\d .-]{1,14}\d(?<! \d-\d)$/;
+const NUMBER_PATTERN = /(?:\(? ?\+ ?)?[([]?\d(?:[\d ()[\]./·•_‐-―−-]*\d)?/;
+// "Office 2:", whose digit is not part of the number.
+const CAPTION_PATTERN = /^\p{L}[\p{L} .]* ?\d: /u;
 const EXTENSION_PATTERN = new RegExp(
   String.raw`^[ ,;(/-]*(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*(\d{1,6})(?!\d)|^[,;]+ ?(\d{1,6})#?$`,
   'i',
 );
 // What follows a whole number without being part of it: other endings, or opening hours.
 const TRAILER_PATTERN =
-  /\/|\(| \d{1,2}(?:[.:]\d\d)?(?: ?[-–] ?\d{1,2})?(?: ?(?:[ap]m|h|uhr)\b|:\d|\/7)/gi;
+  /\/|\(| [7-9]-[4-7]$| \d{1,2}(?:[.:]\d\d)?(?: ?[-–] ?\d{1,2})?(?: ?(?:[ap]m|h|uhr)\b|:\d|\/7)/gi;
 const SEPARATOR_PATTERN = /[/,;|]|\s(?:or|and|oder|ou|o|&|-)\s|\s(?=\(?\+|\p{L}+[.:]* ?[+(\d])/giu;
 // "1-800-FLOWERS", whose letters stand for keypad digits.
 const PHONEWORD_PATTERN = /^[\d +().-]{3,9}[-. ](?!EXT|X\d)[A-Z][A-Z\d-]{3,}$/;
@@ -81,12 +83,15 @@ function splitAtSeparators(text) {
 }
 
 function parseSingleNumber(text) {
-  const digitText = convertPhoneword(text);
+  const digitText = convertPhoneword(
+    text.replace(CAPTION_PATTERN, '').replace(/(?<=[A-Z]{3}) \(\d+\)$/, ''),
+  );
   const trailer = [...digitText.matchAll(TRAILER_PATTERN)].find(({ index }) =>
     hasWholeNumber(digitText.slice(0, index)),
   );
   const match = NUMBER_PATTERN.exec(digitText.slice(0, trailer?.index));
-  if (!match) return null;
+  // A service code such as *123# would reach another number without its signs.
+  if (!match || /^[*#]\d/.test(text)) return null;
   const [number] = match;
   const rest = digitText.slice(match.index + number.length);
   const extensionMatch = EXTENSION_PATTERN.exec(rest);
@@ -95,7 +100,8 @@ function parseSingleNumber(text) {
   if (digitCount < (hasWords ? MIN_DIGIT_COUNT_BESIDE_WORDS : MIN_DIGIT_COUNT)) return null;
   if (digitCount > MAX_DIGIT_COUNT) return null;
   // Digits after an unknown sign or letter, as in "020 79A6 0000", leave the number incomplete.
-  if (!extensionMatch && /^\S?\d/.test(rest) && !/^[/~(]/.test(rest)) return null;
+  const remainderPattern = hasWholeNumber(number) ? /^[^\s/~(]?\d/ : /\d/;
+  if (!extensionMatch && remainderPattern.test(rest)) return null;
   return { text, number, extension: extensionMatch?.[1] ?? extensionMatch?.[2] ?? '' };
 }
 

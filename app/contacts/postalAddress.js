@@ -24,9 +24,11 @@ const TRAILING_CODE_PATTERN = new RegExp(
   String.raw`^(?:(\D+?)[ –-]+)?(${LETTER_CODE}|\d{5}-\d{3,4}|\d{3}-\d{4}|\d{3} \d{3}|\d{4,6})\.?$`,
 );
 const LEADING_CODE_PATTERN =
-  /^((?:[A-Z]{1,2}-)?(?:\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll})|\d{4}-\d{3}|\d{2}-\d{3}|\d{3} \d{2}|\d{4,6})) (\D+)$/u;
+  /^((?:[A-Z]{1,2}-)?(?:\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll})|\d{4}-\d{3}|\d{2}-\d{3}|\d{3} \d{2}|\d{4,6})) (\D+|\D+ (?:Cedex|CEDEX) \d\d?)$/u;
 const JAPANESE_ADDRESS_PATTERN =
   /^〒? ?(\d{3}-\d{4})[\s,]*(東京都|北海道|(?:京都|大阪)府|\S{2,3}県)?\s*([^\s\d]{1,6}?[市区](?![市区]))?\s*([\u3040-\u9fff][^]*)$/;
+const UNSEPARATED_US_ADDRESS_PATTERN =
+  /^(\d[^,\n]*? (?:St|Street|Ave|Avenue|Rd|Road|Blvd|Dr|Drive|Ln|Lane|Way)\.?(?: [NSEW]{1,2})?) ((?!Suite|Ste|Apt|Unit)[A-Z][a-z][A-Za-z .]+,? [A-Z]{2} \d{5}(?:-\d{4})?)$/;
 const CITY_PATTERN = /^\p{L}[\p{L}\p{M} .'’()/-]*$/u;
 // Words of a street or building line, which rule out a city. "St" also starts city names.
 const STREET_PATTERN =
@@ -59,11 +61,15 @@ function extractLocality(lines) {
 }
 
 /** Reads "Portland, OR 97201" and "London, EC1A 1BB" from the end of `lines`. */
-function extractTrailingCode(lines) {
+function extractTrailingCode(lines, country) {
   const [, text, postalCode] = TRAILING_CODE_PATTERN.exec(lines.at(-1)) ?? [];
   if (!postalCode || lines.length < 2 || (text && !isCity(text) && !isRegion(text))) return null;
   // In "Sector 4, Industrial Area 1200" four digits can also be a house number.
-  if (postalCode.length === 4 && !(text && (isRegion(text) || splitCityAndRegion(text).region))) {
+  if (
+    postalCode.length === 4 &&
+    !/australia|zealand|africa|philippines|bangladesh/i.test(country) &&
+    !(text && (isRegion(text) || splitCityAndRegion(text).region))
+  ) {
     return null;
   }
   lines.splice(-1, 1, ...(text ? [text] : []));
@@ -77,7 +83,7 @@ function extractLeadingCode(lines) {
   const hasStreet = lines
     .slice(0, index)
     .some((line) => /\d/.test(line) && !UNIT_PATTERN.test(line));
-  if (!isCity(city) || !hasStreet) return null;
+  if (!isCity(city?.replace(/ \d+$/, '')) || !hasStreet) return null;
   const [, region] = lines.splice(index);
   return region ? { postalCode, city, region } : { postalCode, ...splitCityAndRegion(city) };
 }
@@ -87,7 +93,7 @@ function parseLines(address) {
   const lines = matches.map(([text]) => collapseWhitespace(text));
   const country = lines.length > 1 && COUNTRIES.has(getTerm(lines.at(-1))) ? lines.pop() : '';
   const locality =
-    extractTrailingCode(lines) ??
+    extractTrailingCode(lines, country) ??
     extractLeadingCode(lines) ??
     (country || isRegion(lines.at(-1)) ? extractLocality(lines) : {});
   if (lines.length === matches.length && !locality.postalCode) return { street: address };
@@ -108,6 +114,8 @@ export function parseAddress(address) {
   }
   const [, postalCode, region = '', city = '', street] =
     JAPANESE_ADDRESS_PATTERN.exec(address) ?? [];
-  const parts = postalCode ? { postalCode, region, city, street } : parseLines(address);
+  const parts = postalCode
+    ? { postalCode, region, city, street }
+    : parseLines(address.replace(UNSEPARATED_US_ADDRESS_PATTERN, '$1, $2'));
   return { ...EMPTY_ADDRESS_PARTS, ...parts };
 }

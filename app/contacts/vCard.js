@@ -1,4 +1,4 @@
-import { joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
+import { extractDigits, joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
 import { mapInSlices } from '../utils/timeSlices';
 import { getWebsiteUrl } from './links';
 import { getAddressParts, getNameParts, listExportedPhones } from './person';
@@ -30,6 +30,11 @@ function formatSocial(social) {
   return `${getSocialLabel(social.network)}: ${getSocialUrl(social) ?? social.handle}`;
 }
 
+/** Keeps "2555 0123 / 24" and "option 2" in the note, because the dialled number lacks them. */
+function formatPhoneNote({ number, text }) {
+  return number !== text && extractDigits(number) !== extractDigits(text) && `Phone: ${text}`;
+}
+
 function buildAddressLine(person) {
   const { street, city, region, postalCode, country } = getAddressParts(person);
   const components = [street, city, region, postalCode, country];
@@ -40,10 +45,15 @@ function buildLines(person) {
   const { fullName, alternateName, jobTitle, department, company, emails, website } = person;
   const { familyName, givenName, middleName, prefix, suffix } = getNameParts(person);
   const hasName = fullName.trim() !== '';
+  const phones = listExportedPhones(person);
   const websiteUrl = getWebsiteUrl(website);
   // A `website` that is not a web URL stays text, so that no other app opens it.
   const note = joinNonEmpty(
-    [website && !websiteUrl && `Website: ${website}`, ...person.socials.map(formatSocial)],
+    [
+      website && !websiteUrl && `Website: ${website}`,
+      ...phones.map(formatPhoneNote),
+      ...person.socials.map(formatSocial),
+    ],
     '\n',
   );
   return [
@@ -55,9 +65,7 @@ function buildLines(person) {
     (company || department) &&
       `ORG:${joinComponents(department ? [company, department] : [company])}`,
     jobTitle && `TITLE:${escapeText(jobTitle)}`,
-    ...listExportedPhones(person).map(
-      ({ number, label }) => `TEL;TYPE=${PHONE_TYPES[label]}:${escapeText(number)}`,
-    ),
+    ...phones.map(({ number, label }) => `TEL;TYPE=${PHONE_TYPES[label]}:${escapeText(number)}`),
     ...emails.map((email) => email && `EMAIL:${escapeText(email)}`),
     websiteUrl && `URL:${websiteUrl}`,
     buildAddressLine(person),

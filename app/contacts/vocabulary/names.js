@@ -18,7 +18,7 @@ export const HONORIFICS = createTermSet(`
 export const AMBIGUOUS_HONORIFICS = createTermSet(`
   er ar ca eng sri me pr sr med nat pol phil mag dent col hon op av doc ir arch rag sig ts bc hab
   em inform psych chem biol math bw ew techn judge brig amb gor ars uz mim mak muh mec econ gs cik
-  assist
+  assist lek wet
 `);
 
 /** Degrees and professional certifications that follow a name. */
@@ -40,7 +40,7 @@ export const POST_NOMINALS = createTermSet(`
 export const NAME_PARTICLES = createTermSet(`
   van von der den de del della di da do dos das du la le ter ten te op zu bin binti bint bte al el
   ben abu y e st mac af
-  zur des las los ibn ap av dela delle degli vom
+  zur des las los ibn ap av dela delle degli vom بن بنت
 `);
 
 export const GENERATION_PATTERN = /^(?:jn?r|sn?r|ii|iii|iv)$/;
@@ -48,7 +48,7 @@ export const GENERATION_PATTERN = /^(?:jn?r|sn?r|ii|iii|iv)$/;
 /** Occupations that follow a name after a comma and have no typical ending. */
 export const OCCUPATIONS = createTermSet(`
   agent artist attorney broker chair chef coach editor head judge lawyer lead mayor notary nurse
-  owner partner pastor pilot realtor retired sales tutor author avocat abogado abogada notaire notar
+  owner partner pastor pilot realtor retired sales tutor author ceo cfo coo cto cio cmo vp avocat abogado abogada notaire notar
 `);
 
 /** Romanized Chinese surnames that are rarely given names. */

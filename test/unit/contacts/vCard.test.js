@@ -72,6 +72,11 @@ test.each([
     { phones: ['+44 20 7946 0111-3'] },
     { tel: ['+44 20 7946 0111'] },
   ],
+  [
+    'digits that cannot be dialled as a note',
+    { phones: ['2555 0123 / 24'] },
+    { note: ['Phone: 2555 0123 / 24'] },
+  ],
   ['a lone surrogate as U+FFFD', { jobTitle: 'a\ud83d' }, { title: ['a\ufffd'] }],
 ])('writes %s', (_, fields, expectedProperties) => {
   expect(parsePerson(fields)).toMatchObject(expectedProperties);
