@@ -4,10 +4,12 @@ import { findImpliedLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals } from './findQuadrilaterals';
 import { findSegments } from './findSegments';
+import { MIN_CERTAIN_QUALITY } from './isSafeCrop';
 import { createSideLines } from './lineGeometry';
 import { createSupportMap, traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
+import { widenOutline } from './widenOutline';
 
 /** Size of the downscaled copy, which all pixel constants in this directory refer to. */
 const WORKING_PIXEL_COUNT = 40_000;
@@ -43,8 +45,10 @@ export function detectCardCorners({ width, height, readPixels }) {
   const pixels = readPixels(Math.round(Math.sqrt(WORKING_PIXEL_COUNT * elongation)));
   const card = findCard(pixels);
   if (!card) return null;
+  const corners =
+    card.quality >= MIN_CERTAIN_QUALITY ? card.corners : widenOutline(card.corners, pixels);
   // Lines pass through pixel centers, which are half a pixel from the pixels' origins.
-  return startAtTopLeft(card.corners).map(([x, y]) => [
+  return startAtTopLeft(corners).map(([x, y]) => [
     ((x + 0.5) * width) / pixels.width,
     ((y + 0.5) * height) / pixels.height,
   ]);

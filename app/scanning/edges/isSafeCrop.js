@@ -24,7 +24,7 @@ const MAX_PERIPHERAL_SHARE = 0.03;
 const MIN_OUTSIDE_TEXT_FRACTION = 0.08;
 
 /** An outline this close to a perfect card, with most of the text, is no panel of a larger card. */
-const MIN_CERTAIN_QUALITY = -0.5;
+export const MIN_CERTAIN_QUALITY = -0.5;
 const MIN_CERTAIN_DETAIL_RATIO = 1.5;
 
 const isCertainCard = ({ quality, insideCount, outsideCount }) =>

@@ -1,6 +1,6 @@
 import { renderCard } from '../../cards/renderCard';
 import { renderCardPhoto } from '../../cards/renderCardPhoto';
-import { SAMPLE_CARD } from '../../cards/sampleCard';
+import { SAMPLE_CARD, SAMPLE_PHOTO } from '../../cards/sampleCard';
 import { fillField, pickFiles, pressButton, waitForText } from '../../pageActions';
 
 const toFile = (bytes) => ({
@@ -107,6 +107,34 @@ async function captureReading(page, capture) {
   await capture('batch-discard');
 }
 
+async function captureBlur(page, capture) {
+  const file = toFile(await renderCardPhoto({ ...SAMPLE_PHOTO, blur: 3 }));
+  await pressButton(page, 'Scan');
+  await pickFiles(page, 'From photos', file);
+  await waitForText(page, 'This looks blurred');
+  await capture('crop');
+  await pressButton(page, 'Retake');
+  await page.getByRole('switch', { name: 'Batch' }).click();
+  await pickFiles(page, 'From photos', file);
+  await waitForText(page, 'All read');
+  await capture('batch');
+}
+
+async function captureModelFailure(page, capture) {
+  const file = toFile(await renderCard(SAMPLE_CARD));
+  await pressButton(page, 'Scan');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'No text found');
+  await capture('single');
+  await pressButton(page, 'Retake');
+  await page.getByRole('switch', { name: 'Batch' }).click();
+  await pickFiles(page, 'From photos', [file, file]);
+  await waitForText(page, 'All read');
+  await pressButton(page, 'Review');
+  await capture('batch');
+}
+
 async function captureCameraFailure(page, capture) {
   await pressButton(page, 'Scan');
   await waitForText(page, 'The camera didn’t start');
@@ -122,6 +150,12 @@ export const SCENES = [
     // The model requests never resolve, so recognition stays pending.
     preparePage: (page) => page.route(/\.onnx/, () => {}),
     run: captureReading,
+  },
+  { name: 'scanner-blur', run: captureBlur },
+  {
+    name: 'scanner-model-failure',
+    preparePage: (page) => page.route(/\.onnx/, (route) => route.abort()),
+    run: captureModelFailure,
   },
   {
     name: 'scanner-camera-failure',

@@ -64,7 +64,7 @@ const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer 
         {chosenLines.map((line, index) => (
           <View
             key={index}
-            className="rounded-thumbnail border-2 border-primary"
+            className="rounded-thumbnail border-2 border-primary bg-sweep"
             style={getOutlineStyle(line.box, scan.cardImage)}
           />
         ))}
