@@ -100,11 +100,13 @@ function planEntryChanges(local, incoming, resumeIds, createId) {
  */
 export async function planMerge({ local, incoming, createId, isImageDamaged, yieldIfDue }) {
   const changes = [];
+  const resumeIds = new Set();
   const effects = Object.fromEntries(
     DATED_COLLECTION_NAMES.map((name) => [name, { added: [], overwritten: [], repaired: [] }]),
   );
   function addChange(collection, effect, record, localRecord) {
     changes.push(createPut(collection, record));
+    if (collection === 'resumes' && effect !== 'repaired') resumeIds.add(record.id);
     effects[collection][effect].push(getRecordName(localRecord) || getRecordName(record));
   }
 
@@ -134,9 +136,6 @@ export async function planMerge({ local, incoming, createId, isImageDamaged, yie
     }
   }
 
-  const resumeIds = new Set(
-    changes.filter(({ collection }) => collection === 'resumes').map(({ id }) => id),
-  );
   return {
     changes: changes.concat(
       planEntryChanges(local, incoming, resumeIds, createId),
