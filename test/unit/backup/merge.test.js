@@ -109,6 +109,11 @@ describe('resume entries', () => {
     expect((await mergeRecords(local, incoming)).resumeEntries).toEqual(newer.resumeEntries);
   });
 
+  test('stay when a newer local resume only regains its photo', async () => {
+    const incoming = { ...older, resumes: [{ ...resume, photoUri: createJpegDataUri('photo') }] };
+    expect((await mergeRecords(newer, incoming)).resumeEntries).toEqual(newer.resumeEntries);
+  });
+
   test('do not overwrite an entry of another resume that has the same id', async () => {
     const other = buildVersion(buildResume(), 'Other');
     other.resumeEntries[0].id = older.resumeEntries[0].id;
