@@ -72,8 +72,8 @@ function createMatcher(values) {
   const hasSameName = (contact) =>
     hasNameWords(contact.fullName) ? isSameName(name, getName(contact)) : hasCorrectedName(contact);
 
-  // Namesakes at one company have different personal mailboxes, and usually a middle name.
-  const isNamesake = (contact) =>
+  // People with one name at one company have different personal mailboxes, and usually a middle name.
+  const hasOtherMailbox = (contact) =>
     getName(contact).middle !== name.middle &&
     [contact.emails, values.emails].every((list) =>
       list.some((email) => !isSharedMailbox(email)),
@@ -82,7 +82,7 @@ function createMatcher(values) {
   const isSamePerson = (contact) =>
     hasSameName(contact) &&
     (hasSharedPhoneOrEmail(contact) || hasSameCompany(contact)) &&
-    !isNamesake(contact);
+    !hasOtherMailbox(contact);
   // A card without a person is identified by its company, which then needs a second match.
   const isSameBusiness = (contact) =>
     contact.fullName === '' && hasSharedPhoneOrEmail(contact) && hasSameCompany(contact);

@@ -7,7 +7,7 @@ import PersonTextField from './PersonTextField';
 
 const OPTIONAL_FIELDS = {
   department: { label: 'Department', buttonLabel: 'Add department' },
-  alternateName: { label: 'Name in another script', buttonLabel: 'Add name in another script' },
+  alternateName: { label: 'Name in another script', buttonLabel: 'Add name in other script' },
 };
 const OPTIONAL_FIELD_NAMES = Object.keys(OPTIONAL_FIELDS);
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import Chip from '../components/Chip';
+import LinkButton from '../components/LinkButton';
 import { getPhoneLabelTitle, isKnownPhoneLabel, PHONE_LABEL_TITLES } from '../contacts/person';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useTheme } from '../theme/useTheme';
@@ -14,8 +15,8 @@ const PhoneField = ({ name, accessibleName, onRemove, ...fieldProps }) => {
   const { field: label } = useController({ name: name.replace(/value$/, 'label') });
   const [isOpen, setIsOpen] = useState(false);
   const isNarrow = useIsNarrow();
-  // In Review the line chooser takes the room of the remove button; an empty row is not saved.
-  const hasLineChooser = Boolean(useFieldAssist()?.chooseLine);
+  // The input has room for two buttons, so beside the line chooser Remove moves below the labels.
+  const isInputFull = Boolean(useFieldAssist()?.chooseLine) && !isNarrow;
   const hasLabel = isKnownPhoneLabel(label.value);
   const title = getPhoneLabelTitle(label.value);
 
@@ -39,7 +40,7 @@ const PhoneField = ({ name, accessibleName, onRemove, ...fieldProps }) => {
       <PersonTextField
         name={name}
         accessibleName={accessibleName}
-        onRemove={hasLineChooser ? undefined : onRemove}
+        onRemove={isInputFull ? undefined : onRemove}
         inputAccessory={!isNarrow && <View className="-my-0.5 -ml-2 mr-1.5">{labelChip}</View>}
         {...fieldProps}
       />
@@ -61,6 +62,13 @@ const PhoneField = ({ name, accessibleName, onRemove, ...fieldProps }) => {
             );
           })}
         </View>
+      )}
+      {isOpen && isInputFull && onRemove && (
+        <LinkButton
+          icon="close"
+          label={`Remove ${accessibleName.toLowerCase()}`}
+          onPress={onRemove}
+        />
       )}
     </View>
   );

@@ -68,7 +68,7 @@ test('stores a corrected family name', async () => {
 
 test.each([
   ['Add department', 'Department', 'department'],
-  ['Add name in another script', 'Name in another script', 'alternateName'],
+  ['Add name in other script', 'Name in another script', 'alternateName'],
 ])('"%s" opens its field', async (buttonLabel, label, fieldName) => {
   const services = await openEditForm();
 

@@ -92,7 +92,7 @@ async function capturePersonFields(page, capture) {
   await pressButton(page, 'Edit');
   await capture('closed');
   await pressButton(page, /^Correct the name parts/);
-  await pressButton(page, 'Add name in another script');
+  await pressButton(page, 'Add name in other script');
   await fillField(page, 'Name in another script', 'Дана Рейес');
   await pressButton(page, 'Add department');
   await fillField(page, 'Department', 'Platform');
@@ -105,6 +105,18 @@ async function capturePersonFields(page, capture) {
   await capture('phone-labels');
   await pressButton(page, 'Save');
   await capture('detail');
+}
+
+async function captureRescan(page, capture) {
+  await pressButton(page, 'Scan');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Confirm');
+  await fillField(page, 'Job title', 'Head of Product');
+  await pressButton(page, 'Add phone');
+  await fillField(page, 'Phone 2', '+44 7700 900142');
+  await capture('review');
+  await pressButton(page, 'Save');
+  await capture('duplicate');
 }
 
 async function captureLongValues(page, capture) {
@@ -130,5 +142,6 @@ export const SCENES = [
   { name: 'contacts-follow-up', query: 'sample', run: captureFollowUps },
   { name: 'contacts-edit', query: 'sample', run: captureEdit },
   { name: 'contacts-person', query: 'sample', run: capturePersonFields },
+  { name: 'contacts-rescan', query: 'sample', run: captureRescan },
   { name: 'contacts-long', query: 'sample&contacts=denied', run: captureLongValues },
 ];
