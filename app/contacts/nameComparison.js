@@ -53,23 +53,32 @@ const hasAllWords = (name, otherName) =>
 
 const getMailboxWords = (email) => splitFoldedWords(email.split('@')[0].replace(/\d/g, ''));
 
-/** True for dana@, dana.r@ or danareyes@, but not for dreyes@, which fits relatives too. */
+/** True for dana@, dana.r@ or danareyes@. */
 function hasGivenName(email, { given, family }) {
   const words = getMailboxWords(email);
   return words.includes(given) || [given + family, family + given].includes(words.join(''));
 }
 
+/** Also true for dreyes@ and reyesd@, but not for reyes@. */
+const isMailboxNamedAfter = (email, name) =>
+  hasGivenName(email, name) || hasGivenName(email, { ...name, given: name.given.slice(0, 1) });
+
 /** True if two names that share `email` can be one person's: shortened, misread, changed or empty. */
 export function areNamesCompatible(first, second, email) {
   if (hasConflictingPart(first, second)) return false;
   if (hasAllWords(first, second) || hasAllWords(second, first)) return true;
-  const isNamedAfterEither = hasGivenName(email, first) || hasGivenName(email, second);
-  const hasSameFamily = isMisreading(first.family, second.family);
-  if (isSameWord(first.given, second.given) || isNickname(first.given, second.given)) {
-    return hasSameFamily || isNamedAfterEither;
+  // With another family name, one card was misread or the owner of the mailbox has a new name.
+  if (!isMisreading(first.family, second.family)) {
+    return [first, second].some((name) => name.given && isMailboxNamedAfter(email, name));
   }
-  // A different last letter makes another name, such as Mario and Maria.
+  // Relatives share a mailbox, and one last letter tells Mario from Maria.
   const hasMisreadGivenName =
-    isMisreading(first.given, second.given) && first.given.at(-1) === second.given.at(-1);
-  return hasSameFamily && hasMisreadGivenName && isNamedAfterEither;
+    isMisreading(first.given, second.given) &&
+    first.given.at(-1) === second.given.at(-1) &&
+    [first, second].some((name) => hasGivenName(email, name));
+  return (
+    isSameWord(first.given, second.given) ||
+    isNickname(first.given, second.given) ||
+    hasMisreadGivenName
+  );
 }

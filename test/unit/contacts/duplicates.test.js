@@ -73,6 +73,11 @@ test.each([
     { fullName: '王小明', ...OFFICE },
     { fullName: '王 小明', ...OFFICE },
   ],
+  [
+    'another name with a mailbox named after the saved one',
+    { emails: ['dreyes@example.com'] },
+    { fullName: 'Product Team', emails: ['dreyes@example.com'] },
+  ],
   ['a shop card scanned twice', { fullName: '', ...OFFICE }, { fullName: '', ...OFFICE }],
 ])('finds %s', (_, existingValues, newValues) => {
   const contact = buildContact(existingValues);
