@@ -21,6 +21,11 @@ export const RESUME_LANGUAGE_CODES = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl', 
 const month = createNullableSchema(z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 // With 'year', the month of the date is never shown. It is 01 for a start and 12 for an end.
 const datePrecision = z.enum(['month', 'year']).default('month');
+const jsonObject = z.looseObject({});
+// See resumes/jsonResume/sourcePatch.js.
+const jsonResumePatch = createNullableSchema(
+  z.looseObject({ written: jsonObject, source: jsonObject }),
+);
 
 /** @typedef {z.infer<typeof resumeSchema>} Resume */
 export const resumeSchema = z.looseObject({
@@ -56,6 +61,9 @@ export const resumeSchema = z.looseObject({
   // The page count to fit into.
   pageTarget: createNullableSchema(z.int().positive()),
   photoUri: imagePath,
+  jsonResumePatch,
+  // The top-level keys of an imported JSON Resume file that belong to no section.
+  jsonResumeExtras: createNullableSchema(jsonObject),
   ...versionShape,
 });
 
@@ -64,7 +72,7 @@ export const resumeEntrySchema = z.looseObject({
   id,
   resumeId: id,
   section: z.enum(RESUME_SECTION_IDS),
-  // Set for an entry of any other section; `section` then holds the most similar standard one.
+  // Set for an entry of any other section; `section` is then 'certification'.
   extraSectionId: createNullableSchema(id),
   order: z.int().default(0),
   heading: text,
@@ -81,9 +89,10 @@ export const resumeEntrySchema = z.looseObject({
   // One id for each of `bullets`. Both lists are read and written through resumes/highlights.js.
   bulletIds: textList,
   hiddenBulletIds: textList,
+  // The grade of an education entry.
   level: text,
-  grade: text,
   // The name of a skill's group.
   group: text,
   hidden: flag,
+  jsonResumePatch,
 });

@@ -78,6 +78,7 @@ function getEntryContent(entry, languageCode) {
   const highlights = getHighlights(entry)
     .filter(({ hidden }) => !hidden)
     .flatMap(({ id, text }) => normalizeBullets([text]).map((line) => ({ id, text: line })));
+  const isEducation = entry.section === 'education';
   const linkText = shortenWebsite(entry.url);
   return {
     id: entry.id,
@@ -85,8 +86,8 @@ function getEntryContent(entry, languageCode) {
     subheading: entry.subheading.trim(),
     place: entry.place.trim(),
     dates: formatEntryDates(entry, languageCode),
-    level: entry.level.trim(),
-    grade: formatGrade(entry.grade.trim(), languageCode),
+    level: isEducation ? '' : entry.level.trim(),
+    grade: isEducation ? formatGrade(entry.level.trim(), languageCode) : '',
     link: linkText ? { text: linkText, url: getWebsiteUrl(entry.url) } : null,
     description: entry.description.trim(),
     bullets: highlights.map(({ text }) => text),

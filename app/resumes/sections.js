@@ -21,8 +21,7 @@ export const getEntrySectionId = (entry) => entry.extraSectionId ?? entry.sectio
 /** Returns the fields that put an entry into the section `sectionId`. */
 export function getEntrySectionFields(sectionId) {
   if (RESUME_SECTION_IDS.includes(sectionId)) return { section: sectionId, extraSectionId: null };
-  const isWork = sectionId === 'project' || sectionId === 'volunteering';
-  return { section: isWork ? 'experience' : 'certification', extraSectionId: sectionId };
+  return { section: 'certification', extraSectionId: sectionId };
 }
 
 export function createEmptyEntry(sectionId) {
@@ -42,7 +41,6 @@ export function createEmptyEntry(sectionId) {
     bulletIds: [],
     hiddenBulletIds: [],
     level: '',
-    grade: '',
     group: '',
     hidden: false,
   };

@@ -4,13 +4,15 @@ const COMMANDS = {
   vcard: () => require('./vcard'),
   resume: () => require('./resume'),
   restore: () => require('./restore'),
+  import: () => require('./import'),
 };
 
 const USAGE = `Usage: npm run --silent cli -- COMMAND
   scan IMAGE...
   vcard BACKUP_JSON
   resume BACKUP_JSON OUTPUT_DIRECTORY
-  restore BACKUP_JSON...`;
+  restore BACKUP_JSON...
+  import FILE...`;
 
 async function runCli([commandName, ...commandArguments]) {
   if (!Object.hasOwn(COMMANDS, commandName) || commandArguments.length === 0) {

@@ -1,8 +1,7 @@
-import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { createNodeStore } from '../node/createNodeStore';
+import { printBackup } from './printBackup';
 import { createFileError } from './readBackupFile';
 
 async function restoreFile(actions, filePath, isFirstFile) {
@@ -25,8 +24,7 @@ export async function runCommand(filePaths) {
     for (const [index, filePath] of filePaths.entries()) {
       await restoreFile(actions, filePath, index === 0);
     }
-    const { uri } = await actions.createBackup();
-    await pipeline(createReadStream(uri), process.stdout, { end: false });
+    await printBackup(store);
   } finally {
     await dispose();
   }

@@ -64,11 +64,11 @@ test('opens an imported resume after listing what was left out', async () => {
   const jsonResume = {
     basics: { name: 'Sam Lee' },
     work: [{ position: 'Baker' }],
-    awards: [{ title: 'Best' }],
+    patents: [{ title: 'Best' }],
   };
   await services.documentPicker.queueFile(JSON.stringify(jsonResume));
   await pressButton(IMPORT_BUTTON);
-  expect(await screen.findByText('Awards (1 entry)')).toBeOnTheScreen();
+  expect(await screen.findByText('Patents (1 entry)')).toBeOnTheScreen();
   await pressButton('Open resume');
   expect(await screen.findByRole('button', { name: 'Baker' })).toBeOnTheScreen();
 });

@@ -1,68 +1,37 @@
-import { BACKUP_FORMAT } from '../../backup/format';
 import { getSocialUrl } from '../../contacts/socials';
-import { joinNonEmpty } from '../../utils/text';
-import { normalizeBullets } from '../highlights';
-import { createEmptyEntry, SECTION_TITLES } from '../sections';
+import { getHighlightFields } from '../highlights';
+import {
+  assembleResume,
+  checkTextSize,
+  isEmptyResume,
+  ResumeImportError,
+} from '../imports/importedResume';
 import { documentSchema } from './documentSchema';
 import { listUnusedFields } from './listUnusedFields';
-import { readDates } from './readDates';
+import { parseDocument } from './parseDocument';
+import {
+  formatLocation,
+  getSectionFormat,
+  readItem,
+  SECTION_FORMATS,
+  writeBasics,
+} from './sectionFormats';
+import { compactValue, createSourcePatch, isObject, omitKeys } from './sourcePatch';
 
-export const MAX_IMPORT_BYTE_COUNT = 1_000_000;
-const MAX_IMPORT_ENTRY_COUNT = 300;
-
-/** `message` is user-facing text. */
-export class ResumeImportError extends Error {}
-
-export function checkImportSize(byteCount) {
-  if (byteCount > MAX_IMPORT_BYTE_COUNT) {
-    throw new ResumeImportError('The file is larger than 1 MB, which is the limit for a resume.');
-  }
-}
-
-function parseSource(text) {
-  if (!text.trim()) throw new ResumeImportError('The file is empty.');
-  try {
-    return JSON.parse(text.trim());
-  } catch (error) {
-    const reason = /^\s*\{/.test(text)
-      ? 'It has a syntax error, such as a comment or an extra comma.'
-      : 'Choose a JSON Resume file in UTF-8, not a PDF, Word or text document.';
-    throw new ResumeImportError(`The file isn’t valid JSON. ${reason}`, { cause: error });
-  }
-}
-
-function parseDocument(source) {
-  if (source?.format === BACKUP_FORMAT) {
-    throw new ResumeImportError('The file is a Deckle backup. Open it with Restore in Settings.');
-  }
-  const { data, error } = documentSchema.safeParse(source);
-  if (data) return data;
-  const [{ path, message }] = error.issues;
-  const fieldName = path
-    .map((key) => (typeof key === 'number' ? `item ${key + 1}` : key))
-    .join(' › ');
-  throw new ResumeImportError(
-    fieldName
-      ? `In the file, “${fieldName}” must be ${message}.`
-      : 'The file isn’t in the JSON Resume format.',
-  );
-}
-
-const formatLocation = ({ city, region, countryCode }) =>
-  joinNonEmpty([city, region, countryCode], ', ');
+const DATE_KEYS = ['startDate', 'endDate', 'date', 'releaseDate', 'expiryDate'];
+const ISO_DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;
 
 function readLinks(profiles, notices) {
   return profiles.flatMap(({ network, username, url }) => {
     const linkUrl = url || getSocialUrl({ network, handle: username });
-    if (!linkUrl && username)
-      notices.push(`Personal info: the profile “${username}” has no web address`);
-    return linkUrl ? { label: network, url: linkUrl } : [];
+    if (linkUrl) return { label: network, url: linkUrl };
+    if (username) notices.push(`Personal info: the profile “${username}” has no web address`);
+    return network && !username ? { label: network, url: '' } : [];
   });
 }
 
-function readResume(basics, notices) {
-  return {
-    title: basics.label || basics.name || 'Imported resume',
+function readBasics(basics, sourceBasics, notices) {
+  const values = {
     summary: basics.summary,
     personal: {
       name: basics.name,
@@ -70,99 +39,99 @@ function readResume(basics, notices) {
       email: basics.email,
       phone: basics.phone,
       location: formatLocation(basics.location),
-      website: basics.url || basics.website,
+      website: basics.url,
       links: readLinks(basics.profiles, notices),
     },
   };
+  // An embedded photo would be written again with each change to the resume.
+  const source = omitKeys(sourceBasics, /^data:/.test(sourceBasics.image) ? ['image'] : []);
+  return { ...values, jsonResumePatch: createSourcePatch(writeBasics(values), source) };
 }
 
-/** A group's name and each of its keywords become one skill each. */
-function readSkills(skills) {
-  const skillsByKey = new Map();
-  for (const { name, level, keywords } of skills) {
-    for (const skill of [{ heading: name, level }, ...keywords.map((heading) => ({ heading }))]) {
-      const key = skill.heading.toLowerCase();
-      if (key && !skillsByKey.get(key)?.level) skillsByKey.set(key, skill);
-    }
+/** An item with keywords is a group of skills. Any other is one skill. */
+function readSkills(items) {
+  return items.flatMap(({ name, level, keywords, custom }) => {
+    const hidden = custom?.deckle?.hidden ?? false;
+    const headings = [...new Set(keywords.filter(Boolean))];
+    if (headings.length === 0) return name ? { heading: name, level, hidden } : [];
+    return headings.map((heading) => ({ heading, group: name, level, hidden }));
+  });
+}
+
+/** Of the file's dates, an export repeats only those in the standard form with a day. */
+function createEntryPatch(writtenItem, sourceItem) {
+  const source = { ...sourceItem };
+  for (const key of DATE_KEYS.filter((dateKey) => dateKey in writtenItem)) {
+    if (!ISO_DAY_PATTERN.test(source[key])) source[key] = writtenItem[key];
   }
-  return [...skillsByKey.values()];
+  if (isObject(source.custom)) source.custom = omitKeys(source.custom, ['deckle']);
+  return createSourcePatch(writtenItem, source);
 }
 
-function readSections({ work, education, skills, languages, certificates }) {
+function readEntry({ sectionId, item, sourceItem, index }, notices) {
+  const { hiddenBulletIndexes = [], ...overrides } = item.custom?.deckle ?? {};
+  const entry = { ...readItem(sectionId, item, (text) => notices.push(text)), ...overrides };
+  const highlights = entry.bullets.map((text, bulletIndex) => ({
+    id: `${sectionId}:${index}:${bulletIndex}`,
+    text,
+    hidden: hiddenBulletIndexes.includes(bulletIndex),
+  }));
   return {
-    experience: work.map((job) => ({
-      heading: job.position,
-      subheading: job.name || job.company,
-      place: formatLocation(job.location),
-      dateTexts: [job.startDate, job.endDate],
-      bullets: [job.summary, ...job.highlights],
-    })),
-    education: education.map((study) => ({
-      heading: joinNonEmpty([study.studyType, study.area], ', '),
-      subheading: study.institution,
-      place: formatLocation(study.location),
-      dateTexts: [study.startDate, study.endDate],
-      level: study.score,
-      bullets: [
-        study.summary,
-        study.courses.some(Boolean) ? `Courses: ${joinNonEmpty(study.courses, ', ')}` : '',
-      ],
-    })),
-    skill: readSkills(skills),
-    language: languages.map(({ language, fluency }) => ({ heading: language, level: fluency })),
-    certification: certificates.map((certificate) => ({
-      heading: certificate.name,
-      subheading: certificate.issuer,
-      dateTexts: [certificate.date, certificate.expiryDate],
-      bullets: [certificate.summary],
-    })),
+    ...entry,
+    ...(hiddenBulletIndexes.length > 0 && getHighlightFields(highlights)),
+    jsonResumePatch:
+      sourceItem && createEntryPatch(getSectionFormat(sectionId).write(entry), sourceItem),
   };
 }
 
-function readEntries(jsonResume, notices) {
-  return Object.entries(readSections(jsonResume)).flatMap(([section, items]) =>
-    items
-      .filter((item) => Object.values(item).flat().some(Boolean))
-      .map(({ dateTexts = ['', ''], bullets = [], ...values }, order) => {
-        const entryName = values.heading || values.subheading || SECTION_TITLES[section];
-        const dates = readDates(section, ...dateTexts, (text) =>
-          notices.push(`${entryName}: ${text}`),
-        );
-        return {
-          ...createEmptyEntry(section),
-          ...values,
-          ...dates,
-          bullets: normalizeBullets(bullets),
-          order,
-        };
-      }),
-  );
+function readSections({ source, jsonResume }, notices) {
+  const listedSections = jsonResume.custom?.deckle?.sections ?? [];
+  const sectionIds = new Set([
+    ...listedSections.map(({ id }) => id),
+    ...Object.keys(SECTION_FORMATS),
+  ]);
+  return [...sectionIds].flatMap((id) => {
+    const { key, title } = getSectionFormat(id);
+    const listedSection = listedSections.find((section) => section.id === id);
+    if (id === 'summary') return { ...listedSection, entries: [] };
+    const items = key ? jsonResume[key] : listedSection.items;
+    const readFilledItem = (item, index) => {
+      if (Object.keys(compactValue(item)).length === 0) return [];
+      const sourceItem = key ? source[key][index] : null;
+      return readEntry({ sectionId: id, item, sourceItem, index }, notices);
+    };
+    const entries = id === 'skill' ? readSkills(items) : items.flatMap(readFilledItem);
+    return entries.length > 0 ? { id, title: listedSection?.title ?? title, entries } : [];
+  });
+}
+
+/** Returns the top-level keys that belong to no section, such as `meta`, or null. */
+function readExtras(source) {
+  const extras = compactValue({
+    ...omitKeys(source, Object.keys(documentSchema.shape)),
+    custom: isObject(source.custom) ? omitKeys(source.custom, ['deckle']) : null,
+  });
+  return Object.keys(extras).length > 0 ? extras : null;
 }
 
 /**
- * Returns { resume, entries, notices } for JSON Resume `text`. `notices` tells the user what was
- * left out or completed. Throws a ResumeImportError when nothing can be imported.
+ * Throws a ResumeImportError when nothing can be imported.
+ * @returns {import('../imports/importedResume').ImportedResume}
  */
 export function importJsonResume(text) {
-  checkImportSize(text.length);
-  const source = parseSource(text);
-  const jsonResume = parseDocument(source);
+  checkTextSize(text.length);
+  const { source, jsonResume } = parseDocument(text);
   const notices = listUnusedFields(source, jsonResume);
-  const resume = readResume(jsonResume.basics, notices);
-  const entries = readEntries(jsonResume, notices);
-  if (entries.length > MAX_IMPORT_ENTRY_COUNT) {
-    throw new ResumeImportError(
-      `The file has ${entries.length} entries. The limit is ${MAX_IMPORT_ENTRY_COUNT}.`,
-    );
-  }
-  if (
-    [entries, resume.summary, ...Object.values(resume.personal)].every(
-      (value) => value.length === 0,
-    )
-  ) {
+  const importedResume = assembleResume({
+    ...readBasics(jsonResume.basics, source.basics ?? {}, notices),
+    language: jsonResume.custom?.deckle?.language ?? null,
+    jsonResumeExtras: readExtras(source),
+    sections: readSections({ source, jsonResume }, notices),
+  });
+  if (isEmptyResume(importedResume)) {
     throw new ResumeImportError(
       'The file has no personal info or entries in the JSON Resume format.',
     );
   }
-  return { resume, entries, notices };
+  return { ...importedResume, notices };
 }

@@ -1,18 +1,18 @@
 import { formatCount } from '../../utils/text';
+import { isObject } from './sourcePatch';
 
-const METADATA_KEYS = ['$schema', 'meta'];
+const METADATA_KEYS = ['$schema', 'meta', 'custom'];
 const SECTION_LABELS = new Map([
   ['basics', 'Personal info'],
   ['work', 'Experience'],
+  ['volunteer', 'Volunteering'],
   ['certificates', 'Certifications'],
 ]);
 const FIELD_LABELS = new Map([
-  ['url', 'web address'],
   ['image', 'photo'],
   ['address', 'street address'],
 ]);
 
-const isObject = (value) => typeof value === 'object' && value !== null;
 const isEmpty = (value) =>
   isObject(value) ? Object.keys(value).length === 0 : !String(value ?? '').trim();
 const splitCamelCase = (key) => key.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
@@ -27,6 +27,7 @@ function getSectionLabel(key) {
 function getUnusedKeys(source, parsed) {
   if (!isObject(source)) return [];
   return Object.entries(source).flatMap(([key, value]) => {
+    if (key === 'custom') return [];
     if (Object.hasOwn(parsed, key)) return getUnusedKeys(value, parsed[key]);
     return isEmpty(value) ? [] : key;
   });

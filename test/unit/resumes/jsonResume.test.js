@@ -3,11 +3,16 @@ import path from 'node:path';
 import { validate } from '@jsonresume/schema';
 import fc from 'fast-check';
 import { exportJsonResume } from '../../../app/resumes/jsonResume/exportJsonResume';
+import { importJsonResume } from '../../../app/resumes/jsonResume/importJsonResume';
+import { compactValue } from '../../../app/resumes/jsonResume/sourcePatch';
 import {
-  importJsonResume,
   MAX_IMPORT_BYTE_COUNT,
   ResumeImportError,
-} from '../../../app/resumes/jsonResume/importJsonResume';
+} from '../../../app/resumes/imports/importedResume';
+import { formatEntryDates } from '../../../app/resumes/months';
+import { getResumeContent } from '../../../app/resumes/resumeContent';
+import { getEntrySectionFields } from '../../../app/resumes/sections';
+import { getHighlights } from '../../../app/resumes/highlights';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 import { INTERNATIONAL_RESUME, MINIMAL_RESUME, TYPICAL_RESUME } from '../../fixtures/resumes';
 
@@ -21,6 +26,13 @@ const readSample = (samplePath) => readFileSync(path.join(PACKAGE_DIRECTORY, sam
 const getSchemaErrors = (text) => validate(JSON.parse(text), (errors) => errors);
 const importDocument = (jsonResume) => importJsonResume(JSON.stringify(jsonResume));
 const importJob = (job) => importDocument({ work: [{ position: 'Baker', ...job }] });
+const exportDocument = (...parameters) => JSON.parse(exportJsonResume(...parameters));
+
+/** Returns an import as the store would hold it. */
+const toRecords = ({ resume, entries }) => [
+  buildResume(resume),
+  entries.map((entry) => buildResumeEntry(entry)),
+];
 
 describe('export', () => {
   test.each(Object.entries({ MINIMAL_RESUME, TYPICAL_RESUME, INTERNATIONAL_RESUME }))(
@@ -74,8 +86,109 @@ describe('round trip', () => {
   });
 
   test.each(SAMPLE_PATHS)('%s is valid after an import and an export', (samplePath) => {
-    const { resume, entries } = importJsonResume(readSample(samplePath));
-    expect(getSchemaErrors(exportJsonResume(resume, entries))).toBeNull();
+    const records = toRecords(importJsonResume(readSample(samplePath)));
+    expect(getSchemaErrors(exportJsonResume(...records))).toBeNull();
+  });
+
+  test.each(SAMPLE_PATHS)('%s keeps every value', (samplePath) => {
+    const text = readSample(samplePath);
+    expect(exportDocument(...toRecords(importJsonResume(text)))).toEqual(
+      compactValue(JSON.parse(text)),
+    );
+  });
+
+  test('an edited date replaces the day that the file had', () => {
+    const [resume, [job]] = toRecords(importJob({ startDate: '2020-03-15' }));
+    const { work } = exportDocument(resume, [{ ...job, startDate: '2021-04' }]);
+    expect(work).toEqual([{ position: 'Baker', startDate: '2021-04' }]);
+  });
+
+  test('a hidden list of courses is not restored from the file', () => {
+    const [resume, [study]] = toRecords(
+      importDocument({ education: [{ area: 'Law', courses: ['Tort'] }] }),
+    );
+    const hiddenBulletIds = getHighlights(study).map(({ id }) => id);
+    expect(exportJsonResume(resume, [{ ...study, hiddenBulletIds }])).not.toContain('Tort');
+  });
+
+  test('keeps "Present" on an entry without a start date', () => {
+    const text = exportJsonResume(buildResume(), [buildResumeEntry({ current: true })]);
+    expect(importJsonResume(text).entries[0].current).toBe(true);
+  });
+
+  test('keeps what is hidden, as hidden, when asked to', () => {
+    const job = buildResumeEntry({
+      hidden: true,
+      bullets: ['A', 'B'],
+      bulletIds: ['a', 'b'],
+      hiddenBulletIds: ['b'],
+    });
+    const [entry] = importJsonResume(
+      exportJsonResume(buildResume(), [job], { includesHidden: true }),
+    ).entries;
+    expect([entry.hidden, ...getHighlights(entry).map(({ hidden }) => hidden)]).toEqual([
+      true,
+      false,
+      true,
+    ]);
+  });
+
+  test('prints the same content for any sections, dates and language', () => {
+    const text = fc.constantFrom('', 'Tide', 'A, B', '**x**', 'Żółć 山');
+    const month = fc.constantFrom(null, '2019-01', '2020-07', '2021-12');
+    const precision = fc.constantFrom('month', 'year');
+    const sectionIds = [
+      'summary',
+      'experience',
+      'education',
+      'language',
+      'certification',
+      'project',
+      'volunteering',
+      'award',
+      'publication',
+      'interests',
+      'talks',
+    ];
+    const entry = fc.record({
+      sectionId: fc.constantFrom(...sectionIds.slice(1)),
+      heading: text.filter(Boolean),
+      subheading: text,
+      place: text,
+      level: text,
+      description: text,
+      url: fc.constantFrom('', 'example.com/a'),
+      startDate: month,
+      startPrecision: precision,
+      endDate: month,
+      endPrecision: precision,
+      current: fc.boolean(),
+      bullets: fc.array(text, { maxLength: 3 }),
+    });
+    const resumeValues = fc.record({
+      language: fc.constantFrom(null, 'de', 'he'),
+      sections: fc
+        .tuple(fc.shuffledSubarray(sectionIds, { minLength: sectionIds.length }), text)
+        .map(([ids, title]) => ids.map((id) => ({ id, title }))),
+    });
+    const printContent = (resume, entries) =>
+      JSON.stringify(getResumeContent(resume, entries), (key, value) =>
+        ['id', 'bulletIds'].includes(key) ? undefined : value,
+      );
+    fc.assert(
+      fc.property(resumeValues, fc.array(entry), (values, entryValues) => {
+        const resume = buildResume({ summary: 'Baker', ...values });
+        const entries = entryValues.map(({ sectionId, ...fields }, order) =>
+          buildResumeEntry({ ...fields, ...getEntrySectionFields(sectionId), order }),
+        );
+        const exportedText = exportJsonResume(resume, entries);
+        expect(getSchemaErrors(exportedText)).toBeNull();
+        expect(printContent(...toRecords(importJsonResume(exportedText)))).toBe(
+          printContent(resume, entries),
+        );
+      }),
+      { seed: 1, numRuns: 40 },
+    );
   });
 });
 
@@ -91,27 +204,39 @@ describe('import', () => {
   test('lists the sections and fields that it leaves out', () => {
     const { notices } = importDocument({
       basics: { name: 'Alex', image: 'a.png' },
-      awards: [{ title: 'Best' }],
+      patents: [{ title: 'Best' }],
       projects: [],
       meta: { version: '1' },
     });
-    expect(notices).toEqual(['Personal info: photo', 'Awards (1 entry)']);
+    expect(notices).toEqual(['Personal info: photo', 'Patents (1 entry)']);
   });
 
-  test.each(['2020-03-15', '2020-03', '2020/3', '03/2020', 'March 2020', '2020-03-01T00:00:00Z'])(
-    'reads the date %s',
-    (startDate) => {
-      expect(importJob({ startDate }).entries[0].startDate).toBe('2020-03');
-    },
-  );
+  test.each([
+    '2020-03-15',
+    '2020-03',
+    '2020/3',
+    '03/2020',
+    'March 2020',
+    '15 Mar 2020',
+    'March 15, 2020',
+    '28.03.2020',
+    '3/28/2020',
+    'März 2020',
+    '2020-03-01T00:00:00Z',
+  ])('reads the date %s', (startDate) => {
+    expect(importJob({ startDate }).entries[0].startDate).toBe('2020-03');
+  });
 
   test.each([undefined, null, '', 'Present'])('reads the end date %p as current', (endDate) => {
     expect(importJob({ startDate: '2020-03', endDate }).entries[0].current).toBe(true);
   });
 
   test.each([
-    [{ startDate: '01/02/2020' }, 'Baker: the start date “01/02/2020” isn’t in the form YYYY-MM'],
-    [{ startDate: 2020 }, 'Baker: the start date 2020 has no month and was set to Jan'],
+    [
+      { startDate: '01/02/2020' },
+      'Baker: the month of “01/02/2020” is unclear, so only the year was kept',
+    ],
+    [{ startDate: 'soon' }, 'Baker: the start date “soon” isn’t a date like 2020-03'],
     [
       { startDate: '2020-03', endDate: '2019-03' },
       'Baker: the end date 2019-03 is before the start date',
@@ -120,17 +245,27 @@ describe('import', () => {
     expect(importJob(dates).notices).toEqual([expected]);
   });
 
-  test('reports the month that it gives to a year of education', () => {
-    expect(importDocument({ education: [{ area: 'Law', endDate: '2020' }] }).notices).toEqual([
-      'Law: the end date 2020 has no month and was set to Dec',
-    ]);
+  test('gives no month to a year', () => {
+    expect(formatEntryDates(importJob({ startDate: 2011, endDate: '2014' }).entries[0])).toBe(
+      '2011 – 2014',
+    );
   });
 
-  test('makes one skill of each keyword, without repeats', () => {
+  test.each(['score', 'gpa'])('reads the grade in %s', (key) => {
+    expect(importDocument({ education: [{ area: 'Law', [key]: 3.4 }] }).entries[0].level).toBe(
+      '3.4',
+    );
+  });
+
+  test('makes a group of a skill that has keywords', () => {
     const { entries } = importDocument({
-      skills: [{ name: 'Web', keywords: ['CSS', 'SQL'] }, { name: 'SQL' }],
+      skills: [{ name: 'Web', keywords: ['CSS', 'SQL'] }, { name: 'Excel' }],
     });
-    expect(entries.map(({ heading }) => heading)).toEqual(['Web', 'CSS', 'SQL']);
+    expect(entries.map(({ group, heading }) => [group, heading])).toEqual([
+      ['Web', 'CSS'],
+      ['Web', 'SQL'],
+      ['', 'Excel'],
+    ]);
   });
 
   test('removes inline Markdown', () => {
@@ -145,7 +280,8 @@ describe('import', () => {
   });
 
   test.each([
-    ['a PDF', '%PDF-1.7', 'isn’t valid JSON'],
+    ['an extra comma', '{"basics":{},}', 'isn’t valid JSON'],
+    ['another builder’s file', '{"sections":{"skills":{"items":[]}}}', 'Reactive Resume'],
     ['a list', '[]', 'isn’t in the JSON Resume format'],
     ['unrelated JSON', '{"name":"package"}', 'no personal info or entries'],
     ['a backup', '{"format":"app-backup"}', 'Restore in Settings'],
@@ -156,8 +292,8 @@ describe('import', () => {
     ],
     [
       'too many entries',
-      JSON.stringify({ work: Array(301).fill({ name: 'A' }) }),
-      'The limit is 300',
+      JSON.stringify({ work: Array(501).fill({ name: 'A' }) }),
+      'The limit is 500',
     ],
     ['a large file', ' '.repeat(MAX_IMPORT_BYTE_COUNT + 1), 'larger than 1 MB'],
   ])('refuses %s', (_, text, message) => {

@@ -2,10 +2,10 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
 import {
-  checkImportSize,
-  importJsonResume,
+  checkTextSize as checkImportSize,
   ResumeImportError,
-} from '../../../resumes/jsonResume/importJsonResume';
+} from '../../../resumes/imports/importedResume';
+import { importJsonResume } from '../../../resumes/jsonResume/importJsonResume';
 import { createUniqueTitle } from '../../../resumes/newResume';
 import ImportReportDialog from './ImportReportDialog';
 

@@ -46,6 +46,7 @@ export const BUNDLED_WORK_SECTIONS = [
         license: MIT,
         notice: 'Copyright (c) 2025 Vojtech Novak',
       },
+      { id: 'fflate', name: 'fflate', license: MIT, notice: 'Copyright (c) 2023 Arjun Barrett' },
     ],
   },
   {

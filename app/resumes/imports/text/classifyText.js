@@ -1,0 +1,98 @@
+import { parseWebsite } from '../../../contacts/links';
+import { COUNTRIES, REGION_CODES, REGION_NAMES } from '../../../contacts/vocabulary/places';
+import {
+  createPhrase,
+  hasLegalForm,
+  hasOrganizationWord,
+  hasRole,
+  isPlace,
+} from '../../../scanning/fields/lexicon';
+import { foldText, splitFoldedWords } from '../../../utils/text';
+
+const DEGREE_PATTERN =
+  /\b(?:[bm]\.? ?(?:sc?|a|eng|tech|ed|fa|ba|com|phil|sn)|ph\.? ?d|ll\.?[bm]|bachelor|master|doctor(?:ate)?|associate|diplom[ae]?|degree|certificate|a[- ]levels?|gcses?|abitur|licen[cs]\w+|laurea|grado|magister|inzynier)\b/;
+const SCHOOL_PATTERN =
+  /\b(?:univers|uniwers|college|school|institut|academ|akadem|polyte|politec|hochschule|gymnasium|ecole|lycee|escuela|escola|faculd|hogeschool|lice[ou])/;
+const REMOTE_WORDS = new Set(['remote', 'hybrid', 'online', 'remoto', 'zdalnie']);
+const MAX_PLACE_WORD_COUNT = 5;
+// "Node.js" and "ASP.NET" have the form of a host name.
+const BARE_HOST_PATTERN = /^[a-z\d.-]+\.(?!js$|py$|ts$|sh$)[a-z]{2,}$/;
+// Words after which a place name is part of an organization's name.
+const LINKING_WORDS = new Set('of de di in at for the and van von zu do da del w'.split(' '));
+
+const toTerm = (text) => splitFoldedWords(text).join('_');
+const isRegion = (term) => COUNTRIES.has(term) || REGION_NAMES.has(term);
+const isPlaceTerm = (term) => isPlace(term) || isRegion(term) || REMOTE_WORDS.has(term);
+const isRegionText = (text) =>
+  isRegion(toTerm(text)) || (/^[A-Z]{2,3}$/.test(text) && REGION_CODES.has(toTerm(text)));
+
+export const countWords = (text) => text.split(' ').length;
+export const isUppercase = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
+export const isJobTitle = (text) => hasRole(createPhrase(text));
+export const isCompany = (text) => hasLegalForm(createPhrase(text));
+
+export function isWebAddress(text) {
+  if (!parseWebsite(text)) return false;
+  return (
+    /^(?:https?:|www\.)/i.test(text) || /\.[a-z]+\/./.test(text) || BARE_HOST_PATTERN.test(text)
+  );
+}
+
+/** Returns a positive number for a job title or degree, and a negative one for an organization. */
+export function rateAsTitle(text, sectionKind) {
+  if (sectionKind === 'education') {
+    const foldedText = foldText(text);
+    return Number(DEGREE_PATTERN.test(foldedText)) - 2 * Number(SCHOOL_PATTERN.test(foldedText));
+  }
+  const phrase = createPhrase(text);
+  return 2 * hasRole(phrase) - 3 * hasLegalForm(phrase) - hasOrganizationWord(phrase);
+}
+
+/** True for "Leeds", "Remote" and "Springfield, OR". */
+export function isPlaceName(text) {
+  if (countWords(text) > MAX_PLACE_WORD_COUNT || /^\p{Ll}|\.$/u.test(text)) return false;
+  const [city, ...regions] = text.split(/, ?/);
+  if (isPlaceTerm(toTerm(city))) {
+    return regions.every((region) => /^[A-Z]{2}$/.test(region) || isPlaceTerm(toTerm(region)));
+  }
+  return (
+    regions.length > 0 &&
+    regions.every(isRegionText) &&
+    countWords(city) <= 2 &&
+    rateAsTitle(city) === 0 &&
+    rateAsTitle(city, 'education') === 0
+  );
+}
+
+/**
+ * Returns [name, place] for "Larkfield Group Leeds, UK", which is how a line with a place at the
+ * right margin is copied. `place` is '' if the text ends in none.
+ */
+export function splitTrailingPlace(text) {
+  const words = text.split(' ');
+  const hasRegion = text.includes(',') && isRegionText(text.split(/, ?/).at(-1));
+  const firstIndex = Math.max(1, words.length - MAX_PLACE_WORD_COUNT);
+  const indexes = words.map((word, index) => index).slice(firstIndex);
+  const getPlace = (index) => words.slice(index).join(' ');
+  const isKnownPlaceAt = (index) =>
+    isPlaceTerm(toTerm(getPlace(index).split(',')[0])) && isPlaceName(getPlace(index));
+  const lastCommaIndex = words.findLastIndex((word) => word.endsWith(','));
+  // The town before a region's code is seldom in the vocabulary.
+  const index =
+    indexes.find(
+      (wordIndex) => isKnownPlaceAt(wordIndex) && (!hasRegion || wordIndex <= lastCommaIndex),
+    ) ??
+    (hasRegion
+      ? indexes.findLast(
+          (wordIndex) => wordIndex <= lastCommaIndex && isPlaceName(getPlace(wordIndex)),
+        )
+      : undefined);
+  if (index === undefined || LINKING_WORDS.has(words[index - 1])) return [text, ''];
+  return [
+    words
+      .slice(0, index)
+      .join(' ')
+      .replace(/[ ,–—-]+$/, ''),
+    getPlace(index),
+  ];
+}

@@ -1,0 +1,166 @@
+import { joinNonEmpty } from '../../../utils/text';
+import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
+import { splitEntries } from './splitEntries';
+
+const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
+const HEAD_SEPARATOR_PATTERN = / (?:at|@|bei|chez|[–—-]) |, /g;
+
+/** Splits "Analyst, Tern Logistics" where one side reads as a title and the other does not. */
+function splitHead(text, sectionKind) {
+  const pairs = [...text.matchAll(HEAD_SEPARATOR_PATTERN)].map(({ index, 0: separator }) => [
+    text.slice(0, index),
+    text.slice(index + separator.length),
+  ]);
+  const rateSplit = ([first, second]) => {
+    const ratings = [first, second].map((part) => rateAsTitle(part, sectionKind));
+    const needsSchool = sectionKind === 'education' && Math.min(...ratings) >= 0;
+    const isLegalFormAlone = !second.includes(' ') && isCompany(`A ${second}`);
+    return needsSchool || isLegalFormAlone ? 0 : Math.abs(ratings[0] - ratings[1]);
+  };
+  const bestRating = Math.max(0, ...pairs.map(rateSplit));
+  return bestRating > 0 ? pairs.findLast((pair) => rateSplit(pair) === bestRating) : [text];
+}
+
+/** Moves a place at the end of an organization's name into `place`. */
+function takePlace(block, sectionKind) {
+  if (block.place) return block;
+  for (const head of block.heads) {
+    const [text, place] = splitTrailingPlace(head.text);
+    const hasComma = head.text.startsWith(`${text},`);
+    if (place && (hasComma || (head.isWholeLine && rateAsTitle(text, sectionKind) <= 0))) {
+      const heads = block.heads.map((other) => (other === head ? { ...head, text } : other));
+      return { ...block, heads, place };
+    }
+  }
+  return block;
+}
+
+/** One resume keeps one order, so the entries vote. The line with the dates is usually the title. */
+function isOrganizationFirst(blocks, sectionKind) {
+  const votes = blocks
+    .filter(({ heads }) => heads.length === 2)
+    .map(({ heads: [first, second] }) => {
+      const datesVote = (second.hasDates - first.hasDates) / 4;
+      return (
+        rateAsTitle(second.text, sectionKind) - rateAsTitle(first.text, sectionKind) + datesVote
+      );
+    });
+  return votes.reduce((sum, vote) => sum + vote, 0) > 0;
+}
+
+function nameRoles(allBlocks, sectionKind) {
+  const blocks = allBlocks.map((block) => takePlace(block, sectionKind));
+  const startsWithOrganization = isOrganizationFirst(blocks, sectionKind);
+  let previous = null;
+  return blocks.map((block) => {
+    const texts = block.heads.map(({ text }) => text);
+    const rateText = (text) => rateAsTitle(text, sectionKind);
+    const isFurtherRole =
+      startsWithOrganization &&
+      texts.length === 1 &&
+      previous?.subheading &&
+      rateText(texts[0]) >= 0 &&
+      sectionKind !== 'education';
+    if (isFurtherRole) {
+      return {
+        ...block,
+        heading: texts[0],
+        subheading: previous.subheading,
+        place: block.place || previous.place,
+      };
+    }
+    const [first = '', second = ''] = texts.length === 1 ? splitHead(texts[0], sectionKind) : texts;
+    const isReversed =
+      texts.length === 2 ? startsWithOrganization : rateText(first) < rateText(second);
+    previous = {
+      ...block,
+      heading: isReversed ? second : first,
+      subheading: isReversed ? first : second,
+    };
+    return previous;
+  });
+}
+
+/**
+ * A PDF reader may copy the right column, with places and dates, after the entries beside it. Such
+ * values arrive without a name and go to the entries that lack them.
+ */
+function mergeDetachedValues(blocks) {
+  const namedBlocks = blocks.filter(({ heads }) => heads.length > 0);
+  const dates = blocks.flatMap((block) => block.dates ?? []);
+  if (namedBlocks.length === blocks.length || dates.length !== namedBlocks.length) return blocks;
+  const places = blocks.flatMap((block) => block.place || []);
+  const hasPlaceForEach = places.length === namedBlocks.length;
+  const mergedBlocks = [];
+  for (const block of blocks) {
+    const index = namedBlocks.indexOf(block);
+    const previous = mergedBlocks.at(-1);
+    if (index >= 0) {
+      mergedBlocks.push({
+        ...block,
+        dates: dates[index],
+        place: hasPlaceForEach ? places[index] : block.place,
+      });
+    } else if (previous) {
+      const texts = [hasPlaceForEach ? '' : block.place, block.url, block.level].filter(Boolean);
+      previous.paragraphs = [
+        ...previous.paragraphs,
+        ...texts.map((text) => ({ text, isMarked: false })),
+        ...block.paragraphs,
+      ];
+    } else return blocks;
+  }
+  return mergedBlocks;
+}
+
+/** Text above the first marked line is the description. Without markers, several lines are a list. */
+function readParagraphs(paragraphs) {
+  const markedIndex = paragraphs.findIndex(({ isMarked }) => isMarked);
+  const descriptionCount = markedIndex >= 0 ? markedIndex : Number(paragraphs.length === 1);
+  const texts = paragraphs.map(({ text }) => text);
+  return {
+    description: joinNonEmpty(texts.slice(0, descriptionCount), '\n'),
+    bullets: texts.slice(descriptionCount),
+  };
+}
+
+/** In a section that is one marked list, such as awards, each item is an entry. */
+const isPlainList = (lines, sectionKind) => lines[0]?.isMarked && sectionKind !== 'experience';
+
+function splitListItems(lines, sectionKind) {
+  return splitEntries(lines, sectionKind).flatMap((block) => {
+    if (block.heads.length > 0 || block.dates || block.place || block.url || block.level)
+      return block;
+    return block.paragraphs.map(({ text }) => {
+      const dateRange = lines.find((line) => line.text === text)?.dateRange;
+      const name =
+        (dateRange && text.replace(dateRange.text, '').replace(/^[ ,:–-]+|[ ,–-]+$/g, '')) || text;
+      return { ...block, heads: [{ text: name }], dates: dateRange?.fields, paragraphs: [] };
+    });
+  });
+}
+
+/** Returns { entries, unassignedLines } for a section whose entries have names and dates. */
+export function parseEntries(lines, sectionKind) {
+  const splitBlocks = isPlainList(lines, sectionKind) ? splitListItems : splitEntries;
+  const blocks = mergeDetachedValues(splitBlocks(lines, sectionKind));
+  const namedBlocks = ORGANIZATION_KINDS.includes(sectionKind)
+    ? nameRoles(blocks, sectionKind)
+    : blocks.map((block) => ({
+        ...block,
+        heading: block.heads[0]?.text ?? '',
+        subheading: block.heads[1]?.text ?? '',
+      }));
+  const entries = namedBlocks.map(
+    ({ heading, subheading, place, url, level, dates, paragraphs }) => ({
+      heading,
+      subheading,
+      place,
+      url,
+      level,
+      ...dates,
+      ...readParagraphs(paragraphs),
+    }),
+  );
+  return { entries, unassignedLines: [] };
+}
