@@ -78,7 +78,8 @@ export const SCENES = [
       const contacts = [{ ...BACKUP.contacts[0], fullName: LONG_TEXT, metOn: LONG_TEXT }];
       await pickBackup(page, 'Choose file', { ...BACKUP, contacts });
       await capture('damaged');
-      await pickBackup(page, 'Choose file', BACKUP);
+      const addedContacts = createManyContacts(12);
+      await pickBackup(page, 'Choose file', { ...BACKUP, contacts: addedContacts });
       await capture('choice');
       await pressButton(page, 'See all names');
       await capture('names');
