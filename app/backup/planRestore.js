@@ -64,16 +64,19 @@ function createContactMerger(localTags, incomingTags, mapTagIds) {
   };
 }
 
-/** Returns the preferred version, with the other version's image in each field where it has none. */
+/** Returns the preferred version, with the other version's image in each field where it is lost. */
 async function mergeImages({ collection, local, incoming, isOverwritten, isImageDamaged }) {
   let record = isOverwritten ? incoming : local;
+  // The own card has no id, so its two versions may show two people.
+  if (collection === 'profile' && local.fullName !== incoming.fullName) return record;
   for (const field of COLLECTIONS[collection].imageFields) {
     const otherPath = (isOverwritten ? local : incoming)[field];
     if (!otherPath) continue;
-    // The images of `incoming` were validated when the file was read.
-    if (!record[field] || (!isOverwritten && (await isImageDamaged(record[field], otherPath)))) {
-      record = { ...record, [field]: otherPath };
-    }
+    // The user can remove a photo but no card image. A backup also has null for a missing file.
+    const isLost = record[field]
+      ? !isOverwritten && (await isImageDamaged(record[field], otherPath))
+      : isOverwritten || collection === 'contacts';
+    if (isLost) record = { ...record, [field]: otherPath };
   }
   return record;
 }

@@ -42,6 +42,24 @@ test('the newer profile wins', async () => {
   );
 });
 
+describe('the photo of an older own card', () => {
+  const older = { profile: buildProfile({ photoUri: createJpegDataUri('photo') }) };
+  const newer = { profile: buildProfile({ updatedAt: LATER }) };
+
+  test('stays when the newer file lacks it', async () => {
+    expect((await mergeRecords(older, newer)).images).toHaveLength(1);
+  });
+
+  test('does not return after it was removed on this phone', async () => {
+    expect((await mergeRecords(newer, older)).profile.photoUri).toBeNull();
+  });
+
+  test('does not move to the card of another person', async () => {
+    const other = { profile: { ...newer.profile, fullName: 'Sam Okafor' } };
+    expect((await mergeRecords(older, other)).profile.photoUri).toBeNull();
+  });
+});
+
 test('added and overwritten contacts are named', async () => {
   const [same, changed] = [buildContact(), buildContact({ fullName: 'Jonas' })];
   const { effects } = await mergeRecords(
@@ -109,9 +127,20 @@ describe('resume entries', () => {
     expect((await mergeRecords(local, incoming)).resumeEntries).toEqual(newer.resumeEntries);
   });
 
-  test('stay when a newer local resume only regains its photo', async () => {
-    const incoming = { ...older, resumes: [{ ...resume, photoUri: createJpegDataUri('photo') }] };
-    expect((await mergeRecords(newer, incoming)).resumeEntries).toEqual(newer.resumeEntries);
+  test('stay when a newer local resume only regains its missing photo', async () => {
+    const addPhoto = (version) =>
+      buildBackup({
+        ...version,
+        resumes: [{ ...version.resumes[0], photoUri: createJpegDataUri('photo') }],
+      });
+    const app = await createTestStore();
+    await app.replaceWithFile(addPhoto(newer));
+    await app.files.remove(app.listImages()[0]);
+    await app.mergeFile(addPhoto(older));
+    expect(app.getSnapshot()).toMatchObject({
+      resumes: [{ photoUri: createJpegBytes('photo') }],
+      resumeEntries: newer.resumeEntries,
+    });
   });
 
   test('do not overwrite an entry of another resume that has the same id', async () => {

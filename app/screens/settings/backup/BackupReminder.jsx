@@ -15,12 +15,10 @@ const BackupReminder = ({ changeCount }) => {
 
   return (
     <View className="flex-row items-center rounded-button bg-surface pl-3.5">
-      <View className="flex-1 flex-row flex-wrap items-center justify-between">
-        <AppText variant="subtitle" color="secondary" className="shrink py-2">
-          {`${formatCount(changeCount, 'change')} not backed up`}
-        </AppText>
-        <Button variant="text" size="compact" label="Back up" onPress={startBackup} />
-      </View>
+      <AppText variant="subtitle" color="secondary" className="flex-1 py-2">
+        {`${formatCount(changeCount, 'change')} not backed up`}
+      </AppText>
+      <Button variant="text" size="compact" label="Back up" onPress={startBackup} />
       <IconButton icon="close" label="Remind me in two weeks" onPress={dismissReminder} />
     </View>
   );
