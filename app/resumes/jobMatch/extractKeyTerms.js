@@ -1,142 +1,129 @@
-import { AMBIGUOUS_TERMS, getKnownLength } from './knownTerms';
-import { removeBoilerplate } from './removeBoilerplate';
+import { EVIDENCE, findMentions } from './findMentions';
+import { getKnownLength, getSynonyms } from './knownTerms';
+import { detectLanguage } from './postingLanguages';
+import { splitPosting } from './postingSegments';
 import { joinKeys, tokenizeText } from './tokenize';
-import {
-  DEPENDENT_WORDS,
-  FILLER_WORDS,
-  PHRASE_HEADS,
-  SKILL_PREFIXES,
-  TASK_WORDS,
-} from './vocabulary';
+import { OCCUPATION_PATTERN } from './vocabulary';
+
+/**
+ * `text` is spelled as in the posting. A term that is not preferred counts as required.
+ * @typedef {{ text: string, key: string, isPreferred: boolean }} KeyTerm
+ *
+ * @typedef {object} PostingTerms
+ * @property {KeyTerm[]} keyTerms The most important first.
+ * @property {string[]} uncountedTerms Names and skills with too little evidence to be key terms.
+ * @property {import('./postingLanguages').PostingLanguage} language
+ */
 
 export const MAX_TERM_COUNT = 40;
-// A short posting names few skills, so its plain words fill the list up to this length.
-const MIN_TERM_COUNT = 5;
-const MAX_NAME_LENGTH = 3;
-const MAX_ITEM_LENGTH = 2;
-const WEIGHTS = { known: 4, phrase: 3, name: 3, listed: 3, plain: 1 };
 const MIN_KEY_TERM_SCORE = 3;
+const FALLBACK_TERM_COUNT = 5;
+const MAX_TITLE_LENGTH = 4;
+const KIND_WEIGHTS = { required: 1.4, preferred: 1.1, title: 1, role: 1, heading: 0.7, aside: 0.4 };
+const REPETITION_SCORE = 0.5;
+const MAX_REPETITION_COUNT = 3;
+const TITLE_EVIDENCE = 9;
 
-const LIST_SEPARATORS = new Set([',', '/', ';', '(', ')', 'and', 'or', '&']);
-const ITEM_STARTS = new Set([':', '\n', '\r', '•', '-', '*']);
-const SKILL_NOUNS = new Set(['developer', 'engineer', 'experience', 'programming', 'skill']);
-const ACRONYM_PATTERN = /^\p{Lu}[\p{Lu}\d]{1,4}s?$/u;
-const INNER_CAPITAL_PATTERN = /^[\p{L}\d]*\p{Ll}\p{Lu}/u;
+const NAME = String.raw`\p{Lu}[\p{L}\d]{0,30}(?: (?:& )?\p{Lu}[\p{L}\d]{0,30}){0,3}`;
+const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
+  [
+    String.raw`^(?:At|Join|About|Why|Bei|Chez|Bij) (${NAME})`,
+    String.raw`^(${NAME}) is (?:an? (?!(?:\w+ ){0,2}(?:plus|must|bonus|requirement|advantage|asset))|one of|the|seeking|looking|hiring|committed)`,
+    String.raw`(?:^| )(${NAME})(?:['’]s (?!degree|licen)|,? (?:Inc|Ltd|LLC|GmbH)\b)`,
+    String.raw`\bin (${NAME}, \p{Lu}\p{Lu})(?:\.|$)`,
+    String.raw`\b(?:based|located|offices?|headquartered) in (${NAME})`,
+    String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
+  ].join('|'),
+  'gu',
+);
 
-const isCapitalized = (token) => /^\p{Lu}/u.test(token?.text ?? '');
-const isLowercase = (token) => /^\p{Ll}/u.test(token?.text ?? '');
-
-/** Distinguishes the skill in "reports in Excel" from the ordinary word in "you excel at". */
-export function isSkillMention(tokens, index) {
-  const next = tokens[index + 1];
-  if (!next?.isWord || LIST_SEPARATORS.has(next.key) || SKILL_NOUNS.has(next.key)) return true;
-  const previous = tokens[index - 1];
-  return (
-    isCapitalized(tokens[index]) && Boolean(previous?.isWord || LIST_SEPARATORS.has(previous?.key))
-  );
+/** Returns the keys of the employer's name, places and superiors, whole and by first word. */
+function findEmployerKeys(segments) {
+  const names = segments
+    .filter(({ kind }) => kind !== 'preferred')
+    .flatMap(({ text }) => Array.from(text.matchAll(EMPLOYER_OR_PLACE_PATTERN)))
+    .flatMap((match) => match.slice(1).find(Boolean).split(', '))
+    .map(tokenizeText)
+    .filter((tokens) => !getKnownLength(tokens, 0));
+  return new Set(names.flatMap((tokens) => [joinKeys(tokens), tokens[0].key]));
 }
 
-function isContentWord(token) {
-  if (!token?.isWord || FILLER_WORDS.has(token.key)) return false;
-  const isContraction = /'(ll|re|ve|d|m|t)$/.test(token.key);
-  return (
-    !isContraction && /\p{L}/u.test(token.key) && !/^\d+(k|m|st|nd|rd|th| .*)$/.test(token.key)
-  );
+/** Returns the job title that opens `tokens`, without words such as "Senior", or []. */
+function readTitle(tokens, language) {
+  const end = tokens.findIndex(({ isWord, key }, index) => index > 0 && (!isWord || key === 'at'));
+  const words = tokens.slice(0, end < 0 ? tokens.length : end);
+  const start = words.findIndex(({ key }) => /^\p{L}/u.test(key) && !language.isFiller(key));
+  const title = start < 0 ? [] : words.slice(start);
+  if (title.length === 0 || title.length > MAX_TITLE_LENGTH) return [];
+  return language.code !== 'en' || OCCUPATION_PATTERN.test(title.at(-1).key) ? title : [];
 }
 
-/** Returns the word count of the list item or prefixed skill that starts at `index`, or 0. */
-function getListedLength(tokens, index) {
-  let length = 0;
-  const isItemWord = (offset) =>
-    isContentWord(tokens[index + offset]) && !getKnownLength(tokens, index + offset);
-  while (length <= MAX_ITEM_LENGTH && isItemWord(length)) length += 1;
-  const [previous, next] = [tokens[index - 1], tokens[index + length]];
-  if (length > MAX_ITEM_LENGTH || getKnownLength(tokens, index + length)) return 0;
-  if (SKILL_PREFIXES.has(joinKeys(tokens.slice(Math.max(0, index - 2), index)))) return length;
-  const isItemStart =
-    !previous || ITEM_STARTS.has(previous.key) || LIST_SEPARATORS.has(previous.key);
-  const isFirstItem = length === 1 && !previous?.isWord && previous?.key !== ',';
-  // "Design, build and operate" lists verbs.
-  if (isFirstItem && next?.key === ',' && TASK_WORDS.has(tokens[index + 2]?.key)) return 0;
-  const isItemEnd = !next?.isWord || LIST_SEPARATORS.has(next.key);
-  return isItemStart && isItemEnd ? length : 0;
+/** Returns the mentions of `segment`, each with its `text`, `kind` and weighted `score`. */
+function scoreSegment({ text, kind }, language, employerKeys) {
+  const tokens = tokenizeText(text);
+  const { mentions, namesSkills } = findMentions(tokens, language);
+  const title = kind === 'title' ? readTitle(tokens, language) : [];
+  const titleMentions = title.length > 0 ? [{ tokens: title, evidence: TITLE_EVIDENCE }] : [];
+  const otherMentions = mentions.filter(({ tokens, isTool }) => isTool || !title.includes(tokens[0]));
+  return [...titleMentions, ...otherMentions].map(({ tokens: termTokens, evidence, isTool }) => {
+    const key = joinKeys(termTokens);
+    const last = termTokens.at(-1);
+    const isEmployer = evidence < TITLE_EVIDENCE && !isTool && employerKeys.has(key);
+    // A heading says what most of its section is about. A clause's own evidence overrides it.
+    const isMisplaced = kind === 'aside' && namesSkills && evidence >= EVIDENCE.name;
+    const mentionKind = isEmployer ? 'aside' : isMisplaced ? 'role' : kind;
+    return {
+      key,
+      text: text.slice(termTokens[0].start, last.start + last.text.length),
+      kind: mentionKind,
+      evidence,
+      score: evidence * KIND_WEIGHTS[mentionKind],
+    };
+  });
 }
 
-/** Returns the word count of the product's or qualification's name at `index`, or 0. */
-function getNameLength(tokens, index) {
-  const token = tokens[index];
-  if (ACRONYM_PATTERN.test(token.text)) {
-    // A heading in capitals has no word in lowercase nearby.
-    const neighbors = tokens.slice(Math.max(0, index - 2), index + 3);
-    return neighbors.some((neighbor) => /\p{Ll}/u.test(neighbor.text)) ? 1 : 0;
-  }
-  const previous = tokens[index - 1];
-  const isInsideSentence =
-    isCapitalized(token) && (isLowercase(previous) || TASK_WORDS.has(previous?.key));
-  if (!isInsideSentence && !INNER_CAPITAL_PATTERN.test(token.text)) return 0;
-  const isNameWord = (word) => isCapitalized(word) && !ACRONYM_PATTERN.test(word.text);
-  let length = 1;
-  while (
-    length < MAX_NAME_LENGTH &&
-    isNameWord(tokens[index + length]) &&
-    !getKnownLength(tokens, index + length)
-  )
-    length += 1;
-  return length;
+/** Combines the mentions of one term, which has the score of its best mention plus repetition. */
+function createTerm(mentions) {
+  const best = mentions.reduce((first, second) => (second.score > first.score ? second : first));
+  const hasKind = (kind) => mentions.some((mention) => mention.kind === kind);
+  const repetitionCount = mentions.filter(({ kind }) => kind !== 'aside').length - 1;
+  const repetition = Math.min(Math.max(0, repetitionCount), MAX_REPETITION_COUNT);
+  return {
+    ...best,
+    score: best.score + repetition * REPETITION_SCORE,
+    isPreferred: hasKind('preferred') && !hasKind('required') && !hasKind('title'),
+  };
 }
 
-/** Returns { length, weight } of the term that starts at `index`, or null. */
-function readTerm(tokens, index) {
-  const [token, next] = tokens.slice(index, index + 2);
-  // "Python development" is one phrase, but "Python" is the skill that a resume names.
-  const knownLength = getKnownLength(tokens, index);
-  if (knownLength) return { length: knownLength, weight: WEIGHTS.known };
-  if (AMBIGUOUS_TERMS.has(token.key)) {
-    return isSkillMention(tokens, index) ? { length: 1, weight: WEIGHTS.known } : null;
-  }
-  if (!isContentWord(token) || token.key.length === 1) return null;
-  // A resume that says "Excel" has "Microsoft Excel".
-  const isNextKnown = AMBIGUOUS_TERMS.has(next?.key) || getKnownLength(tokens, index + 1) > 0;
-  if (isNextKnown && isCapitalized(next) && /^\p{Lu}\p{Ll}+$/u.test(token.text)) return null;
-  const nameLength = getNameLength(tokens, index);
-  if (nameLength < 2 && PHRASE_HEADS.has(next?.key)) return { length: 2, weight: WEIGHTS.phrase };
-  const length = Math.max(nameLength, getListedLength(tokens, index));
-  if (length < 2 && DEPENDENT_WORDS.has(token.key)) return null;
-  if (nameLength)
-    return { length: ACRONYM_PATTERN.test(token.text) ? 1 : length, weight: WEIGHTS.name };
-  return length ? { length, weight: WEIGHTS.listed } : { length: 1, weight: WEIGHTS.plain };
-}
-
-/** "CPA-eligible" adds nothing to "CPA", nor a plain "nursing" to "nursing care". */
-function isRedundant(term, terms) {
-  if (term.weight === WEIGHTS.known) return false;
-  if (term.weight === WEIGHTS.plain) {
-    return terms.some(({ key }) => key !== term.key && ` ${key} `.includes(` ${term.key} `));
-  }
-  return terms.some(({ text }) => term.text.startsWith(`${text}-`));
-}
-
-/** Returns the key terms of `posting` as [{ text, key }], the most prominent first. */
+/**
+ * Ranks the terms of `posting` by evidence: vocabulary, spelling, clause, section and repetition.
+ * @returns {PostingTerms}
+ */
 export function extractKeyTerms(posting) {
-  const tokens = tokenizeText(removeBoilerplate(posting));
-  const termsByKey = new Map();
-  for (let index = 0; index < tokens.length;) {
-    const match = readTerm(tokens, index);
-    if (match) {
-      const termTokens = tokens.slice(index, index + match.length);
-      const key = joinKeys(termTokens);
-      const text = termTokens.map((token) => token.text).join(' ');
-      if (!termsByKey.has(key)) termsByKey.set(key, { text, key, score: 0, weight: 0 });
-      const term = termsByKey.get(key);
-      term.score += match.weight;
-      term.weight = Math.max(term.weight, match.weight);
+  const segments = splitPosting(posting);
+  const language = detectLanguage(segments.map(({ text }) => text).join(' '));
+  const employerKeys = findEmployerKeys(segments);
+  const mentionsByStem = new Map();
+  for (const segment of segments) {
+    for (const mention of scoreSegment(segment, language, employerKeys)) {
+      const stem = getSynonyms(mention.key)[0].split(' ').map(language.getStem).join(' ');
+      if (!mentionsByStem.has(stem)) mentionsByStem.set(stem, []);
+      mentionsByStem.get(stem).push(mention);
     }
-    index += match?.length ?? 1;
   }
-  return [...termsByKey.values()]
-    .sort((first, second) => second.score - first.score)
-    .filter((term, rank) => term.score >= MIN_KEY_TERM_SCORE || rank < MIN_TERM_COUNT)
-    .slice(0, MAX_TERM_COUNT)
-    .filter((term, _, terms) => !isRedundant(term, terms))
-    .map(({ text, key }) => ({ text, key }));
+  const terms = [...mentionsByStem.values()]
+    .map(createTerm)
+    .sort((first, second) => second.score - first.score);
+  const strongTerms = terms.filter(({ score }) => score >= MIN_KEY_TERM_SCORE);
+  const keyTerms =
+    strongTerms.length > 0
+      ? strongTerms.slice(0, MAX_TERM_COUNT)
+      : terms.filter(({ kind }) => kind !== 'aside').slice(0, FALLBACK_TERM_COUNT);
+  return {
+    keyTerms: keyTerms.map(({ text, key, isPreferred }) => ({ text, key, isPreferred })),
+    uncountedTerms: terms
+      .filter((term) => term.evidence >= EVIDENCE.listed && !keyTerms.includes(term))
+      .map(({ text }) => text),
+    language,
+  };
 }

@@ -1,54 +1,65 @@
 import pluralize from 'pluralize';
 import { foldText } from '../../utils/text';
 
+/**
+ * A word or a punctuation mark. Words that differ only in case, accents, number or hyphenation
+ * have the same `key`. `start` is the offset of `text` in the source.
+ * @typedef {{ text: string, key: string, isWord: boolean, start: number }} Token
+ */
+
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const ADDRESS_PATTERN = /@|^www\.|:\/\//i;
-const WRAPPED_LINE_PATTERN = /\r?\n[ \t]*(?=\p{Ll})/gu;
-// Keeps C++, C#, .NET, Node.js, CI/CD, R&D and hyphenated words whole. Other punctuation is a token.
-const TOKEN_PATTERN =
-  /(?:ci\/cd|a\/b|tcp\/ip|pl\/sql|\.net)\b|[\p{L}\p{M}\p{N}]+(?:[-‐‑&'’][\p{L}\p{M}\p{N}]+)*(?:\.(?:js|net)\b|\+\+|#)?|[\S\r\n]/giu;
+const LETTER = String.raw`[\p{L}\p{M}\p{N}]`;
+// "Python-based" and "SAP-Kenntnisse" name Python and SAP.
+const DETACHED_SUFFIX = '(?:based|eligible|certified|kenntnis|erfahrung|kennis|ervaring)';
+const TOKEN_PATTERN = new RegExp(
+  [
+    String.raw`(?:ci\/cd|a\/b|tcp\/ip|pl\/sql|\.net|[bm]\.(?:sc|eng|tech|[as])|ph\.d)\b`,
+    // The elided articles of French and Italian.
+    String.raw`(?:[dl]|qu|un|[dn]ell|all|sull)['’](?=\p{L})`,
+    String.raw`${LETTER}+(?:[-‐‑&'’](?!${DETACHED_SUFFIX})${LETTER}+)*(?:\.(?:js|net)\b|\+\+|#)?`,
+    String.raw`\S`,
+  ].join('|'),
+  'giu',
+);
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
 // "AWS" and "iOS" are not plurals.
 const MIN_PLURAL_LENGTH = 4;
+const MAX_PLURAL_LENGTH = 30;
 
 function toSingular(word) {
-  return word.length >= MIN_PLURAL_LENGTH && word.endsWith('s') ? pluralize.singular(word) : word;
+  const canBePlural = word.length >= MIN_PLURAL_LENGTH && word.length <= MAX_PLURAL_LENGTH;
+  return canBePlural && word.endsWith('s') ? pluralize.singular(word) : word;
 }
 
 function getWordKey(word) {
   return foldText(word)
-    .replace(/'s$/, '')
-    .replace(/^(.{3,}?)\.?js$/, '$1')
+    .replace(/'s?$/, '')
+    .replace(/^([bm]|ph)\./, '$1')
+    .replace(/^(.{3,20}?)\.?js$/, '$1')
     .split(/[-‐‑]/)
     .map(toSingular)
     .join(' ');
 }
 
-/**
- * Returns [{ text, key, isWord }]. Words that differ only in case, accents, number or hyphenation
- * have the same key. Web and email addresses are left out.
- */
-export function tokenizeText(text) {
-  const normalizedText = text
+/** Returns `text` without invisible characters, and with "|" for each web or email address. */
+export function cleanText(text) {
+  return text
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .replace(WRAPPED_LINE_PATTERN, ' ')
     .replace(/\S+/g, (word) => (ADDRESS_PATTERN.test(word) ? '|' : word));
-  const tokensByText = new Map();
-  return (normalizedText.match(TOKEN_PATTERN) ?? []).map((tokenText) => {
-    if (!tokensByText.has(tokenText)) {
-      const isWord = WORD_PATTERN.test(tokenText);
-      tokensByText.set(tokenText, {
-        text: tokenText,
-        key: isWord ? getWordKey(tokenText) : tokenText,
-        isWord,
-      });
-    }
-    return tokensByText.get(tokenText);
+}
+
+/** @returns {Token[]} */
+export function tokenizeText(source) {
+  return Array.from(source.matchAll(TOKEN_PATTERN), ({ 0: text, index: start }) => {
+    const isWord = WORD_PATTERN.test(text);
+    return { text, key: isWord ? getWordKey(text) : text, isWord, start };
   });
 }
 
 export const joinKeys = (tokens) => tokens.map((token) => token.key).join(' ');
 
+export const getTextKey = (text) => joinKeys(tokenizeText(text));
+
 /** Returns the keys of a comma-separated list of terms. */
-export const createKeySet = (list) =>
-  new Set(list.split(',').map((term) => joinKeys(tokenizeText(term.trim()))));
+export const createKeySet = (list) => new Set(list.split(',').map(getTextKey));

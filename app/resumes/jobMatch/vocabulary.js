@@ -2,17 +2,20 @@ import { createKeySet } from './tokenize';
 
 /** Nouns that form one term with the word before them, as in "project management". */
 export const PHRASE_HEADS = createKeySet(`
-  administration, analysis, analytics, architecture, assessment, care, certificate, certification,
-  control, design, development, discovery, engineering, learning, licence, license, maintenance,
-  management, marketing, modeling, modelling, monitoring, operations, optimisation, optimization,
-  planning, reporting, research, security, strategy, testing, therapy, writing`);
+  accounting, administration, analysis, analytics, architecture, assessment, automation, care,
+  certificate, certification, control, coordination, design, development, discovery,
+  documentation, engineering, governance, inspection, installation, integration, learning,
+  licence, license, maintenance, management, marketing, migration, modeling, modelling,
+  monitoring, operations, optimisation, optimization, planning, processing, programming,
+  recognition, repair, reporting, research, safety, security, strategy, testing, therapy,
+  training, writing`);
 
-/** Words after which a posting names a skill, as in "experience with Zendesk". */
-export const SKILL_PREFIXES = createKeySet(`
+/** Words after which a clause names skills, as in "experience with Zendesk". */
+export const ENGLISH_SKILL_CUES = `
   background in, certified in, degree in, experience in, experience of, experience using,
   experience with, expertise in, familiar with, familiarity with, fluency in, fluent in,
   knowledge of, proficiency in, proficiency with, proficient in, proficient with, skilled in,
-  such as, understanding of`);
+  exposure to, such as, understanding of`;
 
 const FUNCTION_WORDS = `
   a, about, above, across, after, all, along, alongside, already, also, always, am, among, an,
@@ -28,21 +31,27 @@ const FUNCTION_WORDS = `
   nine, ten, first`;
 
 const POSTING_WORDS = `
-  ability, able, advantage, applicant, application, apply, area, background, based, benefit, best,
-  bonus, candidate, career, closely, colleague, comfortable, company, competitive, complex,
-  culture, daily, day, day-to-day, deep, degree, demonstrated, description, desirable, desired,
-  duty, dynamic, effective, effectively, employee, employer, end-to-end, environment, equivalent,
-  essential, excellent, exceptional, exciting, experience, experienced, expert, expertise,
-  familiar, familiarity, fast, fast-paced, field, flexible, fluency, fluent, full-time, good,
-  great, hands-on, high, high-quality, highly, hour, hybrid, ideal, ideally, include, including,
-  job, junior, key, knowledge, large, level, location, ltd, inc, member, minimum, mission, month,
-  motivated, multiple, need, needed, new, nice, nice-to-have, offer, office, on-site, opportunity,
-  part, part-time, passion, passionate, people, person, please, plus, position, practice,
-  preferably, preferred, previous, prior, professional, proficiency, proficient, proven,
-  qualification, record, related, relevant, remote, require, required, requirement,
-  responsibility, responsible, role, salary, self-starter, senior, similar, skill, skilled, solid,
-  strong, successful, team, thing, time, tool, track, understanding, valid, verbal, way, week,
-  world, written, year`;
+  ability, able, activity, additional, advantage, am, applicant, application, apply, appropriate,
+  area, asset, assigned, background, based, beneficial, benefit, best, bonus, business, candidate,
+  capable, career, ceo, cfo, closely, colleague, comfortable, company, competitive, complex,
+  concept, coo, cto, culture, cv, daily, day, day-to-day, deep, degree, demonstrate, demonstrated,
+  department, description, desirable, desired, duty, dynamic, e.g, effective, effectively,
+  efficient, eligible, employee, employer, end-to-end, environment, equipment, equivalent,
+  essential, etc, eu, excellent, exceptional, exciting, experience, experienced, expert,
+  expertise, extensive, external, familiar, familiarity, fast, fast-paced, field, flexible,
+  fluency, fluent, full-time, function, general, gmbh, goal, good, great, growth, hands-on, high,
+  high-quality, highly, hour, hybrid, ideal, ideally, ii, iii, impact, inc, include, including,
+  industry, initiative, internal, interpersonal, issue, job, junior, key, knowledge, large, level,
+  limited, llc, location, ltd, mandatory, member, method, minimum, minute, mission, modern, month,
+  motivated, multiple, necessary, need, needed, new, nice, nice-to-have, objective, offer, office,
+  on-site, opportunity, oral, organization, part, part-time, passion, passionate, people, person,
+  please, plus, pm, position, practice, preferably, preferred, previous, principle, prior,
+  procedure, process, professional, proficiency, proficient, project, proven, pto, qualification,
+  quality, record, related, relevant, remote, require, required, requirement, responsibility,
+  responsible, result, resume, role, routine, salary, self-starter, senior, service, similar,
+  skill, skilled, solid, solution, special, standard, strong, success, successful, system, task,
+  team, technical, technique, technology, thing, time, tool, track, uk, understanding, us, usa,
+  valid, variety, various, verbal, vp, way, week, world, written, year`;
 
 const TASK_VERBS = `
   achieve, adhere, administer, advise, analyse, analyze, answer, assess, assign, assist, attend,
@@ -59,12 +68,14 @@ const TASK_VERBS = `
   understand, unload, update, use, used, using, validate, want, work, worked, working, write`;
 
 const PERSONAL_QUALITIES = `
-  accuracy, accurate, advanced, ambitious, attitude, basic, bilingual, busy, calm, clear,
-  committed, compassion, confident, creative, curiosity, curious, current, dedicated, dependable,
-  detail-oriented, dignity, direct, discretion, driven, empathy, energetic, engaging, enhanced,
-  enthusiasm, enthusiastic, friendly, grit, hard-working, honest, integrity, mindset, organised,
-  organized, outstanding, ownership, positive, proactive, punctual, reliable, respect, safe,
-  scalable`;
+  accountability, accuracy, accurate, advanced, ambitious, attitude, basic, bilingual, busy, calm,
+  clear, collaborative, committed, compassion, confident, courtesy, creative, curiosity, curious,
+  current, dedicated, dependable, detail-oriented, dignity, direct, discretion, driven, empathy,
+  energetic, engaging, enhanced, enthusiasm, enthusiastic, flexibility, friendly, grit,
+  hard-working, honest, honesty, humility, independently, initiative, innovation, innovative,
+  integrity, judgement, judgment, maintainable, mindset, organised, organized, outstanding,
+  ownership, patience, positive, proactive, professionalism, punctual, reliable, respect, robust,
+  safe, scalable, secure, self-motivated, tact, timely, warmth, willing, willingness`;
 
 const PEOPLE_AND_SCHEDULES = `
   april, august, bachelor, carer, client, customer, deadline, december, director, doctor, evening,
@@ -76,9 +87,13 @@ const PEOPLE_AND_SCHEDULES = `
 /** Verbs that open a duty, as in "Prepare reports". */
 export const TASK_WORDS = createKeySet(TASK_VERBS);
 
-export const FILLER_WORDS = createKeySet(
+export const ENGLISH_FILLER_WORDS = createKeySet(
   [FUNCTION_WORDS, POSTING_WORDS, TASK_VERBS, PERSONAL_QUALITIES].join(','),
 );
 
 /** Words that are a term only as part of a phrase, as in "stakeholder management". */
 export const DEPENDENT_WORDS = createKeySet(PEOPLE_AND_SCHEDULES);
+
+/** Nouns that end a job title. */
+export const OCCUPATION_PATTERN =
+  /(?:[eo]r|ist|ant|ent|ian|ive|nurse|chef|lead|head|architect|analyst|associate|clerk|mechanic)$/;
