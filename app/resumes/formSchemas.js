@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, websiteSchema } from '../contacts/formSchemas';
 import { collapseWhitespace } from '../utils/text';
-import { MAX_POSTING_LENGTH } from './jobMatch/matchJobPosting';
+import { MAX_POSTING_LENGTH } from './jobMatch/postingLimit';
 import { normalizeBullets } from './highlights';
 
 const MAX_TITLE_LENGTH = 80;

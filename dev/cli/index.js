@@ -3,6 +3,7 @@ const COMMANDS = {
   scan: () => require('./scan'),
   vcard: () => require('./vcard'),
   resume: () => require('./resume'),
+  match: () => require('./match'),
   restore: () => require('./restore'),
   import: () => require('./import'),
 };
@@ -11,6 +12,7 @@ const USAGE = `Usage: npm run --silent cli -- COMMAND
   scan IMAGE...
   vcard BACKUP_JSON
   resume BACKUP_JSON OUTPUT_DIRECTORY
+  match BACKUP_JSON POSTING_TEXT_FILE
   restore BACKUP_JSON...
   import FILE...`;
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MAX_POSTING_LENGTH } from '../../app/resumes/jobMatch/matchJobPosting';
+import { MAX_POSTING_LENGTH } from '../../app/resumes/jobMatch/postingLimit';
 import { fillField, pressButton, readStoredState } from '../support/renderApp';
 import { renderResumeEditor } from '../support/resumeActions';
 
@@ -42,7 +42,7 @@ test('shows a hidden skill again instead of adding it twice', async () => {
 
 test('remembers the posting', async () => {
   await comparePosting('You know SQL.');
-  await screen.findByText('Not in your resume · 1');
+  await screen.findByText('Required, not in your resume · 1');
   await pressButton('Back');
   await pressButton('Job match');
   expect(await screen.findByText('You know SQL.')).toBeOnTheScreen();
@@ -55,4 +55,14 @@ test.each([
 ])('explains %s', async (_, posting, message) => {
   await comparePosting(posting);
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('lists preferred terms apart from required ones', async () => {
+  await comparePosting('SQL is required. Docker and Kafka are a plus.');
+  expect(await screen.findByText('Preferred, not in your resume · 2')).toBeOnTheScreen();
+});
+
+test('shows the terms that it does not count', async () => {
+  await comparePosting('You know SQL.\nBenefits:\n- Pension\n- Coaching');
+  expect(await screen.findByText(/^Coaching · Pension/)).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
   'gu',
 );
 
-/** Returns the keys of the employer's name, places and superiors, whole and by first word. */
+/** Returns the keys of the employer's name, places and superiors, whole and word by word. */
 function findEmployerKeys(segments) {
   const names = segments
     .filter(({ kind }) => kind !== 'preferred')
@@ -45,12 +45,15 @@ function findEmployerKeys(segments) {
     .flatMap((match) => match.slice(1).find(Boolean).split(', '))
     .map(tokenizeText)
     .filter((tokens) => !getKnownLength(tokens, 0));
-  return new Set(names.flatMap((tokens) => [joinKeys(tokens), tokens[0].key]));
+  return new Set(names.flatMap((tokens) => [joinKeys(tokens), ...tokens.map(({ key }) => key)]));
 }
 
 /** Returns the job title that opens `tokens`, without words such as "Senior", or []. */
 function readTitle(tokens, language) {
-  const end = tokens.findIndex(({ isWord, key }, index) => index > 0 && (!isWord || key === 'at'));
+  // The slash in "Comptable F/H" follows a gender marker.
+  const isEnd = ({ isWord, key }, index) =>
+    !isWord || key === 'at' || (key.length === 1 && tokens[index + 1]?.key === '/');
+  const end = tokens.findIndex((token, index) => index > 0 && isEnd(token, index));
   const words = tokens.slice(0, end < 0 ? tokens.length : end);
   const start = words.findIndex(({ key }) => /^\p{L}/u.test(key) && !language.isFiller(key));
   const title = start < 0 ? [] : words.slice(start);
@@ -64,7 +67,9 @@ function scoreSegment({ text, kind }, language, employerKeys) {
   const { mentions, namesSkills } = findMentions(tokens, language);
   const title = kind === 'title' ? readTitle(tokens, language) : [];
   const titleMentions = title.length > 0 ? [{ tokens: title, evidence: TITLE_EVIDENCE }] : [];
-  const otherMentions = mentions.filter(({ tokens, isTool }) => isTool || !title.includes(tokens[0]));
+  const otherMentions = mentions.filter(
+    ({ tokens, isTool }) => isTool || !title.includes(tokens[0]),
+  );
   return [...titleMentions, ...otherMentions].map(({ tokens: termTokens, evidence, isTool }) => {
     const key = joinKeys(termTokens);
     const last = termTokens.at(-1);

@@ -16,7 +16,10 @@ const MAX_ITEM_LENGTH = 2;
 const MIN_COMPOUND_LENGTH = 11;
 
 const COMMON_WORDS = new Set(ENGLISH_WORD_TERMS.trim().split(/\s+/));
-const LIST_SEPARATORS = new Set([...',/()&:', ...'and or und oder et ou y o e en i oraz lub'.split(' ')]);
+const LIST_SEPARATORS = new Set([
+  ...',/()&:',
+  ...'and or und oder et ou y o e en i oraz lub'.split(' '),
+]);
 const SKILL_NOUNS = new Set(['developer', 'engineer', 'experience', 'programming', 'skill']);
 const ACRONYM_PATTERN = /^\p{Lu}[\p{Lu}\d]{1,5}s?$/u;
 const PRODUCT_SPELLING_PATTERN = /^[\p{L}\d]{0,20}(?:\p{Ll}\p{Lu}|\p{L}(?:\d|\.js$))/u;
@@ -39,20 +42,19 @@ function isContentWord(token, language) {
   return /^\p{L}|^\dd$/u.test(token.key) && !/'(?:ll|re|ve|d|m|t)$/.test(token.key);
 }
 
-/** Returns how many tokens from `index` on satisfy `isIncluded`, counting to `limit` at most. */
-function countRun(tokens, index, limit, isIncluded) {
+/** Returns how many consecutive indexes from `start` on satisfy `isIncluded`, at most `limit`. */
+function countRun(start, limit, isIncluded) {
   let length = 0;
-  while (length < limit && isIncluded(tokens[index + length])) {
-    if (length > 0 && getKnownLength(tokens, index + length)) break;
-    length += 1;
-  }
+  while (length < limit && isIncluded(start + length)) length += 1;
   return length;
 }
 
 /** Returns the token count of the list item that starts at `index`, or 0. */
 function getItemLength({ tokens, language, cueEnds }, index) {
-  const length = countRun(tokens, index, MAX_ITEM_LENGTH + 1, (token) =>
-    isContentWord(token, language),
+  const length = countRun(
+    index,
+    MAX_ITEM_LENGTH + 1,
+    (wordIndex) => isContentWord(tokens[wordIndex], language) && !getKnownLength(tokens, wordIndex),
   );
   const next = tokens[index + length];
   if (length > MAX_ITEM_LENGTH || getKnownLength(tokens, index + length)) return 0;
@@ -71,16 +73,24 @@ function readName({ tokens, language, hasLowercase }, index) {
     return isName ? { length: 1, evidence: EVIDENCE.name } : null;
   }
   const previous = tokens[index - 1];
-  const isInsideSentence = isLowercase(previous) || isSeparator(previous) || TASK_WORDS.has(previous?.key);
+  const isInsideSentence =
+    isLowercase(previous) || isSeparator(previous) || TASK_WORDS.has(previous?.key);
   const isRare = language.code === 'en' && !COMMON_WORDS.has(token.key.split(' ')[0]);
   const isSubject = isRare && !isLowercase(tokens[index + 1]);
   // German capitalizes every noun.
   const isProperNoun =
     language.code !== 'de' && isCapitalized(token) && (isInsideSentence || isSubject);
   if (!isProperNoun && !PRODUCT_SPELLING_PATTERN.test(token.text)) return null;
-  const isNameWord = (word) =>
-    word === token || (isCapitalized(word) && !ACRONYM_PATTERN.test(word.text));
-  const length = language.code === 'de' ? 1 : countRun(tokens, index, MAX_NAME_LENGTH, isNameWord);
+  const continuesName = (wordIndex) => {
+    const word = tokens[wordIndex];
+    if (language.code === 'de' || !isCapitalized(word)) return false;
+    const startsOtherTerm =
+      KNOWN_TOOLS.has(word.key) ||
+      getKnownLength(tokens, wordIndex) > 1 ||
+      /^licen[cs]e$/.test(tokens[wordIndex + 1]?.key);
+    return !startsOtherTerm && !ACRONYM_PATTERN.test(word.text);
+  };
+  const length = 1 + countRun(index + 1, MAX_NAME_LENGTH - 1, continuesName);
   // A capitalized ordinary word is as often a department or a colleague as a product.
   const isOrdinary = language.code === 'en' && !isRare && length === 1;
   const isProduct = !isOrdinary || tokens[index - 1]?.key === 'in';
@@ -91,7 +101,8 @@ function readName({ tokens, language, hasLowercase }, index) {
 function getPhraseLength({ tokens, language }, index) {
   const [token, next, third] = tokens.slice(index, index + 3);
   if (language.code === 'en') return PHRASE_HEADS.has(next?.key) ? 2 : 0;
-  if (language.code === 'de') return isCapitalized(token) && (index > 0 || !isCapitalized(next)) ? 1 : 0;
+  if (language.code === 'de')
+    return isCapitalized(token) && (index > 0 || !isCapitalized(next)) ? 1 : 0;
   if (language.code === 'nl') return token.key.length >= MIN_COMPOUND_LENGTH ? 1 : 0;
   const isModifier = (offset, word) =>
     isContentWord(word, language) && isLowercase(word) && !getKnownLength(tokens, index + offset);
@@ -114,7 +125,8 @@ function readCandidate(clause, index) {
   }
   if (!isContentWord(token, language)) return null;
   const isRomance = language.connectors.has('de') || language.connectors.has('di');
-  if (isRomance && index === 0 && next?.isWord && ROMANCE_INFINITIVE_PATTERN.test(token.key)) return null;
+  if (isRomance && index === 0 && next?.isWord && ROMANCE_INFINITIVE_PATTERN.test(token.key))
+    return null;
   // A resume that says "Excel" has "Microsoft Excel".
   const isBeforeTool = AMBIGUOUS_TERMS.has(next?.key) || KNOWN_TOOLS.has(next?.key);
   if (isBeforeTool && /^(?:\p{Lu}\p{Ll}+|MS)$/u.test(token.text)) return null;
@@ -126,7 +138,8 @@ function readCandidate(clause, index) {
   const itemLength = getItemLength(clause, index);
   const isDependent = (length) => DEPENDENT_WORDS.has(tokens[index + length - 1].key);
   if (name) return isDependent(name.length) ? { ...name, evidence: EVIDENCE.plain } : name;
-  if (itemLength && !isDependent(itemLength)) return { length: itemLength, evidence: EVIDENCE.listed };
+  if (itemLength && !isDependent(itemLength))
+    return { length: itemLength, evidence: EVIDENCE.listed };
   return isDependent(1) ? null : { length: 1, evidence: EVIDENCE.plain };
 }
 
@@ -152,7 +165,7 @@ export function findMentions(tokens, language) {
   const cueEnds = findCueEnds(tokens, language);
   const clause = { tokens, language, cueEnds, hasLowercase: tokens.some(isLowercase) };
   const candidates = [];
-  for (let index = 0; index < tokens.length; ) {
+  for (let index = 0; index < tokens.length;) {
     const candidate = readCandidate(clause, index);
     if (candidate) candidates.push({ ...candidate, index });
     index += candidate?.length ?? 1;

@@ -42,7 +42,8 @@ function stemEnglish(word) {
   );
 }
 
-const stemPolish = (word) => word.replace(/(.{4})(?:ami|ach|ego|ych|ich|iem|em|ej|ow|om|[ia]?[aeiouy])$/, '$1');
+const stemPolish = (word) =>
+  word.replace(/(.{4})(?:ami|ach|ego|ych|ich|iem|em|ej|ow|om|[ia]?[aeiouy])$/, '$1');
 
 const LANGUAGE_SOURCES = {
   en: { stemWord: stemEnglish, stopWords: eng, cues: ENGLISH_SKILL_CUES },
@@ -96,7 +97,8 @@ function createLanguage(code) {
   const skillCues = createKeySet(cues);
   // Postings in any language borrow English words such as "team" and "senior".
   const fillerKeys = new Set([...ENGLISH_FILLER_WORDS, ...postingWords]);
-  if (code !== 'en') [...stopWords.map(getTextKey), ...skillCues].forEach((key) => fillerKeys.add(key));
+  if (code !== 'en')
+    [...stopWords.map(getTextKey), ...skillCues].forEach((key) => fillerKeys.add(key));
   const fillerStems = new Set(
     postingWords.map(getStem).filter((stem) => stem.length >= MIN_FILLER_STEM_LENGTH),
   );

@@ -18,7 +18,7 @@ const createPattern = (phrases) =>
 const PREFERRED_PATTERN = createPattern(`
   preferred, preferabl[ey], ideally, desirable, desired, (?:nice|good).to.haves?, bonus points?,
   an? (?:\\w+ )?(?:plus|bonus|advantage|asset), advantageous, beneficial, not required, ^bonus,
-  extra credit, stand out, pluses, wunschenswert\\w*, von vorteil, idealerweise, vorzugsweise,
+  nice if, extra credit, stand out, pluses, wunschenswert\\w*, von vorteil, idealerweise, vorzugsweise,
   ein plus, un (?:\\w+ )?(?:plus|atout), souhaitee?s?, appreciee?s?, idealement, deseables?,
   valorables?, valorara\\w*, valoramos, preferiblemente, desejave(?:l|is), diferencia(?:l|is),
   preferencialmente, gradit[aeio], preferenzial[ei], preferibilmente, een pre, pluspunt\\w*,
@@ -32,7 +32,7 @@ const HEADING_PATTERNS = Object.entries({
   preferred: PREFERRED_PATTERN,
   aside: createPattern(`
     (?:benefits|perks|compensation|salary|rewards)(?=\\W*$| and | & | package| include| range),
-    we offer, in it for you, you(?:.ll| will)? (?:get|love), ^why, to apply, who we are,
+    we(?:.ll)? offer, in it for you, you(?:.ll| will)? (?:get|love), ^why, to apply, who we are,
     ^about (?!you|th(?:e|is) (?:job|role|position|opportunity))\\w+, equal opportunity, life at,
     our (?:story|mission|company|values|culture), company (?:overview|description),
     (?:hiring|interview|application|recruitment) (?:process|steps?|stages), next steps,
@@ -44,7 +44,7 @@ const HEADING_PATTERNS = Object.entries({
     benefity, o nas`),
   required: createPattern(`
     requirements?, qualifications?, ^required, must.haves?, skills(?=\\W*$| and | & |.{0,2}\\w+),
-    about you, who you are, looking for, ideal candidate, you(?:.ll| will)? (?:bring|need|have),
+    about you, who you are, look(?:ing)? for, ideal candidate, you(?:.ll| will)? (?:bring|need|have),
     tech(?:nology)? stack, person specification, profile?, anforderungen, qualifikationen?,
     bringen sie mit, bringst du mit, competences, requisitos, perfil, qualificacoes, requisiti,
     profilo, competenze, (?:functie.?)?eisen, profiel, (?:wij|we) vragen, vragen (?:wij|we),
@@ -62,6 +62,12 @@ const CONDITIONS_PATTERN = createPattern(`
   (?:salary|pay) range, background checks?, drug (?:test|screen)\\w*, lift\\w* (?:up to )?\\d+,
   visa sponsorship, paid time off, (?:health|dental|vision|life) insurance, 401.?k, parental leave,
   founded in, headquartered, backed by, our mission, years of age`);
+
+const EMPLOYER_SENTENCE_PATTERN = createPattern(`
+  we, wir, nous, somos, siamo, wij, jestesmy, is (?:an? (?:leading|global|fast.growing)|the (?:largest|leading|world)|one of)`);
+const ROLE_SENTENCE_PATTERN = createPattern(`
+  your?, looking for, seek\\w*, hiring, need(?:ed)?, requir\\w+, expect, use, role, position, candidate,
+  suchen, erwarten, recherchons, recrutons, buscamos, procuramos, cerchiamo, zoeken, vragen, szukamy`);
 
 const BULLET_PATTERN = /^(?:[^\p{L}\p{N}\s#*.(]|\*(?!\*)|\d{1,2}[.)] )\s?/u;
 const PROSE_PATTERN = /( \p{Ll}+){3}|^[^\p{L}\d]|:/u;
@@ -104,7 +110,11 @@ function getClauseKind(clause, sectionKind) {
   if (CONDITIONS_PATTERN.test(foldedClause)) return 'aside';
   if (sectionKind === 'aside') return sectionKind;
   if (PREFERRED_PATTERN.test(foldedClause)) return 'preferred';
-  return sectionKind === 'role' && REQUIRED_PATTERN.test(foldedClause) ? 'required' : sectionKind;
+  if (sectionKind !== 'role') return sectionKind;
+  if (REQUIRED_PATTERN.test(foldedClause)) return 'required';
+  const isAboutEmployer =
+    EMPLOYER_SENTENCE_PATTERN.test(foldedClause) && !ROLE_SENTENCE_PATTERN.test(foldedClause);
+  return isAboutEmployer ? 'aside' : 'role';
 }
 
 /** Job boards put the employer and the city on the lines below the job title, the city last. */
@@ -118,7 +128,10 @@ function countHeaderLines(lines) {
 function splitLines(posting) {
   const lines = [];
   let previousLine = '';
-  for (const line of cleanText(posting).trim().split(/\r\n|[\r\n]/).map(collapseWhitespace)) {
+  for (const line of cleanText(posting)
+    .trim()
+    .split(/\r\n|[\r\n]/)
+    .map(collapseWhitespace)) {
     const isContinuation = /^\p{Ll}/u.test(line) && /^.{15}.*[^:]$/.test(previousLine);
     if (isContinuation) lines[lines.length - 1] += ` ${line}`;
     else lines.push(line);
@@ -147,7 +160,8 @@ export function splitPosting(posting) {
       sectionKind = labelKind;
       return { text, kind: labelKind === 'aside' ? 'aside' : 'heading' };
     }
-    if (index === 0 && lines.length > 1 && !/[.:!?]$/.test(line)) return { text, kind: 'title' };
+    const isTitle = index === 0 && lines.length > 1 && !labelKind && !/[.:!?]$/.test(line);
+    if (isTitle) return { text, kind: 'title' };
     if (index > 0 && index < headerLineCount) return { text, kind: 'aside' };
     // An unknown heading ends a section about the employer, and is a subheading anywhere else.
     if (isHeadingLayout && sectionKind === 'aside') sectionKind = 'role';

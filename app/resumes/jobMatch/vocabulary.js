@@ -31,6 +31,7 @@ const FUNCTION_WORDS = `
   nine, ten, first`;
 
 const POSTING_WORDS = `
+  constant, continuous, major, minor, ongoing, operating, stack, tech, typical,
   ability, able, activity, additional, advantage, am, applicant, application, apply, appropriate,
   area, asset, assigned, background, based, beneficial, benefit, best, bonus, business, candidate,
   capable, career, ceo, cfo, closely, colleague, comfortable, company, competitive, complex,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MAX_TERM_COUNT } from '../../../app/resumes/jobMatch/extractKeyTerms';
-import { matchJobPosting, MAX_POSTING_LENGTH } from '../../../app/resumes/jobMatch/matchJobPosting';
+import { matchJobPosting } from '../../../app/resumes/jobMatch/matchJobPosting';
+import { MAX_POSTING_LENGTH } from '../../../app/resumes/jobMatch/postingLimit';
 import { SAMPLE_JOB_POSTING } from '../../../dev/sample/sampleJobPosting';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 import { JOB_POSTINGS } from '../../fixtures/jobPostings';

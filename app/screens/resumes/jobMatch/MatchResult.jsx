@@ -1,45 +1,39 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Chip from '../../../components/Chip';
 import Icon from '../../../components/Icon';
 import Notice from '../../../components/Notice';
 import Surface from '../../../components/Surface';
-import { useAppStore } from '../../../hooks/useAppStore';
-import { useOverlays } from '../../../hooks/useOverlays';
-import { matchJobPosting } from '../../../resumes/jobMatch/matchJobPosting';
-import { foldText } from '../../../utils/text';
+import MatchSummary from './MatchSummary';
+import MissingTermChip from './MissingTermChip';
 import TermGroup from './TermGroup';
+import { useJobMatch } from './useJobMatch';
+import { useSkillAddition } from './useSkillAddition';
 
 const EXCERPT_LENGTH = 200;
 
 const MatchResult = ({ resume, entries, onEditPosting }) => {
-  const saveResumeEntry = useAppStore((state) => state.saveResumeEntry);
-  const { confirm } = useOverlays();
-  const { foundTerms, missingTerms } = useMemo(
-    () => matchJobPosting(resume.jobPosting, resume, entries),
-    [resume, entries],
-  );
+  const match = useJobMatch(resume.jobPosting, resume, entries);
+  const addSkill = useSkillAddition(resume, entries);
+  const { foundTerms, missingTerms, termCount, postingTerms } = match;
 
-  const addSkill = async (term) => {
-    const isConfirmed = await confirm({
-      icon: 'star-four-points-outline',
-      title: `Add “${term}” to Skills?`,
-      confirmLabel: 'Add skill',
-    });
-    if (!isConfirmed) return;
-    const hiddenSkill = entries.find(
-      ({ section, heading }) => section === 'skill' && foldText(heading) === foldText(term),
+  const renderMissingTerms = (title, isPreferred) => {
+    const terms = missingTerms.filter((term) => term.isPreferred === isPreferred);
+    return (
+      terms.length > 0 && (
+        <TermGroup
+          title={`${title}, not in your resume · ${terms.length}`}
+          description={
+            !isPreferred &&
+            'Work the ones you have into your highlights, or tap one to add it as a skill.'
+          }
+        >
+          {terms.map((term) => (
+            <MissingTermChip key={term.key} term={term} onAdd={addSkill} />
+          ))}
+        </TermGroup>
+      )
     );
-    const heading = term.replace(/^\p{Ll}(?!.*\p{Lu})/u, (letter) => letter.toUpperCase());
-    await saveResumeEntry({
-      resumeId: resume.id,
-      section: 'skill',
-      heading,
-      ...hiddenSkill,
-      hidden: false,
-    });
   };
 
   return (
@@ -57,45 +51,38 @@ const MatchResult = ({ resume, entries, onEditPosting }) => {
           onPress={onEditPosting}
         />
       </Surface>
-      {foundTerms.length + missingTerms.length === 0 ? (
+      {termCount === 0 ? (
         <Notice text="No key terms found. Paste the posting’s text with its requirements, not a link to it." />
       ) : (
         <>
-          <TermGroup
-            title={`Not in your resume · ${missingTerms.length}`}
-            description={
-              missingTerms.length > 0
-                ? 'Work the ones you have into your highlights, or tap one to add it as a skill.'
-                : 'Your resume has every key term.'
-            }
-          >
-            {missingTerms.map((term) => (
-              <Chip
-                key={term}
-                icon="plus"
-                text={term}
-                label={`Add ${term} to Skills`}
-                onPress={() => addSkill(term)}
-              />
-            ))}
-          </TermGroup>
+          <Surface className="p-4">
+            <MatchSummary match={match} />
+          </Surface>
+          {renderMissingTerms('Required', false)}
+          {renderMissingTerms('Preferred', true)}
           <TermGroup
             title={`In your resume · ${foundTerms.length}`}
             description={foundTerms.length === 0 && 'None yet. Hidden entries don’t count.'}
           >
-            {foundTerms.map((term) => (
+            {foundTerms.map(({ key, text }) => (
               <View
-                key={term}
+                key={key}
                 className="my-1.5 min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full bg-success-soft px-3"
               >
                 <Icon name="check" size={16} color="success" />
                 <AppText variant="subtitle" weight="medium" color="success" className="shrink">
-                  {term}
+                  {text}
                 </AppText>
               </View>
             ))}
           </TermGroup>
         </>
+      )}
+      {postingTerms.uncountedTerms.length > 0 && (
+        <TermGroup
+          title={`Also in the posting, not counted · ${postingTerms.uncountedTerms.length}`}
+          description={postingTerms.uncountedTerms.join(' · ')}
+        />
       )}
     </>
   );

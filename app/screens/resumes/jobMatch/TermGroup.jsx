@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText';
 import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
 
-const TermGroup = ({ title, description, children }) => (
+const TermGroup = ({ title, description, children = [] }) => (
   <>
     <SectionLabel className="mt-2">{title}</SectionLabel>
     <Surface className="gap-3 p-4">

@@ -67,6 +67,18 @@ export const BUNDLED_WORK_SECTIONS = [
           'Copyright 2000-2016 by Kevin Atkinson\nDeckle’s list of English words is a modified selection from SCOWL.',
       },
       {
+        id: 'stopword',
+        name: 'stopword',
+        license: MIT,
+        notice: 'Copyright (c) 2015 - 2022 Fergus McDowall',
+      },
+      {
+        id: 'orama-stemmers',
+        name: 'Orama Stemmers',
+        license: APACHE,
+        notice: 'Copyright 2023 OramaSearch Inc.',
+      },
+      {
         id: 'libphonenumber',
         name: 'libphonenumber',
         license: APACHE,

@@ -1,0 +1,144 @@
+import { extractKeyTerms } from '../../../app/resumes/jobMatch/extractKeyTerms';
+import { findTermRanges, matchJobPosting } from '../../../app/resumes/jobMatch/matchJobPosting';
+import { getEntrySectionFields } from '../../../app/resumes/sections';
+import { buildResume, buildResumeEntry } from '../../fixtures/factories';
+
+const getTerms = (posting) => extractKeyTerms(posting).keyTerms.map(({ text }) => text);
+const getPreferredTerms = (posting) =>
+  extractKeyTerms(posting).keyTerms.flatMap(({ text, isPreferred }) => (isPreferred ? text : []));
+const findInSummary = (posting, summary) =>
+  matchJobPosting(posting, buildResume({ summary }), []).foundTerms;
+const findInEntry = (posting, values) =>
+  matchJobPosting(posting, buildResume({ summary: '' }), [buildResumeEntry(values)]).foundTerms;
+
+describe('evidence', () => {
+  test.each([
+    'Our toolbox\n- Elixir',
+    'The day to day:\nElixir',
+    'You have experience with Elixir.',
+  ])('finds a skill after the benefits in %j', (text) => {
+    expect(getTerms(`SQL is required.\nWhat we offer\nFree lunch.\n${text}`)).toContain('Elixir');
+  });
+
+  test('ranks a late requirement above an early duty', () => {
+    const posting = 'Duties:\n- Run the payroll\nRequirements:\n- Bookkeeping';
+    expect(getTerms(posting)).toEqual(['Bookkeeping', 'payroll']);
+  });
+
+  test('finds names that no vocabulary lists', () => {
+    const posting = 'You build channels in BrightScript, follow MVVM and deploy to Fargate.';
+    expect(getTerms(posting)).toEqual(['BrightScript', 'MVVM', 'Fargate']);
+  });
+
+  test('ignores the values and the hiring steps', () => {
+    const posting =
+      'You know SQL.\nAbout Larkspur\nWe value candor, thrift, and zeal.\nInterview process\nIntro call: 30 minutes';
+    expect(getTerms(posting)).toEqual(['SQL']);
+  });
+
+  test('reports a skill under the benefits as uncounted', () => {
+    expect(extractKeyTerms('You know SQL.\nPerks\n- Coaching').uncountedTerms).toContain(
+      'Coaching',
+    );
+  });
+});
+
+test.each([
+  'Requirements\n- SQL\nNice to have\n- Docker',
+  'SQL is required. Docker is a big plus.',
+  'SQL required, Docker preferred',
+  'Qualifications\nDocker preferred\nSQL',
+  'You know SQL (Docker is desirable).',
+  'You know SQL, ideally with Docker.',
+  'Bonus: Docker\nYou know SQL.',
+  'Du kennst dich mit SQL aus. Docker ist von Vorteil.',
+  'Vous utilisez SQL. Docker serait un plus.',
+])('only Docker is preferred in %j', (posting) => {
+  expect(getPreferredTerms(posting)).toEqual(['Docker']);
+});
+
+test.each([
+  ["Bachelor's degree", 'BSc in Physics'],
+  ['B.Sc', 'Bachelor of Arts'],
+  ['mentoring', 'Mentored four engineers'],
+  ['stakeholder management', 'Managed senior stakeholders'],
+  ['data analysis', 'Analysed sales data'],
+  ['Kubernetes', 'Ran K8s clusters'],
+  ['Python', 'Python-based tools'],
+])('finds "%s" in "%s"', (term, summary) => {
+  expect(findInSummary(term, summary)).toEqual([term]);
+});
+
+test.each([
+  ['accounting', 'Owned key accounts'],
+  ['communication', 'Grew the community'],
+  ['marketing', 'Entered a new market'],
+  ["Master's degree", 'Scrum Master in Boston, MA'],
+])('does not find "%s" in "%s"', (term, summary) => {
+  expect(findInSummary(term, summary)).toEqual([]);
+});
+
+test('reads "MA" as a degree in Education', () => {
+  expect(
+    findInEntry("Master's degree", { section: 'education', heading: 'MA History' }),
+  ).toHaveLength(1);
+});
+
+test.each(['project', 'volunteering', 'award', 'publication', 'custom-1'])(
+  'counts the section %s',
+  (sectionId) => {
+    const values = { ...getEntrySectionFields(sectionId), description: 'Uses Kafka' };
+    expect(findInEntry('Kafka', values)).toEqual(['Kafka']);
+  },
+);
+
+test('does not count a hidden highlight', () => {
+  const values = { bullets: ['Ran Kafka'], bulletIds: ['first'], hiddenBulletIds: ['first'] };
+  expect(findInEntry('Kafka', values)).toEqual([]);
+});
+
+test.each([
+  [
+    'Wir suchen Verstärkung. Sie haben mehrjährige Erfahrung in der Lohnbuchhaltung und gute SAP-Kenntnisse.',
+    ['SAP', 'Lohnbuchhaltung'],
+  ],
+  [
+    'Vous avez une solide expérience en gestion de projet et une bonne maîtrise de SAP.',
+    ['SAP', 'gestion de projet'],
+  ],
+  [
+    'Buscamos una persona con experiencia en gestión de proyectos y conocimientos de SAP.',
+    ['SAP', 'gestión de proyectos'],
+  ],
+  [
+    'Procuramos um profissional com experiência em gestão de projetos e conhecimento de SAP.',
+    ['SAP', 'gestão de projetos'],
+  ],
+  [
+    'Cerchiamo un candidato con esperienza nel controllo di gestione e ottima conoscenza di SAP.',
+    ['SAP', 'controllo di gestione'],
+  ],
+  [
+    'Wij zoeken een collega met ervaring in salarisadministratie en goede kennis van SAP.',
+    ['SAP', 'salarisadministratie'],
+  ],
+  [
+    'Poszukujemy osoby z doświadczeniem w zarządzaniu projektami oraz dobrą znajomością SAP.',
+    ['SAP', 'zarządzaniu projektami'],
+  ],
+])('ignores the filler words of "%s"', (posting, expectedTerms) => {
+  expect(getTerms(posting).sort()).toEqual(expectedTerms.sort());
+});
+
+test('matches another case of a Polish term', () => {
+  const posting = 'Poszukujemy osoby z doświadczeniem w zarządzaniu projektami.';
+  expect(findInSummary(posting, 'Zarządzanie projektami')).toHaveLength(1);
+});
+
+test('locates the key terms in a highlight', () => {
+  const postingTerms = extractKeyTerms('You know A/B testing and SQL.');
+  expect(findTermRanges(postingTerms, 'Ran A/B tests in SQL')).toEqual([
+    [4, 13],
+    [17, 20],
+  ]);
+});
