@@ -8,7 +8,7 @@ const toInches = (points) => `${points / POINTS_PER_INCH}in`;
  */
 export async function printWithChromium(
   page,
-  { html, width, height, margins },
+  { html, width, height },
   { waitsForFonts = true } = {},
 ) {
   await page.setContent(html);
@@ -16,9 +16,5 @@ export async function printWithChromium(
   return page.pdf({
     width: toInches(width),
     height: toInches(height),
-    margin: Object.fromEntries(
-      Object.entries(margins).map(([side, points]) => [side, toInches(points)]),
-    ),
-    preferCSSPageSize: true,
   });
 }

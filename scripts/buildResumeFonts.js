@@ -1,21 +1,13 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { create as parseFont } from 'fontkit';
 import subsetFont from 'subset-font';
+import { FONT_FACES, getFontName, UNITS_PER_EM } from '../app/resumes/layout/fontFaces';
 
-const OUTPUT_PATH = path.join(__dirname, '../assets/generated/resumeFonts.json');
-
-const FONT_FACES = {
-  inter300: ['Inter', 'inter', '300Light'],
-  inter400: ['Inter', 'inter', '400Regular'],
-  inter500: ['Inter', 'inter', '500Medium'],
-  inter600: ['Inter', 'inter', '600SemiBold'],
-  inter700: ['Inter', 'inter', '700Bold'],
-  sourceSerif400: ['Source Serif 4', 'source-serif-4', '400Regular'],
-  sourceSerif400Italic: ['Source Serif 4', 'source-serif-4', '400Regular_Italic'],
-  sourceSerif600: ['Source Serif 4', 'source-serif-4', '600SemiBold'],
-  cormorant600: ['Cormorant Garamond', 'cormorant-garamond', '600SemiBold'],
-  cormorant700: ['Cormorant Garamond', 'cormorant-garamond', '700Bold'],
-};
+const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/generated');
+const OUTLINE_FACE = 'inter700';
+// The capitals of Latin to Extended-A, Greek and basic Cyrillic.
+const OUTLINE_PATTERN = /(?=\p{Lu})[A-\u017f\u0386-\u042f]/gu;
 
 // U+02BB and U+02BC are left out. They share their glyphs with the curly quotes, and a PDF maps a
 // glyph to its lowest code point, so "O’Connor" would extract with the wrong apostrophe.
@@ -40,33 +32,46 @@ const CHARACTERS = CODE_POINT_RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, offset) => String.fromCodePoint(first + offset)),
 ).join('');
 
-async function buildFontFaceRule([family, packageName, variant]) {
-  const fileName = `${family.replaceAll(' ', '')}_${variant}.ttf`;
-  const source = await readFile(
-    require.resolve(`@expo-google-fonts/${packageName}/${variant}/${fileName}`),
+function readFontFile(face) {
+  const packageName = face.family.toLowerCase().replaceAll(' ', '-');
+  return readFile(
+    require.resolve(`@expo-google-fonts/${packageName}/${face.variant}/${getFontName(face)}.ttf`),
   );
-  const subset = await subsetFont(source, CHARACTERS, {
-    targetFormat: 'woff2',
-    keepFeatures: POSITIONING_FEATURES,
-    noHinting: true,
-  });
-  const descriptors = [
-    `font-family:"${family}"`,
-    `font-weight:${parseInt(variant, 10)}`,
-    `font-style:${variant.endsWith('Italic') ? 'italic' : 'normal'}`,
-    'font-display:swap',
-    `src:url(data:font/woff2;base64,${subset.toString('base64')})`,
-  ];
-  return `@font-face{${descriptors.join(';')}}`;
 }
 
-/** Writes one CSS `@font-face` rule per face, with the font embedded. */
+/** Returns null for a character that the font lacks. */
+function getAdvance(font, character) {
+  const glyph = font.glyphForCodePoint(character.codePointAt(0));
+  return glyph.id === 0 ? null : Math.round((glyph.advanceWidth * UNITS_PER_EM) / font.unitsPerEm);
+}
+
+function getOutline(font, character) {
+  const { path: outline } = font.glyphForCodePoint(character.codePointAt(0));
+  const svgPath = outline.scale(UNITS_PER_EM / font.unitsPerEm).toSVG();
+  return { path: svgPath.replace(/-?[\d.]+/g, Math.round), advance: getAdvance(font, character) };
+}
+
+/** Writes each face as base64 WOFF2, and apart from those the metrics that layout needs. */
 async function buildResumeFonts() {
-  const rules = {};
-  for (const [name, face] of Object.entries(FONT_FACES))
-    rules[name] = await buildFontFaceRule(face);
-  await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
-  await writeFile(OUTPUT_PATH, JSON.stringify(rules));
+  const fontData = {};
+  const metrics = { characters: CHARACTERS, advances: {}, capitalOutlines: {} };
+  for (const [name, face] of Object.entries(FONT_FACES)) {
+    const source = await readFontFile(face);
+    const subset = await subsetFont(source, CHARACTERS, {
+      targetFormat: 'woff2',
+      keepFeatures: POSITIONING_FEATURES,
+      noHinting: true,
+    });
+    fontData[name] = subset.toString('base64');
+    const font = parseFont(source);
+    metrics.advances[name] = [...CHARACTERS].map((character) => getAdvance(font, character));
+    if (name !== OUTLINE_FACE) continue;
+    for (const capital of CHARACTERS.match(OUTLINE_PATTERN))
+      metrics.capitalOutlines[capital] = getOutline(font, capital);
+  }
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'resumeFonts.json'), JSON.stringify(fontData));
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'resumeFontMetrics.json'), JSON.stringify(metrics));
 }
 
 buildResumeFonts().catch((error) => {

@@ -1,5 +1,4 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-import { Platform } from 'react-native';
 
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
@@ -8,14 +7,11 @@ const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 const TEXT_ZOOM_PERCENT = 100;
 
 export const printer = {
-  /** Android takes page margins from CSS `@page` rules only. iOS takes them from `margins`. */
-  supportsPageRules: Platform.OS === 'android',
-  renderPdf: async ({ html, width, height, margins }) => {
+  renderPdf: async ({ html, width, height }) => {
     const { uri } = await printToFileAsync({
       html,
       width,
       height,
-      margins,
       textZoom: TEXT_ZOOM_PERCENT,
     });
     return { uri: await moveToTemporaryDirectory(uri) };

@@ -27,6 +27,7 @@ async function printResumes(resumes, resumeEntries, outputDirectory) {
       const entries = resumeEntries.filter((entry) => entry.resumeId === resume.id);
       const resumeDocument = buildResumeDocument(resume, entries, {
         paperSize: getPaperSize(resume, null),
+        photoUrl: resume.photoUri,
       });
       const outputPath = path.join(outputDirectory, reserveFileName(resume, usedNames));
       await writeFile(outputPath, await printWithChromium(page, resumeDocument));

@@ -3,19 +3,11 @@ import { View } from 'react-native';
 
 const PIXELS_PER_POINT = 96 / 72;
 
-/** On screen, each page is one CSS column. On paper, the browser applies the margins. */
-function createPageStyles({ width, height, margins: { top, right, bottom, left } }) {
-  const marginValues = `${top}pt ${right}pt ${bottom}pt ${left}pt`;
-  return `<style>
-    @page { size: ${width}pt ${height}pt; margin: ${marginValues}; }
-    @media screen {
-      html {
-        width: ${width}pt; height: ${height}pt; padding: ${marginValues}; overflow: hidden;
-        column-width: ${width - left - right}pt; column-gap: ${left + right}pt; column-fill: auto;
-      }
-    }
-  </style>`;
-}
+/** On screen, the pages follow each other at the paper's height. */
+const createPageStyles = ({ width, height }) => `<style>
+  @page { size: ${width}pt ${height}pt; }
+  @media screen { html { overflow: hidden; } .page { height: ${height}pt; } }
+</style>`;
 
 /** Resolves to an invisible iframe that shows `html` with its fonts loaded. */
 async function loadFrame(html) {
@@ -53,26 +45,21 @@ export const createPreviewPrinter = ({ files, writeTemporaryFile }) => {
     frame.contentWindow.print();
   };
 
-  const getPageCount = async (uri) => {
-    const { html, width } = documents.get(uri);
-    const frame = await loadFrame(html);
-    const pageCount = Math.round(frame.contentDocument.documentElement.scrollWidth / width);
-    frame.remove();
-    return pageCount;
-  };
+  const getPageCount = async (uri) =>
+    new DOMParser().parseFromString(documents.get(uri).html, 'text/html').body.childElementCount;
 
   const Page = ({ uri, pageIndex, style }) => {
     const [viewWidth, setViewWidth] = useState(0);
     const { html, width, height } = documents.get(uri);
     const frameStyle = {
       position: 'absolute',
-      width: width * (pageIndex + 1),
-      height,
+      width,
+      height: height * (pageIndex + 1),
       border: 0,
       background: 'white',
       pointerEvents: 'none',
       transformOrigin: '0 0',
-      transform: `scale(${viewWidth / width}) translateX(${-pageIndex * width}px)`,
+      transform: `scale(${viewWidth / width}) translateY(${-pageIndex * height}px)`,
     };
     return (
       <View
@@ -85,7 +72,7 @@ export const createPreviewPrinter = ({ files, writeTemporaryFile }) => {
   };
 
   return {
-    printer: { supportsPageRules: false, renderPdf, printPdf },
+    printer: { renderPdf, printPdf },
     pdfViewer: { getPageCount, Page },
   };
 };

@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 /** A fake PDF file holds its HTML. Concurrent renders fail, as they do on Android. */
 export const createFakePrinter = ({ files, createTemporaryUri }) => {
@@ -9,7 +9,6 @@ export const createFakePrinter = ({ files, createTemporaryUri }) => {
   return {
     renderedDocuments,
     printedFiles,
-    supportsPageRules: Platform.OS === 'android',
     renderPdf: async (resumeDocument) => {
       if (isRendering) throw new Error('Another PDF is being rendered');
       isRendering = true;
@@ -33,7 +32,7 @@ const Page = (props) => <View testID="pdf-page" {...props} />;
 export const createFakePdfViewer = ({ files }) => ({
   Page,
   getPageCount: async (uri) => {
-    await files.readBytes(uri);
-    return 1;
+    const html = await files.readText(uri);
+    return html.split('class="page"').length - 1;
   },
 });

@@ -1,6 +1,6 @@
 /* global ARGV, imports, printerr */
 // Runs under gjs, not Node. Prints one document with WebKitGTK as soon as it has loaded, as
-// expo-print does on iOS. Arguments: a JSON file with { html, width, height, margins }, and the
+// expo-print does on iOS. Arguments: a JSON file with { html, width, height }, and the
 // path of the PDF to write.
 imports.gi.versions.Gtk = '3.0';
 imports.gi.versions.WebKit2 = '4.1';
@@ -8,14 +8,14 @@ const { GLib, Gtk, WebKit2 } = imports.gi;
 
 const [documentPath, pdfPath] = ARGV;
 const [, documentBytes] = GLib.file_get_contents(documentPath);
-const { html, width, height, margins } = JSON.parse(new TextDecoder().decode(documentBytes));
+const { html, width, height } = JSON.parse(new TextDecoder().decode(documentBytes));
 
 function createPageSetup() {
   const { POINTS } = Gtk.Unit;
   const pageSetup = new Gtk.PageSetup();
   pageSetup.set_paper_size(Gtk.PaperSize.new_custom('page', 'page', width, height, POINTS));
-  for (const [side, points] of Object.entries(margins)) {
-    pageSetup[`set_${side}_margin`](points, POINTS);
+  for (const side of ['top', 'right', 'bottom', 'left']) {
+    pageSetup[`set_${side}_margin`](0, POINTS);
   }
   return pageSetup;
 }

@@ -1,65 +1,37 @@
-import { joinNonEmpty } from '../../utils/text';
-import { SANS_SERIF } from './baseStyles';
-import { renderStackedHeader } from './header';
-import { renderHtml, renderElement } from './html';
-import {
-  renderEntrySection,
-  renderInlineSection,
-  renderSections,
-  renderSummarySection,
-} from './parts';
+import { createStyle, getFullColumn, scaleMargin } from '../design';
+import { layOutStackedHeader } from './header';
+import { layOutHeading } from './sections';
 
-const NAME_FIT = { width: 650, maxSize: 27, minSize: 22 };
+export function createAts(design) {
+  const defineStyle = (face, size, properties) =>
+    createStyle(design, { face, size, color: '#000000', ...properties });
+  const body = defineStyle('inter400', 13.33);
+  const bold = { ...body, face: 'inter700' };
+  const heading = defineStyle('inter700', 14, { isUppercase: true, letterSpacing: 0.03 });
+  const headerStyles = {
+    name: defineStyle('inter700', 27, { leading: 1.3 }),
+    headline: defineStyle('inter400', 15),
+    contact: body,
+  };
+  const verticalMargin = scaleMargin(design, 54);
+  const column = getFullColumn(design, 68);
 
-const STYLES = `
-body { font: 13.3px/19.5px ${SANS_SERIF}; color: #000; padding: 0 68px; }
-h1 { line-height: 36px; font-weight: 700; }
-.headline { font-size: 15px; line-height: 22px; }
-section { margin-top: 19px; }
-h2 { font-size: 15px; font-weight: 700; margin-bottom: 3px; }
-h3 { font-weight: 700; }
-.experience > article { margin-top: 11px; }
-.education > article { margin-top: 5px; }
-section > article.continued { margin-top: 0; }
-`;
-
-// Some applicant tracking systems recognize a date range only by a hyphen.
-const hyphenateDates = (dates) => dates.replace('–', '-');
-
-function renderHead({ heading, subheading, place, level, dates }) {
-  const details = joinNonEmpty(
-    [joinNonEmpty([subheading, place], ', '), level, hyphenateDates(dates)],
-    ' | ',
-  );
-  return [renderElement('h3', 'heading', heading), renderElement('p', 'details', details)];
+  return {
+    verticalMargin,
+    column,
+    styles: {
+      body,
+      title: bold,
+      subtitle: { ...body, face: 'inter500' },
+      label: bold,
+      place: body,
+      dates: body,
+      mediumFace: 'inter500',
+    },
+    // Parsers find the start of a job by the gap above it, and see none at the top of a page.
+    preferredBreakKind: 'text',
+    layOutHeading: (title) => layOutHeading(title, heading, column, { gapBelow: 2 }),
+    layOutHeader: (content) =>
+      layOutStackedHeader(content, headerStyles, column, { top: verticalMargin }),
+  };
 }
-
-function renderCertificationHead({ heading, subheading, place, level, dates }) {
-  return renderElement(
-    'p',
-    'details',
-    joinNonEmpty([heading, subheading, place, level, hyphenateDates(dates)], ', '),
-  );
-}
-
-const SECTION_RENDERERS = {
-  experience: (section) => renderEntrySection(section, renderHead),
-  education: (section) => renderEntrySection(section, renderHead),
-  skill: renderInlineSection,
-  language: renderInlineSection,
-  certification: (section) => renderEntrySection(section, renderCertificationHead),
-};
-
-function renderBody(content) {
-  return renderHtml`
-    ${renderStackedHeader(content, NAME_FIT, ' | ')}
-    ${renderSummarySection(content.summary)}
-    ${renderSections(content.sections, SECTION_RENDERERS)}`;
-}
-
-export const ats = {
-  fonts: ['inter400', 'inter700'],
-  verticalMargin: 60,
-  styles: STYLES,
-  renderBody,
-};

@@ -1,53 +1,128 @@
-import { estimateTextWidth, fitFontSize, getLongestWord } from './fontSizes';
-import { joinHtml, renderHtml, renderElement } from './html';
+import { measureText } from '../layout/measureText';
+import {
+  createBox,
+  getRowsHeight,
+  insetColumn,
+  layOutText,
+  RUN_GAP,
+  stackRows,
+  updateFirstRow,
+} from '../layout/rows';
+import { prepareText } from '../layout/wrapText';
 
-// Below its template's `minSize`, a name shrinks only to keep its longest word whole.
-const MIN_NAME_FONT_SIZE = 20;
-const CONTACT_FONT_SIZE = 12;
-const COLUMN_GAP = 24;
+// A name shrinks to this fraction of its size to stay on one line, and then wraps.
+const MIN_NAME_SCALE = 0.68;
+const PHOTO_GAP = 24;
+const SEPARATOR_SIZE = 3;
 
-/** `fit` holds the options of `fitFontSize`. */
-export function renderName(name, fit) {
-  const fontSize = Math.min(
-    fitFontSize(name, fit),
-    fitFontSize(getLongestWord(name), { ...fit, minSize: MIN_NAME_FONT_SIZE }),
-  );
-  return renderElement('h1', 'name', name, fontSize);
+function measureLine(sourceText, sourceStyle) {
+  const { text, style } = prepareText(sourceText, sourceStyle);
+  return measureText(text, style);
 }
 
-function renderContactDetail({ text, url }) {
-  return url ? renderHtml`<a href="${url}">${text}</a>` : renderHtml`<span>${text}</span>`;
+/** Returns the rows of the name and the headline. */
+export function layOutIdentity({ name, headline }, styles, column, align) {
+  const fittingScale = (column.width - 1) / measureLine(name, styles.name);
+  const scale = Math.max(MIN_NAME_SCALE, Math.min(1, fittingScale));
+  const nameStyle = {
+    ...styles.name,
+    size: styles.name.size * scale,
+    lineHeight: Math.round(styles.name.lineHeight * scale),
+  };
+  return [
+    ...layOutText(name, nameStyle, column, { align }),
+    ...layOutText(headline, styles.headline, column, { align }),
+  ];
 }
 
-export function renderContactLine(contactDetails, separator) {
-  const details = joinHtml(contactDetails.map(renderContactDetail), separator);
-  return renderElement('p', 'contact contact-line', details);
+/** Returns one detail to a line. */
+export const layOutContactList = (contactDetails, style, column, align) =>
+  contactDetails.flatMap(({ text, url }) => layOutText(text, style, column, { align, url }));
+
+function groupIntoLines(contactDetails, style, width) {
+  const lines = [];
+  for (const detail of contactDetails) {
+    const detailWidth = measureLine(detail.text, style);
+    const line = lines.at(-1);
+    if (line && line.width + RUN_GAP + detailWidth <= width) {
+      line.details.push({ ...detail, offset: line.width + RUN_GAP });
+      line.width += RUN_GAP + detailWidth;
+    } else {
+      lines.push({ details: [{ ...detail, offset: 0 }], width: detailWidth });
+    }
+  }
+  return lines;
 }
 
-export function renderContactRows(contactDetails) {
-  return contactDetails.map((detail) => renderHtml`<p>${renderContactDetail(detail)}</p>`);
+/**
+ * Returns as many details to a line as fit. With `hasSeparators`, a dot stands between two details
+ * of a line. It is drawn, so that it is no part of the text.
+ */
+export function layOutContactLines(contactDetails, style, column, { align, hasSeparators } = {}) {
+  const dotTop = Math.round(style.lineHeight / 2);
+  const createDot = (x) => createBox(x, dotTop, SEPARATOR_SIZE, SEPARATOR_SIZE, style.color, 2);
+  const rows = groupIntoLines(contactDetails, style, column.width).flatMap(({ details, width }) => {
+    if (details.length === 1) return layOutContactList(details, style, column, align);
+    const left = column.x + (align === 'center' ? (column.width - width) / 2 : 0);
+    const items = details.flatMap(({ text, url, offset }) => [
+      ...(hasSeparators && offset > 0
+        ? [createDot(left + offset - (RUN_GAP + SEPARATOR_SIZE) / 2)]
+        : []),
+      ...stackRows(layOutText(text, style, { ...column, x: left + offset }, { url }), 0),
+    ]);
+    return { items, height: style.lineHeight, gap: 0 };
+  });
+  return updateFirstRow(rows, { gap: 3 });
 }
 
-function renderIdentity({ name, headline }, fit) {
-  return renderHtml`<div>${renderName(name, fit)}${renderElement('p', 'headline', headline)}</div>`;
+export const createPhoto = (x, y, size, radii = Array(4).fill(size / 2)) => ({
+  type: 'photo',
+  x,
+  y,
+  width: size,
+  height: size,
+  radii,
+});
+
+/** Centers each of `rowLists` on a photo of `photoSize` at `x`. Without a photo, the size is 0. */
+function placeBesidePhoto(rowLists, x, top, photoSize) {
+  const height = Math.max(photoSize, ...rowLists.map(getRowsHeight));
+  const getTop = (itemHeight) => top + Math.round((height - itemHeight) / 2);
+  const items = rowLists.flatMap((rows) => stackRows(rows, getTop(getRowsHeight(rows))));
+  const photoItems = photoSize ? [createPhoto(x, getTop(photoSize), photoSize)] : [];
+  return { items: [...photoItems, ...items], bottom: top + height };
 }
 
-/** Prints the contact details as one paragraph below the name. */
-export function renderStackedHeader(content, fit, separator) {
-  const contactLine = renderContactLine(content.contactDetails, separator);
-  return renderHtml`<header>${renderIdentity(content, fit)}${contactLine}</header>`;
+/**
+ * Sets the contact details below the name.
+ * @returns {import('.').Header}
+ */
+export function layOutStackedHeader(content, styles, column, options) {
+  const { top, photoSize = 0, align } = options;
+  const inset = photoSize && photoSize + PHOTO_GAP;
+  const textColumn = insetColumn(column, inset, align === 'center' ? inset : 0);
+  const rows = [
+    ...layOutIdentity(content, styles, textColumn, align),
+    ...layOutContactLines(content.contactDetails, styles.contact, textColumn, options),
+  ];
+  return placeBesidePhoto([rows], column.x, top, photoSize);
 }
 
-/** Prints the contact details beside the name, or below it when both do not fit `fit.width`. */
-export function renderSplitHeader(content, fit) {
+/**
+ * Sets the contact details beside the name, or below it when both do not fit.
+ * @returns {import('.').Header}
+ */
+export function layOutSplitHeader(content, styles, column, options) {
+  const { top, photoSize } = options;
   const { name, contactDetails } = content;
-  const contactWidths = contactDetails.map(({ text }) =>
-    estimateTextWidth(text, CONTACT_FONT_SIZE),
-  );
-  const width = fit.width - COLUMN_GAP - Math.max(0, ...contactWidths);
-  const minNameWidth = estimateTextWidth(name, fit.minSize, fit.characterWidthEm);
-  if (width < Math.max(minNameWidth, fit.width / 3))
-    return renderStackedHeader(content, fit, ' · ');
-  const contactList = renderElement('div', 'contact', renderContactRows(contactDetails));
-  return renderHtml`<header class="split">${renderIdentity(content, { ...fit, width })}${contactList}</header>`;
+  const contactWidths = contactDetails.map(({ text }) => measureLine(text, styles.contact));
+  const contactWidth = Math.max(0, ...contactWidths) + PHOTO_GAP;
+  const nameColumn = insetColumn(column, photoSize && photoSize + PHOTO_GAP, contactWidth);
+  const minNameWidth = Math.max(measureLine(name, styles.name) * MIN_NAME_SCALE, column.width / 3);
+  if (nameColumn.width < minNameWidth) return layOutStackedHeader(content, styles, column, options);
+  const rowLists = [
+    layOutIdentity(content, styles, nameColumn),
+    layOutContactList(contactDetails, styles.contact, column, 'right'),
+  ];
+  return placeBesidePhoto(rowLists, column.x, top, photoSize);
 }

@@ -1,159 +1,167 @@
 import { splitPersonName } from '../../contacts/personName';
-import { getInitials, joinNonEmpty } from '../../utils/text';
-import { SANS_SERIF } from './baseStyles';
-import { renderListSection, renderSideText, splitColumns } from './columns';
-import { estimateTextWidth, fitFontSize, getLongestWord } from './fontSizes';
-import { renderContactLine, renderContactRows, renderName } from './header';
-import { renderHtml, renderElement } from './html';
-import {
-  renderEntrySection,
-  renderRow,
-  renderSection,
-  renderSections,
-  renderSummary,
-} from './parts';
+import { getInitials } from '../../utils/text';
+import { createStyle, scaleMargin } from '../design';
+import { UNITS_PER_EM } from '../layout/fontFaces';
+import { getCapitalOutline } from '../layout/measureText';
+import { createBox, getRowsHeight, stackRows, updateFirstRow } from '../layout/rows';
+import { measureLongestWord } from '../layout/wrapText';
+import { createPhoto, layOutContactLines, layOutContactList, layOutIdentity } from './header';
+import { layOutHeading, layOutParagraphs } from './sections';
 
-const VERTICAL_MARGIN = 52;
-const NAME_FIT = { width: 470, maxSize: 46, minSize: 30 };
-const SIDEBAR_FONT_SIZE = 13;
-const CONTACT_FIT = {
-  width: 178,
-  maxSize: SIDEBAR_FONT_SIZE,
-  minSize: 10.5,
-  characterWidthEm: 0.55,
-};
-const COLUMNS = {
-  mainIds: ['experience', 'education'],
-  movableIds: ['certification'],
-  maxSideLineCount: 32,
-};
+const SIDEBAR_TEXT_WIDTH = 180;
+const BADGE_SIZE = 84;
+const PHOTO_SIZE = 120;
+const CAPITAL_HEIGHT_EM = 0.73;
+// In pixels. An address that needs smaller type goes below the name instead.
+const MIN_CONTACT_SIZE = 10.5;
 
-// The sidebar follows the main column in the HTML, so that the PDF's text starts with the name.
-// A margin moves it to the left, because reversing the flex direction also reverses the text.
-const STYLES = `
-body { font: 13px/19.5px ${SANS_SERIF}; color: #1F2937; --sidebar-width: 236px; }
-.columns { display: flex; padding-left: var(--sidebar-width); }
-main { flex: none; width: 100%; padding: 0 44px 0 38px; }
-h1 { font-weight: 700; line-height: 1.15; letter-spacing: -0.03em; color: #111827; }
-.headline { font-size: 19px; line-height: 28px; margin-top: 6px; font-weight: 500; color: #0F766E; }
-.contact-line { margin-top: 6px; font-size: 12px; color: #4B5563; }
-.summary { margin-top: 17px; font-size: 13.5px; line-height: 21px; }
-h2 { font-size: 12px; font-weight: 700; letter-spacing: 0.09em; text-transform: uppercase; }
-main section { margin-top: 28px; }
-main h2 { margin-bottom: 12px; color: #0F766E; }
-main h3 { font-size: 15px; line-height: 21px; font-weight: 700; color: #111827; }
-main .details { font-weight: 500; color: #0F766E; }
-main .note { font-size: 12px; color: #4B5563; }
-li { padding-top: 5px; }
-li::marker { color: #0F766E; }
-.experience article { margin-left: 4px; padding-left: 19px; border-left: 2px solid #CCFBF1; }
-.experience > article { padding-top: 26px; }
-.experience h3::before { content: ''; display: inline-block; width: 10px; height: 10px; margin: 0 15px 0 -25px; border-radius: 5px; background: #0F766E; }
-main .education h3, main .certification h3 { font-size: 14px; }
-.education > article, main .certification > article { margin-top: 11px; }
-.columns section > article.continued { margin-top: 0; padding-top: 0; }
-aside { flex: none; width: var(--sidebar-width); margin-left: calc(-100% - var(--sidebar-width)); padding: 0 24px 0 34px; background: #134E4A; color: #F0FDFA; }
-.monogram { width: 84px; height: 84px; margin: 14px 0 -8px; border-radius: 42px 42px 42px 8px; background: #5EEAD4; color: #134E4A; font-size: 30px; line-height: 84px; font-weight: 700; text-align: center; }
-aside section { margin-top: 42px; }
-aside h2 { margin-bottom: 10px; padding-bottom: 6px; border-bottom: 1px solid #2F7770; color: #5EEAD4; }
-aside .row, .contact p { padding: 3.5px 0; }
-aside .note, aside .details { font-size: 12px; color: #99F6E4; }
-aside h3, .language .row div { font-weight: 600; }
-aside article { padding-top: 3.5px; }
-aside section > article { margin-top: 7px; }
-aside li::marker { color: #5EEAD4; }
-`;
+const getBadgeRadii = (size) => [size / 2, size / 2, size / 2, 8];
 
-// Chromium paints nothing inside page margins. The margins are therefore table rows, which it
-// repeats on every page, as it does the fixed box that extends the sidebar.
-const LAYOUT_STYLES = {
-  pageRules: `
-    @page { margin: 0; }
-    html::before { content: ''; position: fixed; z-index: -1; top: 0; bottom: 0; width: 236px; background: #134E4A; }
-    body { display: table; table-layout: fixed; }
-    .margin-top { display: table-header-group; break-inside: avoid; }
-    .margin-bottom { display: table-footer-group; break-inside: avoid; }
-    .margin-top div, .margin-bottom div { height: ${VERTICAL_MARGIN}px; }`,
-  borderless: `
-    html { background: linear-gradient(to right, #134E4A 236px, #FFF 236px); }
-    .columns { min-height: var(--page-height); }
-    main, aside { padding-top: ${VERTICAL_MARGIN}px; padding-bottom: 36px; }`,
-  framed: `
-    body { --sidebar-width: 222px; }
-    .columns { min-height: var(--page-height); }
-    main { padding: 24px 4px 0 30px; }
-    aside { padding: 24px 20px 16px 24px; }`,
-};
+/**
+ * Returns `text` as an outline, centered vertically on y = 0, or null when a letter has none.
+ * As text, a monogram or a label before the contact details makes parsers end the header there.
+ */
+function createOutline(text, x, { size, color, letterSpacing = 0 }) {
+  const outlines = [...text.toUpperCase()].map(getCapitalOutline);
+  if (outlines.length === 0 || outlines.includes(undefined)) return null;
+  let advance = 0;
+  const glyphs = outlines.map((outline) => {
+    const glyph = { path: outline.path, x: advance };
+    advance += outline.advance + letterSpacing * UNITS_PER_EM;
+    return glyph;
+  });
+  const width = (advance / UNITS_PER_EM) * size;
+  // The baseline is one em below the top.
+  const y = size * (CAPITAL_HEIGHT_EM / 2 - 1);
+  return { type: 'outline', x, y, width, height: size, color, glyphs };
+}
 
-function renderHead({ heading, subheading, place, level, dates }) {
+function layOutBadge(name, design, accent, { x }) {
+  if (design.hasPhoto) {
+    const photo = createPhoto(x, 0, PHOTO_SIZE, getBadgeRadii(PHOTO_SIZE));
+    return [{ items: [photo], height: PHOTO_SIZE, gap: 0 }];
+  }
+  const { givenName, familyName } = splitPersonName(name);
+  const initials = getInitials(`${givenName} ${familyName}`);
+  const outline = createOutline(initials, x, { size: 30, color: accent.dark });
+  if (!outline) return [];
+  const items = [
+    { ...createBox(x, 0, BADGE_SIZE, BADGE_SIZE, accent.light), radii: getBadgeRadii(BADGE_SIZE) },
+    { ...outline, x: x + (BADGE_SIZE - outline.width) / 2, y: outline.y + BADGE_SIZE / 2 },
+  ];
+  return [{ items, height: BADGE_SIZE, gap: 4 }];
+}
+
+/** All details share one size, at which the longest address stays on one line. */
+function layOutContactSection(title, contactDetails, side) {
+  if (contactDetails.length === 0) return [];
+  const { column, styles, itemGap, sectionGap } = side;
+  const longestWidth = measureLongestWord(
+    contactDetails.map(({ text }) => text).join(' '),
+    styles.body,
+  );
+  const style = {
+    ...styles.body,
+    size: styles.body.size * Math.min(1, (column.width - 1) / longestWidth),
+  };
+  const { lineHeight } = styles.heading;
+  const label = createOutline(title, column.x, styles.heading);
+  const labelRow = { items: label ? [{ ...label, y: label.y + lineHeight / 2 }] : [] };
   return [
-    renderRow(renderElement('h3', 'heading', heading), dates),
-    renderElement('p', 'details', joinNonEmpty([subheading, place, level], ' · ')),
+    { ...labelRow, height: label ? lineHeight : 0, gap: sectionGap },
+    ...side.layOutHeading(''),
+    ...contactDetails.flatMap((detail, index) =>
+      updateFirstRow(layOutContactList([detail], style, column), { gap: index && itemGap }),
+    ),
   ];
 }
 
-function renderSidebarHead({ heading, subheading, place, level, dates }) {
-  const details = [subheading, place, level, dates].map((text) =>
-    renderElement('p', 'details', text),
-  );
-  return [renderSideText('h3', heading, SIDEBAR_FONT_SIZE), details];
+function createStyles(design, accent) {
+  const defineStyle = (face, size, color, properties) =>
+    createStyle(design, { face, size, color, leading: 1.46, ...properties });
+  const body = defineStyle('inter400', 13, '#1F2937');
+  const note = defineStyle('inter400', 12, '#4B5563');
+  return {
+    name: defineStyle('inter700', 45, '#111827', { leading: 1.2, letterSpacing: -0.03 }),
+    headline: defineStyle('inter500', 18, accent.text),
+    lead: defineStyle('inter400', 13.5, '#1F2937', { leading: 1.52 }),
+    heading: defineStyle('inter700', 12, accent.text, { isUppercase: true, letterSpacing: 0.09 }),
+    body,
+    title: defineStyle('inter700', 14.5, '#111827', { leading: 1.4 }),
+    subtitle: { ...body, face: 'inter500', color: accent.text },
+    label: { ...body, face: 'inter600' },
+    link: { ...body, color: accent.text },
+    place: note,
+    dates: note,
+    markerColor: accent.text,
+    mediumFace: 'inter500',
+  };
 }
 
-function renderMonogram(name) {
-  const { givenName, familyName } = splitPersonName(name);
-  return renderElement('div', 'monogram', getInitials(`${givenName} ${familyName}`));
+function createSide(design, accent, { body, heading, place }) {
+  const column = { x: scaleMargin(design, 34), width: SIDEBAR_TEXT_WIDTH };
+  const isTight = design.spacingId === 'tight';
+  const styles = {
+    heading: { ...heading, color: accent.light },
+    body: { ...body, color: '#FFFFFF' },
+    title: { ...body, face: 'inter600', color: '#FFFFFF' },
+    note: { ...place, color: accent.light },
+  };
+  const ruleOptions = { ruleColor: `${accent.light}55`, gapBelow: 13 };
+  return {
+    sectionKinds: ['skill', 'language', 'certification'],
+    column,
+    styles,
+    itemGap: isTight ? 2 : 5,
+    sectionGap: isTight ? 22 : 34,
+    layOutHeading: (title) => layOutHeading(title, styles.heading, column, ruleOptions),
+  };
 }
 
-function fitsSidebar({ text }) {
-  const { width, minSize, characterWidthEm } = CONTACT_FIT;
-  return estimateTextWidth(getLongestWord(text), minSize, characterWidthEm) <= width;
+export function createModern(design, accent) {
+  const styles = createStyles(design, accent);
+  const side = createSide(design, accent, styles);
+  const verticalMargin = scaleMargin(design, 52);
+  const sidebarWidth = side.column.x + side.column.width + scaleMargin(design, 22);
+  const x = sidebarWidth + scaleMargin(design, 36);
+  const column = { x, width: design.width - x - scaleMargin(design, 44) };
+  const smallestStyle = { ...side.styles.body, size: MIN_CONTACT_SIZE };
+  const fitsSidebar = ({ text }) => measureLongestWord(text, smallestStyle) < side.column.width;
+
+  const layOutHeader = (content, leadText) => {
+    const { name, contactTitle, contactDetails } = content;
+    const wideDetails = contactDetails.filter((detail) => !fitsSidebar(detail));
+    const identityRows = [
+      ...layOutIdentity(content, styles, column),
+      ...layOutContactLines(wideDetails, styles.place, column),
+    ];
+    const sideRows = [
+      ...layOutBadge(name, design, accent, side.column),
+      ...layOutContactSection(contactTitle, contactDetails.filter(fitsSidebar), side),
+    ];
+    const leadRows = updateFirstRow(layOutParagraphs(leadText, styles.lead, column), { gap: 14 });
+    const leadTop = verticalMargin + getRowsHeight(identityRows);
+    return {
+      items: [
+        ...stackRows(identityRows, verticalMargin),
+        ...stackRows(sideRows, verticalMargin),
+        ...stackRows(leadRows, leadTop),
+      ],
+      bottom: leadTop + getRowsHeight(leadRows),
+      sideTop: verticalMargin + getRowsHeight(sideRows),
+    };
+  };
+
+  return {
+    verticalMargin,
+    column,
+    styles,
+    side,
+    gapScale: 1.35,
+    highlightGap: design.spacingId === 'tight' ? 1 : 3,
+    timeline: { dotColor: accent.text, lineColor: '#E5E7EB' },
+    pageItems: [createBox(0, 0, sidebarWidth, design.height, accent.dark)],
+    layOutHeading: (title) => layOutHeading(title, styles.heading, column, { gapBelow: 8 }),
+    layOutHeader,
+  };
 }
-
-/** All details share one font size, at which the longest address stays on one line. */
-function renderContactSection(contactDetails) {
-  if (contactDetails.length === 0) return '';
-  const longestWord = getLongestWord(contactDetails.map(({ text }) => text).join(' '));
-  const fontSize = fitFontSize(longestWord, CONTACT_FIT);
-  return renderSection({ id: 'contact', title: 'Contact' }, [
-    renderElement('div', 'addresses', renderContactRows(contactDetails), fontSize),
-  ]);
-}
-
-const renderMainSection = (section) => renderEntrySection(section, renderHead);
-
-const SIDEBAR_RENDERERS = {
-  skill: (section) => renderListSection(section, SIDEBAR_FONT_SIZE),
-  language: (section) => renderListSection(section, SIDEBAR_FONT_SIZE),
-  certification: (section) => renderEntrySection(section, renderSidebarHead),
-};
-
-function renderBody({ name, headline, contactDetails, summary, sections }) {
-  // An address that wraps is no longer one word to an applicant tracking system.
-  const wideDetails = contactDetails.filter((detail) => !fitsSidebar(detail));
-  const { mainSections, sideSections } = splitColumns(sections, COLUMNS);
-  return renderHtml`
-    <div class="margin-top"><div></div></div>
-    <div class="columns">
-      <main>
-        ${renderName(name, NAME_FIT)}
-        ${renderElement('p', 'headline', headline)}
-        ${renderContactLine(wideDetails, ' · ')}
-        ${renderSummary(summary)}
-        ${mainSections.map(renderMainSection)}
-      </main>
-      <aside>
-        ${renderMonogram(name)}
-        ${renderContactSection(contactDetails.filter(fitsSidebar))}
-        ${renderSections(sideSections, SIDEBAR_RENDERERS)}
-      </aside>
-    </div>
-    <div class="margin-bottom"><div></div></div>`;
-}
-
-export const modern = {
-  fonts: ['inter400', 'inter500', 'inter600', 'inter700'],
-  verticalMargin: VERTICAL_MARGIN,
-  styles: STYLES,
-  layoutStyles: LAYOUT_STYLES,
-  renderBody,
-};

@@ -1,0 +1,161 @@
+import { joinNonEmpty } from '../../utils/text';
+import {
+  createBox,
+  insetColumn,
+  layOutLabelledText,
+  layOutText,
+  layOutTextWithNote,
+  updateFirstRow,
+} from '../layout/rows';
+
+export const LIST_SECTION_KINDS = ['skill', 'language'];
+// These sections name the organization first. The others start with the entry's own name.
+const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
+const MARKER_INDENT_EM = 1.1;
+const TIMELINE_INDENT = 22;
+const TIMELINE_DOT_SIZE = 10;
+
+/** Returns the rows of a text whose line breaks are kept. */
+export function layOutParagraphs(text, style, column) {
+  return text.split(/\n\s*\n/).flatMap((paragraph, paragraphIndex) => {
+    const rows = paragraph
+      .split('\n')
+      .flatMap((line) => updateFirstRow(layOutText(line, style, column), { breakKind: 'text' }));
+    if (paragraphIndex === 0) return updateFirstRow(rows, { breakKind: undefined });
+    return updateFirstRow(rows, { gap: Math.round(style.lineHeight / 2) });
+  });
+}
+
+export function layOutHighlight(text, { styles, highlightGap = 0 }, column) {
+  const textColumn = insetColumn(column, styles.body.size * MARKER_INDENT_EM);
+  const rows = layOutText(text, styles.body, textColumn);
+  if (rows.length === 0) return [];
+  const markerStyle = { ...styles.body, color: styles.markerColor ?? styles.body.color };
+  const [{ items: markerItems }] = layOutText('•', markerStyle, column);
+  return updateFirstRow(rows, { gap: highlightGap, items: [...markerItems, ...rows[0].items] });
+}
+
+/** Returns the blocks that follow an entry's head. The first highlight stays with the head. */
+export function layOutEntryBody({ level, grade, link, description, bullets }, template, column) {
+  const { body, link: linkStyle = body } = template.styles;
+  const details = [
+    ...layOutText(level, body, column),
+    ...layOutText(grade, body, column),
+    ...layOutText(link?.text ?? '', linkStyle, column, { url: link?.url }),
+    ...layOutParagraphs(description, body, column),
+  ];
+  const highlights = bullets.map((bullet, index) =>
+    updateFirstRow(layOutHighlight(bullet, template, column), {
+      breakKind: index > 0 || description ? 'text' : undefined,
+    }),
+  );
+  return [details, ...highlights];
+}
+
+/** Parsers take bold capitals alone on a line, such as "IBM", for a section heading. */
+function layOutTitle(title, note, { styles }, column, noteStyle) {
+  const resemblesHeading = !note && title === title.toUpperCase() && /[A-Z]/.test(title);
+  const face = (resemblesHeading && styles.mediumFace) || styles.title.face;
+  return layOutTextWithNote(title, { ...styles.title, face }, note, noteStyle, column);
+}
+
+/** Returns the heads of the group's entries; the first includes the group's label. */
+function layOutHeads({ label, entries }, kind, template, column) {
+  const { subtitle, place: placeStyle, dates: datesStyle } = template.styles;
+  if (!label || !ORGANIZATION_SECTION_KINDS.includes(kind)) {
+    return entries.map(({ heading, subheading, place, dates }) => [
+      ...layOutTitle(heading, dates, template, column, datesStyle),
+      ...layOutTextWithNote(subheading, subtitle, place, placeStyle, column),
+    ]);
+  }
+  const sharedPlace = entries.every(({ place }) => place === entries[0].place)
+    ? entries[0].place
+    : '';
+  return entries.map(({ heading, place, dates }, index) => [
+    ...(index === 0 ? layOutTitle(label, sharedPlace, template, column, placeStyle) : []),
+    ...layOutTextWithNote(heading, subtitle, dates, datesStyle, column),
+    ...layOutText(sharedPlace ? '' : place, placeStyle, column),
+  ]);
+}
+
+function layOutGroup(group, kind, template, column) {
+  const heads = layOutHeads(group, kind, template, column);
+  return group.entries.flatMap((entry, index) => {
+    const [details, ...highlights] = layOutEntryBody(entry, template, column);
+    const gap = index === 0 ? template.gaps.entry : template.gaps.role;
+    const firstBlock = [...heads[index], ...details];
+    return [updateFirstRow(firstBlock, { gap, breakKind: 'entry' }), ...highlights];
+  });
+}
+
+/** Draws a dot beside the first line of `blocks`, and a line beside the rest. */
+function addTimeline(blocks, { timeline, styles }, { x }) {
+  const dotTop = Math.round((styles.title.lineHeight - TIMELINE_DOT_SIZE) / 2);
+  const dot = createBox(x, dotTop, TIMELINE_DOT_SIZE, TIMELINE_DOT_SIZE, timeline.dotColor, 5);
+  return blocks.map((rows, blockIndex) =>
+    rows.map((row, rowIndex) => {
+      const isFirst = blockIndex === 0 && rowIndex === 0;
+      const top = isFirst ? dotTop : -row.gap;
+      const line = createBox(x + 4, top, 2, row.height - top + 1, timeline.lineColor);
+      return { ...row, items: [line, ...(isFirst ? [dot] : []), ...row.items] };
+    }),
+  );
+}
+
+/** Returns everything but the heading of an entry that is printed as a list item. */
+export function joinItemDetails(entry) {
+  const { level, subheading, place, dates, grade, link, description, bullets } = entry;
+  const details = [level, subheading, place, dates, grade, link?.text, description, ...bullets];
+  return joinNonEmpty(details, ', ');
+}
+
+/** Returns "English (Native), French (Fluent)". */
+export function joinItems(entries) {
+  return entries
+    .map((entry) => {
+      const details = joinItemDetails(entry);
+      return joinNonEmpty([entry.heading, details && `(${details})`], ' ');
+    })
+    .join(', ');
+}
+
+/** Only skills have named groups. */
+export const getListGroups = ({ kind, groups, entries }) =>
+  kind === 'skill' ? groups : [{ label: '', entries }];
+
+function layOutSectionBody(section, template, column) {
+  const { kind, text, groups } = section;
+  const { body, label: labelStyle } = template.styles;
+  if (kind === 'summary') return [layOutParagraphs(text, body, column)];
+  if (LIST_SECTION_KINDS.includes(kind)) {
+    return getListGroups(section).map(({ label, entries }) =>
+      updateFirstRow(
+        layOutLabelledText(label && `${label}:`, labelStyle, joinItems(entries), body, column),
+        { breakKind: 'text' },
+      ),
+    );
+  }
+  if (kind !== 'experience' || !template.timeline)
+    return groups.flatMap((group) => layOutGroup(group, kind, template, column));
+  const entryColumn = insetColumn(column, TIMELINE_INDENT);
+  return groups.flatMap((group) =>
+    addTimeline(layOutGroup(group, kind, template, entryColumn), template, column),
+  );
+}
+
+/** Returns the rows of a heading, above a rule when `ruleColor` is set. */
+export function layOutHeading(title, style, column, { ruleColor, gapBelow }) {
+  const ruleOffset = 2;
+  const items = ruleColor ? [createBox(column.x, ruleOffset, column.width, 1, ruleColor)] : [];
+  return [...layOutText(title, style, column), { items, height: gapBelow, gap: 0 }];
+}
+
+/** Returns the section as blocks of rows. Its heading stays with its first row. */
+export function layOutSection(section, template, column) {
+  const headingRows = template.layOutHeading(section.title, column);
+  const bodyColumn = insetColumn(column, template.gutterWidth ?? 0);
+  const [firstBlock, ...otherBlocks] = layOutSectionBody(section, template, bodyColumn);
+  const rows = [...headingRows, ...updateFirstRow(firstBlock, { gap: 0, breakKind: undefined })];
+  const start = { gap: template.gaps.section, breakKind: 'entry', startsSection: true };
+  return [updateFirstRow(rows, start), ...otherBlocks];
+}
