@@ -4,6 +4,7 @@ import ContactEditScreen from '../screens/contacts/ContactEditScreen';
 import ContactListScreen from '../screens/contacts/ContactListScreen';
 import MyCardScreen from '../screens/myCard/MyCardScreen';
 import ProfileEditScreen from '../screens/myCard/ProfileEditScreen';
+import ResumeDesignScreen from '../screens/resumes/design/ResumeDesignScreen';
 import ResumeEditorScreen from '../screens/resumes/editor/ResumeEditorScreen';
 import ResumeEntryScreen from '../screens/resumes/entry/ResumeEntryScreen';
 import JobMatchScreen from '../screens/resumes/jobMatch/JobMatchScreen';
@@ -38,6 +39,7 @@ export const STACK_ROUTES = {
   ProfileEdit: ProfileEditScreen,
 
   ResumeEditor: ResumeEditorScreen,
+  ResumeDesign: ResumeDesignScreen,
   ResumeEntry: ResumeEntryScreen,
   JobMatch: JobMatchScreen,
 

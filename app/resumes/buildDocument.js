@@ -90,9 +90,13 @@ const ITEM_RENDERERS = {
  */
 export function buildDocument(pages, options) {
   const { title, languageCode, paperSize, design } = options;
-  const faces = new Set(pages.flatMap(({ items }) => items.flatMap(({ style }) => style?.face ?? [])));
+  const faces = new Set(
+    pages.flatMap(({ items }) => items.flatMap(({ style }) => style?.face ?? [])),
+  );
   const renderItem = (item) => ITEM_RENDERERS[item.type](item, options);
-  const body = pages.map(({ items }) => `<div class="page">${items.map(renderItem).join('\n')}</div>`);
+  const body = pages.map(
+    ({ items }) => `<div class="page">${items.map(renderItem).join('\n')}</div>`,
+  );
   const html = `<!DOCTYPE html>
 <html lang="${languageCode}">
 <head>

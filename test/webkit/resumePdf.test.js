@@ -1,10 +1,17 @@
 import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
+import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { PAPER_SIZES } from '../../app/resumes/paperSizes';
-import { renderResumePdf } from '../../app/resumes/renderResumePdf';
+import { getResumeContent } from '../../app/resumes/resumeContent';
 import { launchChromium } from '../../dev/launchChromium';
 import { LONG_RESUME, TYPICAL_RESUME } from '../fixtures/resumes';
 import { createPdfReader } from '../support/createPdfReader';
-import { getMissingWords, getPrintedWords, getTypedWords } from '../support/pdfWords';
+import {
+  getBrokenParts,
+  getEmptyFractions,
+  getMissingWords,
+  getPrintedWords,
+  getTypedWords,
+} from '../support/pdfWords';
 import { printWithWebKit } from './printWithWebKit';
 
 let browser;
@@ -17,24 +24,9 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-/** Renders through the app's iOS path, and returns the pages of the PDF that it keeps. */
-async function printAsIos({ resume, entries }, settings) {
-  const pagesByUri = {};
-  const services = {
-    device: { getRegionCode: () => 'GB' },
-    files: { remove: async () => {} },
-    pdfViewer: { getPageCount: async (uri) => pagesByUri[uri].length },
-    printer: {
-      supportsPageRules: false,
-      async renderPdf(resumeDocument) {
-        const uri = `file:///${Object.keys(pagesByUri).length}.pdf`;
-        pagesByUri[uri] = await readPdf(printWithWebKit(resumeDocument));
-        return { uri };
-      },
-    },
-  };
-  const { uri } = await renderResumePdf(services, { ...resume, ...settings }, entries);
-  return pagesByUri[uri];
+function printAsIos({ resume, entries }, { template, paperSize }) {
+  const resumeDocument = buildResumeDocument({ ...resume, template }, entries, { paperSize });
+  return readPdf(printWithWebKit(resumeDocument));
 }
 
 describe.each(RESUME_TEMPLATE_IDS)('the %s template in WebKit', (template) => {
@@ -59,6 +51,15 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template in WebKit', (template) => {
 
     test('has no blank page', () => {
       expect(pages.filter((page) => page.runs.length === 0)).toEqual([]);
+    });
+
+    test('keeps each section in one piece', () => {
+      const content = getResumeContent(LONG_RESUME.resume, LONG_RESUME.entries);
+      expect(getBrokenParts(content, pages)).toEqual([]);
+    });
+
+    test('leaves no page but the last more than a fifth empty', () => {
+      expect(Math.max(...getEmptyFractions(pages))).toBeLessThan(0.2);
     });
 
     test('has every word whole', () => {

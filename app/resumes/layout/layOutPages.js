@@ -71,12 +71,12 @@ function stackFirstPage(rows, top, sideItems, nextRow) {
  * @returns {Page[]}
  */
 export function layOutPages(template, design, direction, { header, layOutBlocks, sideItems }) {
-  const { verticalMargin, column, pageItems = [], preferredBreakKind = 'entry' } = template;
+  const { verticalMargin, column, pageItems = [], breaksInsideEntries } = template;
   const findEnd = (rows, startIndex, top) =>
     findPageEnd(rows, startIndex, {
       availableHeight: design.height - verticalMargin - top,
       pageHeight: design.height,
-      preferredBreakKind,
+      breaksInsideEntries,
     });
   const createPage = (items, rows) => ({
     items: applyDirection([...pageItems, ...items], direction, design.width),
@@ -94,7 +94,7 @@ export function layOutPages(template, design, direction, { header, layOutBlocks,
 
   const laterBlocks = firstColumn === column ? blocks : layOutBlocks(column);
   const laterRows = getRemainingRows(blocks, laterBlocks, firstEndIndex);
-  for (let startIndex = 0; startIndex < laterRows.length; ) {
+  for (let startIndex = 0; startIndex < laterRows.length;) {
     const endIndex = findEnd(laterRows, startIndex, verticalMargin);
     const pageRows = updateFirstRow(laterRows.slice(startIndex, endIndex), { gap: 0 });
     pages.push(createPage(stackRows(pageRows, verticalMargin), pageRows));

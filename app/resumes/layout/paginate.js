@@ -1,6 +1,14 @@
-// Fractions of the page's height that a page break may leave empty above the bottom margin.
-const MAX_PREFERRED_GAP = 0.07;
-const MAX_GAP = 0.11;
+// Page breaks in order of preference. `maxGap` is the fraction of the page's height that a break
+// may leave empty above the bottom margin.
+const BREAK_RULES = [
+  { kinds: ['entry'], maxGap: 0.07 },
+  { kinds: ['entry', 'paragraph'], maxGap: 0.11 },
+  { kinds: ['line'], maxGap: 0.11 },
+];
+const INSIDE_ENTRY_BREAK_RULES = ['paragraph', 'line', 'entry'].map((kind) => ({
+  kinds: [kind],
+  maxGap: 0.11,
+}));
 
 /** Returns how many of `rows`, from `startIndex`, fit into `height`. At least one always does. */
 function countFittingRows(rows, startIndex, height) {
@@ -13,11 +21,11 @@ function countFittingRows(rows, startIndex, height) {
   return index - startIndex;
 }
 
-/** Returns the last index in (startIndex, endIndex] that `isBreak` accepts within `maxGap`, or null. */
-function findBreakIndex(rows, startIndex, endIndex, maxGap, isBreak) {
+/** Returns the last index in (startIndex, endIndex] with a break of `kinds` within `maxGap`, or null. */
+function findBreakIndex(rows, startIndex, endIndex, maxGap, kinds) {
   let gap = 0;
   for (let index = endIndex; index > startIndex && gap <= maxGap; index -= 1) {
-    if (isBreak(rows[index])) return index;
+    if (kinds.includes(rows[index].breakKind)) return index;
     gap += rows[index - 1].gap + rows[index - 1].height;
   }
   return null;
@@ -28,17 +36,17 @@ function findBreakIndex(rows, startIndex, endIndex, maxGap, isBreak) {
  * and has `availableHeight`.
  * @param {import('./rows').Row[]} rows
  */
-export function findPageEnd(rows, startIndex, { availableHeight, pageHeight, preferredBreakKind }) {
+export function findPageEnd(
+  rows,
+  startIndex,
+  { availableHeight, pageHeight, breaksInsideEntries },
+) {
   if (startIndex === rows.length) return startIndex;
   const endIndex = startIndex + countFittingRows(rows, startIndex, availableHeight);
   if (endIndex === rows.length) return endIndex;
-  const findBreak = (maxGapFraction, isBreak) =>
-    findBreakIndex(rows, startIndex, endIndex, maxGapFraction * pageHeight, isBreak);
-  // A break inside an entry is preferred for the sake of parsers, which justifies a larger gap.
-  const preferredGap = preferredBreakKind === 'text' ? MAX_GAP : MAX_PREFERRED_GAP;
-  return (
-    findBreak(preferredGap, (row) => row.breakKind === preferredBreakKind) ??
-    findBreak(MAX_GAP, (row) => row.breakKind) ??
-    endIndex
-  );
+  for (const { kinds, maxGap } of breaksInsideEntries ? INSIDE_ENTRY_BREAK_RULES : BREAK_RULES) {
+    const breakIndex = findBreakIndex(rows, startIndex, endIndex, maxGap * pageHeight, kinds);
+    if (breakIndex !== null) return breakIndex;
+  }
+  return endIndex;
 }

@@ -23,7 +23,8 @@ import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
  * @property {Item[]} items
  * @property {number} height
  * @property {number} gap The space above it, unless it starts a page.
- * @property {'entry' | 'text'} [breakKind] Without it, the row stays with the one above.
+ * @property {'entry' | 'paragraph' | 'line'} [breakKind] What the row starts, if a page may break
+ *   above it.
  * @property {boolean} [startsSection]
  *
  * @typedef {{ x: number, width: number }} Column
@@ -84,7 +85,7 @@ export function layOutText(text, style, column, { align = 'left', url = null, in
       items: line.text ? [item] : [],
       height: style.lineHeight,
       gap: 0,
-      breakKind: isBreakable ? 'text' : undefined,
+      breakKind: isBreakable ? 'line' : undefined,
     };
   });
 }

@@ -29,7 +29,7 @@ export function createAts(design) {
       mediumFace: 'inter500',
     },
     // Parsers find the start of a job by the gap above it, and see none at the top of a page.
-    preferredBreakKind: 'text',
+    breaksInsideEntries: true,
     layOutHeading: (title) => layOutHeading(title, heading, column, { gapBelow: 2 }),
     layOutHeader: (content) =>
       layOutStackedHeader(content, headerStyles, column, { top: verticalMargin }),

@@ -33,7 +33,7 @@ export function createClassic(design) {
       mediumFace: 'sourceSerif500',
     },
     // As in ATS-Friendly, for the sake of parsers.
-    preferredBreakKind: 'text',
+    breaksInsideEntries: true,
     layOutHeading: (title) =>
       layOutHeading(title, heading, column, { ruleColor: INK, gapBelow: 9 }),
     layOutHeader: (content) =>

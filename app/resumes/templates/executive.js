@@ -1,11 +1,5 @@
 import { createStyle, getFullColumn, scaleMargin } from '../design';
-import {
-  createBox,
-  getRowsHeight,
-  insetColumn,
-  stackRows,
-  updateFirstRow,
-} from '../layout/rows';
+import { createBox, getRowsHeight, insetColumn, stackRows, updateFirstRow } from '../layout/rows';
 import { layOutSplitHeader } from './header';
 import { layOutHeading, layOutParagraphs } from './sections';
 
@@ -20,7 +14,7 @@ function createStyles(design, accent) {
   const body = defineStyle('sourceSerif400', 14, '#1F2937', { leading: 1.4 });
   const note = defineStyle('inter400', 12, '#4B5563', { leading: 1.55 });
   return {
-    name: defineStyle('cormorant600', 56, '#FFFFFF', { leading: 1.1 }),
+    name: defineStyle('cormorant600', 56, '#FFFFFF', { leading: 1.16 }),
     headline: defineStyle('inter500', 15, accent.light, { letterSpacing: 0.03 }),
     contact: defineStyle('inter400', 12, '#E5E7EB', { leading: 1.65 }),
     lead: defineStyle('sourceSerif400Italic', 17, accent.dark, { leading: 1.52 }),

@@ -12,6 +12,9 @@ import { prepareText } from '../layout/wrapText';
 
 // A name shrinks to this fraction of its size to stay on one line, and then wraps.
 const MIN_NAME_SCALE = 0.68;
+// Text extraction joins two lines whose baselines are closer than half the first one's font size.
+// The space below a name grows by this fraction of its size above that of a headline.
+const NAME_GAP_FRACTION = 0.15;
 const PHOTO_GAP = 24;
 const SEPARATOR_SIZE = 3;
 
@@ -29,8 +32,10 @@ export function layOutIdentity({ name, headline }, styles, column, align) {
     size: styles.name.size * scale,
     lineHeight: Math.round(styles.name.lineHeight * scale),
   };
+  const nameGap = Math.round((nameStyle.size - styles.headline.size) * NAME_GAP_FRACTION);
   return [
     ...layOutText(name, nameStyle, column, { align }),
+    { items: [], height: nameGap, gap: 0 },
     ...layOutText(headline, styles.headline, column, { align }),
   ];
 }

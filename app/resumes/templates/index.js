@@ -18,7 +18,7 @@ import { createModern } from './modern';
  * @property {number} [gapScale] Multiplies the entry and section gaps.
  * @property {number} [highlightGap]
  * @property {{ dotColor: string, lineColor: string }} [timeline]
- * @property {'entry' | 'text'} [preferredBreakKind]
+ * @property {boolean} [breaksInsideEntries] Prefers a page break inside an entry to one before it.
  * @property {import('../layout/rows').Item[]} [pageItems] Drawn behind every page.
  * @property {object} [side] The first page's side column: `sectionKinds`, `column`, `styles`,
  *   `itemGap`, `sectionGap` and `layOutHeading(title)`.

@@ -130,16 +130,18 @@ export function createModern(design, accent) {
 
   const layOutHeader = (content, leadText) => {
     const { name, contactTitle, contactDetails } = content;
-    const wideDetails = contactDetails.filter((detail) => !fitsSidebar(detail));
-    const identityRows = [
-      ...layOutIdentity(content, styles, column),
-      ...layOutContactLines(wideDetails, styles.place, column),
-    ];
+    // The details keep their order, so all that follow a wide one go below the name with it.
+    const wideIndex = contactDetails.findIndex((detail) => !fitsSidebar(detail));
+    const sideCount = wideIndex < 0 ? contactDetails.length : wideIndex;
+    const identityRows = layOutIdentity(content, styles, column);
     const sideRows = [
       ...layOutBadge(name, design, accent, side.column),
-      ...layOutContactSection(contactTitle, contactDetails.filter(fitsSidebar), side),
+      ...layOutContactSection(contactTitle, contactDetails.slice(0, sideCount), side),
     ];
-    const leadRows = updateFirstRow(layOutParagraphs(leadText, styles.lead, column), { gap: 14 });
+    const leadRows = [
+      ...layOutContactLines(contactDetails.slice(sideCount), styles.place, column),
+      ...updateFirstRow(layOutParagraphs(leadText, styles.lead, column), { gap: 14 }),
+    ];
     const leadTop = verticalMargin + getRowsHeight(identityRows);
     return {
       items: [

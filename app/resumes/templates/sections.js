@@ -20,7 +20,9 @@ export function layOutParagraphs(text, style, column) {
   return text.split(/\n\s*\n/).flatMap((paragraph, paragraphIndex) => {
     const rows = paragraph
       .split('\n')
-      .flatMap((line) => updateFirstRow(layOutText(line, style, column), { breakKind: 'text' }));
+      .flatMap((line) =>
+        updateFirstRow(layOutText(line, style, column), { breakKind: 'paragraph' }),
+      );
     if (paragraphIndex === 0) return updateFirstRow(rows, { breakKind: undefined });
     return updateFirstRow(rows, { gap: Math.round(style.lineHeight / 2) });
   });
@@ -46,7 +48,7 @@ export function layOutEntryBody({ level, grade, link, description, bullets }, te
   ];
   const highlights = bullets.map((bullet, index) =>
     updateFirstRow(layOutHighlight(bullet, template, column), {
-      breakKind: index > 0 || description ? 'text' : undefined,
+      breakKind: index > 0 || description ? 'paragraph' : undefined,
     }),
   );
   return [details, ...highlights];
@@ -131,7 +133,7 @@ function layOutSectionBody(section, template, column) {
     return getListGroups(section).map(({ label, entries }) =>
       updateFirstRow(
         layOutLabelledText(label && `${label}:`, labelStyle, joinItems(entries), body, column),
-        { breakKind: 'text' },
+        { breakKind: 'paragraph' },
       ),
     );
   }

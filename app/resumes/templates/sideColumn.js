@@ -19,7 +19,9 @@ function layOutListGroup({ label, entries }, { styles, column, itemGap }, isComp
     );
   return [
     ...layOutText(label && (isCompact ? `${label}:` : label), styles.title, column),
-    ...(isCompact ? layOutText(joinItems(entries), styles.body, column) : entries.flatMap(layOutItem)),
+    ...(isCompact
+      ? layOutText(joinItems(entries), styles.body, column)
+      : entries.flatMap(layOutItem)),
   ];
 }
 

@@ -1,36 +1,105 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
-import { fitFontSize } from '../../resumes/templates/fontSizes';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Photo from '../../components/Photo';
+import { useStoredImageSource } from '../../hooks/useStoredImageSource';
+import { FONT_FACES, getFontName, UNITS_PER_EM } from '../../resumes/layout/fontFaces';
 import { useTheme } from '../../theme/useTheme';
-import { THUMBNAIL_LAYOUTS } from './thumbnailLayouts';
+import { useResumeLayout } from './useResumeLayout';
 
-const ASPECT_RATIO = 100 / 141;
+// In points on the screen. Smaller text is drawn as strokes, which take far fewer native views.
+const MIN_TEXT_SIZE = 1.2;
+const STROKE_HEIGHT_EM = 0.5;
+const STROKE_OPACITY = 0.55;
+const ANCHORS = { left: ['start', 0], center: ['middle', 0.5], right: ['end', 1] };
+// The app loads no file for this face.
+const SCREEN_FACES = { sourceSerif500: 'sourceSerif400' };
 
-const TemplateThumbnail = ({ template, name, width }) => {
+function renderText({ x, y, width, text, align, style }, key) {
+  const [textAnchor, fraction] = ANCHORS[align];
+  return (
+    <Text
+      key={key}
+      x={x + width * fraction}
+      y={y}
+      textAnchor={textAnchor}
+      fontFamily={getFontName(FONT_FACES[SCREEN_FACES[style.face] ?? style.face])}
+      fontSize={style.size}
+      letterSpacing={style.letterSpacing * style.size}
+      fill={style.color}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const renderBox = ({ x, y, width, height, radii, color }, key) => (
+  <Rect key={key} x={x} y={y} width={width} height={height} rx={Math.max(...radii)} fill={color} />
+);
+
+function renderOutline({ x, y, height, glyphs, color }) {
+  const scale = height / UNITS_PER_EM;
+  return glyphs.map((glyph) => (
+    <Path
+      key={glyph.x}
+      d={glyph.path}
+      fill={color}
+      transform={`matrix(${scale} 0 0 ${-scale} ${x + glyph.x * scale} ${y + height})`}
+    />
+  ));
+}
+
+/** Returns one path for each color. */
+function renderStrokes(textItems) {
+  const pathsByColor = {};
+  for (const { x, y, width, style } of textItems) {
+    const stroke = `M${x} ${y}h${width}v${-style.size * STROKE_HEIGHT_EM}H${x}z`;
+    pathsByColor[style.color] = (pathsByColor[style.color] ?? '') + stroke;
+  }
+  return Object.entries(pathsByColor).map(([color, path]) => (
+    <Path key={color} d={path} fill={color} opacity={STROKE_OPACITY} />
+  ));
+}
+
+/** The first page of a resume, in its own template or in `templateId`. */
+const TemplateThumbnail = ({ resume, entries, templateId, width }) => {
   const { shadows } = useTheme();
-  const {
-    paths,
-    name: { width: nameWidth, fontSize, ...nameProps },
-  } = THUMBNAIL_LAYOUTS[template];
-  const text = name.trim() || 'Your name';
+  const photoSource = useStoredImageSource(resume.photoUri);
+  const { pages, design } = useResumeLayout(resume, entries, templateId).fittedResume;
+  const scale = width / design.width;
+  const getItems = (type) => pages[0].items.filter((item) => item.type === type);
+  const isLegible = ({ style }) => style.size * scale >= MIN_TEXT_SIZE;
+  const [photo] = getItems('photo');
+
   return (
     <View
       aria-hidden
       className="overflow-hidden rounded-thumbnail border border-divider bg-paper"
       style={{ boxShadow: shadows.button }}
     >
-      <Svg width={width} height={width / ASPECT_RATIO} viewBox="0 0 100 141">
-        {paths.map((pathProps, index) => (
-          <Path key={index} fill="none" {...pathProps} />
-        ))}
-        <Text
-          {...nameProps}
-          fontSize={fitFontSize(text, { width: nameWidth, maxSize: fontSize, minSize: 1 })}
-        >
-          {text}
-        </Text>
+      <Svg
+        width={width}
+        height={design.height * scale}
+        viewBox={`0 0 ${design.width} ${design.height}`}
+      >
+        {getItems('box').map(renderBox)}
+        {getItems('outline').map(renderOutline)}
+        {getItems('text').filter(isLegible).map(renderText)}
+        {renderStrokes(getItems('text').filter((item) => !isLegible(item)))}
       </Svg>
+      {photo && (
+        <Photo
+          source={photoSource}
+          style={{
+            position: 'absolute',
+            left: photo.x * scale,
+            top: photo.y * scale,
+            width: photo.width * scale,
+            height: photo.height * scale,
+            borderRadius: (photo.width * scale) / 2,
+          }}
+        />
+      )}
     </View>
   );
 };

@@ -11,11 +11,13 @@ import { TEMPLATES } from '../../../resumes/templates';
 import { formatRecentDate } from '../../../utils/dates';
 import { getDisplayTitle } from '../getDisplayTitle';
 import TemplateThumbnail from '../TemplateThumbnail';
+import { useResume } from '../useResume';
 
 const PADDING = 16;
 
 const ResumeCard = ({ resume, onDuplicate, onDelete }) => {
   const navigation = useNavigation();
+  const { entries } = useResume(resume.id);
   const thumbnailWidth = useIsNarrow() ? 78 : 100;
   const title = getDisplayTitle(resume);
   const templateText = `${TEMPLATES[resume.template].label} template`;
@@ -28,11 +30,7 @@ const ResumeCard = ({ resume, onDuplicate, onDelete }) => {
         onPress={() => navigation.navigate('ResumeEditor', { resumeId: resume.id })}
         className="flex-row items-start gap-4 p-4 pr-3"
       >
-        <TemplateThumbnail
-          template={resume.template}
-          name={resume.personal.name}
-          width={thumbnailWidth}
-        />
+        <TemplateThumbnail resume={resume} entries={entries} width={thumbnailWidth} />
         <View className="flex-1 gap-0.5 pb-[52px] pt-1">
           <View className="flex-row gap-1">
             <AppText variant="rowTitle" numberOfLines={2} className="flex-1">

@@ -14,8 +14,11 @@ const MISSING_FIELD_TEXTS = {
   title: { title: 'Add a title first', confirmLabel: 'Add title' },
 };
 
-/** Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time. */
-export function usePdfActions(resume, entries, onEditField) {
+/**
+ * Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time.
+ * The resume need not be stored. `letter` and `fileName` are optional.
+ */
+export function usePdfActions({ resume, entries, letter, fileName, onEditField }) {
   const services = useServices();
   const { files, printer } = services;
   const { confirm } = useOverlays();
@@ -23,10 +26,10 @@ export function usePdfActions(resume, entries, onEditField) {
   const [busyAction, setBusyAction] = useState(null);
 
   // The system reads a printed or shared file later, so the store deletes it at the next start.
-  const writeNamedPdf = async (fileName) => {
+  const writeNamedPdf = async () => {
     try {
-      const { uri } = await renderResumePdf(services, resume, entries);
-      const namedUri = createSharedFileUri(services, fileName);
+      const { uri } = await renderResumePdf(services, resume, entries, { letter });
+      const namedUri = createSharedFileUri(services, fileName ?? getExportFileName(resume, 'pdf'));
       await files.move(uri, namedUri);
       return namedUri;
     } catch (error) {
@@ -56,8 +59,7 @@ export function usePdfActions(resume, entries, onEditField) {
     if (missingField) return promptForMissingField(missingField);
     setBusyAction(action);
     try {
-      const fileName = getExportFileName(resume, 'pdf');
-      return await actions[action](await writeNamedPdf(fileName));
+      return await actions[action](await writeNamedPdf());
     } finally {
       setBusyAction(null);
     }

@@ -9,13 +9,13 @@ const RENDER_DELAY_MS = 120;
  * Renders the resume after each change. Returns { pdf, status, retryRender, reportError }, where `pdf`
  * is the latest finished document and `status` is 'rendering', 'ready' or 'failed'.
  */
-export function usePreviewPdf(resume, entries) {
+export function usePreviewPdf(resume, entries, letter) {
   const services = useServices();
   const { showError } = useOverlays();
   const [attemptNumber, setAttemptNumber] = useState(1);
   const request = useMemo(
-    () => ({ resume, entries, attemptNumber }),
-    [resume, entries, attemptNumber],
+    () => ({ resume, entries, letter, attemptNumber }),
+    [resume, entries, letter, attemptNumber],
   );
   const [pdf, setPdf] = useState(null);
   const [failedRequest, setFailedRequest] = useState(null);
@@ -23,12 +23,10 @@ export function usePreviewPdf(resume, entries) {
   useEffect(() => {
     let isCancelled = false;
     const renderPreview = async () => {
-      const nextPdf = await renderResumePdf(
-        services,
-        request.resume,
-        request.entries,
-        () => isCancelled,
-      );
+      const nextPdf = await renderResumePdf(services, request.resume, request.entries, {
+        letter: request.letter,
+        isCancelled: () => isCancelled,
+      });
       if (!isCancelled) setPdf({ ...nextPdf, request });
       else if (nextPdf) await services.files.remove(nextPdf.uri);
     };

@@ -1,37 +1,39 @@
 import { clsx } from 'clsx';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { TEMPLATES } from '../../../resumes/templates';
 import TemplateThumbnail from '../TemplateThumbnail';
 
-const TemplateSwitcher = ({ resume }) => {
-  const updateResume = useAppStore((state) => state.updateResume);
+const TemplatePicker = ({ resume, entries, onSelect }) => {
   const isNarrow = useIsNarrow();
+  // The controls respond before the five thumbnails are laid out again.
+  const thumbnailResume = useDeferredValue(resume);
   return (
-    <View role="radiogroup" aria-label="Template" className="-mx-1.5 -mt-1 flex-row">
-      {Object.entries(TEMPLATES).map(([template, { label, shortLabel }]) => {
-        const isSelected = template === resume.template;
+    <View role="radiogroup" aria-label="Template" className="-mx-1.5 flex-row">
+      {Object.entries(TEMPLATES).map(([templateId, { label, shortLabel = label }]) => {
+        const isSelected = templateId === resume.template;
         return (
           <Touchable
-            key={template}
+            key={templateId}
             role="radio"
             label={label}
             aria-checked={isSelected}
-            onPress={() => isSelected || updateResume(resume.id, { template })}
-            className="flex-1 items-center gap-1 rounded-input"
+            onPress={() => onSelect(templateId)}
+            className="flex-1 items-center gap-0.5 rounded-input"
           >
             <View
               className={clsx(
                 'rounded-[9px] border-2 p-0.5',
-                isSelected ? 'border-primary' : 'border-transparent',
+                isSelected ? 'border-focus' : 'border-transparent',
               )}
             >
               <TemplateThumbnail
-                template={template}
-                name={resume.personal.name}
+                resume={thumbnailResume}
+                entries={entries}
+                templateId={templateId}
                 width={isNarrow ? 30 : 46}
               />
             </View>
@@ -51,4 +53,4 @@ const TemplateSwitcher = ({ resume }) => {
   );
 };
 
-export default TemplateSwitcher;
+export default TemplatePicker;

@@ -1,0 +1,135 @@
+import { RESUME_TEMPLATE_IDS } from '../../../app/records/resumeSchemas';
+import { ACCENTS, getDesign } from '../../../app/resumes/design';
+import { layOutResume } from '../../../app/resumes/layout/layOutResume';
+import { getCapitalOutline } from '../../../app/resumes/layout/measureText';
+import { getResumeContent } from '../../../app/resumes/resumeContent';
+import { buildResume, buildResumeEntry } from '../../fixtures/factories';
+import { LONG_RESUME, OVERSIZED_RESUME } from '../../fixtures/resumes';
+import { createSeededResume } from '../../fixtures/seededResumes';
+
+function layOut(values, entries = []) {
+  const resume = buildResume(values);
+  return layOutResume(getResumeContent(resume, entries), getDesign(resume, 'a4'));
+}
+
+const getItems = (pages, type) =>
+  pages.flatMap(({ items }) => items.filter((item) => item.type === type));
+const getTexts = (pages) => getItems(pages, 'text').map(({ text }) => text);
+const findText = (pages, text) => getItems(pages, 'text').find((item) => item.text === text);
+const buildEntries = (entryValues) =>
+  entryValues.map((values, order) => buildResumeEntry({ order, ...values }));
+const buildSkills = (count) =>
+  buildEntries(
+    Array.from({ length: count }, (_, index) => ({ section: 'skill', heading: `Skill${index}` })),
+  );
+
+function findOverlaps(page) {
+  const texts = getItems([page], 'text');
+  const isOverlapping = (first, second) =>
+    Math.abs(first.y - second.y) < Math.min(first.style.size, second.style.size) &&
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width;
+  return texts.filter((item, index) =>
+    texts.slice(0, index).some((other) => isOverlapping(item, other)),
+  );
+}
+
+describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
+  test.each([
+    { textSize: 9.5, spacing: 'tight' },
+    { textSize: 12, spacing: 'roomy', photoUri: 'images/a.jpg' },
+  ])('overlaps no text with %j', (design) => {
+    for (const { resume, entries } of [createSeededResume(1, 8), OVERSIZED_RESUME])
+      expect(layOut({ ...resume, ...design, template }, entries).flatMap(findOverlaps)).toEqual([]);
+  });
+
+  test.each(['maria.oconnor@example.com', 'wolfgang.wimmer-mommsen@mwm-maschinenbau.example.com'])(
+    'keeps %s on one line',
+    (email) => {
+      expect(getTexts(layOut({ template, personal: { name: 'Maria', email } }))).toContain(email);
+    },
+  );
+
+  test('names an employer once for consecutive roles', () => {
+    const entries = buildEntries(
+      ['Director', 'Manager'].map((heading) => ({
+        heading,
+        subheading: 'Larkfield',
+        place: 'Leeds',
+      })),
+    );
+    expect(getTexts(layOut({ template }, entries)).slice(-4)).toEqual([
+      'Larkfield',
+      'Leeds',
+      'Director',
+      'Manager',
+    ]);
+  });
+
+  test('keeps the place of each role when they differ', () => {
+    const entries = buildEntries(
+      ['Leeds', 'York'].map((place) => ({ subheading: 'Larkfield', place })),
+    );
+    expect(getTexts(layOut({ template }, entries))).toEqual(
+      expect.arrayContaining(['Leeds', 'York']),
+    );
+  });
+
+  test('prints the label of a skill group before its skills', () => {
+    const entries = buildEntries([{}, { section: 'skill', heading: 'SQL', group: 'Tools' }]);
+    expect(getTexts(layOut({ template }, entries)).slice(-2).join(' ')).toMatch(/^Tools:? SQL$/);
+  });
+
+  test('links the address of an entry', () => {
+    const entries = buildEntries([{ extraSectionId: 'project', url: 'https://example.org/tides' }]);
+    expect(findText(layOut({ template }, entries), 'example.org/tides').url).toBe(
+      'https://example.org/tides',
+    );
+  });
+
+  test('puts the marker of a Hebrew highlight at its right', () => {
+    const pages = layOut({ template, language: 'he' }, buildEntries([{ bullets: ['ניהול צוות'] }]));
+    const { x, width } = findText(pages, 'ניהול צוות');
+    expect(findText(pages, '•').x).toBeGreaterThan(x + width);
+  });
+
+  test('keeps a phone number left to right in an Arabic resume', () => {
+    const personal = { name: 'ليلى', phone: '+971 4 555 0100' };
+    const pages = layOut({ template, language: 'ar', personal });
+    expect(findText(pages, personal.phone).direction).toBe('ltr');
+  });
+});
+
+test('Modern has a full sidebar on every page', () => {
+  const pages = layOut({ template: 'modern', accent: 'blue' }, LONG_RESUME.entries);
+  const sidebar = { x: 0, y: 0, height: 1122, color: ACCENTS.blue.dark };
+  expect(pages.map(({ items }) => items[0])).toMatchObject([sidebar, sidebar, sidebar]);
+});
+
+test.each(['modern', 'executive'])('%s adds no page for 60 skills', (template) => {
+  expect(layOut({ template }, [buildResumeEntry(), ...buildSkills(60)])).toHaveLength(1);
+});
+
+test.each(['ats', 'classic'])('%s starts no later page with a job', (template) => {
+  const { resume, entries } = createSeededResume(2, 13);
+  const employers = entries.map(({ subheading }) => subheading);
+  const firstTexts = layOut({ ...resume, template }, entries).map((page) => getTexts([page])[0]);
+  expect(firstTexts.filter((text) => employers.includes(text))).toEqual([]);
+});
+
+test('an employer in capitals, alone on its line, is not bold like a heading', () => {
+  const pages = layOut({ template: 'ats' }, buildEntries([{ subheading: 'NHS', place: '' }]));
+  expect(findText(pages, 'NHS').style.face).toBe('inter500');
+});
+
+test.each(['Prof. Dr. Anna Weiss', 'Anna Weiss, RN, BSN'])('the monogram of %s is AW', (name) => {
+  const [monogram] = getItems(layOut({ template: 'modern', personal: { name } }), 'outline');
+  expect(monogram.glyphs.map(({ path }) => path)).toEqual(
+    [...'AW'].map((letter) => getCapitalOutline(letter).path),
+  );
+});
+
+test('Executive prints education in the main column when there is no experience', () => {
+  const pages = layOut({ template: 'executive' }, buildEntries([{ section: 'education' }]));
+  expect(findText(pages, 'EDUCATION').x).toBe(getItems(pages, 'text')[0].x);
+});
