@@ -1,34 +1,26 @@
-// Page breaks in order of preference. `maxGap` is the fraction of the page's height that a break
-// may leave empty above the bottom margin.
+// The fraction of a page's height that a break may leave empty. With the bottom margin, it is
+// below a fifth.
+const MAX_GAP = 0.135;
+// Page breaks in order of preference.
 const BREAK_RULES = [
-  { kinds: ['entry'], maxGap: 0.07 },
-  { kinds: ['entry', 'paragraph'], maxGap: 0.11 },
-  { kinds: ['line'], maxGap: 0.11 },
+  { kinds: ['entry'], maxGap: 0.1 },
+  { kinds: ['entry', 'paragraph'], maxGap: MAX_GAP },
+  { kinds: ['line'], maxGap: MAX_GAP },
 ];
 const INSIDE_ENTRY_BREAK_RULES = ['paragraph', 'line', 'entry'].map((kind) => ({
   kinds: [kind],
-  maxGap: 0.11,
+  maxGap: MAX_GAP,
 }));
 
-/** Returns how many of `rows`, from `startIndex`, fit into `height`. At least one always does. */
-function countFittingRows(rows, startIndex, height) {
-  let usedHeight = rows[startIndex].height;
-  let index = startIndex + 1;
-  for (; index < rows.length; index += 1) {
-    usedHeight += rows[index].gap + rows[index].height;
-    if (usedHeight > height) break;
+/** Returns the height that remains after each row from `startIndex` that fits. The first always does. */
+function listRemainingHeights(rows, startIndex, height) {
+  const remainingHeights = [height - rows[startIndex].height];
+  for (let index = startIndex + 1; index < rows.length; index += 1) {
+    const remainingHeight = remainingHeights.at(-1) - rows[index].gap - rows[index].height;
+    if (remainingHeight < 0) break;
+    remainingHeights.push(remainingHeight);
   }
-  return index - startIndex;
-}
-
-/** Returns the last index in (startIndex, endIndex] with a break of `kinds` within `maxGap`, or null. */
-function findBreakIndex(rows, startIndex, endIndex, maxGap, kinds) {
-  let gap = 0;
-  for (let index = endIndex; index > startIndex && gap <= maxGap; index -= 1) {
-    if (kinds.includes(rows[index].breakKind)) return index;
-    gap += rows[index - 1].gap + rows[index - 1].height;
-  }
-  return null;
+  return remainingHeights;
 }
 
 /**
@@ -42,11 +34,15 @@ export function findPageEnd(
   { availableHeight, pageHeight, breaksInsideEntries },
 ) {
   if (startIndex === rows.length) return startIndex;
-  const endIndex = startIndex + countFittingRows(rows, startIndex, availableHeight);
+  const remainingHeights = listRemainingHeights(rows, startIndex, availableHeight);
+  const endIndex = startIndex + remainingHeights.length;
   if (endIndex === rows.length) return endIndex;
   for (const { kinds, maxGap } of breaksInsideEntries ? INSIDE_ENTRY_BREAK_RULES : BREAK_RULES) {
-    const breakIndex = findBreakIndex(rows, startIndex, endIndex, maxGap * pageHeight, kinds);
-    if (breakIndex !== null) return breakIndex;
+    const lastOffset = remainingHeights.findLastIndex(
+      (height, offset) =>
+        height <= maxGap * pageHeight && kinds.includes(rows[startIndex + offset + 1].breakKind),
+    );
+    if (lastOffset >= 0) return startIndex + lastOffset + 1;
   }
   return endIndex;
 }

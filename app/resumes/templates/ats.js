@@ -2,6 +2,9 @@ import { createStyle, getFullColumn, scaleMargin } from '../design';
 import { layOutStackedHeader } from './header';
 import { layOutHeading } from './sections';
 
+// Parsers recognize any other name only when it is in bold capitals.
+const PLAIN_NAME_PATTERN = /^[A-Za-z .]*$/;
+
 export function createAts(design) {
   const defineStyle = (face, size, properties) =>
     createStyle(design, { face, size, color: '#000000', ...properties });
@@ -31,7 +34,11 @@ export function createAts(design) {
     // Parsers find the start of a job by the gap above it, and see none at the top of a page.
     breaksInsideEntries: true,
     layOutHeading: (title) => layOutHeading(title, heading, column, { gapBelow: 2 }),
-    layOutHeader: (content) =>
-      layOutStackedHeader(content, headerStyles, column, { top: verticalMargin }),
+    layOutHeader: (content) => {
+      const name = { ...headerStyles.name, isUppercase: !PLAIN_NAME_PATTERN.test(content.name) };
+      return layOutStackedHeader(content, { ...headerStyles, name }, column, {
+        top: verticalMargin,
+      });
+    },
   };
 }

@@ -13,7 +13,7 @@ export function createClassic(design) {
   const italic = { ...body, face: 'sourceSerif400Italic' };
   const heading = defineStyle('sourceSerif600', 13, { isUppercase: true, letterSpacing: 0.09 });
   const headerStyles = {
-    name: defineStyle('sourceSerif500', 31, { isUppercase: true, letterSpacing: 0.08 }),
+    name: defineStyle('sourceSerif600', 30, { isUppercase: true, letterSpacing: 0.08 }),
     headline: defineStyle('sourceSerif400Italic', 16, { leading: 1.5 }),
     contact: defineStyle('sourceSerif400', 13, { leading: 1.45 }),
   };

@@ -85,6 +85,31 @@ export const SCENES = [
     },
   },
   {
+    name: 'resumes-design',
+    query: 'sample',
+    run: async (page, capture) => {
+      const captureRendered = async (name) => {
+        await page.getByText('Updating…').waitFor({ state: 'detached' });
+        await capture(name);
+      };
+      await openSampleResume(page);
+      await selectTab(page, 'Preview');
+      await waitForPreview(page);
+      await pressButton(page, 'Design');
+      await page.getByRole('radio', { name: 'Blue' }).click();
+      await page.getByRole('radio', { name: 'Blue', checked: true }).waitFor();
+      await captureRendered('panel');
+      await pressButton(page, /^Language,/);
+      await capture('language');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, /^Text size,/);
+      await selectTab(page, '12');
+      await page.getByRole('switch', { name: 'Fit to one page' }).click();
+      await waitForText(page, /^Fits/);
+      await captureRendered('fitted');
+    },
+  },
+  {
     name: 'resumes-preview',
     query: 'sample',
     run: async (page, capture) => {
@@ -94,12 +119,9 @@ export const SCENES = [
       await capture('modern');
       await chooseTemplate(page, 'Executive');
       await capture('executive');
-      await pressButton(page, /^Paper size/);
-      await capture('paper-size');
-      await pressButton(page, 'Cancel');
-      await pressButton(page, 'Zoom in');
+      await pressButton(page, /^Zoom in/);
       await capture('zoomed');
-      await pressButton(page, 'Zoom out');
+      await pressButton(page, /^Zoom out/);
       // The preview's printer cannot write its file after this.
       await page.evaluate('delete Blob.prototype.arrayBuffer');
       await page.getByRole('radio', { name: 'Clean' }).click();
@@ -143,6 +165,12 @@ export const SCENES = [
       await waitForPreview(page);
       await page.getByRole('img', { name: /^Page 2 of/ }).scrollIntoViewIfNeeded();
       await capture('second-page');
+      await pressButton(page, 'Design');
+      await page.getByRole('switch', { name: 'Fit to one page' }).click();
+      await waitForText(page, /lines over$/);
+      await page.getByText('Updating…').waitFor({ state: 'detached' });
+      await capture('past-page-target');
+      await pressButton(page, 'Done');
       await pressButton(page, 'Back');
       await capture('long-title');
     },

@@ -7,6 +7,9 @@ import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 import { LONG_RESUME, OVERSIZED_RESUME } from '../../fixtures/resumes';
 import { createSeededResume } from '../../fixtures/seededResumes';
 
+const A4_HEIGHT = 1122;
+const SEEDED_RESUMES = Array.from({ length: 25 }, (_, seed) => createSeededResume(seed, 10));
+
 function layOut(values, entries = []) {
   const resume = buildResume(values);
   return layOutResume(getResumeContent(resume, entries), getDesign(resume, 'a4'));
@@ -41,6 +44,15 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
   ])('overlaps no text with %j', (design) => {
     for (const { resume, entries } of [createSeededResume(1, 8), OVERSIZED_RESUME])
       expect(layOut({ ...resume, ...design, template }, entries).flatMap(findOverlaps)).toEqual([]);
+  });
+
+  test('leaves no page but the last more than a fifth empty', () => {
+    for (const { resume, entries } of SEEDED_RESUMES) {
+      for (const page of layOut({ ...resume, template }, entries).slice(0, -1)) {
+        const lowestBaseline = Math.max(...getItems([page], 'text').map(({ y }) => y));
+        expect(lowestBaseline).toBeGreaterThan(0.8 * A4_HEIGHT);
+      }
+    }
   });
 
   test.each(['maria.oconnor@example.com', 'wolfgang.wimmer-mommsen@mwm-maschinenbau.example.com'])(
@@ -102,7 +114,7 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
 
 test('Modern has a full sidebar on every page', () => {
   const pages = layOut({ template: 'modern', accent: 'blue' }, LONG_RESUME.entries);
-  const sidebar = { x: 0, y: 0, height: 1122, color: ACCENTS.blue.dark };
+  const sidebar = { x: 0, y: 0, height: A4_HEIGHT, color: ACCENTS.blue.dark };
   expect(pages.map(({ items }) => items[0])).toMatchObject([sidebar, sidebar, sidebar]);
 });
 
@@ -115,6 +127,13 @@ test.each(['ats', 'classic'])('%s starts no later page with a job', (template) =
   const employers = entries.map(({ subheading }) => subheading);
   const firstTexts = layOut({ ...resume, template }, entries).map((page) => getTexts([page])[0]);
   expect(firstTexts.filter((text) => employers.includes(text))).toEqual([]);
+});
+
+test.each([
+  ['Maria Walsh', 'Maria Walsh'],
+  ['María O’Connor', 'MARÍA O’CONNOR'],
+])('ATS-Friendly prints the name %s as %s', (name, expectedText) => {
+  expect(getTexts(layOut({ template: 'ats', personal: { name } }))).toEqual([expectedText]);
 });
 
 test('an employer in capitals, alone on its line, is not bold like a heading', () => {
