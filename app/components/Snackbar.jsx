@@ -4,13 +4,14 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
+import Touchable from './Touchable';
 
 // The height of the tab bar or of a footer, plus a gap.
 const BAR_CLEARANCE = 76;
 const MIN_BOTTOM_INSET = 12;
 
-/** An error shows at the top, where the keyboard cannot cover it. */
-const Snackbar = ({ text, isError }) => {
+/** An error shows at the top, where the keyboard cannot cover it. `action` is { label, onPress }. */
+const Snackbar = ({ text, isError, action }) => {
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);
@@ -19,10 +20,10 @@ const Snackbar = ({ text, isError }) => {
     : { bottom: Math.max(insets.bottom, MIN_BOTTOM_INSET) + BAR_CLEARANCE };
   return (
     <View
-      accessible
+      accessible={!action}
       role={isError ? 'alert' : 'status'}
       className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"
-      style={{ ...position, boxShadow: shadows.floating, pointerEvents: 'none' }}
+      style={{ ...position, boxShadow: shadows.floating, pointerEvents: action ? 'auto' : 'none' }}
     >
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}
@@ -32,6 +33,13 @@ const Snackbar = ({ text, isError }) => {
       <AppText variant="subtitle" weight="medium" color="onDark" className="flex-1">
         {text}
       </AppText>
+      {action && (
+        <Touchable {...action} className="-my-3 -mr-3 min-h-12 justify-center px-3">
+          <AppText variant="button" color="primaryPressed">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 };

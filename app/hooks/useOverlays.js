@@ -7,7 +7,7 @@ export const BottomSnackbarContext = createContext(false);
 
 /**
  * Returns the functions of OverlayProvider:
- * - showSuccess(text) and showError(errorOrText) show a snackbar.
+ * - showSuccess(text, { label, onPress }?) and showError(errorOrText) show a snackbar.
  * - showDialog(Component, props) mounts a dialog and resolves to what it passes to `onAnswer`.
  * - confirm(props) shows a ConfirmDialog and resolves to a boolean.
  * - openDialog(Component, props) mounts a dialog that the caller controls, and returns

@@ -6,7 +6,8 @@ import { durationsMs } from '../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
 import { DialogLayerContext } from './Dialog';
 
-const ERROR_DURATION_FACTOR = 2;
+// For a snackbar that holds an error or an action.
+const LONG_DURATION_FACTOR = 2;
 
 let nextDialogKey = 0;
 
@@ -47,18 +48,27 @@ const OverlayProvider = ({ children }) => {
         });
       });
 
+    function showSuccess(text, action) {
+      const onPress = () => {
+        setSnackbar(null);
+        return action.onPress();
+      };
+      setSnackbar({ text, isError: false, action: action && { label: action.label, onPress } });
+    }
+
     return {
       openDialog,
       showDialog,
       confirm: (props) => showDialog(ConfirmDialog, props),
-      showSuccess: (text) => setSnackbar({ text, isError: false }),
+      showSuccess,
       showError: (error) => setSnackbar({ text: error?.message ?? String(error), isError: true }),
     };
   }, []);
 
   useEffect(() => {
     if (!snackbar) return undefined;
-    const durationMs = durationsMs.snackbar * (snackbar.isError ? ERROR_DURATION_FACTOR : 1);
+    const isLong = snackbar.isError || snackbar.action;
+    const durationMs = durationsMs.snackbar * (isLong ? LONG_DURATION_FACTOR : 1);
     const timer = setTimeout(() => setSnackbar(null), durationMs);
     return () => clearTimeout(timer);
   }, [snackbar]);
