@@ -1,5 +1,7 @@
 import { addressBook } from './addressBook';
+import { calendar } from './calendar';
 import { camera } from './camera';
+import { clipboard } from './clipboard';
 import { datePicker } from './datePicker';
 import { device } from './device';
 import { documentPicker } from './documentPicker';
@@ -20,7 +22,9 @@ import { textRecognizer } from './textRecognizer';
 
 export const createNativeServices = () => ({
   addressBook,
+  calendar,
   camera,
+  clipboard,
   datePicker,
   device,
   documentPicker,

@@ -77,6 +77,8 @@ export const createPreviewServices = async ({
       openSettings: noop,
       getMapsUrl: (address) => `geo:0,0?q=${encodeURIComponent(address)}`,
     },
+    calendar: { openEventEditor: noop },
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     haptics: { signalSelection: noop, signalSuccess: noop, signalImpact: noop },
     datePicker: { Calendar: DateInput },
     device,

@@ -112,7 +112,9 @@ export const createExpoGlobal = ({ onSplashScreenHidden }) => ({
   modules: {
     ...createStubs(
       [
+        'ExpoCalendar',
         'ExpoCamera',
+        'ExpoClipboard',
         'ExpoHaptics',
         'ExpoImageManipulator',
         'ExponentImagePicker',

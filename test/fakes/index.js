@@ -39,6 +39,8 @@ export const createFakeServices = (overrides = {}) => {
     pdfViewer: createFakePdfViewer(dependencies),
     sharing: createFakeSharing(dependencies),
     linking: createFakeLinking(),
+    calendar: { openEventEditor: jest.fn(async () => {}) },
+    clipboard: { copyText: jest.fn(async () => {}) },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalImpact: jest.fn() },
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },

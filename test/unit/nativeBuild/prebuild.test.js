@@ -158,12 +158,13 @@ describe('iOS', () => {
     expect(appDelegate).not.toContain('startReactNative');
   });
 
-  test('usage texts cover only the camera, contacts and photos', () => {
+  test('usage texts cover only the calendar, camera, contacts and photos', () => {
     // A build phase of expo-dev-launcher removes its local network text from a release.
     const usageTexts = Object.entries(readPlist('Info.plist')).filter(
       ([key, text]) => key.endsWith('UsageDescription') && !text.startsWith('Expo Dev Launcher'),
     );
     expect(Object.fromEntries(usageTexts)).toEqual({
+      NSCalendarsUsageDescription: expect.stringMatching(/^Deckle /),
       NSCameraUsageDescription: expect.stringMatching(/^Deckle /),
       NSContactsUsageDescription: expect.stringMatching(/^Deckle /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Deckle /),
