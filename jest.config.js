@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify',
+  '@exodus/bytes',
   '@?expo',
   'nativewind',
   'onnxruntime-react-native',

@@ -47,6 +47,12 @@ export const BUNDLED_WORK_SECTIONS = [
         notice: 'Copyright (c) 2025 Vojtech Novak',
       },
       { id: 'fflate', name: 'fflate', license: MIT, notice: 'Copyright (c) 2023 Arjun Barrett' },
+      {
+        id: 'exodus-bytes',
+        name: '@exodus/bytes',
+        license: MIT,
+        notice: 'Copyright (c) 2024-2025 Exodus Movement',
+      },
     ],
   },
   {

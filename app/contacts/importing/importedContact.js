@@ -1,0 +1,250 @@
+import { collapseWhitespace, joinLines, joinNonEmpty } from '../../utils/text';
+import { emailSchema, websiteSchema } from '../formSchemas';
+import { parseWebsite } from '../links';
+import { toPhoneFields } from '../person';
+import { EMPTY_NAME_PARTS } from '../personName';
+import { normalizeDigits, parsePhones, splitPhoneField } from '../phoneNumbers';
+import { EMPTY_ADDRESS_PARTS } from '../postalAddress';
+import { getSocialNetwork, parseSocialUrl } from '../socials';
+import { parseTimeline } from '../timelineText';
+
+/**
+ * One value of a vCard or of a CSV row.
+ * @typedef {object} Entry
+ * @property {string} field A key of READERS. Any other value goes to the notes.
+ * @property {string} title Precedes the value in the notes, if its field cannot hold it.
+ * @property {string} value
+ * @property {string} [label] The file's own label of a phone number.
+ * @property {{ id: string | number, label: string }} [addressGroup] Shared by one address's parts.
+ */
+
+/**
+ * A Person with `notes`, `metAt`, `metOn`, `followUpOn`, `followUpNote`, `tagNames`, and
+ * `activities` that have no `id` yet.
+ * @typedef {object} ImportedContact
+ */
+
+const PHONE_FIELD_PATTERNS = [
+  ['fax', /fax/i],
+  ['mobile', /cell|mobil|iphone|handy|portable|m[oó]vil/i],
+  ['home', /home|privat|personal|domicile/i],
+  ['work', /work|business|office|main|company|direct|geschäft|bureau/i],
+];
+const KNOWN_LABEL_PATTERN = /\b(?:cell|mobile|iphone|home|work|main|other|text|msg|phone)\b|\W/gi;
+// What a spreadsheet leaves of a long number: 4.93056E+11.
+const ROUNDED_NUMBER_PATTERN = /^\d[.,]?\d*E\+\d+$/i;
+const SYSTEM_TAG_PATTERN = /^(?:\* )?my ?contacts$/i;
+const UNSPACED_NAME_PATTERN = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
+const CODE_AFTER_CITY_PATTERN =
+  /^(?:u\.?[sk]|gb|united [sk]|england|scotland|wales|canada|australia|india|ireland|new z|singapore)/i;
+
+/** Returns the entry field for a phone number with `label`, such as "Business Fax". */
+export const getPhoneField = (label) =>
+  PHONE_FIELD_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'phone';
+
+// A reader stores `entry` in `draft`, and returns false if the entry belongs in the notes.
+
+function readSingleValue(target, name, value) {
+  target[name] ||= value;
+  return target[name] === value;
+}
+
+const readLine = (draft, { field, value }) =>
+  readSingleValue(draft.fields, field, collapseWhitespace(value));
+
+const readNamePart = (draft, { field, value }) =>
+  readSingleValue(draft.nameParts, field, collapseWhitespace(value));
+
+function readAddressPart(draft, { field, value, addressGroup = { id: '', label: '' } }) {
+  if (!draft.addresses.has(addressGroup.id)) {
+    draft.addresses.set(addressGroup.id, { label: addressGroup.label, parts: {} });
+  }
+  const { parts } = draft.addresses.get(addressGroup.id);
+  const isMultiLine = field === 'street' || field === 'address';
+  if (!isMultiLine) return readSingleValue(parts, field, collapseWhitespace(value));
+  parts[field] = joinNonEmpty([parts[field], value], '\n');
+  return true;
+}
+
+function readPhone(draft, { field, value, label = '' }) {
+  const text = collapseWhitespace(normalizeDigits(value));
+  if (ROUNDED_NUMBER_PATTERN.test(text) || parsePhones(text).length === 0) return false;
+  for (const number of splitPhoneField(text)) {
+    draft.phones.push({ number, label: field === 'phone' ? '' : field });
+  }
+  // A label such as "Assistant" says whose number it is.
+  const hasCustomLabel = field === 'phone' && label.replace(KNOWN_LABEL_PATTERN, '') !== '';
+  if (hasCustomLabel) draft.remarks.push(`${label[0].toUpperCase()}${label.slice(1)}: ${text}`);
+  return true;
+}
+
+function readEmail(draft, { value }) {
+  const parseEmail = (text) => emailSchema.safeParse(text).data;
+  const emails = /@.*@/s.test(value) ? value.split(/[\s,;]+/).map(parseEmail) : [parseEmail(value)];
+  draft.emails.push(...emails.filter(Boolean));
+  return !emails.includes(undefined);
+}
+
+function readSocial(draft, { title, value }) {
+  const [, name = title, handle = value] = /^([\p{L}\d .-]+): (.+)$/u.exec(value) ?? [];
+  const network = getSocialNetwork(name.split(' ')[0]);
+  const isUserName = network.id !== 'other' && /^@?[\p{L}\p{N}._-]+$/u.test(handle);
+  const social =
+    parseSocialUrl(handle) ??
+    (isUserName && { network: network.id, handle: handle.replace(/^@/, '') });
+  if (social) draft.socials.push(social);
+  else if (parseWebsite(handle)) draft.socials.push({ network: 'other', handle });
+  else if (handle !== value) {
+    draft.socials.push({ network: network.id === 'other' ? name : network.id, handle });
+  } else return false;
+  return true;
+}
+
+function readWebsite(draft, entry) {
+  if (parseSocialUrl(entry.value)) return readSocial(draft, entry);
+  const website = websiteSchema.safeParse(entry.value).data;
+  return Boolean(website) && readSingleValue(draft.fields, 'website', website);
+}
+
+function readTag(draft, { value }) {
+  if (!SYSTEM_TAG_PATTERN.test(value)) draft.tagNames.push(collapseWhitespace(value));
+  return true;
+}
+
+function readTimeline(draft, { value }) {
+  const activities = parseTimeline(value);
+  draft.activities = draft.activities.concat(activities ?? []);
+  return activities !== null;
+}
+
+function readNotes(draft, { value }) {
+  draft.notes.push(value);
+  return true;
+}
+
+const assignReader = (fields, read) => fields.map((field) => [field, read]);
+const READERS = new Map([
+  ...assignReader(['fullName', 'alternateName', 'jobTitle', 'department', 'company'], readLine),
+  ...assignReader(['metAt', 'metOn', 'followUpOn', 'followUpNote'], readLine),
+  ...assignReader(Object.keys(EMPTY_NAME_PARTS), readNamePart),
+  ...assignReader(['address', ...Object.keys(EMPTY_ADDRESS_PARTS)], readAddressPart),
+  ...assignReader(['phone', 'mobile', 'work', 'home', 'fax'], readPhone),
+  ['email', readEmail],
+  ['website', readWebsite],
+  ['social', readSocial],
+  ['tag', readTag],
+  ['timeline', readTimeline],
+  ['notes', readNotes],
+]);
+// A value that one of these fields refuses is reported, besides going to the notes.
+const VALIDATED_FIELDS = new Set([
+  ...PHONE_FIELD_PATTERNS.map(([field]) => field),
+  'phone',
+  'email',
+  'unreadable',
+]);
+
+function joinNameParts({ prefix, givenName, middleName, familyName, suffix }) {
+  const isUnspaced = UNSPACED_NAME_PATTERN.test(familyName + givenName);
+  const names = isUnspaced
+    ? [familyName + givenName, middleName]
+    : [givenName, middleName, familyName];
+  return joinNonEmpty([prefix, ...names, suffix], ' ');
+}
+
+function buildName({ fields, nameParts: suppliedParts }) {
+  const nameParts = { ...EMPTY_NAME_PARTS, ...suppliedParts };
+  const { fullName = '', company } = fields;
+  if (nameParts.givenName || nameParts.familyName) {
+    return { fullName: fullName || joinNameParts(nameParts), nameParts };
+  }
+  // A vCard must have FN, so that of a business repeats its company.
+  const name = fullName === company ? '' : fullName;
+  const missingParts = Object.entries(suppliedParts).filter(([, part]) => !name.includes(part));
+  const parts = { ...EMPTY_NAME_PARTS, ...Object.fromEntries(missingParts), givenName: name };
+  return { fullName: joinNameParts(parts), nameParts: null };
+}
+
+function joinAddressParts({ street, city, region, postalCode, country }) {
+  const isCodeLast =
+    region || /^[A-Z]{1,2}\d/.test(postalCode) || CODE_AFTER_CITY_PATTERN.test(country);
+  const locality = isCodeLast
+    ? joinNonEmpty([joinNonEmpty([city, region], ', '), postalCode], ' ')
+    : joinNonEmpty([postalCode, city], ' ');
+  return joinNonEmpty([street.replace(/,$/, ''), locality, country], ', ');
+}
+
+function buildAddress({ parts: { address, ...suppliedParts } }) {
+  if (Object.keys(suppliedParts).length === 0) return { address, addressParts: null };
+  const addressParts = { ...EMPTY_ADDRESS_PARTS, ...suppliedParts };
+  // Beside a City column, a column named Address often holds only the street.
+  const isWholeAddress =
+    address &&
+    (addressParts.street || Object.values(suppliedParts).every((part) => address.includes(part)));
+  if (address && !isWholeAddress) addressParts.street = address;
+  return { address: isWholeAddress ? address : joinAddressParts(addressParts), addressParts };
+}
+
+/** A contact has one address: the one at work, or else the first. The others become remarks. */
+function buildAddresses(addresses) {
+  const mainAddress = addresses.find(({ label }) => /work|business/i.test(label)) ?? addresses[0];
+  const formatRemark = (other) =>
+    `${/home/i.test(other.label) ? 'Home' : 'Other'} address: ${joinLines(buildAddress(other).address)}`;
+  return {
+    addressFields: mainAddress ? buildAddress(mainAddress) : { address: '', addressParts: null },
+    addressRemarks: addresses.filter((other) => other !== mainAddress).map(formatRemark),
+  };
+}
+
+const removeRepeats = (items) => [...new Set(items)];
+
+/**
+ * Builds one contact. What no field can hold goes to its notes; `warnings` has the entries among
+ * those that were invalid.
+ * @param {Entry[]} entries
+ * @returns {{ values: ImportedContact, warnings: Entry[] }}
+ */
+export function buildImportedContact(entries) {
+  const draft = {
+    fields: {},
+    nameParts: {},
+    addresses: new Map(),
+    phones: [],
+    emails: [],
+    socials: [],
+    tagNames: [],
+    activities: [],
+    notes: [],
+    remarks: [],
+  };
+  const warnings = [];
+  for (const entry of entries) {
+    const value = entry.value.replace(/\r\n?/g, '\n').trim();
+    if (value === '' || READERS.get(entry.field)?.(draft, { ...entry, value })) continue;
+    draft.remarks.push(`${entry.title}: ${value}`);
+    if (VALIDATED_FIELDS.has(entry.field)) warnings.push(entry);
+  }
+  const { addressFields, addressRemarks } = buildAddresses([...draft.addresses.values()]);
+  const socialsByKey = new Map(draft.socials.map((item) => [item.network + item.handle, item]));
+  const values = {
+    alternateName: '',
+    jobTitle: '',
+    department: '',
+    company: '',
+    website: '',
+    metAt: '',
+    metOn: null,
+    followUpOn: null,
+    followUpNote: '',
+    ...draft.fields,
+    ...buildName(draft),
+    ...toPhoneFields(draft.phones),
+    ...addressFields,
+    emails: removeRepeats(draft.emails),
+    socials: [...socialsByKey.values()],
+    tagNames: removeRepeats(draft.tagNames),
+    activities: draft.activities,
+    notes: removeRepeats([...draft.notes, ...draft.remarks, ...addressRemarks]).join('\n'),
+  };
+  return { values, warnings };
+}
