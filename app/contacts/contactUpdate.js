@@ -219,6 +219,17 @@ export function createImageChange(contact, { rawText = '' }) {
   };
 }
 
+/** @returns {ContactChange} The change that takes the image of a scan's back. */
+export function createBackImageChange(contact) {
+  return {
+    label: 'Back image',
+    text: 'Use this scan',
+    refusedCaption: contact.cardBackImageUri && 'Keeps the saved image',
+    isRecommended: true,
+    apply: () => ({}),
+  };
+}
+
 /** Returns the fields of `contact` that `changes` alter. */
 export function applyContactChanges(contact, changes) {
   return changes.reduce(

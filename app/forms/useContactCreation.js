@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import {
   applyContactChanges,
+  createBackImageChange,
   createImageChange,
   listContactChanges,
 } from '../contacts/contactUpdate';
@@ -28,6 +29,10 @@ export function useContactCreation() {
     return imageUri ?? getStoredUri(capture?.cardImageUri);
   }
 
+  const hasBackImage = ({ backImageUri, captureId } = {}) =>
+    Boolean(backImageUri) ||
+    store.getState().captures.some((back) => back.frontId === captureId && back.cardImageUri);
+
   function listImages(contact, scanUri) {
     return [
       [getStoredUri(contact.cardImageUri), `Saved ${formatShortDate(contact.createdAt)}`],
@@ -44,11 +49,15 @@ export function useContactCreation() {
 
     const isScan = Boolean(imageOptions);
     const scanUri = getScanUri(imageOptions);
-    const imageChange = scanUri && createImageChange(duplicate, values);
+    const imageChanges = {
+      cardImageUri: scanUri && createImageChange(duplicate, values),
+      cardBackImageUri: hasBackImage(imageOptions) && createBackImageChange(duplicate),
+    };
     const options = { tags, isScan, today: getToday(), createId: device.createUuid };
-    const changes = [...listContactChanges(duplicate, values, options), imageChange].filter(
-      Boolean,
-    );
+    const changes = [
+      ...listContactChanges(duplicate, values, options),
+      ...Object.values(imageChanges),
+    ].filter(Boolean);
     const answer = await showDialog(DuplicateDialog, {
       title: `You already have ${getDisplayName(duplicate)}`,
       message:
@@ -62,7 +71,9 @@ export function useContactCreation() {
     if (answer.action === 'keepBoth') return createContact(values, imageOptions);
     return updateContact(duplicate.id, applyContactChanges(duplicate, answer.acceptedChanges), {
       ...imageOptions,
-      keepsImages: !answer.acceptedChanges.includes(imageChange),
+      keptImageFields: Object.keys(imageChanges).filter(
+        (field) => !answer.acceptedChanges.includes(imageChanges[field]),
+      ),
     });
   };
 }

@@ -142,6 +142,8 @@ export const captureSchema = z.looseObject({
   photoUri: z.string(),
   status: z.enum(['queued', 'recognized', 'failed']).default('queued'),
   event: z.looseObject(eventShape).prefault({}),
+  // Set on the photo of a card's back: the capture of its front.
+  frontId: createNullableSchema(id),
   corners: createNullableSchema(z.array(z.tuple([z.number(), z.number()])).length(4)),
   cardImageUri: imagePath,
   scan: createNullableSchema(scanSchema),
@@ -160,4 +162,8 @@ export const settingsSchema = z.looseObject({
   restoredBackupAt: createNullableSchema(timestamp),
   backupReminderDismissedAt: createNullableSchema(timestamp),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
+  // The progress of copying picked photos into the batch. It outlives an interrupted import.
+  captureImport: createNullableSchema(
+    z.looseObject({ totalCount: z.int(), addedCount: z.int(), isInterrupted: flag }),
+  ),
 });

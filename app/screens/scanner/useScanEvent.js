@@ -3,8 +3,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useToday';
 
 export function useScanEvent() {
-  return getScanEvent(
-    useAppStore((state) => state.settings),
-    useToday(),
-  );
+  const scanEvent = useAppStore((state) => state.settings.scanEvent);
+  const captures = useAppStore((state) => state.captures);
+  return getScanEvent({ scanEvent, captures }, useToday());
 }

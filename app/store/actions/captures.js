@@ -1,9 +1,32 @@
-export async function addCapture(transaction, { imageUri, event }) {
+import { isSameEvent } from '../../contacts/scanEvent';
+import { updateSettings } from './settings';
+
+function deleteBacks(transaction, frontIds) {
+  for (const { id, frontId } of transaction.records.captures) {
+    if (frontIds.includes(frontId)) transaction.deleteRecord('captures', id);
+  }
+}
+
+/**
+ * Adds the temporary photo `imageUri`. With `frontId` it replaces that capture's back. With
+ * `cardImageUri` and `changes` it has been read already. `isImported` advances `captureImport`.
+ */
+export async function addCapture(transaction, options) {
+  const { imageUri, event, frontId, cardImageUri, changes, isImported } = options;
+  const { captureImport } = transaction.records.settings;
+  if (frontId) deleteBacks(transaction, [transaction.getRecord('captures', frontId).id]);
+  if (isImported && captureImport) {
+    const addedCount = captureImport.addedCount + 1;
+    updateSettings(transaction, { captureImport: { ...captureImport, addedCount } });
+  }
   return transaction.putRecord('captures', {
+    ...changes,
     id: transaction.createId(),
     createdAt: transaction.createTimestamp(),
     photoUri: await transaction.addImage(imageUri),
+    cardImageUri: cardImageUri && (await transaction.addImage(cardImageUri)),
     event,
+    frontId,
   });
 }
 
@@ -20,6 +43,17 @@ export async function updateCapture(transaction, id, changes, { photoUri, cardIm
   });
 }
 
+/** Also deletes their backs. */
 export function deleteCaptures(transaction, ids) {
   for (const id of ids) transaction.deleteRecord('captures', id);
+  deleteBacks(transaction, ids);
+}
+
+/** Gives `event` to the captures at `replacedEvent`. Without a date there, any date matches. */
+export function replaceCaptureEvent(transaction, replacedEvent, event) {
+  for (const capture of transaction.records.captures) {
+    if (isSameEvent(capture.event, { metOn: capture.event.metOn, ...replacedEvent })) {
+      transaction.putRecord('captures', { ...capture, event });
+    }
+  }
 }

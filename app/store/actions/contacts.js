@@ -1,20 +1,28 @@
 import { hasSameAddressBookDetails } from '../../records/recordContent';
 import { forEachInSlices, mapInSlices } from '../../utils/timeSlices';
 import { buildRecord } from '../transaction';
+import { deleteCaptures } from './captures';
 import { selectExistingTagIds } from './tags';
 
 /**
- * Returns the contact's new image paths, and consumes the capture. `imageUri` and `backImageUri`
- * are temporary files. With `keepsImages` there are no new images.
+ * Returns the contact's changed image paths, and consumes the capture with its back. `imageUri` and
+ * `backImageUri` are temporary files, or null to remove an image. `keptImageFields` do not change.
  */
-async function takeCardImages(transaction, { imageUri, backImageUri, captureId, keepsImages }) {
-  const capture = captureId ? transaction.getRecord('captures', captureId) : null;
-  if (capture) transaction.deleteRecord('captures', captureId);
-  if (keepsImages) return {};
-  return {
-    cardImageUri: imageUri ? await transaction.addImage(imageUri) : capture?.cardImageUri,
-    cardBackImageUri: backImageUri ? await transaction.addImage(backImageUri) : null,
-  };
+async function takeCardImages(transaction, options) {
+  const { imageUri, backImageUri, captureId, keptImageFields = [] } = options;
+  const front = captureId && transaction.getRecord('captures', captureId);
+  const back = front && transaction.records.captures.find(({ frontId }) => frontId === captureId);
+  if (front) deleteCaptures(transaction, [captureId]);
+  const images = {};
+  for (const [field, uri, capture] of [
+    ['cardImageUri', imageUri, front],
+    ['cardBackImageUri', backImageUri, back],
+  ]) {
+    if (keptImageFields.includes(field)) continue;
+    if (uri !== undefined) images[field] = uri && (await transaction.addImage(uri));
+    else if (capture?.cardImageUri) images[field] = capture.cardImageUri;
+  }
+  return images;
 }
 
 function putNewContact(transaction, values, images = {}) {
@@ -38,8 +46,9 @@ function putChangedContact(transaction, contact, changes, images = {}) {
     tagIds: changes.tagIds
       ? selectExistingTagIds(transaction.records.tags, changes.tagIds)
       : contact.tagIds,
-    cardImageUri: images.cardImageUri ?? contact.cardImageUri,
-    cardBackImageUri: images.cardBackImageUri ?? contact.cardBackImageUri,
+    cardImageUri: contact.cardImageUri,
+    cardBackImageUri: contact.cardBackImageUri,
+    ...images,
     createdAt: contact.createdAt,
   });
   const exportedToDevice = edited.exportedToDevice && hasSameAddressBookDetails(contact, edited);

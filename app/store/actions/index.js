@@ -1,4 +1,4 @@
-import { addCapture, deleteCaptures, updateCapture } from './captures';
+import { addCapture, deleteCaptures, replaceCaptureEvent, updateCapture } from './captures';
 import {
   createContact,
   createContacts,
@@ -41,5 +41,6 @@ export const RECORD_ACTIONS = {
   addCapture,
   updateCapture,
   deleteCaptures,
+  replaceCaptureEvent,
   updateSettings,
 };

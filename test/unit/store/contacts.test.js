@@ -115,3 +115,10 @@ test('a back image survives a restart', async () => {
     createJpegBytes('back'),
   );
 });
+
+test('a null image removes that side only', async () => {
+  const [imageUri, backImageUri] = [await app.writeImage('front'), await app.writeImage('back')];
+  const { id, cardImageUri } = await app.actions.createContact({}, { imageUri, backImageUri });
+  const contact = await app.actions.updateContact(id, {}, { backImageUri: null });
+  expect(contact).toMatchObject({ cardImageUri, cardBackImageUri: null });
+});
