@@ -2,21 +2,24 @@ import { z } from 'zod';
 import { emailSchema, websiteSchema } from '../contacts/formSchemas';
 import { collapseWhitespace } from '../utils/text';
 import { MAX_POSTING_LENGTH } from './jobMatch/postingLimit';
-import { normalizeBullets } from './highlights';
+import { getHighlightFields, getHighlights, normalizeBullets } from './highlights';
 
-const MAX_TITLE_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 const lineSchema = z.string().overwrite(collapseWhitespace);
 
-export const titleFormSchema = z.object({
-  title: lineSchema
-    .min(1, 'Enter a title')
-    .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer`),
-});
+/** The form of a resume's title, a section's heading or a group's name, which `label` names. */
+export function createNameFormSchema(label, { isOptional }) {
+  const name = lineSchema
+    .min(isOptional ? 0 : 1, `Enter a ${label.toLowerCase()}`)
+    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+  return z.object({ name });
+}
 
-function createDetailsSchema(createFieldSchema) {
+export const summaryFormSchema = z.object({ summary: z.string().trim() });
+
+function createPersonalSchema(createFieldSchema) {
   return z.object({
-    summary: z.string().trim(),
     personal: z.object({
       name: lineSchema,
       headline: lineSchema,
@@ -32,10 +35,10 @@ function createDetailsSchema(createFieldSchema) {
 }
 
 /** Highlights an invalid address in the personal info. */
-export const detailsFormSchema = createDetailsSchema((schema) => schema);
+export const personalFormSchema = createPersonalSchema((schema) => schema);
 
 /** Keeps an invalid address as typed, because personal info is saved while it is being typed. */
-export const detailsDraftSchema = createDetailsSchema((schema) => schema.or(lineSchema));
+export const personalDraftSchema = createPersonalSchema((schema) => schema.or(lineSchema));
 
 export const postingFormSchema = z.object({
   jobPosting: z
@@ -49,27 +52,51 @@ export const postingFormSchema = z.object({
 const hasReversedDates = ({ startDate, endDate, current }) =>
   Boolean(!current && startDate && endDate && endDate < startDate);
 
-// react-hook-form lists hold objects, so each bullet is a { text } row in the form.
 const entryFieldsSchema = z.object({
   heading: lineSchema,
   subheading: lineSchema,
   place: lineSchema,
   level: lineSchema,
+  group: lineSchema,
+  url: lineSchema,
+  description: z.string().trim(),
   startDate: z.string().nullable(),
+  startPrecision: z.string(),
   endDate: z.string().nullable(),
+  endPrecision: z.string(),
   current: z.boolean(),
-  bullets: z.array(z.object({ text: z.string() })),
+  hidden: z.boolean(),
+  // react-hook-form gives each row an `id` of its own.
+  highlights: z.array(z.object({ highlightId: z.string(), text: z.string(), hidden: z.boolean() })),
 });
 
-const toEntryValues = (values) => ({
+/** A row with a pasted list becomes a highlight per line, and the first keeps the row's id. */
+function splitHighlights(rows) {
+  const usedIds = new Set(rows.map(({ highlightId }) => highlightId));
+  const createId = (id) => {
+    if (usedIds.has(id)) return createId(`${id}+`);
+    usedIds.add(id);
+    return id;
+  };
+  return rows.flatMap(({ highlightId, text, hidden }) =>
+    normalizeBullets([text]).map((line, index) => ({
+      id: index === 0 ? highlightId : createId(highlightId),
+      text: line,
+      hidden,
+    })),
+  );
+}
+
+const toEntryValues = ({ highlights, ...values }) => ({
   ...values,
   endDate: values.current ? null : values.endDate,
-  bullets: normalizeBullets(values.bullets.map(({ text }) => text)),
+  ...getHighlightFields(splitHighlights(highlights)),
 });
 
 /** Turns the values of the entry form into record values. */
 export const entryFormSchema = entryFieldsSchema
-  .refine((values) => Boolean(values.heading || values.subheading), {
+  .extend({ url: websiteSchema })
+  .refine((values) => Boolean(values.heading || values.subheading || values.description), {
     path: ['heading'],
     message: 'Fill this in to save the entry',
   })
@@ -82,10 +109,16 @@ export const entryFormSchema = entryFieldsSchema
 /** Returns the record values of an unfinished form. Reversed dates fall back to `storedEntry`'s. */
 export function toEntryDraft(formValues, storedEntry) {
   const values = entryFieldsSchema.parse(formValues);
-  const { startDate, endDate, current } = hasReversedDates(values) ? storedEntry : values;
-  return toEntryValues({ ...values, startDate, endDate, current });
+  const { startDate, startPrecision, endDate, endPrecision, current } = hasReversedDates(values)
+    ? storedEntry
+    : values;
+  return toEntryValues({ ...values, startDate, startPrecision, endDate, endPrecision, current });
 }
 
 export function toEntryFormValues(entry) {
-  return entryFieldsSchema.parse({ ...entry, bullets: entry.bullets.map((text) => ({ text })) });
+  const highlights = getHighlights(entry).map(({ id, ...highlight }) => ({
+    highlightId: id,
+    ...highlight,
+  }));
+  return entryFieldsSchema.parse({ ...entry, highlights });
 }

@@ -9,12 +9,15 @@ import { LANGUAGES } from './languages';
 
 export const SECTION_TITLES = LANGUAGES.en.headings;
 export const OPTIONAL_SECTION_IDS = ['project', 'volunteering', 'award', 'publication'];
-const BUILT_IN_SECTION_IDS = ['summary', ...RESUME_SECTION_IDS, ...OPTIONAL_SECTION_IDS];
+export const BUILT_IN_SECTION_IDS = ['summary', ...RESUME_SECTION_IDS, ...OPTIONAL_SECTION_IDS];
 const UNTITLED_SECTION_TITLE = 'Other';
 
 /** Returns `sectionId` for a built-in section, and otherwise 'custom'. */
 export const getSectionKind = (sectionId) =>
   BUILT_IN_SECTION_IDS.includes(sectionId) ? sectionId : 'custom';
+
+export const isRemovableSection = (sectionId) =>
+  sectionId !== 'summary' && !RESUME_SECTION_IDS.includes(sectionId);
 
 export const getEntrySectionId = (entry) => entry.extraSectionId ?? entry.section;
 

@@ -6,6 +6,13 @@ const TWO_JOBS = [{ heading: 'Baker' }, { heading: 'Chef' }];
 
 const readResume = async (services) => (await readStoredState(services)).resumes[0];
 
+const waitForEditor = () => screen.findByRole('heading', { name: 'Design' });
+
+async function chooseFromMenu(label) {
+  await pressButton('More');
+  await pressButton(label);
+}
+
 async function typeSummary(text) {
   await pressButton(/^Summary/);
   await fillField('About you', text);
@@ -21,7 +28,7 @@ test('saves typed text when the screen is left', async () => {
   const services = await renderResumeEditor();
   await typeSummary('Last words');
   await pressButton('Back');
-  await screen.findByRole('heading', { name: 'Resumes' });
+  await waitForEditor();
   expect((await readResume(services)).summary).toBe('Last words');
 });
 
@@ -69,7 +76,7 @@ test('stores text that was typed back while an earlier change was being written'
   await fillField('About you', 'Original');
   await pressButton('Back');
   await act(async () => finishWrite());
-  await screen.findByRole('heading', { name: 'Resumes' });
+  await waitForEditor();
   expect((await readResume(services)).summary).toBe('Original');
 });
 
@@ -92,13 +99,13 @@ test('does not change a resume that was only opened', async () => {
   const { updatedAt } = await readResume(services);
   await pressButton(/^Personal info/);
   await pressButton('Back');
-  await screen.findByRole('heading', { name: 'Resumes' });
+  await waitForEditor();
   expect((await readResume(services)).updatedAt).toBe(updatedAt);
 });
 
 test('renames the resume', async () => {
   await renderResumeEditor();
-  await pressButton('Rename resume');
+  await chooseFromMenu('Rename resume');
   await fillField('Title', ' Bakery ');
   await pressButton('Save');
   expect(await screen.findByRole('heading', { name: 'Bakery' })).toBeOnTheScreen();
@@ -106,13 +113,15 @@ test('renames the resume', async () => {
 
 test('moves an entry down', async () => {
   await renderResumeEditor({ entryValues: TWO_JOBS });
+  await pressButton('Reorder');
   await pressButton('Move Baker down');
   await waitFor(() => expect(screen.getAllByText(/^(Baker|Chef)$/)[0]).toHaveTextContent('Chef'));
 });
 
 test('hides an entry without deleting it', async () => {
   const services = await renderResumeEditor({ entryValues: TWO_JOBS });
-  await pressButton('Hide Chef');
+  await pressButton('Chef');
+  await pressButton('Hide entry');
   await screen.findByText('Hidden from the PDF');
   expect((await readStoredState(services)).resumeEntries).toMatchObject([
     { hidden: false },
@@ -122,9 +131,10 @@ test('hides an entry without deleting it', async () => {
 
 test('reorders the sections', async () => {
   const services = await renderResumeEditor();
-  await pressButton('Section order');
+  await pressButton('Reorder');
   await pressButton('Move Education up');
-  await screen.findByRole('button', { name: 'Move Education up', disabled: true });
+  await pressButton('Done');
+  await waitForEditor();
   expect((await readResume(services)).sectionOrder.slice(0, 2)).toEqual([
     'education',
     'experience',
@@ -134,8 +144,62 @@ test('reorders the sections', async () => {
 test('exports JSON Resume with the text that was just typed', async () => {
   const { sharing } = await renderResumeEditor();
   await typeSummary('Last words');
-  await pressButton('Export JSON Resume');
+  await pressButton('Done');
+  await waitForEditor();
+  await chooseFromMenu('Export JSON Resume');
   await pressButton('Share');
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
   expect(JSON.parse(sharing.sharedFiles[0].text).basics.summary).toBe('Last words');
+});
+
+test('JSON export asks about hidden entries, and can include them', async () => {
+  const { sharing } = await renderResumeEditor({
+    entryValues: [{ heading: 'Chef', hidden: true }],
+  });
+  await chooseFromMenu('Export JSON Resume');
+  await screen.findByText('This resume hides 1 entry.');
+  await pressButton('Include');
+  await pressButton('Share');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  expect(JSON.parse(sharing.sharedFiles[0].text).work).toMatchObject([{ position: 'Chef' }]);
+});
+
+test('JSON export warns of an invalid email address and leads to its field', async () => {
+  await renderResumeEditor({ values: { personal: { name: 'Alex', email: 'alex@' } } });
+  await chooseFromMenu('Export JSON Resume');
+  await screen.findByText('“alex@” isn’t a full email address.');
+  await pressButton('Fix it');
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('alex@');
+});
+
+test('adds a custom section with an entry', async () => {
+  await renderResumeEditor();
+  await pressButton('Add section');
+  await pressButton('Your own');
+  await fillField('Heading', 'Talks');
+  await pressButton('Save');
+  await pressButton('Add entry');
+  await fillField('Title', 'On bread');
+  await pressButton('Save');
+  expect(await screen.findByRole('button', { name: 'Talks, 1' })).toBeOnTheScreen();
+});
+
+test('renames a heading', async () => {
+  await renderResumeEditor({ entryValues: TWO_JOBS });
+  await pressButton('Rename');
+  await fillField('Heading', 'Kitchens');
+  await pressButton('Save');
+  expect(await screen.findByRole('button', { name: 'Kitchens, 2' })).toBeOnTheScreen();
+});
+
+test('deletes an optional section with only its own entries', async () => {
+  const award = { heading: 'Best loaf', section: 'certification', extraSectionId: 'award' };
+  const services = await renderResumeEditor({
+    entryValues: [award, { heading: 'Hygiene', section: 'certification' }],
+  });
+  await pressButton('Awards, 1');
+  await pressButton('Delete section');
+  await pressButton('Delete');
+  await waitFor(() => expect(screen.queryByText('Awards')).toBeNull());
+  expect((await readStoredState(services)).resumeEntries).toMatchObject([{ heading: 'Hygiene' }]);
 });

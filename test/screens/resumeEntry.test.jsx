@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getHighlights } from '../../app/resumes/highlights';
 import { fillField, pressButton, pressRole, readStoredState } from '../support/renderApp';
 import { pickMonth, renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
 
@@ -111,6 +112,7 @@ test('Save leaves the empty form that follows an added entry', async () => {
 
 test('moves a highlight', async () => {
   const services = await openJob();
+  await pressButton('Reorder');
   await pressButton('Move highlight 2 up');
   await pressButton('Back');
   await waitForEditor();
@@ -132,4 +134,60 @@ test('shows a failed save and keeps the text', async () => {
   await pressButton('Save');
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Chef');
+});
+
+test('Save names an error that may be off the screen', async () => {
+  await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await pressButton('Save');
+  expect(await screen.findByText(`Not saved. ${DATE_ERROR}.`)).toBeOnTheScreen();
+});
+
+test('keeps a year without a month', async () => {
+  await openJob();
+  await pickMonth('End', 'Use 2018 only');
+  await pressButton('Save');
+  await pressButton(/^Baker/);
+  expect(await screen.findByRole('button', { name: 'End, 2018' })).toBeOnTheScreen();
+});
+
+test('a hidden highlight keeps its id when it is edited and moved', async () => {
+  const services = await openJob();
+  const [, { id }] = getHighlights((await readEntries(services))[0]);
+  await pressButton('Hide highlight 2');
+  await screen.findByText('Highlights · 1 of 2 shown');
+  await fillField('Highlight 2', 'Edited');
+  await pressButton('Reorder');
+  await pressButton('Move highlight 2 up');
+  await pressButton('Save');
+  await waitForEditor();
+  expect(getHighlights((await readEntries(services))[0])).toMatchObject([
+    { id, text: 'Edited', hidden: true },
+    { text: 'First', hidden: false },
+  ]);
+});
+
+test('gives each line of a pasted list an id of its own', async () => {
+  const services = await openJob();
+  await fillField('Highlight 1', '• One\n• Two\n• Three');
+  await pressButton('Save');
+  await waitForEditor();
+  expect(new Set((await readEntries(services))[0].bulletIds).size).toBe(4);
+});
+
+test('saves a link', async () => {
+  const services = await openJob();
+  await pressButton('Add link');
+  await fillField('Link', 'crust.example.com');
+  await pressButton('Save');
+  await waitForEditor();
+  expect(await readEntries(services)).toMatchObject([{ url: 'crust.example.com' }]);
+});
+
+test('saving an unchanged entry does not change its resume', async () => {
+  const services = await openJob();
+  const { resumes } = await readStoredState(services);
+  await pressButton('Save');
+  await waitForEditor();
+  expect((await readStoredState(services)).resumes).toEqual(resumes);
 });

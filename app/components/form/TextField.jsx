@@ -25,10 +25,11 @@ const KEYBOARD_PROPS = {
   search: { inputMode: 'search', enterKeyHint: 'search', ...VERBATIM },
 };
 
-function getBoxState({ isInvalid, isFocused, needsReview }) {
+function getBoxState({ isInvalid, isFocused, needsReview, isBorderless }) {
   if (isInvalid) return 'invalid';
   if (isFocused) return 'focused';
-  return needsReview ? 'flagged' : 'idle';
+  if (needsReview) return 'flagged';
+  return isBorderless ? 'borderless' : 'idle';
 }
 
 /** `kind` selects the keyboard. `lineCount` above 1 makes a multiline field of that minimum height. */
@@ -38,6 +39,7 @@ const TextField = ({
   errorText,
   isInvalid = Boolean(errorText),
   needsReview = false,
+  isBorderless = false,
   kind = 'text',
   lineCount = 1,
   leading,
@@ -63,7 +65,7 @@ const TextField = ({
       errorText={errorText}
       className={className}
     >
-      <InputBox state={getBoxState({ isInvalid, isFocused, needsReview })}>
+      <InputBox state={getBoxState({ isInvalid, isFocused, needsReview, isBorderless })}>
         {leading}
         <TextInput
           aria-label={label}

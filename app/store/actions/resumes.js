@@ -1,6 +1,7 @@
 import { hasSameContent } from '../../records/recordContent';
 import { getHighlightFields, getHighlights } from '../../resumes/highlights';
-import { getEntrySectionId } from '../../resumes/sections';
+import { getEntrySectionFields, getEntrySectionId, groupSkills } from '../../resumes/sections';
+import { moveItem } from '../../utils/moveItem';
 import { buildRecord } from '../transaction';
 
 const listSectionEntries = ({ records }, sibling) =>
@@ -65,6 +66,8 @@ export function deleteResume(transaction, id) {
   }
 }
 
+const addHighlightIds = (entry) => ({ ...entry, ...getHighlightFields(getHighlights(entry)) });
+
 export function saveResumeEntry(transaction, values) {
   const existingEntry = values.id ? transaction.getRecord('resumeEntries', values.id) : null;
   const lastOrder = listSectionEntries(transaction, values).pop()?.order ?? -1;
@@ -73,7 +76,8 @@ export function saveResumeEntry(transaction, values) {
     id: existingEntry?.id ?? transaction.createId(),
     order: existingEntry?.order ?? lastOrder + 1,
   });
-  if (existingEntry && hasSameContent(existingEntry, entry)) return existingEntry;
+  if (existingEntry && hasSameContent(addHighlightIds(existingEntry), addHighlightIds(entry)))
+    return existingEntry;
   advanceResumeVersion(transaction, entry.resumeId);
   return transaction.putValidRecord('resumeEntries', entry);
 }
@@ -83,16 +87,81 @@ export function deleteResumeEntry(transaction, id) {
   transaction.deleteRecord('resumeEntries', id);
 }
 
-/** Moves an entry by `offset` (-1 or 1) within its section. Does nothing past either end. */
-export function moveResumeEntry(transaction, id, offset) {
-  const movedEntry = transaction.getRecord('resumeEntries', id);
-  const entries = listSectionEntries(transaction, movedEntry);
-  const index = entries.indexOf(movedEntry);
-  if (!entries[index + offset]) return;
-  entries[index] = entries[index + offset];
-  entries[index + offset] = movedEntry;
+function putEntriesInOrder(transaction, entries) {
   entries.forEach((entry, order) => {
     if (entry.order !== order) transaction.putRecord('resumeEntries', { ...entry, order });
   });
-  advanceResumeVersion(transaction, movedEntry.resumeId);
+  advanceResumeVersion(transaction, entries[0].resumeId);
+}
+
+/** Moves an entry by `offset` (-1 or 1) within its section and group. Does nothing past either end. */
+export function moveResumeEntry(transaction, id, offset) {
+  const movedEntry = transaction.getRecord('resumeEntries', id);
+  const groups = groupSkills(listSectionEntries(transaction, movedEntry));
+  const group = groups.find(({ entries }) => entries.includes(movedEntry));
+  const index = group.entries.indexOf(movedEntry);
+  if (!group.entries[index + offset]) return;
+  group.entries = moveItem(group.entries, index, offset);
+  putEntriesInOrder(
+    transaction,
+    groups.flatMap(({ entries }) => entries),
+  );
+}
+
+/** Deletes an optional or custom section with its entries. */
+export function deleteResumeSection(transaction, resumeId, sectionId) {
+  const resume = transaction.getRecord('resumes', resumeId);
+  for (const entry of listSectionEntries(transaction, {
+    resumeId,
+    ...getEntrySectionFields(sectionId),
+  })) {
+    transaction.deleteRecord('resumeEntries', entry.id);
+  }
+  const sections = resume.sections.filter(({ id }) => id !== sectionId);
+  transaction.putNewVersion('resumes', resume, { ...resume, sections });
+}
+
+const listSkills = (transaction, resumeId) =>
+  listSectionEntries(transaction, { resumeId, section: 'skill' });
+
+const listGroupSkills = (transaction, resumeId, groupName) =>
+  listSkills(transaction, resumeId).filter(({ group }) => group.trim() === groupName);
+
+/** Appends a skill for each of `headings` to the group `groupName`, which is '' for no group. */
+export function addSkills(transaction, resumeId, groupName, headings) {
+  const lastOrder = listSkills(transaction, resumeId).at(-1)?.order ?? -1;
+  headings.forEach((heading, index) => {
+    const skill = {
+      resumeId,
+      section: 'skill',
+      group: groupName,
+      heading,
+      order: lastOrder + 1 + index,
+    };
+    transaction.putRecord('resumeEntries', { id: transaction.createId(), ...skill });
+  });
+  advanceResumeVersion(transaction, resumeId);
+}
+
+export function renameSkillGroup(transaction, resumeId, groupName, newName) {
+  for (const skill of listGroupSkills(transaction, resumeId, groupName)) {
+    transaction.putRecord('resumeEntries', { ...skill, group: newName });
+  }
+  advanceResumeVersion(transaction, resumeId);
+}
+
+export function moveSkillGroup(transaction, resumeId, groupName, offset) {
+  const groups = groupSkills(listSkills(transaction, resumeId));
+  const index = groups.findIndex(({ name }) => name === groupName);
+  putEntriesInOrder(
+    transaction,
+    moveItem(groups, index, offset).flatMap(({ entries }) => entries),
+  );
+}
+
+export function deleteSkillGroup(transaction, resumeId, groupName) {
+  for (const { id } of listGroupSkills(transaction, resumeId, groupName)) {
+    transaction.deleteRecord('resumeEntries', id);
+  }
+  advanceResumeVersion(transaction, resumeId);
 }

@@ -1,33 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
-import Divider from '../../../components/Divider';
-import ReorderableRow from '../ReorderableRow';
-import { SECTION_FORMS } from '../sectionForms';
+import IconButton from '../../../components/IconButton';
+import { isRemovableSection } from '../../../resumes/sections';
+import { getSectionForm } from '../sectionForms';
 import EntryRow from './EntryRow';
 
-const EntryList = ({ resumeId, section, entries }) => {
+const EntryList = ({ resumeId, sectionId, entries, onRename, onDelete }) => {
   const navigation = useNavigation();
   const openEntry = useCallback(
-    (entryId) => navigation.navigate('ResumeEntry', { resumeId, section, entryId }),
-    [navigation, resumeId, section],
+    (entryId) => navigation.navigate('ResumeEntry', { resumeId, sectionId, entryId }),
+    [navigation, resumeId, sectionId],
   );
   return (
     <>
-      {entries.map((entry, index) => (
-        <ReorderableRow key={entry.id}>
-          <EntryRow entry={entry} index={index} count={entries.length} onOpen={openEntry} />
-          <Divider />
-        </ReorderableRow>
+      {entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} onOpen={openEntry} />
       ))}
-      <Button
-        variant="text"
-        size="compact"
-        icon="plus"
-        label={`Add ${SECTION_FORMS[section].noun}`}
-        onPress={() => openEntry()}
-        className="ml-2 self-start"
-      />
+      <View className="flex-row flex-wrap justify-between pb-1 pl-10 pr-2">
+        <Button
+          variant="text"
+          size="compact"
+          icon="plus"
+          label={`Add ${getSectionForm(sectionId).noun}`}
+          onPress={() => openEntry()}
+        />
+        <View className="flex-row">
+          <Button variant="quiet" size="compact" label="Rename" onPress={onRename} />
+          {isRemovableSection(sectionId) && (
+            <IconButton
+              icon="trash-can-outline"
+              size={20}
+              label="Delete section"
+              onPress={onDelete}
+            />
+          )}
+        </View>
+      </View>
     </>
   );
 };

@@ -1,57 +1,56 @@
-import { useEffect, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import StackHeader from '../../../components/StackHeader';
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { detailsDraftSchema, detailsFormSchema } from '../../../resumes/formSchemas';
+import OptionDialog from '../../../modals/OptionDialog';
 import { getDisplayTitle } from '../getDisplayTitle';
+import NameDialog from '../NameDialog';
 import PreviewPane from '../preview/PreviewPane';
 import { useResume } from '../useResume';
-import { useResumeForm } from '../useResumeForm';
 import EditPane from './EditPane';
-import RenameDialog from './RenameDialog';
+import { useJsonExport } from './useJsonExport';
 
 const MODES = [
   { value: 'edit', label: 'Edit', icon: 'pencil-outline' },
   { value: 'preview', label: 'Preview', icon: 'eye-outline' },
 ];
+const MENU_OPTIONS = [
+  { value: 'rename', label: 'Rename resume', icon: 'rename-outline' },
+  { value: 'export', label: 'Export JSON Resume', icon: 'code-json' },
+];
 
-const ResumeEditorScreen = ({ route }) => {
+const ResumeEditorScreen = ({ navigation, route }) => {
   const { resume, entries } = useResume(route.params.resumeId);
+  const updateResume = useAppStore((state) => state.updateResume);
   const [mode, setMode] = useState('edit');
-  const [openSection, setOpenSection] = useState(resume.personal.name ? 'experience' : 'personal');
+  const [openSectionId, setOpenSectionId] = useState('experience');
   const { showDialog } = useOverlays();
-  const { form, saveForm } = useResumeForm(resume, {
-    defaultValues: { personal: resume.personal, summary: resume.summary },
-    schema: detailsFormSchema,
-    draftSchema: detailsDraftSchema,
-    mode: 'onTouched',
-  });
+  const editPersonalInfo = () => navigation.navigate('ResumePersonal', { resumeId: resume.id });
+  const exportJson = useJsonExport(resume, entries, editPersonalInfo);
 
-  // An invalid address is stored as typed, so its error must show again on a later visit.
-  useEffect(() => {
-    form.trigger();
-  }, [form]);
+  const renameResume = () =>
+    showDialog(NameDialog, {
+      title: 'Rename resume',
+      message: 'The title is also the PDF’s file name.',
+      label: 'Title',
+      name: resume.title,
+      onSave: (title) => updateResume(resume.id, { title }),
+    });
 
-  // The preview shows the stored resume, so it opens only once the typed text is stored.
-  const changeMode = async (nextMode) => {
-    Keyboard.dismiss();
-    if (nextMode === 'edit' || (await saveForm())) setMode(nextMode);
+  const openMenu = async () => {
+    const choice = await showDialog(OptionDialog, {
+      title: getDisplayTitle(resume),
+      options: MENU_OPTIONS,
+    });
+    if (choice === 'rename') await renameResume();
+    if (choice === 'export') await exportJson();
   };
 
-  const renameResume = () => showDialog(RenameDialog, { resume });
-
-  const editField = (fieldName) => {
-    if (fieldName === 'title') {
-      renameResume();
-      return;
-    }
-    setOpenSection('personal');
-    setMode('edit');
-  };
+  const editField = (fieldName) => (fieldName === 'title' ? renameResume() : editPersonalInfo());
 
   return (
     <Screen>
@@ -59,27 +58,25 @@ const ResumeEditorScreen = ({ route }) => {
         title={getDisplayTitle(resume)}
         actions={
           <IconButton
-            icon="rename-outline"
-            label="Rename resume"
-            onPress={renameResume}
+            icon="dots-horizontal"
+            color="ink"
+            label="More"
+            onPress={openMenu}
             className="-mr-2.5"
           />
         }
       >
         <View className="px-4 pb-3 pt-1">
-          <SegmentedControl options={MODES} value={mode} onChange={changeMode} />
+          <SegmentedControl options={MODES} value={mode} onChange={setMode} />
         </View>
       </StackHeader>
       {mode === 'edit' ? (
-        <FormProvider {...form}>
-          <EditPane
-            resume={resume}
-            entries={entries}
-            openSection={openSection}
-            onOpenSection={setOpenSection}
-            saveForm={saveForm}
-          />
-        </FormProvider>
+        <EditPane
+          resume={resume}
+          entries={entries}
+          openSectionId={openSectionId}
+          onOpenSection={setOpenSectionId}
+        />
       ) : (
         <PreviewPane resume={resume} entries={entries} onEditField={editField} />
       )}

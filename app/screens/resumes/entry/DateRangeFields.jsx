@@ -1,16 +1,30 @@
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FieldRow from '../../../components/form/FieldRow';
 import SwitchRow from '../../../components/SwitchRow';
+import { getDateFields } from '../../../resumes/imports/readDates';
 import MonthField from './MonthField';
 
-const DateRangeFields = ({ labels }) => {
-  const { setValue, trigger } = useFormContext();
-  const { errors } = useFormState({ name: 'endDate' });
-  const [startDate, endDate, current] = useWatch({ name: ['startDate', 'endDate', 'current'] });
-  const changeValue = (name) => (value) => {
-    setValue(name, value, { shouldDirty: true });
+const DATE_FIELD_NAMES = ['startDate', 'startPrecision', 'endDate', 'endPrecision', 'current'];
+
+const DateRangeFields = ({ form: { control, setValue, trigger }, labels }) => {
+  const { errors } = useFormState({ control, name: 'endDate' });
+  const [startDate, startPrecision, endDate, endPrecision, current] = useWatch({
+    control,
+    name: DATE_FIELD_NAMES,
+  });
+  const changeValues = (values) => {
+    for (const [name, value] of Object.entries(values))
+      setValue(name, value, { shouldDirty: true });
     trigger('endDate');
+  };
+  const changeStart = (date) => {
+    const fields = getDateFields(date, null);
+    changeValues({ startDate: fields.startDate, startPrecision: fields.startPrecision });
+  };
+  const changeEnd = (date) => {
+    const fields = getDateFields(null, date);
+    changeValues({ endDate: fields.endDate, endPrecision: fields.endPrecision, current: false });
   };
 
   return (
@@ -22,7 +36,8 @@ const DateRangeFields = ({ labels }) => {
               label={labels.startDate}
               value={startDate}
               nearbyValue={endDate}
-              onChange={changeValue('startDate')}
+              precision={startPrecision}
+              onChange={changeStart}
             />
           )}
           {labels.endDate && (
@@ -32,16 +47,18 @@ const DateRangeFields = ({ labels }) => {
               nearbyValue={startDate}
               placeholder={current ? 'Present' : undefined}
               isInvalid={Boolean(errors.endDate)}
-              onChange={(month) => {
-                setValue('current', false, { shouldDirty: true });
-                changeValue('endDate')(month);
-              }}
+              precision={endPrecision}
+              onChange={changeEnd}
             />
           )}
         </FieldRow>
       </FieldFrame>
       {labels.current && (
-        <SwitchRow label={labels.current} isOn={current} onChange={changeValue('current')} />
+        <SwitchRow
+          label={labels.current}
+          isOn={current}
+          onChange={(isOn) => changeValues({ current: isOn })}
+        />
       )}
     </>
   );

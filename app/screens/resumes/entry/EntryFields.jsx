@@ -1,48 +1,85 @@
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import FormSection from '../../../components/form/FormSection';
 import FormTextField from '../../../components/form/FormTextField';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { getFieldLabels, SECTION_FORMS } from '../sectionForms';
-import BulletFields from './BulletFields';
+import LinkButton from '../../../components/LinkButton';
+import { getEntrySectionId } from '../../../resumes/sections';
+import { getFieldLabels, getSectionForm } from '../sectionForms';
 import DateRangeFields from './DateRangeFields';
+import HighlightFields from './HighlightFields';
 import LevelField from './LevelField';
 
-const EntryFields = ({ initialEntry }) => {
+const EntryFields = ({ form, initialEntry }) => {
+  const { control } = form;
   const labels = getFieldLabels(initialEntry);
-  const isRow = !useIsNarrow();
+  const [hasLink, setHasLink] = useState(Boolean(initialEntry.url));
+  const [hasAddedDescription, setHasAddedDescription] = useState(false);
+  const { levels } = getSectionForm(getEntrySectionId(initialEntry));
+  const hasDescription = Boolean(labels.description) || hasAddedDescription;
+
   return (
-    <FormSection>
-      <FormTextField name="heading" label={labels.heading} autoFocus={!initialEntry.id} />
-      {(labels.subheading || labels.place) && (
-        <View className={isRow ? 'flex-row gap-2.5' : 'gap-3'}>
-          {labels.subheading && (
-            <FormTextField
-              name="subheading"
-              label={labels.subheading}
-              kind="name"
-              dependentNames={['heading']}
-              className={isRow && 'flex-[3]'}
-            />
-          )}
-          {labels.place && (
-            <FormTextField
-              name="place"
-              label={labels.place}
-              kind="name"
-              className={isRow && 'flex-[2]'}
-            />
-          )}
-        </View>
-      )}
-      {labels.level && (
-        <LevelField label={labels.level} suggestions={SECTION_FORMS[initialEntry.section].levels} />
-      )}
-      {(labels.startDate || labels.endDate || labels.current) && (
-        <DateRangeFields labels={labels} />
-      )}
-      {labels.bullet && <BulletFields noun={labels.bullet} />}
-    </FormSection>
+    <>
+      <FormSection>
+        <FormTextField
+          control={control}
+          name="heading"
+          label={labels.heading}
+          autoFocus={!initialEntry.id}
+        />
+        {labels.subheading && (
+          <FormTextField
+            control={control}
+            name="subheading"
+            label={labels.subheading}
+            kind="name"
+          />
+        )}
+        {labels.place && (
+          <FormTextField control={control} name="place" label={labels.place} kind="name" />
+        )}
+        {labels.level && <LevelField form={form} label={labels.level} suggestions={levels} />}
+        {labels.group && (
+          <FormTextField
+            control={control}
+            name="group"
+            label={labels.group}
+            placeholder="Optional"
+          />
+        )}
+        {(labels.startDate || labels.endDate || labels.current) && (
+          <DateRangeFields form={form} labels={labels} />
+        )}
+        {hasLink && (
+          <FormTextField
+            control={control}
+            name="url"
+            label="Link"
+            kind="url"
+            placeholder="example.com"
+            autoFocus={!initialEntry.url}
+          />
+        )}
+        {hasDescription && (
+          <FormTextField
+            control={control}
+            name="description"
+            label="Description"
+            lineCount={3}
+            autoFocus={hasAddedDescription}
+          />
+        )}
+        {labels.subheading && !(hasLink && hasDescription) && (
+          <View className="-my-3 flex-row flex-wrap gap-x-5">
+            {!hasLink && <LinkButton label="Add link" onPress={() => setHasLink(true)} />}
+            {!hasDescription && (
+              <LinkButton label="Add description" onPress={() => setHasAddedDescription(true)} />
+            )}
+          </View>
+        )}
+      </FormSection>
+      {labels.bullet && <HighlightFields form={form} noun={labels.bullet} />}
+    </>
   );
 };
 
-export default EntryFields;
+export default memo(EntryFields);

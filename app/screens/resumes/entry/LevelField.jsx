@@ -1,17 +1,16 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Chip from '../../../components/Chip';
 import FormTextField from '../../../components/form/FormTextField';
 import { useTheme } from '../../../theme/useTheme';
 
-const LevelField = ({ label, suggestions = [] }) => {
+const LevelField = ({ form: { control, setValue }, label, suggestions = [] }) => {
   const { colors } = useTheme();
-  const { setValue } = useFormContext();
-  const level = useWatch({ name: 'level' });
+  const level = useWatch({ control, name: 'level' });
   const selectedPalette = { fill: colors.accentSoft, text: colors.accentStrong };
   return (
     <View className="gap-1">
-      <FormTextField name="level" label={label} placeholder="Optional" />
+      <FormTextField control={control} name="level" label={label} placeholder="Optional" />
       {suggestions.length > 0 && (
         <View className="flex-row flex-wrap gap-x-1.5">
           {suggestions.map((suggestion) => (

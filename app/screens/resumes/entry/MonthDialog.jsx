@@ -13,7 +13,8 @@ const YEARS_PER_PAGE = 12;
 const MIN_YEAR = 1940;
 const MAX_YEAR = 2100;
 
-const MonthDialog = ({ title, value, nearbyValue, onAnswer }) => {
+/** Answers with { year, monthIndex }, where `monthIndex` is null for a year alone. */
+const MonthDialog = ({ title, value, precision, nearbyValue, onAnswer }) => {
   const [year, setYear] = useState(() => parseMonth(value ?? nearbyValue ?? getToday()).year);
   const [isPickingYear, setIsPickingYear] = useState(false);
   const yearStep = isPickingYear ? YEARS_PER_PAGE : 1;
@@ -30,7 +31,17 @@ const MonthDialog = ({ title, value, nearbyValue, onAnswer }) => {
   };
 
   return (
-    <Dialog title={title} onClose={() => onAnswer(null)}>
+    <Dialog
+      title={title}
+      onClose={() => onAnswer(null)}
+      confirmButton={
+        !isPickingYear && {
+          label: `Use ${year} only`,
+          variant: 'tonal',
+          onPress: () => onAnswer({ year, monthIndex: null }),
+        }
+      }
+    >
       <View className="-my-2 flex-row items-center justify-between">
         <IconButton
           icon="chevron-left"
@@ -70,8 +81,8 @@ const MonthDialog = ({ title, value, nearbyValue, onAnswer }) => {
             value: createMonth(year, monthIndex),
             label,
           }))}
-          selectedValue={value}
-          onSelect={onAnswer}
+          selectedValue={precision === 'month' && value}
+          onSelect={(month) => onAnswer(parseMonth(month))}
         />
       )}
     </Dialog>

@@ -3,10 +3,14 @@ import { useOverlays } from '../../../hooks/useOverlays';
 import { formatMonth } from '../../../resumes/months';
 import MonthDialog from './MonthDialog';
 
-/** Edits a month ("YYYY-MM" or null). Without a value, the picker opens at `nearbyValue`. */
+/**
+ * Shows a month ("YYYY-MM" or null). Without one, the picker opens at `nearbyValue`. `onChange` gets
+ * the answer of MonthDialog, or null.
+ */
 const MonthField = ({
   label,
   value,
+  precision,
   nearbyValue,
   placeholder = 'Month, year',
   isInvalid,
@@ -14,8 +18,8 @@ const MonthField = ({
 }) => {
   const { showDialog } = useOverlays();
   const pickMonth = async () => {
-    const month = await showDialog(MonthDialog, { title: label, value, nearbyValue });
-    if (month) onChange(month);
+    const date = await showDialog(MonthDialog, { title: label, value, precision, nearbyValue });
+    if (date) onChange(date);
   };
 
   return (
@@ -23,7 +27,7 @@ const MonthField = ({
       label={label}
       icon="calendar-blank-outline"
       placeholder={placeholder}
-      valueText={value && formatMonth(value)}
+      valueText={value && formatMonth(value, precision)}
       isInvalid={isInvalid}
       onPress={pickMonth}
       onClear={() => onChange(null)}

@@ -9,9 +9,9 @@ import { useSaveOnExit } from '../useSaveOnExit';
 
 /**
  * The form of one entry; `initialEntry` has no id when it is new. The returned `saveForm` resolves to
- * false when the form is invalid or the write failed.
+ * false when the form is invalid or the write failed. `onInvalid` gets the form's errors.
  */
-export function useEntryForm(initialEntry) {
+export function useEntryForm(initialEntry, { onInvalid }) {
   const saveResumeEntry = useAppStore((state) => state.saveResumeEntry);
   const deleteResumeEntry = useAppStore((state) => state.deleteResumeEntry);
   const { showError } = useOverlays();
@@ -25,10 +25,16 @@ export function useEntryForm(initialEntry) {
 
   const writeEntry = (values) =>
     runSerially(async () => {
-      const { resumeId, section } = initialEntry;
+      const { resumeId, section, extraSectionId } = initialEntry;
       try {
         entryIdRef.current = (
-          await saveResumeEntry({ ...values, resumeId, section, id: entryIdRef.current })
+          await saveResumeEntry({
+            ...values,
+            resumeId,
+            section,
+            extraSectionId,
+            id: entryIdRef.current,
+          })
         ).id;
         return true;
       } catch (error) {
@@ -41,7 +47,7 @@ export function useEntryForm(initialEntry) {
     if (isFinishedRef.current) return true;
     await form.handleSubmit(async (values) => {
       isFinishedRef.current = await writeEntry(values);
-    })();
+    }, onInvalid)();
     return isFinishedRef.current;
   };
 

@@ -6,7 +6,7 @@ const ImportReportDialog = ({ notices, onAnswer }) => (
   <Dialog
     icon="file-check-outline"
     title="Resume imported"
-    message="These parts were left out or changed. Your file still has them."
+    message="Deckle doesn’t show these parts, or changed them. Your file still has them."
     cancelLabel={null}
     onClose={onAnswer}
     confirmButton={{ label: 'Open resume', onPress: onAnswer }}

@@ -22,13 +22,11 @@ const ResumeListScreen = ({ navigation }) => {
   const importResume = useResumeImport();
   const { duplicateResume, confirmDeletion } = useResumeListActions();
 
-  const openEditor = (resume) => {
-    if (resume) navigation.navigate('ResumeEditor', { resumeId: resume.id });
-  };
   const startResume = async () => {
     // The button still receives presses during the transition to the editor.
-    if (navigation.isFocused())
-      openEditor(await createResume(getNewResumeValues(profile, resumes)));
+    if (!navigation.isFocused()) return;
+    const resume = await createResume(getNewResumeValues(profile, resumes));
+    navigation.navigate('ResumeEditor', { resumeId: resume.id });
   };
 
   const renderResume = ({ item }) => (
@@ -49,8 +47,8 @@ const ResumeListScreen = ({ navigation }) => {
             size="small"
             icon="file-import-outline"
             label="Import"
-            aria-label="Import JSON Resume"
-            onPress={async () => openEditor(await importResume())}
+            aria-label="Import a resume"
+            onPress={importResume}
           />
         }
       />
@@ -61,6 +59,7 @@ const ResumeListScreen = ({ navigation }) => {
           message="Write it once, then try five templates."
         >
           <Button icon="plus" label="New resume" onPress={startResume} />
+          <Button variant="text" label="Start from one you have" onPress={importResume} />
         </EmptyState>
       ) : (
         <>

@@ -1,66 +1,104 @@
-import { useAppStore } from '../../../hooks/useAppStore';
+import { useNavigation } from '@react-navigation/native';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
-import {
-  checkTextSize as checkImportSize,
-  ResumeImportError,
-} from '../../../resumes/imports/importedResume';
-import { importJsonResume } from '../../../resumes/jsonResume/importJsonResume';
-import { createUniqueTitle } from '../../../resumes/newResume';
+import OptionDialog from '../../../modals/OptionDialog';
+import { ResumeImportError } from '../../../resumes/imports/importedResume';
+import { checkFileSize, importResumeFile } from '../../../resumes/imports/importResumeFile';
+import { useImportedResumeCreation } from '../useImportedResumeCreation';
 import ImportReportDialog from './ImportReportDialog';
 
 const PICKER_FAILED_MESSAGE =
   'The file couldn’t be opened. If it’s in cloud storage, download it first.';
 
-/** Returns a function that imports a picked JSON Resume file and resolves to the resume, or null. */
+const SOURCES = [
+  {
+    value: 'text',
+    label: 'Paste text',
+    description: 'Copied from a PDF or Word file.',
+    icon: 'content-paste',
+  },
+  {
+    value: 'archive',
+    label: 'LinkedIn archive',
+    description: 'The .zip from Settings › Data privacy › Get a copy of your data.',
+    icon: 'linkedin',
+  },
+  {
+    value: 'file',
+    label: 'Another file',
+    description: 'JSON Resume or plain text.',
+    icon: 'file-document-outline',
+  },
+];
+
+const DOCUMENT_EXPLANATION = {
+  icon: 'content-copy',
+  title: 'Copy its text instead',
+  message:
+    'Deckle can’t open PDF or Word files. Open the file in another app, press and hold a word, choose Select All, and copy. Then paste the text here.',
+  cancelLabel: 'Close',
+  confirmLabel: 'Paste text',
+};
+
+/** Returns a function that asks where a resume comes from, imports it and opens it. */
 export function useResumeImport() {
+  const navigation = useNavigation();
   const { documentPicker, files } = useServices();
   const { showDialog, confirm, showSuccess } = useOverlays();
-  const resumes = useAppStore((state) => state.resumes);
-  const createResume = useAppStore((state) => state.createResume);
+  const createImportedResume = useImportedResumeCreation();
 
   const readPickedFile = async () => {
-    const uri = await documentPicker.pickFile({ checkSize: checkImportSize }).catch((cause) => {
-      if (cause instanceof ResumeImportError) throw cause;
-      throw new ResumeImportError(PICKER_FAILED_MESSAGE, { cause });
-    });
-    if (!uri) return null;
+    let uri;
     try {
-      checkImportSize(await files.getSize(uri));
-      const text = await files.readText(uri).catch((cause) => {
-        throw new ResumeImportError('The file couldn’t be read as UTF-8 text.', { cause });
-      });
-      return importJsonResume(text);
+      uri = await documentPicker.pickFile({ checkSize: checkFileSize });
+      if (!uri) return null;
+      checkFileSize(await files.getSize(uri));
+      return await files.readBytes(uri);
+    } catch (cause) {
+      throw cause instanceof ResumeImportError
+        ? cause
+        : new ResumeImportError(PICKER_FAILED_MESSAGE, { cause });
     } finally {
-      await files.remove(uri);
+      if (uri) await files.remove(uri);
     }
   };
 
-  const readUntilValid = async () => {
+  const openImportedResume = async (imported) => {
+    const resume = await createImportedResume(imported);
+    if (imported.notices.length > 0)
+      await showDialog(ImportReportDialog, { notices: imported.notices });
+    else showSuccess('Resume imported');
+    navigation.navigate('ResumeEditor', { resumeId: resume.id });
+  };
+
+  const confirmRetry = (error) =>
+    confirm({
+      icon: 'file-alert-outline',
+      tone: 'danger',
+      title: 'This file can’t be imported',
+      message: `${error.message} Nothing was changed.`,
+      cancelLabel: 'Close',
+      confirmLabel: 'Choose file',
+    });
+
+  const importFile = async () => {
     try {
-      return await readPickedFile();
+      const bytes = await readPickedFile();
+      if (!bytes) return;
+      const { imported, ...textParams } = importResumeFile(bytes);
+      if (imported) await openImportedResume(imported);
+      else navigation.navigate('ResumeText', textParams);
     } catch (error) {
       if (!(error instanceof ResumeImportError)) throw error;
-      const isRetrying = await confirm({
-        icon: 'file-alert-outline',
-        tone: 'danger',
-        title: 'This file can’t be imported',
-        message: `${error.message} Nothing was changed.`,
-        cancelLabel: 'Close',
-        confirmLabel: 'Choose file',
-      });
-      return isRetrying ? readUntilValid() : null;
+      if (error.code === 'document') {
+        if (await confirm(DOCUMENT_EXPLANATION)) navigation.navigate('ResumeText');
+      } else if (await confirmRetry(error)) await importFile();
     }
   };
 
   return async () => {
-    const result = await readUntilValid();
-    if (!result) return null;
-    const title = createUniqueTitle(result.resume.title, resumes);
-    const resume = await createResume({ ...result.resume, title }, result.entries);
-    if (result.notices.length > 0)
-      await showDialog(ImportReportDialog, { notices: result.notices });
-    else showSuccess('Resume imported');
-    return resume;
+    const source = await showDialog(OptionDialog, { title: 'Import a resume', options: SOURCES });
+    if (source === 'text') navigation.navigate('ResumeText');
+    else if (source) await importFile();
   };
 }

@@ -1,27 +1,54 @@
+import { memo } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
+import FormSection from '../../../components/form/FormSection';
 import FormTextField from '../../../components/form/FormTextField';
 import IconButton from '../../../components/IconButton';
 import LinkButton from '../../../components/LinkButton';
 
-const PersonalFields = () => {
-  const { fields, append, remove } = useFieldArray({ name: 'personal.links' });
+const PersonalFields = ({ control }) => {
+  const { fields, append, remove } = useFieldArray({ control, name: 'personal.links' });
   return (
-    <View className="gap-3 px-4 pb-2 pt-4">
-      <FormTextField name="personal.name" label="Name" kind="name" autoComplete="name" />
-      <FormTextField name="personal.headline" label="Headline" placeholder="The role you want" />
-      <FormTextField name="personal.email" label="Email" kind="email" autoComplete="email" />
-      <FormTextField name="personal.phone" label="Phone" kind="phone" autoComplete="tel" />
+    <FormSection>
       <FormTextField
+        control={control}
+        name="personal.name"
+        label="Name"
+        kind="name"
+        autoComplete="name"
+      />
+      <FormTextField
+        control={control}
+        name="personal.headline"
+        label="Headline"
+        placeholder="The role you want"
+      />
+      <FormTextField
+        control={control}
+        name="personal.email"
+        label="Email"
+        kind="email"
+        autoComplete="email"
+      />
+      <FormTextField
+        control={control}
+        name="personal.phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="tel"
+      />
+      <FormTextField
+        control={control}
         name="personal.location"
         label="Location"
         kind="name"
         placeholder="City, country"
       />
-      <FormTextField name="personal.website" label="Website" kind="url" />
+      <FormTextField control={control} name="personal.website" label="Website" kind="url" />
       {fields.map((field, index) => (
         <View key={field.id} className="gap-2">
           <FormTextField
+            control={control}
             name={`personal.links.${index}.url`}
             label={`Link ${index + 1}`}
             kind="url"
@@ -38,6 +65,7 @@ const PersonalFields = () => {
             }
           />
           <FormTextField
+            control={control}
             name={`personal.links.${index}.label`}
             label={`Link ${index + 1} label`}
             kind="name"
@@ -48,10 +76,10 @@ const PersonalFields = () => {
       <LinkButton
         label="Add link"
         onPress={() => append({ url: '', label: '' })}
-        className="-mt-2"
+        className="-my-2"
       />
-    </View>
+    </FormSection>
   );
 };
 
-export default PersonalFields;
+export default memo(PersonalFields);
