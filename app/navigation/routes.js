@@ -5,10 +5,15 @@ import ContactListScreen from '../screens/contacts/ContactListScreen';
 import MyCardScreen from '../screens/myCard/MyCardScreen';
 import ProfileEditScreen from '../screens/myCard/ProfileEditScreen';
 import ResumeDesignScreen from '../screens/resumes/design/ResumeDesignScreen';
+import ResumePersonalScreen from '../screens/resumes/details/ResumePersonalScreen';
+import ResumeSummaryScreen from '../screens/resumes/details/ResumeSummaryScreen';
 import ResumeEditorScreen from '../screens/resumes/editor/ResumeEditorScreen';
+import ResumeReorderScreen from '../screens/resumes/editor/ResumeReorderScreen';
 import ResumeEntryScreen from '../screens/resumes/entry/ResumeEntryScreen';
 import JobMatchScreen from '../screens/resumes/jobMatch/JobMatchScreen';
 import ResumeListScreen from '../screens/resumes/list/ResumeListScreen';
+import ResumeSkillsScreen from '../screens/resumes/skills/ResumeSkillsScreen';
+import ResumeTextScreen from '../screens/resumes/textImport/ResumeTextScreen';
 import BatchReviewScreen from '../screens/scanner/BatchReviewScreen';
 import BatchScreen from '../screens/scanner/BatchScreen';
 import PhotoReviewScreen from '../screens/scanner/PhotoReviewScreen';
@@ -38,7 +43,12 @@ export const STACK_ROUTES = {
 
   ProfileEdit: ProfileEditScreen,
 
+  ResumeText: ResumeTextScreen,
   ResumeEditor: ResumeEditorScreen,
+  ResumePersonal: ResumePersonalScreen,
+  ResumeSummary: ResumeSummaryScreen,
+  ResumeSkills: ResumeSkillsScreen,
+  ResumeReorder: ResumeReorderScreen,
   ResumeDesign: ResumeDesignScreen,
   ResumeEntry: ResumeEntryScreen,
   JobMatch: JobMatchScreen,

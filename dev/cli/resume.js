@@ -2,7 +2,11 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { getPaperSize } from '../../app/resumes/paperSizes';
-import { getExportFileName, getMissingExportField } from '../../app/resumes/resumeExport';
+import {
+  getExportFileName,
+  getMissingExportField,
+  listAddressProblems,
+} from '../../app/resumes/resumeExport';
 import { launchChromium } from '../launchChromium';
 import { printWithChromium } from '../printWithChromium';
 import { readBackupFile } from './readBackupFile';
@@ -32,6 +36,7 @@ async function printResumes(resumes, resumeEntries, outputDirectory) {
       const outputPath = path.join(outputDirectory, reserveFileName(resume, usedNames));
       await writeFile(outputPath, await printWithChromium(page, resumeDocument));
       console.log(outputPath);
+      for (const problem of listAddressProblems(resume)) console.error(`${outputPath}: ${problem}`);
     }
   } finally {
     await browser.close();

@@ -8,7 +8,7 @@ async function comparePosting(posting, entryValues = []) {
     values: { summary: 'Python developer' },
     entryValues,
   });
-  await pressButton('Job match');
+  await pressButton('Tailor for a job');
   await fillField('Job posting', posting);
   await pressButton('Match');
   return services;
@@ -44,7 +44,7 @@ test('remembers the posting', async () => {
   await comparePosting('You know SQL.');
   await screen.findByText('Required, not in your resume · 1');
   await pressButton('Back');
-  await pressButton('Job match');
+  await pressButton('Tailor for a job');
   expect(await screen.findByText('You know SQL.')).toBeOnTheScreen();
 });
 

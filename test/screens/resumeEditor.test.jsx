@@ -1,6 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, readStoredState } from '../support/renderApp';
-import { renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
+import {
+  renderResumeEditor,
+  renderResumePreview,
+  sendAppToBackground,
+} from '../support/resumeActions';
 
 const TWO_JOBS = [{ heading: 'Baker' }, { heading: 'Chef' }];
 
@@ -202,4 +206,15 @@ test('deletes an optional section with only its own entries', async () => {
   await pressButton('Delete');
   await waitFor(() => expect(screen.queryByText('Awards')).toBeNull());
   expect((await readStoredState(services)).resumeEntries).toMatchObject([{ heading: 'Hygiene' }]);
+});
+
+test('PDF export waits for an answer about an invalid email address', async () => {
+  const { sharing } = await renderResumePreview({
+    values: { personal: { name: 'Alex', email: 'alex@' } },
+  });
+  await pressButton('Share');
+  await screen.findByText('Check your contact details');
+  expect(sharing.sharedFiles).toHaveLength(0);
+  await pressButton('Continue anyway');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
 });

@@ -3,7 +3,22 @@ import { createLongResume } from '../../sample/sampleResumes';
 import { exportJsonResume } from '../../../app/resumes/jsonResume/exportJsonResume';
 import { fillField, pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
 
-const IMPORT_BUTTON = 'Import JSON Resume';
+const PASTED_TEXT = `Nadia Whitlock
+Director of Product
+nadia@example.com | +44 20 7946 0123 | London, UK
+Speaker, Payments Forum 2025: “Pricing people can read”
+Trustee, Aldwick Code Club
+SUMMARY
+Product leader with twelve years in payments and logistics software.
+EXPERIENCE
+Director of Product, Larkfield Group   Mar 2022 – Present
+• Lead 24 people in product, design and research.
+Group Product Manager, Tidewell Logistics   2018 – 2022
+• Rebuilt onboarding, lifting activation from 38% to 57%.
+EDUCATION
+BSc Economics, University of Aldwick   2010 – 2013
+SKILLS
+Strategy, Pricing, SQL`;
 
 const createFile = (text) => ({
   name: 'resume.json',
@@ -31,9 +46,12 @@ export const SCENES = [
       await selectTab(page, 'Resumes');
       await capture('empty');
       await pressButton(page, 'New resume');
+      await capture('editor');
+      await pressButton(page, /^Personal info/);
       await fillField(page, 'Email', 'nadia@');
       await fillField(page, 'Phone', '+44 20 7946 0123');
       await capture('personal');
+      await pressButton(page, 'Done');
       await selectTab(page, 'Preview');
       await waitForPreview(page);
       await pressButton(page, 'Export PDF');
@@ -51,15 +69,57 @@ export const SCENES = [
       await pressButton(page, 'Cancel');
       await openSampleResume(page);
       await capture('sections');
-      await pressButton(page, 'Hide Product Analyst');
+      await pressButton(page, /^Product Analyst/);
+      await pressButton(page, 'Hide entry');
       await capture('hidden-entry');
+      await pressButton(page, 'More');
       await pressButton(page, 'Rename resume');
       await capture('rename');
       await pressButton(page, 'Cancel');
       await pressButton(page, /^Summary/);
       await capture('summary');
-      await pressButton(page, 'Section order');
-      await capture('section-order');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Reorder');
+      await pressButton(page, 'Move Group Product Manager up');
+      await capture('reorder');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Add section');
+      await capture('add-section');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'More');
+      await pressButton(page, 'Export JSON Resume');
+      await capture('export-hidden');
+    },
+  },
+  {
+    name: 'resumes-skills',
+    query: 'sample',
+    run: async (page, capture) => {
+      await openSampleResume(page);
+      await pressButton(page, /^Skills/);
+      await pressButton(page, 'Payments');
+      await pressButton(page, 'Hide');
+      await pressButton(page, 'Add group');
+      await fillField(page, 'Name', 'Tools');
+      await pressButton(page, 'Save');
+      await fillField(page, 'New skills', 'Wireframes, APIs, OKRs');
+      await capture('groups');
+    },
+  },
+  {
+    name: 'resumes-paste',
+    run: async (page, capture) => {
+      await selectTab(page, 'Resumes');
+      await pressButton(page, 'Import a resume');
+      await capture('sources');
+      await pickFiles(page, 'Another file', createFile('%PDF-1.7'));
+      await waitForText(page, 'Copy its text instead');
+      await capture('pdf');
+      await pressButton(page, 'Paste text');
+      await capture('empty');
+      await fillField(page, 'Resume text', PASTED_TEXT);
+      await pressButton(page, 'Next');
+      await capture('review');
     },
   },
   {
@@ -68,6 +128,10 @@ export const SCENES = [
     run: async (page, capture) => {
       await openSampleResume(page);
       await pressButton(page, /^Group Product Manager,/);
+      await pressButton(page, 'Hide highlight 3');
+      await capture('highlights');
+      await pressButton(page, 'Reorder');
+      await capture('reorder');
       await pressButton(page, /^End,/);
       await capture('month');
       await pressButton(page, /^Year,/);
@@ -134,7 +198,7 @@ export const SCENES = [
     query: 'sample',
     run: async (page, capture) => {
       await openSampleResume(page);
-      await pressButton(page, 'Job match');
+      await pressButton(page, 'Tailor for a job');
       await capture('empty');
       await fillField(page, 'Job posting', SAMPLE_JOB_POSTING);
       await pressButton(page, 'Match');
@@ -151,9 +215,10 @@ export const SCENES = [
       jsonResume.basics.label = 'Senior Vice President of International Product Operations';
       jsonResume.basics.image = 'portrait.jpg';
       jsonResume.work[0].position = jsonResume.basics.label;
-      jsonResume.awards = [{ title: 'Product of the Year' }];
+      jsonResume.patents = [{ title: 'Product of the Year' }];
       await selectTab(page, 'Resumes');
-      await pickFiles(page, IMPORT_BUTTON, createFile('%PDF-1.7'));
+      await pressButton(page, 'Import a resume');
+      await pickFiles(page, 'Another file', createFile('{"basics": {},}'));
       await waitForText(page, 'can’t be imported');
       await capture('invalid');
       await pickFiles(page, 'Choose file', createFile(JSON.stringify(jsonResume)));

@@ -6,6 +6,7 @@ import { useFileExport } from '../../../modals/useFileExport';
 import { renderResumePdf } from '../../../resumes/renderResumePdf';
 import { getExportFileName, getMissingExportField } from '../../../resumes/resumeExport';
 import { createSharedFileUri } from '../../../utils/cacheDirectories';
+import { useAddressWarning } from '../useAddressWarning';
 
 const MIME_TYPE = 'application/pdf';
 
@@ -23,6 +24,7 @@ export function usePdfActions({ resume, entries, letter, fileName, onEditField }
   const { files, printer } = services;
   const { confirm } = useOverlays();
   const { saveTemporaryFile, shareFile } = useFileExport();
+  const confirmAddresses = useAddressWarning();
   const [busyAction, setBusyAction] = useState(null);
 
   // The system reads a printed or shared file later, so the store deletes it at the next start.
@@ -57,6 +59,7 @@ export function usePdfActions({ resume, entries, letter, fileName, onEditField }
   const runAction = useGuardedAction(async (action) => {
     const missingField = getMissingExportField(resume);
     if (missingField) return promptForMissingField(missingField);
+    if (!(await confirmAddresses(resume, () => onEditField('email')))) return null;
     setBusyAction(action);
     try {
       return await actions[action](await writeNamedPdf());
