@@ -7,16 +7,7 @@ import {
   updateContacts,
 } from './contacts';
 import { saveProfile } from './profile';
-import {
-  createResume,
-  deleteResume,
-  deleteResumeEntry,
-  moveResumeEntry,
-  saveResumeEntry,
-  setHighlightsHidden,
-  setResumePhoto,
-  updateResume,
-} from './resumes';
+import * as resumeActions from './resumes';
 import { updateSettings } from './settings';
 import { deleteTag, saveTag } from './tags';
 
@@ -30,14 +21,7 @@ export const RECORD_ACTIONS = {
   saveTag,
   deleteTag,
   saveProfile,
-  createResume,
-  updateResume,
-  deleteResume,
-  saveResumeEntry,
-  deleteResumeEntry,
-  moveResumeEntry,
-  setHighlightsHidden,
-  setResumePhoto,
+  ...resumeActions,
   addCapture,
   updateCapture,
   deleteCaptures,

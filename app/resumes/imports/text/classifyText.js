@@ -31,6 +31,12 @@ export const isUppercase = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(tex
 export const isJobTitle = (text) => hasRole(createPhrase(text));
 export const isCompany = (text) => hasLegalForm(createPhrase(text));
 
+/** Prose has a high share of words in lowercase, and a name a low one. */
+export function getLowercaseShare(text) {
+  const words = text.split(' ').filter((word) => word.length > 3);
+  return words.filter((word) => /^\p{Ll}/u.test(word)).length / Math.max(1, words.length);
+}
+
 export function isWebAddress(text) {
   if (!parseWebsite(text)) return false;
   return (

@@ -1,5 +1,5 @@
 import { joinNonEmpty } from '../../../utils/text';
-import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
+import { isCompany, isPlaceName, rateAsTitle, splitTrailingPlace } from './classifyText';
 import { splitEntries } from './splitEntries';
 
 const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
@@ -27,7 +27,13 @@ function takePlace(block, sectionKind) {
   for (const head of block.heads) {
     const [text, place] = splitTrailingPlace(head.text);
     const hasComma = head.text.startsWith(`${text},`);
-    if (place && (hasComma || (head.isWholeLine && rateAsTitle(text, sectionKind) <= 0))) {
+    // A school of one word, such as "Universität", is named after its town.
+    const isName = sectionKind !== 'education' || text.includes(' ');
+    if (
+      place &&
+      (hasComma ||
+        (head.isWholeLine && !head.hasDates && isName && rateAsTitle(text, sectionKind) <= 0))
+    ) {
       const heads = block.heads.map((other) => (other === head ? { ...head, text } : other));
       return { ...block, heads, place };
     }
@@ -81,36 +87,40 @@ function nameRoles(allBlocks, sectionKind) {
   });
 }
 
+const isDatesOnly = ({ text, dateRange }) => dateRange?.text === text;
+
 /**
- * A PDF reader may copy the right column, with places and dates, after the entries beside it. Such
- * values arrive without a name and go to the entries that lack them.
+ * A PDF reader may copy the right margin, with places and dates, some lines after the names beside
+ * it. Returns the blocks with those values in order, or null if the counts differ.
  */
-function mergeDetachedValues(blocks) {
-  const namedBlocks = blocks.filter(({ heads }) => heads.length > 0);
-  const dates = blocks.flatMap((block) => block.dates ?? []);
-  if (namedBlocks.length === blocks.length || dates.length !== namedBlocks.length) return blocks;
-  const places = blocks.flatMap((block) => block.place || []);
-  const hasPlaceForEach = places.length === namedBlocks.length;
-  const mergedBlocks = [];
-  for (const block of blocks) {
-    const index = namedBlocks.indexOf(block);
-    const previous = mergedBlocks.at(-1);
-    if (index >= 0) {
-      mergedBlocks.push({
-        ...block,
-        dates: dates[index],
-        place: hasPlaceForEach ? places[index] : block.place,
-      });
-    } else if (previous) {
-      const texts = [hasPlaceForEach ? '' : block.place, block.url, block.level].filter(Boolean);
-      previous.paragraphs = [
-        ...previous.paragraphs,
-        ...texts.map((text) => ({ text, isMarked: false })),
-        ...block.paragraphs,
-      ];
-    } else return blocks;
+function splitWithDetachedDates(lines, sectionKind) {
+  const isPlaceAt = (index) =>
+    !lines[index].isMarked &&
+    isPlaceName(lines[index].text) &&
+    lines.slice(index + 1, index + 3).some(isDatesOnly);
+  const isDetached = (line, index) => isDatesOnly(line) || isPlaceAt(index);
+  const blocks = splitEntries(
+    lines.filter((line, index) => !isDetached(line, index)),
+    sectionKind,
+  );
+  const hasInlineDates = blocks.some(({ dates }) => dates);
+  if (hasInlineDates || blocks.length !== lines.filter(isDatesOnly).length) return null;
+  let blockIndex = 0;
+  for (const line of lines.filter(isDetached)) {
+    if (isDatesOnly(line)) blocks[blockIndex++].dates = line.dateRange.fields;
+    else blocks[blockIndex].place = joinNonEmpty([blocks[blockIndex].place, line.text], ', ');
   }
-  return mergedBlocks;
+  return blocks;
+}
+
+function splitBlocks(lines, sectionKind) {
+  if (isPlainList(lines, sectionKind)) return splitListItems(lines, sectionKind);
+  const blocks = splitEntries(lines, sectionKind);
+  const isDateFirst = lines.length > 0 && isDatesOnly(lines[0]);
+  const isComplete = blocks.every(({ heads, dates }) => heads.length > 0 && dates);
+  if (isDateFirst || !lines.some(isDatesOnly)) return blocks;
+  const hasLateDates = lines.some((line, index) => isDatesOnly(line) && lines[index - 1].isMarked);
+  return ((hasLateDates || !isComplete) && splitWithDetachedDates(lines, sectionKind)) || blocks;
 }
 
 /** Text above the first marked line is the description. Without markers, several lines are a list. */
@@ -142,8 +152,7 @@ function splitListItems(lines, sectionKind) {
 
 /** Returns { entries, unassignedLines } for a section whose entries have names and dates. */
 export function parseEntries(lines, sectionKind) {
-  const splitBlocks = isPlainList(lines, sectionKind) ? splitListItems : splitEntries;
-  const blocks = mergeDetachedValues(splitBlocks(lines, sectionKind));
+  const blocks = splitBlocks(lines, sectionKind);
   const namedBlocks = ORGANIZATION_KINDS.includes(sectionKind)
     ? nameRoles(blocks, sectionKind)
     : blocks.map((block) => ({

@@ -3,10 +3,11 @@ import { parseSocialUrl, getSocialLabel } from '../../../contacts/socials';
 import { extractDigits, getInitials } from '../../../utils/text';
 import {
   countWords,
+  getLowercaseShare,
+  isUppercase,
   isJobTitle,
   isPlaceName,
   isWebAddress,
-  splitTrailingPlace,
 } from './classifyText';
 import { joinWrappedText } from './splitLines';
 
@@ -14,9 +15,12 @@ const PHONE_PATTERN = /(?<![\w/.@-])[+(]{0,2}\d[\d ().–/-]{5,}\d(?![\w@])/;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const FIELD_LABEL_PATTERN =
   /(?:^| )(?:e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name):(?= |$)/gi;
+const POSTAL_ADDRESS_PATTERN =
+  /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
 const MAX_NAME_WORD_COUNT = 6;
-const MAX_HEADLINE_WORD_COUNT = 12;
+const MAX_HEADLINE_WORD_COUNT = 14;
+const MIN_WRAPPED_WORD_COUNT = 7;
 
 const trimPunctuation = (text) => text.replace(/^[\s,;|<(–—-]+|[\s,;|>–—-]+$/g, '');
 
@@ -53,29 +57,82 @@ function takeContactDetails(cell, personal) {
   return otherWords.join(' ').split('\t').map(trimPunctuation).filter(Boolean);
 }
 
-const isSentence = (text) =>
-  countWords(text) > MAX_HEADLINE_WORD_COUNT || /\p{Ll}{3}\.$/u.test(text);
+const isProse = (text) =>
+  countWords(text) > MAX_HEADLINE_WORD_COUNT || / \p{L}*\p{Ll}{3}[.!]$/u.test(text);
 const isName = (text) => countWords(text) <= MAX_NAME_WORD_COUNT && !/[\d@:]/.test(text);
+
+/** Returns { summary, otherLines }. A paragraph ends at a full stop, or else is no short headline. */
+function takeSummary(lines) {
+  const isText = (line) =>
+    line?.cells.length === 1 && !line.text.includes('@') && !isWebAddress(line.text);
+  const otherLines = [];
+  let summary = '';
+  let isUnfinished = false;
+  lines.forEach((line, index) => {
+    const { text } = line;
+    const isWrapped =
+      isText(lines[index + 1]) &&
+      countWords(text) >= MIN_WRAPPED_WORD_COUNT &&
+      (isProse(lines[index + 1].text) || /^\p{Ll}/u.test(lines[index + 1].text));
+    const isParagraph =
+      isProse(text) ||
+      (isWrapped && getLowercaseShare(text) > 0.5) ||
+      (isUnfinished && /^\p{Ll}|\.$/u.test(text));
+    const isSummaryLine = index > 0 && isText(line) && isParagraph;
+    if (isSummaryLine) summary = joinWrappedText(summary, text);
+    else otherLines.push(line);
+    isUnfinished = isSummaryLine && !/[.!?]$/.test(text);
+  });
+  return { summary, otherLines };
+}
+
+/** Returns { text, isBesideContact } for each part of `line` that is no contact detail. */
+function listOtherTexts(line, personal, isFirstLine) {
+  const texts = line.cells.flatMap((cell) => takeContactDetails(cell, personal));
+  const isBesideContact = texts.join() !== line.cells.join();
+  // A headline such as "Designer | Illustrator" stays whole.
+  const isWhole =
+    !isBesideContact && !isFirstLine && / [|·•] /.test(line.text) && !texts.some(isPlaceName);
+  return isWhole ? { text: line.text } : texts.map((text) => ({ text, isBesideContact }));
+}
+
+/** Templates print a name in capitals. */
+const restoreCase = (name) =>
+  isUppercase(name)
+    ? name.replace(/(\p{L})(\p{L}+)/gu, (word, first, rest) => first + rest.toLowerCase())
+    : name;
 
 /** A monogram precedes the name, and a long name wraps. Returns the texts that follow the name. */
 function takeName(texts, personal) {
-  const isMonogram = ({ text }) =>
-    texts.some((other) => getInitials(other.text) === text && other.text !== text);
+  const isMonogram = (text) =>
+    text.length === 2 && texts.some((other) => getInitials(other.text) === text);
   const otherTexts = texts.filter(
-    (item) => !DOCUMENT_TITLE_PATTERN.test(item.text) && !isMonogram(item),
+    ({ text }) => !DOCUMENT_TITLE_PATTERN.test(text) && !isMonogram(text),
   );
   const [first, second] = otherTexts;
   if (!first || !isName(first.text)) return otherTexts;
   const isUnfinished = countWords(first.text) === 1 || first.text.endsWith('-');
-  const isWrapped =
-    isUnfinished &&
-    second &&
-    !second.isBesideContact &&
-    isName(second.text) &&
-    !isJobTitle(second.text) &&
-    /^\p{Lu}/u.test(second.text);
-  personal.name = isWrapped ? joinWrappedText(first.text, second.text) : first.text;
+  const isRestOfName = ({ text, isBesideContact }) =>
+    !isBesideContact &&
+    isName(text) &&
+    /^\p{Lu}/u.test(text) &&
+    !isJobTitle(text) &&
+    !isPlaceName(text);
+  const isWrapped = isUnfinished && second && isRestOfName(second);
+  personal.name = restoreCase(isWrapped ? joinWrappedText(first.text, second.text) : first.text);
   return otherTexts.slice(isWrapped ? 2 : 1);
+}
+
+/** Returns 'location', 'headline' or null for the text at `index` among those after the name. */
+function findField({ text, isBesideContact }, index, personal) {
+  if (/[:@]/.test(text) && !isJobTitle(text)) return null;
+  if (!personal.location && (isPlaceName(text) || POSTAL_ADDRESS_PATTERN.test(text)))
+    return 'location';
+  if (!personal.headline && (isJobTitle(text) || (index === 0 && !isBesideContact)))
+    return 'headline';
+  const isAddress =
+    (isBesideContact || text.includes(',')) && countWords(text) <= MAX_NAME_WORD_COUNT;
+  return !personal.location && isAddress ? 'location' : null;
 }
 
 /**
@@ -92,48 +149,13 @@ export function parseHeader(lines) {
     website: '',
     links: [],
   };
-  const texts = lines.flatMap((line) => {
-    if (isSentence(line.text) && line.cells.length === 1 && !line.text.includes('@')) {
-      return { text: line.text };
-    }
-    const cellTexts = line.cells.flatMap((cell) => takeContactDetails(cell, personal));
-    const isBesideContact = cellTexts.join() !== line.cells.join();
-    // A headline such as "Designer | Illustrator" stays whole.
-    const isWhole =
-      !isBesideContact &&
-      / [|·•] /.test(line.text) &&
-      personal.name === '' &&
-      line !== lines[0] &&
-      !cellTexts.some(isPlaceName);
-    return isWhole ? { text: line.text } : cellTexts.map((text) => ({ text, isBesideContact }));
-  });
-
-  let summary = '';
-  let isAfterContact = false;
+  const { summary, otherLines } = takeSummary(lines);
+  const texts = otherLines.flatMap((line, index) => listOtherTexts(line, personal, index === 0));
   const unassignedLines = [];
-  for (const { text, isBesideContact } of takeName(texts, personal)) {
-    const isPlace = isPlaceName(text) || (/^\d.*,/.test(text) && splitTrailingPlace(text)[1]);
-    const isShort = !isSentence(text) && !summary;
-    if (!personal.location && isPlace) personal.location = text;
-    else if (
-      !personal.headline &&
-      isShort &&
-      (!isBesideContact || isJobTitle(text)) &&
-      (!isAfterContact || isJobTitle(text))
-    ) {
-      personal.headline = text;
-    } else if (
-      !personal.location &&
-      isShort &&
-      (isBesideContact || /,/.test(text)) &&
-      countWords(text) <= 8 &&
-      !text.includes('@')
-    ) {
-      personal.location = text;
-    } else if (isSentence(text) || (summary && !/[.!?]$/.test(summary))) {
-      summary = joinWrappedText(summary, text);
-    } else unassignedLines.push(text);
-    isAfterContact ||= isBesideContact;
-  }
+  takeName(texts, personal).forEach((item, index) => {
+    const field = findField(item, index, personal);
+    if (field) personal[field] = item.text;
+    else unassignedLines.push(item.text);
+  });
   return { personal, summary, unassignedLines };
 }

@@ -1,5 +1,12 @@
 import { LANGUAGES } from '../../languages';
-import { countWords, isCompany, isPlaceName, isWebAddress, rateAsTitle } from './classifyText';
+import {
+  countWords,
+  getLowercaseShare,
+  isCompany,
+  isPlaceName,
+  isWebAddress,
+  rateAsTitle,
+} from './classifyText';
 import { joinWrappedText } from './splitLines';
 
 /**
@@ -36,11 +43,6 @@ const createBlock = () => ({
 const trimSeparators = (text) => text.replace(/^[\s,|·:–—-]+|[\s,|·:–—-]+$/g, '');
 const endsSentence = (text) =>
   SENTENCE_END_PATTERN.test(text) && !isCompany(text) && !/\b\p{Lu}\p{L}?\.$/u.test(text);
-
-function getLowercaseShare(text) {
-  const words = text.split(' ').filter((word) => word.length > 3);
-  return words.filter((word) => /^\p{Ll}/u.test(word)).length / Math.max(1, words.length);
-}
 
 function isProse({ text, cells, dateRange }) {
   if (dateRange || cells.length > 1 || GRADE_PATTERN.test(text)) return false;
