@@ -7,8 +7,8 @@ const CONTENT_SECURITY_POLICY =
   "default-src 'none'; font-src data:; img-src data:; style-src 'unsafe-inline'";
 // An empty box of this height starts each line, which fixes the baseline whatever the font.
 const STRUT_HEIGHT = 32;
-// Keeps a page from rounding onto a second sheet.
-const PAGE_HEIGHT_TOLERANCE = 1;
+// Keeps a page from running onto a second sheet where the printer rounds the paper down by a point.
+const PAGE_HEIGHT_TOLERANCE = 2;
 
 const formatPixels = (length) => `${Number(length.toFixed(2))}px`;
 

@@ -81,6 +81,13 @@ describe('a resume that stays too long', () => {
     expect(await screen.findByText(/^Fits, with/)).toBeOnTheScreen();
   });
 
+  test('is over again after Undo', async () => {
+    await renderOverlong();
+    await pressButton(/^Hide all/);
+    await pressButton('Undo');
+    expect(await screen.findByText(/lines over$/)).toBeOnTheScreen();
+  });
+
   test('can be fitted to two pages instead', async () => {
     await renderOverlong();
     await pressButton('Fit to two pages');

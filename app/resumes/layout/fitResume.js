@@ -5,7 +5,7 @@ import { layOutResume } from './layOutResume';
 
 const MARGIN_SCALES = [0.85, 0.7];
 const TEXT_SIZE_STEP = 0.25;
-export const MIN_TEXT_SIZE = TEXT_SIZES[0];
+const MIN_TEXT_SIZE = TEXT_SIZES[0];
 
 /**
  * @typedef {object} FittedResume

@@ -3,11 +3,11 @@
 const MAX_GAP = 0.135;
 // Page breaks in order of preference.
 const BREAK_RULES = [
-  { kinds: ['entry'], maxGap: 0.1 },
-  { kinds: ['entry', 'paragraph'], maxGap: MAX_GAP },
+  { kinds: ['job', 'entry'], maxGap: 0.1 },
+  { kinds: ['job', 'entry', 'paragraph'], maxGap: MAX_GAP },
   { kinds: ['line'], maxGap: MAX_GAP },
 ];
-const INSIDE_ENTRY_BREAK_RULES = ['paragraph', 'line', 'entry'].map((kind) => ({
+const INSIDE_ENTRY_BREAK_RULES = ['paragraph', 'line', 'entry', 'remnant', 'job'].map((kind) => ({
   kinds: [kind],
   maxGap: MAX_GAP,
 }));
@@ -22,6 +22,10 @@ function listRemainingHeights(rows, startIndex, height) {
   }
   return remainingHeights;
 }
+
+/** Parsers join a page's first line to the one before it, and then miss a job right below it. */
+const canBreakAt = (rows, index, kinds) =>
+  kinds.includes(rows[index].breakKind) && rows[index + 1]?.breakKind !== 'job';
 
 /**
  * Returns the index of the row that starts the next page, given a page that starts at `startIndex`
@@ -40,7 +44,7 @@ export function findPageEnd(
   for (const { kinds, maxGap } of breaksInsideEntries ? INSIDE_ENTRY_BREAK_RULES : BREAK_RULES) {
     const lastOffset = remainingHeights.findLastIndex(
       (height, offset) =>
-        height <= maxGap * pageHeight && kinds.includes(rows[startIndex + offset + 1].breakKind),
+        height <= maxGap * pageHeight && canBreakAt(rows, startIndex + offset + 1, kinds),
     );
     if (lastOffset >= 0) return startIndex + lastOffset + 1;
   }

@@ -23,8 +23,8 @@ import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
  * @property {Item[]} items
  * @property {number} height
  * @property {number} gap The space above it, unless it starts a page.
- * @property {'entry' | 'paragraph' | 'line'} [breakKind] What the row starts, if a page may break
- *   above it.
+ * @property {'job' | 'entry' | 'paragraph' | 'line' | 'remnant'} [breakKind] What the row starts,
+ *   if a page may break above it. A 'remnant' would part a lone line, or an entry's head, from the rest.
  * @property {boolean} [startsSection]
  *
  * @typedef {{ x: number, width: number }} Column
@@ -73,6 +73,11 @@ export function stackRows(rows, top) {
   });
 }
 
+function getLineBreakKind(index, lineCount) {
+  if (index === 0) return undefined;
+  return Math.min(index, lineCount - index) >= MIN_LINES_AT_BREAK ? 'line' : 'remnant';
+}
+
 /** Returns one row for each line of `text`. */
 export function layOutText(text, style, column, { align = 'left', url = null, indent = 0 } = {}) {
   const lines = wrapText(text, style, column.width, indent);
@@ -80,12 +85,11 @@ export function layOutText(text, style, column, { align = 'left', url = null, in
     const lineIndent = index === 0 ? indent : 0;
     const x = column.x + lineIndent + (column.width - line.width) * ALIGNMENT_FRACTIONS[align];
     const item = { ...line, type: 'text', x, y: getBaseline(style), align, paragraph: text, url };
-    const isBreakable = Math.min(index, lines.length - index) >= MIN_LINES_AT_BREAK;
     return {
       items: line.text ? [item] : [],
       height: style.lineHeight,
       gap: 0,
-      breakKind: isBreakable ? 'line' : undefined,
+      breakKind: getLineBreakKind(index, lines.length),
     };
   });
 }

@@ -37,7 +37,7 @@ export function layOutHighlight(text, { styles, highlightGap = 0 }, column) {
   return updateFirstRow(rows, { gap: highlightGap, items: [...markerItems, ...rows[0].items] });
 }
 
-/** Returns the blocks that follow an entry's head. The first highlight stays with the head. */
+/** Returns the blocks that follow an entry's head. */
 export function layOutEntryBody({ level, grade, link, description, bullets }, template, column) {
   const { body, link: linkStyle = body } = template.styles;
   const details = [
@@ -48,7 +48,7 @@ export function layOutEntryBody({ level, grade, link, description, bullets }, te
   ];
   const highlights = bullets.map((bullet, index) =>
     updateFirstRow(layOutHighlight(bullet, template, column), {
-      breakKind: index > 0 || description ? 'paragraph' : undefined,
+      breakKind: index > 0 || description ? 'paragraph' : 'remnant',
     }),
   );
   return [details, ...highlights];
@@ -86,7 +86,7 @@ function layOutGroup(group, kind, template, column) {
     const [details, ...highlights] = layOutEntryBody(entry, template, column);
     const gap = index === 0 ? template.gaps.entry : template.gaps.role;
     const firstBlock = [...heads[index], ...details];
-    return [updateFirstRow(firstBlock, { gap, breakKind: 'entry' }), ...highlights];
+    return [updateFirstRow(firstBlock, { gap, breakKind: kind === 'experience' ? 'job' : 'entry' }), ...highlights];
   });
 }
 

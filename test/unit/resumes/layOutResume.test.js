@@ -3,6 +3,7 @@ import { ACCENTS, getDesign } from '../../../app/resumes/design';
 import { layOutResume } from '../../../app/resumes/layout/layOutResume';
 import { getCapitalOutline } from '../../../app/resumes/layout/measureText';
 import { getResumeContent } from '../../../app/resumes/resumeContent';
+import { getEntrySectionId } from '../../../app/resumes/sections';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 import { LONG_RESUME, OVERSIZED_RESUME } from '../../fixtures/resumes';
 import { createSeededResume } from '../../fixtures/seededResumes';
@@ -122,11 +123,15 @@ test.each(['modern', 'executive'])('%s adds no page for 60 skills', (template) =
   expect(layOut({ template }, [buildResumeEntry(), ...buildSkills(60)])).toHaveLength(1);
 });
 
-test.each(['ats', 'classic'])('%s starts no later page with a job', (template) => {
-  const { resume, entries } = createSeededResume(2, 13);
-  const employers = entries.map(({ subheading }) => subheading);
-  const firstTexts = layOut({ ...resume, template }, entries).map((page) => getTexts([page])[0]);
-  expect(firstTexts.filter((text) => employers.includes(text))).toEqual([]);
+test.each(['ats', 'classic'])('%s starts no job in the first two lines of a page', (template) => {
+  for (const { resume, entries } of SEEDED_RESUMES) {
+    const jobs = entries.filter((entry) => getEntrySectionId(entry) === 'experience');
+    const employers = jobs.map(({ subheading }) => subheading);
+    for (const page of layOut({ ...resume, template }, entries)) {
+      const firstTexts = getTexts([page]).filter((text) => text !== '•').slice(0, 2);
+      expect(firstTexts.filter((text) => employers.includes(text))).toEqual([]);
+    }
+  }
 });
 
 test.each([

@@ -52,7 +52,7 @@ const DesignControls = ({ resume, entries, languageCode, paperSize, onChange }) 
   const chooseLanguage = async () => {
     setOpenField(null);
     const language = await showDialog(OptionDialog, {
-      title: 'Language of headings and dates',
+      title: 'Resume language',
       options: SETTINGS.language.options,
       selectedValue: languageCode,
     });

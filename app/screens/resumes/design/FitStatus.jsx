@@ -5,12 +5,10 @@ import Icon from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatCount } from '../../../utils/text';
 
-const CHANGE_TEXTS = { spacing: 'tighter spacing', margins: 'tighter spacing and margins' };
-
 function describeFit({ design, lastChange, excessLineCount }) {
   if (excessLineCount > 0) return `${formatCount(excessLineCount, 'line')} over`;
   if (!lastChange) return 'Fits as it is.';
-  return `Fits, with ${CHANGE_TEXTS[lastChange] ?? `tighter margins and ${design.textSize} pt text`}.`;
+  return lastChange === 'text' ? `Fits, with ${design.textSize} pt text.` : `Fits, with tighter ${lastChange}.`;
 }
 
 /** Says what fitting changed or, above `advice`, how much is over. */

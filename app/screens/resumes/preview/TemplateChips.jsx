@@ -6,8 +6,8 @@ import { useTheme } from '../../../theme/useTheme';
 const CONTENT_STYLE = {
   flexGrow: 1,
   justifyContent: 'space-between',
-  gap: 4,
-  paddingHorizontal: 16,
+  gap: 2,
+  paddingHorizontal: 8,
 };
 
 const TemplateChips = ({ selectedId, onSelect }) => {
