@@ -86,7 +86,10 @@ function layOutGroup(group, kind, template, column) {
     const [details, ...highlights] = layOutEntryBody(entry, template, column);
     const gap = index === 0 ? template.gaps.entry : template.gaps.role;
     const firstBlock = [...heads[index], ...details];
-    return [updateFirstRow(firstBlock, { gap, breakKind: kind === 'experience' ? 'job' : 'entry' }), ...highlights];
+    return [
+      updateFirstRow(firstBlock, { gap, breakKind: kind === 'experience' ? 'job' : 'entry' }),
+      ...highlights,
+    ];
   });
 }
 

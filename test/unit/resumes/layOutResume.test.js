@@ -128,7 +128,9 @@ test.each(['ats', 'classic'])('%s starts no job in the first two lines of a page
     const jobs = entries.filter((entry) => getEntrySectionId(entry) === 'experience');
     const employers = jobs.map(({ subheading }) => subheading);
     for (const page of layOut({ ...resume, template }, entries)) {
-      const firstTexts = getTexts([page]).filter((text) => text !== '•').slice(0, 2);
+      const firstTexts = getTexts([page])
+        .filter((text) => text !== '•')
+        .slice(0, 2);
       expect(firstTexts.filter((text) => employers.includes(text))).toEqual([]);
     }
   }

@@ -19,7 +19,10 @@ const ExcessAdvice = ({ resume, content, fittedResume, onChange }) => {
   const hideAll = async () => {
     const highlightIds = suggestions.map(({ id }) => id);
     await setHighlightsHidden(resume.id, highlightIds, true);
-    showSuccess(`${formatCount(highlightIds.length, 'highlight')} hidden`, { label: 'Undo', onPress: () => setHighlightsHidden(resume.id, highlightIds, false) });
+    showSuccess(`${formatCount(highlightIds.length, 'highlight')} hidden`, {
+      label: 'Undo',
+      onPress: () => setHighlightsHidden(resume.id, highlightIds, false),
+    });
   };
 
   return (

@@ -8,7 +8,9 @@ import { formatCount } from '../../../utils/text';
 function describeFit({ design, lastChange, excessLineCount }) {
   if (excessLineCount > 0) return `${formatCount(excessLineCount, 'line')} over`;
   if (!lastChange) return 'Fits as it is.';
-  return lastChange === 'text' ? `Fits, with ${design.textSize} pt text.` : `Fits, with tighter ${lastChange}.`;
+  return lastChange === 'text'
+    ? `Fits, with ${design.textSize} pt text.`
+    : `Fits, with tighter ${lastChange}.`;
 }
 
 /** Says what fitting changed or, above `advice`, how much is over. */
