@@ -18,7 +18,7 @@ function layOutListGroup({ label, entries }, { styles, column, itemGap }, isComp
       { gap: itemGap },
     );
   return [
-    ...layOutText(label && (isCompact ? `${label}:` : label), styles.title, column),
+    ...layOutText(label && `${label}:`, styles.title, column),
     ...(isCompact
       ? layOutText(joinItems(entries), styles.body, column)
       : entries.flatMap(layOutItem)),

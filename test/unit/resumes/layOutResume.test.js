@@ -90,7 +90,7 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
 
   test('prints the label of a skill group before its skills', () => {
     const entries = buildEntries([{}, { section: 'skill', heading: 'SQL', group: 'Tools' }]);
-    expect(getTexts(layOut({ template }, entries)).slice(-2).join(' ')).toMatch(/^Tools:? SQL$/);
+    expect(getTexts(layOut({ template }, entries)).slice(-2).join(' ')).toMatch(/^Tools: SQL$/);
   });
 
   test('links the address of an entry', () => {
