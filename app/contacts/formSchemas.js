@@ -3,7 +3,7 @@ import { collapseWhitespace } from '../utils/text';
 import { isEmail, parseWebsite } from './links';
 import { listPhoneFields, toPhoneFields } from './person';
 import { normalizeDigits, parsePhones, splitPhoneField } from './phoneNumbers';
-import { getSocialNetwork, parseSocialUrl } from './socials';
+import { isValidSocial, resolveSocial } from './socials';
 
 // Zero-width and direction marks, which come along when text is copied from other apps.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
@@ -24,13 +24,6 @@ function normalizeEmail(text) {
 function normalizeWebsite(text) {
   const website = parseWebsite(cleanText(text).replace(/[.,;]$/, ''));
   return website ? website.scheme + website.host + website.path : cleanText(text);
-}
-
-function normalizeSocial({ network, handle }) {
-  const cleanHandle = cleanText(handle);
-  const isBareHandle = !cleanHandle.includes('/') && getSocialNetwork(network).profileUrlPrefix;
-  if (isBareHandle) return { network, handle: cleanHandle.replace(/^@/, '') };
-  return parseSocialUrl(cleanHandle) ?? { network, handle: cleanHandle };
 }
 
 const createOptionalSchema = (normalize, isValid, message) =>
@@ -59,11 +52,12 @@ const phoneRowSchema = z
       parsePhones(normalizePhone(value)).length > 0,
     { path: ['value'], message: 'Enter a phone number, like +44 20 7946 0000' },
   );
-const handleSchema = createOptionalSchema(
-  cleanText,
-  (handle) => !/[/:]/.test(handle) || parseWebsite(handle),
-  'Enter a user name or a full profile link',
-);
+const socialRowSchema = z
+  .looseObject({ network: z.string(), handle: z.string().overwrite(cleanText) })
+  .refine((social) => social.handle === '' || isValidSocial(social), {
+    path: ['handle'],
+    message: 'Enter a user name or a full profile link',
+  });
 
 const lineSchema = z.string().overwrite((text) => collapseWhitespace(cleanText(text)));
 const paragraphSchema = z.string().overwrite((text) => text.replace(/\r\n?/g, '\n').trim());
@@ -83,7 +77,7 @@ const personShape = {
   phones: z.array(phoneRowSchema),
   emails: z.array(z.object({ value: emailSchema })),
   website: websiteSchema,
-  socials: z.array(z.looseObject({ network: z.string(), handle: handleSchema })),
+  socials: z.array(socialRowSchema),
   address: paragraphSchema,
   suppliedName: createSuppliedPartsSchema(lineSchema),
   suppliedAddress: createSuppliedPartsSchema(paragraphSchema),
@@ -129,7 +123,7 @@ const toRecordValues = ({ suppliedName, suppliedAddress, ...formValues }) => ({
   ...fromPhoneRows(formValues.phones),
   emails: fromRows(formValues.emails),
   socials: formValues.socials
-    .map((social) => ({ ...social, ...normalizeSocial(social) }))
+    .map((social) => ({ ...social, ...resolveSocial(social) }))
     .filter(({ handle }) => handle),
 });
 

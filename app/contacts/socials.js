@@ -26,6 +26,16 @@ export const SOCIAL_NETWORKS = [
   defineNetwork('other', 'Other', 'link-variant', []),
 ];
 
+// The networks whose user names can look like a domain: "dana.reyes".
+const DOTTED_NAME_NETWORK_IDS = [
+  'bluesky',
+  'facebook',
+  'instagram',
+  'threads',
+  'tiktok',
+  'youtube',
+];
+
 const NETWORKS_BY_NAME = new Map(SOCIAL_NETWORKS.map((network) => [network.id, network]));
 NETWORKS_BY_NAME.set('twitter', NETWORKS_BY_NAME.get('x'));
 
@@ -59,12 +69,32 @@ export function parseSocialUrl(text) {
   return { network: network.id, handle: isPlainProfile ? handle : website.host + website.path };
 }
 
+/** True if `handle` is a web address rather than a user name of `network`. */
+function isLink(network, handle) {
+  if (handle.includes('/')) return true;
+  const isUserName = DOTTED_NAME_NETWORK_IDS.includes(network.id) && !/^www\./i.test(handle);
+  return !isUserName && Boolean(parseWebsite(handle));
+}
+
+/** Returns the { network, handle } that a link really has, whichever network was chosen for it. */
+export function resolveSocial({ network, handle }) {
+  const chosenNetwork = getSocialNetwork(network);
+  if (!chosenNetwork.profileUrlPrefix) return parseSocialUrl(handle) ?? { network, handle };
+  if (!isLink(chosenNetwork, handle)) return { network, handle: handle.replace(/^@/, '') };
+  return parseSocialUrl(handle) ?? { network: 'other', handle };
+}
+
 /** Returns the profile's URL, or null when `handle` does not identify one. */
-export function getSocialUrl({ network, handle }) {
+export function getSocialUrl(social) {
+  const { network, handle } = resolveSocial({ ...social, handle: social.handle.trim() });
   const { profileUrlPrefix } = getSocialNetwork(network);
   if (!profileUrlPrefix || handle.includes('/')) return getWebsiteUrl(handle);
-  const userName = handle.trim().replace(/^@/, '');
-  return /^[\p{L}\p{N}._-]+$/u.test(userName)
-    ? profileUrlPrefix + encodeURIComponent(userName)
-    : null;
+  return /^[\p{L}\p{N}._-]+$/u.test(handle) ? profileUrlPrefix + encodeURIComponent(handle) : null;
+}
+
+/** False for a name with spaces on a known network, or for a malformed link. */
+export function isValidSocial(social) {
+  const isFreeText =
+    !getSocialNetwork(social.network).profileUrlPrefix && !/[/:]/.test(social.handle);
+  return isFreeText || getSocialUrl(social) !== null;
 }

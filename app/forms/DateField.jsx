@@ -3,11 +3,11 @@ import { useDatePicker } from '../modals/useDatePicker';
 import { formatShortDate } from '../utils/dates';
 
 /** Edits a calendar date ("YYYY-MM-DD" or null) with the system's date picker. */
-const DateField = ({ label, value, onChange, isClearable = true }) => {
+const DateField = ({ label, value, onChange, isClearable = true, allowsFuture = false }) => {
   const pickDate = useDatePicker();
 
   const changeDate = async () => {
-    const date = await pickDate(value);
+    const date = await pickDate(value, { allowsFuture });
     if (date) onChange(date);
   };
 

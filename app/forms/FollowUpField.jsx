@@ -5,7 +5,7 @@ import DateField from './DateField';
 
 const FollowUpField = ({ value, onChange }) => (
   <View className="gap-0.5">
-    <DateField label="Follow up on" value={value} onChange={onChange} />
+    <DateField allowsFuture label="Follow up on" value={value} onChange={onChange} />
     {!value && (
       <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
         {getFollowUpChoices().map(({ label, date }) => (

@@ -34,5 +34,20 @@ export function formatRecentDate(isoText, now = new Date()) {
   const ageInDays = differenceInCalendarDays(now, date);
   if (ageInDays === 0) return 'Today';
   if (ageInDays > 0 && ageInDays < 7) return format(date, 'EEE');
+  return formatDayAndMonth(isoText, now);
+}
+
+/** Returns "2 Oct" within this year, or "2 Oct 2025". */
+export function formatDayAndMonth(isoText, now = new Date()) {
+  const date = parseDate(isoText);
   return isSameYear(date, now) ? format(date, 'd MMM') : formatShortDate(isoText);
+}
+
+/** Returns "Today", "Fri 16 Oct" within the year of `today`, or "16 Oct 2027". */
+export function formatDueDate(calendarDate, today) {
+  if (calendarDate === today) return 'Today';
+  const date = parseDate(calendarDate);
+  return isSameYear(date, parseDate(today))
+    ? format(date, 'EEE d MMM')
+    : formatShortDate(calendarDate);
 }

@@ -1,5 +1,6 @@
 import { expoModules } from './support/nativeModules';
 
+import nativeClipboard from 'expo-clipboard/build/ExpoClipboard';
 import { Platform } from 'react-native';
 
 import { calendar } from '../../app/services/calendar';
@@ -38,6 +39,7 @@ test.each(
 });
 
 test('copyText passes the text to the native clipboard', async () => {
+  const setStringAsync = jest.spyOn(nativeClipboard, 'setStringAsync');
   await clipboard.copyText('Dana Reyes');
-  expect(expoModules.ExpoClipboard.setStringAsync.mock.calls[0][0]).toBe('Dana Reyes');
+  expect(setStringAsync.mock.calls[0][0]).toBe('Dana Reyes');
 });

@@ -14,7 +14,6 @@ class NativeContact {
 
 export const expoModules = {
   ExpoCalendar: createMock(['createEventInCalendarAsync', 'requestCalendarPermissionsAsync']),
-  ExpoClipboard: createMock(['setStringAsync']),
   ExpoCamera: createMock(['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   ExpoContactsNext: createMock(['requestPermissionsAsync'], { Contact: NativeContact }),
   ExpoHaptics: createMock(['selectionAsync', 'notificationAsync', 'impactAsync']),

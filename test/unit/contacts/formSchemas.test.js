@@ -123,3 +123,35 @@ test('keeps unknown keys of a social link', () => {
 
   expect(parseForm({ socials }).data.socials).toEqual(socials);
 });
+
+describe('social links', () => {
+  const parseSocial = (network, handle) =>
+    contactFormSchema.safeParse(
+      toContactFormValues({ fullName: 'Dana Reyes', socials: [{ network, handle }] }),
+    );
+
+  test('a name with spaces is not a LinkedIn handle', () => {
+    expect(parseSocial('linkedin', 'Zoe O Brien').error.issues[0].path).toEqual([
+      'socials',
+      0,
+      'handle',
+    ]);
+  });
+
+  test.each([
+    ['linkedin', 'www.bobsblog.com'],
+    ['linkedin', 'bobsblog.com'],
+    ['linkedin', 'https://medium.com/@zoe'],
+    ['instagram', 'www.bobsblog.com'],
+  ])('a link to another site loses the network %s: %s', (network, handle) => {
+    expect(parseSocial(network, handle).data.socials).toEqual([{ network: 'other', handle }]);
+  });
+
+  test.each([
+    ['instagram', 'dana.reyes'],
+    ['bluesky', 'dana.example.com'],
+    ['linkedin', 'dana-reyes'],
+  ])('a %s user name stays one: %s', (network, handle) => {
+    expect(parseSocial(network, handle).data.socials).toEqual([{ network, handle }]);
+  });
+});
