@@ -1,3 +1,4 @@
+import { memoize } from '../utils/memoize';
 import { extractDigits, foldText } from '../utils/text';
 import { areNamesCompatible, isSameName, parseComparableName } from './nameComparison';
 import { getCompanyKey, isSharedMailbox } from './organizations';
@@ -7,15 +8,6 @@ import { createPrintedText, isMisreading } from './printedText';
 const COMPARED_DIGIT_COUNT = 4;
 // A shorter `rawText`, such as a logo alone, can be the same on different cards.
 const MIN_IDENTIFYING_TEXT_LENGTH = 20;
-
-/** Returns `compute`, which then runs once per argument. */
-function memoize(compute) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
-  };
-}
 
 /** Returns a predicate for a stored phone. A test of the last digits rejects most without parsing. */
 function createPhoneMatcher(phones) {

@@ -69,9 +69,9 @@ export function useFileExport() {
     return destination === 'save' ? save(uri, { mimeType }) : shareFile(uri, { mimeType });
   }
 
-  async function writeTextFile({ fileName, text }) {
+  async function writeSharedFile({ fileName, text, bytes }) {
     const uri = createSharedFileUri(services, fileName);
-    await files.writeText(uri, text).catch((cause) => {
+    await (bytes ? files.writeBytes(uri, bytes) : files.writeText(uri, text)).catch((cause) => {
       throw new DataError('saveFailed', WRITE_FAILED_MESSAGE, cause);
     });
     return uri;
@@ -83,9 +83,9 @@ export function useFileExport() {
     shareFile,
     /** Offers "Save to file" and "Share" for `uri`. The caller reports the result. */
     exportFile: (uri, options) => sendToChosenDestination(uri, options, saveFile),
-    /** Offers both for { fileName, text, mimeType, title? }, and reports a save. */
-    exportText: async (file) =>
-      sendToChosenDestination(await writeTextFile(file), file, saveTemporaryFile),
-    shareText: async (file) => shareFile(await writeTextFile(file), file),
+    /** Offers both for { fileName, text or bytes, mimeType, title? }, and reports a save. */
+    exportContent: async (file) =>
+      sendToChosenDestination(await writeSharedFile(file), file, saveTemporaryFile),
+    shareText: async (file) => shareFile(await writeSharedFile(file), file),
   };
 }

@@ -1,5 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 
+import { openContactFile } from '../../app/contacts/importing/contactFile';
+import { checkImportSize } from '../../app/contacts/importing/importLimits';
+import { planImport } from '../../app/contacts/importing/importPlan';
 import { checkFileSize, importResumeFile } from '../../app/resumes/imports/importResumeFile';
 import { importParsedResume } from '../../app/resumes/imports/text/parseResumeText';
 import { createUniqueTitle } from '../../app/resumes/newResume';
@@ -16,8 +19,29 @@ async function importResume(store, filePath) {
   return notices;
 }
 
+async function importContacts(store, filePath) {
+  checkImportSize((await stat(filePath)).size);
+  const plan = await planImport(
+    openContactFile(await readFile(filePath)),
+    store.getState().contacts,
+  );
+  const { newRows, duplicateRows, problems, warnings } = plan;
+  const formatNotice = ({ location, reason, sample }) => `${location}: ${reason} (${sample}).`;
+  const problemNotices = problems.map((problem) => `${formatNotice(problem)} Left out.`);
+  if (newRows.length + duplicateRows.length === 0) throw new Error(problemNotices.join('\n'));
+  await store.getState().importContacts(plan, { duplicateChoice: 'update' });
+  return [
+    `${newRows.length} new, ${duplicateRows.length} already here, ${problems.length} with problems`,
+    ...problemNotices,
+    ...warnings.map((warning) => `${formatNotice(warning)} Kept in the notes.`),
+  ];
+}
+
 /** The first importer that matches a file's path takes it. `importFile` resolves to its notices. */
-const IMPORTERS = [{ pathPattern: /./, importFile: importResume }];
+const IMPORTERS = [
+  { pathPattern: /\.(?:vcf|vcard|csv|tsv)$/i, importFile: importContacts },
+  { pathPattern: /./, importFile: importResume },
+];
 
 /** Imports each file into an empty app, then prints a backup. */
 export async function runCommand(filePaths) {

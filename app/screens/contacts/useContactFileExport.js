@@ -32,7 +32,7 @@ const FORMATS = [
 /** Returns a function that asks for a format and exports the contacts as one file. */
 export function useContactFileExport() {
   const { showDialog } = useOverlays();
-  const { exportText } = useFileExport();
+  const { exportContent } = useFileExport();
   const { runWithSpinner } = useProgressDialog();
   const tags = useAppStore((state) => state.tags);
 
@@ -49,7 +49,7 @@ export function useContactFileExport() {
     const text = await (contacts.length > MAX_COUNT_WITHOUT_SPINNER
       ? runWithSpinner(`Preparing ${description}…`, buildFileText)
       : buildFileText());
-    const { status } = await exportText({
+    const { status } = await exportContent({
       fileName: createFileName(stem, extension),
       text,
       mimeType,

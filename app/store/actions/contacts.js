@@ -25,7 +25,7 @@ async function takeCardImages(transaction, options) {
   return images;
 }
 
-function putNewContact(transaction, values, images = {}) {
+export function putNewContact(transaction, values, images = {}) {
   const createdAt = transaction.createTimestamp();
   const contact = buildRecord('contacts', null, {
     ...values,
@@ -39,7 +39,7 @@ function putNewContact(transaction, values, images = {}) {
   return transaction.putValidRecord('contacts', contact);
 }
 
-function putChangedContact(transaction, contact, changes, images = {}) {
+export function putChangedContact(transaction, contact, changes, images = {}) {
   const edited = buildRecord('contacts', contact, {
     ...changes,
     id: contact.id,

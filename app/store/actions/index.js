@@ -6,6 +6,7 @@ import {
   updateContact,
   updateContacts,
 } from './contacts';
+import { importContacts, undoContactImport } from './contactImport';
 import { saveProfile } from './profile';
 import * as resumeActions from './resumes';
 import { updateSettings } from './settings';
@@ -18,6 +19,8 @@ export const RECORD_ACTIONS = {
   updateContact,
   updateContacts,
   deleteContacts,
+  importContacts,
+  undoContactImport,
   saveTag,
   deleteTag,
   saveProfile,

@@ -23,7 +23,7 @@ const HIDDEN_CHOICES = [
 /** Returns the function that exports the resume as JSON Resume, after any question about it. */
 export function useJsonExport(resume, entries, onEditAddresses) {
   const { showDialog } = useOverlays();
-  const { exportText } = useFileExport();
+  const { exportContent } = useFileExport();
   const confirmAddresses = useAddressWarning();
 
   const chooseHiddenContent = () => {
@@ -40,7 +40,7 @@ export function useJsonExport(resume, entries, onEditAddresses) {
     const choice =
       (await confirmAddresses(resume, onEditAddresses)) && (await chooseHiddenContent());
     if (!choice) return;
-    await exportText({
+    await exportContent({
       fileName: getExportFileName(resume, 'json'),
       text: exportJsonResume(resume, entries, { includesHidden: choice === 'include' }),
       mimeType: 'application/json',

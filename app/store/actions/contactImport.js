@@ -1,0 +1,123 @@
+import isEqual from 'fast-deep-equal';
+import { applyImportedValues } from '../../contacts/importing/importUpdate';
+import { TAG_COLORS } from '../../contacts/tagColors';
+import { createTagSchema, getTagNameKey } from '../../contacts/tags';
+import { joinNonEmpty } from '../../utils/text';
+import { createYielder, forEachInSlices } from '../../utils/timeSlices';
+import { putChangedContact, putNewContact } from './contacts';
+import { saveTag } from './tags';
+
+// A column with a different value in each row would otherwise bury the user's own tags.
+const MAX_NEW_TAG_COUNT = 100;
+// Each merge takes longer than the one before, because the contact's lists grow.
+const MAX_MERGE_COUNT = 20;
+
+/** Returns `getTagId(name)`, which creates a missing tag, or gives null if it cannot be one. */
+function createTagResolver(transaction, createdTags) {
+  const { tags } = transaction.records;
+  const idsByKey = new Map(tags.map(({ id, name }) => [getTagNameKey(name), id]));
+  const tagSchema = createTagSchema([]);
+
+  function createTag(name) {
+    const { hex: color } = TAG_COLORS[(tags.length + createdTags.length) % TAG_COLORS.length];
+    const isAllowed =
+      createdTags.length < MAX_NEW_TAG_COUNT && tagSchema.safeParse({ name, color }).success;
+    if (!isAllowed) return null;
+    createdTags.push(saveTag(transaction, { name, color }));
+    return createdTags.at(-1).id;
+  }
+
+  return function getTagId(name) {
+    const key = getTagNameKey(name);
+    if (!idsByKey.has(key)) idsByKey.set(key, createTag(name));
+    return idsByKey.get(key);
+  };
+}
+
+function toContactValues({ tagNames, ...values }, getTagId, createId) {
+  const refusedNames = tagNames.filter((name) => !getTagId(name));
+  const tagRemark = refusedNames.length > 0 && `Tags: ${refusedNames.join(', ')}`;
+  return {
+    ...values,
+    tagIds: tagNames.map(getTagId).filter(Boolean),
+    activities: values.activities.map((activity) => ({ ...activity, id: createId() })),
+    notes: joinNonEmpty([values.notes, tagRemark], '\n'),
+  };
+}
+
+/**
+ * Saves an ImportPlan, and returns the receipt that `undoContactImport` takes. `duplicateChoice`
+ * is 'skip', 'update' or 'keepBoth'. Unless it is 'keepBoth', rows of the file that describe one
+ * new person become one contact. The new contacts get the tag `tagName`.
+ */
+export async function importContacts(transaction, plan, options) {
+  const { duplicateChoice, tagName, onProgress, signal } = options;
+  const { records, createId } = transaction;
+  const stepCount = 2 * (plan.newRows.length + plan.duplicateRows.length);
+  let completedStepCount = 0;
+  const yieldIfDue = createYielder({ onProgress, signal });
+  const runSteps = (items, visitItem) =>
+    forEachInSlices(items, visitItem, () => yieldIfDue((completedStepCount += 1) / stepCount));
+
+  const createdTags = [];
+  const getTagId = createTagResolver(transaction, createdTags);
+  const toValues = (row, extraTagName) => {
+    const tagNames = extraTagName ? [extraTagName, ...row.values.tagNames] : row.values.tagNames;
+    return toContactValues({ ...row.values, tagNames }, getTagId, createId);
+  };
+  const listTags = () => [...records.tags, ...createdTags];
+
+  const savedContacts = new Map(records.contacts.map((contact) => [contact.id, contact]));
+  const newValues = [];
+  const updatedValues = new Map();
+  const mergeCounts = new Map();
+  await runSteps(plan.newRows, (row) => newValues.push(toValues(row, tagName)));
+  await runSteps(plan.duplicateRows, (row) => {
+    const { contactId, newRowIndex } = row;
+    const target = contactId
+      ? (updatedValues.get(contactId) ?? savedContacts.get(contactId))
+      : newValues[newRowIndex];
+    if (contactId && target && duplicateChoice === 'skip') return;
+    const mergeCount = mergeCounts.get(contactId ?? newRowIndex) ?? 0;
+    if (!target || duplicateChoice === 'keepBoth' || mergeCount >= MAX_MERGE_COUNT) {
+      newValues.push(toValues(row, tagName));
+      return;
+    }
+    const merged = applyImportedValues(target, toValues(row), { tags: listTags(), createId });
+    if (!isEqual(merged, { rawText: '', ...target }))
+      mergeCounts.set(contactId ?? newRowIndex, mergeCount + 1);
+    if (contactId) updatedValues.set(contactId, merged);
+    else newValues[newRowIndex] = merged;
+  });
+
+  // `records` is the state from before the action, which lacks the new tags.
+  const taggedTransaction = { ...transaction, records: { ...records, tags: listTags() } };
+  const receipt = { createdIds: [], updates: [], createdTagIds: createdTags.map(({ id }) => id) };
+  await runSteps(newValues, (values) =>
+    receipt.createdIds.push(putNewContact(taggedTransaction, values).id),
+  );
+  await runSteps([...updatedValues], ([id, values]) => {
+    const previous = savedContacts.get(id);
+    const { updatedAt } = putChangedContact(taggedTransaction, previous, values);
+    if (updatedAt !== previous.updatedAt) receipt.updates.push({ previous, updatedAt });
+  });
+  return receipt;
+}
+
+/** Reverts an import. A contact that was edited since then stays as it is, with its tags. */
+export function undoContactImport(transaction, { createdIds, updates, createdTagIds }) {
+  const createdIdSet = new Set(createdIds);
+  const updatesById = new Map(updates.map((update) => [update.previous.id, update]));
+  const usedTagIds = new Set();
+  for (const contact of transaction.records.contacts) {
+    const update = updatesById.get(contact.id);
+    if (createdIdSet.has(contact.id) && contact.updatedAt === contact.createdAt) {
+      transaction.deleteRecord('contacts', contact.id);
+    } else if (update?.updatedAt === contact.updatedAt) {
+      transaction.putNewVersion('contacts', contact, update.previous);
+    } else for (const tagId of contact.tagIds) usedTagIds.add(tagId);
+  }
+  for (const tagId of createdTagIds) {
+    if (!usedTagIds.has(tagId)) transaction.deleteRecord('tags', tagId);
+  }
+}
