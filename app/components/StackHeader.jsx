@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useGoBack } from '../hooks/useGoBack';
 import AppText from './AppText';
@@ -9,13 +10,23 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close', size: 24 },
 };
 
-const StackHeader = ({ title, leading = 'back', onLeave, actions, hasDivider, children }) => {
+/** A `titleAlignment` of 'start' gives the title the space that several `actions` leave. */
+const StackHeader = ({
+  title,
+  titleAlignment = 'center',
+  leading = 'back',
+  onLeave,
+  actions,
+  hasDivider,
+  children,
+}) => {
   const goBack = useGoBack();
+  const isCentered = titleAlignment === 'center';
   return (
     <HeaderBar hasDivider={hasDivider}>
       <View className="min-h-[52px] flex-row items-center gap-1">
         {/* Yoga adds a minimum width to the flex basis, which would move the title off center. */}
-        <View className="grow basis-0">
+        <View className={isCentered ? 'grow basis-0' : undefined}>
           <IconButton
             {...LEADING_BUTTONS[leading]}
             color="ink"
@@ -34,7 +45,7 @@ const StackHeader = ({ title, leading = 'back', onLeave, actions, hasDivider, ch
             {title}
           </AppText>
         )}
-        <View className="grow basis-0 flex-row items-center justify-end">
+        <View className={clsx('grow flex-row items-center justify-end', isCentered && 'basis-0')}>
           <View className="flex-row items-center gap-1 pr-4">{actions}</View>
         </View>
       </View>

@@ -154,18 +154,24 @@ function listItemChanges(contact, values, { earlierCard, newCard }, tags) {
   });
 }
 
-function listFollowUpChanges(contact, { followUpOn }) {
-  if (!followUpOn || followUpOn === contact.followUpOn) return [];
-  const before = contact.followUpOn && formatShortDate(contact.followUpOn);
+const formatNextStep = ({ followUpOn, followUpNote }) =>
+  joinNonEmpty([followUpNote, followUpOn && formatShortDate(followUpOn)], ', ');
+
+function listFollowUpChanges(contact, { followUpOn, followUpNote = '' }) {
+  const isKnown =
+    followUpOn === contact.followUpOn && ['', contact.followUpNote].includes(followUpNote);
+  if (!followUpOn || isKnown) return [];
+  const before = formatNextStep(contact);
   return [
     {
-      label: 'Follow-up',
-      text: formatShortDate(followUpOn),
+      label: 'Next step',
+      text: formatNextStep({ followUpOn, followUpNote }),
       acceptedCaption: before && `Replaces ${before}`,
       refusedCaption: before && `Keeps ${before}`,
       isRecommended: true,
       apply: (current) => ({
         followUpOn,
+        followUpNote,
         ...(before && appendNote(current, `Earlier follow-up: ${before}`)),
       }),
     },

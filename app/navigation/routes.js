@@ -18,6 +18,7 @@ import BatchReviewScreen from '../screens/scanner/BatchReviewScreen';
 import BatchScreen from '../screens/scanner/BatchScreen';
 import PhotoReviewScreen from '../screens/scanner/PhotoReviewScreen';
 import ScannerScreen from '../screens/scanner/ScannerScreen';
+import EmailTemplateScreen from '../screens/settings/EmailTemplateScreen';
 import LicenseScreen from '../screens/settings/licenses/LicenseScreen';
 import LicensesScreen from '../screens/settings/licenses/LicensesScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
@@ -54,6 +55,7 @@ export const STACK_ROUTES = {
   JobMatch: JobMatchScreen,
 
   Tags: TagsScreen,
+  EmailTemplate: EmailTemplateScreen,
   Licenses: LicensesScreen,
   License: LicenseScreen,
 };

@@ -161,6 +161,10 @@ export const settingsSchema = z.looseObject({
   // The `exportedAt` of the backup that supplied all records, through Replace or a first Merge.
   restoredBackupAt: createNullableSchema(timestamp),
   backupReminderDismissedAt: createNullableSchema(timestamp),
+  exportFormatId: text,
+  contactSortOrder: z.string().default('recent'),
+  // Null until the user changes the default.
+  emailTemplate: createNullableSchema(z.looseObject({ subject: text, body: text })),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
   // The progress of copying picked photos into the batch. It outlives an interrupted import.
   captureImport: createNullableSchema(

@@ -1,21 +1,27 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
-import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import { isFollowUpDue } from '../../contacts/followUps';
+import Surface from '../../components/Surface';
+import { getDisplayName } from '../../contacts/displayName';
 import { useGoBack } from '../../hooks/useGoBack';
-import { getToday } from '../../utils/dates';
 import ContactLinkList from './detail/ContactLinkList';
 import ContactSummary from './detail/ContactSummary';
-import FollowUpRow from './detail/FollowUpRow';
-import MeetingDetails from './detail/MeetingDetails';
+import DetailRow from './detail/DetailRow';
+import EditButton from './detail/EditButton';
+import NextStepRow from './nextStep/NextStepRow';
+import Timeline from './timeline/Timeline';
 import { useAddressBookExport } from './useAddressBookExport';
 import { useContact } from './useContact';
 import { useContactDeletion } from './useContactDeletion';
 import { useContactFileExport } from './useContactFileExport';
+
+// The name moves into the bar once it has scrolled this far.
+const NAME_HEIGHT = 32;
+const SCROLL_INTERVAL_MS = 50;
 
 const ContactDetailScreen = ({ navigation, route }) => {
   const { contactId } = route.params;
@@ -24,11 +30,12 @@ const ContactDetailScreen = ({ navigation, route }) => {
   const deleteContacts = useContactDeletion();
   const exportContacts = useContactFileExport();
   const goBack = useGoBack();
-  // Decided once, so that Done does not move a phone link under the finger.
-  const [isFollowUpFirst] = useState(() => Boolean(contact) && isFollowUpDue(contact, getToday()));
+  const insets = useSafeAreaInsets();
+  const [isNameInBar, setIsNameInBar] = useState(false);
   // The screen stays mounted while it slides out after a deletion.
   if (!contact) return <Screen />;
 
+  const editContact = () => navigation.navigate('ContactEdit', { contactId });
   const deleteContact = async () => {
     if (await deleteContacts([contact])) goBack();
   };
@@ -36,7 +43,9 @@ const ContactDetailScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <StackHeader
-        hasDivider={false}
+        title={isNameInBar ? getDisplayName(contact) : undefined}
+        titleAlignment="start"
+        hasDivider={isNameInBar}
         actions={
           <>
             <IconButton
@@ -50,36 +59,39 @@ const ContactDetailScreen = ({ navigation, route }) => {
               onPress={deleteContact}
               className="mr-1"
             />
-            <Button
-              label="Edit"
-              variant="tonal"
-              size="small"
-              onPress={() => navigation.navigate('ContactEdit', { contactId })}
-            />
+            <EditButton onPress={editContact} />
           </>
         }
       />
-      <ScrollView className="flex-1">
+      <ScrollView
+        className="flex-1"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        scrollEventThrottle={SCROLL_INTERVAL_MS}
+        onScroll={({ nativeEvent }) => setIsNameInBar(nativeEvent.contentOffset.y > NAME_HEIGHT)}
+      >
         <ContactSummary
           contact={contact}
           onOpenImage={() => navigation.navigate('CardImage', { contactId })}
         />
         <View className="gap-3 px-4 py-3">
-          {isFollowUpFirst && <FollowUpRow contact={contact} />}
+          <NextStepRow contact={contact} />
           <ContactLinkList contact={contact} />
-          <MeetingDetails contact={contact} />
-          {!isFollowUpFirst && <FollowUpRow contact={contact} />}
+          <Button
+            variant="secondary"
+            {...(contact.exportedToDevice
+              ? { label: 'In phone contacts', icon: 'check' }
+              : { label: 'Add to phone contacts', icon: 'account-plus-outline' })}
+            isBusy={isAdding}
+            onPress={() => addToPhone([contact])}
+          />
+          {Boolean(contact.notes) && (
+            <Surface>
+              <DetailRow icon="note-text-outline" label="Notes" text={contact.notes} isSelectable />
+            </Surface>
+          )}
+          <Timeline contact={contact} onEditContact={editContact} />
         </View>
       </ScrollView>
-      <Footer>
-        <Button
-          {...(contact.exportedToDevice
-            ? { label: 'In phone contacts', icon: 'check', variant: 'secondary' }
-            : { label: 'Add to phone contacts', icon: 'account-plus-outline' })}
-          isBusy={isAdding}
-          onPress={() => addToPhone([contact])}
-        />
-      </Footer>
     </Screen>
   );
 };

@@ -6,7 +6,6 @@ import Illustration from '../../components/Illustration';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { useAppStore } from '../../hooks/useAppStore';
-import { formatCount } from '../../utils/text';
 import ContactFilters from './list/ContactFilters';
 import ContactList from './list/ContactList';
 import ListNotices from './list/ListNotices';
@@ -19,7 +18,7 @@ import { useSelection } from './list/useSelection';
 const ContactListScreen = ({ navigation }) => {
   const hasContacts = useAppStore((state) => state.contacts.length > 0);
   const filter = useContactFilter();
-  const selection = useSelection(filter.matches);
+  const selection = useSelection(filter.sections);
   const openScanner = () => navigation.navigate('Scanner');
   const addContact = () => navigation.navigate('ContactEdit');
 
@@ -49,17 +48,27 @@ const ContactListScreen = ({ navigation }) => {
           title="Contacts"
           hasDivider={false}
           action={
-            <Button label="Add" icon="plus" variant="tonal" size="small" onPress={addContact} />
+            <View className="flex-row">
+              <Button
+                label="Select"
+                variant="text"
+                size="small"
+                onPress={selection.startSelection}
+              />
+              <Button label="Add" icon="plus" variant="tonal" size="small" onPress={addContact} />
+            </View>
           }
         />
       )}
       <ContactFilters filter={filter} />
       <ListNotices />
       <View className="flex-1">
-        {filter.matches.length > 0 ? (
+        {filter.sections.length > 0 ? (
           <ContactList
-            contacts={filter.matches}
-            heading={filter.isActive ? formatCount(filter.matches.length, 'contact') : null}
+            sections={filter.sections}
+            query={filter.appliedQuery}
+            showsNextSteps={filter.isDueOnly}
+            hasIndex={filter.hasIndex}
             filterKey={filter.key}
             selectedIds={selection.selectedIds}
             onToggle={selection.toggleContact}

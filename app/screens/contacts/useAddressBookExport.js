@@ -5,10 +5,13 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { useProgressDialog } from '../../modals/useProgressDialog';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 import { describeContacts } from './describeContacts';
 
-function describeSuccess(addedCount, skippedCount) {
+function describeResult(addedCount, requestedCount, skippedCount) {
+  if (addedCount < requestedCount) {
+    return `Stopped after ${formatNumber(addedCount)} of ${formatCount(requestedCount, 'contact')}`;
+  }
   if (addedCount === 1 && skippedCount === 0) return 'Added to phone contacts';
   const skippedText = skippedCount > 0 ? ` (${skippedCount} already there)` : '';
   return `Added ${formatCount(addedCount, 'contact')} to your phone${skippedText}`;
@@ -43,6 +46,15 @@ export function useAddressBookExport() {
     return false;
   }
 
+  // The store's own message would say that nothing was changed, but the address book was.
+  const markAsExported = (ids) =>
+    updateContacts(ids, () => ({ exportedToDevice: true })).catch((cause) => {
+      throw new Error(
+        `Added ${formatCount(ids.length, 'contact')} to your phone, but Deckle couldn’t note that. Adding again would make a second entry.`,
+        { cause },
+      );
+    });
+
   /** Resolves to the number of contacts added. */
   async function writeContacts(contacts, { onProgress, signal } = {}) {
     const addedIds = [];
@@ -61,7 +73,7 @@ export function useAddressBookExport() {
       }
     } finally {
       setIsAdding(false);
-      await updateContacts(addedIds, () => ({ exportedToDevice: true }));
+      if (addedIds.length > 0) await markAsExported(addedIds);
     }
     return addedIds.length;
   }
@@ -83,7 +95,9 @@ export function useAddressBookExport() {
     if (!(await obtainPermission(contactsToAdd))) return false;
     const addedCount = await writeContactsWithProgress(contactsToAdd);
     haptics.signalSuccess();
-    showSuccess(describeSuccess(addedCount, contacts.length - contactsToAdd.length));
+    showSuccess(
+      describeResult(addedCount, contactsToAdd.length, contacts.length - contactsToAdd.length),
+    );
     return addedCount === contactsToAdd.length;
   }
 

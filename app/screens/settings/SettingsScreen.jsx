@@ -28,7 +28,7 @@ const SettingsScreen = ({ navigation }) => {
       <TabHeader title="Settings" />
       <ScrollArea isAboveBar>
         <UnreadableRecordsNotice />
-        <SettingsSection title="Tags">
+        <SettingsSection title="Contacts">
           <SettingsRow
             icon="tag-outline"
             title="Manage tags"
@@ -37,6 +37,12 @@ const SettingsScreen = ({ navigation }) => {
           >
             <TagChipList tags={tags} maxCount={MAX_TAG_CHIP_COUNT} className="pb-0.5" />
           </SettingsRow>
+          <SettingsRow
+            icon="email-fast-outline"
+            title="Follow-up email"
+            subtitle="The draft that Email starts with"
+            onPress={() => navigation.navigate('EmailTemplate')}
+          />
         </SettingsSection>
         <SettingsSection title="Your data">
           <SettingsRow

@@ -79,6 +79,14 @@ export function updateContacts(transaction, ids, getChanges) {
   );
 }
 
+/** Stores `combined`, a result of `combineContacts`, and deletes the contact `removedId`. */
+export function mergeContacts(transaction, combined, removedId) {
+  const { id, cardImageUri, cardBackImageUri } = combined;
+  transaction.deleteRecord('contacts', removedId);
+  const kept = transaction.getRecord('contacts', id);
+  return putChangedContact(transaction, kept, combined, { cardImageUri, cardBackImageUri });
+}
+
 export function deleteContacts(transaction, ids) {
   for (const id of ids) transaction.deleteRecord('contacts', id);
 }

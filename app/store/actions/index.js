@@ -3,6 +3,7 @@ import {
   createContact,
   createContacts,
   deleteContacts,
+  mergeContacts,
   updateContact,
   updateContacts,
 } from './contacts';
@@ -19,6 +20,7 @@ export const RECORD_ACTIONS = {
   updateContact,
   updateContacts,
   deleteContacts,
+  mergeContacts,
   importContacts,
   undoContactImport,
   saveTag,

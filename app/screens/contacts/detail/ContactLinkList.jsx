@@ -1,16 +1,17 @@
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import DividedList from '../../../components/DividedList';
-import Icon from '../../../components/Icon';
 import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { formatShortDate } from '../../../utils/dates';
+import { joinNonEmpty } from '../../../utils/text';
+import DetailRow from './DetailRow';
 import { useContactLinks } from './useContactLinks';
 
+/** The contact's details, each of which opens when tapped, and the first meeting. */
 const ContactLinkList = ({ contact }) => {
   const links = useContactLinks(contact);
-  const isNarrow = useIsNarrow();
-  if (links.length === 0) return null;
+  const { metAt, metOn } = contact;
+  const meeting = joinNonEmpty([metAt, metOn && formatShortDate(metOn)], ', ');
+  if (links.length === 0 && !meeting) return null;
 
   return (
     <Surface>
@@ -22,17 +23,17 @@ const ContactLinkList = ({ contact }) => {
             label={`${label}: ${text}`}
             isDisabled={!open}
             onPress={open}
-            className="min-h-11 flex-row gap-3 px-4 py-[11px]"
           >
-            <Icon name={icon} size={20} color="muted" />
-            <View className={isNarrow ? 'min-w-0 flex-1' : 'min-w-0 flex-1 flex-row gap-3'}>
-              <AppText className="min-w-0 shrink grow">{text}</AppText>
-              <AppText variant="metadata" color="muted" className="shrink-0 pt-[3px]">
-                {label}
-              </AppText>
-            </View>
+            <DetailRow icon={icon} label={label} text={text} />
           </Touchable>
         ))}
+        {Boolean(meeting) && (
+          <DetailRow
+            icon="calendar-blank-outline"
+            label={metAt ? 'Met at' : 'Met on'}
+            text={meeting}
+          />
+        )}
       </DividedList>
     </Surface>
   );

@@ -1,48 +1,56 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { addDays } from 'date-fns/addDays';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import AppText from '../../../components/AppText';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
-import SectionLabel from '../../../components/SectionLabel';
+import { createMatchDescriber } from '../../../contacts/search/describeMatch';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
-import { parseDate } from '../../../utils/dates';
+import AlphabetIndex from './AlphabetIndex';
 import ContactRow from './ContactRow';
 
-const RECENT_DAY_COUNT = 7;
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
 // The default would keep a newly added contact scrolled out of view above the first row.
 const SCROLL_ANCHORING = { disabled: true };
+const HEADING_COLORS = { overdue: 'dangerText', today: 'accent' };
 
-// An item is a contact, or the text of a section heading.
-const isContact = (item) => typeof item === 'object';
-const getItemKey = (item) => (isContact(item) ? `contact ${item.id}` : item);
+// An item is a contact, or a ContactSection for its heading.
+const isContact = (item) => Boolean(item?.id);
 const getItemType = (item) => (isContact(item) ? 'contact' : 'heading');
-const createSection = (heading, contacts) =>
-  contacts.length > 0 ? [heading].concat(contacts) : [];
+const getItemKey = (item, index) => (isContact(item) ? item.id : `heading ${index}`);
 
-function groupByAge(contacts, today) {
-  const weekStart = addDays(parseDate(today), 1 - RECENT_DAY_COUNT).toISOString();
-  const firstOlderIndex = contacts.findIndex((contact) => contact.createdAt < weekStart);
-  const recentCount = firstOlderIndex < 0 ? contacts.length : firstOlderIndex;
-  return createSection('This week', contacts.slice(0, recentCount)).concat(
-    createSection('Earlier', contacts.slice(recentCount)),
-  );
+function listItems(sections) {
+  const items = [];
+  sections.forEach((section) => {
+    items.push(section);
+    section.contacts.forEach((contact) => items.push(contact));
+  });
+  return items;
 }
 
 /**
- * Lists `contacts` under `heading`, or by age without one. A new `filterKey` scrolls to the top.
- * `selectedIds` is null outside the selection mode.
+ * Lists `sections`, as next steps if `showsNextSteps`, and highlights `query`. A new `filterKey`
+ * scrolls to the top. `selectedIds` is null outside the selection mode.
  */
-const ContactList = ({ contacts, heading, filterKey, selectedIds, onToggle }) => {
+const ContactList = ({
+  sections,
+  query,
+  showsNextSteps,
+  hasIndex,
+  filterKey,
+  selectedIds,
+  onToggle,
+}) => {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const today = useToday();
   const listRef = useRef(null);
-  const items = useMemo(
-    () => (heading ? createSection(heading, contacts) : groupByAge(contacts, today)),
-    [contacts, heading, today],
-  );
+  const items = useMemo(() => listItems(sections), [sections]);
+  const describeMatch = useMemo(() => (query ? createMatchDescriber(query) : null), [query]);
+  const lastSection = sections.at(-1);
+  const firstSimilarIndex =
+    items.length - (lastSection.kind === 'similar' ? lastSection.contacts.length : 0);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -61,11 +69,19 @@ const ContactList = ({ contacts, heading, filterKey, selectedIds, onToggle }) =>
     [haptics, onToggle],
   );
 
+  function scrollToSection(title) {
+    const index = items.indexOf(sections.find((section) => section.title === title));
+    listRef.current.scrollToIndex({ index, animated: false });
+  }
+
   const renderItem = ({ item, index }) =>
     isContact(item) ? (
       <ContactRow
         contact={item}
         today={today}
+        describeMatch={describeMatch}
+        isSimilar={index >= firstSimilarIndex}
+        showsNextStep={showsNextSteps}
         isFirst={!isContact(items[index - 1])}
         isLast={!isContact(items[index + 1])}
         isSelected={selectedIds?.has(item.id)}
@@ -73,21 +89,35 @@ const ContactList = ({ contacts, heading, filterKey, selectedIds, onToggle }) =>
         onLongPress={selectContact}
       />
     ) : (
-      <SectionLabel className="pb-2 pt-4">{item}</SectionLabel>
+      <AppText
+        variant="section"
+        role="heading"
+        color={HEADING_COLORS[item.kind] ?? 'secondary'}
+        numberOfLines={1}
+        className="px-1 pb-2 pt-4"
+      >
+        {item.title}
+      </AppText>
     );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={hasIndex ? INDEXED_CONTENT_STYLE : CONTENT_STYLE}
+        showsVerticalScrollIndicator={!hasIndex}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {hasIndex && (
+        <AlphabetIndex letters={sections.map(({ title }) => title)} onSelect={scrollToSection} />
+      )}
+    </>
   );
 };
 

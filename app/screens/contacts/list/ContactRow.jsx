@@ -2,19 +2,37 @@ import { clsx } from 'clsx';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Divider from '../../../components/Divider';
+import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { getDisplayName } from '../../../contacts/displayName';
-import { isFollowUpDue } from '../../../contacts/followUps';
+import { getNextStepText, isFollowUpDue } from '../../../contacts/followUps';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { formatDueDate } from '../../../utils/dates';
 import { joinNonEmpty } from '../../../utils/text';
+import NextStepDoneButton from '../nextStep/NextStepDoneButton';
 import ContactRowText from './ContactRowText';
 import ContactThumbnail from './ContactThumbnail';
 
-const TEXT_INSET = 98;
+const TEXT_INSET = 86;
+const NEXT_STEP_TEXT_INSET = 48;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
-/** `isSelected` is undefined outside the selection mode. */
-const ContactRow = ({ contact, today, isFirst, isLast, isSelected, onPress, onLongPress }) => {
+/**
+ * `isSelected` is undefined outside the selection mode. With `showsNextStep` the next step leads.
+ * `describeMatch` is null without a search.
+ */
+const ContactRow = ({
+  contact,
+  today,
+  describeMatch,
+  isSimilar,
+  showsNextStep,
+  isFirst,
+  isLast,
+  isSelected,
+  onPress,
+  onLongPress,
+}) => {
   const allTags = useAppStore((state) => state.tags);
   const tags = useMemo(
     () => allTags.filter((tag) => contact.tagIds.includes(tag.id)),
@@ -22,41 +40,58 @@ const ContactRow = ({ contact, today, isFirst, isLast, isSelected, onPress, onLo
   );
   const name = getDisplayName(contact);
   const subtitle = (contact.fullName && contact.company) || contact.jobTitle;
-  const isDue = isFollowUpDue(contact, today);
+  const nextStep = contact.followUpOn && getNextStepText(contact);
+  const dateText = contact.followUpOn && formatDueDate(contact.followUpOn, today);
+  const isSelecting = isSelected !== undefined;
+  const hasDoneButton = showsNextStep && !isSelecting;
+  const texts = showsNextStep
+    ? { title: nextStep, subtitle: joinNonEmpty([name, subtitle], ' · '), dueText: dateText }
+    : { title: name, subtitle, dueText: nextStep && dateText, nextStep: contact.followUpNote };
 
   return (
     <View
       className={clsx(
-        'overflow-hidden',
-        isSelected ? 'bg-accent-faint' : 'bg-surface',
+        'overflow-hidden bg-surface',
         isFirst && 'rounded-t-surface',
         isLast && 'rounded-b-surface',
       )}
     >
-      {!isFirst && <Divider inset={TEXT_INSET} />}
+      {!isFirst && <Divider inset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET} />}
       <Touchable
-        role={isSelected === undefined ? 'button' : 'checkbox'}
+        role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         label={joinNonEmpty(
-          [name, subtitle, ...tags.map((tag) => tag.name), isDue && 'follow-up due'],
+          [name, subtitle, ...tags.map((tag) => tag.name), nextStep, dateText],
           ', ',
         )}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onLongPress(contact.id)}
         onPress={() => onPress(contact.id)}
         onLongPress={() => onLongPress(contact.id)}
-        className="flex-row gap-3 px-3.5 py-3"
+        className={clsx(
+          'min-h-[60px] flex-row items-center gap-3 py-2 pr-3.5',
+          hasDoneButton ? 'pl-12' : 'pl-3.5',
+        )}
       >
-        <ContactThumbnail contact={contact} isSelected={Boolean(isSelected)} />
+        {isSelecting && (
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'accent' : 'muted'}
+          />
+        )}
+        {!showsNextStep && <ContactThumbnail contact={contact} />}
         <ContactRowText
-          name={name}
-          subtitle={subtitle}
+          {...texts}
           tags={tags}
-          isDue={isDue}
-          createdAt={contact.createdAt}
-          today={today}
+          isDue={isFollowUpDue(contact, today)}
+          match={describeMatch?.(contact, { ...texts, tags, isSimilar })}
         />
       </Touchable>
+      {hasDoneButton && (
+        <View className="absolute bottom-0 left-0.5 top-0 justify-center">
+          <NextStepDoneButton contact={contact} label={`Done: ${nextStep}, ${name}`} />
+        </View>
+      )}
     </View>
   );
 };

@@ -4,6 +4,7 @@ import Chip from '../../../components/Chip';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useTagPalette } from '../../../hooks/useTagPalette';
 import { useTheme } from '../../../theme/useTheme';
+import { formatNumber } from '../../../utils/text';
 
 function getTagChipStyle(palette, isSelected) {
   return isSelected
@@ -11,11 +12,11 @@ function getTagChipStyle(palette, isSelected) {
     : { dotColor: palette.dot };
 }
 
-const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
+const FilterChips = ({ selectedTag, isDueOnly, hasNextSteps, dueCount, onChange }) => {
   const { colors } = useTheme();
   const getTagPalette = useTagPalette();
   const tags = useAppStore((state) => state.tags);
-  const hasDueChip = dueCount > 0 || isDueOnly;
+  const hasDueChip = hasNextSteps || isDueOnly;
   const isAllSelected = !selectedTag && !isDueOnly;
   if (tags.length === 0 && !hasDueChip) return null;
 
@@ -37,8 +38,8 @@ const FilterChips = ({ selectedTag, isDueOnly, dueCount, onChange }) => {
       />
       {hasDueChip && (
         <Chip
-          text={`Due · ${dueCount}`}
-          icon={isDueOnly ? 'check' : 'calendar-clock-outline'}
+          text={dueCount > 0 ? `Due · ${formatNumber(dueCount)}` : 'Due'}
+          icon={isDueOnly ? 'check' : 'flag-outline'}
           aria-selected={isDueOnly}
           palette={isDueOnly ? duePalette : undefined}
           onPress={() => onChange({ isDueOnly: !isDueOnly })}

@@ -7,11 +7,11 @@ function describeEmptyResult({ query, tag, isDueOnly }) {
     const hint =
       tag || isDueOnly
         ? 'Try other words, or search in All.'
-        : 'Try another name, company or note.';
+        : 'Try a name, company, place or phone number.';
     return [`No matches for “${query.trim()}”`, hint];
   }
   if (tag) return [`No one is tagged “${tag.name}”`, 'Add the tag when you edit a contact.'];
-  return ['No follow-ups are due', 'You’re all caught up.'];
+  return ['No next steps', 'You’re all caught up.'];
 }
 
 const NoMatches = ({ filter }) => {

@@ -2,31 +2,40 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
-import TagPickerDialog from '../../../modals/TagPickerDialog';
+import OptionDialog from '../../../modals/OptionDialog';
 import { describeContacts } from '../describeContacts';
+import { useNextStepEditing } from '../nextStep/useNextStepEditing';
 import { useAddressBookExport } from '../useAddressBookExport';
 import { useContactDeletion } from '../useContactDeletion';
 import { useContactFileExport } from '../useContactFileExport';
+import { useFollowUpEmails } from '../useFollowUpEmails';
+import { useContactMerge } from './useContactMerge';
+import { useTagging } from './useTagging';
 
+/** Each action takes the selected contacts, and resolves to true if the selection should end. */
 const SelectionActions = ({ selection }) => {
-  const { showDialog, showSuccess } = useOverlays();
-  const updateContacts = useAppStore((state) => state.updateContacts);
-  const { addToPhone } = useAddressBookExport();
+  const { showDialog } = useOverlays();
+  const changeTags = useTagging();
+  const editNextStep = useNextStepEditing();
+  const sendFollowUps = useFollowUpEmails();
   const exportContacts = useContactFileExport();
+  const mergeContacts = useContactMerge();
+  const { addToPhone } = useAddressBookExport();
   const deleteContacts = useContactDeletion();
   const isDisabled = selection.contacts.length === 0;
 
-  const addTag = async (contacts) => {
-    const tag = await showDialog(TagPickerDialog);
-    if (!tag) return false;
-    const untaggedIds = contacts
-      .filter(({ tagIds }) => !tagIds.includes(tag.id))
-      .map(({ id }) => id);
-    await updateContacts(untaggedIds, ({ tagIds }) => ({ tagIds: [...tagIds, tag.id] }));
-    showSuccess(`Tagged ${describeContacts(contacts)} “${tag.name}”`);
-    return true;
+  const chooseOtherAction = async (contacts) => {
+    const actions = { merge: mergeContacts, addToPhone, delete: deleteContacts };
+    const choice = await showDialog(OptionDialog, {
+      title: describeContacts(contacts),
+      options: [
+        contacts.length === 2 && { value: 'merge', label: 'Merge', icon: 'merge' },
+        { value: 'addToPhone', label: 'Add to phone', icon: 'account-plus-outline' },
+        { value: 'delete', label: 'Delete', icon: 'trash-can-outline' },
+      ].filter(Boolean),
+    });
+    return choice && actions[choice](contacts);
   };
 
   const runAction = async (action) => {
@@ -34,15 +43,16 @@ const SelectionActions = ({ selection }) => {
   };
 
   const buttons = [
-    { label: 'Add tag', icon: 'tag-plus-outline', action: addTag },
-    { label: 'Add to phone', icon: 'account-plus-outline', action: addToPhone },
+    { label: 'Tags', icon: 'tag-outline', action: changeTags },
+    { label: 'Next step', icon: 'flag-outline', action: editNextStep },
+    { label: 'Email', icon: 'email-outline', action: sendFollowUps },
     { label: 'Export', icon: 'export-variant', action: exportContacts },
-    { label: 'Delete', icon: 'trash-can-outline', action: deleteContacts, color: 'dangerText' },
+    { label: 'More', icon: 'dots-horizontal', action: chooseOtherAction },
   ];
 
   return (
     <View className="flex-row border-t border-divider bg-accent-faint px-2">
-      {buttons.map(({ label, icon, action, color = 'accentStrong' }) => (
+      {buttons.map(({ label, icon, action }) => (
         <Touchable
           key={label}
           label={label}
@@ -50,11 +60,11 @@ const SelectionActions = ({ selection }) => {
           onPress={() => runAction(action)}
           className="min-h-14 flex-1 items-center justify-center gap-0.5"
         >
-          <Icon name={icon} color={isDisabled ? 'muted' : color} />
+          <Icon name={icon} color={isDisabled ? 'muted' : 'accentStrong'} />
           <AppText
             variant="tab"
             weight="semibold"
-            color={isDisabled ? 'muted' : color}
+            color={isDisabled ? 'muted' : 'accentStrong'}
             maxFontSizeMultiplier={1.3}
             className="text-center"
           >

@@ -30,7 +30,7 @@ const SelectionHeader = ({ selection }) => {
         </AppText>
         <Button
           label={selection.isAllSelected ? 'Select none' : 'Select all'}
-          variant="tonal"
+          variant="text"
           size="small"
           onPress={selection.toggleAllContacts}
         />

@@ -1,20 +1,28 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { filterContacts, indexContacts } from '../../../contacts/search';
+import {
+  createDueSections,
+  createSearchSections,
+  createSortedSections,
+  listSectionContacts,
+} from '../../../contacts/contactSections';
+import { searchContacts } from '../../../contacts/search/searchContacts';
+import { getSearchEntry } from '../../../contacts/search/searchIndex';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { startInSlices } from '../../../utils/timeSlices';
 
 const NO_CHIP = {};
 
-/** Holds the search text and the selected chip, and returns the contacts that match both. */
+/** Holds the search text and the selected chip, and returns the `sections` that match both. */
 export function useContactFilter() {
   const contacts = useAppStore((state) => state.contacts);
   const tags = useAppStore((state) => state.tags);
+  const sortOrder = useAppStore((state) => state.settings.contactSortOrder);
   const today = useToday();
   const [query, setQuery] = useState('');
   const [chip, setChip] = useState(NO_CHIP);
-  const deferredQuery = useDeferredValue(query).trim();
-  useEffect(() => startInSlices(contacts, (contact) => indexContacts([contact])), [contacts]);
+  const appliedQuery = useDeferredValue(query).trim();
+  useEffect(() => startInSlices(contacts, getSearchEntry), [contacts]);
 
   // The empty list has no filter controls, and an old filter would hide the next contact.
   if (contacts.length === 0 && (query !== '' || chip !== NO_CHIP)) {
@@ -24,27 +32,34 @@ export function useContactFilter() {
 
   // A deleted tag stops filtering.
   const tag = tags.find(({ id }) => id === chip.tagId);
-  const tagId = tag?.id;
   const isDueOnly = Boolean(chip.isDueOnly);
-  const dueCount = useMemo(
-    () => filterContacts(contacts, { dueBy: today }).length,
-    [contacts, today],
-  );
-  const matches = useMemo(
-    () =>
-      filterContacts(contacts, { query: deferredQuery, tagId, dueBy: isDueOnly ? today : null }),
-    [contacts, deferredQuery, tagId, isDueOnly, today],
-  );
+  const dueSections = useMemo(() => createDueSections(contacts, today), [contacts, today]);
+  // These sections outlive a search, so that clearing it sorts nothing.
+  const chipSections = useMemo(() => {
+    if (isDueOnly) return dueSections;
+    const taggedContacts = tag
+      ? contacts.filter(({ tagIds }) => tagIds.includes(tag.id))
+      : contacts;
+    return createSortedSections(taggedContacts, sortOrder, today);
+  }, [contacts, dueSections, isDueOnly, sortOrder, tag, today]);
+  const sections = useMemo(() => {
+    if (!appliedQuery) return chipSections;
+    const result = searchContacts(listSectionContacts(chipSections), appliedQuery, tags);
+    if (!isDueOnly) return createSearchSections(result);
+    return createDueSections([...result.names, ...result.others, ...result.similar], today);
+  }, [appliedQuery, chipSections, isDueOnly, tags, today]);
 
   return {
     query,
     setQuery,
+    appliedQuery,
     tag,
     isDueOnly,
     setChip,
-    dueCount,
-    matches,
-    isActive: Boolean(deferredQuery || tag || isDueOnly),
-    key: [deferredQuery, tagId, isDueOnly].join('\n'),
+    hasNextSteps: dueSections.length > 0,
+    dueCount: listSectionContacts(dueSections.filter(({ kind }) => kind)).length,
+    sections,
+    hasIndex: sortOrder === 'name' && !appliedQuery && !isDueOnly,
+    key: [appliedQuery, tag?.id, isDueOnly, sortOrder].join('\n'),
   };
 }

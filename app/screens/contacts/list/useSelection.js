@@ -1,14 +1,19 @@
 import { useCallback, useMemo, useState } from 'react';
+import { listSectionContacts } from '../../../contacts/contactSections';
+import { useAppStore } from '../../../hooks/useAppStore';
 
-/** The selection mode of the list. Only `visibleContacts` count, so actions exclude filtered ones. */
-export function useSelection(visibleContacts) {
+/**
+ * The selection mode of the list. A selected contact stays selected when a filter hides it.
+ * "Select all" adds the contacts of `visibleSections`.
+ */
+export function useSelection(visibleSections) {
+  const allContacts = useAppStore((state) => state.contacts);
   const [selectedIds, setSelectedIds] = useState(null);
   const isActive = selectedIds !== null;
-  const exitSelection = () => setSelectedIds(null);
 
   const contacts = useMemo(
-    () => (selectedIds ? visibleContacts.filter(({ id }) => selectedIds.has(id)) : []),
-    [visibleContacts, selectedIds],
+    () => (selectedIds ? allContacts.filter(({ id }) => selectedIds.has(id)) : []),
+    [allContacts, selectedIds],
   );
 
   const toggleContact = useCallback((id) => {
@@ -19,9 +24,14 @@ export function useSelection(visibleContacts) {
     });
   }, []);
 
-  const isAllSelected = contacts.length > 0 && contacts.length === visibleContacts.length;
-  const toggleAllContacts = () =>
-    setSelectedIds(new Set(isAllSelected ? [] : visibleContacts.map(({ id }) => id)));
+  const isAllSelected =
+    contacts.length > 0 &&
+    visibleSections.every((section) => section.contacts.every(({ id }) => selectedIds.has(id)));
+
+  function toggleAllContacts() {
+    const visibleIds = listSectionContacts(visibleSections).map(({ id }) => id);
+    setSelectedIds(new Set(isAllSelected ? [] : [...selectedIds, ...visibleIds]));
+  }
 
   return {
     isActive,
@@ -30,6 +40,7 @@ export function useSelection(visibleContacts) {
     isAllSelected,
     toggleContact,
     toggleAllContacts,
-    exitSelection,
+    startSelection: () => setSelectedIds(new Set()),
+    exitSelection: () => setSelectedIds(null),
   };
 }

@@ -1,0 +1,45 @@
+import { joinNonEmpty } from '../utils/text';
+import { getPhoneUrl } from './links';
+import { getPhoneLabelTitle, listPhones } from './person';
+import { getDialNumber, parsePhones } from './phoneNumbers';
+import { getSocialUrl } from './socials';
+
+// A message is most likely to arrive at the first of these labels.
+const MESSAGE_LABELS = ['mobile', ''];
+
+const listVoicePhones = (person) =>
+  listPhones(person).filter(({ number, label }) => label !== 'fax' && getPhoneUrl(number));
+
+/** Returns the URL that dials the first number of `person`, or null. */
+export function getCallUrl(person) {
+  const [phone] = listVoicePhones(person);
+  return phone ? getPhoneUrl(phone.number) : null;
+}
+
+/** Returns the URL of a text message to the mobile of `person`, or else another number, or null. */
+export function getMessageUrl(person) {
+  const phones = listVoicePhones(person);
+  const preferredPhones = MESSAGE_LABELS.flatMap((label) =>
+    phones.filter((phone) => phone.label === label),
+  );
+  const phone = preferredPhones[0] ?? phones[0];
+  return phone ? `sms:${getDialNumber(parsePhones(phone.number)[0])}` : null;
+}
+
+/** Returns the details of `person` for the clipboard, without private notes. */
+export function formatContactText(person) {
+  return joinNonEmpty(
+    [
+      person.fullName,
+      person.alternateName,
+      joinNonEmpty([person.jobTitle, person.department], ', '),
+      person.company,
+      ...listPhones(person).map(({ number, label }) => `${getPhoneLabelTitle(label)}: ${number}`),
+      ...person.emails,
+      person.website,
+      ...person.socials.map((social) => getSocialUrl(social) ?? social.handle),
+      person.address,
+    ],
+    '\n',
+  );
+}

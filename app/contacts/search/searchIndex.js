@@ -1,0 +1,76 @@
+import { formatDayAndMonth } from '../../utils/dates';
+import { extractDigits, foldText } from '../../utils/text';
+import { getActivityTitle } from '../activities';
+import { getDisplayName } from '../displayName';
+import { getSearchDigits } from '../phoneNumbers';
+
+// The digits of a printed number are searched as a phone, never as words.
+const PRINTED_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){7,}/g;
+
+/** The searchable texts other than names, phones and tags, as [label, field name]. */
+const TEXT_FIELDS = [
+  ['Company', 'company'],
+  ['Title', 'jobTitle'],
+  ['Department', 'department'],
+  ['Met at', 'metAt'],
+  ['Address', 'address'],
+  ['Notes', 'notes'],
+  ['Next step', 'followUpNote'],
+  ['Website', 'website'],
+];
+
+/** Folds `text` and drops apostrophes, so that "obrien" is found in "O’Brien". */
+export const foldSearchText = (text) => foldText(text).replace(/['ʼ`]/g, '');
+
+/** Returns the searchable texts of `contact` as { label, text }, most telling first. */
+export function listSearchFields(contact) {
+  return [
+    { label: 'Name', text: contact.alternateName },
+    ...TEXT_FIELDS.map(([label, name]) => ({ label, text: contact[name] })),
+    ...contact.emails.map((text) => ({ label: 'Email', text })),
+    ...contact.socials.map(({ handle }) => ({ label: 'Social link', text: handle })),
+    ...contact.activities.map(({ type, date, text }) => ({
+      label: `${getActivityTitle(type)}, ${formatDayAndMonth(date)}`,
+      text,
+    })),
+    { label: 'On the card', text: contact.rawText },
+  ];
+}
+
+/**
+ * @typedef {object} SearchEntry
+ * @property {string} names The folded names, with a space before each word.
+ * @property {string} words The distinct folded words of all texts, each between spaces.
+ * @property {string} digits The digits of each phone number.
+ */
+
+/** @returns {SearchEntry} */
+function createSearchEntry(contact) {
+  const names = foldSearchText(` ${getDisplayName(contact)} ${contact.alternateName}`);
+  const texts = [
+    ...TEXT_FIELDS.map(([, name]) => contact[name]),
+    ...contact.emails,
+    ...contact.socials.map(({ handle }) => handle),
+    ...contact.activities.map(({ text }) => text),
+    contact.rawText.replace(PRINTED_NUMBER_PATTERN, ' '),
+  ];
+  const words = new Set(`${names} ${foldSearchText(texts.join(' '))}`.split(/\s+/));
+  const digits = [
+    ...[...contact.phones, ...contact.faxes].map(getSearchDigits),
+    ...(contact.rawText.match(PRINTED_NUMBER_PATTERN) ?? []).map(extractDigits),
+  ];
+  return { names, words: `${[...words].join(' ')} `, digits: digits.join(' ') };
+}
+
+// An edit replaces the contact object, so a cached entry is never stale.
+const entries = new WeakMap();
+
+/** @returns {SearchEntry} Calling it ahead makes the first keystroke as fast as the later ones. */
+export function getSearchEntry(contact) {
+  let entry = entries.get(contact);
+  if (!entry) {
+    entry = createSearchEntry(contact);
+    entries.set(contact, entry);
+  }
+  return entry;
+}
