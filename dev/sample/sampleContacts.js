@@ -33,6 +33,7 @@ export const SAMPLE_CONTACTS = [
     tagNames: ['Client', 'Follow up'],
     ageInDays: 2,
     followUpInDays: 0,
+    followUpNote: 'Send the quote',
     card: { color: '#FDFDFB', textColor: '#16325C', accentColor: '#16325C' },
   },
   {
@@ -48,6 +49,7 @@ export const SAMPLE_CONTACTS = [
     tagNames: ['Investor'],
     ageInDays: 2,
     followUpInDays: 9,
+    followUpNote: 'Book a site visit',
     card: { color: '#16161A', textColor: '#E9D8A6', accentColor: '#C9A55C' },
   },
   {

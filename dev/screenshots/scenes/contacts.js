@@ -29,6 +29,7 @@ async function captureList(page, capture) {
   await pressButton(page, 'Contact file (.vcf)');
   await capture('export-destination');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Tags');
   await pressButton(page, 'Add tag');
   await capture('tag-picker');
   await pressButton(page, 'New tag');
@@ -42,9 +43,6 @@ async function captureDetail(page, capture) {
   await pressButton(page, 'View the card full screen');
   await capture('card');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Follow-up due/);
-  await capture('follow-up');
-  await pressButton(page, 'Cancel');
   await pressButton(page, 'Add to phone contacts');
   await capture('added');
   await pressButton(page, 'In phone contacts');
@@ -54,18 +52,57 @@ async function captureDetail(page, capture) {
   await capture('delete');
 }
 
+async function captureFind(page, capture) {
+  await fillField(page, 'Search contacts', 'jonas');
+  await capture('search');
+  await fillField(page, 'Search contacts', 'harbuor');
+  await capture('typo');
+  await pressButton(page, 'Clear search text');
+  await pressButton(page, /^Sort by/);
+  await capture('sort');
+  await pressButton(page, 'Name');
+  await page.getByLabel('Jump to a letter').click();
+  await capture('by-name');
+}
+
 async function captureFollowUps(page, capture) {
   await pressButton(page, /^Due/);
   await capture('due');
   await pressButton(page, /^Dana/);
-  await pressButton(page, /^Follow-up due/);
+  await pressButton(page, /^Next step/);
+  await capture('next-step');
   await pressButton(page, 'Pick a date');
   await capture('date-picker');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Done');
   await capture('done');
-  await pressButton(page, 'Back');
-  await capture('none-due');
+  await pressButton(page, 'Add to timeline');
+  await fillField(
+    page,
+    'What happened',
+    'Showed the payouts demo. Her finance lead joins next time.',
+  );
+  await capture('activity');
+  await pressButton(page, 'Add');
+  await scrollToEnd(page, 'Scanned the card');
+  await capture('timeline');
+}
+
+async function captureSelectionActions(page, capture) {
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: /^Mara/ }).click();
+  await page.getByRole('checkbox', { name: /^Dana/ }).click();
+  await pressButton(page, 'Email');
+  await capture('sent');
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Merge');
+  await capture('merge');
+  await pressButton(page, 'Cancel');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /^Follow-up email/);
+  await capture('template');
 }
 
 async function captureEdit(page, capture) {
@@ -124,7 +161,7 @@ async function captureLongValues(page, capture) {
   await capture('row');
   await pressButton(page, /^Maximiliane/);
   await capture('detail');
-  await scrollToEnd(page, 'Email');
+  await scrollToEnd(page, 'Timeline');
   await capture('detail-end');
   await pressButton(page, 'Add to phone contacts');
   await capture('permission-denied');
@@ -140,6 +177,8 @@ export const SCENES = [
   { name: 'contacts-list', query: 'sample', run: captureList },
   { name: 'contacts-detail', query: 'sample', run: captureDetail },
   { name: 'contacts-follow-up', query: 'sample', run: captureFollowUps },
+  { name: 'contacts-find', query: 'sample&extraContacts=200', run: captureFind },
+  { name: 'contacts-selection', query: 'sample', run: captureSelectionActions },
   { name: 'contacts-edit', query: 'sample', run: captureEdit },
   { name: 'contacts-person', query: 'sample', run: capturePersonFields },
   { name: 'contacts-rescan', query: 'sample', run: captureRescan },
