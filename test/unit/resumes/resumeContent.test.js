@@ -1,6 +1,7 @@
 import { formatCompactEntryDates, formatEntryDates } from '../../../app/resumes/months';
 import { normalizeBullets } from '../../../app/resumes/highlights';
 import { getResumeContent } from '../../../app/resumes/resumeContent';
+import { CAREER_RESUME } from '../../fixtures/careerResume';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
 
 test.each([
@@ -59,4 +60,59 @@ test('sorts the entries of a section by their order', () => {
   ];
   const [section] = getResumeContent(buildResume(), entries).sections;
   expect(section.entries.map(({ heading }) => heading)).toEqual(['A', 'B']);
+});
+
+const getSection = (resume, entries, kind) =>
+  getResumeContent(resume, entries).sections.find((section) => section.kind === kind);
+
+test('prints consecutive roles under one employer', () => {
+  const { groups } = getSection(CAREER_RESUME.resume, CAREER_RESUME.entries, 'experience');
+  expect(groups.map(({ entries }) => entries.length)).toEqual([2, 1, 1]);
+});
+
+test('prints a level that a whole group shares once', () => {
+  const skills = ['Rye', 'Spelt'].map((heading) =>
+    buildResumeEntry({ section: 'skill', group: 'Bread', heading, level: 'Expert' }),
+  );
+  expect(getSection(buildResume(), skills, 'skill').groups).toMatchObject([
+    { label: 'Bread (Expert)', entries: [{ level: '' }, { level: '' }] },
+  ]);
+});
+
+test.each([
+  ['en', '3.7', 'GPA: 3.7'],
+  ['en', 'First class', 'Grade: First class'],
+  ['en', 'CGPA 8.1', 'CGPA 8.1'],
+  ['de', '1.3', 'Note: 1.3'],
+])('in %s, prints the grade "%s" as "%s"', (language, level, expected) => {
+  const study = buildResumeEntry({ section: 'education', level });
+  expect(getSection(buildResume({ language }), [study], 'education').entries[0].grade).toBe(
+    expected,
+  );
+});
+
+test('leaves out a hidden highlight', () => {
+  const job = buildResumeEntry({
+    bullets: ['A', 'B'],
+    bulletIds: ['a', 'b'],
+    hiddenBulletIds: ['a'],
+  });
+  expect(getSection(buildResume(), [job], 'experience').entries[0].bullets).toEqual(['B']);
+});
+
+test('prints headings, months and "Present" in the resume’s language', () => {
+  const job = buildResumeEntry({ startDate: '2022-10', current: true });
+  expect(getSection(buildResume({ language: 'pl' }), [job], 'experience')).toMatchObject({
+    title: 'Doświadczenie',
+    entries: [{ dates: 'paź 2022 – obecnie' }],
+  });
+});
+
+test.each([
+  ['مهندسة برمجيات تعمل على أنظمة الدفع مع Python', 'ar', 'rtl'],
+  ['מהנדסת תוכנה עם ניסיון במערכות תשלומים', 'he', 'rtl'],
+  ['برنامه‌نویس با پنج سال تجربه در شرکت‌های بزرگ', 'en', 'rtl'],
+  ['Translator who works from العربية into English', 'en', 'ltr'],
+])('with the summary "%s", prints in %s and %s', (summary, languageCode, direction) => {
+  expect(getResumeContent(buildResume({ summary }), [])).toMatchObject({ languageCode, direction });
 });

@@ -1,4 +1,5 @@
 import { parseWebsite } from '../../../contacts/links';
+import { LEGAL_FORMS } from '../../../contacts/vocabulary/organizations';
 import { COUNTRIES, REGION_CODES, REGION_NAMES } from '../../../contacts/vocabulary/places';
 import {
   createPhrase,
@@ -14,6 +15,9 @@ const DEGREE_PATTERN =
 const SCHOOL_PATTERN =
   /\b(?:univers|uniwers|college|school|institut|academ|akadem|polyte|politec|hochschule|gymnasium|ecole|lycee|escuela|escola|faculd|hogeschool|lice[ou])/;
 const REMOTE_WORDS = new Set(['remote', 'hybrid', 'online', 'remoto', 'zdalnie']);
+const PLACE_PREFIXES = new Set(
+  'north south east west new port lake fort mount san santa saint st greater'.split(' '),
+);
 const MAX_PLACE_WORD_COUNT = 5;
 // "Node.js" and "ASP.NET" have the form of a host name.
 const BARE_HOST_PATTERN = /^[a-z\d.-]+\.(?!js$|py$|ts$|sh$)[a-z]{2,}$/;
@@ -54,20 +58,53 @@ export function rateAsTitle(text, sectionKind) {
   return 2 * hasRole(phrase) - 3 * hasLegalForm(phrase) - hasOrganizationWord(phrase);
 }
 
+/** True for "Larkfield Leeds", and false for "West Leeds". */
+function startsWithOtherName(text) {
+  const [first, second] = text.split(' ').map(toTerm);
+  return isPlaceTerm(second) && !PLACE_PREFIXES.has(first);
+}
+
 /** True for "Leeds", "Remote" and "Springfield, OR". */
 export function isPlaceName(text) {
   if (countWords(text) > MAX_PLACE_WORD_COUNT || /^\p{Ll}|\.$/u.test(text)) return false;
   const [city, ...regions] = text.split(/, ?/);
+  // Some towns are called University or College Park.
+  if (regions.length === 0 && rateAsTitle(city, 'education') < 0) return false;
   if (isPlaceTerm(toTerm(city))) {
     return regions.every((region) => /^[A-Z]{2}$/.test(region) || isPlaceTerm(toTerm(region)));
   }
   return (
     regions.length > 0 &&
     regions.every(isRegionText) &&
-    countWords(city) <= 2 &&
+    (countWords(city) === 1 || (countWords(city) === 2 && !startsWithOtherName(city))) &&
     rateAsTitle(city) === 0 &&
     rateAsTitle(city, 'education') === 0
   );
+}
+
+/** Returns the index of the word at which a place starts that runs to the end of `words`, or -1. */
+function findPlaceIndex(words) {
+  const getText = (index) => words.slice(index).join(' ');
+  const hasRegion = words.length > 2 && isRegionText(getText(0).split(/, ?/).at(-1));
+  const lastIndex = hasRegion
+    ? words.findLastIndex((word) => word.endsWith(','))
+    : words.length - 1;
+  const indexes = words
+    .map((word, index) => index)
+    .filter((index) => index > 0 && index <= lastIndex && isPlaceName(getText(index)));
+  // The town before a region's code is seldom in the vocabulary.
+  const index =
+    indexes.find((wordIndex) => isPlaceTerm(toTerm(getText(wordIndex).split(',')[0]))) ??
+    indexes.at(-1);
+  if (index !== undefined)
+    return index > 1 && PLACE_PREFIXES.has(toTerm(words[index - 1])) ? index - 1 : index;
+  // Nor is a small town, but no company's name goes on after its legal form.
+  const legalFormIndex = words.findLastIndex((word) => LEGAL_FORMS.has(toTerm(word)));
+  const isFollowedByName =
+    legalFormIndex > 0 && /^\p{Lu}\p{Ll}[\p{L} -]+$/u.test(getText(legalFormIndex + 1));
+  return isFollowedByName && rateAsTitle(getText(legalFormIndex + 1)) === 0
+    ? legalFormIndex + 1
+    : -1;
 }
 
 /**
@@ -76,29 +113,11 @@ export function isPlaceName(text) {
  */
 export function splitTrailingPlace(text) {
   const words = text.split(' ');
-  const hasRegion = text.includes(',') && isRegionText(text.split(/, ?/).at(-1));
-  const firstIndex = Math.max(1, words.length - MAX_PLACE_WORD_COUNT);
-  const indexes = words.map((word, index) => index).slice(firstIndex);
-  const getPlace = (index) => words.slice(index).join(' ');
-  const isKnownPlaceAt = (index) =>
-    isPlaceTerm(toTerm(getPlace(index).split(',')[0])) && isPlaceName(getPlace(index));
-  const lastCommaIndex = words.findLastIndex((word) => word.endsWith(','));
-  // The town before a region's code is seldom in the vocabulary.
-  const index =
-    indexes.find(
-      (wordIndex) => isKnownPlaceAt(wordIndex) && (!hasRegion || wordIndex <= lastCommaIndex),
-    ) ??
-    (hasRegion
-      ? indexes.findLast(
-          (wordIndex) => wordIndex <= lastCommaIndex && isPlaceName(getPlace(wordIndex)),
-        )
-      : undefined);
-  if (index === undefined || LINKING_WORDS.has(words[index - 1])) return [text, ''];
-  return [
-    words
-      .slice(0, index)
-      .join(' ')
-      .replace(/[ ,–—-]+$/, ''),
-    getPlace(index),
-  ];
+  const index = findPlaceIndex(words);
+  if (index === -1 || LINKING_WORDS.has(words[index - 1])) return [text, ''];
+  const name = words.slice(0, index).join(' ');
+  const place = words.slice(index).join(' ');
+  // "Air Canada" is one name.
+  if (index === 1 && COUNTRIES.has(toTerm(place)) && !name.endsWith(',')) return [text, ''];
+  return [name.replace(/[ ,–—-]+$/, ''), place];
 }

@@ -1,5 +1,7 @@
 import { joinNonEmpty } from '../../../utils/text';
-import { isCompany, isPlaceName, rateAsTitle, splitTrailingPlace } from './classifyText';
+import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
+import { isDatesOnly, splitWithDetachedDates } from './detachedDates';
+import { joinWrappedHeads } from './joinWrappedHeads';
 import { splitEntries } from './splitEntries';
 
 const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
@@ -87,40 +89,17 @@ function nameRoles(allBlocks, sectionKind) {
   });
 }
 
-const isDatesOnly = ({ text, dateRange }) => dateRange?.text === text;
-
-/**
- * A PDF reader may copy the right margin, with places and dates, some lines after the names beside
- * it. Returns the blocks with those values in order, or null if the counts differ.
- */
-function splitWithDetachedDates(lines, sectionKind) {
-  const isPlaceAt = (index) =>
-    !lines[index].isMarked &&
-    isPlaceName(lines[index].text) &&
-    lines.slice(index + 1, index + 3).some(isDatesOnly);
-  const isDetached = (line, index) => isDatesOnly(line) || isPlaceAt(index);
-  const blocks = splitEntries(
-    lines.filter((line, index) => !isDetached(line, index)),
-    sectionKind,
-  );
-  const hasInlineDates = blocks.some(({ dates }) => dates);
-  if (hasInlineDates || blocks.length !== lines.filter(isDatesOnly).length) return null;
-  let blockIndex = 0;
-  for (const line of lines.filter(isDetached)) {
-    if (isDatesOnly(line)) blocks[blockIndex++].dates = line.dateRange.fields;
-    else blocks[blockIndex].place = joinNonEmpty([blocks[blockIndex].place, line.text], ', ');
-  }
-  return blocks;
-}
-
 function splitBlocks(lines, sectionKind) {
   if (isPlainList(lines, sectionKind)) return splitListItems(lines, sectionKind);
   const blocks = splitEntries(lines, sectionKind);
-  const isDateFirst = lines.length > 0 && isDatesOnly(lines[0]);
+  if (!lines.some(isDatesOnly) || isDatesOnly(lines[0])) return blocks;
   const isComplete = blocks.every(({ heads, dates }) => heads.length > 0 && dates);
-  if (isDateFirst || !lines.some(isDatesOnly)) return blocks;
   const hasLateDates = lines.some((line, index) => isDatesOnly(line) && lines[index - 1].isMarked);
-  return ((hasLateDates || !isComplete) && splitWithDetachedDates(lines, sectionKind)) || blocks;
+  if (isComplete && !hasLateDates) return blocks;
+  return (
+    splitWithDetachedDates(lines, sectionKind) ??
+    splitEntries(joinWrappedHeads(lines, sectionKind), sectionKind)
+  );
 }
 
 /** Text above the first marked line is the description. Without markers, several lines are a list. */

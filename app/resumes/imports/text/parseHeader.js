@@ -17,6 +17,8 @@ const FIELD_LABEL_PATTERN =
   /(?:^| )(?:e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name):(?= |$)/gi;
 const POSTAL_ADDRESS_PATTERN =
   /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
+const LINK_LABEL_PATTERN =
+  /^(?:linked ?in|git ?(?:hub|lab)|portfolio|website|blog|twitter|behance|dribbble|kaggle|leetcode)$/i;
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_WORD_COUNT = 14;
@@ -125,7 +127,8 @@ function takeName(texts, personal) {
 
 /** Returns 'location', 'headline' or null for the text at `index` among those after the name. */
 function findField({ text, isBesideContact }, index, personal) {
-  if (/[:@]/.test(text) && !isJobTitle(text)) return null;
+  // A link that was copied as its label has lost its address.
+  if (LINK_LABEL_PATTERN.test(text) || (/[:@]/.test(text) && !isJobTitle(text))) return null;
   if (!personal.location && (isPlaceName(text) || POSTAL_ADDRESS_PATTERN.test(text)))
     return 'location';
   if (!personal.headline && (isJobTitle(text) || (index === 0 && !isBesideContact)))

@@ -20,10 +20,11 @@ function joinWrappedLists(lines) {
     const previousText = lines[index - 1]?.text ?? '';
     const isUnfinished =
       /,$|\([^)]*$/.test(previousText) ||
-      /^\(/.test(text) ||
+      /^[(&]|^\p{Ll}.*:$/u.test(text) ||
       (previousText.includes(',') &&
         (previousText.length >= MIN_WRAPPED_LENGTH || /^\p{Ll}/u.test(text)));
-    if (index > 0 && isUnfinished && !line.isMarked && !GROUP_PATTERN.test(text)) {
+    const startsGroup = GROUP_PATTERN.test(text) && !/^[(&\p{Ll}].*:$/u.test(text);
+    if (index > 0 && isUnfinished && !line.isMarked && !startsGroup) {
       lists.push(joinWrappedText(lists.pop(), text));
     } else lists.push(text);
   });
@@ -38,34 +39,43 @@ function splitSkillLevel(text) {
     : [text, ''];
 }
 
+/** Returns [{ label, lists }]. A label on a line of its own covers the lists below it. */
+function splitSkillGroups(lines) {
+  const groups = [{ label: '', lists: [] }];
+  joinWrappedLists(lines).forEach((list, index, lists) => {
+    const [, label, inlineList] = GROUP_PATTERN.exec(list) ?? [];
+    const isAboveList = !lines[0].isMarked && /^[^:]*,[^:]*$/.test(lists[index + 1] ?? '');
+    if (inlineList) groups.push({ label, lists: [inlineList] }, { label: '', lists: [] });
+    else if (label || (isAboveList && splitList(list).length === 1))
+      groups.push({ label: label ?? list, lists: [] });
+    else groups.at(-1).lists.push(list);
+  });
+  return groups;
+}
+
+const isSentence = (list) =>
+  splitList(list).some((name) => countWords(name) > MAX_SKILL_WORD_COUNT);
+
 /** Returns { entries, unassignedLines }. A sentence is no skill, so it stays unassigned. */
 export function parseSkills(lines) {
   const entries = [];
   const unassignedLines = [];
-  const lists = joinWrappedLists(lines);
-  let label = '';
-  lists.forEach((list, index) => {
-    const [, inlineLabel, listText = ''] = GROUP_PATTERN.exec(list) ?? [null, null, list];
-    const names = splitList(listText);
-    const isLabelLine =
-      names.length === 1 &&
-      !inlineLabel &&
-      /^[^:]*,[^:]*$/.test(lists[index + 1] ?? '') &&
-      !lines[0].isMarked;
-    if (names.some((name) => countWords(name) > MAX_SKILL_WORD_COUNT)) unassignedLines.push(list);
-    else if (inlineLabel && !listText && index === lists.length - 1) unassignedLines.push(list);
-    else if (isLabelLine) label = list;
-    else if (LEVEL_PATTERN.test(list) && countWords(list) === 1 && entries.at(-1)?.level === '') {
-      entries.at(-1).level = list;
-    } else {
-      label = inlineLabel ?? label;
-      const [group, groupLevel] = splitSkillLevel(label);
-      for (const [heading, level] of names.map(splitSkillLevel)) {
-        entries.push({ heading, group, level: level || groupLevel });
-      }
-      if (inlineLabel && listText) label = '';
-    }
-  });
+  for (const { label, lists } of splitSkillGroups(lines)) {
+    const [group, groupLevel] = splitSkillLevel(label);
+    const names = lists.filter((list) => !isSentence(list)).flatMap(splitList);
+    if (label && names.length === 0) unassignedLines.push(label);
+    unassignedLines.push(...lists.filter(isSentence));
+    names.map(splitSkillLevel).forEach(([heading, level], index) => {
+      const isLevel =
+        index > 0 &&
+        !level &&
+        names.length === lists.length &&
+        countWords(heading) === 1 &&
+        LEVEL_PATTERN.test(heading);
+      if (isLevel && !entries.at(-1).level) entries.at(-1).level = heading;
+      else entries.push({ heading, group, level: level || groupLevel });
+    });
+  }
   return { entries, unassignedLines };
 }
 
@@ -75,7 +85,9 @@ export function parseLanguages(lines) {
   for (const text of joinWrappedLists(lines).flatMap(splitList)) {
     const entryWithoutLevel = entries.find(({ level }) => !level);
     if (entryWithoutLevel && LEVEL_PATTERN.test(text)) entryWithoutLevel.level = text;
-    else {
+    else if (/^\p{Ll}/u.test(text) && /^\p{Lu}/u.test(entries.at(-1)?.level ?? '')) {
+      entries.at(-1).level += ` ${text}`;
+    } else {
       const [, heading = text, level = ''] =
         PARENTHESES_PATTERN.exec(text) ?? LANGUAGE_LEVEL_PATTERN.exec(text) ?? [];
       entries.push({ heading, level });

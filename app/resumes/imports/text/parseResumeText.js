@@ -1,8 +1,10 @@
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { assembleResume, ResumeImportError } from '../importedResume';
+import { returnDetachedDates } from './detachedDates';
 import { parseEntries } from './parseEntries';
 import { parseHeader } from './parseHeader';
 import { parseLanguages, parseSkills } from './parseLists';
+import { separateColumns } from './separateColumns';
 import { joinWrappedText, splitLines } from './splitLines';
 import { splitSections } from './splitSections';
 
@@ -58,7 +60,7 @@ export function parseResumeText(text) {
       'The text is over 100,000 characters, which is the limit for a resume.',
     );
   }
-  const { headerLines, sections, languageCode } = splitSections(splitLines(text));
+  const { headerLines, sections, languageCode } = splitSections(splitLines(separateColumns(text)));
   const contactLines = sections
     .filter(({ kind }) => kind === 'contact')
     .flatMap(({ lines }) => lines);
@@ -70,17 +72,17 @@ export function parseResumeText(text) {
   }
 
   const summaries = [summary];
-  const parsedSections = mergeSections(sections.filter(({ kind }) => kind !== 'contact')).map(
-    ({ id, kind, title, lines }) => {
-      if (kind === 'summary') {
-        summaries.push(joinParagraphs(lines));
-        return { id, title, entries: [] };
-      }
-      const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind);
-      unassignedLines.push(...result.unassignedLines);
-      return { id, title, entries: result.entries };
-    },
-  );
+  const parsedSections = returnDetachedDates(
+    mergeSections(sections.filter(({ kind }) => kind !== 'contact')),
+  ).map(({ id, kind, title, lines }) => {
+    if (kind === 'summary') {
+      summaries.push(joinParagraphs(lines));
+      return { id, title, entries: [] };
+    }
+    const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind);
+    unassignedLines.push(...result.unassignedLines);
+    return { id, title, entries: result.entries };
+  });
   return {
     personal,
     summary: joinNonEmpty(summaries, '\n'),

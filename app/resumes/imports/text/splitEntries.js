@@ -12,7 +12,7 @@ import { joinWrappedText } from './splitLines';
 /**
  * The lines of one entry. `heads` are its names in reading order, such as employer and job title.
  * @typedef {object} EntryBlock
- * @property {{ text: string, hasDates: boolean, isWholeLine: boolean }[]} heads
+ * @property {{ text: string, hasDates: boolean, isBelowDates: boolean, isWholeLine: boolean }[]} heads
  * @property {?object} dates Date fields.
  * @property {string} place
  * @property {string} url
@@ -28,6 +28,8 @@ const GRADE_PATTERN = new RegExp(
 const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
 const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
 const MAX_HEAD_WORD_COUNT = 12;
+const MIN_WRAPPED_TITLE_LENGTH = 35;
+const MAX_HEAD_LINE_COUNT = 4;
 // A line that reaches this share of the section's longest one may have wrapped.
 const FULL_LINE_SHARE = 0.8;
 const MIN_FULL_LINE_LENGTH = 50;
@@ -51,28 +53,41 @@ function isProse({ text, cells, dateRange }) {
   return wordCount > MAX_HEAD_WORD_COUNT || (wordCount > 6 && getLowercaseShare(text) > 0.5);
 }
 
+/** A year or a month can end a sentence. A range, or a date after a name, starts an entry. */
+function hasEntryDates({ text, dateRange }) {
+  if (!dateRange) return false;
+  const { endDate, current } = dateRange.fields;
+  const hasMonthAfterName = dateRange.text.includes(' ') && !/^\p{Ll}/u.test(text);
+  return Boolean(endDate) || current || dateRange.text === text || hasMonthAfterName;
+}
+
 /** True if `line` is the rest of the paragraph that `previousLine` belongs to. */
-function isContinuation({ line, previousLine, nextLine, fullLength, sectionKind }) {
-  const { text, dateRange } = line;
-  if (
-    line.isMarked ||
-    dateRange?.text === text ||
-    (dateRange?.text.includes(' ') && !/^\p{Ll}/u.test(text))
-  )
-    return false;
+function isContinuation({ line, previousLine, nextLines, fullLength, isDated, sectionKind }) {
+  const { text } = line;
+  const [nextLine] = nextLines;
+  if (line.isMarked || hasEntryDates(line)) return false;
   if (UNFINISHED_PATTERN.test(previousLine.text)) return true;
   const isPreviousFull = previousLine.text.length + text.split(' ')[0].length >= fullLength;
   const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
-  if (/^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) && !isWebAddress(text))
+  if (/^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) && !isWebAddress(text)) {
     return isPreviousFull || !isPreviousFinished;
+  }
   if (!isPreviousFull) return false;
   if (isProse(line) || endsSentence(text)) return !isPreviousFinished || previousLine.isMarked;
-  if (isPreviousFinished || dateRange || isPlaceName(text)) return false;
-  return (
-    !nextLine ||
-    nextLine.isMarked ||
-    (rateAsTitle(text, sectionKind) === 0 && getLowercaseShare(text) > 0.5)
-  );
+  if (isPreviousFinished || line.dateRange || isPlaceName(text)) return false;
+  if (!nextLine || (isDated && (nextLine.isMarked || !nextLines.some(hasEntryDates)))) return true;
+  return rateAsTitle(text, sectionKind) === 0 && getLowercaseShare(text) > 0.5;
+}
+
+/** A phrase or a labelled value below a whole head describes that entry, unless dates follow it. */
+function isShortDescription(block, { line, nextLines }) {
+  if (!block?.dates || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
+  const { text, dateRange } = line;
+  const isWrapped = countWords(text) > 6 && /^\p{Ll}/u.test(nextLines[0]?.text ?? '');
+  const isLowercase = countWords(text) > 2 && getLowercaseShare(text) >= 0.5;
+  const isPhrase =
+    (isWrapped || isLowercase || /^[\p{L} ]+: /u.test(text)) && !GRADE_PATTERN.test(text);
+  return isPhrase && block.heads.length > 0 && !dateRange && !nextLines[0]?.dateRange;
 }
 
 /** Returns the parts of an entry's head line: { type, value } in reading order. */
@@ -91,74 +106,105 @@ function tokenizeHead({ cells, dateRange, text }, sectionKind) {
   return tokens;
 }
 
-/** A second title or a second date range shows that the latest head belongs to a new entry. */
+/** Of three names above one date range, a short one in the middle is a town that no list has. */
+function takeUnknownPlace(block, { line, nextLines, sectionKind }) {
+  const isHeadOpen =
+    block.heads.length === 2 && !block.dates && !block.place && block.paragraphs.length === 0;
+  if (!isHeadOpen || !(line.dateRange || nextLines[0]?.dateRange)) return;
+  const { text } = block.heads[1];
+  if (countWords(text) > 3 || rateAsTitle(text, sectionKind) !== 0) return;
+  if (rateAsTitle(line.text, sectionKind) > 0) block.place = block.heads.pop().text;
+}
+
+/** A long title wraps, and its dates are then beside its second line. */
+function isRestOfTitle(block, [token], { line, sectionKind }) {
+  const title = block.heads[1]?.text ?? '';
+  const isOpen = !block.dates && block.paragraphs.length === 0 && line.dateRange;
+  if (!isOpen || token?.type !== 'head' || title.length < MIN_WRAPPED_TITLE_LENGTH) return false;
+  return rateAsTitle(title, sectionKind) > 0 && rateAsTitle(token.value, sectionKind) >= 0;
+}
+
+/** A third name, or a second place or date range, belongs to a new entry. */
 function startsNewBlock(block, line, tokens) {
   const headCount = tokens.filter(({ type }) => type === 'head').length;
-  if (line.dateRange && block.dates) return true;
+  const isSecondPlace = tokens[0]?.type === 'place' && block.place && block.heads.length === 2;
+  if (isSecondPlace || (line.dateRange && block.dates)) return true;
   if (headCount === 0) return false;
   return block.paragraphs.length > 0 || Boolean(block.url) || block.heads.length + headCount > 2;
 }
 
+/** In a list of one name above its dates, the next name was first taken for a second one. */
+function takeMisplacedHeads(block, line) {
+  const [first, second] = block.heads;
+  const isMisplaced =
+    second?.isBelowDates && !first.isBelowDates && !first.hasDates && block.paragraphs.length === 0;
+  return isMisplaced && line.dateRange?.text === line.text ? [block.heads.pop()] : [];
+}
+
 function addToken(block, { type, value }, line) {
   const isName = type === 'head' || (type === 'place' && block.place);
-  if (type === 'head' && block.heads.length === 2 && !block.place) block.place = value;
-  else if (isName && block.heads.length < 2) {
+  if (isName && block.heads.length < 2) {
     block.heads.push({
       text: value,
       hasDates: Boolean(line.dateRange),
+      isBelowDates: Boolean(block.dates),
       isWholeLine: line.cells.length === 1,
     });
   } else if (type !== 'head' && !block[type]) block[type] = value;
+  else if (type === 'head' && !block.place && line.dateRange) block.place = value;
   else block.paragraphs.push({ text: value, isMarked: false });
 }
 
-function addHeadLine(blocks, line, sectionKind) {
+function addHeadLine(blocks, context) {
+  const { line, sectionKind } = context;
   const tokens = tokenizeHead(line, sectionKind);
-  const previousBlock = blocks.at(-1);
-  const isSecondPlace =
-    tokens[0]?.type === 'place' && previousBlock?.place && previousBlock.heads.length === 2;
-  if (!previousBlock || isSecondPlace || startsNewBlock(previousBlock, line, tokens)) {
-    const block = createBlock();
-    const lastHead = previousBlock?.heads.at(-1);
-    const isLastHeadMisplaced =
-      previousBlock?.heads.length === 2 &&
-      previousBlock.paragraphs.length === 0 &&
-      previousBlock.headCountAtDates === 1 &&
-      !lastHead.hasDates &&
-      line.dateRange?.text === line.text &&
-      !previousBlock.heads[0].hasDates;
-    if (isLastHeadMisplaced) block.heads.push(previousBlock.heads.pop());
-    blocks.push(block);
+  const lastBlock = blocks.at(-1);
+  if (lastBlock && isRestOfTitle(lastBlock, tokens, context)) {
+    const head = lastBlock.heads.at(-1);
+    head.text = joinWrappedText(head.text, tokens.shift().value);
+  }
+  if (lastBlock) takeUnknownPlace(lastBlock, context);
+  if (!lastBlock || startsNewBlock(lastBlock, line, tokens)) {
+    blocks.push({ ...createBlock(), heads: lastBlock ? takeMisplacedHeads(lastBlock, line) : [] });
   }
   const block = blocks.at(-1);
   tokens.forEach((token) => addToken(block, token, line));
-  if (line.dateRange)
-    Object.assign(block, { dates: line.dateRange.fields, headCountAtDates: block.heads.length });
+  if (line.dateRange) block.dates = line.dateRange.fields;
+}
+
+/** Returns the length from which a line may have wrapped. Only a side column stacks every date. */
+function getFullLength(lines) {
+  const longestLength = lines.reduce(
+    (length, line) => Math.max(length, line.dateRange ? 0 : line.text.length),
+    0,
+  );
+  const dateLines = lines.filter(({ dateRange }) => dateRange);
+  const isSideColumn =
+    dateLines.length > 0 && dateLines.every(({ text, dateRange }) => dateRange.text === text);
+  return Math.max(MIN_FULL_LINE_LENGTH / (isSideColumn ? 2 : 1), longestLength * FULL_LINE_SHARE);
 }
 
 /** @returns {EntryBlock[]} */
 export function splitEntries(lines, sectionKind) {
-  const longestLength = Math.max(...lines.map((line) => (line.dateRange ? 0 : line.text.length)));
-  const fullLength = Math.max(MIN_FULL_LINE_LENGTH, longestLength * FULL_LINE_SHARE);
+  const section = {
+    sectionKind,
+    fullLength: getFullLength(lines),
+    isDated: lines.some(hasEntryDates),
+  };
   const blocks = [];
   let paragraph = null;
   lines.forEach((line, index) => {
-    const context = {
-      line,
-      previousLine: lines[index - 1],
-      nextLine: lines[index + 1],
-      fullLength,
-      sectionKind,
-    };
+    const nextLines = lines.slice(index + 1, index + 1 + MAX_HEAD_LINE_COUNT);
+    const context = { ...section, line, previousLine: lines[index - 1], nextLines };
     if (paragraph && isContinuation(context)) {
       paragraph.text = joinWrappedText(paragraph.text, line.text);
-    } else if (line.isMarked || isProse(line)) {
+    } else if (line.isMarked || isProse(line) || isShortDescription(blocks.at(-1), context)) {
       if (blocks.length === 0) blocks.push(createBlock());
       paragraph = { text: line.text, isMarked: line.isMarked };
       blocks.at(-1).paragraphs.push(paragraph);
     } else {
       paragraph = null;
-      addHeadLine(blocks, line, sectionKind);
+      addHeadLine(blocks, context);
     }
   });
   return blocks;

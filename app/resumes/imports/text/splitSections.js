@@ -40,7 +40,8 @@ const KINDS_BY_KEY = new Map([
   ),
 ]);
 
-function findKnownKind(text) {
+/** Returns the kind of section that the heading `text` starts, or null. */
+export function findKnownKind(text) {
   if (/\d|[.,]$|^\p{Ll}/u.test(text) || text.length > 60) return null;
   const [firstTopic, ...otherTopics] = text.toLowerCase().split(/ (?:&|and|\/) /);
   const topic = firstTopic.replace(QUALIFIER_PATTERN, '');
@@ -50,13 +51,18 @@ function findKnownKind(text) {
 }
 
 /** Where headings are in capitals, so is a custom one. Employers and skills can be too. */
-function isUnknownHeading({ text, dateRange }, nextLine, currentKind) {
+function isUnknownHeading(lines, index, currentKind) {
+  const [previousLine, { text, dateRange }, nextLine] = [-1, 0, 1].map(
+    (offset) => lines[index + offset],
+  );
   const isPlain = /^[\p{L}\p{M} &’'-]+$/u.test(text) && countWords(text) <= MAX_HEADING_WORD_COUNT;
   if (!isPlain || dateRange || !nextLine || text.length < MIN_UNKNOWN_HEADING_LENGTH) return false;
   if (!currentKind || findKnownKind(nextLine.text) || isCompany(text) || isJobTitle(text)) {
     return false;
   }
   if (currentKind === 'skill') return countWords(nextLine.text) > 2 && !/[:,]/.test(nextLine.text);
+  // An issuer stands between its entry's dates and description.
+  if (previousLine.dateRange && !nextLine.dateRange && nextLine.text.endsWith('.')) return false;
   const isEntryHead = [text, nextLine.text].some((head) => rateAsTitle(head, currentKind) > 0);
   return !(isEntryHead && ['experience', 'volunteering', 'education'].includes(currentKind));
 }
@@ -112,7 +118,7 @@ export function splitSections(lines) {
     } else if (
       usesCapitals &&
       hasHeadingStyle(line.text) &&
-      isUnknownHeading(line, lines[index + 1], currentKind)
+      isUnknownHeading(lines, index, currentKind)
     ) {
       startSection('custom', line.text);
     } else (sections.at(-1)?.lines ?? headerLines).push(line);

@@ -4,19 +4,15 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import PagePreview from './PagePreview';
 import PdfActions from './PdfActions';
 import TemplateChips from './TemplateChips';
-import { useFocusedValue } from './useFocusedValue';
 
 /** The Preview tab of a stored resume. */
 const PreviewPane = ({ resume, entries, onEditField }) => {
   const navigation = useNavigation();
   const updateResume = useAppStore((state) => state.updateResume);
-  // The design screen renders each of its changes itself.
-  const previewedResume = useFocusedValue(resume);
-  const previewedEntries = useFocusedValue(entries);
 
   return (
     <>
-      <PagePreview resume={previewedResume} entries={previewedEntries} />
+      <PagePreview resume={resume} entries={entries} />
       <Footer>
         <TemplateChips
           selectedId={resume.template}

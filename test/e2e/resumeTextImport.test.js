@@ -1,0 +1,59 @@
+import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
+import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
+import {
+  importParsedResume,
+  parseResumeText,
+} from '../../app/resumes/imports/text/parseResumeText';
+import { getResumeContent } from '../../app/resumes/resumeContent';
+import { launchChromium } from '../../dev/launchChromium';
+import { printWithChromium } from '../../dev/printWithChromium';
+import { CAREER_RESUME } from '../fixtures/careerResume';
+import { buildResume, buildResumeEntry } from '../fixtures/factories';
+import { TYPICAL_RESUME } from '../fixtures/resumes';
+import { createPdfReader } from '../support/createPdfReader';
+
+const SAMPLES = {
+  typical: TYPICAL_RESUME,
+  career: CAREER_RESUME,
+  German: { ...CAREER_RESUME, resume: { ...CAREER_RESUME.resume, language: 'de' } },
+};
+
+let browser;
+let printPage;
+let readPdf;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  printPage = await browser.newPage();
+  readPdf = await createPdfReader(browser);
+});
+
+afterAll(() => browser.close());
+
+/** Returns the printable content without ids. A side column changes the order of the sections. */
+function getComparableContent(resume, entries) {
+  const { sections, ...header } = getResumeContent(resume, entries);
+  const content = {
+    ...header,
+    sections: Object.fromEntries(sections.map((section) => [section.title, section])),
+  };
+  return JSON.parse(
+    JSON.stringify(content, (key, value) =>
+      ['id', 'bulletIds'].includes(key) ? undefined : value,
+    ),
+  );
+}
+
+describe.each(RESUME_TEMPLATE_IDS)('the text of a PDF in the %s template', (template) => {
+  test.each(Object.entries(SAMPLES))('gives the %s resume back', async (_, { resume, entries }) => {
+    const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
+      paperSize: 'a4',
+    });
+    const pages = await readPdf(await printWithChromium(printPage, resumeDocument));
+    const imported = importParsedResume(parseResumeText(pages.map(({ text }) => text).join('\n')));
+    const importedEntries = imported.entries.map((entry) => buildResumeEntry(entry));
+    expect(getComparableContent(buildResume(imported.resume), importedEntries)).toEqual(
+      getComparableContent(resume, entries),
+    );
+  });
+});

@@ -1,0 +1,203 @@
+import fc from 'fast-check';
+import { ResumeImportError } from '../../../app/resumes/imports/importedResume';
+import {
+  importParsedResume,
+  MAX_RESUME_TEXT_LENGTH,
+  parseResumeText,
+} from '../../../app/resumes/imports/text/parseResumeText';
+import { formatEntryDates } from '../../../app/resumes/months';
+
+const HEADER = 'Ines Carvalho\nines@example.com';
+
+const importLines = (...lines) =>
+  importParsedResume(parseResumeText([HEADER, ...lines].join('\n')));
+const readEntries = (...lines) => importLines(...lines).entries;
+const describeJob = (job) => [job.heading, job.subheading, job.place, formatEntryDates(job)];
+
+describe('two jobs', () => {
+  test.each(
+    Object.entries({
+      'employer first, with a right margin': `Crust Ltd Porto\nHead Baker Mar 2021 – Present\n• Ran the ovens\nCrumb Inc. Austin, TX\nCook 2016 – 2020\n• Made soup`,
+      'title first, with a right margin': `Head Baker March 2021 - present\nCrust Ltd Porto\n• Ran the ovens\nCook 2016-2020\nCrumb Inc. Austin, TX\n• Made soup`,
+      'one line with a tab, as from Word': `Head Baker, Crust Ltd, Porto\t03/2021 to now\n\uf0b7\tRan the ovens\nCook at Crumb Inc., Austin, TX\t2016–20\n\uf0b7\tMade soup`,
+      'separated by bars': `Head Baker | Crust Ltd | Porto | Mar 2021 – Present\n- Ran the ovens\nCook | Crumb Inc. | Austin, TX | 2016 – 2020\n- Made soup`,
+      'dates first': `2021-03 – today\nHead Baker\nCrust Ltd, Porto\n* Ran the ovens\n2016 – 2020\nCook\nCrumb Inc., Austin, TX\n* Made soup`,
+      'stacked, with durations': `Crust Ltd\nHead Baker\nMarch 2021 - Present (3 years 2 months)\nPorto\n•\nRan the ovens\nCrumb Inc.\nCook\n2016 - 2020 (4 years)\nAustin, TX\n•\nMade soup`,
+      'with the right margin copied last': `Crust Ltd\nHead Baker\n• Ran the ovens\nCrumb Inc.\nCook\n• Made soup\nPorto\nMar 2021 – Present\nAustin, TX\n2016 – 2020`,
+    }),
+  )('are read %s', (_, text) => {
+    expect(
+      readEntries('Work Experience', text).map((job) => [...describeJob(job), job.bullets]),
+    ).toEqual([
+      ['Head Baker', 'Crust Ltd', 'Porto', 'Mar 2021 – Present', ['Ran the ovens']],
+      ['Cook', 'Crumb Inc.', 'Austin, TX', '2016 – 2020', ['Made soup']],
+    ]);
+  });
+});
+
+test('gives a further role the employer above it', () => {
+  const jobs = readEntries(
+    'Experience',
+    'Crust Ltd',
+    'Head Baker 2021 – 2023',
+    'Baker 2019 – 2021',
+  );
+  expect(jobs.map(({ subheading }) => subheading)).toEqual(['Crust Ltd', 'Crust Ltd']);
+});
+
+test('reads a town that no list has from its position', () => {
+  const [job] = readEntries('Experience', 'Crust Ltd', 'Quillmarsh', 'Head Baker', '2021 – 2023');
+  expect(describeJob(job)).toEqual(['Head Baker', 'Crust Ltd', 'Quillmarsh', '2021 – 2023']);
+});
+
+test('keeps a town that is part of a school’s name', () => {
+  const [study] = readEntries('Education', 'University of Leeds', 'BSc Food Science 2012 – 2015');
+  expect(study).toMatchObject({ subheading: 'University of Leeds', place: '' });
+});
+
+test('joins a wrapped highlight that ends in a year', () => {
+  const [job] = readEntries(
+    'Experience',
+    'Baker, Crust Ltd 2019 – 2023',
+    '• Doubled the output of the night shift and won a prize for the',
+    'best rye in 2022',
+  );
+  expect(job.bullets).toEqual([
+    'Doubled the output of the night shift and won a prize for the best rye in 2022',
+  ]);
+});
+
+test('reads contact details with labels and separators', () => {
+  const text =
+    'RESUME\nINES O’NEILL\n12 Mill Lane, Dayton, OH 45402\nPhone: (937) 555-0188 • Email: ines@example.com • github.com/ines';
+  expect(parseResumeText(text).personal).toMatchObject({
+    name: 'Ines O’Neill',
+    location: '12 Mill Lane, Dayton, OH 45402',
+    phone: '(937) 555-0188',
+    email: 'ines@example.com',
+    links: [{ label: 'GitHub', url: 'github.com/ines' }],
+  });
+});
+
+test('takes "Languages:" among skills for a group', () => {
+  const entries = readEntries(
+    'Education',
+    'BSc Food Science',
+    'Skills',
+    'Languages: Go, SQL (Postgres, MySQL)',
+  );
+  expect(entries.slice(1).map(({ group, heading }) => [group, heading])).toEqual([
+    ['Languages', 'Go'],
+    ['Languages', 'SQL (Postgres, MySQL)'],
+  ]);
+});
+
+test('sets the language from the headings', () => {
+  expect(
+    importLines('Berufserfahrung', 'Bäckerin 2019 – heute', 'Sprachen', 'Englisch: C1').resume
+      .language,
+  ).toBe('de');
+});
+
+test('separates two columns that spaces keep side by side', () => {
+  const entries = readEntries(
+    'SKILLS                    EXPERIENCE',
+    'Laminating                Head Baker, Crust Ltd    2019 – 2023',
+    'Icing                     • Ran the ovens',
+  );
+  expect(entries.map(({ section, heading }) => [section, heading])).toEqual([
+    ['skill', 'Laminating'],
+    ['skill', 'Icing'],
+    ['experience', 'Head Baker'],
+  ]);
+});
+
+test('refuses text above the limit', () => {
+  expect(() => parseResumeText('a'.repeat(MAX_RESUME_TEXT_LENGTH + 1))).toThrow(ResumeImportError);
+});
+
+test('drops no word, whatever the order of the lines', () => {
+  const templates = [
+    ...[
+      'EXPERIENCE',
+      'Education',
+      'SKILLS',
+      'Languages',
+      'Summary',
+      'AWARDS',
+      'Contact',
+      '2019 – 2021',
+      'Leeds, UK',
+      'Fluent',
+      '•',
+    ],
+    ...[
+      '@',
+      '@ @',
+      '@:',
+      '@: @, @',
+      '• @ @',
+      '@ | @ | @',
+      '@\t@ Mar 2020 – Present',
+      'Manager, @ Ltd',
+      '@ University Leeds',
+      '@ (@)',
+      'GPA: @',
+      '@ (Expert):',
+    ],
+    ...[
+      'We built a @ for all of the people in the @ team and kept it running.',
+      'and then @',
+      '@.example.com',
+      '@    @    @',
+      'Skills: @',
+      '@ Leeds, UK',
+    ],
+  ];
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...templates), { minLength: 1, maxLength: 25, size: 'max' }),
+      (lines) => {
+        const words = [];
+        const createWord = () =>
+          words[
+            words.push(
+              `Zq${words.length.toString(10).replace(/\d/g, (digit) => 'abcdefghij'[digit])}x`,
+            ) - 1
+          ];
+        const importedText = JSON.stringify(
+          importLines(...lines.map((line) => line.replace(/@/g, createWord))),
+        );
+        expect(words.filter((word) => !importedText.includes(word))).toEqual([]);
+      },
+    ),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('takes no word of a school’s name for a town', () => {
+  const [study] = readEntries(
+    'Education',
+    'Larch State University',
+    'BSc Food Science 2012 – 2015',
+  );
+  expect(study.subheading).toBe('Larch State University');
+});
+
+test('takes an issuer in capitals for no heading', () => {
+  const [award] = readEntries(
+    'AWARDS',
+    'Best Loaf 2022',
+    'WORLD BREAD',
+    'Won with a dark rye.',
+    'SKILLS',
+    'Icing',
+  );
+  expect(award.subheading).toBe('WORLD BREAD');
+});
+
+test('joins a language level that wraps', () => {
+  expect(readEntries('Languages', 'French Professional', 'proficiency')).toMatchObject([
+    { level: 'Professional proficiency' },
+  ]);
+});
