@@ -10,6 +10,9 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 // A comment is not JSON, but a file that starts with one was meant to be.
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*[{\]"]|\/[/*])/;
 
+// Chat apps put a fence around the code that they write.
+const CODE_FENCE_PATTERN = /^```\w*\r?$/gm;
+
 const hasSignature = (bytes, signature) =>
   [...signature].every((character, index) => bytes[index] === character.charCodeAt(0));
 
@@ -30,7 +33,7 @@ function readFile(bytes) {
   }
   if (hasSignature(bytes, ZIP_SIGNATURE)) return { imported: importLinkedInArchive(bytes) };
   checkTextSize(bytes.length);
-  const text = decodeText(bytes);
+  const text = decodeText(bytes).replace(CODE_FENCE_PATTERN, '');
   if (!text.trim()) throw new ResumeImportError('The file is empty.');
   if (JSON_START_PATTERN.test(text)) return { imported: importJsonResume(text) };
   return { text, parsed: parseResumeText(text) };

@@ -39,6 +39,11 @@ test('reads JSON Resume after a byte order mark', () => {
   expect(imported.resume.personal.name).toBe('Zoë Ångström');
 });
 
+test('reads JSON Resume inside a code fence', () => {
+  const { imported } = importResumeFile(Buffer.from(['```json', JSON_TEXT, '```'].join('\n')));
+  expect(imported.resume.personal.name).toBe('Zoë Ångström');
+});
+
 test('hands plain text to the review', () => {
   const { parsed } = importResumeFile(Buffer.from('Ines Carvalho\nines@example.com'));
   expect(parsed.personal.name).toBe('Ines Carvalho');

@@ -78,7 +78,7 @@ function takeSummary(lines) {
       (isProse(lines[index + 1].text) || /^\p{Ll}/u.test(lines[index + 1].text));
     const isParagraph =
       isProse(text) ||
-      (isWrapped && getLowercaseShare(text) > 0.5) ||
+      (isWrapped && getLowercaseShare(text) >= 0.3) ||
       (isUnfinished && /^\p{Ll}|\.$/u.test(text));
     const isSummaryLine = index > 0 && isText(line) && isParagraph;
     if (isSummaryLine) summary = joinWrappedText(summary, text);

@@ -85,7 +85,7 @@ export function parseLanguages(lines) {
   for (const text of joinWrappedLists(lines).flatMap(splitList)) {
     const entryWithoutLevel = entries.find(({ level }) => !level);
     if (entryWithoutLevel && LEVEL_PATTERN.test(text)) entryWithoutLevel.level = text;
-    else if (/^\p{Ll}/u.test(text) && /^\p{Lu}/u.test(entries.at(-1)?.level ?? '')) {
+    else if (/^\p{Ll}/u.test(text) && entries.at(-1)?.level && !/\p{Lu}|\(/u.test(text)) {
       entries.at(-1).level += ` ${text}`;
     } else {
       const [, heading = text, level = ''] =

@@ -74,20 +74,22 @@ function isContinuation({ line, previousLine, nextLines, fullLength, isDated, se
   }
   if (!isPreviousFull) return false;
   if (isProse(line) || endsSentence(text)) return !isPreviousFinished || previousLine.isMarked;
-  if (isPreviousFinished || line.dateRange || isPlaceName(text)) return false;
+  if (isPreviousFinished || line.dateRange || isPlaceName(text) || isWebAddress(text)) return false;
   if (!nextLine || (isDated && (nextLine.isMarked || !nextLines.some(hasEntryDates)))) return true;
   return rateAsTitle(text, sectionKind) === 0 && getLowercaseShare(text) > 0.5;
 }
 
-/** A phrase or a labelled value below a whole head describes that entry, unless dates follow it. */
-function isShortDescription(block, { line, nextLines }) {
-  if (!block?.dates || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
+/** A phrase or a labelled value below an entry's name describes it, unless dates follow it. */
+function isShortDescription(block, { line, nextLines: [nextLine], sectionKind }) {
   const { text, dateRange } = line;
-  const isWrapped = countWords(text) > 6 && /^\p{Ll}/u.test(nextLines[0]?.text ?? '');
+  if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
+  if (dateRange || nextLine?.dateRange || GRADE_PATTERN.test(text)) return false;
+  const isWrapped =
+    countWords(text) > 6 && /^\p{Ll}/u.test(nextLine?.text ?? '') && !isWebAddress(nextLine.text);
   const isLowercase = countWords(text) > 2 && getLowercaseShare(text) >= 0.5;
-  const isPhrase =
-    (isWrapped || isLowercase || /^[\p{L} ]+: /u.test(text)) && !GRADE_PATTERN.test(text);
-  return isPhrase && block.heads.length > 0 && !dateRange && !nextLines[0]?.dateRange;
+  const canBeName = block.heads.length === 1 && rateAsTitle(text, sectionKind) !== 0;
+  const isComplete = block.dates || sectionKind === 'project';
+  return isComplete && (isWrapped || (isLowercase && !canBeName) || /^[\p{L} ]+: /u.test(text));
 }
 
 /** Returns the parts of an entry's head line: { type, value } in reading order. */

@@ -1,6 +1,13 @@
 import { splitFoldedWords } from '../../../utils/text';
 import { LANGUAGES } from '../../languages';
-import { countWords, isCompany, isJobTitle, isUppercase, rateAsTitle } from './classifyText';
+import {
+  countWords,
+  getLowercaseShare,
+  isCompany,
+  isJobTitle,
+  isUppercase,
+  rateAsTitle,
+} from './classifyText';
 
 // Headings that people use besides those of LANGUAGES, folded and with underscores for spaces.
 const OTHER_HEADINGS = {
@@ -62,7 +69,13 @@ function isUnknownHeading(lines, index, currentKind) {
   }
   if (currentKind === 'skill') return countWords(nextLine.text) > 2 && !/[:,]/.test(nextLine.text);
   // An issuer stands between its entry's dates and description.
-  if (previousLine.dateRange && !nextLine.dateRange && nextLine.text.endsWith('.')) return false;
+  if (
+    previousLine.dateRange &&
+    !nextLine.dateRange &&
+    countWords(nextLine.text) > 4 &&
+    getLowercaseShare(nextLine.text) > 0.5
+  )
+    return false;
   const isEntryHead = [text, nextLine.text].some((head) => rateAsTitle(head, currentKind) > 0);
   return !(isEntryHead && ['experience', 'volunteering', 'education'].includes(currentKind));
 }
