@@ -21,7 +21,7 @@ export const RESUME_LANGUAGE_CODES = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl', 
 const month = createNullableSchema(z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 // With 'year', the month of the date is never shown. It is 01 for a start and 12 for an end.
 const datePrecision = z.enum(['month', 'year']).default('month');
-const jsonObject = z.looseObject({});
+const jsonObject = z.record(z.string(), z.unknown());
 // See resumes/jsonResume/sourcePatch.js.
 const jsonResumePatch = createNullableSchema(
   z.looseObject({ written: jsonObject, source: jsonObject }),

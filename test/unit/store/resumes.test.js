@@ -1,3 +1,6 @@
+import { getHighlights } from '../../../app/resumes/highlights';
+import { exportJsonResume } from '../../../app/resumes/jsonResume/exportJsonResume';
+import { importJsonResume } from '../../../app/resumes/jsonResume/importJsonResume';
 import { createTestStore } from '../../support/testStore';
 
 let app;
@@ -53,4 +56,29 @@ test('an entry of a deleted resume is refused', async () => {
 test('a partial section order is completed', async () => {
   const { sectionOrder } = await app.actions.updateResume(resume.id, { sectionOrder: ['skill'] });
   expect(sectionOrder).toEqual(['skill', 'experience', 'education', 'language', 'certification']);
+});
+
+test('a stored JSON Resume import is exported as it was', async () => {
+  const source = {
+    basics: { name: 'Ines', location: { city: 'Porto', countryCode: 'PT' } },
+    education: [{ studyType: 'BSc', area: 'Food', startDate: '2012-09-17', courses: ['Yeast'] }],
+    meta: { theme: 'plain' },
+  };
+  const imported = importJsonResume(JSON.stringify(source));
+  const storedResume = await app.actions.createResume(imported.resume, imported.entries);
+  const entries = app
+    .getState()
+    .resumeEntries.filter(({ resumeId }) => resumeId === storedResume.id);
+  expect(JSON.parse(exportJsonResume(storedResume, entries))).toEqual(source);
+});
+
+test('hides a highlight by its id', async () => {
+  const job = await app.actions.saveResumeEntry({
+    resumeId: resume.id,
+    section: 'experience',
+    bullets: ['A', 'B'],
+  });
+  await app.actions.setHighlightsHidden(resume.id, [getHighlights(job)[1].id], true);
+  const storedJob = app.getState().resumeEntries.find(({ id }) => id === job.id);
+  expect(getHighlights(storedJob).map(({ hidden }) => hidden)).toEqual([false, true]);
 });
