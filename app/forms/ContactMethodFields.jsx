@@ -11,12 +11,12 @@ import SocialRow from './SocialRow';
 import ValueListField from './ValueListField';
 
 /** Phones, emails, website, social links and address of the surrounding FormProvider. */
-const ContactMethodFields = ({ isAddressAlwaysShown = false }) => {
+const ContactMethodFields = () => {
   const { getValues } = useFormContext();
   const { fields: socials, append, remove } = useFieldArray({ name: 'socials' });
   const [hadAddress] = useState(() => Boolean(getValues('address')));
   const [isAddressAdded, setIsAddressAdded] = useState(false);
-  const isAddressShown = isAddressAlwaysShown || hadAddress || isAddressAdded;
+  const isAddressShown = hadAddress || isAddressAdded;
   const hasSocials = socials.length > 0;
 
   const addSocial = () =>

@@ -50,7 +50,7 @@ test('a double tap on Save and next does not save the next card', async () => {
   await waitForText(page, '2 cards');
   await waitForText(page, 'All read');
   await pressButton(page, 'Review');
-  await pressButton(page, 'Review one by one');
+  await pressButton(page, 'Review 2 cards');
 
   expect(await findSecondTapTarget('Save and next', 'Card 2 of 2')).toBeNull();
 });

@@ -28,7 +28,7 @@ const PickerField = ({
           onPress={onPress}
           className="-my-0.5 min-h-11 flex-1 flex-row items-center pl-3"
         >
-          <AppText color={valueText ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
+          <AppText color={valueText ? 'ink' : 'muted'} className="flex-1 py-1">
             {valueText || placeholder}
           </AppText>
           {(isInvalid || !isClearable) && (

@@ -1,47 +1,50 @@
 import { findDuplicate } from '../../contacts/duplicates';
 import { contactFormSchema, toContactFormValues } from '../../contacts/formSchemas';
+import { mergeSideFields } from '../cardSides';
+import { isCardReady, listBatchCards, listCardScans } from './batchCards';
 
-// A changed capture is a new object, so a cached result is never stale.
-const valuesByCapture = new WeakMap();
+// A changed card is a new object, so a cached result is never stale.
+const valuesByCard = new WeakMap();
 const duplicateChecks = new WeakMap();
 
-function parseCapture({ status, scan, event }) {
-  if (status !== 'recognized' || !scan.isReady) return null;
+function parseCard(card) {
+  if (!isCardReady(card)) return null;
+  const fields = mergeSideFields(listCardScans(card));
   const { success, data } = contactFormSchema.safeParse(
-    toContactFormValues({ ...scan.fields, ...event }),
+    toContactFormValues({ ...fields, ...card.front.event }),
   );
-  return success ? { ...data, rawText: scan.fields.rawText } : null;
+  return success ? { ...data, rawText: fields.rawText } : null;
 }
 
-/** Returns the contact values of a capture that needs no review, otherwise null. */
-export function getReadyValues(capture) {
-  if (!valuesByCapture.has(capture)) valuesByCapture.set(capture, parseCapture(capture));
-  return valuesByCapture.get(capture);
+/** Returns the contact values of a BatchCard that needs no review, otherwise null. */
+export function getReadyValues(card) {
+  if (!valuesByCard.has(card)) valuesByCard.set(card, parseCard(card));
+  return valuesByCard.get(card);
 }
 
-/** True if the ready `capture` matches one of `contacts`. */
-export function isDuplicateCapture(capture, contacts) {
-  if (duplicateChecks.get(capture)?.contacts !== contacts) {
-    const isDuplicate = findDuplicate(contacts, getReadyValues(capture)) !== null;
-    duplicateChecks.set(capture, { contacts, isDuplicate });
+/** True if the ready `card` matches one of `contacts`. */
+export function isDuplicateCard(card, contacts) {
+  if (duplicateChecks.get(card)?.contacts !== contacts) {
+    const isDuplicate = findDuplicate(contacts, getReadyValues(card)) !== null;
+    duplicateChecks.set(card, { contacts, isDuplicate });
   }
-  return duplicateChecks.get(capture).isDuplicate;
+  return duplicateChecks.get(card).isDuplicate;
 }
 
 /**
- * Saves the captures with `captureIds` that are still ready when dequeued, and returns
+ * Saves the cards with `captureIds` that are still ready when dequeued, and returns
  * { savedCount, duplicateCount }. Duplicates stay for review.
  */
 export async function saveReadyCaptures(store, captureIds) {
   const counts = { savedCount: 0, duplicateCount: 0 };
   for (const captureId of captureIds) {
     const { captures, contacts, createContact } = store.getState();
-    const capture = captures.find(({ id }) => id === captureId);
-    if (!capture || !getReadyValues(capture)) continue;
-    if (isDuplicateCapture(capture, contacts)) {
+    const card = listBatchCards(captures).find(({ id }) => id === captureId);
+    if (!card || !getReadyValues(card)) continue;
+    if (isDuplicateCard(card, contacts)) {
       counts.duplicateCount += 1;
     } else {
-      await createContact(getReadyValues(capture), { captureId });
+      await createContact(getReadyValues(card), { captureId });
       counts.savedCount += 1;
     }
   }

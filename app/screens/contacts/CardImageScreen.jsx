@@ -13,7 +13,9 @@ import { useContact } from './useContact';
 
 /** The card image on the whole screen. Turning it sideways fills a portrait phone. */
 const CardImageScreen = ({ route }) => {
-  const source = useStoredImageSource(useContact(route.params.contactId)?.cardImageUri);
+  const { contactId, isBack } = route.params;
+  const contact = useContact(contactId);
+  const source = useStoredImageSource(isBack ? contact?.cardBackImageUri : contact?.cardImageUri);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const goBack = useGoBack();

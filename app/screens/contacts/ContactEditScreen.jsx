@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import ContactFields from '../../forms/ContactFields';
@@ -9,7 +10,10 @@ import { contactFormSchema, toContactFormValues } from '../../contacts/formSchem
 import { useAppStore } from '../../hooks/useAppStore';
 import { useContactCreation } from '../../forms/useContactCreation';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useUnsavedChangesGuard } from '../../forms/useUnsavedChangesGuard';
+import FormGuard from '../../forms/FormGuard';
+import SideScan from '../scanner/SideScan';
+import { useScanDraft } from '../scanner/useScanDraft';
+import CardImageFields from './CardImageFields';
 import { useContact } from './useContact';
 
 /** Edits the contact `contactId`, or adds a contact when the route has none. */
@@ -22,23 +26,32 @@ const ContactEditScreen = ({ navigation, route }) => {
     resolver: zodResolver(contactFormSchema),
     defaultValues: toContactFormValues(contact),
   });
-  const { isDirty } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const guardRef = useRef(null);
+  const draft = useScanDraft();
+  const [imageOptions, setImageOptions] = useState({});
+  const [scannedSide, setScannedSide] = useState(null);
+
+  const hasCard = Boolean(contact?.cardImageUri || contact?.cardBackImageUri || contact?.rawText);
+
+  const setImage = ({ optionName }, uri) => {
+    setImageOptions({ ...imageOptions, [optionName]: uri });
+    setScannedSide(null);
+  };
 
   const saveChanges = async (values) => {
-    if (isDirty) await updateContact(contact.id, values);
-    allowLeaving();
+    if (guardRef.current.hasChanges) await updateContact(contact.id, values, imageOptions);
+    guardRef.current.allowLeaving();
     goBack();
   };
 
   const saveNewContact = async (values) => {
     const savedContact = await createContact(values);
     if (!savedContact) return;
-    allowLeaving();
+    guardRef.current.allowLeaving();
     navigation.replace('ContactDetail', { contactId: savedContact.id });
   };
 
-  return (
+  const formScreen = (
     <Screen>
       <StackHeader
         title={contact ? 'Edit contact' : 'New contact'}
@@ -47,16 +60,44 @@ const ContactEditScreen = ({ navigation, route }) => {
           <Button
             label="Save"
             size="small"
-            onPress={form.handleSubmit(contact ? saveChanges : saveNewContact)}
+            onPress={() => form.handleSubmit(contact ? saveChanges : saveNewContact)()}
           />
         }
       />
       <ScrollArea>
+        {hasCard && (
+          <CardImageFields
+            contact={contact}
+            imageOptions={imageOptions}
+            onReplace={setScannedSide}
+            onRemove={(side) => setImage(side, null)}
+          />
+        )}
         <FormProvider {...form}>
           <ContactFields />
         </FormProvider>
       </ScrollArea>
     </Screen>
+  );
+
+  return (
+    <>
+      <FormGuard
+        ref={guardRef}
+        control={form.control}
+        hasOtherChanges={Object.keys(imageOptions).length > 0}
+      />
+      {scannedSide ? (
+        <SideScan
+          title={`Photo of the ${scannedSide.name}`}
+          draft={draft}
+          onDone={({ cardImage }) => setImage(scannedSide, cardImage.uri)}
+          onCancel={() => setScannedSide(null)}
+        />
+      ) : (
+        formScreen
+      )}
+    </>
   );
 };
 

@@ -1,41 +1,41 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import Screen from '../../components/Screen';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
 import CaptureReview from './batch/CaptureReview';
+import { useBatchCards } from './batch/useBatchCards';
 
-/** Steps through the captures, from `captureId` on, until each is saved, discarded or skipped. */
+/** Steps through the cards with `captureIds`, or all, from `captureId` on, until each is done. */
 const BatchReviewScreen = ({ navigation, route }) => {
-  const captures = useAppStore((state) => state.captures);
+  const cards = useBatchCards();
   const { showSuccess } = useOverlays();
   const goBack = useGoBack();
-  const [ids] = useState(() => captures.map(({ id }) => id));
+  const [ids] = useState(() => route.params.captureIds ?? cards.map(({ id }) => id));
   const [skippedIds, setSkippedIds] = useState([]);
 
   const startIndex = ids.indexOf(route.params.captureId);
-  const capturesById = new Map(captures.map((capture) => [capture.id, capture]));
-  const capture = [...ids.slice(startIndex), ...ids.slice(0, startIndex)]
+  const cardsById = new Map(cards.map((card) => [card.id, card]));
+  const card = [...ids.slice(startIndex), ...ids.slice(0, startIndex)]
     .filter((id) => !skippedIds.includes(id))
-    .map((id) => capturesById.get(id))
+    .map((id) => cardsById.get(id))
     .find(Boolean);
 
   const finishReview = useEffectEvent(() => {
-    if (captures.length > 0) return goBack();
+    if (cards.length > 0) return goBack();
     showSuccess('All cards reviewed');
     return navigation.popToTop();
   });
   useEffect(() => {
-    if (!capture) finishReview();
-  }, [capture]);
+    if (!card) finishReview();
+  }, [card]);
 
-  if (!capture) return <Screen />;
+  if (!card) return <Screen />;
   return (
     <CaptureReview
-      key={capture.id}
-      capture={capture}
-      title={`Card ${ids.indexOf(capture.id) + 1} of ${ids.length}`}
-      onSkip={() => setSkippedIds([...skippedIds, capture.id])}
+      key={card.id}
+      card={card}
+      title={`Card ${ids.indexOf(card.id) + 1} of ${ids.length}`}
+      onSkip={() => setSkippedIds([...skippedIds, card.id])}
     />
   );
 };

@@ -1,25 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, useState } from 'react';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import Illustration from '../../components/Illustration';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import Surface from '../../components/Surface';
-import { StoreContext, useAppStore } from '../../hooks/useAppStore';
+import { StoreContext } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { getReadyValues, saveReadyCaptures } from '../../scanning/batch/readyCaptures';
 import { formatCount, joinNonEmpty } from '../../utils/text';
-import BatchProgress from './batch/BatchProgress';
-import BatchRetry from './batch/BatchRetry';
-import CaptureRow from './batch/CaptureRow';
+import BatchList from './batch/BatchList';
+import CaptureRetake from './batch/CaptureRetake';
+import { useBatchCards } from './batch/useBatchCards';
 import { useCaptureDiscard } from './batch/useCaptureDiscard';
 import { useDuplicateIds } from './batch/useDuplicateIds';
-
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
 
 const describeSaving = ({ savedCount, duplicateCount }) =>
   joinNonEmpty(
@@ -30,19 +27,21 @@ const describeSaving = ({ savedCount, duplicateCount }) =>
     '. ',
   );
 
-/** Lists the captures that are not contacts yet. */
+/** Lists the cards that are not contacts yet. */
 const BatchScreen = ({ navigation }) => {
   const store = useContext(StoreContext);
-  const captures = useAppStore((state) => state.captures);
+  const cards = useBatchCards();
   const { showSuccess } = useOverlays();
   const discardCaptures = useCaptureDiscard();
   const [isSaving, setIsSaving] = useState(false);
-  const duplicateIds = useDuplicateIds(captures, useIsFocused() && !isSaving);
-  const readyCaptures = captures.filter(
-    (capture) => getReadyValues(capture) && !duplicateIds.includes(capture.id),
-  );
+  const [retakenId, setRetakenId] = useState(null);
+  const duplicateIds = useDuplicateIds(cards, useIsFocused() && !isSaving);
+  const isReady = (card) => getReadyValues(card) && !duplicateIds.includes(card.id);
+  const readyIds = cards.filter(isReady).map(({ id }) => id);
+  const otherIds = cards.filter((card) => !isReady(card)).map(({ id }) => id);
+  const reviewedIds = otherIds.length > 0 ? otherIds : readyIds;
   const openReview = useCallback(
-    (captureId) => navigation.navigate('BatchReview', { captureId }),
+    (captureId, captureIds) => navigation.navigate('BatchReview', { captureId, captureIds }),
     [navigation],
   );
 
@@ -52,18 +51,19 @@ const BatchScreen = ({ navigation }) => {
 
   const saveAll = async () => {
     setIsSaving(true);
-    const captureIds = readyCaptures.map(({ id }) => id);
-    const counts = await saveReadyCaptures(store, captureIds).finally(() => setIsSaving(false));
+    const counts = await saveReadyCaptures(store, readyIds).finally(() => setIsSaving(false));
     showSuccess(describeSaving(counts));
     leaveIfDone();
   };
 
   const discardAll = async () => {
-    await discardCaptures(captures);
+    await discardCaptures(cards);
     leaveIfDone();
   };
 
-  if (captures.length === 0) {
+  if (retakenId) return <CaptureRetake captureId={retakenId} onClose={() => setRetakenId(null)} />;
+
+  if (cards.length === 0) {
     return (
       <Screen>
         <StackHeader title="Scanned cards" />
@@ -81,7 +81,8 @@ const BatchScreen = ({ navigation }) => {
   return (
     <Screen>
       <StackHeader
-        title="Scanned cards"
+        title={formatCount(cards.length, 'scanned card')}
+        hasDivider={false}
         actions={
           <IconButton
             icon="trash-can-outline"
@@ -92,41 +93,32 @@ const BatchScreen = ({ navigation }) => {
           />
         }
       />
-      <FlashList
-        data={captures}
-        keyExtractor={(capture) => capture.id}
-        contentContainerStyle={CONTENT_STYLE}
-        ListHeaderComponent={
-          <Surface className="mb-1 gap-3 p-4">
-            <BatchProgress captures={captures} />
-            <BatchRetry captures={captures} />
-          </Surface>
-        }
-        renderItem={({ item, index }) => (
-          <CaptureRow
-            capture={item}
-            number={index + 1}
-            isDuplicate={duplicateIds.includes(item.id)}
-            isDisabled={isSaving}
-            onOpen={openReview}
-          />
-        )}
+      <BatchList
+        cards={cards}
+        duplicateIds={duplicateIds}
+        isDisabled={isSaving}
+        onOpen={openReview}
+        onRetake={setRetakenId}
       />
       <Footer>
-        {readyCaptures.length > 0 && (
+        <ButtonRow>
           <Button
-            label={`Save ${formatCount(readyCaptures.length, 'ready card')}`}
-            icon="check-all"
-            isBusy={isSaving}
-            onPress={saveAll}
+            label={`Review ${reviewedIds.length}`}
+            aria-label={`Review ${formatCount(reviewedIds.length, 'card')}`}
+            variant={readyIds.length > 0 ? 'secondary' : 'primary'}
+            isDisabled={isSaving}
+            onPress={() => openReview(reviewedIds[0], reviewedIds)}
           />
-        )}
-        <Button
-          label="Review one by one"
-          variant={readyCaptures.length > 0 ? 'secondary' : 'primary'}
-          isDisabled={isSaving}
-          onPress={() => openReview(captures[0].id)}
-        />
+          {readyIds.length > 0 && (
+            <Button
+              label={`Save ${readyIds.length} ready`}
+              aria-label={`Save ${formatCount(readyIds.length, 'ready card')}`}
+              icon="check-all"
+              isBusy={isSaving}
+              onPress={saveAll}
+            />
+          )}
+        </ButtonRow>
       </Footer>
     </Screen>
   );

@@ -21,8 +21,11 @@ const PhotoReviewScreen = ({ navigation, route }) => {
     draft.registerTemporaryFile(sourceUri);
   }, [draft, sourceUri]);
 
-  const saveContact = async (values, allowLeaving) => {
-    const contact = await createContact(values, { imageUri: scan.cardImage.uri });
+  const saveContact = async (values, { back, allowLeaving }) => {
+    const contact = await createContact(values, {
+      imageUri: scan.cardImage.uri,
+      backImageUri: back?.cardImage.uri,
+    });
     if (!contact) return;
     allowLeaving();
     const [tabsRoute] = navigation.getState().routes;
@@ -59,11 +62,13 @@ const PhotoReviewScreen = ({ navigation, route }) => {
   return (
     <ReviewStep
       title="Review scan"
-      scan={scan}
+      draft={draft}
+      initialSides={[scan]}
       event={event}
       saveLabel="Save"
       onSave={saveContact}
       onBack={returnToCrop}
+      onCrop={returnToCrop}
       secondaryButton={{ label: 'Discard', onPress: () => navigation.popToTop() }}
     />
   );

@@ -12,5 +12,6 @@ export function useStepBack(onBack) {
 
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
 }

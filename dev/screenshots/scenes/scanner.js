@@ -24,6 +24,15 @@ const FLAGGED_CARD = {
   ],
 };
 
+const BACK_CARD = {
+  color: '#DCE8DD',
+  lines: [
+    { text: 'Fieldnote Studio Ltd', x: 80, y: 260, size: 70, font: 'serifBold' },
+    { text: 'M +44 7700 900871', x: 80, y: 440, size: 34 },
+    { text: 'www.fieldnote.example', x: 80, y: 490, size: 34 },
+  ],
+};
+
 async function captureSingleScan(page, capture) {
   await pressButton(page, 'Scan');
   await capture('camera');
@@ -44,6 +53,30 @@ async function captureSingleScan(page, capture) {
   await pressButton(page, 'Choose a line for company');
   await page.getByRole('radio', { name: 'Northwind Ltd' }).click();
   await capture('line-chooser');
+}
+
+async function captureBack(page, capture) {
+  await pressButton(page, 'Scan');
+  await pickFiles(page, 'From photos', toFile(await renderCard(FLAGGED_CARD)));
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'Full name');
+  await capture('flagged');
+  await page.getByRole('textbox', { name: 'Full name' }).focus();
+  await capture('focused');
+  await pressButton(page, 'Add back');
+  await capture('camera');
+  await pickFiles(page, 'From photos', toFile(await renderCard(BACK_CARD)));
+  await pressButton(page, 'Confirm');
+  await pressButton(page, /^Label of phone,/);
+  await capture('both-sides');
+  await page.getByRole('textbox', { name: 'Website' }).focus();
+  await capture('value-on-back');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Mara Lindqvist');
+  await page.getByRole('button', { name: 'Delete contact' }).waitFor();
+  await capture('contact');
+  await pressButton(page, 'Edit');
+  await capture('edit');
 }
 
 async function captureProblems(page, capture) {
@@ -72,10 +105,14 @@ async function captureBatch(page, capture) {
   ]);
   await waitForText(page, '4 cards');
   await capture('camera');
-  await pressButton(page, 'Review');
   await waitForText(page, 'All read');
+  await pressButton(page, 'Review');
   await capture('list');
-  await pressButton(page, 'Review one by one');
+  await pressButton(page, 'Add event');
+  await fillField(page, 'Event or place', 'Harbour Summit');
+  await pressButton(page, 'Set');
+  await capture('list-with-event');
+  await pressButton(page, /^Review \d/);
   await capture('review');
   await pressButton(page, 'Back');
   await pressButton(page, /^Card 3/);
@@ -101,7 +138,7 @@ async function captureReading(page, capture) {
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Review');
   await capture('batch-list');
-  await pressButton(page, 'Review one by one');
+  await pressButton(page, /^Review \d/);
   await capture('batch-card');
   await pressButton(page, 'Discard');
   await capture('batch-discard');
@@ -143,6 +180,7 @@ async function captureCameraFailure(page, capture) {
 
 export const SCENES = [
   { name: 'scanner-single', run: captureSingleScan },
+  { name: 'scanner-back', run: captureBack },
   { name: 'scanner-problem', query: 'camera=denied', run: captureProblems },
   { name: 'scanner-batch', query: 'sample', run: captureBatch },
   {

@@ -6,22 +6,29 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { listBatchCards } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
+import InterruptedImportNotice from '../../scanner/batch/InterruptedImportNotice';
 import BackupReminder from '../../settings/backup/BackupReminder';
 
 /** The notices above the list: unreadable records, unreviewed scans and the backup reminder. */
 const ListNotices = () => {
   const navigation = useNavigation();
-  const captureCount = useAppStore((state) => state.captures.length);
+  const cardCount = useAppStore((state) => listBatchCards(state.captures).length);
+  const hasImportNotice = useAppStore((state) =>
+    Boolean(state.settings.captureImport?.isInterrupted),
+  );
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
   const overdueChangeCount = useAppStore(countOverdueChanges);
-  if (captureCount === 0 && !hasUnreadableRecords && overdueChangeCount === 0) return null;
+  if (cardCount === 0 && !hasImportNotice && !hasUnreadableRecords && overdueChangeCount === 0)
+    return null;
 
-  const text = `${formatCount(captureCount, 'card')} waiting for review`;
+  const text = `${formatCount(cardCount, 'card')} waiting for review`;
   return (
     <View className="gap-2 px-4 pb-1 pt-3">
       <UnreadableRecordsNotice />
-      {captureCount > 0 && (
+      <InterruptedImportNotice />
+      {cardCount > 0 && (
         <Touchable
           label={text}
           onPress={() => navigation.navigate('Batch')}

@@ -1,20 +1,28 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import ProgressBar from '../../../components/ProgressBar';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { isCardQueued } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
 
-const BatchProgress = ({ captures }) => {
-  const readCount = captures.filter(({ status }) => status !== 'queued').length;
-  const statusText = readCount < captures.length ? `${readCount} read` : 'All read';
+const BatchProgress = ({ cards }) => {
+  const captureImport = useAppStore((state) => state.settings.captureImport);
+  const isImporting = captureImport?.isInterrupted === false;
+  const pendingCount = isImporting ? captureImport.totalCount - captureImport.addedCount : 0;
+  const readCount = cards.filter((card) => !isCardQueued(card)).length;
+  const totalCount = cards.length + pendingCount;
+  const title = isImporting
+    ? `Added ${captureImport.addedCount} of ${captureImport.totalCount}`
+    : formatCount(totalCount, 'card');
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <AppText variant="rowTitle">{formatCount(captures.length, 'card')}</AppText>
+        <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="metadata" color="muted">
-          {statusText}
+          {readCount < totalCount ? `${readCount} read` : 'All read'}
         </AppText>
       </View>
-      <ProgressBar label="Cards read" fraction={readCount / captures.length} />
+      <ProgressBar label="Cards read" fraction={readCount / totalCount} />
     </View>
   );
 };

@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { StoreContext } from '../../../hooks/useAppStore';
@@ -14,7 +15,7 @@ const BatchRetry = ({ captures }) => {
   const summary = `${formatCount(failedCaptures.length, 'card')} couldn’t be read.`;
   const cause = failedCaptures.find(({ failure }) => failure?.message)?.failure.message;
   return (
-    <>
+    <View className="mx-4 mt-3 gap-2">
       <Notice icon="alert-circle-outline" text={joinNonEmpty([summary, cause], ' ')} />
       <Button
         label={failedCaptures.length > 1 ? 'Try all again' : 'Try again'}
@@ -22,7 +23,7 @@ const BatchRetry = ({ captures }) => {
         variant="tonal"
         onPress={() => retryCaptures(store, failedCaptures)}
       />
-    </>
+    </View>
   );
 };
 

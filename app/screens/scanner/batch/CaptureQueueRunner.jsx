@@ -15,6 +15,18 @@ const CaptureQueueRunner = ({ children }) => {
     [store, services, showError],
   );
 
+  // An import that is stored as running at launch was ended by the previous process.
+  useEffect(() => {
+    const { settings, updateSettings } = store.getState();
+    const { captureImport } = settings;
+    if (captureImport?.isInterrupted !== false) return;
+    const isComplete = captureImport.addedCount === captureImport.totalCount;
+    const changes = {
+      captureImport: isComplete ? null : { ...captureImport, isInterrupted: true },
+    };
+    updateSettings(changes).catch(showError);
+  }, [store, showError]);
+
   return children;
 };
 

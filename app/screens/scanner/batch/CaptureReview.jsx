@@ -5,24 +5,31 @@ import { StoreContext } from '../../../hooks/useAppStore';
 import { useContactCreation } from '../../../forms/useContactCreation';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
+import { hasCardText, isCardQueued, listCardCaptures } from '../../../scanning/batch/batchCards';
 import { retryCaptures } from '../../../scanning/batch/captureQueue';
 import NoTextFound from '../review/NoTextFound';
 import ReadingCard from '../review/ReadingCard';
 import ReviewStep from '../review/ReviewStep';
 import StepFooter from '../StepFooter';
 import UnreadablePhoto from '../UnreadablePhoto';
+import { useScanDraft } from '../useScanDraft';
 import CaptureCrop from './CaptureCrop';
+import { toCaptureUpdate } from './toCaptureUpdate';
 import { useCaptureDiscard } from './useCaptureDiscard';
 
-const CaptureReview = ({ capture, title, onSkip }) => {
+const CaptureReview = ({ card, title, onSkip }) => {
+  const capture = card.front;
   const { files } = useServices();
   const store = useContext(StoreContext);
+  const { addCapture, deleteCaptures } = store.getState();
+  const draft = useScanDraft();
   const createContact = useContactCreation();
   const discardCaptures = useCaptureDiscard();
   const goBack = useGoBack();
   const [isCropping, setIsCropping] = useState(false);
   const [isEnteredManually, setIsEnteredManually] = useState(false);
-  const { status, scan, event, failure } = capture;
+  const { scan, event, failure } = capture;
+  const isQueued = isCardQueued(card);
   const imageUri = files.getDocumentUri(capture.cardImageUri ?? capture.photoUri);
 
   const skipButton = { label: 'Skip', onPress: onSkip };
@@ -35,17 +42,31 @@ const CaptureReview = ({ capture, title, onSkip }) => {
 
   if (isCropping) return <CaptureCrop capture={capture} onClose={() => setIsCropping(false)} />;
 
-  if (status === 'recognized' || isEnteredManually) {
+  const toSide = ({ scan: sideScan, cardImageUri }) => ({
+    ...sideScan,
+    cardImage: { uri: files.getDocumentUri(cardImageUri), ...sideScan.cardSize },
+  });
+  const storeBack = (reading, photo) =>
+    reading
+      ? addCapture({ ...toCaptureUpdate(reading, photo), event, frontId: card.id })
+      : deleteCaptures([card.back.id]);
+
+  if (!isQueued && (hasCardText(card) || isEnteredManually)) {
     return (
       <ReviewStep
         title={title}
-        scan={{ ...scan, cardImage: { uri: imageUri, ...scan.cardSize } }}
+        draft={draft}
+        initialSides={listCardCaptures(card)
+          .filter((side) => side.scan)
+          .map(toSide)}
         event={event}
         saveLabel="Save and next"
-        onSave={(values) => createContact(values, { captureId: capture.id })}
-        onBack={goBack}
         secondaryButton={skipButton}
-        textButtons={[cropButton, { ...discardButton, hasOwnConfirmation: true }]}
+        onSave={(values) => createContact(values, { captureId: card.id })}
+        onBack={goBack}
+        onCrop={cropButton.onPress}
+        onDiscard={discardButton.onPress}
+        onBackChange={storeBack}
       />
     );
   }
@@ -56,11 +77,11 @@ const CaptureReview = ({ capture, title, onSkip }) => {
   return (
     <Screen>
       <StackHeader title={title} />
-      {status === 'queued' && <ReadingCard source={source} />}
-      {status === 'failed' && scan && (
+      {isQueued && <ReadingCard source={source} />}
+      {!isQueued && scan && (
         <NoTextFound source={source} errorMessage={failure?.message} onRetry={retry} />
       )}
-      {status === 'failed' && !scan && (
+      {!isQueued && !scan && (
         <UnreadablePhoto
           message={
             failure?.reason === 'interrupted'
@@ -76,7 +97,7 @@ const CaptureReview = ({ capture, title, onSkip }) => {
       )}
       <StepFooter
         secondaryButton={skipButton}
-        {...(scan
+        {...(scan && !isQueued
           ? {
               textButtons: [cropButton, discardButton],
               primaryButton: { label: 'Enter manually', onPress: () => setIsEnteredManually(true) },

@@ -1,77 +1,104 @@
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Divider from '../../../components/Divider';
 import Icon from '../../../components/Icon';
 import Photo from '../../../components/Photo';
 import Touchable from '../../../components/Touchable';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
-import { getReadyValues } from '../../../scanning/batch/readyCaptures';
+import { joinNonEmpty } from '../../../utils/text';
+import { describeCard } from './describeCard';
 
-const THUMBNAIL_STYLE = { width: 72, height: 42 };
+const THUMBNAIL_STYLE = { width: 60, height: 36 };
+const TEXT_INSET = 84;
 
-const DEFECT_TEXTS = { blurred: 'Blurred. Needs a check', truncated: 'Photo is incomplete' };
-
-function describeFailure({ scan, failure }) {
-  if (!scan) return 'Can’t open this photo';
-  return failure ? 'Couldn’t be read' : 'No text found';
-}
-
-function describeStatus(capture, isDuplicate) {
-  if (capture.status === 'queued')
-    return { text: 'Waiting to be read', icon: 'timer-sand', color: 'muted' };
-  if (capture.status === 'failed') {
-    return {
-      text: describeFailure(capture),
-      icon: 'alert-circle',
-      color: 'dangerText',
-    };
-  }
-  if (isDuplicate)
-    return { text: 'Already a contact', icon: 'account-multiple', color: 'warningText' };
-  return getReadyValues(capture)
-    ? { text: 'Ready to save', icon: 'check-circle', color: 'success' }
-    : {
-        text: DEFECT_TEXTS[capture.photoDefect] ?? 'Needs a check',
-        icon: 'alert',
-        color: 'warningText',
-      };
-}
-
-const CaptureRow = ({ capture, number, isDuplicate, isDisabled, onOpen }) => {
-  const source = useStoredImageSource(capture.cardImageUri);
-  const { text, icon, color } = describeStatus(capture, isDuplicate);
-  const name = capture.scan?.fields.fullName || capture.scan?.fields.company || `Card ${number}`;
+/** A BatchCard in its group, whose rounded ends are the rows that are `isFirst` and `isLast`. */
+const CaptureRow = ({
+  card,
+  number,
+  isDuplicate,
+  isFirst,
+  isLast,
+  isDisabled,
+  onOpen,
+  onRetake,
+}) => {
+  const source = useStoredImageSource(card.front.cardImageUri);
+  const isNarrow = useIsNarrow();
+  const { group, status, ...person } = describeCard(card, isDuplicate);
+  const name = person.name || `Card ${number}`;
+  const hasStatusText = group === 'retake' || group === 'queued';
+  const subtitle = joinNonEmpty(
+    [hasStatusText ? status : person.subtitle, card.back && '2 sides'],
+    ' · ',
+  );
+  const badge = group === 'check' && (
+    <View className="self-start rounded-full bg-warning-soft px-2.5 py-1">
+      <AppText variant="tag" color="warningText">
+        {status}
+      </AppText>
+    </View>
+  );
 
   return (
-    <Touchable
-      label={`${name}, ${text}`}
-      isDisabled={isDisabled}
-      onPress={() => onOpen(capture.id)}
-      className="mt-2 flex-row items-center gap-3 rounded-surface bg-surface py-3 pl-3.5 pr-2"
+    <View
+      collapsable={false}
+      className={clsx(
+        'mx-4 overflow-hidden bg-surface',
+        isFirst && 'rounded-t-surface',
+        isLast && 'rounded-b-surface',
+      )}
     >
-      <View
-        className="items-center justify-center overflow-hidden rounded-thumbnail border border-divider bg-background"
-        style={THUMBNAIL_STYLE}
-      >
-        {source ? (
-          <Photo source={source} recyclingKey={capture.id} style={THUMBNAIL_STYLE} />
-        ) : (
-          <Icon name="image-outline" color="outlineStrong" />
+      {!isFirst && <Divider inset={TEXT_INSET} />}
+      <View className="flex-row items-center">
+        <Touchable
+          label={`${name}, ${status}`}
+          accessibilityHint={subtitle}
+          isDisabled={isDisabled}
+          onPress={() => onOpen(card.id)}
+          className="min-h-[60px] flex-1 flex-row items-center gap-3 px-3 py-2"
+        >
+          <View
+            className="items-center justify-center overflow-hidden rounded-thumbnail border border-divider bg-background"
+            style={THUMBNAIL_STYLE}
+          >
+            {source ? (
+              <Photo source={source} recyclingKey={card.id} style={THUMBNAIL_STYLE} />
+            ) : (
+              <Icon name="image-outline" color="outlineStrong" />
+            )}
+          </View>
+          <View className="flex-1">
+            <AppText variant="rowTitle" numberOfLines={1}>
+              {name}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="subtitle" color="secondary" numberOfLines={hasStatusText ? 3 : 1}>
+                {subtitle}
+              </AppText>
+            )}
+            {isNarrow && badge}
+          </View>
+          {!isNarrow && badge && <View>{badge}</View>}
+          {group === 'ready' && <Icon name="check-circle" color="success" />}
+          {group === 'queued' && <Icon name="timer-sand" color="muted" />}
+        </Touchable>
+        {group === 'retake' && (
+          <Button
+            label="Retake"
+            aria-label={`Retake ${name}`}
+            variant="tonal"
+            size="small"
+            isDisabled={isDisabled}
+            onPress={() => onRetake(card.id)}
+            className="mr-3"
+          />
         )}
       </View>
-      <View className="flex-1">
-        <AppText variant="rowTitle" numberOfLines={1}>
-          {name}
-        </AppText>
-        <View className="flex-row items-center gap-1">
-          <Icon name={icon} size={16} color={color} />
-          <AppText variant="subtitle" color={color} className="shrink">
-            {text}
-          </AppText>
-        </View>
-      </View>
-      <Icon name="chevron-right" color="muted" />
-    </Touchable>
+    </View>
   );
 };
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { getReadyValues, isDuplicateCapture } from '../../../scanning/batch/readyCaptures';
+import { getReadyValues, isDuplicateCard } from '../../../scanning/batch/readyCaptures';
 import { startInSlices } from '../../../utils/timeSlices';
 
 function setMembership(ids, id, isMember) {
@@ -8,18 +8,18 @@ function setMembership(ids, id, isMember) {
   return isMember ? [...ids, id] : ids.filter((otherId) => otherId !== id);
 }
 
-/** Returns the ids of the ready `captures` that match a contact. Checks them in time slices. */
-export function useDuplicateIds(captures, isEnabled) {
+/** Returns the ids of the ready `cards` that match a contact. Checks them in time slices. */
+export function useDuplicateIds(cards, isEnabled) {
   const contacts = useAppStore((state) => state.contacts);
   const [duplicateIds, setDuplicateIds] = useState([]);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    return startInSlices(captures, (capture) => {
-      const isDuplicate = getReadyValues(capture) !== null && isDuplicateCapture(capture, contacts);
-      setDuplicateIds((ids) => setMembership(ids, capture.id, isDuplicate));
+    return startInSlices(cards, (card) => {
+      const isDuplicate = getReadyValues(card) !== null && isDuplicateCard(card, contacts);
+      setDuplicateIds((ids) => setMembership(ids, card.id, isDuplicate));
     });
-  }, [captures, contacts, isEnabled]);
+  }, [cards, contacts, isEnabled]);
 
   return duplicateIds;
 }

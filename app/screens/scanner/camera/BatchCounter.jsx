@@ -1,27 +1,59 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
 import Surface from '../../../components/Surface';
+import Touchable from '../../../components/Touchable';
 import { useAppStore } from '../../../hooks/useAppStore';
 import BatchProgress from '../batch/BatchProgress';
+import { useBatchCards } from '../batch/useBatchCards';
 import HintPill from '../HintPill';
 import PhotoDefectNotice from '../PhotoDefectNotice';
 
+const BackSwitch = ({ isOn, onChange }) => {
+  const color = isOn ? 'inkStrong' : 'onDark';
+  return (
+    <Touchable
+      role="switch"
+      label="Back of previous card"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className={clsx(
+        'min-h-11 max-w-full flex-row items-center gap-2 self-center rounded-full border px-4',
+        isOn ? 'border-primary bg-primary' : 'border-outline-strong bg-scrim-strong',
+      )}
+    >
+      <Icon name={isOn ? 'check' : 'rotate-3d-variant'} size={18} color={color} />
+      <AppText variant="button" color={color} maxFontSizeMultiplier={1.2} className="shrink">
+        Back of previous card
+      </AppText>
+    </Touchable>
+  );
+};
+
 /** The batch's progress, below a warning if the photo just taken has a defect. */
-const BatchCounter = ({ onReview }) => {
+const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview }) => {
   const captures = useAppStore((state) => state.captures);
+  const cards = useBatchCards();
   const [earlierIds] = useState(() => captures.map(({ id }) => id));
   if (captures.length === 0) return <HintPill text="Scan them all, then review" />;
 
   const { id, photoDefect } = captures.at(-1);
+  const hasNewDefect = Boolean(photoDefect) && !earlierIds.includes(id);
+  const { back } = cards.at(-1);
   return (
     <View className="mx-4 gap-2">
-      {photoDefect && !earlierIds.includes(id) && (
-        <PhotoDefectNotice key={id} defect={photoDefect} />
+      {hasNewDefect && <PhotoDefectNotice key={id} defect={photoDefect} />}
+      {back && !back.photoDefect ? (
+        <HintPill text={`Back added to card ${cards.length}`} />
+      ) : (
+        <BackSwitch isOn={isBackNext} onChange={onChangeIsBackNext} />
       )}
       <Surface className="flex-row items-center gap-4 px-3.5 py-2.5">
         <View className="flex-1">
-          <BatchProgress captures={captures} />
+          <BatchProgress cards={cards} />
         </View>
         <Button label="Review" size="small" onPress={onReview} />
       </Surface>

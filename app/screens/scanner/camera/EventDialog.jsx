@@ -1,56 +1,43 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import DateField from '../../../forms/DateField';
 import FormTextField from '../../../components/form/FormTextField';
+import LinkButton from '../../../components/LinkButton';
+import DateField from '../../../forms/DateField';
 import TagsField from '../../../forms/TagsField';
-import { useAppStore } from '../../../hooks/useAppStore';
 import Dialog from '../../../modals/Dialog';
-import { getToday } from '../../../utils/dates';
 
-const EventDialog = ({ event, isSet, onAnswer }) => {
-  const updateSettings = useAppStore((state) => state.updateSettings);
+/** Edits `event`, and closes once `onSave(event)` or the optional `onClear()` has stored it. */
+const EventDialog = ({ title, message, event, onSave, onClear, onAnswer }) => {
   const { control, getValues } = useForm({ defaultValues: { metAt: event.metAt } });
   const [metOn, setMetOn] = useState(event.metOn);
   const [tagIds, setTagIds] = useState(event.tagIds);
-
-  const saveEvent = async (scanEvent) => {
-    await updateSettings({ scanEvent });
-    onAnswer();
-  };
+  const saveEvent = () =>
+    onSave({ metAt: getValues('metAt').trim(), metOn, tagIds }).then(onAnswer);
 
   return (
     <Dialog
-      title="Where are you today?"
-      message="Every card you scan gets these details until the day ends."
+      title={title}
+      message={message}
       onClose={onAnswer}
-      actions={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            {...(isSet
-              ? { label: 'Clear', onPress: () => saveEvent(null) }
-              : { label: 'Cancel', onPress: onAnswer })}
-          />
-          <Button
-            label="Set"
-            onPress={() =>
-              saveEvent({ metAt: getValues('metAt').trim(), metOn, tagIds, setOn: getToday() })
-            }
-          />
-        </ButtonRow>
-      }
+      confirmButton={{ label: 'Set', onPress: saveEvent }}
     >
       <FormTextField
         control={control}
         name="metAt"
         label="Event or place"
         kind="name"
-        autoFocus={!isSet}
+        autoFocus={!event.metAt}
       />
       <DateField label="Date" value={metOn} onChange={setMetOn} isClearable={false} />
       <TagsField tagIds={tagIds} onChange={setTagIds} />
+      {onClear && (
+        <LinkButton
+          icon="close"
+          label="Clear event"
+          onPress={() => onClear().then(onAnswer)}
+          className="-my-2"
+        />
+      )}
     </Dialog>
   );
 };

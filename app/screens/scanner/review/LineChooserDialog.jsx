@@ -2,84 +2,64 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import CardImage from '../../../components/CardImage';
 import DividedList from '../../../components/DividedList';
 import Icon from '../../../components/Icon';
 import RadioMark from '../../../components/RadioMark';
 import Touchable from '../../../components/Touchable';
 import Dialog from '../../../modals/Dialog';
-import { expandBox } from '../../../scanning/geometry';
-import { getRelativeBoxStyle } from './boxLayout';
+import CardZoom from './CardZoom';
+import { REVIEW_FIELDS } from './reviewFields';
 
-const USAGE_LABELS = {
-  fullName: 'Name',
-  alternateName: 'Name',
-  jobTitle: 'Title',
-  department: 'Department',
-  company: 'Company',
-  phones: 'Phone',
-  faxes: 'Fax',
-  emails: 'Email',
-  website: 'Website',
-  socials: 'Social',
-  address: 'Address',
-};
-const OUTLINE_MARGIN_FRACTION = 0.015;
+const IMAGE_HEIGHT = 150;
 
-const getUsageLabel = (values) =>
-  values.map(({ path }) => USAGE_LABELS[path?.split('.')[0]]).find(Boolean);
+const isUnused = ({ usage }) => !usage || usage === 'notes';
+const describeUsage = ({ usage }) => (usage ? `In ${REVIEW_FIELDS[usage].noun}` : 'Not used');
 
-const getOutlineStyle = (box, cardSize) =>
-  getRelativeBoxStyle(expandBox(box, OUTLINE_MARGIN_FRACTION * cardSize.width), cardSize);
+/** Lists `options` (lineOptions.js), unused ones first. Answers with the chosen ones, or null. */
+const LineChooserDialog = ({ sides, options, label, allowsMultiple, onAnswer }) => {
+  const [chosenOptions, setChosenOptions] = useState([]);
+  const sortedOptions = [...options.filter(isUnused), ...options.filter((item) => !isUnused(item))];
+  const { sideIndex } = chosenOptions.at(-1) ?? options[0];
+  const lineIndexes = chosenOptions
+    .filter((option) => option.sideIndex === sideIndex)
+    .map(({ lineIndex }) => lineIndex);
 
-/** Lists the recognized lines, unused ones first. Answers with the chosen lines, or null. */
-const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer }) => {
-  const [chosenLines, setChosenLines] = useState([]);
-  const rows = scan.lines.map((line, index) => ({
-    line,
-    index,
-    usage: getUsageLabel(scan.lineValues[index]),
-  }));
-  const sortedRows = [...rows.filter(({ usage }) => !usage), ...rows.filter(({ usage }) => usage)];
-
-  const toggleLine = (line) => {
-    if (!allowsMultiple) setChosenLines([line]);
-    else
-      setChosenLines(
-        scan.lines.filter((other) => chosenLines.includes(other) !== (other === line)),
-      );
-  };
+  const toggleOption = (option) =>
+    setChosenOptions(
+      allowsMultiple
+        ? options.filter((other) => chosenOptions.includes(other) !== (other === option))
+        : [option],
+    );
 
   return (
     <Dialog
       title={allowsMultiple ? `Which lines are the ${label}?` : `Which line is the ${label}?`}
       confirmButton={{
-        label: chosenLines.length > 1 ? 'Use lines' : 'Use line',
-        isDisabled: chosenLines.length === 0,
-        onPress: () => onAnswer(chosenLines),
+        label: chosenOptions.length > 1 ? 'Use lines' : 'Use line',
+        isDisabled: chosenOptions.length === 0,
+        onPress: () => onAnswer(chosenOptions),
       }}
       onClose={() => onAnswer(null)}
     >
-      <CardImage source={imageSource} size={scan.cardImage} maxWidth={286}>
-        {chosenLines.map((line, index) => (
-          <View
-            key={index}
-            className="rounded-thumbnail border-2 border-primary bg-sweep"
-            style={getOutlineStyle(line.box, scan.cardImage)}
-          />
-        ))}
-      </CardImage>
+      <CardZoom
+        side={sides[sideIndex]}
+        lineIndexes={lineIndexes}
+        zoom="card"
+        height={IMAGE_HEIGHT}
+        label="Business card"
+      />
       <View className="-mx-5">
         <DividedList inset={52}>
-          {sortedRows.map(({ line, index, usage }) => {
-            const isChosen = chosenLines.includes(line);
+          {sortedOptions.map((option, index) => {
+            const isChosen = chosenOptions.includes(option);
             return (
               <Touchable
                 key={index}
                 role={allowsMultiple ? 'checkbox' : 'radio'}
-                label={line.text}
+                label={option.text}
+                accessibilityHint={describeUsage(option)}
                 aria-checked={isChosen}
-                onPress={() => toggleLine(line)}
+                onPress={() => toggleOption(option)}
                 className={clsx(
                   'min-h-11 flex-row items-center gap-2.5 px-5 py-2',
                   isChosen && 'bg-accent-faint',
@@ -93,12 +73,14 @@ const LineChooserDialog = ({ scan, imageSource, label, allowsMultiple, onAnswer 
                 ) : (
                   <RadioMark isSelected={isChosen} />
                 )}
-                <AppText weight={isChosen ? 'semibold' : 'regular'} className="flex-1">
-                  {line.text}
-                </AppText>
-                <AppText variant="metadata" color="secondary" maxFontSizeMultiplier={1.2}>
-                  {usage ?? 'Not used'}
-                </AppText>
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+                  <AppText weight={isChosen ? 'semibold' : 'regular'} className="max-w-full">
+                    {option.text}
+                  </AppText>
+                  <AppText variant="metadata" color="secondary">
+                    {describeUsage(option)}
+                  </AppText>
+                </View>
               </Touchable>
             );
           })}

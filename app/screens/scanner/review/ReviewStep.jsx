@@ -1,78 +1,131 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import CardImage from '../../../components/CardImage';
-import ContactFields from '../../../forms/ContactFields';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
-import StackHeader from '../../../components/StackHeader';
-import { contactFormSchema, toContactFormValues } from '../../../contacts/formSchemas';
-import { FieldAssistContext } from '../../../forms/useFieldAssist';
+import { useMemo, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import IconButton from '../../../components/IconButton';
+import { contactFormSchema } from '../../../contacts/formSchemas';
+import FormGuard from '../../../forms/FormGuard';
 import { useOverlays } from '../../../hooks/useOverlays';
-import { useServices } from '../../../hooks/useServices';
-import { useUnsavedChangesGuard } from '../../../forms/useUnsavedChangesGuard';
 import { DISCARD_CONFIRMATION } from '../../../modals/confirmations';
+import { mergeSideFields } from '../../../scanning/cardSides';
+import SideScan from '../SideScan';
 import StepFooter from '../StepFooter';
-import { useStepBack } from '../useStepBack';
-import { useReviewAssist } from './useReviewAssist';
+import ReviewForm from './ReviewForm';
+import { addBackValues, removeBackValues, toSideFormValues } from './sideFormValues';
+
+/** `backChange` holds the form values from before and after `back` was added to `values`. */
+const createCard = (values, front, back) => ({
+  front,
+  back,
+  backChange: { before: values, after: back ? addBackValues(values, front, back) : values },
+});
 
 /**
- * The card above its editable fields. `onSave(values, allowLeaving)` stores them.
- * `secondaryButton` and `textButtons` hold Button props for the other ways to leave the step;
- * like `onBack`, each asks first when the user has edited a field, unless `hasOwnConfirmation`.
+ * The Review of a card's `initialSides`, to which the user can add a back. The form starts
+ * with their fields and `event`, or with the `savedValues` of an existing contact.
+ * `onSave(values, { back, allowLeaving })` stores the contact. `onBackChange(back, photo)` may store
+ * a new back at once, or its removal as null. `onBack`, `onCrop` and the Button props
+ * `secondaryButton` ask first when a field has been edited; `onDiscard` has its own question.
  */
 const ReviewStep = ({
   title,
-  scan,
+  draft,
+  initialSides,
   event,
+  savedValues,
   saveLabel,
+  secondaryButton,
   onSave,
   onBack,
-  secondaryButton,
-  textButtons = [],
+  onCrop,
+  onDiscard,
+  onBackChange,
 }) => {
-  const { files } = useServices();
   const { confirm } = useOverlays();
-  const imageSource = files.getImageSource(scan.cardImage.uri);
+  const guardRef = useRef(null);
+  const [{ front, back, backChange }, setCard] = useState(() =>
+    createCard(savedValues ?? toSideFormValues(initialSides.slice(0, 1), event), ...initialSides),
+  );
+  const [isScanningBack, setIsScanningBack] = useState(false);
+  const sides = useMemo(() => (back ? [front, back] : [front]), [front, back]);
   const form = useForm({
     resolver: zodResolver(contactFormSchema),
-    defaultValues: toContactFormValues({ ...scan.fields, ...event }),
+    defaultValues: backChange.after,
   });
-  const assist = useReviewAssist(form, scan, imageSource);
-  const { isDirty } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+
+  const addBack = async (reading, photo) => {
+    await onBackChange?.(reading, photo);
+    const card = createCard(form.getValues(), front, reading);
+    form.reset(card.backChange.after, { keepDefaultValues: true });
+    setCard(card);
+    setIsScanningBack(false);
+  };
+
+  const removeBack = async () => {
+    await onBackChange?.(null);
+    form.reset(removeBackValues(form.getValues(), backChange), { keepDefaultValues: true });
+    setCard({ front, backChange });
+  };
 
   const guardEdits = (action) => async () => {
-    if (isDirty && !(await confirm(DISCARD_CONFIRMATION))) return;
+    const { hasChanges, allowLeaving } = guardRef.current;
+    if (hasChanges && !(await confirm(DISCARD_CONFIRMATION))) return;
     allowLeaving();
     await action();
   };
-  const guardButton = ({ hasOwnConfirmation, ...button }) =>
-    hasOwnConfirmation ? button : { ...button, onPress: guardEdits(button.onPress) };
-  const submitForm = form.handleSubmit((values) =>
-    onSave({ ...values, rawText: scan.fields.rawText }, allowLeaving),
-  );
-  useStepBack(guardEdits(onBack));
+  const submitForm = () =>
+    form.handleSubmit((values) =>
+      onSave(
+        { ...values, rawText: mergeSideFields(sides).rawText },
+        { back, allowLeaving: guardRef.current.allowLeaving },
+      ),
+    )();
 
   return (
-    <Screen>
-      <StackHeader title={title} onLeave={guardEdits(onBack)} />
-      <ScrollArea isAboveBar>
-        <View className="py-1">
-          <CardImage source={imageSource} size={scan.cardImage} />
-        </View>
-        <FormProvider {...form}>
-          <FieldAssistContext value={assist}>
-            <ContactFields />
-          </FieldAssistContext>
-        </FormProvider>
-      </ScrollArea>
-      <StepFooter
-        textButtons={textButtons.map(guardButton)}
-        secondaryButton={guardButton(secondaryButton)}
-        primaryButton={{ label: saveLabel, icon: 'check', onPress: submitForm }}
+    <>
+      <FormGuard
+        ref={guardRef}
+        control={form.control}
+        hasOtherChanges={Boolean(back) && !onBackChange}
       />
-    </Screen>
+      {isScanningBack ? (
+        <SideScan
+          title="Back of the card"
+          draft={draft}
+          onDone={addBack}
+          onCancel={() => setIsScanningBack(false)}
+        />
+      ) : (
+        <ReviewForm
+          key={sides.length}
+          form={form}
+          sides={sides}
+          title={title}
+          onBack={guardEdits(onBack)}
+          headerAction={
+            onDiscard && (
+              <IconButton
+                icon="trash-can-outline"
+                label="Discard"
+                onPress={onDiscard}
+                className="-mr-2.5"
+              />
+            )
+          }
+          cardProps={{
+            onAddBack: () => setIsScanningBack(true),
+            sideButtons: [
+              onCrop && { label: 'Adjust crop', icon: 'crop', onPress: guardEdits(onCrop) },
+              { label: 'Remove back', icon: 'close', onPress: removeBack },
+            ],
+          }}
+        >
+          <StepFooter
+            secondaryButton={{ ...secondaryButton, onPress: guardEdits(secondaryButton.onPress) }}
+            primaryButton={{ label: saveLabel, icon: 'check', onPress: submitForm }}
+          />
+        </ReviewForm>
+      )}
+    </>
   );
 };
 

@@ -1,0 +1,131 @@
+import { createPrintedText } from '../contacts/printedText';
+import { mergeFields } from './mergeReadings';
+import { TEXT_FIELD_NAMES } from './readingItems';
+
+/**
+ * @typedef {import('./readCard').CardReading} Side The front or back of a card. A card is a list
+ *   of one or two sides, the front first.
+ */
+
+/**
+ * @typedef {import('./fields/shapes').FieldEvidence} SideValue A value that a side gave a field.
+ * @property {number} sideIndex
+ * @property {string} fieldName As in the form, where faxes are `phones`.
+ * @property {string} value Empty for a value that is missing.
+ * @property {boolean} isFlagged
+ */
+
+const LIST_NAMES = ['phones', 'faxes', 'emails', 'socials'];
+const STANDARD_CARD_SIZE = { width: 350, height: 200 };
+
+export const getFieldName = (path) => path.split('.')[0].replace('faxes', 'phones');
+
+/** A side may have only a QR code. */
+export const hasSideContent = ({ lines, qrCodes = [] }) => lines.length + qrCodes.length > 0;
+
+/** Returns the front of a saved `contact`, whose image is at `uri`. Its lines were not stored. */
+export const createSavedSide = (contact, uri) => ({
+  cardImage: { uri, ...STANDARD_CARD_SIZE },
+  lines: [],
+  lineValues: [],
+  fields: contact,
+  flaggedFields: [],
+  fieldEvidence: {},
+  isSaved: true,
+});
+
+/** Returns `sides` with the one that names the person first, since the other is often a logo. */
+function sortByPriority(sides) {
+  const [front, back] = sides;
+  if (!back) return sides;
+  const isBackMain =
+    !front.isSaved && !front.fields.fullName && back.lines.length > front.lines.length;
+  return isBackMain ? [back, front] : sides;
+}
+
+export function mergeSideFields(sides) {
+  const [main, other] = sortByPriority(sides);
+  return other ? mergeFields(main.fields, other.fields) : main.fields;
+}
+
+/** Returns [path, value] for each value of `fields`. The path of a whole list has no value. */
+const listPathValues = (fields) => [
+  ...TEXT_FIELD_NAMES.map((name) => [name, fields[name] ?? '']),
+  ...LIST_NAMES.flatMap((name) => [
+    ...(fields[name] ?? []).map((item, index) => [`${name}.${index}`, item.handle ?? item]),
+    [name, ''],
+  ]),
+];
+
+/** @returns {SideValue[]} Those of the main side first. */
+export function listSideValues(sides) {
+  const [main, other] = sortByPriority(sides);
+  const listValues = (side) =>
+    listPathValues(side.fields).map(([path, value]) => ({
+      lineIndexes: [],
+      alternatives: [],
+      ...side.fieldEvidence[path],
+      sideIndex: sides.indexOf(side),
+      fieldName: getFieldName(path),
+      value,
+      isFlagged: side.flaggedFields.includes(path),
+    }));
+  const mainValues = listValues(main).filter(({ value, isFlagged }) => value || isFlagged);
+  if (!other) return mainValues;
+
+  // What the other side lacks is no reason to check, but what it prints unreadably is.
+  const otherValues = listValues(other)
+    .filter(({ value, reason }) => value || reason === 'unreadableScript')
+    .map((item) =>
+      item.fieldName === 'fullName' && !item.value && main.fields.fullName
+        ? { ...item, fieldName: 'alternateName' }
+        : item,
+    );
+  const isSupplied = ({ fieldName, value, reason }) =>
+    !value &&
+    reason !== 'unreadableScript' &&
+    otherValues.some((item) => item.fieldName === fieldName && item.value);
+  return [...mainValues.filter((item) => !isSupplied(item)), ...otherValues];
+}
+
+/** Returns the one of `sideValues` that explains why the field `fieldName` holds `value`. */
+export function findSideValue(sideValues, fieldName, value) {
+  // The name on a second side may have become the alternate name.
+  const fieldNames = fieldName === 'alternateName' && value ? [fieldName, 'fullName'] : [fieldName];
+  return sideValues.find((item) => fieldNames.includes(item.fieldName) && item.value === value);
+}
+
+/** @returns {SideValue[]} The flagged values of the merged `sides`, and their unreadable text. */
+export function listFlaggedValues(sides) {
+  const sideValues = listSideValues(sides);
+  const usedValues = listPathValues(mergeSideFields(sides)).map(([path, value]) =>
+    findSideValue(sideValues, getFieldName(path), value),
+  );
+  return sideValues.filter(
+    (item) => item.isFlagged && (usedValues.includes(item) || item.reason === 'unreadableScript'),
+  );
+}
+
+/**
+ * Returns `fields` without the values that `rawText` holds too. The user has seen those, so any
+ * that a contact lacks was corrected or removed.
+ */
+export function omitPrintedValues(fields, rawText) {
+  const { hasSimilarText, hasNumber } = createPrintedText(rawText);
+  const isNewText = (text) => !hasSimilarText(text);
+  const isNewNumber = (number) => !hasNumber(number);
+  return {
+    ...fields,
+    ...Object.fromEntries(
+      TEXT_FIELD_NAMES.filter((name) => hasSimilarText(fields[name] ?? '')).map((name) => [
+        name,
+        '',
+      ]),
+    ),
+    phones: fields.phones.filter(isNewNumber),
+    faxes: fields.faxes?.filter(isNewNumber),
+    emails: fields.emails.filter(isNewText),
+    socials: fields.socials.filter(({ handle }) => isNewText(handle)),
+    notes: fields.notes.split('\n').filter(isNewText).join('\n'),
+  };
+}

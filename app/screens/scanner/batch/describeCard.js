@@ -1,0 +1,71 @@
+import {
+  getCardDefect,
+  hasCardText,
+  hasFailedBack,
+  isCardQueued,
+  listCardScans,
+} from '../../../scanning/batch/batchCards';
+import { getReadyValues } from '../../../scanning/batch/readyCaptures';
+import { listFlaggedValues, mergeSideFields } from '../../../scanning/cardSides';
+import { REVIEW_FIELDS } from '../review/reviewFields';
+
+/**
+ * @typedef {object} CardDescription
+ * @property {'check' | 'retake' | 'queued' | 'ready'} group
+ * @property {string} status What to do with the card, or why it cannot be saved.
+ * @property {string} [name]
+ * @property {string} [subtitle]
+ */
+
+const MAX_NAMED_FIELD_COUNT = 2;
+const DEFECT_TEXTS = { blurred: 'This looks blurred', truncated: 'Photo is incomplete' };
+const PROBLEM_TEXTS = {
+  unreadableScript: 'Unreadable script',
+  multipleCards: 'More than one person',
+  notACard: 'May not be a card',
+};
+
+const descriptionsByCard = new WeakMap();
+
+function describeFailure({ scan, failure }) {
+  if (!scan) return 'Can’t open this photo';
+  return failure ? 'Couldn’t be read' : 'No text found';
+}
+
+function describeFlags(flaggedValues) {
+  const nouns = [...new Set(flaggedValues.map(({ fieldName }) => REVIEW_FIELDS[fieldName].noun))];
+  const isUnreadable = flaggedValues.every(({ reason }) => reason === 'unreadableScript');
+  if (nouns.length === 0) return 'Check details';
+  const subject =
+    nouns.length > MAX_NAMED_FIELD_COUNT ? `${nouns[0]} +${nouns.length - 1}` : nouns.join(', ');
+  return `${isUnreadable ? 'Type' : 'Check'} ${subject}`;
+}
+
+function createDescription(card) {
+  if (isCardQueued(card)) return { group: 'queued', status: 'Waiting to be read' };
+  if (!hasCardText(card)) return { group: 'retake', status: describeFailure(card.front) };
+  const scans = listCardScans(card);
+  const { fullName, company, jobTitle } = mergeSideFields(scans);
+  const person = { name: fullName || company, subtitle: (fullName && company) || jobTitle };
+  if (getReadyValues(card)) return { ...person, group: 'ready', status: 'Ready to save' };
+  if (card.front.photoDefect) {
+    return { name: person.name, group: 'retake', status: DEFECT_TEXTS[card.front.photoDefect] };
+  }
+  if (hasFailedBack(card) || getCardDefect(card)) {
+    const subtitle = DEFECT_TEXTS[getCardDefect(card)] ?? describeFailure(card.back);
+    return { ...person, subtitle, group: 'check', status: 'Check back' };
+  }
+  const flaggedValues = listFlaggedValues(scans);
+  const problem = flaggedValues.map(({ reason }) => PROBLEM_TEXTS[reason]).find(Boolean);
+  const subtitle = problem ?? person.subtitle;
+  return { ...person, subtitle, group: 'check', status: describeFlags(flaggedValues) };
+}
+
+/** @returns {CardDescription} The row of the BatchCard `card` in the batch list. */
+export function describeCard(card, isDuplicate) {
+  if (!descriptionsByCard.has(card)) descriptionsByCard.set(card, createDescription(card));
+  const description = descriptionsByCard.get(card);
+  return isDuplicate
+    ? { ...description, group: 'check', status: 'Already a contact' }
+    : description;
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import Screen from '../../../components/Screen';
+import StackHeader from '../../../components/StackHeader';
+import { useServices } from '../../../hooks/useServices';
+import CameraUnavailable from './CameraUnavailable';
+import { useCameraPermission } from './useCameraPermission';
+import Viewfinder from './Viewfinder';
+
+/**
+ * The camera, or why it is unavailable, under a header with `headerProps`. `onPhotos` gets the
+ * temporary files that the user took or picked.
+ */
+const CameraStep = ({ headerProps, allowsMultiple, topOverlay, bottomOverlay, onPhotos }) => {
+  const { imagePicker, textRecognizer } = useServices();
+  const permission = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  useEffect(() => {
+    // A failure here is not final: reading a card loads the models again and reports it.
+    Promise.allSettled([textRecognizer.load()]);
+  }, [textRecognizer]);
+
+  const pickPhotos = async () => {
+    const uris = await imagePicker.pickImages({ allowsMultiple });
+    if (uris.length > 0) await onPhotos(uris);
+  };
+
+  return (
+    <Screen>
+      <StackHeader leading="close" {...headerProps} />
+      {permission === 'denied' || hasCameraFailed ? (
+        <CameraUnavailable
+          isDenied={permission === 'denied'}
+          onRetry={() => setHasCameraFailed(false)}
+          onPickPhotos={pickPhotos}
+        >
+          <View className="px-4">{topOverlay}</View>
+          {bottomOverlay}
+        </CameraUnavailable>
+      ) : (
+        <Viewfinder
+          hasPermission={permission === 'granted'}
+          topOverlay={topOverlay}
+          bottomOverlay={bottomOverlay}
+          onPhoto={(uri) => onPhotos([uri])}
+          onPickPhotos={pickPhotos}
+          onError={() => setHasCameraFailed(true)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default CameraStep;

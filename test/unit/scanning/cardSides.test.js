@@ -1,0 +1,57 @@
+import { isCardReady } from '../../../app/scanning/batch/batchCards';
+import { listFlaggedValues, mergeSideFields } from '../../../app/scanning/cardSides';
+import { buildScan } from '../../fixtures/scans';
+
+const MISSING_NAME = { fullName: { reason: 'missing' } };
+const front = buildScan({
+  fields: { fullName: 'Olga Smirnova', company: 'Northwind Ltd' },
+  lineValues: [[], []],
+});
+const logoSide = buildScan({ fields: { company: 'Northwind' }, fieldEvidence: MISSING_NAME });
+
+const toCapture = (scan, values) => ({ status: 'recognized', scan, ...values });
+const isReady = (...scans) =>
+  isCardReady({ front: toCapture(scans[0]), back: toCapture(scans[1]) });
+
+test('a name in a second script becomes the alternate name', () => {
+  const back = buildScan({ fields: { fullName: 'Ольга Смирнова' } });
+
+  expect(mergeSideFields([front, back])).toMatchObject({
+    fullName: 'Olga Smirnova',
+    alternateName: 'Ольга Смирнова',
+  });
+});
+
+test('the side with the name wins, even if it was photographed second', () => {
+  expect(mergeSideFields([logoSide, front]).company).toBe('Northwind Ltd');
+});
+
+test('a back with only a logo leaves a card ready', () => {
+  expect(isReady(front, logoSide)).toBe(true);
+});
+
+test('a flagged value that the back adds needs review', () => {
+  const back = buildScan({
+    fields: { emails: ['olga@northwind.com'] },
+    fieldEvidence: { 'emails.0': { reason: 'misread' } },
+  });
+
+  expect(isReady(front, back)).toBe(false);
+});
+
+test('an unreadable name on the back flags the alternate name', () => {
+  const back = buildScan({
+    fields: {},
+    fieldEvidence: { fullName: { reason: 'unreadableScript' } },
+  });
+
+  expect(listFlaggedValues([front, back])).toMatchObject([
+    { fieldName: 'alternateName', sideIndex: 1 },
+  ]);
+});
+
+test('a card waits for its back to be read', () => {
+  const back = toCapture(null, { status: 'queued' });
+
+  expect(isCardReady({ front: toCapture(front), back })).toBe(false);
+});
