@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useOpenedFiles } from '../screens/contacts/importing/useOpenedFiles';
 import { useTheme } from '../theme/useTheme';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 import TabBar from './TabBar';
@@ -30,16 +31,19 @@ function useNavigationTheme() {
   );
 }
 
-const TabNavigator = () => (
-  <Tab.Navigator
-    screenOptions={{ headerShown: false }}
-    tabBar={(props) => <TabBar tabs={TAB_ROUTES} {...props} />}
-  >
-    {TAB_ROUTES.map(({ name, component }) => (
-      <Tab.Screen key={name} name={name} component={component} />
-    ))}
-  </Tab.Navigator>
-);
+const TabNavigator = () => {
+  useOpenedFiles();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar tabs={TAB_ROUTES} {...props} />}
+    >
+      {TAB_ROUTES.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+};
 
 /** One stack above the tabs, so that every pushed screen covers the tab bar. */
 const RootNavigator = () => {

@@ -15,7 +15,7 @@ async function copyContentUri(fromUri, toUri) {
   await copyAsync({ from: fromUri, to: toUri });
 }
 
-async function copyToTemporaryDirectory(uri) {
+export async function copyToTemporaryDirectory(uri) {
   const temporaryUri = `${TEMPORARY_DIRECTORY_URI}/${device.createUuid()}`;
   try {
     if (Platform.OS === 'android') await copyContentUri(uri, temporaryUri);

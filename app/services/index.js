@@ -12,6 +12,7 @@ import { imageManipulator } from './imageManipulator';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
 import { linking } from './linking';
+import { openedFiles } from './openedFiles';
 import { pdfViewer } from './pdfViewer';
 import { printer } from './printer';
 import { screenReader } from './screenReader';
@@ -35,6 +36,7 @@ export const createNativeServices = () => ({
   imagePicker,
   imageProcessor,
   linking,
+  openedFiles,
   pdfViewer,
   printer,
   screenReader,

@@ -6,6 +6,7 @@ const COMMANDS = {
   match: () => require('./match'),
   restore: () => require('./restore'),
   import: () => require('./import'),
+  export: () => require('./export'),
 };
 
 const USAGE = `Usage: npm run --silent cli -- COMMAND
@@ -14,7 +15,8 @@ const USAGE = `Usage: npm run --silent cli -- COMMAND
   resume BACKUP_JSON OUTPUT_DIRECTORY
   match BACKUP_JSON POSTING_TEXT_FILE
   restore BACKUP_JSON...
-  import FILE...`;
+  import FILE...
+  export FORMAT BACKUP_JSON`;
 
 async function runCli([commandName, ...commandArguments]) {
   if (!Object.hasOwn(COMMANDS, commandName) || commandArguments.length === 0) {

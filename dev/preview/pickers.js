@@ -14,6 +14,8 @@ export const createPreviewPickers = ({ writeTemporaryFile }) => ({
       return Promise.all(images.map(writeTemporaryFile));
     },
   },
+  // No other app opens files with the preview.
+  openedFiles: { subscribe: () => () => {} },
   documentPicker: {
     pickFile: async ({ checkSize } = {}) => {
       const [file] = await chooseFiles();

@@ -5,7 +5,7 @@ import { createFakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
 import { createFakeImageManipulator, createFakeImageProcessor } from './images';
-import { createFakeDocumentPicker, createFakeImagePicker } from './pickers';
+import { createFakeDocumentPicker, createFakeImagePicker, createFakeOpenedFiles } from './pickers';
 import { createFakePdfViewer, createFakePrinter } from './printer';
 import { createFakeStorage } from './storage';
 import {
@@ -31,6 +31,7 @@ export const createFakeServices = (overrides = {}) => {
     camera: createFakeCamera(dependencies),
     imagePicker: createFakeImagePicker(dependencies),
     documentPicker: createFakeDocumentPicker(dependencies),
+    openedFiles: createFakeOpenedFiles(dependencies),
     imageManipulator: createFakeImageManipulator(dependencies),
     imageProcessor: createFakeImageProcessor(),
     textRecognizer: createFixedTextRecognizer(),

@@ -35,3 +35,21 @@ export const createFakeDocumentPicker = ({ files, createTemporaryUri }) => {
     },
   };
 };
+
+/** `openFile(content)` acts as another app that opens a file with Deckle. */
+export const createFakeOpenedFiles = (dependencies) => {
+  const documentPicker = createFakeDocumentPicker(dependencies);
+  const listeners = new Set();
+
+  return {
+    openFile(content) {
+      documentPicker.queueFile(content);
+      return Promise.all([...listeners].map((listener) => listener('content://opened')));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    takeFile: (uri, options) => documentPicker.pickFile(options),
+  };
+};

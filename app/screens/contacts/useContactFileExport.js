@@ -1,33 +1,14 @@
-import { buildCsv, CSV_MIME_TYPE } from '../../contacts/csv';
-import { buildVCardFile, VCARD_MIME_TYPE } from '../../contacts/vCard';
+import { EXPORT_FORMATS, getExportFormat } from '../../contacts/exporting/exportFormats';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import OptionDialog from '../../modals/OptionDialog';
 import { useFileExport } from '../../modals/useFileExport';
 import { useProgressDialog } from '../../modals/useProgressDialog';
 import { getToday } from '../../utils/dates';
 import { createFileName } from '../../utils/fileNames';
 import { describeContacts } from './describeContacts';
+import ExportDialog from './ExportDialog';
 
 const MAX_COUNT_WITHOUT_SPINNER = 500;
-const FORMATS = [
-  {
-    value: 'vcf',
-    label: 'Contact file (.vcf)',
-    description: 'For address books. Your notes stay private.',
-    icon: 'card-account-details-outline',
-    mimeType: VCARD_MIME_TYPE,
-    buildText: (contacts) => buildVCardFile(contacts),
-  },
-  {
-    value: 'csv',
-    label: 'Spreadsheet (.csv)',
-    description: 'For Excel or a CRM. Includes events, tags and notes.',
-    icon: 'table-large',
-    mimeType: CSV_MIME_TYPE,
-    buildText: buildCsv,
-  },
-];
 
 /** Returns a function that asks for a format and exports the contacts as one file. */
 export function useContactFileExport() {
@@ -35,24 +16,28 @@ export function useContactFileExport() {
   const { exportContent } = useFileExport();
   const { runWithSpinner } = useProgressDialog();
   const tags = useAppStore((state) => state.tags);
+  const lastFormatId = useAppStore((state) => state.settings.exportFormatId);
+  const updateSettings = useAppStore((state) => state.updateSettings);
 
   return async (contacts) => {
     const description = describeContacts(contacts);
-    const extension = await showDialog(OptionDialog, {
+    const formatId = await showDialog(ExportDialog, {
       title: `Export ${description}`,
-      options: FORMATS,
+      initialFormatId: (getExportFormat(lastFormatId) ?? EXPORT_FORMATS[0]).id,
     });
-    if (!extension) return false;
-    const { mimeType, buildText } = FORMATS.find((format) => format.value === extension);
+    if (!formatId) return false;
+    // The export does not depend on the choice being remembered.
+    await Promise.allSettled([updateSettings({ exportFormatId: formatId })]);
+    const { extension, mimeType, buildContent } = getExportFormat(formatId);
     const stem = contacts.length === 1 ? description : `Contacts-${getToday()}`;
-    const buildFileText = () => buildText(contacts, tags);
-    const text = await (contacts.length > MAX_COUNT_WITHOUT_SPINNER
-      ? runWithSpinner(`Preparing ${description}…`, buildFileText)
-      : buildFileText());
+    const buildFileContent = () => buildContent(contacts, tags);
+    const content = await (contacts.length > MAX_COUNT_WITHOUT_SPINNER
+      ? runWithSpinner(`Preparing ${description}…`, buildFileContent)
+      : buildFileContent());
     const { status } = await exportContent({
       fileName: createFileName(stem, extension),
-      text,
       mimeType,
+      ...(typeof content === 'string' ? { text: content } : { bytes: content }),
     });
     return status !== 'cancelled';
   };

@@ -12,14 +12,15 @@ const MAX_NEW_TAG_COUNT = 100;
 // Each merge takes longer than the one before, because the contact's lists grow.
 const MAX_MERGE_COUNT = 20;
 
-/** Returns `getTagId(name)`, which creates a missing tag, or gives null if it cannot be one. */
+/** Returns `getTagId(name, color?)`, which creates a missing tag, or gives null if it cannot be one. */
 function createTagResolver(transaction, createdTags) {
   const { tags } = transaction.records;
   const idsByKey = new Map(tags.map(({ id, name }) => [getTagNameKey(name), id]));
   const tagSchema = createTagSchema([]);
 
-  function createTag(name) {
-    const { hex: color } = TAG_COLORS[(tags.length + createdTags.length) % TAG_COLORS.length];
+  const getNextColor = () => TAG_COLORS[(tags.length + createdTags.length) % TAG_COLORS.length].hex;
+
+  function createTag(name, color = getNextColor()) {
     const isAllowed =
       createdTags.length < MAX_NEW_TAG_COUNT && tagSchema.safeParse({ name, color }).success;
     if (!isAllowed) return null;
@@ -27,9 +28,9 @@ function createTagResolver(transaction, createdTags) {
     return createdTags.at(-1).id;
   }
 
-  return function getTagId(name) {
+  return function getTagId(name, color) {
     const key = getTagNameKey(name);
-    if (!idsByKey.has(key)) idsByKey.set(key, createTag(name));
+    if (!idsByKey.has(key)) idsByKey.set(key, createTag(name, color));
     return idsByKey.get(key);
   };
 }
@@ -39,7 +40,7 @@ function toContactValues({ tagNames, ...values }, getTagId, createId) {
   const tagRemark = refusedNames.length > 0 && `Tags: ${refusedNames.join(', ')}`;
   return {
     ...values,
-    tagIds: tagNames.map(getTagId).filter(Boolean),
+    tagIds: tagNames.map((name) => getTagId(name)).filter(Boolean),
     activities: values.activities.map((activity) => ({ ...activity, id: createId() })),
     notes: joinNonEmpty([values.notes, tagRemark], '\n'),
   };
@@ -48,10 +49,10 @@ function toContactValues({ tagNames, ...values }, getTagId, createId) {
 /**
  * Saves an ImportPlan, and returns the receipt that `undoContactImport` takes. `duplicateChoice`
  * is 'skip', 'update' or 'keepBoth'. Unless it is 'keepBoth', rows of the file that describe one
- * new person become one contact. The new contacts get the tag `tagName`.
+ * new person become one contact. The new contacts get `tag`, a { name, color } that is created if it is missing.
  */
 export async function importContacts(transaction, plan, options) {
-  const { duplicateChoice, tagName, onProgress, signal } = options;
+  const { duplicateChoice, tag, onProgress, signal } = options;
   const { records, createId } = transaction;
   const stepCount = 2 * (plan.newRows.length + plan.duplicateRows.length);
   let completedStepCount = 0;
@@ -61,17 +62,15 @@ export async function importContacts(transaction, plan, options) {
 
   const createdTags = [];
   const getTagId = createTagResolver(transaction, createdTags);
-  const toValues = (row, extraTagName) => {
-    const tagNames = extraTagName ? [extraTagName, ...row.values.tagNames] : row.values.tagNames;
-    return toContactValues({ ...row.values, tagNames }, getTagId, createId);
-  };
+  const toValues = (row) => toContactValues(row.values, getTagId, createId);
+  const importTagId = tag && getTagId(tag.name, tag.color);
   const listTags = () => [...records.tags, ...createdTags];
 
   const savedContacts = new Map(records.contacts.map((contact) => [contact.id, contact]));
   const newValues = [];
   const updatedValues = new Map();
   const mergeCounts = new Map();
-  await runSteps(plan.newRows, (row) => newValues.push(toValues(row, tagName)));
+  await runSteps(plan.newRows, (row) => newValues.push(toValues(row)));
   await runSteps(plan.duplicateRows, (row) => {
     const { contactId, newRowIndex } = row;
     const target = contactId
@@ -80,7 +79,7 @@ export async function importContacts(transaction, plan, options) {
     if (contactId && target && duplicateChoice === 'skip') return;
     const mergeCount = mergeCounts.get(contactId ?? newRowIndex) ?? 0;
     if (!target || duplicateChoice === 'keepBoth' || mergeCount >= MAX_MERGE_COUNT) {
-      newValues.push(toValues(row, tagName));
+      newValues.push(toValues(row));
       return;
     }
     const merged = applyImportedValues(target, toValues(row), { tags: listTags(), createId });
@@ -93,9 +92,10 @@ export async function importContacts(transaction, plan, options) {
   // `records` is the state from before the action, which lacks the new tags.
   const taggedTransaction = { ...transaction, records: { ...records, tags: listTags() } };
   const receipt = { createdIds: [], updates: [], createdTagIds: createdTags.map(({ id }) => id) };
-  await runSteps(newValues, (values) =>
-    receipt.createdIds.push(putNewContact(taggedTransaction, values).id),
-  );
+  await runSteps(newValues, (values) => {
+    const tagIds = importTagId ? [importTagId, ...values.tagIds] : values.tagIds;
+    receipt.createdIds.push(putNewContact(taggedTransaction, { ...values, tagIds }).id);
+  });
   await runSteps([...updatedValues], ([id, values]) => {
     const previous = savedContacts.get(id);
     const { updatedAt } = putChangedContact(taggedTransaction, previous, values);

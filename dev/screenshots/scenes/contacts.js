@@ -26,7 +26,7 @@ async function captureList(page, capture) {
   await capture('selection');
   await pressButton(page, 'Export');
   await capture('export');
-  await pressButton(page, 'Contact file (.vcf)');
+  await pressButton(page, 'Export');
   await capture('export-destination');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Tags');

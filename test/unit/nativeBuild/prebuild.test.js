@@ -56,6 +56,19 @@ describe('Android', () => {
     return [...permissions].sort();
   };
 
+  test.each(['text/vcard', 'text/x-vcard'])('the app opens a file of type %s', async (mimeType) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readXml(MAIN_MANIFEST));
+    expect(activity['intent-filter']).toContainEqual(
+      expect.objectContaining({
+        action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+        category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
+        data: expect.arrayContaining([
+          { $: { 'android:scheme': 'content', 'android:mimeType': mimeType } },
+        ]),
+      }),
+    );
+  });
+
   test('a release asks only for the camera, contacts and vibration', async () => {
     expect(await mergePermissions('release')).toEqual([
       'CAMERA',
@@ -142,6 +155,13 @@ describe('iOS', () => {
     expect(readPlist('Info.plist')).toMatchObject({
       CFBundleDisplayName: 'Deckle',
       UIUserInterfaceStyle: 'Light',
+    });
+  });
+
+  test('the app opens a copy of a .vcf file', () => {
+    expect(readPlist('Info.plist')).toMatchObject({
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['public.vcard'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
     });
   });
 

@@ -1,0 +1,74 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { extractDigits } from '../../utils/text';
+import { getPhoneLabelTitle, isKnownPhoneLabel, listPhones } from '../person';
+import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneNumbers';
+
+// The calling code, and any trunk prefix after it, are within these first digits.
+const PREFIX_LENGTH = 5;
+const PLAIN_NUMBER_PATTERN = /^\+?[\d ().-]+$/;
+const EXTENSION_PATTERN = new RegExp(String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`, 'i');
+
+/**
+ * Returns `formatInternational(number)`, which gives null for a number that cannot exist. It keeps
+ * the digit groups of the card. Numbers of one prefix and length share one call of libphonenumber.
+ */
+function createInternationalFormatter() {
+  const callingCodes = new Map();
+  return function formatInternational(number) {
+    const groups = number.replace(/(\d ?)\(0\)/, '$1 ').match(/\d+/g);
+    const digits = groups.join('');
+    const key = `${digits.slice(0, PREFIX_LENGTH)} ${digits.length}`;
+    const isGrouped = groups.length > 1 && callingCodes.get(key) === groups[0];
+    if (isGrouped) return `+${groups.join(' ')}`;
+    const parsedNumber = parsePhoneNumberFromString(`+${digits}`);
+    if (!parsedNumber?.isPossible()) return null;
+    const { countryCallingCode } = parsedNumber;
+    if (parsedNumber.number !== `+${digits}` || groups[0] !== countryCallingCode) {
+      return parsedNumber.formatInternational();
+    }
+    callingCodes.set(key, countryCallingCode);
+    return `+${groups.join(' ')}`;
+  };
+}
+
+/** True if `text` has words or digits, such as opening hours, that its cell lacks. */
+function hasRemark(text, cell) {
+  if (text === cell) return false;
+  const hasWords =
+    !PLAIN_NUMBER_PATTERN.test(text) && /\p{L}/u.test(text.replace(EXTENSION_PATTERN, ''));
+  return (
+    hasWords ||
+    extractDigits(text.replace(/^00|\(0\)/g, '')) !== extractDigits(cell.replace(/^00|\(0\)/g, ''))
+  );
+}
+
+/**
+ * Returns `listPhoneCells(person)`, which gives { phones, remarks }. Each of `phones` is
+ * { cell, label } for a validated number. A spreadsheet cannot calculate such a cell, because an
+ * international number has spaces between its digits. All other phone text is in `remarks`.
+ */
+export function createPhoneCellLister() {
+  const formatInternational = createInternationalFormatter();
+
+  function formatCell(text) {
+    const [phone] = parsePhones(formatForDialler(text));
+    if (!phone) return null;
+    const { number, extension } = phone;
+    const hasExitCode = /^00 ?[1-9]/.test(number);
+    const cell = number.includes('+')
+      ? formatInternational(number)
+      : (hasExitCode && formatInternational(number.slice(2))) || number;
+    return cell && extension ? `${cell} ext. ${extension}` : cell;
+  }
+
+  return function listPhoneCells(person) {
+    const phones = [];
+    const remarks = [];
+    for (const { number: text, label } of listPhones(person)) {
+      const cell = formatCell(text);
+      if (cell) phones.push({ cell, label: isKnownPhoneLabel(label) ? label : '' });
+      if (!cell || hasRemark(text, cell)) remarks.push(`${getPhoneLabelTitle(label)}: ${text}`);
+    }
+    return { phones, remarks };
+  };
+}
