@@ -225,12 +225,37 @@ describe('selection', () => {
     ]);
   });
 
+  async function exportTo(destination) {
+    await pressButton('Export');
+    await pressRole('radio', destination);
+    await pressButton('Export');
+  }
+
+  test('saves a workbook', async () => {
+    await selectDana();
+
+    await exportTo('Excel');
+    await pressButton('Save to file');
+
+    await screen.findByText('Saved Dana Reyes.xlsx');
+  });
+
+  test('preselects the last export format', async () => {
+    await selectDana();
+    await exportTo('HubSpot');
+    await screen.findByText('Save to file');
+    await pressButton('Cancel');
+
+    await pressButton('Export');
+
+    expect(await screen.findByRole('radio', { name: 'HubSpot' })).toBeChecked();
+  });
+
   test('exports a .vcf file without the private notes', async () => {
     const { sharing } = await selectDana();
     await pressButton('Select all');
 
-    await pressButton('Export');
-    await pressButton('Contact file (.vcf)');
+    await exportTo('An address book');
     await pressButton('Share');
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
@@ -244,8 +269,7 @@ describe('selection', () => {
   test('saves an export to a file', async () => {
     const { fileSaver } = await selectDana();
 
-    await pressButton('Export');
-    await pressButton('Contact file (.vcf)');
+    await exportTo('An address book');
     await pressButton('Save to file');
 
     await screen.findByText('Saved Dana Reyes.vcf');
@@ -255,8 +279,7 @@ describe('selection', () => {
   test('exports a CSV file with the notes', async () => {
     const { sharing } = await selectDana();
 
-    await pressButton('Export');
-    await pressButton('Spreadsheet (.csv)');
+    await exportTo('Somewhere else');
     await pressButton('Share');
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
