@@ -5,7 +5,7 @@ import { View } from 'react-native';
 const ActionPair = ({ children }) => {
   const [first, second] = Children.toArray(children);
   return (
-    <View className="-my-1 flex-row items-center gap-2">
+    <View className="-mx-3 -my-1 flex-row items-center gap-1">
       <View className="flex-1">{first}</View>
       <View className="h-6 w-px bg-divider" />
       <View className="flex-1">{second}</View>

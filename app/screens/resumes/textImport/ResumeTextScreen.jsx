@@ -67,7 +67,7 @@ const ResumeTextScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <StackHeader
-        title="Paste your resume"
+        title="Paste text"
         leading="close"
         actions={<Button size="small" label="Next" onPress={reviewText} />}
       />
