@@ -1,5 +1,6 @@
 import { COLLECTIONS, isSingleton } from '../records/collections';
 import { getEditTimestamps, isInFuture } from '../records/timestamps';
+import { freezeSentApplications } from '../resumes/applications/statuses';
 import { isImageReference, parseEmbeddedImage } from './embeddedImage';
 import { createDamagedError, createNotBackupError, createTooLargeError } from './errors';
 import {
@@ -154,5 +155,6 @@ export async function readBackup({ files, uri, scratchUri, saveImage, yieldIfDue
   assertSupportedFormat(root);
   const exportedAt = normalizeTimestamp(String(root.exportedAt));
   const records = await parseRecords({ root, exportedAt, extractor, yieldIfDue });
+  records.applications = freezeSentApplications(records);
   return { exportedAt, records, missingImageCount: extractor.missingImageCount };
 }

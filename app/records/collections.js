@@ -1,3 +1,4 @@
+import { applicationSchema } from './applicationSchemas';
 import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
 import {
   captureSchema,
@@ -40,6 +41,12 @@ export const COLLECTIONS = {
     schema: resumeEntrySchema,
     imageFields: [],
     compare: (a, b) => a.order - b.order || compareValues(a.id, b.id),
+  },
+  applications: {
+    noun: 'application',
+    schema: applicationSchema,
+    imageFields: ['photoUri'],
+    compare: (a, b) => compareValues(b.updatedAt, a.updatedAt) || compareValues(a.id, b.id),
   },
   unknownKeyParts: {
     schema: unknownKeyPartSchema,

@@ -12,7 +12,7 @@ const ReplaceConfirmation = ({ canUndo, onConfirm, onCancel }) => {
       icon="trash-can-outline"
       tone="danger"
       title="Replace all data?"
-      message={`The contacts, tags, resumes and card on this phone are erased, and the backup takes their place. ${canUndo ? 'You can undo this for 7 days.' : 'You may not be able to undo this.'}`}
+      message={`The contacts, tags, resumes, applications and card on this phone are erased, and the backup takes their place. ${canUndo ? 'You can undo this for 7 days.' : 'You may not be able to undo this.'}`}
       confirmButton={{
         label: 'Replace all',
         variant: 'destructive',

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
+import { createNullableSchema, id, imagePath, text, textList, versionShape } from './schemas';
+
+export const APPLICATION_STATUSES = ['saved', 'applied', 'interview', 'offer', 'closed'];
+
+const calendarDate = createNullableSchema(z.iso.date());
+const letterBlockSchema = z.looseObject({
+  text,
+  isBold: z.boolean().optional(),
+  note: z.string().optional(),
+});
+
+/** @typedef {z.infer<typeof applicationSchema>} Application */
+export const applicationSchema = z.looseObject({
+  id,
+  // The resume may have been deleted. `resumeCopy` then takes its place.
+  resumeId: createNullableSchema(id),
+  company: text,
+  role: text,
+  link: text,
+  jobPosting: text,
+  notes: text,
+  status: z.string().toLowerCase().pipe(z.enum(APPLICATION_STATUSES)).default('saved'),
+  statusDates: z
+    .looseObject(Object.fromEntries(APPLICATION_STATUSES.map((status) => [status, calendarDate])))
+    .prefault({}),
+  nextStep: text,
+  nextStepOn: calendarDate,
+
+  // The differences from the resume. Null means the resume's own value.
+  hiddenEntryIds: textList,
+  hiddenBulletIds: textList,
+  // Entries and highlights that the resume hides and this application shows.
+  shownIds: textList,
+  sectionIds: createNullableSchema(z.array(id)),
+  headline: createNullableSchema(z.string()),
+  summary: createNullableSchema(z.string()),
+
+  coverLetter: z
+    .looseObject({
+      recipient: text,
+      greeting: text,
+      // Paragraphs, separated by blank lines.
+      body: text,
+      closing: text,
+      // The companies of the earlier letters that this one was started from.
+      sourceCompanies: textList,
+    })
+    .prefault({}),
+
+  // Exceptions to the contacts that match `company`. The id of a deleted contact has no effect.
+  linkedContactIds: textList,
+  unlinkedContactIds: textList,
+
+  // The untailored resume, as it was when this application was sent or the resume was deleted.
+  resumeCopy: createNullableSchema(
+    z.looseObject({ resume: resumeSchema, entries: z.array(resumeEntrySchema) }),
+  ),
+  // The photo of `resumeCopy`. Image cleanup and backups see only top-level fields.
+  photoUri: imagePath,
+  // Set once the application is sent. `letterBlocks` is empty if it had no letter.
+  sent: createNullableSchema(z.looseObject({ letterBlocks: z.array(letterBlockSchema) })),
+  ...versionShape,
+});

@@ -1,0 +1,113 @@
+import { getCompanyKey } from '../../contacts/organizations';
+import { parseDate } from '../../utils/dates';
+import { foldText, joinNonEmpty, splitFoldedWords } from '../../utils/text';
+import { getResumeLocale } from '../languages';
+
+const PARAGRAPH_SEPARATOR = '\n\n';
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+const MIN_SHORT_NAME_LENGTH = 4;
+
+// The subject's label, the greeting, the greeting with a name, and the closing.
+const LETTER_PHRASES = {
+  en: ['Application:', 'Dear Hiring Manager,', 'Dear {name},', 'Kind regards,'],
+  de: ['Bewerbung:', 'Sehr geehrte Damen und Herren,', 'Guten Tag {name},', 'Mit freundlichen Grüßen'],
+  fr: ['Candidature :', 'Madame, Monsieur,', 'Bonjour {name},', 'Cordialement,'],
+  es: ['Candidatura:', 'Estimado equipo de selección:', 'Buenos días, {name}:', 'Atentamente,'],
+  pt: ['Candidatura:', 'Prezados senhores,', 'Bom dia, {name},', 'Atenciosamente,'],
+  it: ['Candidatura:', 'Spettabile azienda,', 'Gentile {name},', 'Cordiali saluti,'],
+  nl: ['Sollicitatie:', 'Geachte heer, mevrouw,', 'Beste {name},', 'Met vriendelijke groet,'],
+  pl: ['Aplikacja:', 'Szanowni Państwo,', 'Dzień dobry,', 'Z poważaniem'],
+  ar: ['طلب توظيف:', 'تحية طيبة وبعد،', 'تحية طيبة وبعد،', 'مع خالص التحية،'],
+  he: ['מועמדות:', 'שלום רב,', 'שלום {name},', 'בברכה,'],
+};
+
+/** Returns { subjectLabel, greeting, closing } in the language of `source`. */
+export function getLetterPhrases({ resume, entries }, recipientName = '') {
+  const [subjectLabel, greeting, namedGreeting, closing] =
+    LETTER_PHRASES[getResumeLocale(resume, entries).languageCode];
+  return {
+    subjectLabel,
+    greeting: recipientName ? namedGreeting.replace('{name}', () => recipientName) : greeting,
+    closing,
+  };
+}
+
+export const hasLetter = ({ coverLetter }) => coverLetter.body.trim() !== '';
+
+/** Returns the three parts of `body` that the prompts guide. Extra paragraphs go in the middle. */
+export function splitBody(body) {
+  const [first, ...others] = body.replaceAll('\r\n', '\n').split(PARAGRAPH_SEPARATOR);
+  const last = others.length > 1 ? others.pop() : '';
+  return [first, others.join(PARAGRAPH_SEPARATOR), last];
+}
+
+export const joinBody = (parts) => parts.map((part) => part.trim()).join(PARAGRAPH_SEPARATOR);
+
+function formatLetterDate(date, { resume, entries }) {
+  const { languageCode } = getResumeLocale(resume, entries);
+  const region = resume.paperSize === 'letter' ? 'US' : 'GB';
+  const locale = languageCode === 'en' ? `en-${region}` : `${languageCode}-u-ca-gregory-nu-latn`;
+  return parseDate(date).toLocaleDateString(locale, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+}
+
+/** Returns the `blocks` of a Letter that is dated `date`, or [] if there is no letter. */
+export function buildLetterBlocks(application, source, date) {
+  if (!hasLetter(application)) return [];
+  const { company, role, coverLetter } = application;
+  const { recipient, greeting, body, closing } = coverLetter;
+  const namesCompany = findCompanyMentions(recipient, company).length > 0;
+  const address = joinNonEmpty([recipient.trim(), !namesCompany && company.trim()], '\n');
+  const dateText = formatLetterDate(date, source);
+  const subject = role.trim() && `${getLetterPhrases(source).subjectLabel} ${role.trim()}`;
+  const signature = closing.trim() && `${closing.trim()}\n${source.resume.personal.name.trim()}`;
+  const paragraphs = [greeting, ...body.split(/\r?\n\r?\n/), signature];
+  return [
+    address ? { text: address, note: dateText } : { text: dateText },
+    { text: subject, isBold: true },
+    ...paragraphs.map((paragraph) => ({ text: paragraph.trim() })),
+  ].filter(({ text }) => text);
+}
+
+/** Returns the [start, end] offsets at which `text` names `company`, or its first word alone. */
+function findCompanyMentions(text, company) {
+  const companyKey = getCompanyKey(company);
+  const companyWords = splitFoldedWords(company);
+  const isLowercaseName = /^\p{Ll}/u.test(company);
+  const words = Array.from(text.matchAll(WORD_PATTERN));
+  const ranges = [];
+  words.forEach(({ 0: word, index: start }, wordIndex) => {
+    const isInsideMention = start < (ranges.at(-1)?.[1] ?? 0);
+    if (isInsideMention || foldText(word) !== companyWords[0]) return;
+    if (!isLowercaseName && /^\p{Ll}/u.test(word)) return;
+    const end = words
+      .slice(wordIndex, wordIndex + companyWords.length)
+      .map((lastWord) => lastWord.index + lastWord[0].length)
+      .findLast((offset) => getCompanyKey(text.slice(start, offset)) === companyKey);
+    if (end) ranges.push([start, end]);
+    else if (word.length >= MIN_SHORT_NAME_LENGTH) ranges.push([start, start + word.length]);
+  });
+  return ranges;
+}
+
+/** A mention that starts within one of the application's own company is not stale. */
+function findStaleMentions(text, otherCompany, company) {
+  const ownRanges = findCompanyMentions(text, company);
+  return findCompanyMentions(text, otherCompany).filter(
+    ([start, end]) => !ownRanges.some(([ownStart, ownEnd]) => ownStart <= start && end <= ownEnd),
+  );
+}
+
+/** Returns the company of an earlier letter that `text` still names, if any. */
+export const findStaleCompany = (text, sourceCompanies, company) =>
+  sourceCompanies.find((other) => findStaleMentions(text, other, company).length > 0);
+
+export function replaceCompany(text, otherCompany, company) {
+  return findStaleMentions(text, otherCompany, company).reduceRight(
+    (result, [start, end]) => result.slice(0, start) + company + result.slice(end),
+    text,
+  );
+}

@@ -1,0 +1,76 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { APPLICATION_STATUSES } from '../../records/applicationSchemas';
+import { parseDate, toCalendarDate } from '../../utils/dates';
+import { buildLetterBlocks } from './coverLetter';
+import { findStoredSource, getCopyFields, getSource, tailorResume } from './tailoring';
+
+/** `color` names one of the theme's tag colors. */
+export const STATUSES = {
+  saved: { label: 'Saved', color: 'gray' },
+  applied: { label: 'Applied', color: 'blue' },
+  interview: { label: 'Interview', color: 'violet' },
+  offer: { label: 'Offer', color: 'green' },
+  closed: { label: 'Closed', color: 'gray' },
+};
+
+const SENT_STATUSES = ['applied', 'interview', 'offer'];
+const GROUP_ORDER = ['offer', 'interview', 'applied', 'saved', 'closed'];
+const LATEST_DATE = '9999-12-31';
+
+export const impliesSent = (status) => SENT_STATUSES.includes(status);
+
+/** Returns the fields that freeze the resume and the letter of `application` as of `date`. */
+function getSentFields(application, source, date) {
+  const letterBlocks = buildLetterBlocks(application, tailorResume(application, source), date);
+  return { ...getCopyFields(source), sent: { letterBlocks } };
+}
+
+/**
+ * Returns the changes that set the status. The first status that implies sending freezes the
+ * documents, on `paperSize` unless the resume has its own. Going back to Saved releases them.
+ */
+export function getStatusChanges(application, storedSource, { status, date, paperSize }) {
+  const laterStatuses = APPLICATION_STATUSES.slice(APPLICATION_STATUSES.indexOf(status) + 1);
+  const statusDates = {
+    ...application.statusDates,
+    ...Object.fromEntries(laterStatuses.map((laterStatus) => [laterStatus, null])),
+    [status]: date,
+  };
+  const changes = { status, statusDates };
+  if (status === 'saved') {
+    return { ...changes, sent: null, ...(storedSource && { resumeCopy: null, photoUri: null }) };
+  }
+  const source = getSource(application, storedSource);
+  if (application.sent || !impliesSent(status) || !source) return changes;
+  const resume = { ...source.resume, paperSize: source.resume.paperSize ?? paperSize ?? null };
+  return { ...changes, ...getSentFields(application, { ...source, resume }, date) };
+}
+
+/** Freezes each application of a backup whose status says that it was sent, but has no copy. */
+export function freezeSentApplications(records) {
+  return records.applications.map((application) => {
+    if (!impliesSent(application.status) || (application.sent && application.resumeCopy)) {
+      return application;
+    }
+    const source = getSource(application, findStoredSource(records, application.resumeId));
+    const date = application.statusDates.applied ?? toCalendarDate(parseDate(application.updatedAt));
+    return source ? { ...application, ...getSentFields(application, source, date) } : application;
+  });
+}
+
+/** Returns the days until the next step, negative when late, or null if none is pending. */
+export function getDaysUntilDue({ status, nextStepOn }, today) {
+  if (!nextStepOn || status === 'closed') return null;
+  return differenceInCalendarDays(parseDate(nextStepOn), parseDate(today));
+}
+
+/** Returns the non-empty [{ status, applications }], furthest first, each by its next step's date. */
+export function groupByStatus(applications) {
+  const getDueDate = ({ nextStepOn }) => nextStepOn ?? LATEST_DATE;
+  const compareDueDates = (first, second) =>
+    Number(getDueDate(first) > getDueDate(second)) - Number(getDueDate(first) < getDueDate(second));
+  return GROUP_ORDER.map((status) => ({
+    status,
+    applications: applications.filter((item) => item.status === status).sort(compareDueDates),
+  })).filter((group) => group.applications.length > 0);
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
+import StackHeader from '../../../components/StackHeader';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { getLetterPhrases, hasLetter, joinBody, splitBody } from '../../../resumes/applications/coverLetter';
+import { getDocuments } from '../../../resumes/applications/documents';
+import { letterFormSchema } from '../../../resumes/applications/formSchemas';
+import PagePreview from '../../resumes/preview/PagePreview';
+import { useApplication } from '../useApplication';
+import { useSavedForm } from '../useSavedForm';
+import LetterFields from './LetterFields';
+
+const MODES = [
+  { value: 'edit', label: 'Edit', icon: 'pencil-outline' },
+  { value: 'preview', label: 'Preview', icon: 'eye-outline' },
+];
+
+/** A new letter starts with the greeting and closing of the resume's language. */
+function getFormValues(application, source) {
+  const { body, ...values } = application.coverLetter;
+  const phrases = hasLetter(application) ? values : getLetterPhrases(source);
+  return {
+    ...values,
+    greeting: values.greeting || phrases.greeting,
+    closing: values.closing || phrases.closing,
+    paragraphs: splitBody(body),
+  };
+}
+
+const getCoverLetter = ({ paragraphs, ...values }) => ({ ...values, body: joinBody(paragraphs) });
+
+const LetterPreview = ({ application, source, values }) => {
+  const [{ letter }] = useState(() =>
+    getDocuments({ ...application, coverLetter: getCoverLetter(values) }, source),
+  );
+  if (letter) return <PagePreview {...letter} />;
+  return <EmptyState title="Nothing to show yet" message="Write a paragraph, then look again." />;
+};
+
+const CoverLetterScreen = ({ route }) => {
+  const { application, source } = useApplication(route.params.applicationId);
+  const updateApplication = useAppStore((state) => state.updateApplication);
+  const [mode, setMode] = useState('edit');
+  const { form, submitForm } = useSavedForm({
+    schema: letterFormSchema,
+    defaultValues: getFormValues(application, source),
+    onSave: (values) => updateApplication(application.id, { coverLetter: getCoverLetter(values) }),
+    onSaved: useGoBack(),
+  });
+
+  const changeMode = (nextMode) => {
+    Keyboard.dismiss();
+    setMode(nextMode);
+  };
+  const saveLetter = async () => {
+    if (!(await form.trigger())) setMode('edit');
+    await submitForm();
+  };
+
+  return (
+    <Screen>
+      <StackHeader title="Cover letter" actions={<Button size="small" label="Save" onPress={saveLetter} />}>
+        <View className="px-4 pb-3 pt-1">
+          <SegmentedControl options={MODES} value={mode} onChange={changeMode} />
+        </View>
+      </StackHeader>
+      {mode === 'edit' ? (
+        <LetterFields form={form} application={application} source={source} />
+      ) : (
+        <LetterPreview application={application} source={source} values={form.getValues()} />
+      )}
+    </Screen>
+  );
+};
+
+export default CoverLetterScreen;

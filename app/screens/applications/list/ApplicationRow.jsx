@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Divider from '../../../components/Divider';
+import { getDaysUntilDue } from '../../../resumes/applications/statuses';
+import { formatCount, joinNonEmpty } from '../../../utils/text';
+import Badge from '../Badge';
+import { formatDay, getCompanyName } from '../describeApplications';
+import ListRow, { ROW_TEXT_INSET } from '../ListRow';
+import Monogram from '../Monogram';
+
+/** Returns { text, color } for the date of the next step. Only a step that is due has a color. */
+function describeDueDate(application, today) {
+  const dayCount = getDaysUntilDue(application, today);
+  if (dayCount === null) return { text: '' };
+  if (dayCount < 0) return { text: `${formatCount(-dayCount, 'day')} late`, color: 'red' };
+  if (dayCount === 0) return { text: 'Today', color: 'amber' };
+  return { text: formatDay(application.nextStepOn, 'EEE d MMM') };
+}
+
+function describeProgress({ status, statusDates, nextStep }) {
+  if (status === 'closed') return statusDates.closed && `Closed ${formatDay(statusDates.closed)}`;
+  return nextStep || (statusDates.applied && `Sent ${formatDay(statusDates.applied)}`);
+}
+
+const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
+  const company = getCompanyName(application);
+  const dueDate = describeDueDate(application, today);
+  const progress = describeProgress(application);
+  return (
+    <View
+      className={clsx(
+        'overflow-hidden bg-surface',
+        isFirst && 'rounded-t-surface',
+        isLast && 'rounded-b-surface',
+      )}
+    >
+      {!isFirst && <Divider inset={ROW_TEXT_INSET} />}
+      <ListRow
+        leading={<Monogram name={company} />}
+        title={company}
+        subtitle={application.role}
+        label={joinNonEmpty([company, application.role, progress, dueDate.text], ', ')}
+        onPress={() => onOpen(application.id)}
+        trailing={
+          <View className="max-w-[36%] items-end gap-1">
+            {dueDate.color ? (
+              <Badge {...dueDate} />
+            ) : (
+              Boolean(dueDate.text) && <AppText variant="tag">{dueDate.text}</AppText>
+            )}
+            {Boolean(progress) && (
+              <AppText variant="metadata" color="secondary" numberOfLines={1}>
+                {progress}
+              </AppText>
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+};
+
+export default memo(ApplicationRow);
