@@ -1,5 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { getDocuments } from '../../app/resumes/applications/documents';
+import { findStoredSource, getSource } from '../../app/resumes/applications/tailoring';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { getPaperSize } from '../../app/resumes/paperSizes';
 import {
@@ -22,16 +24,30 @@ function reserveFileName(resume, usedNames) {
   }
 }
 
-async function printResumes(resumes, resumeEntries, outputDirectory) {
+/** Returns { resume, entries, letter? } for each resume, tailored resume and cover letter. */
+function listDocuments(records) {
+  const applicationDocuments = records.applications.flatMap((application) => {
+    const source = getSource(application, findStoredSource(records, application.resumeId));
+    if (!source) {
+      console.error(`The application to "${application.company}" has no resume.`);
+      return [];
+    }
+    const { resume, letter } = getDocuments(application, source);
+    return letter ? [resume, letter] : [resume];
+  });
+  return [...records.resumes.map(({ id }) => findStoredSource(records, id)), ...applicationDocuments];
+}
+
+async function printDocuments(documents, outputDirectory) {
   const usedNames = new Set();
   const browser = await launchChromium();
   try {
     const page = await browser.newPage();
-    for (const resume of resumes) {
-      const entries = resumeEntries.filter((entry) => entry.resumeId === resume.id);
+    for (const { resume, entries, letter } of documents) {
       const resumeDocument = buildResumeDocument(resume, entries, {
         paperSize: getPaperSize(resume, null),
         photoUrl: resume.photoUri,
+        letter,
       });
       const outputPath = path.join(outputDirectory, reserveFileName(resume, usedNames));
       await writeFile(outputPath, await printWithChromium(page, resumeDocument));
@@ -43,17 +59,17 @@ async function printResumes(resumes, resumeEntries, outputDirectory) {
   }
 }
 
-/** Writes one PDF per exportable resume and prints its path. Throws afterwards if one was skipped. */
+/** Writes one PDF per exportable document and prints its path. Throws afterwards if one was skipped. */
 export async function runCommand([backupPath, outputDirectory]) {
   if (!outputDirectory) throw new Error('Usage: resume BACKUP_JSON OUTPUT_DIRECTORY');
-  const { resumes, resumeEntries } = await readBackupFile(backupPath);
+  const documents = listDocuments(await readBackupFile(backupPath));
   await mkdir(outputDirectory, { recursive: true });
-  await printResumes(
-    resumes.filter((resume) => !getMissingExportField(resume)),
-    resumeEntries,
+  await printDocuments(
+    documents.filter(({ resume }) => !getMissingExportField(resume)),
     outputDirectory,
   );
-  const messages = resumes
+  const messages = documents
+    .map(({ resume }) => resume)
     .filter(getMissingExportField)
     .map(
       (resume) =>

@@ -5,6 +5,7 @@ import { createAppStore } from '../../app/store';
 import { toCalendarDate } from '../../app/utils/dates';
 import { seedRecords } from '../seedRecords';
 import { createManyContacts } from './createManyContacts';
+import { addSampleApplications } from './sampleApplications';
 import {
   getSampleCardName,
   SAMPLE_CONTACTS,
@@ -44,8 +45,8 @@ async function createContact(files, now, sample, index) {
   });
 }
 
-/** Fills an empty store with the sample records and `extraContactCount` generated contacts. */
-export async function loadSampleData(services, extraContactCount = 0) {
+/** Fills an empty store with the sample records, and with generated contacts and applications. */
+export async function loadSampleData(services, extraContactCount = 0, extraApplicationCount = 0) {
   const store = createAppStore(services);
   await store.getState().load();
   const { contacts, tags, load, createResume } = store.getState();
@@ -65,4 +66,5 @@ export async function loadSampleData(services, extraContactCount = 0) {
   for (const { resume, entries } of [...SAMPLE_RESUMES].reverse()) {
     await createResume(resume, entries);
   }
+  await addSampleApplications(store, extraApplicationCount);
 }

@@ -3,12 +3,17 @@ import { MAX_POSTING_LENGTH } from '../../app/resumes/jobMatch/postingLimit';
 import { fillField, pressButton, readStoredState } from '../support/renderApp';
 import { renderResumeEditor } from '../support/resumeActions';
 
+async function openJobMatch() {
+  await pressButton('More');
+  await pressButton('Job match');
+}
+
 async function comparePosting(posting, entryValues = []) {
   const services = await renderResumeEditor({
     values: { summary: 'Python developer' },
     entryValues,
   });
-  await pressButton('Tailor for a job');
+  await openJobMatch();
   await fillField('Job posting', posting);
   await pressButton('Match');
   return services;
@@ -44,7 +49,7 @@ test('remembers the posting', async () => {
   await comparePosting('You know SQL.');
   await screen.findByText('Required, not in your resume · 1');
   await pressButton('Back');
-  await pressButton('Tailor for a job');
+  await openJobMatch();
   expect(await screen.findByText('You know SQL.')).toBeOnTheScreen();
 });
 

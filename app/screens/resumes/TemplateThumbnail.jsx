@@ -61,11 +61,12 @@ function renderStrokes(textItems) {
   ));
 }
 
-/** The first page of a resume, in its own template or in `templateId`. */
-const TemplateThumbnail = ({ resume, entries, templateId, width }) => {
+/** The first page of a resume or of its `letter`, in its own template or in `templateId`. */
+const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
   const { shadows } = useTheme();
   const photoSource = useStoredImageSource(resume.photoUri);
-  const { pages, design } = useResumeLayout(resume, entries, templateId).fittedResume;
+  const { pages, fittedResume } = useResumeLayout(resume, entries, templateId, letter);
+  const { design } = fittedResume;
   const scale = width / design.width;
   const getItems = (type) => pages[0].items.filter((item) => item.type === type);
   const isLegible = ({ style }) => style.size * scale >= MIN_TEXT_SIZE;

@@ -2,15 +2,24 @@ import { useMemo } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { getDesign } from '../../resumes/design';
 import { fitResume } from '../../resumes/layout/fitResume';
+import { layOutLetter } from '../../resumes/layout/layOutLetter';
 import { getPaperSize } from '../../resumes/paperSizes';
 import { getResumeContent } from '../../resumes/resumeContent';
 
-/** Returns { content, paperSize, fittedResume } without printing anything. */
-export function useResumeLayout(resume, entries, templateId = resume.template) {
+/**
+ * Returns { content, paperSize, fittedResume, pages } without printing anything. `pages` are those
+ * of the whole document, which starts with `letter` if there is one.
+ */
+export function useResumeLayout(resume, entries, templateId = resume.template, letter = null) {
   const paperSize = getPaperSize(resume, useServices().device.getRegionCode());
   return useMemo(() => {
     const content = getResumeContent(resume, entries);
     const design = { ...getDesign(resume, paperSize), templateId };
-    return { content, paperSize, fittedResume: fitResume(content, design, resume.pageTarget) };
-  }, [resume, entries, paperSize, templateId]);
+    const fittedResume = fitResume(content, design, resume.pageTarget);
+    const pages = [
+      ...(letter ? layOutLetter(letter, content, design) : []),
+      ...(letter?.includesResume === false ? [] : fittedResume.pages),
+    ];
+    return { content, paperSize, fittedResume, pages };
+  }, [resume, entries, paperSize, templateId, letter]);
 }

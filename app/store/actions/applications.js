@@ -1,9 +1,8 @@
 import { DataError } from '../../records/DataError';
-import { findLinkedApplications, getLinkChanges } from '../../resumes/applications/people';
+import { getLinkChanges } from '../../resumes/applications/people';
 import { getStatusChanges } from '../../resumes/applications/statuses';
 import {
   findStoredSource,
-  getCopyFields,
   getSource,
   getVisibilityChanges,
   NO_DIFFERENCES,
@@ -61,24 +60,4 @@ export function setApplicationContactLinked(transaction, id, contactId, isLinked
 
 export function deleteApplication(transaction, id) {
   transaction.deleteRecord('applications', id);
-}
-
-/**
- * Gives each unsent application of the resume its own copy, before the resume is deleted. This is
- * no edit, so in a Merge it does not override an edit from another phone.
- */
-export function copyResumeToApplications(transaction, resumeId) {
-  const source = findStoredSource(transaction.records, resumeId);
-  for (const application of source ? transaction.records.applications : []) {
-    if (application.resumeId !== resumeId || application.sent) continue;
-    transaction.putValidRecord('applications', { ...application, ...getCopyFields(source) });
-  }
-}
-
-/** Links the applications of `removedContact` to the contact that it is merged into. */
-export function moveApplicationLinks(transaction, removedContact, keptContactId) {
-  const { applications } = transaction.records;
-  for (const application of findLinkedApplications(applications, [removedContact])) {
-    putChanges(transaction, application, getLinkChanges(application, keptContactId, true));
-  }
 }

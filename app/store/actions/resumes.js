@@ -3,6 +3,7 @@ import { getHighlightFields, getHighlights } from '../../resumes/highlights';
 import { getEntrySectionFields, getEntrySectionId, groupSkills } from '../../resumes/sections';
 import { moveItem } from '../../utils/moveItem';
 import { buildRecord } from '../transaction';
+import { copyResumeToApplications } from './applicationLinks';
 
 const listSectionEntries = ({ records }, sibling) =>
   records.resumeEntries.filter(
@@ -60,6 +61,7 @@ export function setHighlightsHidden(transaction, resumeId, highlightIds, hidden)
 }
 
 export function deleteResume(transaction, id) {
+  copyResumeToApplications(transaction, id);
   transaction.deleteRecord('resumes', id);
   for (const entry of transaction.records.resumeEntries) {
     if (entry.resumeId === id) transaction.deleteRecord('resumeEntries', entry.id);

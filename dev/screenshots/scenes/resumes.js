@@ -198,7 +198,8 @@ export const SCENES = [
     query: 'sample',
     run: async (page, capture) => {
       await openSampleResume(page);
-      await pressButton(page, 'Tailor for a job');
+      await pressButton(page, 'More');
+      await pressButton(page, 'Job match');
       await capture('empty');
       await fillField(page, 'Job posting', SAMPLE_JOB_POSTING);
       await pressButton(page, 'Match');

@@ -27,7 +27,7 @@ const NextStepDialog = ({ defaultValues, onSave, onAnswer }) => {
   return (
     <Dialog title="Next step" onClose={onAnswer} confirmButton={{ label: 'Save', onPress: saveStep }}>
       <FormTextField control={control} name="nextStep" label="What" placeholder="Follow up" />
-      <DateField label="When" value={dateField.value} onChange={dateField.onChange} />
+      <DateField label="When" allowsFuture value={dateField.value} onChange={dateField.onChange} />
     </Dialog>
   );
 };

@@ -48,7 +48,7 @@ const StatusDialog = ({ application, status, onAnswer }) => {
         onPress: saveStatus,
       }}
     >
-      <DateField label="Date" value={date} onChange={setDate} isClearable={false} />
+      <DateField label="Date" value={date} onChange={setDate} isClearable={false} allowsFuture={status === 'interview'} />
     </Dialog>
   );
 };

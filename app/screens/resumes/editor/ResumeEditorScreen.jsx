@@ -20,6 +20,7 @@ const MODES = [
 ];
 const MENU_OPTIONS = [
   { value: 'rename', label: 'Rename resume', icon: 'rename-outline' },
+  { value: 'match', label: 'Job match', icon: 'target' },
   { value: 'export', label: 'Export JSON Resume', icon: 'code-json' },
 ];
 
@@ -47,6 +48,7 @@ const ResumeEditorScreen = ({ navigation, route }) => {
       options: MENU_OPTIONS,
     });
     if (choice === 'rename') await renameResume();
+    if (choice === 'match') navigation.navigate('JobMatch', { resumeId: resume.id });
     if (choice === 'export') await exportJson();
   };
 

@@ -9,7 +9,7 @@ const TailorBanner = ({ resumeId }) => {
   return (
     <Touchable
       label="Tailor for a job"
-      onPress={() => navigation.navigate('JobMatch', { resumeId })}
+      onPress={() => navigation.navigate('ApplicationEdit', { resumeId })}
       className="flex-row items-center gap-3 rounded-surface bg-accent-soft py-2.5 pl-4 pr-3"
     >
       <Icon name="target" color="accentStrong" />

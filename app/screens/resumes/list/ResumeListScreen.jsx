@@ -1,17 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import Illustration from '../../../components/Illustration';
 import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
 import TabHeader from '../../../components/TabHeader';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { getNewResumeValues } from '../../../resumes/newResume';
+import ApplicationList from '../../applications/list/ApplicationList';
 import ResumeCard from './ResumeCard';
 import { useResumeImport } from './useResumeImport';
 import { useResumeListActions } from './useResumeListActions';
 
 const LIST_STYLE = { paddingTop: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+
+const LISTS = [
+  { value: 'resumes', label: 'Resumes' },
+  { value: 'applications', label: 'Applications' },
+];
 
 const getId = (resume) => resume.id;
 
@@ -19,6 +28,7 @@ const ResumeListScreen = ({ navigation }) => {
   const resumes = useAppStore((state) => state.resumes);
   const profile = useAppStore((state) => state.profile);
   const createResume = useAppStore((state) => state.createResume);
+  const [listName, setListName] = useState('resumes');
   const importResume = useResumeImport();
   const { duplicateResume, confirmDeletion } = useResumeListActions();
 
@@ -37,22 +47,7 @@ const ResumeListScreen = ({ navigation }) => {
     />
   );
 
-  return (
-    <Screen>
-      <TabHeader
-        title="Resumes"
-        action={
-          <Button
-            variant="tonal"
-            size="small"
-            icon="file-import-outline"
-            label="Import"
-            aria-label="Import a resume"
-            onPress={importResume}
-          />
-        }
-      />
-      {resumes.length === 0 ? (
+  const renderResumes = () => resumes.length === 0 ? (
         <EmptyState
           illustration={<Illustration name="resume" />}
           title="No resumes yet"
@@ -72,7 +67,28 @@ const ResumeListScreen = ({ navigation }) => {
           />
           <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />
         </>
-      )}
+      );
+
+  return (
+    <Screen>
+      <TabHeader
+        title="Resumes"
+        action={
+          listName === 'resumes' && <Button
+            variant="tonal"
+            size="small"
+            icon="file-import-outline"
+            label="Import"
+            aria-label="Import a resume"
+            onPress={importResume}
+          />
+        }
+      >
+        <View className="px-4 pb-3">
+          <SegmentedControl options={LISTS} value={listName} onChange={setListName} />
+        </View>
+      </TabHeader>
+      {listName === 'resumes' ? renderResumes() : <ApplicationList onStartResume={() => setListName('resumes')} />}
     </Screen>
   );
 };

@@ -4,6 +4,8 @@ import { StoreContext } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
 import { getDuplicateValues } from '../../../resumes/newResume';
+import { joinNonEmpty } from '../../../utils/text';
+import { describeResumeDependents } from '../../applications/describeApplications';
 import { getDisplayTitle } from '../getDisplayTitle';
 import { selectEntries } from '../useResume';
 
@@ -28,10 +30,11 @@ export function useResumeListActions() {
   );
 
   const confirmDeletion = async (resume) => {
+    const dependents = describeResumeDependents(store.getState().applications, resume.id);
     const isConfirmed = await confirm({
       ...DELETE_CONFIRMATION,
       title: `Delete ${getDisplayTitle(resume)}?`,
-      message: 'All of its entries go too. This can’t be undone.',
+      message: joinNonEmpty(['All of its entries go too.', dependents, 'This can’t be undone.'], ' '),
     });
     if (isConfirmed) await store.getState().deleteResume(resume.id);
   };

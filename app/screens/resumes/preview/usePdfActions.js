@@ -17,9 +17,9 @@ const MISSING_FIELD_TEXTS = {
 
 /**
  * Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time.
- * The resume need not be stored. `letter` and `fileName` are optional.
+ * The resume need not be stored. `letter` is optional, as is `onDone`, which follows a finished action.
  */
-export function usePdfActions({ resume, entries, letter, fileName, onEditField }) {
+export function usePdfActions({ resume, entries, letter, onEditField, onDone }) {
   const services = useServices();
   const { files, printer } = services;
   const { confirm } = useOverlays();
@@ -31,7 +31,7 @@ export function usePdfActions({ resume, entries, letter, fileName, onEditField }
   const writeNamedPdf = async () => {
     try {
       const { uri } = await renderResumePdf(services, resume, entries, { letter });
-      const namedUri = createSharedFileUri(services, fileName ?? getExportFileName(resume, 'pdf'));
+      const namedUri = createSharedFileUri(services, getExportFileName(resume, 'pdf'));
       await files.move(uri, namedUri);
       return namedUri;
     } catch (error) {
@@ -62,7 +62,8 @@ export function usePdfActions({ resume, entries, letter, fileName, onEditField }
     if (!(await confirmAddresses(resume, () => onEditField('email')))) return null;
     setBusyAction(action);
     try {
-      return await actions[action](await writeNamedPdf());
+      await actions[action](await writeNamedPdf());
+      return onDone?.();
     } finally {
       setBusyAction(null);
     }
