@@ -13,7 +13,12 @@ async function startPreview() {
     contactsPermission: query.contacts,
     recognizer: query.recognizer,
   });
-  if ('sample' in query) await loadSampleData(services, Number(query.extraContacts ?? 0), Number(query.extraApplications ?? 0));
+  if ('sample' in query)
+    await loadSampleData(
+      services,
+      Number(query.extraContacts ?? 0),
+      Number(query.extraApplications ?? 0),
+    );
   showScenarioLinks();
   registerRootComponent(() => <App services={services} />);
 }

@@ -72,7 +72,8 @@ async function mergeImages({ collection, local, incoming, isOverwritten, isImage
   // The own card has no id, so its two versions may show two people.
   if (collection === 'profile' && local.fullName !== incoming.fullName) return record;
   // An application's photo belongs to its copy of the resume.
-  if (collection === 'applications' && !isEqual(local.resumeCopy, incoming.resumeCopy)) return record;
+  if (collection === 'applications' && !isEqual(local.resumeCopy, incoming.resumeCopy))
+    return record;
   for (const field of COLLECTIONS[collection].imageFields) {
     const otherPath = (isOverwritten ? local : incoming)[field];
     if (!otherPath) continue;

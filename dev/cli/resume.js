@@ -35,7 +35,10 @@ function listDocuments(records) {
     const { resume, letter } = getDocuments(application, source);
     return letter ? [resume, letter] : [resume];
   });
-  return [...records.resumes.map(({ id }) => findStoredSource(records, id)), ...applicationDocuments];
+  return [
+    ...records.resumes.map(({ id }) => findStoredSource(records, id)),
+    ...applicationDocuments,
+  ];
 }
 
 async function printDocuments(documents, outputDirectory) {

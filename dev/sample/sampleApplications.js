@@ -16,7 +16,11 @@ const createLetter = (company) => ({
 
 // Invented companies. `history` maps each status so far to its age in days.
 const SAMPLE_APPLICATIONS = [
-  { company: 'Marrowby Bank', role: 'Product Director', history: { saved: 40, applied: 36, closed: 12 } },
+  {
+    company: 'Marrowby Bank',
+    role: 'Product Director',
+    history: { saved: 40, applied: 36, closed: 12 },
+  },
   {
     company: 'Fernhollow',
     role: 'VP Product',
@@ -64,7 +68,10 @@ const createGeneratedSample = (_, index) => ({
 /** Adds the sample applications and `extraCount` generated ones, all for the latest resume. */
 export async function addSampleApplications(store, extraCount = 0) {
   const { resumes, createApplication, setApplicationStatus } = store.getState();
-  const samples = [...Array.from({ length: extraCount }, createGeneratedSample), ...SAMPLE_APPLICATIONS];
+  const samples = [
+    ...Array.from({ length: extraCount }, createGeneratedSample),
+    ...SAMPLE_APPLICATIONS,
+  ];
   for (const { history, dueInDays, ...values } of samples) {
     const { id } = await createApplication({
       ...values,

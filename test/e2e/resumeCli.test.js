@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getToday } from '../../app/utils/dates';
-import { buildResume } from '../fixtures/factories';
+import { buildApplication, buildResume } from '../fixtures/factories';
 import { runCli } from '../support/runCli';
 import { buildBackup } from '../support/testStore';
 
@@ -12,10 +12,10 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function runResumeCommand(resumes) {
+function runResumeCommand(resumes, applications) {
   const backupPath = path.join(directory, 'backup.json');
   const outputDirectory = path.join(directory, 'output');
-  writeFileSync(backupPath, JSON.stringify(buildBackup({ resumes })));
+  writeFileSync(backupPath, JSON.stringify(buildBackup({ resumes, applications })));
   const result = runCli('resume', backupPath, outputDirectory);
   return { ...result, fileNames: readdirSync(outputDirectory).sort() };
 }
@@ -38,4 +38,14 @@ test('fails with the title of a resume that has no name, after writing the other
     stderr: 'Resume "Draft" was not exported: it has no name\n',
     fileNames: [`Final-${getToday()}.pdf`],
   });
+});
+
+test('adds the tailored resume and the letter of an application', () => {
+  const resume = buildResume({ title: 'Design' });
+  const application = buildApplication({ resumeId: resume.id, coverLetter: { body: 'Hello.' } });
+  expect(runResumeCommand([resume], [application]).fileNames).toEqual([
+    `Alex Morgan - Cover letter - Brightmoor Pay-${getToday()}.pdf`,
+    `Alex Morgan - Resume - Brightmoor Pay-${getToday()}.pdf`,
+    `Design-${getToday()}.pdf`,
+  ]);
 });

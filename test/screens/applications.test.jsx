@@ -1,7 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getToday } from '../../app/utils/dates';
-import { buildApplication, buildContact, buildResume, buildResumeEntry } from '../fixtures/factories';
-import { fillField, pressButton, pressRole, readStoredState, renderApp, selectTab } from '../support/renderApp';
+import {
+  buildApplication,
+  buildContact,
+  buildResume,
+  buildResumeEntry,
+} from '../fixtures/factories';
+import {
+  fillField,
+  pressButton,
+  pressRole,
+  readStoredState,
+  renderApp,
+  selectTab,
+} from '../support/renderApp';
 
 const resume = buildResume({ title: 'Design' });
 const resumeEntries = [
@@ -18,7 +30,9 @@ function renderWithApplications(valuesList) {
   const applications = valuesList.map((values) =>
     buildApplication({ resumeId: resume.id, jobPosting: 'You know Figma and SQL.', ...values }),
   );
-  return renderApp({ records: { resumes: [resume], resumeEntries, contacts: [imogen], applications } });
+  return renderApp({
+    records: { resumes: [resume], resumeEntries, contacts: [imogen], applications },
+  });
 }
 
 async function openList(...valuesList) {
@@ -44,7 +58,11 @@ async function shareDocuments({ sharing }) {
 
 test('a resume is tailored to a new posting and shared within eight taps', async () => {
   const { sharing } = await renderWithApplications([]);
-  const fieldTexts = { Company: 'Brightmoor Pay', Role: 'Designer', 'Job posting': 'You know Figma.' };
+  const fieldTexts = {
+    Company: 'Brightmoor Pay',
+    Role: 'Designer',
+    'Job posting': 'You know Figma.',
+  };
   // Each tap goes to the control that is furthest along, so that any added step uses up a tap.
   const controls = [
     ['button', /^(Continue|Next|Confirm|OK)$/],
@@ -171,7 +189,10 @@ describe('a cover letter', () => {
   });
 
   test('offers to replace the company of an earlier letter', async () => {
-    await openApplication({}, { company: 'Quillon Health', coverLetter: { body: 'I admire Quillon Health.' } });
+    await openApplication(
+      {},
+      { company: 'Quillon Health', coverLetter: { body: 'I admire Quillon Health.' } },
+    );
     await pressButton(/^Cover letter/);
     await pressButton('Start from an earlier letter');
     await pressButton('Quillon Health');
@@ -205,7 +226,9 @@ describe('people', () => {
   test('show their applications', async () => {
     await renderWithApplications([{}]);
     await pressButton(/^Imogen Achterberg/);
-    expect(await screen.findByRole('button', { name: 'Brightmoor Pay, Head of Product' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Brightmoor Pay, Head of Product' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -213,7 +236,9 @@ test('deleting a resume names what depends on it', async () => {
   await renderWithApplications([{}]);
   await selectTab('Resumes');
   await pressButton('Delete Design');
-  expect(await screen.findByText(/unsent application to Brightmoor Pay gets its own copy/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/unsent application to Brightmoor Pay gets its own copy/),
+  ).toBeOnTheScreen();
 });
 
 test('deleting a contact names what depends on it', async () => {

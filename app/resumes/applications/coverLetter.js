@@ -10,7 +10,12 @@ const MIN_SHORT_NAME_LENGTH = 4;
 // The subject's label, the greeting, the greeting with a name, and the closing.
 const LETTER_PHRASES = {
   en: ['Application:', 'Dear Hiring Manager,', 'Dear {name},', 'Kind regards,'],
-  de: ['Bewerbung:', 'Sehr geehrte Damen und Herren,', 'Guten Tag {name},', 'Mit freundlichen Grüßen'],
+  de: [
+    'Bewerbung:',
+    'Sehr geehrte Damen und Herren,',
+    'Guten Tag {name},',
+    'Mit freundlichen Grüßen',
+  ],
   fr: ['Candidature :', 'Madame, Monsieur,', 'Bonjour {name},', 'Cordialement,'],
   es: ['Candidatura:', 'Estimado equipo de selección:', 'Buenos días, {name}:', 'Atentamente,'],
   pt: ['Candidatura:', 'Prezados senhores,', 'Bom dia, {name},', 'Atenciosamente,'],

@@ -18,7 +18,11 @@ export function getDocuments(application, source) {
     application.sent?.letterBlocks ?? buildLetterBlocks(application, tailored, getToday());
   const createDocument = (kind, letter) => {
     const names = [tailored.resume.personal.name.trim(), kind, application.company.trim()];
-    return { ...tailored, resume: { ...tailored.resume, title: joinNonEmpty(names, ' - ') }, letter };
+    return {
+      ...tailored,
+      resume: { ...tailored.resume, title: joinNonEmpty(names, ' - ') },
+      letter,
+    };
   };
   return {
     resume: createDocument('Resume'),

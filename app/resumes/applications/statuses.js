@@ -4,13 +4,13 @@ import { parseDate, toCalendarDate } from '../../utils/dates';
 import { buildLetterBlocks } from './coverLetter';
 import { findStoredSource, getCopyFields, getSource, tailorResume } from './tailoring';
 
-/** `color` names one of the theme's tag colors. */
+/** `tone` names one of the theme's tag colors. */
 export const STATUSES = {
-  saved: { label: 'Saved', color: 'gray' },
-  applied: { label: 'Applied', color: 'blue' },
-  interview: { label: 'Interview', color: 'violet' },
-  offer: { label: 'Offer', color: 'green' },
-  closed: { label: 'Closed', color: 'gray' },
+  saved: { label: 'Saved', tone: 'gray' },
+  applied: { label: 'Applied', tone: 'blue' },
+  interview: { label: 'Interview', tone: 'violet' },
+  offer: { label: 'Offer', tone: 'green' },
+  closed: { label: 'Closed', tone: 'gray' },
 };
 
 const SENT_STATUSES = ['applied', 'interview', 'offer'];
@@ -53,7 +53,8 @@ export function freezeSentApplications(records) {
       return application;
     }
     const source = getSource(application, findStoredSource(records, application.resumeId));
-    const date = application.statusDates.applied ?? toCalendarDate(parseDate(application.updatedAt));
+    const date =
+      application.statusDates.applied ?? toCalendarDate(parseDate(application.updatedAt));
     return source ? { ...application, ...getSentFields(application, source, date) } : application;
   });
 }

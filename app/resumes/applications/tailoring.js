@@ -40,7 +40,8 @@ export function getCopyFields({ resume, entries }) {
 
 /** A section that the resume gained after `sectionIds` was set comes last. */
 function orderSections({ resume, entries }, sectionIds) {
-  const getRank = ({ id }) => (sectionIds.includes(id) ? sectionIds.indexOf(id) : sectionIds.length);
+  const getRank = ({ id }) =>
+    sectionIds.includes(id) ? sectionIds.indexOf(id) : sectionIds.length;
   return getSections(resume, entries).sort((first, second) => getRank(first) - getRank(second));
 }
 

@@ -54,13 +54,17 @@ const ApplicationEditScreen = ({ navigation, route }) => {
             numberOfLines={7}
             placeholder="Paste the posting here"
           />
-          {application && <FormTextField control={control} name="notes" label="Notes" lineCount={4} />}
+          {application && (
+            <FormTextField control={control} name="notes" label="Notes" lineCount={4} />
+          )}
         </FormSection>
         {!application?.sent && <ResumeField control={control} isEditing={Boolean(application)} />}
       </ScrollArea>
       <Footer>
         <Button
-          {...(application || !resumeId ? { label: 'Save' } : { label: 'Tailor resume', icon: 'target' })}
+          {...(application || !resumeId
+            ? { label: 'Save' }
+            : { label: 'Tailor resume', icon: 'target' })}
           onPress={submitForm}
         />
       </Footer>

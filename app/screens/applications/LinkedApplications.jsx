@@ -27,7 +27,7 @@ const LinkedApplications = ({ contact }) => {
       <Surface>
         <DividedList inset={ROW_TEXT_INSET}>
           {applications.map((application) => {
-            const { label, color } = STATUSES[application.status];
+            const { label, tone } = STATUSES[application.status];
             return (
               <ListRow
                 key={application.id}
@@ -35,7 +35,7 @@ const LinkedApplications = ({ contact }) => {
                 title={getCompanyName(application)}
                 subtitle={application.role}
                 accessibilityHint={label}
-                trailing={<Badge text={label} color={color} />}
+                trailing={<Badge text={label} tone={tone} />}
                 onPress={() => navigation.push('Application', { applicationId: application.id })}
               />
             );

@@ -15,7 +15,12 @@ const Monogram = ({ name, isPerson = false, size = 40 }) => {
     <View
       aria-hidden
       className="items-center justify-center"
-      style={{ width: size, height: size, borderRadius: size / (isPerson ? 2 : 4), backgroundColor: fill }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / (isPerson ? 2 : 4),
+        backgroundColor: fill,
+      }}
     >
       <AppText variant="subtitle" weight="bold" allowFontScaling={false} style={{ color: text }}>
         {isPerson ? initials : [...initials][0]}

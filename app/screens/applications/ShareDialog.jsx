@@ -20,7 +20,9 @@ const DocumentOption = ({ label, document, isSelected, onPress }) => {
   const { resume, entries, letter } = document;
   const { pages } = useResumeLayout(resume, entries, resume.template, letter);
   return (
-    <View className={clsx('rounded-button border-2', isSelected ? 'border-focus' : 'border-divider')}>
+    <View
+      className={clsx('rounded-button border-2', isSelected ? 'border-focus' : 'border-divider')}
+    >
       <ListRow
         role="radio"
         aria-checked={isSelected}
@@ -49,7 +51,8 @@ const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
     isBusy: action === busyAction,
     onPress: () => runAction(action),
   });
-  const letterText = documents[selectedKind].letter?.blocks.map(({ text }) => text).join('\n') ?? '';
+  const letterText =
+    documents[selectedKind].letter?.blocks.map(({ text }) => text).join('\n') ?? '';
   const { company, coverLetter } = application;
   const staleCompany = findStaleCompany(letterText, coverLetter.sourceCompanies, company);
 
@@ -69,7 +72,9 @@ const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
         </View>
       }
     >
-      {staleCompany && <Notice icon="alert-outline" text={`The letter still names ${staleCompany}.`} />}
+      {staleCompany && (
+        <Notice icon="alert-outline" text={`The letter still names ${staleCompany}.`} />
+      )}
       <View role="radiogroup" className="gap-2">
         {kinds.map((kind) => (
           <DocumentOption

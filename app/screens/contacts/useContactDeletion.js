@@ -17,7 +17,14 @@ export function useContactDeletion() {
     const isConfirmed = await confirm({
       ...DELETE_CONFIRMATION,
       title: `Delete ${description}?`,
-      message: joinNonEmpty([`The card ${contacts.length === 1 ? 'image' : 'images'} and notes go too.`, describeContactDependents(findLinkedApplications(applications, contacts)), 'This can’t be undone.'], ' '),
+      message: joinNonEmpty(
+        [
+          `The card ${contacts.length === 1 ? 'image' : 'images'} and notes go too.`,
+          describeContactDependents(findLinkedApplications(applications, contacts)),
+          'This can’t be undone.',
+        ],
+        ' ',
+      ),
     });
     if (!isConfirmed) return false;
     await deleteContacts(contacts.map((contact) => contact.id));

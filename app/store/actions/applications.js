@@ -48,7 +48,10 @@ export function setApplicationStatus(transaction, id, options) {
 /** Hides or shows the entry or highlight `itemId` in this application only. */
 export function setApplicationItemHidden(transaction, id, itemId, hidden) {
   const application = transaction.getRecord('applications', id);
-  const source = getSource(application, findStoredSource(transaction.records, application.resumeId));
+  const source = getSource(
+    application,
+    findStoredSource(transaction.records, application.resumeId),
+  );
   const changes = getVisibilityChanges(application, source, itemId, hidden);
   return updateApplication(transaction, id, changes);
 }

@@ -16,7 +16,12 @@ const buildBlocks = (coverLetter, resumeValues) =>
   );
 
 test('prints the address, subject, greeting, paragraphs and signature in order', () => {
-  const letter = { recipient: 'Imogen', greeting: 'Hi,', body: 'One.\n\n\n\nTwo.', closing: 'Best,' };
+  const letter = {
+    recipient: 'Imogen',
+    greeting: 'Hi,',
+    body: 'One.\n\n\n\nTwo.',
+    closing: 'Best,',
+  };
   expect(buildBlocks(letter).map(({ text }) => text)).toEqual([
     'Imogen\nBrightmoor Pay',
     'Application: Head of Product',
@@ -36,7 +41,9 @@ test('has no letter without a paragraph', () => {
 });
 
 test('splitting a body into three parts loses no word', () => {
-  const bodies = fc.array(fc.constantFrom('a', 'b', ' ', '\n', '\n\n', '\r\n')).map((parts) => parts.join(''));
+  const bodies = fc
+    .array(fc.constantFrom('a', 'b', ' ', '\n', '\n\n', '\r\n'))
+    .map((parts) => parts.join(''));
   const getWords = (text) => text.split(/\s+/).filter(Boolean);
   fc.assert(
     fc.property(bodies, (body) => {

@@ -1,13 +1,17 @@
-import { findLinkedApplications, findLinkedContacts } from '../../../app/resumes/applications/people';
+import {
+  findLinkedApplications,
+  findLinkedContacts,
+} from '../../../app/resumes/applications/people';
 import { buildApplication, buildContact } from '../../fixtures/factories';
 
 /** Returns whether the link exists as seen from the application, and as seen from the contact. */
 function getLinks(applicationValues, contactValues) {
   const application = buildApplication(applicationValues);
   const contacts = [buildContact({ id: 'dana', ...contactValues })];
-  return [findLinkedContacts(application, contacts), findLinkedApplications([application], contacts)].map(
-    (records) => records.length > 0,
-  );
+  return [
+    findLinkedContacts(application, contacts),
+    findLinkedApplications([application], contacts),
+  ].map((records) => records.length > 0);
 }
 
 test.each([

@@ -24,7 +24,10 @@ async function createStoreWithApplication(values) {
 function readDocuments(store) {
   const state = store.getState();
   const [application] = state.applications;
-  return getDocuments(application, getSource(application, findStoredSource(state, application.resumeId)));
+  return getDocuments(
+    application,
+    getSource(application, findStoredSource(state, application.resumeId)),
+  );
 }
 
 function readContent(store) {
@@ -94,7 +97,11 @@ describe('a sent application', () => {
   test('keeps its text and design when the resume changes', async () => {
     const { store, resumeId } = await createSentApplication();
     const expectedDocuments = readDocuments(store);
-    await store.actions.updateResume(resumeId, { summary: 'Edited', template: 'ats', accent: 'rose' });
+    await store.actions.updateResume(resumeId, {
+      summary: 'Edited',
+      template: 'ats',
+      accent: 'rose',
+    });
     expect(readDocuments(await store.restart())).toEqual(expectedDocuments);
   });
 

@@ -67,7 +67,11 @@ const ApplicationScreen = ({ navigation, route }) => {
         actions={
           <>
             {Boolean(linkUrl) && (
-              <IconButton icon="open-in-new" label="Open the posting" onPress={() => linking.openUrl(linkUrl)} />
+              <IconButton
+                icon="open-in-new"
+                label="Open the posting"
+                onPress={() => linking.openUrl(linkUrl)}
+              />
             )}
             <IconButton
               icon="trash-can-outline"
@@ -81,11 +85,21 @@ const ApplicationScreen = ({ navigation, route }) => {
         <View className="flex-row items-center gap-3 px-4">
           <Monogram name={company} size={48} />
           <View className="flex-1">
-            <AppText variant="headline" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="headline"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {company}
             </AppText>
             {Boolean(application.role) && (
-              <AppText variant="subtitle" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="subtitle"
+                color="secondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
                 {application.role}
               </AppText>
             )}
@@ -121,12 +135,21 @@ const ApplicationScreen = ({ navigation, route }) => {
         <Footer>
           {application.sent ? (
             <ButtonRow>
-              <Button variant="secondary" icon="export-variant" label="Share" onPress={openShareDialog} />
+              <Button
+                variant="secondary"
+                icon="export-variant"
+                label="Share"
+                onPress={openShareDialog}
+              />
               <Button icon="file-document-outline" label="Open sent PDF" onPress={openSentPdf} />
             </ButtonRow>
           ) : (
             <ButtonRow>
-              <Button variant="secondary" label="Mark applied" onPress={() => changeStatus('applied')} />
+              <Button
+                variant="secondary"
+                label="Mark applied"
+                onPress={() => changeStatus('applied')}
+              />
               <Button icon="export-variant" label="Share" onPress={openShareDialog} />
             </ButtonRow>
           )}

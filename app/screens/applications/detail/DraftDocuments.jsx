@@ -16,7 +16,11 @@ const THUMBNAIL_WIDTH = 30;
 
 const Thumbnail = ({ document }) => (
   <View className="w-10 items-center">
-    {document ? <TemplateThumbnail {...document} width={THUMBNAIL_WIDTH} /> : <IconBadge icon="plus" />}
+    {document ? (
+      <TemplateThumbnail {...document} width={THUMBNAIL_WIDTH} />
+    ) : (
+      <IconBadge icon="plus" />
+    )}
   </View>
 );
 
@@ -28,7 +32,11 @@ function describeLetter({ recipient }, document) {
 /** The match, the resume and the letter of an unsent application. */
 const DraftDocuments = ({ application, storedResume, source, documents }) => {
   const navigation = useNavigation();
-  const match = useJobMatch(application.jobPosting, documents.resume.resume, documents.resume.entries);
+  const match = useJobMatch(
+    application.jobPosting,
+    documents.resume.resume,
+    documents.resume.entries,
+  );
   const openScreen = (name) => navigation.navigate(name, { applicationId: application.id });
   const differenceCount = countDifferences(application, source);
   const resumeTexts = [
@@ -42,7 +50,12 @@ const DraftDocuments = ({ application, storedResume, source, documents }) => {
         {match.termCount > 0 && (
           <View className="px-3.5 py-2.5">
             <MatchSummary match={match} size={40}>
-              <Button variant="tonal" size="small" label="Tailor" onPress={() => openScreen('ApplicationTailor')} />
+              <Button
+                variant="tonal"
+                size="small"
+                label="Tailor"
+                onPress={() => openScreen('ApplicationTailor')}
+              />
             </MatchSummary>
           </View>
         )}

@@ -25,7 +25,11 @@ const NextStepDialog = ({ defaultValues, onSave, onAnswer }) => {
     onAnswer();
   });
   return (
-    <Dialog title="Next step" onClose={onAnswer} confirmButton={{ label: 'Save', onPress: saveStep }}>
+    <Dialog
+      title="Next step"
+      onClose={onAnswer}
+      confirmButton={{ label: 'Save', onPress: saveStep }}
+    >
       <FormTextField control={control} name="nextStep" label="What" placeholder="Follow up" />
       <DateField label="When" allowsFuture value={dateField.value} onChange={dateField.onChange} />
     </Dialog>

@@ -17,7 +17,11 @@ function describeLaterChange(storedResume, source) {
 
 const SentDocuments = ({ application, storedResume, source, documents, onOpen }) => {
   const { resume, letter } = documents;
-  const { foundTerms, termCount } = useJobMatch(application.jobPosting, resume.resume, resume.entries);
+  const { foundTerms, termCount } = useJobMatch(
+    application.jobPosting,
+    resume.resume,
+    resume.entries,
+  );
   const { applied } = application.statusDates;
   const title = applied ? `Sent ${formatDay(applied)}` : 'Sent';
   const details = joinNonEmpty(
@@ -27,11 +31,18 @@ const SentDocuments = ({ application, storedResume, source, documents, onOpen })
     ],
     '\n',
   );
-  const note = [describeLaterChange(storedResume, source), 'This copy stays exactly as you sent it.'];
+  const note = [
+    describeLaterChange(storedResume, source),
+    'This copy stays exactly as you sent it.',
+  ];
 
   return (
     <Surface>
-      <Touchable label={`${title}, ${details}`} onPress={onOpen} className="flex-row items-center gap-1.5 p-3.5">
+      <Touchable
+        label={`${title}, ${details}`}
+        onPress={onOpen}
+        className="flex-row items-center gap-1.5 p-3.5"
+      >
         {letter && <TemplateThumbnail {...letter} width={THUMBNAIL_WIDTH} />}
         <TemplateThumbnail {...resume} width={THUMBNAIL_WIDTH} />
         <View className="flex-1 gap-0.5 pl-2">

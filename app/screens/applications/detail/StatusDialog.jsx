@@ -48,7 +48,13 @@ const StatusDialog = ({ application, status, onAnswer }) => {
         onPress: saveStatus,
       }}
     >
-      <DateField label="Date" value={date} onChange={setDate} isClearable={false} allowsFuture={status === 'interview'} />
+      <DateField
+        label="Date"
+        value={date}
+        onChange={setDate}
+        isClearable={false}
+        allowsFuture={status === 'interview'}
+      />
     </Dialog>
   );
 };

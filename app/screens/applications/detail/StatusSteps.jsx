@@ -16,7 +16,9 @@ const Connector = ({ isVisible, isPassed }) => (
 
 function getMark(isCurrent, isDone) {
   if (isCurrent) return { name: 'record-circle', color: 'focus' };
-  return isDone ? { name: 'check-circle', color: 'ink' } : { name: 'circle-outline', color: 'muted' };
+  return isDone
+    ? { name: 'check-circle', color: 'ink' }
+    : { name: 'circle-outline', color: 'muted' };
 }
 
 const StatusSteps = ({ application: { status, statusDates }, onSelect }) => {

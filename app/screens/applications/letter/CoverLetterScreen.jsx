@@ -7,7 +7,12 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import StackHeader from '../../../components/StackHeader';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useGoBack } from '../../../hooks/useGoBack';
-import { getLetterPhrases, hasLetter, joinBody, splitBody } from '../../../resumes/applications/coverLetter';
+import {
+  getLetterPhrases,
+  hasLetter,
+  joinBody,
+  splitBody,
+} from '../../../resumes/applications/coverLetter';
 import { getDocuments } from '../../../resumes/applications/documents';
 import { letterFormSchema } from '../../../resumes/applications/formSchemas';
 import PagePreview from '../../resumes/preview/PagePreview';
@@ -64,7 +69,10 @@ const CoverLetterScreen = ({ route }) => {
 
   return (
     <Screen>
-      <StackHeader title="Cover letter" actions={<Button size="small" label="Save" onPress={saveLetter} />}>
+      <StackHeader
+        title="Cover letter"
+        actions={<Button size="small" label="Save" onPress={saveLetter} />}
+      >
         <View className="px-4 pb-3 pt-1">
           <SegmentedControl options={MODES} value={mode} onChange={changeMode} />
         </View>

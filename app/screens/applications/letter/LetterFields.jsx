@@ -77,7 +77,10 @@ const LetterFields = ({ form, application, source }) => {
     if (!chosenId) return;
     const { company, coverLetter } = earlierApplications.find(({ id }) => id === chosenId);
     splitBody(coverLetter.body).forEach((text, index) => setField(`paragraphs.${index}`, text));
-    setField('sourceCompanies', [...new Set([company, ...coverLetter.sourceCompanies])].filter(Boolean));
+    setField(
+      'sourceCompanies',
+      [...new Set([company, ...coverLetter.sourceCompanies])].filter(Boolean),
+    );
   };
 
   return (
@@ -91,20 +94,39 @@ const LetterFields = ({ form, application, source }) => {
           lineCount={2}
           placeholder="Name and title (optional)"
         />
-        <LinkButton icon="account-outline" label="Choose from Contacts" onPress={chooseRecipient} className="-my-2.5" />
+        <LinkButton
+          icon="account-outline"
+          label="Choose from Contacts"
+          onPress={chooseRecipient}
+          className="-my-2.5"
+        />
       </FormSection>
       <FormSection>
         <FormTextField control={control} name="greeting" label="Greeting" />
         {PROMPTS.map((prompt, index) => (
           <Fragment key={prompt.label}>
-            <FormTextField control={control} name={`paragraphs.${index}`} lineCount={3} {...prompt} />
-            <StaleCompanyWarning form={form} name={`paragraphs.${index}`} company={application.company} />
+            <FormTextField
+              control={control}
+              name={`paragraphs.${index}`}
+              lineCount={3}
+              {...prompt}
+            />
+            <StaleCompanyWarning
+              form={form}
+              name={`paragraphs.${index}`}
+              company={application.company}
+            />
           </Fragment>
         ))}
         <FormTextField control={control} name="closing" label="Closing" />
       </FormSection>
       {earlierApplications.length > 0 && (
-        <Button variant="quiet" icon="history" label="Start from an earlier letter" onPress={copyEarlierLetter} />
+        <Button
+          variant="quiet"
+          icon="history"
+          label="Start from an earlier letter"
+          onPress={copyEarlierLetter}
+        />
       )}
     </ScrollArea>
   );

@@ -8,7 +8,10 @@ import { findStaleCompany, replaceCompany } from '../../../resumes/applications/
 
 /** Shown while the field `name` still names the company of an earlier letter. */
 const StaleCompanyWarning = ({ form, name, company }) => {
-  const [text, sourceCompanies] = useWatch({ control: form.control, name: [name, 'sourceCompanies'] });
+  const [text, sourceCompanies] = useWatch({
+    control: form.control,
+    name: [name, 'sourceCompanies'],
+  });
   const staleCompany = findStaleCompany(text, sourceCompanies, company);
   const message = staleCompany && `Still names ${staleCompany}`;
   useAnnouncement(message);
@@ -22,7 +25,13 @@ const StaleCompanyWarning = ({ form, name, company }) => {
       <AppText variant="label" color="warningText" className="flex-1 py-2">
         {message}
       </AppText>
-      <Button variant="text" size="compact" label="Replace" aria-label={`Replace with ${company}`} onPress={replaceName} />
+      <Button
+        variant="text"
+        size="compact"
+        label="Replace"
+        aria-label={`Replace with ${company}`}
+        onPress={replaceName}
+      />
     </View>
   );
 };

@@ -69,7 +69,9 @@ const ApplicationList = ({ onStartResume }) => {
         status={item.status}
         count={item.applications.length}
         isExpanded={isClosedExpanded}
-        onToggle={item.status === 'closed' ? () => setIsClosedExpanded(!isClosedExpanded) : undefined}
+        onToggle={
+          item.status === 'closed' ? () => setIsClosedExpanded(!isClosedExpanded) : undefined
+        }
       />
     );
 
@@ -83,7 +85,12 @@ const ApplicationList = ({ onStartResume }) => {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={CONTENT_STYLE}
       />
-      <FloatingButton icon="plus" label="New" aria-label="New application" onPress={startApplication} />
+      <FloatingButton
+        icon="plus"
+        label="New"
+        aria-label="New application"
+        onPress={startApplication}
+      />
     </>
   );
 };

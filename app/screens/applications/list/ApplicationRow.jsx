@@ -10,12 +10,12 @@ import { formatDay, getCompanyName } from '../describeApplications';
 import ListRow, { ROW_TEXT_INSET } from '../ListRow';
 import Monogram from '../Monogram';
 
-/** Returns { text, color } for the date of the next step. Only a step that is due has a color. */
+/** Returns { text, tone } for the date of the next step. Only a step that is due has a tone. */
 function describeDueDate(application, today) {
   const dayCount = getDaysUntilDue(application, today);
   if (dayCount === null) return { text: '' };
-  if (dayCount < 0) return { text: `${formatCount(-dayCount, 'day')} late`, color: 'red' };
-  if (dayCount === 0) return { text: 'Today', color: 'amber' };
+  if (dayCount < 0) return { text: `${formatCount(-dayCount, 'day')} late`, tone: 'red' };
+  if (dayCount === 0) return { text: 'Today', tone: 'amber' };
   return { text: formatDay(application.nextStepOn, 'EEE d MMM') };
 }
 
@@ -45,7 +45,7 @@ const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
         onPress={() => onOpen(application.id)}
         trailing={
           <View className="max-w-[36%] items-end gap-1">
-            {dueDate.color ? (
+            {dueDate.tone ? (
               <Badge {...dueDate} />
             ) : (
               Boolean(dueDate.text) && <AppText variant="tag">{dueDate.text}</AppText>

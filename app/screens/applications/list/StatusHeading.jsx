@@ -7,8 +7,8 @@ import { useTheme } from '../../../theme/useTheme';
 
 /** With `onToggle`, the heading expands and collapses its group. */
 const StatusHeading = ({ status, count, isExpanded, onToggle }) => {
-  const { label, color } = STATUSES[status];
-  const dotColor = useTheme().tagColors[color].dot;
+  const { label, tone } = STATUSES[status];
+  const dotColor = useTheme().tagColors[tone].dot;
   const content = (
     <View className="flex-row items-center gap-0.5 pb-2 pl-1 pt-4">
       <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dotColor }} />

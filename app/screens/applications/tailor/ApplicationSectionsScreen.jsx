@@ -22,10 +22,17 @@ const ApplicationSectionsScreen = ({ route }) => {
       <ScrollArea>
         <ReorderList
           items={getSectionItems(sections)}
-          onMove={({ id }, offset) => saveOrder(moveItem(sectionIds, sectionIds.indexOf(id), offset))}
+          onMove={({ id }, offset) =>
+            saveOrder(moveItem(sectionIds, sectionIds.indexOf(id), offset))
+          }
         />
         {application.sectionIds && (
-          <Button variant="text" icon="restore" label="Use the resume’s order" onPress={() => saveOrder(null)} />
+          <Button
+            variant="text"
+            icon="restore"
+            label="Use the resume’s order"
+            onPress={() => saveOrder(null)}
+          />
         )}
       </ScrollArea>
     </Screen>

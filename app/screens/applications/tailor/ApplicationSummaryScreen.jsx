@@ -42,7 +42,12 @@ const ApplicationSummaryScreen = ({ route }) => {
       />
       <ScrollArea>
         <FormSection>
-          <FormTextField control={form.control} name="headline" label="Headline" placeholder={original.headline} />
+          <FormTextField
+            control={form.control}
+            name="headline"
+            label="Headline"
+            placeholder={original.headline}
+          />
           <FormTextField
             control={form.control}
             name="summary"

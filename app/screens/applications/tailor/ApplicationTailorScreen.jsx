@@ -54,7 +54,13 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
       <StackHeader
         title={getCompanyName(application)}
         actions={
-          <Button variant="text" size="compact" label="Preview" onPress={() => openPreview('resume')} className="-mr-2" />
+          <Button
+            variant="text"
+            size="compact"
+            label="Preview"
+            onPress={() => openPreview('resume')}
+            className="-mr-2"
+          />
         }
       >
         {match.termCount > 0 && <MatchPanel match={match} onAddSkill={addSkill} />}
@@ -66,7 +72,11 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
         <Surface>
           <DividedList inset={50}>
             {match.termCount === 0 && (
-              <SectionRow icon="target" title="Paste the posting" onPress={() => openScreen('ApplicationEdit')} />
+              <SectionRow
+                icon="target"
+                title="Paste the posting"
+                onPress={() => openScreen('ApplicationEdit')}
+              />
             )}
             <SectionRow
               icon="text-short"

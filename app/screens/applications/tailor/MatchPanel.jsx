@@ -8,10 +8,19 @@ import Badge from '../Badge';
 const TermRow = ({ label, terms, onAdd }) =>
   terms.length > 0 && (
     <View className="flex-row items-center pl-4">
-      <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.3} className="min-w-[72px]">
+      <AppText
+        variant="label"
+        color="secondary"
+        maxFontSizeMultiplier={1.3}
+        className="min-w-[72px]"
+      >
         {label}
       </AppText>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 pr-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 pr-4"
+      >
         {terms.map((term) => (
           <MissingTermChip key={term.key} term={term} onAdd={onAdd} />
         ))}
@@ -28,12 +37,23 @@ const MatchPanel = ({ match, onAddSkill }) => {
       <View className="px-4 pb-1.5">
         <MatchSummary match={match}>
           {foundTerms.length !== initialCount && (
-            <Badge text={`Was ${initialCount}`} color={foundTerms.length > initialCount ? 'green' : 'amber'} />
+            <Badge
+              text={`Was ${initialCount}`}
+              tone={foundTerms.length > initialCount ? 'green' : 'amber'}
+            />
           )}
         </MatchSummary>
       </View>
-      <TermRow label="Required" terms={missingTerms.filter((term) => !term.isPreferred)} onAdd={onAddSkill} />
-      <TermRow label="Preferred" terms={missingTerms.filter((term) => term.isPreferred)} onAdd={onAddSkill} />
+      <TermRow
+        label="Required"
+        terms={missingTerms.filter((term) => !term.isPreferred)}
+        onAdd={onAddSkill}
+      />
+      <TermRow
+        label="Preferred"
+        terms={missingTerms.filter((term) => term.isPreferred)}
+        onAdd={onAddSkill}
+      />
     </View>
   );
 };

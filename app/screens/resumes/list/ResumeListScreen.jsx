@@ -47,48 +47,55 @@ const ResumeListScreen = ({ navigation }) => {
     />
   );
 
-  const renderResumes = () => resumes.length === 0 ? (
-        <EmptyState
-          illustration={<Illustration name="resume" />}
-          title="No resumes yet"
-          message="Write it once, then try five templates."
-        >
-          <Button icon="plus" label="New resume" onPress={startResume} />
-          <Button variant="text" label="Start from one you have" onPress={importResume} />
-        </EmptyState>
-      ) : (
-        <>
-          <FlashList
-            data={resumes}
-            renderItem={renderResume}
-            keyExtractor={getId}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={LIST_STYLE}
-          />
-          <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />
-        </>
-      );
+  const renderResumes = () =>
+    resumes.length === 0 ? (
+      <EmptyState
+        illustration={<Illustration name="resume" />}
+        title="No resumes yet"
+        message="Write it once, then try five templates."
+      >
+        <Button icon="plus" label="New resume" onPress={startResume} />
+        <Button variant="text" label="Start from one you have" onPress={importResume} />
+      </EmptyState>
+    ) : (
+      <>
+        <FlashList
+          data={resumes}
+          renderItem={renderResume}
+          keyExtractor={getId}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={LIST_STYLE}
+        />
+        <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />
+      </>
+    );
 
   return (
     <Screen>
       <TabHeader
         title="Resumes"
         action={
-          listName === 'resumes' && <Button
-            variant="tonal"
-            size="small"
-            icon="file-import-outline"
-            label="Import"
-            aria-label="Import a resume"
-            onPress={importResume}
-          />
+          listName === 'resumes' && (
+            <Button
+              variant="tonal"
+              size="small"
+              icon="file-import-outline"
+              label="Import"
+              aria-label="Import a resume"
+              onPress={importResume}
+            />
+          )
         }
       >
         <View className="px-4 pb-3">
           <SegmentedControl options={LISTS} value={listName} onChange={setListName} />
         </View>
       </TabHeader>
-      {listName === 'resumes' ? renderResumes() : <ApplicationList onStartResume={() => setListName('resumes')} />}
+      {listName === 'resumes' ? (
+        renderResumes()
+      ) : (
+        <ApplicationList onStartResume={() => setListName('resumes')} />
+      )}
     </Screen>
   );
 };

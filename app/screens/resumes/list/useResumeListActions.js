@@ -34,7 +34,10 @@ export function useResumeListActions() {
     const isConfirmed = await confirm({
       ...DELETE_CONFIRMATION,
       title: `Delete ${getDisplayTitle(resume)}?`,
-      message: joinNonEmpty(['All of its entries go too.', dependents, 'This can’t be undone.'], ' '),
+      message: joinNonEmpty(
+        ['All of its entries go too.', dependents, 'This can’t be undone.'],
+        ' ',
+      ),
     });
     if (isConfirmed) await store.getState().deleteResume(resume.id);
   };
