@@ -1,3 +1,10 @@
+import ApplicationEditScreen from '../screens/applications/ApplicationEditScreen';
+import ApplicationPreviewScreen from '../screens/applications/ApplicationPreviewScreen';
+import ApplicationScreen from '../screens/applications/detail/ApplicationScreen';
+import CoverLetterScreen from '../screens/applications/letter/CoverLetterScreen';
+import ApplicationSectionsScreen from '../screens/applications/tailor/ApplicationSectionsScreen';
+import ApplicationSummaryScreen from '../screens/applications/tailor/ApplicationSummaryScreen';
+import ApplicationTailorScreen from '../screens/applications/tailor/ApplicationTailorScreen';
 import CardImageScreen from '../screens/contacts/CardImageScreen';
 import ContactDetailScreen from '../screens/contacts/ContactDetailScreen';
 import ContactEditScreen from '../screens/contacts/ContactEditScreen';
@@ -53,6 +60,14 @@ export const STACK_ROUTES = {
   ResumeDesign: ResumeDesignScreen,
   ResumeEntry: ResumeEntryScreen,
   JobMatch: JobMatchScreen,
+
+  Application: ApplicationScreen,
+  ApplicationEdit: ApplicationEditScreen,
+  ApplicationPreview: ApplicationPreviewScreen,
+  ApplicationSections: ApplicationSectionsScreen,
+  ApplicationSummary: ApplicationSummaryScreen,
+  ApplicationTailor: ApplicationTailorScreen,
+  CoverLetter: CoverLetterScreen,
 
   Tags: TagsScreen,
   EmailTemplate: EmailTemplateScreen,

@@ -162,17 +162,27 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
   });
 
   describe.each(Object.keys(PAPER_SIZES))('a long cover letter on %s', (paperSize) => {
-    const paragraphs = Array.from({ length: 14 }, (_, index) =>
-      `Paragraph ${index} is for maria.oconnor@example.com. ${TYPICAL_RESUME.resume.summary}`,
+    const paragraphs = Array.from(
+      { length: 14 },
+      (_, index) =>
+        `Paragraph ${index} is for maria.oconnor@example.com. ${TYPICAL_RESUME.resume.summary}`,
     );
     const application = buildApplication({
-      coverLetter: { recipient: 'Zoë <b>Müller</b>', body: paragraphs.join('\n\n'), closing: 'Best,' },
+      coverLetter: {
+        recipient: 'Zoë <b>Müller</b>',
+        body: paragraphs.join('\n\n'),
+        closing: 'Best,',
+      },
     });
     const printDocument = (kind) => {
       const { letter, ...tailored } = getDocuments(application, TYPICAL_RESUME)[kind];
       return printResume(tailored, template, { paperSize, letter });
     };
-    const getText = (pages) => pages.map(({ text }) => text).join(' ').replace(/\s+/g, ' ');
+    const getText = (pages) =>
+      pages
+        .map(({ text }) => text)
+        .join(' ')
+        .replace(/\s+/g, ' ');
 
     test('keeps each word and address whole and in order', async () => {
       expect(getText(await printDocument('letter'))).toContain(paragraphs.join(' '));

@@ -77,7 +77,7 @@ export function buildLetterBlocks(application, source, date) {
   ].filter(({ text }) => text);
 }
 
-/** Returns the [start, end] offsets at which `text` names `company`, or its first word alone. */
+/** Returns the [start, end] offsets at which `text` names `company`, or its first words. */
 function findCompanyMentions(text, company) {
   const companyKey = getCompanyKey(company);
   const companyWords = splitFoldedWords(company);
@@ -88,12 +88,15 @@ function findCompanyMentions(text, company) {
     const isInsideMention = start < (ranges.at(-1)?.[1] ?? 0);
     if (isInsideMention || foldText(word) !== companyWords[0]) return;
     if (!isLowercaseName && /^\p{Ll}/u.test(word)) return;
-    const end = words
-      .slice(wordIndex, wordIndex + companyWords.length)
-      .map((lastWord) => lastWord.index + lastWord[0].length)
-      .findLast((offset) => getCompanyKey(text.slice(start, offset)) === companyKey);
-    if (end) ranges.push([start, end]);
-    else if (word.length >= MIN_SHORT_NAME_LENGTH) ranges.push([start, start + word.length]);
+    const candidates = words.slice(wordIndex, wordIndex + companyWords.length);
+    const lastWord = candidates.findLast((_, lastIndex) =>
+      candidates
+        .slice(0, lastIndex + 1)
+        .every(([other], index) => foldText(other) === companyWords[index]),
+    );
+    const end = lastWord.index + lastWord[0].length;
+    const isWholeName = getCompanyKey(text.slice(start, end)) === companyKey;
+    if (isWholeName || word.length >= MIN_SHORT_NAME_LENGTH) ranges.push([start, end]);
   });
   return ranges;
 }

@@ -5,7 +5,7 @@ import DividedList from '../../components/DividedList';
 import TextField from '../../components/form/TextField';
 import Icon from '../../components/Icon';
 import { getDisplayName } from '../../contacts/displayName';
-import { filterContacts } from '../../contacts/search';
+import { searchContacts } from '../../contacts/search/searchContacts';
 import { useAppStore } from '../../hooks/useAppStore';
 import Dialog from '../../modals/Dialog';
 import { joinNonEmpty } from '../../utils/text';
@@ -24,7 +24,7 @@ const ContactPickerDialog = ({ suggestedContacts, checkedIds, onSelect, ...dialo
   const deferredQuery = useDeferredValue(query).trim();
   const matches = useMemo(() => {
     const candidates = deferredQuery
-      ? filterContacts(contacts, { query: deferredQuery })
+      ? Object.values(searchContacts(contacts, deferredQuery)).flat()
       : [...suggestedContacts, ...contacts.slice(0, MAX_ROW_COUNT)];
     return [...new Set(candidates)].slice(0, MAX_ROW_COUNT);
   }, [contacts, deferredQuery, suggestedContacts]);

@@ -6,10 +6,10 @@ import { formatCount, joinNonEmpty } from '../../utils/text';
 /** A restored application may have no company. */
 export const getCompanyName = ({ company }) => company || 'Unnamed company';
 
-/** Returns `date` in the date-fns `pattern`, or "6 Jan 2026" in another year. */
-export function formatDay(date, pattern = 'd MMM') {
+/** Returns "6 Jan", or "6 Jan 2026" in another year. */
+export function formatDay(date) {
   const day = parseDate(date);
-  return isSameYear(day, new Date()) ? format(day, pattern) : formatShortDate(date);
+  return isSameYear(day, new Date()) ? format(day, 'd MMM') : formatShortDate(date);
 }
 
 /** Returns "application to Brightmoor Pay" or "3 applications". */

@@ -8,6 +8,7 @@ import StackHeader from '../../components/StackHeader';
 import Surface from '../../components/Surface';
 import { getDisplayName } from '../../contacts/displayName';
 import { useGoBack } from '../../hooks/useGoBack';
+import LinkedApplications from '../applications/LinkedApplications';
 import ContactLinkList from './detail/ContactLinkList';
 import ContactSummary from './detail/ContactSummary';
 import DetailRow from './detail/DetailRow';
@@ -89,6 +90,7 @@ const ContactDetailScreen = ({ navigation, route }) => {
               <DetailRow icon="note-text-outline" label="Notes" text={contact.notes} isSelectable />
             </Surface>
           )}
+          <LinkedApplications contact={contact} />
           <Timeline contact={contact} onEditContact={editContact} />
         </View>
       </ScrollView>

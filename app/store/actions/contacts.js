@@ -1,6 +1,7 @@
 import { hasSameAddressBookDetails } from '../../records/recordContent';
 import { forEachInSlices, mapInSlices } from '../../utils/timeSlices';
 import { buildRecord } from '../transaction';
+import { moveApplicationLinks } from './applicationLinks';
 import { deleteCaptures } from './captures';
 import { selectExistingTagIds } from './tags';
 
@@ -82,6 +83,7 @@ export function updateContacts(transaction, ids, getChanges) {
 /** Stores `combined`, a result of `combineContacts`, and deletes the contact `removedId`. */
 export function mergeContacts(transaction, combined, removedId) {
   const { id, cardImageUri, cardBackImageUri } = combined;
+  moveApplicationLinks(transaction, transaction.getRecord('contacts', removedId), id);
   transaction.deleteRecord('contacts', removedId);
   const kept = transaction.getRecord('contacts', id);
   return putChangedContact(transaction, kept, combined, { cardImageUri, cardBackImageUri });

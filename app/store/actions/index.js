@@ -1,3 +1,4 @@
+import * as applicationActions from './applications';
 import { addCapture, deleteCaptures, replaceCaptureEvent, updateCapture } from './captures';
 import {
   createContact,
@@ -27,6 +28,7 @@ export const RECORD_ACTIONS = {
   deleteTag,
   saveProfile,
   ...resumeActions,
+  ...applicationActions,
   addCapture,
   updateCapture,
   deleteCaptures,

@@ -152,6 +152,17 @@ describe('a sent application', () => {
   });
 });
 
+test('a merged contact takes over the links of the removed one', async () => {
+  const { store, id } = await createStoreWithApplication();
+  const [kept, removed] = await store.actions.createContacts([
+    { fullName: 'Dana' },
+    { fullName: 'Dana' },
+  ]);
+  await store.actions.setApplicationContactLinked(id, removed.id, true);
+  await store.actions.mergeContacts(kept, removed.id);
+  expect(store.getState().applications[0].linkedContactIds).toContain(kept.id);
+});
+
 describe('a backup', () => {
   const resume = buildResume({ summary: 'Original' });
   const createBackup = (values) =>

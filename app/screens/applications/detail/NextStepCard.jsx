@@ -8,10 +8,11 @@ import Surface from '../../../components/Surface';
 import DateField from '../../../forms/DateField';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { useToday } from '../../../hooks/useToday';
 import Dialog from '../../../modals/Dialog';
 import { nextStepFormSchema } from '../../../resumes/applications/formSchemas';
+import { formatDueDate } from '../../../utils/dates';
 import { joinNonEmpty } from '../../../utils/text';
-import { formatDay } from '../describeApplications';
 import ListRow from '../ListRow';
 
 const NextStepDialog = ({ defaultValues, onSave, onAnswer }) => {
@@ -39,6 +40,7 @@ const NextStepDialog = ({ defaultValues, onSave, onAnswer }) => {
 const NextStepCard = ({ application: { id, nextStep, nextStepOn } }) => {
   const updateApplication = useAppStore((state) => state.updateApplication);
   const { showDialog, showSuccess } = useOverlays();
+  const today = useToday();
   const step = { nextStep, nextStepOn };
   const saveStep = (values) => updateApplication(id, values);
 
@@ -47,7 +49,7 @@ const NextStepCard = ({ application: { id, nextStep, nextStepOn } }) => {
     showSuccess('Next step done', { label: 'Undo', onPress: () => saveStep(step) });
   };
 
-  const dateText = nextStepOn && formatDay(nextStepOn, 'EEE d MMM');
+  const dateText = nextStepOn && formatDueDate(nextStepOn, today);
   return (
     <Surface className="flex-row items-center">
       <View className="flex-1">

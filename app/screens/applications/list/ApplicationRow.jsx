@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Divider from '../../../components/Divider';
 import { getDaysUntilDue } from '../../../resumes/applications/statuses';
+import { formatDueDate } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import Badge from '../Badge';
 import { formatDay, getCompanyName } from '../describeApplications';
@@ -15,8 +16,7 @@ function describeDueDate(application, today) {
   const dayCount = getDaysUntilDue(application, today);
   if (dayCount === null) return { text: '' };
   if (dayCount < 0) return { text: `${formatCount(-dayCount, 'day')} late`, tone: 'red' };
-  if (dayCount === 0) return { text: 'Today', tone: 'amber' };
-  return { text: formatDay(application.nextStepOn, 'EEE d MMM') };
+  return { text: formatDueDate(application.nextStepOn, today), tone: dayCount === 0 && 'amber' };
 }
 
 function describeProgress({ status, statusDates, nextStep }) {
