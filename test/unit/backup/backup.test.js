@@ -23,6 +23,7 @@ describe('creating a backup', () => {
     expect(JSON.parse(await app.files.readText(uri))).toEqual({
       format: 'app-backup',
       version: 1,
+      applications: [],
       exportedAt,
       profile: null,
       contacts: [{ ...contact, cardImageUri: createJpegDataUri('card') }],
