@@ -71,7 +71,7 @@ async function captureFollowUps(page, capture) {
   await pressButton(page, /^Dana/);
   await pressButton(page, /^Next step/);
   await capture('next-step');
-  await pressButton(page, 'Pick a date');
+  await pressButton(page, /^Pick a date/);
   await capture('date-picker');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Cancel');

@@ -50,6 +50,7 @@ const NextStepDialog = ({ message, step, onAnswer }) => {
         ))}
         <Chip
           text={isOtherDate ? formatShortDate(date) : 'Pick a date'}
+          label={isOtherDate ? `Pick a date, ${formatShortDate(date)}` : 'Pick a date'}
           icon="calendar-blank-outline"
           {...getChipProps(isOtherDate)}
           onPress={async () => setDate((await pickDate(date)) ?? date)}
