@@ -23,6 +23,7 @@ import ResumeSkillsScreen from '../screens/resumes/skills/ResumeSkillsScreen';
 import ResumeTextScreen from '../screens/resumes/textImport/ResumeTextScreen';
 import BatchReviewScreen from '../screens/scanner/BatchReviewScreen';
 import BatchScreen from '../screens/scanner/BatchScreen';
+import CardBackScreen from '../screens/scanner/CardBackScreen';
 import PhotoReviewScreen from '../screens/scanner/PhotoReviewScreen';
 import ScannerScreen from '../screens/scanner/ScannerScreen';
 import EmailTemplateScreen from '../screens/settings/EmailTemplateScreen';
@@ -48,6 +49,7 @@ export const STACK_ROUTES = {
   PhotoReview: PhotoReviewScreen,
   Batch: BatchScreen,
   BatchReview: BatchReviewScreen,
+  CardBack: CardBackScreen,
 
   ProfileEdit: ProfileEditScreen,
 

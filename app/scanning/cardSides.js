@@ -1,4 +1,5 @@
 import { createPrintedText } from '../contacts/printedText';
+import { compareValues } from './compareValues';
 import { mergeFields } from './mergeReadings';
 import { TEXT_FIELD_NAMES } from './readingItems';
 
@@ -16,6 +17,8 @@ import { TEXT_FIELD_NAMES } from './readingItems';
  */
 
 const LIST_NAMES = ['phones', 'faxes', 'emails', 'socials'];
+// The reasons for a flag that a sure reading of the other side can settle.
+const SETTLED_REASONS = ['misread', 'ambiguous', 'cutOff'];
 const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 export const getFieldName = (path) => path.split('.')[0].replace('faxes', 'phones');
@@ -43,9 +46,22 @@ function sortByPriority(sides) {
   return isBackMain ? [back, front] : sides;
 }
 
+/** True if `other` surely read the text field `name`, which `main` misread or read in part. */
+function isSettledBy(main, other, name) {
+  return (
+    SETTLED_REASONS.includes(main.fieldEvidence[name]?.reason) &&
+    !other.flaggedFields.includes(name) &&
+    Boolean(main.fields[name] && other.fields[name]) &&
+    ['misread', 'longer'].includes(compareValues(name, main.fields[name], other.fields[name]))
+  );
+}
+
 export function mergeSideFields(sides) {
   const [main, other] = sortByPriority(sides);
-  return other ? mergeFields(main.fields, other.fields) : main.fields;
+  if (!other) return main.fields;
+  const settledNames = TEXT_FIELD_NAMES.filter((name) => isSettledBy(main, other, name));
+  const settledFields = Object.fromEntries(settledNames.map((name) => [name, other.fields[name]]));
+  return mergeFields({ ...main.fields, ...settledFields }, other.fields);
 }
 
 /** Returns [path, value] for each value of `fields`. The path of a whole list has no value. */

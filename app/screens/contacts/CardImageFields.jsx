@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import FormSection from '../../components/form/FormSection';
+import IconButton from '../../components/IconButton';
 import LinkButton from '../../components/LinkButton';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServices } from '../../hooks/useServices';
 import CardSlot from './CardSlot';
 
@@ -13,31 +15,35 @@ const CARD_SIDES = [
 /** The card images of `contact` after the unsaved `imageOptions`. The callbacks get a side. */
 const CardImageFields = ({ contact, imageOptions, onReplace, onRemove }) => {
   const { files } = useServices();
+  const isNarrow = useIsNarrow();
 
   const renderSide = (side) => {
     const { name, optionName, fieldName } = side;
     const storedUri = contact[fieldName] && files.getDocumentUri(contact[fieldName]);
     const uri = optionName in imageOptions ? imageOptions[optionName] : storedUri;
     return (
-      <View key={name} className="flex-1">
+      <View key={name} className={isNarrow ? 'max-w-[240px]' : 'flex-1'}>
         <CardSlot
           source={uri && files.getImageSource(uri)}
           label={uri ? `Image of the ${name}` : `Add ${name} image`}
           onPress={() => onReplace(side)}
         />
         {uri && (
-          <View className="-mb-3 flex-row flex-wrap justify-between">
+          <View className="-mb-3 flex-row items-center justify-between">
             <LinkButton
               icon="camera-outline"
               label="Replace"
               aria-label={`Replace ${name} image`}
               onPress={() => onReplace(side)}
+              className="shrink"
             />
-            <LinkButton
-              icon="close"
-              label="Remove"
-              aria-label={`Remove ${name} image`}
+            <IconButton
+              icon="trash-can-outline"
+              size={18}
+              color="muted"
+              label={`Remove ${name} image`}
               onPress={() => onRemove(side)}
+              className="-mr-1"
             />
           </View>
         )}
@@ -47,7 +53,7 @@ const CardImageFields = ({ contact, imageOptions, onReplace, onRemove }) => {
 
   return (
     <FormSection>
-      <View className="flex-row gap-3">{CARD_SIDES.map(renderSide)}</View>
+      <View className={isNarrow ? 'gap-4' : 'flex-row gap-3'}>{CARD_SIDES.map(renderSide)}</View>
     </FormSection>
   );
 };

@@ -70,10 +70,7 @@ const ContactDetailScreen = ({ navigation, route }) => {
         scrollEventThrottle={SCROLL_INTERVAL_MS}
         onScroll={({ nativeEvent }) => setIsNameInBar(nativeEvent.contentOffset.y > NAME_HEIGHT)}
       >
-        <ContactSummary
-          contact={contact}
-          onOpenImage={() => navigation.navigate('CardImage', { contactId })}
-        />
+        <ContactSummary contact={contact} />
         <View className="gap-3 px-4 py-3">
           <NextStepRow contact={contact} />
           <ContactLinkList contact={contact} />

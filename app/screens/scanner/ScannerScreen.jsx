@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import SwitchRow from '../../components/SwitchRow';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useCaptureImport } from './batch/useCaptureImport';
 import BatchCounter from './camera/BatchCounter';
+import BatchSwitch from './camera/BatchSwitch';
 import CameraStep from './camera/CameraStep';
 import EventPill from './camera/EventPill';
 import { useScanEvent } from './useScanEvent';
@@ -12,7 +12,7 @@ const ScannerScreen = ({ navigation }) => {
   const { files } = useServices();
   const event = useScanEvent();
   const importCaptures = useCaptureImport(event);
-  const isNarrow = useIsNarrow();
+  const goBack = useGoBack();
   const [isBatch, setIsBatch] = useState(false);
   const [isBackNext, setIsBackNext] = useState(false);
 
@@ -32,10 +32,10 @@ const ScannerScreen = ({ navigation }) => {
 
   return (
     <CameraStep
-      headerProps={{
-        title: isNarrow ? 'Scan' : 'Scan a card',
-        actions: <SwitchRow label="Batch" isCompact isOn={isBatch} onChange={setIsBatch} />,
-      }}
+      title="Scan a card"
+      hint="Fit a card in the frame, or lay out up to 8"
+      modeSwitch={<BatchSwitch isOn={isBatch} onChange={setIsBatch} />}
+      onClose={goBack}
       allowsMultiple={isBatch && !isBackNext}
       topOverlay={<EventPill event={event} />}
       bottomOverlay={

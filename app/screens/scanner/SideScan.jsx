@@ -6,7 +6,7 @@ import { useStepBack } from './useStepBack';
 
 const SideCamera = ({ title, onPhotos, onCancel }) => {
   useStepBack(onCancel);
-  return <CameraStep headerProps={{ title, onLeave: onCancel }} onPhotos={onPhotos} />;
+  return <CameraStep title={title} hint={title} onClose={onCancel} onPhotos={onPhotos} />;
 };
 
 /**

@@ -55,3 +55,13 @@ test('a card waits for its back to be read', () => {
 
   expect(isCardReady({ front: toCapture(front), back })).toBe(false);
 });
+
+test('the back completes a company that was guessed from the front', () => {
+  const guessedFront = buildScan({
+    fields: { fullName: 'Olga Smirnova', company: 'Northwind' },
+    fieldEvidence: { company: { reason: 'ambiguous' } },
+  });
+  const back = buildScan({ fields: { company: 'Northwind Trading Ltd' } });
+
+  expect(mergeSideFields([guessedFront, back]).company).toBe('Northwind Trading Ltd');
+});

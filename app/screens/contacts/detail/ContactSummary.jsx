@@ -1,17 +1,14 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import CardImage from '../../../components/CardImage';
 import TagChipList from '../../../components/TagChipList';
-import Touchable from '../../../components/Touchable';
 import { getDisplayName } from '../../../contacts/displayName';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
 import { joinNonEmpty } from '../../../utils/text';
+import CardImages from './CardImages';
 import ContactActions from './ContactActions';
 
-const ContactSummary = ({ contact, onOpenImage }) => {
+const ContactSummary = ({ contact }) => {
   const tags = useAppStore((state) => state.tags).filter((tag) => contact.tagIds.includes(tag.id));
-  const imageSource = useStoredImageSource(contact.cardImageUri);
   const name = getDisplayName(contact);
   const role = joinNonEmpty(
     [contact.jobTitle, contact.department, contact.fullName && contact.company],
@@ -38,11 +35,7 @@ const ContactSummary = ({ contact, onOpenImage }) => {
           </AppText>
         )}
       </View>
-      {imageSource && (
-        <Touchable label="View the card full screen" onPress={onOpenImage} android_ripple={null}>
-          <CardImage source={imageSource} />
-        </Touchable>
-      )}
+      <CardImages contact={contact} />
       <ContactActions contact={contact} />
     </View>
   );

@@ -14,7 +14,7 @@ const CaptureRetake = ({ captureId, onClose }) => {
     onClose();
   };
 
-  return <SideScan title="Retake" draft={draft} onDone={savePhoto} onCancel={onClose} />;
+  return <SideScan title="Front of the card" draft={draft} onDone={savePhoto} onCancel={onClose} />;
 };
 
 export default CaptureRetake;

@@ -14,6 +14,7 @@ import { describeCard } from './describeCard';
 
 const THUMBNAIL_STYLE = { width: 60, height: 36 };
 const TEXT_INSET = 84;
+const MAX_SIDE_BADGE_LENGTH = 17;
 
 /** A BatchCard in its group, whose rounded ends are the rows that are `isFirst` and `isLast`. */
 const CaptureRow = ({
@@ -35,6 +36,8 @@ const CaptureRow = ({
     [hasStatusText ? status : person.subtitle, card.back && '2 sides'],
     ' · ',
   );
+  // Beside the name, a long badge would cut it.
+  const isBadgeBelow = isNarrow || status.length > MAX_SIDE_BADGE_LENGTH;
   const badge = group === 'check' && (
     <View className="self-start rounded-full bg-warning-soft px-2.5 py-1">
       <AppText variant="tag" color="warningText">
@@ -80,9 +83,9 @@ const CaptureRow = ({
                 {subtitle}
               </AppText>
             )}
-            {isNarrow && badge}
+            {isBadgeBelow && badge && <View className="mt-1">{badge}</View>}
           </View>
-          {!isNarrow && badge && <View>{badge}</View>}
+          {!isBadgeBelow && badge && <View>{badge}</View>}
           {group === 'ready' && <Icon name="check-circle" color="success" />}
           {group === 'queued' && <Icon name="timer-sand" color="muted" />}
         </Touchable>

@@ -8,10 +8,10 @@ import { useCameraPermission } from './useCameraPermission';
 import Viewfinder from './Viewfinder';
 
 /**
- * The camera, or why it is unavailable, under a header with `headerProps`. `onPhotos` gets the
- * temporary files that the user took or picked.
+ * The camera, or why it is unavailable. `onPhotos` gets the temporary files that the user took or
+ * picked. `controls` are the props of Viewfinder that the caller fills.
  */
-const CameraStep = ({ headerProps, allowsMultiple, topOverlay, bottomOverlay, onPhotos }) => {
+const CameraStep = ({ title, allowsMultiple, onPhotos, ...controls }) => {
   const { imagePicker, textRecognizer } = useServices();
   const permission = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -28,21 +28,23 @@ const CameraStep = ({ headerProps, allowsMultiple, topOverlay, bottomOverlay, on
 
   return (
     <Screen>
-      <StackHeader leading="close" {...headerProps} />
       {permission === 'denied' || hasCameraFailed ? (
-        <CameraUnavailable
-          isDenied={permission === 'denied'}
-          onRetry={() => setHasCameraFailed(false)}
-          onPickPhotos={pickPhotos}
-        >
-          <View className="px-4">{topOverlay}</View>
-          {bottomOverlay}
-        </CameraUnavailable>
+        <>
+          <StackHeader title={title} leading="close" onLeave={controls.onClose} />
+          <CameraUnavailable
+            isDenied={permission === 'denied'}
+            onRetry={() => setHasCameraFailed(false)}
+            onPickPhotos={pickPhotos}
+          >
+            <View className="px-4">{controls.topOverlay}</View>
+            {controls.bottomOverlay}
+            {controls.modeSwitch}
+          </CameraUnavailable>
+        </>
       ) : (
         <Viewfinder
+          {...controls}
           hasPermission={permission === 'granted'}
-          topOverlay={topOverlay}
-          bottomOverlay={bottomOverlay}
           onPhoto={(uri) => onPhotos([uri])}
           onPickPhotos={pickPhotos}
           onError={() => setHasCameraFailed(true)}

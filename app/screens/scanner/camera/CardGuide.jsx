@@ -29,7 +29,7 @@ function createPaths({ x, y, width, height }, area) {
 }
 
 /** A card-shaped frame that helps to aim. It does not crop: edges are detected in the photo. */
-const CardGuide = ({ minZoomFactor, hasHint }) => {
+const CardGuide = ({ minZoomFactor, hint }) => {
   const { colors } = useTheme();
   const [area, onAreaLayout] = useLayoutSize();
   const frame = getGuideFrame(area, minZoomFactor);
@@ -45,15 +45,15 @@ const CardGuide = ({ minZoomFactor, hasHint }) => {
           <Path
             d={brackets}
             fill="none"
-            stroke={colors.primary}
+            stroke={colors.onDark}
             strokeWidth={4.5}
             strokeLinecap="round"
           />
         </Svg>
       )}
-      {hasHint && width > 0 && (
+      {hint && width > 0 && (
         <View className="absolute inset-x-0" style={{ top: frame.y + height + HINT_GAP }}>
-          <HintPill text="Fit the card inside the frame" />
+          <HintPill text={hint} />
         </View>
       )}
     </View>

@@ -1,8 +1,8 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Footer from '../../../components/Footer';
-import Icon from '../../../components/Icon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../hooks/useServices';
 import CameraButton from './CameraButton';
@@ -13,12 +13,16 @@ const Viewfinder = ({
   hasPermission,
   topOverlay,
   bottomOverlay,
+  modeSwitch,
+  hint,
+  onClose,
   onPhoto,
   onPickPhotos,
   onError,
 }) => {
   const { camera, haptics } = useServices();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -35,6 +39,7 @@ const Viewfinder = ({
 
   return (
     <>
+      {isFocused && <StatusBar style="light" />}
       <View className="flex-1 overflow-hidden bg-ink-strong">
         {hasPermission && isFocused && (
           <camera.Preview
@@ -45,36 +50,38 @@ const Viewfinder = ({
             style={StyleSheet.absoluteFill}
           />
         )}
-        <CardGuide minZoomFactor={camera.minZoomFactor} hasHint={!bottomOverlay} />
-        <View className="flex-1 justify-between py-3">
-          <View className="px-4">{topOverlay}</View>
+        <CardGuide minZoomFactor={camera.minZoomFactor} hint={bottomOverlay ? null : hint} />
+        <View className="flex-1 justify-between pb-3" style={{ paddingTop: insets.top + 6 }}>
+          <View className="flex-row items-center gap-2 px-4">
+            <CameraButton icon="close" label="Close" onPress={onClose} />
+            <View className="flex-1">{topOverlay}</View>
+            <CameraButton
+              icon="flashlight"
+              label="Torch"
+              role="switch"
+              aria-checked={isTorchOn}
+              isActive={isTorchOn}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </View>
           {bottomOverlay}
         </View>
       </View>
-      <Footer>
-        <View className="flex-row items-center justify-around py-1">
+      <View className="gap-3 bg-ink-strong pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
+        {modeSwitch}
+        <View className="flex-row items-center justify-around">
           <CameraButton icon="image-outline" text="From photos" onPress={onPickPhotos} />
           <Touchable
             label="Take photo"
             isDisabled={!isReady}
             onPress={takePhoto}
-            className="h-20 w-20 rounded-full border-4 border-primary-pressed p-1"
+            className="h-[78px] w-[78px] rounded-full border-4 border-on-dark p-1"
           >
-            <View className="flex-1 items-center justify-center rounded-full bg-primary">
-              <Icon name="camera" size={28} color="inkStrong" />
-            </View>
+            <View className="flex-1 rounded-full bg-primary" />
           </Touchable>
-          <CameraButton
-            icon="flashlight"
-            text={isTorchOn ? 'Torch on' : 'Torch'}
-            label="Torch"
-            role="switch"
-            aria-checked={isTorchOn}
-            isActive={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <View className="w-24" />
         </View>
-      </Footer>
+      </View>
     </>
   );
 };

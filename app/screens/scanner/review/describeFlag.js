@@ -2,7 +2,7 @@ const MAX_QUOTED_LENGTH = 4;
 
 const EXPLANATIONS = {
   misread: 'Some characters were hard to read. Compare them with the card.',
-  ambiguous: 'Another line of the card could be the NOUN.',
+  ambiguous: 'Deckle isn’t sure that this is the NOUN.',
   invalid: 'This doesn’t look like a complete NOUN.',
   missing: 'The card may have one that Deckle missed.',
   unreadableScript: 'Type it now or later. The card image is kept.',
