@@ -1,6 +1,6 @@
 import { parseDate, toCalendarDate } from '../utils/dates';
 
-const ACTIVITY_TITLES = new Map([
+export const ACTIVITY_TITLES = new Map([
   ['meeting', 'Meeting'],
   ['call', 'Call'],
   ['email', 'Email'],

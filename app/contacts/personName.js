@@ -42,6 +42,7 @@ const INITIALS_PATTERN = /^(?:\p{Lu}\.)+$|^\p{Lu}$/u;
 const OCCUPATION_ENDING_PATTERN =
   /^(?!alexander|christopher|jennifer|heather|esther|oliver|walter|[jx]avier|victor|hector|vincent|laurent)\S{4,}(?:er|or|ist|ant|ent|ician|ect|ive|ate|ing|walt|waltin)$/;
 const PATRONYMIC_MARKER_PATTERN = /^[asd]\/[lpo]$/i;
+const PLAIN_NAME_PATTERN = /^[A-Z][a-zß-öø-ÿ]+ [A-Z][a-zß-öø-ÿ]+$/;
 const CONJUNCTIONS = new Set(['y', 'e', 'i']);
 
 const getWordKey = (word) => foldText(word).replace(/[.®™]/g, '');
@@ -222,8 +223,19 @@ export function parsePersonName(fullName) {
   return { ...emptyName, ...parseSegments(segments), remark };
 }
 
+/** Splits the most common form, two capitalized words, without the rules that cannot apply. */
+function splitPlainName(fullName) {
+  if (!PLAIN_NAME_PATTERN.test(fullName) || fullName.length > MAX_NAME_LENGTH) return null;
+  const words = fullName.split(' ');
+  const [givenName, familyName] = words;
+  if (HONORIFICS.has(foldText(givenName)) || isTrailingSuffix(words)) return null;
+  return { ...EMPTY_NAME_PARTS, ...(splitFamilyFirstName(words) ?? { givenName, familyName }) };
+}
+
 /** @returns {NameParts} The parts of `fullName` that address books store. */
 export function splitPersonName(fullName) {
+  const plainParts = splitPlainName(fullName);
+  if (plainParts) return plainParts;
   const { prefix, givenName, middleName, familyName, suffix } = parsePersonName(fullName);
   return { prefix, givenName, middleName, familyName, suffix };
 }

@@ -37,6 +37,7 @@ const PHONEWORD_PATTERN = /^[\d +().-]{3,9}[-. ](?!EXT|X\d)[A-Z][A-Z\d-]{3,}$/;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 // The code of zero in the Arabic, Persian and Thai scripts is a multiple of 16.
 const NON_ASCII_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
+const WHOLE_ENDING_PATTERN = /\d{4}$/;
 const PHONE_QUERY_PATTERN = /^[\d\s+().\-/]+$/;
 
 /** Returns `text` with ASCII digits and signs, whichever keyboard it was typed on. */
@@ -178,8 +179,17 @@ export function isPossiblePhone(fieldText) {
 const replaceExitCode = (number) => number.replace(/^\(?00(?=[ 1-9])/, '+');
 const getSignificantDigits = (number) => extractDigits(removeTrunkZero(number)).replace(/^0+/, '');
 
+/** A quick test that spares most pairs the numbering plans. A shorter ending may be a range. */
+function haveDifferentEndings(number, otherNumber) {
+  const [ending, otherEnding] = [number, otherNumber].map(
+    (text) => WHOLE_ENDING_PATTERN.exec(text)?.[0],
+  );
+  return Boolean(ending && otherEnding) && ending !== otherEnding;
+}
+
 /** True if `number` is `otherNumber`, or that number with a country or area code in front. */
 function containsDigits(number, otherNumber) {
+  if (haveDifferentEndings(number, otherNumber)) return false;
   const parsedNumber = parseInternationalNumber(number);
   if (isInternational(otherNumber)) {
     return getDialNumber({ number }) === getDialNumber({ number: otherNumber });

@@ -1,21 +1,15 @@
 import { z } from 'zod';
+import { ACTIVITY_TITLES } from './activities';
 
 // The text form of `activities` in an exported file: "2026-10-14 Call: Needs 40 seats". The further
 // lines of an activity are indented.
 
-const TYPE_TITLES = new Map([
-  ['meeting', 'Meeting'],
-  ['call', 'Call'],
-  ['email', 'Email'],
-  ['note', 'Note'],
-  ['nextStep', 'Done'],
-]);
-const TYPES_BY_TITLE = new Map([...TYPE_TITLES].map(([type, title]) => [title, type]));
+const TYPES_BY_TITLE = new Map([...ACTIVITY_TITLES].map(([type, title]) => [title, type]));
 const ACTIVITY_PATTERN = /^(\S+) ([^:\n]+)(?:: ([^]*))?$/;
 const dateSchema = z.iso.date();
 
 function formatActivity({ type, date, text }) {
-  const heading = `${date} ${TYPE_TITLES.get(type) ?? type}`;
+  const heading = `${date} ${ACTIVITY_TITLES.get(type) ?? type}`;
   return text ? `${heading}: ${text.replace(/\r\n?|\n/g, '\n  ')}` : heading;
 }
 

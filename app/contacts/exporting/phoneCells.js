@@ -5,6 +5,7 @@ import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneN
 
 // The calling code, and any trunk prefix after it, are within these first digits.
 const PREFIX_LENGTH = 5;
+const SPACED_NUMBER_PATTERN = /^\+\d[\d ]{5,20}\d$/;
 const PLAIN_NUMBER_PATTERN = /^\+?[\d ().-]+$/;
 const EXTENSION_PATTERN = new RegExp(String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`, 'i');
 
@@ -51,6 +52,8 @@ export function createPhoneCellLister() {
   const formatInternational = createInternationalFormatter();
 
   function formatCell(text) {
+    const spacedCell = SPACED_NUMBER_PATTERN.test(text) && formatInternational(text);
+    if (spacedCell) return spacedCell;
     const [phone] = parsePhones(formatForDialler(text));
     if (!phone) return null;
     const { number, extension } = phone;

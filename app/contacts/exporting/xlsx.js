@@ -97,7 +97,8 @@ async function zipParts(parts, yieldIfDue) {
     chunks.push(chunk);
   });
   for (const [path, pieces] of Object.entries(parts)) {
-    const entry = new ZipDeflate(path, { level: 1 });
+    // Without a JIT, compression would triple the time of the export.
+    const entry = new ZipDeflate(path, { level: 0 });
     zip.add(entry);
     let pendingText = XML_DECLARATION;
     const addPiece = (piece) => {
