@@ -9,6 +9,7 @@ import CardImageScreen from '../screens/contacts/CardImageScreen';
 import ContactDetailScreen from '../screens/contacts/ContactDetailScreen';
 import ContactEditScreen from '../screens/contacts/ContactEditScreen';
 import ContactListScreen from '../screens/contacts/ContactListScreen';
+import ContactImportScreen from '../screens/contacts/importing/ContactImportScreen';
 import MyCardScreen from '../screens/myCard/MyCardScreen';
 import ProfileEditScreen from '../screens/myCard/ProfileEditScreen';
 import ResumeDesignScreen from '../screens/resumes/design/ResumeDesignScreen';
@@ -43,6 +44,7 @@ export const TAB_ROUTES = [
 export const STACK_ROUTES = {
   ContactDetail: ContactDetailScreen,
   ContactEdit: ContactEditScreen,
+  ContactImport: ContactImportScreen,
   CardImage: CardImageScreen,
 
   Scanner: ScannerScreen,

@@ -3,6 +3,7 @@ import { isEmail } from '../links';
 import { getPhoneLabelTitle } from '../person';
 import { joinTagNames, VALUE_TITLES } from './exportRecord';
 import { listIndexes } from './generalLayout';
+import { createMobileLabeller } from './phoneCells';
 
 // The columns that other apps document for their imports. A column takes its value from `rest`, a
 // copy of the ExportRecord, and what no column has taken goes to the notes column.
@@ -77,10 +78,15 @@ function formatNotes(record, rest) {
 
 /** @returns {import('./generalLayout').Layout} */
 function createLayout(columns, notesHeader) {
+  const labelMobile = createMobileLabeller();
   return {
     columns: [...columns, { header: notesHeader }],
     getCells(record) {
-      const rest = { ...record, phones: [...record.phones], emails: [...record.emails] };
+      const rest = {
+        ...record,
+        phones: record.phones.map(labelMobile),
+        emails: [...record.emails],
+      };
       return [...columns.map(({ takeCell }) => takeCell(rest)), formatNotes(record, rest)];
     },
   };

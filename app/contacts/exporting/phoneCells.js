@@ -5,6 +5,8 @@ import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneN
 
 // The calling code, and any trunk prefix after it, are within these first digits.
 const PREFIX_LENGTH = 5;
+// The first digits, with the calling code, that decide the type of a number.
+const RANGE_LENGTH = 7;
 const SPACED_NUMBER_PATTERN = /^\+\d[\d ]{5,20}\d$/;
 const PLAIN_NUMBER_PATTERN = /^\+?[\d ().-]+$/;
 const EXTENSION_PATTERN = new RegExp(String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`, 'i');
@@ -73,5 +75,22 @@ export function createPhoneCellLister() {
       if (!cell || hasRemark(text, cell)) remarks.push(`${getPhoneLabelTitle(label)}: ${text}`);
     }
     return { phones, remarks };
+  };
+}
+
+/**
+ * Returns `labelMobile(phone)`, which labels an unlabelled item of `listPhoneCells` if its country
+ * reserves that range for mobile phones.
+ */
+export function createMobileLabeller() {
+  // Only the full numbering plans know the type of a number, so they load on first use.
+  const { parsePhoneNumberFromString: parseWithType } = require('libphonenumber-js/max');
+  const typesByRange = new Map();
+  return function labelMobile(phone) {
+    if (phone.label || phone.cell[0] !== '+') return phone;
+    const digits = extractDigits(phone.cell);
+    const range = `${digits.slice(0, RANGE_LENGTH)} ${digits.length}`;
+    if (!typesByRange.has(range)) typesByRange.set(range, parseWithType(phone.cell)?.getType());
+    return typesByRange.get(range) === 'MOBILE' ? { ...phone, label: 'mobile' } : phone;
   };
 }

@@ -1,4 +1,3 @@
-import { joinNonEmpty } from '../../utils/text';
 import { applyContactChanges, listContactChanges } from '../contactUpdate';
 
 const getActivityKey = ({ type, date, text }) => `${type} ${date} ${text}`;
@@ -15,15 +14,6 @@ export function applyImportedValues(contact, values, options) {
     ...contact,
     activities: [...contact.activities, ...newActivities],
   };
-  const updated = {
-    ...current,
-    ...applyContactChanges(current, listContactChanges(current, values, options)),
-  };
-  if (!values.followUpNote || values.followUpNote === updated.followUpNote) return updated;
-  const earlierStep = updated.followUpNote && `Earlier next step: ${updated.followUpNote}`;
-  return {
-    ...updated,
-    followUpNote: values.followUpNote,
-    notes: joinNonEmpty([updated.notes, earlierStep], '\n'),
-  };
+  const changes = listContactChanges(current, values, options);
+  return { ...current, ...applyContactChanges(current, changes) };
 }

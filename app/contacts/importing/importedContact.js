@@ -1,4 +1,4 @@
-import { collapseWhitespace, joinLines, joinNonEmpty } from '../../utils/text';
+import { collapseWhitespace, joinNonEmpty } from '../../utils/text';
 import { emailSchema, websiteSchema } from '../formSchemas';
 import { parseWebsite } from '../links';
 import { toPhoneFields } from '../person';
@@ -7,6 +7,7 @@ import { normalizeDigits, parsePhones, splitPhoneField } from '../phoneNumbers';
 import { EMPTY_ADDRESS_PARTS } from '../postalAddress';
 import { getSocialNetwork, parseSocialUrl } from '../socials';
 import { parseTimeline } from '../timelineText';
+import { buildAddresses, buildName } from './joinParts';
 
 /**
  * One value of a vCard or of a CSV row.
@@ -34,9 +35,6 @@ const KNOWN_LABEL_PATTERN = /\b(?:cell|mobile|iphone|home|work|main|other|text|m
 // What a spreadsheet leaves of a long number: 4.93056E+11.
 const ROUNDED_NUMBER_PATTERN = /^\d[.,]?\d*E\+\d+$/i;
 const SYSTEM_TAG_PATTERN = /^(?:\* )?my ?contacts$/i;
-const UNSPACED_NAME_PATTERN = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
-const CODE_AFTER_CITY_PATTERN =
-  /^(?:u\.?[sk]|gb|united [sk]|england|scotland|wales|canada|australia|india|ireland|new z|singapore)/i;
 
 /** Returns the entry field for a phone number with `label`, such as "Business Fax". */
 export const getPhoneField = (label) =>
@@ -144,58 +142,6 @@ const VALIDATED_FIELDS = new Set([
   'unreadable',
 ]);
 
-function joinNameParts({ prefix, givenName, middleName, familyName, suffix }) {
-  const isUnspaced = UNSPACED_NAME_PATTERN.test(familyName + givenName);
-  const names = isUnspaced
-    ? [familyName + givenName, middleName]
-    : [givenName, middleName, familyName];
-  return joinNonEmpty([prefix, ...names, suffix], ' ');
-}
-
-function buildName({ fields, nameParts: suppliedParts }) {
-  const nameParts = { ...EMPTY_NAME_PARTS, ...suppliedParts };
-  const { fullName = '', company } = fields;
-  if (nameParts.givenName || nameParts.familyName) {
-    return { fullName: fullName || joinNameParts(nameParts), nameParts };
-  }
-  // A vCard must have FN, so that of a business repeats its company.
-  const name = fullName === company ? '' : fullName;
-  const missingParts = Object.entries(suppliedParts).filter(([, part]) => !name.includes(part));
-  const parts = { ...EMPTY_NAME_PARTS, ...Object.fromEntries(missingParts), givenName: name };
-  return { fullName: joinNameParts(parts), nameParts: null };
-}
-
-function joinAddressParts({ street, city, region, postalCode, country }) {
-  const isCodeLast =
-    region || /^[A-Z]{1,2}\d/.test(postalCode) || CODE_AFTER_CITY_PATTERN.test(country);
-  const locality = isCodeLast
-    ? joinNonEmpty([joinNonEmpty([city, region], ', '), postalCode], ' ')
-    : joinNonEmpty([postalCode, city], ' ');
-  return joinNonEmpty([street.replace(/,$/, ''), locality, country], ', ');
-}
-
-function buildAddress({ parts: { address, ...suppliedParts } }) {
-  if (Object.keys(suppliedParts).length === 0) return { address, addressParts: null };
-  const addressParts = { ...EMPTY_ADDRESS_PARTS, ...suppliedParts };
-  // Beside a City column, a column named Address often holds only the street.
-  const isWholeAddress =
-    address &&
-    (addressParts.street || Object.values(suppliedParts).every((part) => address.includes(part)));
-  if (address && !isWholeAddress) addressParts.street = address;
-  return { address: isWholeAddress ? address : joinAddressParts(addressParts), addressParts };
-}
-
-/** A contact has one address: the one at work, or else the first. The others become remarks. */
-function buildAddresses(addresses) {
-  const mainAddress = addresses.find(({ label }) => /work|business/i.test(label)) ?? addresses[0];
-  const formatRemark = (other) =>
-    `${/home/i.test(other.label) ? 'Home' : 'Other'} address: ${joinLines(buildAddress(other).address)}`;
-  return {
-    addressFields: mainAddress ? buildAddress(mainAddress) : { address: '', addressParts: null },
-    addressRemarks: addresses.filter((other) => other !== mainAddress).map(formatRemark),
-  };
-}
-
 const removeRepeats = (items) => [...new Set(items)];
 
 /**
@@ -223,6 +169,11 @@ export function buildImportedContact(entries) {
     if (value === '' || READERS.get(entry.field)?.(draft, { ...entry, value })) continue;
     draft.remarks.push(`${entry.title}: ${value}`);
     if (VALIDATED_FIELDS.has(entry.field)) warnings.push(entry);
+  }
+  // The app shows a next step only with its date.
+  if (draft.fields.followUpNote && !draft.fields.followUpOn) {
+    draft.remarks.push(`Next step: ${draft.fields.followUpNote}`);
+    delete draft.fields.followUpNote;
   }
   const { addressFields, addressRemarks } = buildAddresses([...draft.addresses.values()]);
   const socialsByKey = new Map(draft.socials.map((item) => [item.network + item.handle, item]));

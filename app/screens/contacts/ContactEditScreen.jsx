@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import ContactFields from '../../forms/ContactFields';
+import LinkButton from '../../components/LinkButton';
 import Screen from '../../components/Screen';
 import ScrollArea from '../../components/ScrollArea';
 import StackHeader from '../../components/StackHeader';
@@ -14,6 +15,7 @@ import FormGuard from '../../forms/FormGuard';
 import SideScan from '../scanner/SideScan';
 import { useScanDraft } from '../scanner/useScanDraft';
 import CardImageFields from './CardImageFields';
+import { useContactImport } from './importing/useContactImport';
 import { useContact } from './useContact';
 
 /** Edits the contact `contactId`, or adds a contact when the route has none. */
@@ -21,6 +23,7 @@ const ContactEditScreen = ({ navigation, route }) => {
   const contact = useContact(route.params?.contactId);
   const updateContact = useAppStore((state) => state.updateContact);
   const createContact = useContactCreation();
+  const startImport = useContactImport({ replacesScreen: true });
   const goBack = useGoBack();
   const form = useForm({
     resolver: zodResolver(contactFormSchema),
@@ -65,6 +68,14 @@ const ContactEditScreen = ({ navigation, route }) => {
         }
       />
       <ScrollArea>
+        {!contact && (
+          <LinkButton
+            label="Import contacts from a file"
+            icon="tray-arrow-down"
+            className="-my-2 self-end"
+            onPress={startImport}
+          />
+        )}
         {hasCard && (
           <CardImageFields
             contact={contact}

@@ -6,6 +6,7 @@ import Illustration from '../../components/Illustration';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useContactImport } from './importing/useContactImport';
 import ContactFilters from './list/ContactFilters';
 import ContactList from './list/ContactList';
 import ListNotices from './list/ListNotices';
@@ -19,6 +20,7 @@ const ContactListScreen = ({ navigation }) => {
   const hasContacts = useAppStore((state) => state.contacts.length > 0);
   const filter = useContactFilter();
   const selection = useSelection(filter.sections);
+  const startImport = useContactImport();
   const openScanner = () => navigation.navigate('Scanner');
   const addContact = () => navigation.navigate('ContactEdit');
 
@@ -34,6 +36,7 @@ const ContactListScreen = ({ navigation }) => {
         >
           <Button label="Scan" icon="line-scan" onPress={openScanner} />
           <Button label="Add" icon="plus" variant="secondary" onPress={addContact} />
+          <Button label="Import" icon="tray-arrow-down" variant="text" onPress={startImport} />
         </EmptyState>
       </Screen>
     );

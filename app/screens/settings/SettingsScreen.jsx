@@ -5,6 +5,7 @@ import TagChipList from '../../components/TagChipList';
 import UnreadableRecordsNotice from '../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatShortDate } from '../../utils/dates';
+import { useContactImport } from '../contacts/importing/useContactImport';
 import AppIdentity from './AppIdentity';
 import UndoRestoreRow from './backup/UndoRestoreRow';
 import { useBackup } from './backup/useBackup';
@@ -20,6 +21,7 @@ const SettingsScreen = ({ navigation }) => {
   const lastBackupAt = useAppStore((state) => state.settings.lastBackupAt);
   const undoCopy = useAppStore((state) => state.undoCopy);
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
+  const startImport = useContactImport();
   const startBackup = useBackup();
   const startRestore = useRestore();
 
@@ -42,6 +44,12 @@ const SettingsScreen = ({ navigation }) => {
             title="Follow-up email"
             subtitle="The draft that Email starts with"
             onPress={() => navigation.navigate('EmailTemplate')}
+          />
+          <SettingsRow
+            icon="tray-arrow-down"
+            title="Import contacts"
+            subtitle="From a .vcf or .csv file"
+            onPress={startImport}
           />
         </SettingsSection>
         <SettingsSection title="Your data">

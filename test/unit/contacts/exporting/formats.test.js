@@ -91,6 +91,14 @@ test.each([...APP_FORMAT_IDS, 'csv'])('%s holds every value of a contact', async
   expect([...values, ...parts].filter((value) => !text.includes(value))).toEqual([]);
 });
 
+test.each([
+  ['+49 171 555 0123', 'Mobile Phone'],
+  ['+49 30 5550 1234', 'Business Phone'],
+  ['+1 212 555 0147', 'Business Phone'],
+])('the unlabelled number %s goes to the column %s', async (phone, header) => {
+  expect((await exportRow('outlook', buildContact({ phones: [phone] })))[header]).toBe(phone);
+});
+
 test.each(APP_FORMAT_IDS)('%s escapes a formula', async (formatId) => {
   const row = await exportRow(formatId, buildContact({ company: '=1+1' }));
 

@@ -86,6 +86,11 @@ test('moves a number that a spreadsheet rounded to the notes, with a warning', a
   expect(warnings).toHaveLength(1);
 });
 
+test('moves a next step without a date to the notes', async () => {
+  const [contact] = await readLines('Name,Next Step', 'Ida Moss,Call back');
+  expect(contact).toMatchObject({ followUpNote: '', notes: 'Next step: Call back' });
+});
+
 describe('dates', () => {
   test.each([
     '2026-03-14',

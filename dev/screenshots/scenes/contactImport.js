@@ -1,0 +1,45 @@
+import { Buffer } from 'node:buffer';
+import { pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
+
+const CSV_LINES = [
+  'First Name,Last Name,Organization,Position,Cell,E-mail 1,Created,Booth',
+  'Noor,Haddad,Cedarline Foods,Senior Buyer,+44 7700 900265,noor@cedarline.example,03/04/2026,"Hall 4, stand C12"',
+  'Felix,Arndt,Alpenwerk AG,Engineer,ask Noor,felix@alpenwerk.example,,',
+  'Ines,Carvalho,Lumen Optics,Owner,,,,',
+  'Dana,Reyes,Northwind Ltd,Head of Product,,,,',
+  ',,,,+44 20 7946 0733,,,',
+  'Greta,Sandoval,Harrow,Sons,Partner,,,,Hall 2',
+];
+
+const pickText = (page, buttonName, text) =>
+  pickFiles(page, buttonName, {
+    name: 'contacts.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
+
+export const SCENES = [
+  {
+    name: 'import-contacts',
+    query: 'sample',
+    run: async (page, capture) => {
+      await selectTab(page, 'Settings');
+      await pickText(page, /^Import contacts/, 'Name,Email');
+      await waitForText(page, 'This file can’t be imported');
+      await capture('refused');
+      await pickText(page, 'Choose another file', CSV_LINES.join('\n'));
+      await waitForText(page, 'Match columns');
+      await capture('ambiguous-date');
+      await pressButton(page, '3 Apr 2026');
+      await capture('columns');
+      await pressButton(page, 'Continue');
+      await waitForText(page, 'Tag them');
+      await capture('preview');
+      await pressButton(page, /^Import \d/);
+      await waitForText(page, /^Imported \d/);
+      await capture('done');
+      await pressButton(page, 'Add');
+      await capture('new-contact');
+    },
+  },
+];
