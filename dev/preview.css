@@ -6,7 +6,7 @@ body {
   margin: 0 auto;
   overflow: hidden;
 }
-textarea {
+textarea:not([rows]) {
   field-sizing: content;
 }
 #scenarios {

@@ -14,10 +14,23 @@ function getDomainKey(host) {
   return splitFoldedWords(getDomainWithoutSuffix(host)).join('');
 }
 
-function getContactKeys({ company, emails }) {
+/** An edit replaces the contact object, so a cached result is never stale. */
+function cacheByContact(compute) {
+  const results = new WeakMap();
+  return (contact) => {
+    if (!results.has(contact)) results.set(contact, compute(contact));
+    return results.get(contact);
+  };
+}
+
+const getEmployerText = cacheByContact(({ company, emails }) =>
+  foldText(`${removeConjunction(company)} ${emails}`),
+);
+
+const getContactKeys = cacheByContact(({ company, emails }) => {
   const domainKeys = emails.map((email) => getDomainKey(email.trim().split('@').at(-1)));
   return [getEmployerKey(company), ...domainKeys].filter(Boolean);
-}
+});
 
 /** The link's domain counts only if it resembles the company, since most links go to job boards. */
 function getApplicationKeys({ company, link }) {
@@ -38,7 +51,7 @@ export function findColleagues(application, contacts) {
   const prefixPattern = new RegExp([...keys[0]].slice(0, MIN_DOMAIN_STEM_LENGTH).join('\\W*'));
   return contacts.filter(
     (contact) =>
-      prefixPattern.test(foldText(`${removeConjunction(contact.company)} ${contact.emails}`)) &&
+      prefixPattern.test(getEmployerText(contact)) &&
       getContactKeys(contact).some((key) => keys.includes(key)),
   );
 }

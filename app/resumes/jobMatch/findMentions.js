@@ -12,6 +12,7 @@ export const EVIDENCE = { tool: 5, skill: 4, name: 3.5, phrase: 3, listed: 2, pl
 // Added after "experience with" and similar cues, and for an item in a list of skills.
 const CONTEXT_EVIDENCE = 1;
 const MAX_NAME_LENGTH = 3;
+const MAX_ACRONYM_LENGTH = 5;
 const MAX_ITEM_LENGTH = 2;
 const MIN_COMPOUND_LENGTH = 11;
 
@@ -23,6 +24,8 @@ const LIST_SEPARATORS = new Set([
 const SKILL_NOUNS = new Set(['developer', 'engineer', 'experience', 'programming', 'skill']);
 const ACRONYM_PATTERN = /^\p{Lu}[\p{Lu}\d]{1,5}s?$/u;
 const PRODUCT_SPELLING_PATTERN = /^[\p{L}\d]{0,20}(?:\p{Ll}\p{Lu}|\p{L}(?:\d|\.js$))/u;
+// Such a word describes a skill and does not name one.
+const ADJECTIVE_PATTERN = /.{3}(?:[ai]ble|ful|i[sz]ed|less|[^bp]ly|ous|sive)$/;
 const ROMANCE_INFINITIVE_PATTERN = /(?:[aei]r|[aei]re|ez)$/;
 
 const isCapitalized = (token) => /^\p{Lu}/u.test(token?.text ?? '');
@@ -69,14 +72,17 @@ function getItemLength({ tokens, language, cueEnds }, index) {
 function readName({ tokens, language, hasLowercase }, index) {
   const token = tokens[index];
   if (ACRONYM_PATTERN.test(token.text)) {
-    const isName = hasLowercase || !COMMON_WORDS.has(token.key);
+    const isName =
+      hasLowercase || (!COMMON_WORDS.has(token.key) && token.key.length <= MAX_ACRONYM_LENGTH);
     return isName ? { length: 1, evidence: EVIDENCE.name } : null;
   }
   const previous = tokens[index - 1];
   const isInsideSentence =
     isLowercase(previous) || isSeparator(previous) || TASK_WORDS.has(previous?.key);
   const isRare = language.code === 'en' && !COMMON_WORDS.has(token.key.split(' ')[0]);
-  const isSubject = isRare && !isLowercase(tokens[index + 1]);
+  // At the start of a clause, a rare word is a name unless lowercase words follow it.
+  const nextWord = tokens[index + (isSeparator(tokens[index + 1]) ? 2 : 1)];
+  const isSubject = isRare && /\p{Ll}/u.test(token.text) && !isLowercase(nextWord);
   // German capitalizes every noun.
   const isProperNoun =
     language.code !== 'de' && isCapitalized(token) && (isInsideSentence || isSubject);
@@ -100,7 +106,10 @@ function readName({ tokens, language, hasLowercase }, index) {
 /** Returns the token count of the noun phrase at `index`, such as "gestion de projet", or 0. */
 function getPhraseLength({ tokens, language }, index) {
   const [token, next, third] = tokens.slice(index, index + 3);
-  if (language.code === 'en') return PHRASE_HEADS.has(next?.key) ? 2 : 0;
+  if (language.code === 'en') {
+    const isPhrase = PHRASE_HEADS.has(next?.key) && !ADJECTIVE_PATTERN.test(token.key);
+    return isPhrase && getKnownLength(tokens, index + 1) < 2 ? 2 : 0;
+  }
   if (language.code === 'de')
     return isCapitalized(token) && (index > 0 || !isCapitalized(next)) ? 1 : 0;
   if (language.code === 'nl') return token.key.length >= MIN_COMPOUND_LENGTH ? 1 : 0;
@@ -138,6 +147,8 @@ function readCandidate(clause, index) {
   const itemLength = getItemLength(clause, index);
   const isDependent = (length) => DEPENDENT_WORDS.has(tokens[index + length - 1].key);
   if (name) return isDependent(name.length) ? { ...name, evidence: EVIDENCE.plain } : name;
+  const isAdjective = language.code === 'en' && ADJECTIVE_PATTERN.test(token.key);
+  if (isAdjective && itemLength !== 2) return null;
   if (itemLength && !isDependent(itemLength))
     return { length: itemLength, evidence: EVIDENCE.listed };
   return isDependent(1) ? null : { length: 1, evidence: EVIDENCE.plain };
@@ -172,7 +183,7 @@ export function findMentions(tokens, language) {
   }
   const [firstCueEnd = Infinity] = cueEnds;
   const countAtLeast = (minimum) => candidates.filter(({ evidence }) => evidence >= minimum).length;
-  const isSkillList = countAtLeast(EVIDENCE.skill) >= 2;
+  const isSkillList = countAtLeast(EVIDENCE.name) >= 2;
   const mentions = candidates.map(({ index, length, evidence }) => {
     const hasContext = evidence > EVIDENCE.plain && (isSkillList || index >= firstCueEnd);
     return {

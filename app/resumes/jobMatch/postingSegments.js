@@ -89,9 +89,15 @@ function getHeadingKind(text) {
 /** True if the line is laid out as a heading, whatever it says. */
 function hasHeadingLayout(lines, index) {
   const line = lines[index];
-  if (!isShort(line) || BULLET_PATTERN.test(line) || /[.,]$/.test(line)) return false;
+  if (!line || !isShort(line) || BULLET_PATTERN.test(line) || /[.,]$/.test(line)) return false;
   const nextLine = lines[index + 1] || lines[index + 2] || '';
-  return /^#|^\*\*|[:?]$/.test(line) || BULLET_PATTERN.test(nextLine);
+  const previousLine = lines[index - 1] || lines[index - 2] || '';
+  const followsContent = previousLine.endsWith('.') || BULLET_PATTERN.test(previousLine);
+  return (
+    /^#|^\*\*|[:?]$/.test(line) ||
+    BULLET_PATTERN.test(nextLine) ||
+    (followsContent && nextLine !== '')
+  );
 }
 
 /** Separates "Java (Kotlin preferred)" and "SQL required, Python a plus" into their two parts. */

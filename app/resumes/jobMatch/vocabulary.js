@@ -79,6 +79,7 @@ const PERSONAL_QUALITIES = `
   safe, scalable, secure, self-motivated, tact, timely, warmth, willing, willingness`;
 
 const PEOPLE_AND_SCHEDULES = `
+  designer, developer, engineer, leader, peer, specialist, supervisor, technician, visitor,
   april, august, bachelor, carer, client, customer, deadline, december, director, doctor, evening,
   family, february, friday, guest, holiday, january, july, june, manager, march, monday, night,
   november, october, overtime, owner, parent, patient, permanent, pharmacist, physician, pupil,

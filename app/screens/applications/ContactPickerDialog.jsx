@@ -8,7 +8,6 @@ import { getDisplayName } from '../../contacts/displayName';
 import { searchContacts } from '../../contacts/search/searchContacts';
 import { useAppStore } from '../../hooks/useAppStore';
 import Dialog from '../../modals/Dialog';
-import { joinNonEmpty } from '../../utils/text';
 import ListRow, { ROW_TEXT_INSET } from './ListRow';
 import Monogram from './Monogram';
 
@@ -55,7 +54,7 @@ const ContactPickerDialog = ({ suggestedContacts, checkedIds, onSelect, ...dialo
               key={contact.id}
               leading={<Monogram name={getDisplayName(contact)} isPerson />}
               title={getDisplayName(contact)}
-              subtitle={joinNonEmpty([contact.jobTitle, contact.company], ' · ')}
+              subtitle={contact.company || contact.jobTitle}
               onPress={() => onSelect(contact)}
               {...(checkedIds && getCheckboxProps(checkedIds.has(contact.id)))}
             />

@@ -22,7 +22,12 @@ const Monogram = ({ name, isPerson = false, size = 40 }) => {
         backgroundColor: fill,
       }}
     >
-      <AppText variant="subtitle" weight="bold" allowFontScaling={false} style={{ color: text }}>
+      <AppText
+        variant={isPerson ? 'subtitle' : 'header'}
+        weight="bold"
+        allowFontScaling={false}
+        style={{ color: text }}
+      >
         {isPerson ? initials : [...initials][0]}
       </AppText>
     </View>

@@ -14,6 +14,7 @@ const findInEntry = (posting, values) =>
 describe('evidence', () => {
   test.each([
     'Our toolbox\n- Elixir',
+    'Your toolkit\nElixir and OTP',
     'The day to day:\nElixir',
     'You have experience with Elixir.',
   ])('finds a skill after the benefits in %j', (text) => {

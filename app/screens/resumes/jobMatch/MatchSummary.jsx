@@ -40,7 +40,7 @@ const MatchSummary = ({ match: { foundTerms, missingTerms, termCount }, size = 5
         <AppText variant="rowTitle" maxFontSizeMultiplier={1.4}>
           {`${foundTerms.length} of ${formatCount(termCount, 'term')} match`}
         </AppText>
-        <AppText variant="subtitle" color="secondary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" weight="regular" color="secondary" maxFontSizeMultiplier={1.4}>
           {describeMissingTerms(missingTerms)}
         </AppText>
       </View>
