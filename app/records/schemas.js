@@ -98,12 +98,20 @@ export const tagSchema = z.looseObject({
   updatedAt: createNullableSchema(timestamp),
 });
 
+/** The first own card. One of the first release has no `id` until it is edited. */
 export const profileSchema = z.looseObject({
+  id: id.optional(),
+  label: text,
   ...personSchema.shape,
   photoUri: imagePath,
+  logoUri: imagePath,
+  // See contacts/sharedDetails.js.
+  excludedValues: textList,
   theme: z.enum(CARD_THEME_IDS).default('ivory'),
   ...versionShape,
 });
+
+export const additionalProfileSchema = profileSchema.extend({ id, order: z.number().default(0) });
 
 /** A part of the JSON text that holds the unknown top-level keys of restored backups. */
 export const unknownKeyPartSchema = z.looseObject({ id, text });
@@ -161,6 +169,9 @@ export const settingsSchema = z.looseObject({
   // The `exportedAt` of the backup that supplied all records, through Replace or a first Merge.
   restoredBackupAt: createNullableSchema(timestamp),
   backupReminderDismissedAt: createNullableSchema(timestamp),
+  selectedOwnCardId: createNullableSchema(id),
+  // The gestures on My Card that no longer need a hint: 'tilt' and 'flip'.
+  learnedGestures: textList,
   exportFormatId: text,
   contactSortOrder: z.string().default('recent'),
   // Null until the user changes the default.
