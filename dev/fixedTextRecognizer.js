@@ -13,8 +13,9 @@ const FIXED_LINES = [
 export function createFixedTextRecognizer(lines = FIXED_LINES) {
   return {
     load: async () => {},
-    recognize: async (image) =>
-      lines.map(({ text, top, height }) => ({
+    recognize: async (image) => ({
+      skippedLineCount: 0,
+      lines: lines.map(({ text, top, height }) => ({
         text,
         confidence: 1,
         minConfidence: 1,
@@ -25,5 +26,6 @@ export function createFixedTextRecognizer(lines = FIXED_LINES) {
           height: height * image.height,
         }),
       })),
+    }),
   };
 }

@@ -1,14 +1,22 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildDetectionModel } from './models/detectionModel';
-import { buildRecognitionModel } from './models/recognitionModel';
+import { buildCjkModel, buildRecognitionModel, buildScriptModel } from './models/recognitionModels';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/generated');
 
+const BUILDERS = {
+  detection: buildDetectionModel,
+  recognition: buildRecognitionModel,
+  scripts: buildScriptModel,
+  cjk: buildCjkModel,
+};
+
 async function buildModels() {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await writeFile(path.join(OUTPUT_DIRECTORY, 'detection.onnx'), await buildDetectionModel());
-  await writeFile(path.join(OUTPUT_DIRECTORY, 'recognition.onnx'), await buildRecognitionModel());
+  for (const [modelName, buildModel] of Object.entries(BUILDERS)) {
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${modelName}.onnx`), await buildModel());
+  }
 }
 
 buildModels().catch((error) => {

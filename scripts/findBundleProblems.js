@@ -1,6 +1,6 @@
 const DEVELOPMENT_PATH_PATTERN = /^\/?(dev|scripts|test)\//;
 const FONT_TYPES = ['otf', 'ttf'];
-const MODEL_NAMES = ['detection', 'recognition'];
+const MODEL_NAMES = ['detection', 'recognition', 'scripts', 'cjk'];
 // The source builds variable names at run time, so only the compiled classes contain one.
 const COMPILED_STYLE_MARKER = '--color-primary';
 

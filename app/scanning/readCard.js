@@ -13,16 +13,16 @@ const CARD_QUALITY_PERCENT = 88;
  * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
 
-/** Resolves to the `lines` within `corners`, in pixels of `image`, and a `recognitionError`. */
+/** Resolves to the recognizer's result within `corners`, in pixels of `image`, or its error. */
 async function recognizeLines(textRecognizer, { image, corners }) {
   const view = createImageView(image, { corners, ...getSize(corners) });
   try {
-    const viewLines = await textRecognizer.recognize(view);
+    const { lines: viewLines, skippedLineCount } = await textRecognizer.recognize(view);
     const lines = viewLines.map((line) => ({ ...line, corners: view.mapToSource(line.corners) }));
-    return { lines, recognitionError: null };
+    return { lines, skippedLineCount, recognitionError: null };
   } catch (error) {
     // ONNX Runtime rejects with strings on a phone.
-    return { lines: [], recognitionError: error.message ?? String(error) };
+    return { lines: [], skippedLineCount: 0, recognitionError: error.message ?? String(error) };
   }
 }
 
@@ -41,7 +41,7 @@ export async function readCard(services, photo) {
   const bytes = photo.image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT);
   return {
     ...classification,
-    isReady: classification.isReady && photo.defect === null,
+    isReady: classification.isReady && photo.defect === null && recognition.skippedLineCount === 0,
     lines,
     cardImage: { uri: await writeTemporaryJpeg(services, bytes), ...size },
     recognitionError: recognition.recognitionError,

@@ -10,6 +10,8 @@ import {
   setOutputs,
 } from './graph';
 import { fuseBackbone } from './fuseBackbone';
+import { quantizeModel } from './quantizeModel';
+import { readWeights } from './weightsFile';
 
 const TEXT_PROBABILITY_THRESHOLD = 0.3;
 
@@ -51,14 +53,21 @@ function prependContrastStretch(graph) {
   graph.node.push(...stockNodes);
 }
 
+/** Resolves to the PP-OCRv4 detector with a `pixels` input. */
+export async function loadFloatDetector() {
+  const model = await readModel(getStockAssetPath('ch_PP-OCRv4_det_infer.onnx'));
+  fuseBackbone(model.graph);
+  prependContrastStretch(model.graph);
+  replaceInputWithPixels(model.graph, [1, 'height', 'width', 4]);
+  return model;
+}
+
 /** Returns the bytes of the detection model, whose output `mask` is 1 on text and 0 elsewhere. */
 export async function buildDetectionModel() {
-  const model = await readModel(getStockAssetPath('ch_PP-OCRv4_det_infer.onnx'));
+  const model = await loadFloatDetector();
   const { graph } = model;
   const probabilities = graph.output[0].name;
-  fuseBackbone(graph);
-  prependContrastStretch(graph);
-  replaceInputWithPixels(graph, [1, 'height', 'width', 4]);
+  quantizeModel(model, await readWeights('detectionCalibration'));
 
   const threshold = addScalar(graph, TEXT_PROBABILITY_THRESHOLD);
   const isText = addNode(graph, 'Greater', [probabilities, threshold]);

@@ -51,6 +51,7 @@ const addAffineConvolution = (graph, inputName, channelCount, { scale, offset },
   const weights = addConstant(graph, scales, [channelCount, 1, 1, 1]);
   const biases = addConstant(graph, new Float32Array(channelCount).fill(offset));
   addNode(graph, 'Conv', [inputName, weights, biases], { group: channelCount }, outputName);
+  graph.node.at(-1).affine = { scale, offset };
 };
 
 /** Appends the fused form of the activation that `pendingNodes` starts with, and consumes it. */

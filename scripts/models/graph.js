@@ -4,12 +4,13 @@ import { onnx } from 'onnx-proto';
 const { AttributeType } = onnx.AttributeProto;
 export const { DataType } = onnx.TensorProto;
 
-const DATA_TYPE_BY_ARRAY_NAME = {
-  Float32Array: DataType.FLOAT,
-  Int32Array: DataType.INT32,
-  BigInt64Array: DataType.INT64,
-  Uint8Array: DataType.UINT8,
-};
+const ARRAY_TYPES = [
+  { dataType: DataType.FLOAT, ArrayType: Float32Array },
+  { dataType: DataType.INT32, ArrayType: Int32Array },
+  { dataType: DataType.INT64, ArrayType: BigInt64Array },
+  { dataType: DataType.INT8, ArrayType: Int8Array },
+  { dataType: DataType.UINT8, ArrayType: Uint8Array },
+];
 
 /** The path of a file in the npm package that holds the PP-OCRv4 models. */
 export const getStockAssetPath = (fileName) =>
@@ -48,6 +49,15 @@ const createAttribute = ([name, value]) => {
     : { name, type: AttributeType.FLOAT, f: value };
 };
 
+/** Returns the INT and INTS attributes of `node`. */
+export const readAttributes = (node) =>
+  Object.fromEntries(
+    node.attribute.map(({ name, type, i, ints }) => [
+      name,
+      type === AttributeType.INTS ? ints.map(Number) : Number(i),
+    ]),
+  );
+
 /** Appends an operator and returns its output name. A whole number is an INT attribute. */
 export const addNode = (graph, opType, inputNames, attributes = {}, outputName) => {
   const output = outputName ?? `${opType}_${graph.node.length}`;
@@ -65,7 +75,8 @@ export const addConstant = (graph, values, dimensions = [values.length], name) =
   const constantName = name ?? `constant_${graph.initializer.length}`;
   graph.initializer.push({
     name: constantName,
-    dataType: DATA_TYPE_BY_ARRAY_NAME[values.constructor.name],
+    dataType: ARRAY_TYPES.find(({ ArrayType }) => ArrayType.name === values.constructor.name)
+      .dataType,
     dims: dimensions,
     rawData: new Uint8Array(values.buffer, values.byteOffset, values.byteLength),
   });
@@ -108,13 +119,14 @@ export const setOutputs = (graph, valueInfos) => {
   graph.output = valueInfos;
 };
 
-/** Returns a copy of the float values of the `Constant` node or initializer `name`. */
+/** Returns a copy of the values of the `Constant` node or initializer `name`. */
 export const readConstant = (graph, name) => {
-  const { dims, rawData } =
+  const { dims, dataType, rawData } =
     graph.initializer.find((tensor) => tensor.name === name) ??
     graph.node.find(({ output }) => output[0] === name).attribute[0].t;
+  const { ArrayType } = ARRAY_TYPES.find((type) => type.dataType === dataType);
   return {
-    values: new Float32Array(Uint8Array.from(rawData).buffer),
+    values: new ArrayType(new Uint8Array(rawData).buffer),
     dimensions: dims.map(Number),
   };
 };

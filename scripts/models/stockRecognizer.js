@@ -1,37 +1,59 @@
 import { readFile } from 'node:fs/promises';
-import { LINE_HEIGHT_PX } from '../../app/scanning/ocr/decodeLines';
-import { BASE_CLASSES, BLANK, getBaseClass, NON_LATIN } from './alphabet';
+import { BLANK, LINE_HEIGHT_PX, UNKNOWN } from '../../app/scanning/ocr/modelFormat';
+import { BASE_CLASSES, getBaseClass } from './alphabet';
 import { fuseBackbone } from './fuseBackbone';
 import {
   addConstant,
   addNode,
   addScalar,
   getStockAssetPath,
+  readConstant,
   readModel,
   replaceInputWithPixels,
 } from './graph';
 
-/** The stock head's output, [lineCount, stepCount, characters.length]. */
+/** The stock head's output, [1, stepCount, characters.length]. */
 export const STOCK_DISTRIBUTION = 'softmax_11.tmp_0';
+/** The input of the stock head's output layer, [1, stepCount, ENCODING_SIZE]. */
+export const STOCK_ENCODING = 'transpose_51.tmp_0';
 const MIDDLE_STAGE_OUTPUT = 'p2o.Add.159';
 const BACKBONE_OUTPUT = 'p2o.AveragePool.1';
 const SEQUENCE_ENCODER_OUTPUT = 'swish_17.tmp_0';
 
-export const FEATURE_COUNT = 480 + 120 + 3 * 240;
-const MIN_PRIOR_PROBABILITY = 1e-4;
+export const ENCODING_SIZE = 120;
+export const FEATURE_COUNT = 480 + ENCODING_SIZE + 3 * 240;
+/** The heads' input at one time step: the standardized features, then the prior. */
+export const INPUT_SIZE = FEATURE_COUNT + BASE_CLASSES.length;
+/** Standardized features are clipped to this magnitude. */
+export const MAX_STANDARD_SCORE = 8;
+export const MIN_PRIOR_PROBABILITY = 1e-4;
+// Stands in for the logits of the 6,400 other classes, which would take a seventh of the time. The
+// best Latin logit is above this value on Latin text, and below it on Han characters.
+const UNKNOWN_LOGIT = 3;
 
-/** Returns the PP-OCRv4 recognizer with a `pixels` input, and the character of each class. */
-export const loadStockRecognizer = async () => {
-  const model = await readModel(getStockAssetPath('ch_PP-OCRv4_rec_infer.onnx'));
+/** Resolves to the character of each class of the stock head. */
+export const readStockCharacters = async () => {
   const dictionary = await readFile(getStockAssetPath('ppocr_keys_v1.txt'), 'utf8');
-  fuseBackbone(model.graph);
-  replaceInputWithPixels(model.graph, ['lineCount', LINE_HEIGHT_PX, 'width', 4]);
-  return { model, characters: [BLANK, ...dictionary.split(/\r?\n/).filter(Boolean), ' '] };
+  return [BLANK, ...dictionary.split(/\r?\n/).filter(Boolean), ' '];
 };
 
+/** Resolves to the PP-OCRv4 recognizer with a `pixels` input. */
+export const loadStockRecognizer = async () => {
+  const model = await readModel(getStockAssetPath('ch_PP-OCRv4_rec_infer.onnx'));
+  fuseBackbone(model.graph);
+  replaceInputWithPixels(model.graph, [1, LINE_HEIGHT_PX, 'width', 4]);
+  return model;
+};
+
+/** Returns the stock output layer: `weights`, [ENCODING_SIZE, classCount], and `biases`. */
+export const readStockOutputLayer = (graph) => ({
+  weights: readConstant(graph, 'linear_85.w_0').values,
+  biases: readConstant(graph, 'linear_85.b_0').values,
+});
+
 /**
- * Adds [lineCount, stepCount, FEATURE_COUNT] activations of the frozen network. The middle stage
- * is pooled into three horizontal bands, which keeps marks above and below a letter apart.
+ * Adds [1, stepCount, FEATURE_COUNT] activations of the frozen network. The middle stage is pooled
+ * into three horizontal bands, which keeps marks above and below a letter apart.
  */
 export const addFeatures = (graph) => {
   const pooling = { kernel_shape: [4, 2], strides: [4, 2] };
@@ -44,28 +66,41 @@ export const addFeatures = (graph) => {
   return addNode(graph, 'Transpose', [sequence], { perm: [0, 2, 1] });
 };
 
-/**
- * Adds the stock head's log probability of each base class, [lineCount, stepCount,
- * BASE_CLASSES.length], halved and shifted so that MIN_PRIOR_PROBABILITY is about 0.
- */
-export const addPrior = (graph, characters) => {
-  const latinIndices = [...characters.keys()].filter(
-    (index) => getBaseClass(characters[index]) !== NON_LATIN,
-  );
-  // The non-Latin probability is 1 minus the rest, which avoids a product over the dictionary.
-  const offsets = BASE_CLASSES.map((base) => Number(base === NON_LATIN));
-  const weights = latinIndices.flatMap((index) =>
-    BASE_CLASSES.map((base, baseIndex) =>
-      base === getBaseClass(characters[index]) ? 1 : -offsets[baseIndex],
-    ),
-  );
-  const indices = addConstant(graph, Int32Array.from(latinIndices));
-  const latinDistribution = addNode(graph, 'Gather', [STOCK_DISTRIBUTION, indices], { axis: 2 });
-  const dimensions = [latinIndices.length, BASE_CLASSES.length];
-  const matrix = addConstant(graph, Float32Array.from(weights), dimensions);
-  const sums = addNode(graph, 'MatMul', [latinDistribution, matrix]);
-  const shifted = addNode(graph, 'Add', [sums, addConstant(graph, Float32Array.from(offsets))]);
-  const ratios = addNode(graph, 'Div', [shifted, addScalar(graph, MIN_PRIOR_PROBABILITY)]);
+/** Adds half the logarithm of `probabilities`, shifted so that MIN_PRIOR_PROBABILITY is 0. */
+export const addPriorScale = (graph, probabilities) => {
+  const ratios = addNode(graph, 'Div', [probabilities, addScalar(graph, MIN_PRIOR_PROBABILITY)]);
   const boundedRatios = addNode(graph, 'Max', [ratios, addScalar(graph, 1)]);
   return addNode(graph, 'Mul', [addNode(graph, 'Log', [boundedRatios]), addScalar(graph, 0.5)]);
+};
+
+/** Adds the stock head's prior of each base class, [1, stepCount, BASE_CLASSES.length]. */
+const addPrior = (graph, characters) => {
+  const { weights, biases } = readStockOutputLayer(graph);
+  const latinClasses = characters
+    .map((character, index) => ({ index, base: getBaseClass(character) }))
+    .filter(({ base }) => base !== UNKNOWN);
+  const latinWeights = Array.from({ length: ENCODING_SIZE }, (_, row) => [
+    ...latinClasses.map(({ index }) => weights[row * characters.length + index]),
+    0,
+  ]);
+  const latinBiases = [...latinClasses.map(({ index }) => biases[index]), UNKNOWN_LOGIT];
+  const memberships = [...latinClasses, { base: UNKNOWN }].map(({ base }) =>
+    BASE_CLASSES.map((baseClass) => Number(baseClass === base)),
+  );
+  const addMatrix = (rows) =>
+    addConstant(graph, Float32Array.from(rows.flat()), [rows.length, rows[0].length]);
+
+  const products = addNode(graph, 'MatMul', [STOCK_ENCODING, addMatrix(latinWeights)]);
+  const logits = addNode(graph, 'Add', [products, addMatrix([latinBiases])]);
+  const distribution = addNode(graph, 'Softmax', [logits], { axis: 2 });
+  return addPriorScale(graph, addNode(graph, 'MatMul', [distribution, addMatrix(memberships)]));
+};
+
+/** Adds the heads' input, [1, stepCount, INPUT_SIZE]. */
+export const addHeadInput = (graph, characters, { means, deviations }) => {
+  const centered = addNode(graph, 'Sub', [addFeatures(graph), addConstant(graph, means)]);
+  const scores = addNode(graph, 'Div', [centered, addConstant(graph, deviations)]);
+  const capped = addNode(graph, 'Min', [scores, addScalar(graph, MAX_STANDARD_SCORE)]);
+  const clipped = addNode(graph, 'Max', [capped, addScalar(graph, -MAX_STANDARD_SCORE)]);
+  return addNode(graph, 'Concat', [clipped, addPrior(graph, characters)], { axis: 2 });
 };

@@ -9,7 +9,7 @@ export const applySoftmax = (logits, classCount) => {
     const end = start + classCount;
     let max = -Infinity;
     let sum = 0;
-    for (let index = start; index < end; index += 1) max = Math.max(max, logits[index]);
+    for (let index = start; index < end; index += 1) if (logits[index] > max) max = logits[index];
     for (let index = start; index < end; index += 1) {
       const logit = logits[index] - max;
       logits[index] = logit > MIN_RELATIVE_LOGIT ? Math.exp(logit) : MIN_EXPONENTIAL;
@@ -46,9 +46,10 @@ const computeEntries = (states, distributions) => {
 };
 
 /**
- * Returns the CTC loss of the class indices `label`, and replaces one line's `probabilities`,
- * [stepCount, classCount], with the gradient of the loss with respect to the logits. A label that
- * cannot be aligned with the steps has an infinite loss and a zero gradient.
+ * Replaces one line's `probabilities`, [stepCount, classCount], with the gradient of the CTC loss of
+ * the class indices `label` with respect to the logits. Returns the `loss`, and in `peakSteps` the
+ * most probable step of each label entry. A label that cannot be aligned with the steps has an
+ * infinite loss and a zero gradient.
  */
 export const applyCtcGradient = (probabilities, classCount, label) => {
   const states = [BLANK_INDEX, ...label.flatMap((classIndex) => [classIndex, BLANK_INDEX])];
@@ -58,11 +59,12 @@ export const applyCtcGradient = (probabilities, classCount, label) => {
   const forward = computeEntries(states, distributions);
   if (!Number.isFinite(forward.logLikelihood)) {
     probabilities.fill(0);
-    return Infinity;
+    return { loss: Infinity, peakSteps: [] };
   }
   const exits = computeEntries(states.toReversed(), distributions.toReversed()).entries;
   const lastOffset = distributions.length * states.length - 1;
   const occupancy = new Float64Array(states.length);
+  const peaks = states.map(() => ({ step: 0, share: 0 }));
   distributions.forEach((distribution, step) => {
     let total = 0;
     for (let state = 0; state < states.length; state += 1) {
@@ -72,8 +74,11 @@ export const applyCtcGradient = (probabilities, classCount, label) => {
       total += occupancy[state];
     }
     for (let state = 0; state < states.length; state += 1) {
-      distribution[states[state]] -= occupancy[state] / total;
+      const share = occupancy[state] / total;
+      distribution[states[state]] -= share;
+      if (share > peaks[state].share) peaks[state] = { step, share };
     }
   });
-  return -forward.logLikelihood;
+  const peakSteps = label.map((_, index) => peaks[2 * index + 1].step);
+  return { loss: -forward.logLikelihood, peakSteps };
 };

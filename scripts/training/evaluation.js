@@ -1,48 +1,73 @@
-import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { decodeLines } from '../../app/scanning/ocr/decodeLines';
-import { pickClearConditions, pickPoorConditions } from './captureConditions';
-import { CARD_LINE_KINDS } from './cardText';
-import { EVALUATION_FAMILIES } from './fontFamilies';
-import { designChineseLine, designLatinLine } from './lineDesign';
-import { createLineRenderer } from './lineRenderer';
+import { createPixelInputs } from '../../app/scanning/ocr/modelFormat';
+import { decodeLine, reviseScripts } from '../../app/scanning/ocr/readScripts';
+import { getText, joinWords } from '../../app/scanning/ocr/words';
+import { pickClearConditions, pickPoorConditions } from './lines/captureConditions';
+import { CARD_LINE_KINDS } from './lines/cardText';
+import { EVALUATION_FAMILIES } from './lines/fontFamilies';
+import { createIconPicker } from './lines/iconLibrary';
+import { designIconLine, designLatinLine } from './lines/lineDesign';
+import { createLineRenderer } from './lines/lineRenderer';
+import { designScriptLine, designUnreadableLine } from './lines/scriptDesign';
+import { LANGUAGES } from './lines/scriptText';
 import { createRandom } from './random';
 
 const ACCENTED_LETTER_PATTERN = /(?![a-zA-Z])\p{Script=Latin}/u;
+const CONDITION_PICKERS = { clear: pickClearConditions, poor: pickPoorConditions };
 
-const designLine = (random, fontLibrary, isAccented) => {
+const designCardLine = (random, fontLibrary, isAccented) => {
   const design = designLatinLine(random, fontLibrary, EVALUATION_FAMILIES, CARD_LINE_KINDS);
   const isMatch = ACCENTED_LETTER_PATTERN.test(design.label) === isAccented;
-  return isMatch ? design : designLine(random, fontLibrary, isAccented);
-};
-const designAccentedLine = (random, fontLibrary) => designLine(random, fontLibrary, true);
-const designUnaccentedLine = (random, fontLibrary) => designLine(random, fontLibrary, false);
-
-const LINE_SETS = [
-  ['Clear, with accents', designAccentedLine, pickClearConditions],
-  ['Clear, without accents', designUnaccentedLine, pickClearConditions],
-  ['Poor, with accents', designAccentedLine, pickPoorConditions],
-  ['Poor, without accents', designUnaccentedLine, pickPoorConditions],
-  ['Clear, Chinese', designChineseLine, pickClearConditions],
-];
-
-/** Returns an async function from a line's RGBA pixels to `{ text, confidence, words }`. */
-export const createLineReader = async (modelBytes) => {
-  const session = await InferenceSession.create(modelBytes, { intraOpNumThreads: 1 });
-  return async ({ data, width, height }) => {
-    const outputs = await session.run({ pixels: new Tensor('uint8', data, [1, height, width, 4]) });
-    return decodeLines(outputs)[0];
-  };
+  return isMatch ? design : designCardLine(random, fontLibrary, isAccented);
 };
 
-/** Returns `[{ name, lines: [{ label, pixels }] }]`, in Latin fonts that training does not use. */
+const listDesigners = (fontLibrary) => {
+  const pickIcon = createIconPicker(fontLibrary);
+  return [
+    ['latin', (random) => designCardLine(random, fontLibrary, false)],
+    ['accentedLatin', (random) => designCardLine(random, fontLibrary, true)],
+    ['icons', (random) => designIconLine(random, fontLibrary, pickIcon, EVALUATION_FAMILIES)],
+    ...Object.keys(LANGUAGES).map((name) => [
+      name,
+      (random) => designScriptLine(random, fontLibrary, name, 'evaluation'),
+    ]),
+    ['unreadable', (random) => designUnreadableLine(random, fontLibrary, 'evaluation')],
+  ];
+};
+
+/** Reads cropped lines as the lines of one card. Resolves to `{ text, isUnreadable }` for each. */
+export const readLinePixels = async (runModel, linePixels) => {
+  const lines = [];
+  for (const pixels of linePixels) {
+    lines.push(
+      await decodeLine(runModel, {
+        outputs: await runModel('recognition', createPixelInputs(pixels)),
+      }),
+    );
+  }
+  return (await reviseScripts(runModel, lines)).map(({ words, isUnreadable = false }) => ({
+    text: getText(joinWords(words)),
+    isUnreadable,
+  }));
+};
+
+/**
+ * Resolves to `[{ name, conditionName, lines: [{ label, isUnreadable, pixels }] }]`, in text fonts
+ * that training does not use.
+ */
 export const renderEvaluationSets = async (fontDirectories, lineCount) => {
   const { fontLibrary, renderLine } = await createLineRenderer(fontDirectories);
-  return LINE_SETS.map(([name, createDesign, pickConditions]) => {
-    const random = createRandom(name);
-    const lines = Array.from({ length: lineCount }, () => {
-      const design = createDesign(random, fontLibrary);
-      return { label: design.label, pixels: renderLine(random, design, pickConditions(random)) };
-    });
-    return { name, lines };
-  });
+  return listDesigners(fontLibrary).flatMap(([name, createDesign]) =>
+    Object.entries(CONDITION_PICKERS).map(([conditionName, pickConditions]) => {
+      const random = createRandom(`${name} ${conditionName}`);
+      const lines = Array.from({ length: lineCount }, () => {
+        const { label, isUnreadable = false, ...design } = createDesign(random);
+        return {
+          label,
+          isUnreadable,
+          pixels: renderLine(random, { ...design, label }, pickConditions(random)),
+        };
+      });
+      return { name, conditionName, lines };
+    }),
+  );
 };

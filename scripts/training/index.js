@@ -1,35 +1,71 @@
-import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { encodeWeights, WEIGHTS_PATH } from '../models/latinHead';
+import { LATIN_HEAD, SCRIPT_HEAD } from '../models/head';
+import { writeWeights } from '../models/weightsFile';
 import { openDataset } from './dataset';
+import { loadInitialWeights } from './initialWeights';
+import { createRandom } from './random';
 import { trainHead } from './trainHead';
 
-// Each epoch adds unseen lines to those of the previous epoch.
-const LINE_COUNT_BY_EPOCH = [22_000, 22_000, 25_000, 28_000, 32_000, 36_000, 40_000];
-const BATCHES_PER_REPORT = 100;
+const BATCHES_PER_REPORT = 50;
+
+// An epoch is a number of shards from each pool.
+const PLANS = {
+  latin: {
+    head: LATIN_HEAD,
+    peakLearningRate: 0.006,
+    epochs: Array(2).fill({ latin: 50, confusable: 20, iconSearch: 6, scripts: 15 }),
+  },
+  scripts: {
+    head: SCRIPT_HEAD,
+    peakLearningRate: 0.01,
+    epochs: [78, 100, 50].map((count) => ({
+      scripts: count,
+      latin: Math.round(count / 10),
+    })),
+  },
+};
+
+const formatMean = (values) =>
+  (values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length)).toFixed(2);
 
 const createProgressPrinter = () => {
-  let recentLosses = [];
-  return ({ batchIndex, batchCount, losses }) => {
-    recentLosses.push(...losses);
-    if ((batchIndex + 1) % BATCHES_PER_REPORT !== 0) return;
-    const meanLoss = recentLosses.reduce((sum, loss) => sum + loss) / recentLosses.length;
-    console.log(`Batch ${batchIndex + 1} of ${batchCount}: mean loss ${meanLoss.toFixed(2)}`);
-    recentLosses = [];
+  let batches = [];
+  return (batch) => {
+    batches.push(batch);
+    if (batches.length < BATCHES_PER_REPORT) return;
+    const [lineLoss, cjkLoss] = ['losses', 'cjkLosses'].map((key) =>
+      formatMean(batches.flatMap((entry) => entry[key])),
+    );
+    console.log(
+      `Batch ${batch.batchIndex + 1} of ${batch.batchCount}: loss ${lineLoss} a line, ${cjkLoss} a CJK character`,
+    );
+    batches = [];
   };
 };
 
 const runTraining = async () => {
-  const { values } = parseArgs({ options: { cache: { type: 'string' } } });
-  if (!values.cache) throw new Error('Usage: npm run train -- --cache DIRECTORY');
-  const { statistics, loadSamples } = await openDataset(values.cache);
-  const parameters = await trainHead({
-    lineCountByEpoch: LINE_COUNT_BY_EPOCH,
-    loadSamples,
-    onBatchEnd: createProgressPrinter(),
+  const { values } = parseArgs({
+    options: { cache: { type: 'string' }, head: { type: 'string' } },
   });
-  await writeFile(WEIGHTS_PATH, encodeWeights({ ...statistics, parameters }));
-  console.log(`Wrote ${WEIGHTS_PATH}`);
+  const plan = PLANS[values.head];
+  if (!values.cache || !plan) {
+    throw new Error('Usage: npm run train -- --head latin|scripts --cache DIRECTORY');
+  }
+  const { loadShard } = await openDataset(values.cache);
+  const random = createRandom('training');
+  await trainHead({
+    ...plan,
+    ...(await loadInitialWeights(random, plan.head)),
+    random,
+    loadShard,
+    onBatchEnd: createProgressPrinter(),
+    onEpochEnd: async (weightsByName) => {
+      for (const [name, weights] of Object.entries(weightsByName)) {
+        await writeWeights(name, weights, values.cache);
+        console.log(`Wrote ${name}.bin to ${values.cache}`);
+      }
+    },
+  });
 };
 
 runTraining().catch((error) => {

@@ -1,8 +1,8 @@
-import { getLayers } from '../models/latinHead';
+import { getLayers } from '../models/head';
 import { createMatrixProducts } from './matrixProducts';
 import { createReusableBuffer } from './reusableBuffer';
 
-// The trainable form of `addLatinHead`'s layers. A batch is a matrix with one row per time step,
+// The trainable form of `addHead`'s layers. A batch is a matrix with one row per time step,
 // and `lineRanges` holds the [start, end) rows of each line in it.
 
 const addInPlace = (target, source, targetStart = 0, sourceStart = 0, count = source.length) => {
@@ -42,19 +42,19 @@ const applyRelu = (values) => {
 /** Overwrites `activations` with the gradient before the ReLU that produced them. */
 const applyReluGradient = (gradient, activations) => {
   for (let index = 0; index < gradient.length; index += 1) {
-    activations[index] = gradient[index] * Math.min(1, Math.ceil(activations[index]));
+    activations[index] = gradient[index] * Number(activations[index] > 0);
   }
   return activations;
 };
 
 /** Returns `runForward(input, lineRanges)`, which resolves to `{ output, runBackward }`. */
-export const createNetwork = async (parameters) => {
+export const createNetwork = async (head, parameters) => {
   const { multiply, multiplyLeftTransposed, multiplyRightTransposed } =
     await createMatrixProducts();
-  const layers = getLayers(parameters);
+  const layers = getLayers(head, parameters);
   const windowBuffers = layers.map(createReusableBuffer);
   const parameterGradient = new Float32Array(parameters.length);
-  const layerGradients = getLayers(parameterGradient);
+  const layerGradients = getLayers(head, parameterGradient);
   const outputIndex = layers.length - 1;
 
   return async (input, lineRanges) => {

@@ -1,55 +1,70 @@
-import { getLayers, PARAMETER_COUNT } from '../models/latinHead';
-import { computeGradient } from './batchGradient';
+import { createGradientSource } from './batchGradient';
+import { createCjkTrainer } from './cjkTrainer';
+import { LINES_PER_SHARD } from './dataset';
 import { createNetwork } from './network';
 import { createOptimizer } from './optimizer';
-import { createRandom } from './random';
 
 const LINES_PER_BATCH = 50;
-const PEAK_LEARNING_RATE = 0.013;
 const WEIGHT_DECAY = 0.05;
+const WARMUP_FRACTION = 0.02;
+// An epoch is too large for memory, so it is shuffled in groups of about this many shards.
+const SHARDS_PER_GROUP = 10;
 
-/** The output layer starts at zero, where the head equals the stock head. */
-const createParameters = (random) => {
-  const parameters = new Float32Array(PARAMETER_COUNT);
-  for (const { weights, inputSize, tapCount } of getLayers(parameters).slice(0, -1)) {
-    const bound = 1 / Math.sqrt(inputSize * tapCount);
-    weights.set(weights.map(() => random.getNumber(-bound, bound)));
-  }
-  return parameters;
-};
-
-async function* generateBatches(random, lineCountByEpoch, loadSamples) {
-  for (const lineCount of lineCountByEpoch) {
-    const samples = random.shuffleItems(await loadSamples(lineCount));
-    for (let end = LINES_PER_BATCH; end <= lineCount; end += LINES_PER_BATCH) {
-      yield samples.slice(end - LINES_PER_BATCH, end);
+/** `shardCountByPool` is the size of one epoch. Every group gets its share of each pool. */
+async function* generateBatches(random, loadShard, shardCountByPool) {
+  const shards = Object.entries(shardCountByPool).flatMap(([poolName, shardCount]) =>
+    random.shuffleItems([...Array(shardCount).keys()]).map((index) => [poolName, index]),
+  );
+  const groupCount = Math.ceil(shards.length / SHARDS_PER_GROUP);
+  for (let groupIndex = 0; groupIndex < groupCount; groupIndex += 1) {
+    const samples = [];
+    for (const shard of shards.filter((_, index) => index % groupCount === groupIndex)) {
+      samples.push(...(await loadShard(...shard)));
     }
+    const shuffledSamples = random.shuffleItems(samples);
+    while (shuffledSamples.length > 0) yield shuffledSamples.splice(0, LINES_PER_BATCH);
   }
 }
 
 /**
- * Resolves to the head's parameters. Each epoch trains on the samples that `loadSamples(lineCount)`
- * resolves to. `onBatchEnd({ batchIndex, batchCount, losses })` reports the progress.
+ * Trains `parameters` in place, with a linear warmup and a linear decay of the learning rate.
+ * `epochs` holds each epoch's shard count by pool. `onBatchEnd({ batchIndex, batchCount, losses,
+ * cjkLosses })` reports the progress, and `onEpochEnd(weightsByName)` gets the weights files.
  */
-export const trainHead = async ({ lineCountByEpoch, loadSamples, onBatchEnd }) => {
-  const random = createRandom('training');
-  const parameters = createParameters(random);
-  const batchCount = lineCountByEpoch.reduce(
-    (sum, lineCount) => sum + Math.floor(lineCount / LINES_PER_BATCH),
-    0,
-  );
-  const updateParameters = await createOptimizer(parameters, {
-    updateCount: batchCount,
-    peakLearningRate: PEAK_LEARNING_RATE,
+export const trainHead = async ({
+  head,
+  parameters,
+  cjkWeights,
+  random,
+  epochs,
+  peakLearningRate,
+  loadShard,
+  onBatchEnd,
+  onEpochEnd,
+}) => {
+  const shardCount = epochs.flatMap(Object.values).reduce((sum, count) => sum + count);
+  const batchCount = (shardCount * LINES_PER_SHARD) / LINES_PER_BATCH;
+  const updateParameters = await createOptimizer(head, parameters, {
+    peakLearningRate,
     weightDecay: WEIGHT_DECAY,
   });
-  const runForward = await createNetwork(parameters);
+  const cjkTrainer =
+    head.embeddingSize > 0 ? await createCjkTrainer(head.embeddingSize, cjkWeights) : null;
+  const runForward = await createNetwork(head, parameters);
+  const computeGradient = createGradientSource({ head, runForward, cjkTrainer, random });
   let batchIndex = 0;
-  for await (const samples of generateBatches(random, lineCountByEpoch, loadSamples)) {
-    const { losses, gradient } = await computeGradient(runForward, random, samples);
-    await updateParameters(gradient);
-    onBatchEnd({ batchIndex, batchCount, losses });
-    batchIndex += 1;
+  for (const shardCountByPool of epochs) {
+    for await (const samples of generateBatches(random, loadShard, shardCountByPool)) {
+      const progress = (batchIndex + 1) / batchCount;
+      const rateFactor = Math.min(progress / WARMUP_FRACTION, 1 - progress);
+      const { gradient, losses, cjkLosses } = await computeGradient(samples, rateFactor);
+      await updateParameters(gradient, rateFactor);
+      onBatchEnd({ batchIndex, batchCount, losses, cjkLosses });
+      batchIndex += 1;
+    }
+    await onEpochEnd({
+      [head.name]: { parameters },
+      ...(cjkTrainer && { cjkClassifier: cjkTrainer.getWeights() }),
+    });
   }
-  return parameters;
 };

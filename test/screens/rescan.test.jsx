@@ -58,7 +58,9 @@ test('the user can keep the saved image', async () => {
 
 test('details entered after a blank photo keep the saved image', async () => {
   const { services, contact } = await saveFirstScan();
-  jest.spyOn(services.textRecognizer, 'recognize').mockResolvedValue([]);
+  jest
+    .spyOn(services.textRecognizer, 'recognize')
+    .mockResolvedValue({ lines: [], skippedLineCount: 0 });
   await scanPhoto();
   await pressButton('Enter manually');
   await fillField('Full name', contact.fullName);

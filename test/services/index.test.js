@@ -7,6 +7,8 @@ import { createFakeServices } from '../fakes';
 // Metro turns each model file into an asset number.
 jest.mock('../../assets/generated/detection.onnx', () => 1);
 jest.mock('../../assets/generated/recognition.onnx', () => 2);
+jest.mock('../../assets/generated/scripts.onnx', () => 3);
+jest.mock('../../assets/generated/cjk.onnx', () => 4);
 
 const listMembers = (services) =>
   Object.entries(services).flatMap(([serviceName, service]) =>

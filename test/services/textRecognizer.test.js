@@ -5,6 +5,8 @@ import { loadModel, loadRuntime } from '../../app/services/textRecognizer';
 // Metro turns each model file into an asset number.
 jest.mock('../../assets/generated/detection.onnx', () => 1);
 jest.mock('../../assets/generated/recognition.onnx', () => 2);
+jest.mock('../../assets/generated/scripts.onnx', () => 3);
+jest.mock('../../assets/generated/cjk.onnx', () => 4);
 jest.mock('../../node_modules/expo-asset/build/ExpoAsset', () => ({
   downloadAsync: async () => 'file:///My%20App/detection.onnx',
 }));

@@ -14,6 +14,7 @@ import { findComponents } from './findComponents';
 import { fitLineBoxes } from './fitLineBoxes';
 import { joinLineBoxes } from './joinLineBoxes';
 import { getAspectRatio, sumBy } from './lineMetrics';
+import { createPixelInputs } from './modelFormat';
 
 const INPUT_STEP_PX = 32;
 const OVERVIEW_SIDE_PX = 640;
@@ -25,6 +26,8 @@ const SMALL_TEXT_QUANTILE = 0.35;
 const MAX_SKEW_RADIANS = 0.07;
 // Fewer lines than this suggest that the overview saw only the headings.
 const MIN_EXPECTED_LINE_COUNT = 4;
+// More lines than this are a page of text, most of which will not be read.
+const MAX_DETAIL_LINE_COUNT = 100;
 // Margins around the known text, as fractions of the image's longer side.
 const DETAIL_MARGIN = 0.12;
 const SPARSE_DETAIL_MARGIN = 0.3;
@@ -34,11 +37,14 @@ const roundInputSide = (side) => Math.max(1, Math.round(side / INPUT_STEP_PX)) *
 
 const getTotalLength = ({ boxes }) => sumBy(boxes, (box) => getSize(box).width);
 
-async function detectInRegion(model, image, { corners, scale }) {
+async function detectInRegion(runModel, image, { corners, scale }) {
   const size = getSize(corners);
   const width = roundInputSide(size.width * scale);
   const height = roundInputSide(size.height * scale);
-  const { mask } = await model(image.readPixels({ corners, width, height }));
+  const { mask } = await runModel(
+    'detection',
+    createPixelInputs(image.readPixels({ corners, width, height })),
+  );
   const { boxes, angle } = fitLineBoxes(findComponents(mask.data, width));
   const projection = createProjection({ width, height }, corners);
   const direction = rotatePoints(getFullFrameCorners({ width: 1, height: 1 }), angle);
@@ -77,19 +83,21 @@ function planDetailPass(image, { boxes, angle }) {
 }
 
 /**
- * Resolves to the `boxes` (corners) of the lines that pass `isIncluded`, and their dominant
+ * Resolves to the `boxes` (corners) of the lines, and their dominant
  * `angle`, which may be off by a half turn. Small or skewed text is detected a second time, zoomed
  * in and level.
  */
-export async function detectLines(model, image, isIncluded) {
-  const overview = await detectInRegion(model, image, {
+export async function detectLines(runModel, image) {
+  const overview = await detectInRegion(runModel, image, {
     corners: getFullFrameCorners(image),
     scale: OVERVIEW_SIDE_PX / Math.max(image.width, image.height),
   });
-  const plan = overview.boxes.some(isIncluded) && planDetailPass(image, overview);
-  const detail = plan && (await detectInRegion(model, image, plan));
+  const plan =
+    overview.boxes.length > 0 &&
+    overview.boxes.length <= MAX_DETAIL_LINE_COUNT &&
+    planDetailPass(image, overview);
+  const detail = plan && (await detectInRegion(runModel, image, plan));
   const isDetailUsable =
     detail && getTotalLength(detail) >= MIN_DETAIL_LENGTH_RATIO * getTotalLength(overview);
-  const { boxes, angle } = isDetailUsable ? detail : overview;
-  return { boxes: boxes.filter(isIncluded), angle };
+  return isDetailUsable ? detail : overview;
 }

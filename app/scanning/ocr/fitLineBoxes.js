@@ -1,6 +1,8 @@
 import { getBoundingBox, getBoxCorners, rotatePoints } from '../geometry';
 
 const MIN_AREA_PX = 12;
+// The dominant direction is found among this many components, since each is compared with all.
+const MAX_COMPARED_COUNT = 80;
 // Below this ratio of length to thickness, the direction of a component is noise.
 const MIN_DIRECTED_ELONGATION = 2.5;
 const PARALLEL_TOLERANCE_RADIANS = 0.2;
@@ -85,7 +87,10 @@ function fitCorners({ runs, area, centroid }, angle) {
 export function fitLineBoxes(componentRuns) {
   const components = componentRuns.map(measureComponent).filter(({ area }) => area >= MIN_AREA_PX);
   const angle = findDominantAngle(
-    components.filter(({ elongation }) => elongation >= MIN_DIRECTED_ELONGATION),
+    components
+      .filter(({ elongation }) => elongation >= MIN_DIRECTED_ELONGATION)
+      .sort((first, second) => second.area - first.area)
+      .slice(0, MAX_COMPARED_COUNT),
   );
   const boxes = components.map((component) => fitCorners(component, chooseAngle(component, angle)));
   return { angle, boxes };

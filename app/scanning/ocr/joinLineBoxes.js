@@ -1,12 +1,16 @@
-import { getAngle, getBoundingBox, getSize, rotatePoints } from '../geometry';
+import { getAngle, getBoundingBox, getDistance, getSize, rotatePoints } from '../geometry';
 
 // Fractions of the line height.
 const MAX_MISALIGNMENT = 0.25;
 const MAX_GAP = 0.3;
 const MAX_OVERLAP = 1;
+const MAX_CORNER_DISTANCE = 2.5;
 
 /** Returns true if `right` continues the line of `left` after at most a word space. */
 function isContinuation(left, right) {
+  // Rules out nearly all pairs before the costly rotation.
+  if (getDistance(left[1], right[0]) > MAX_CORNER_DISTANCE * getDistance(left[1], left[2]))
+    return false;
   const [first, second] = [left, right].map((corners) =>
     getBoundingBox(rotatePoints(corners, -getAngle(left))),
   );

@@ -7,13 +7,6 @@ export function getAspectRatio(box) {
   return width / height;
 }
 
-export const countCharacters = (parts) => sumBy(parts, ({ text }) => text.length);
-
-/** Returns the mean confidence per character of lines or words; 0 without text. */
-export const getMeanConfidence = (parts) =>
-  sumBy(parts, ({ text, confidence }) => text.length * confidence) /
-  Math.max(1, countCharacters(parts));
-
 /** Returns `box` with its height multiplied by `factor`, about its center line. */
 export function scaleBoxHeight([topLeft, topRight, bottomRight, bottomLeft], factor) {
   const inset = (1 - factor) / 2;
@@ -24,8 +17,3 @@ export function scaleBoxHeight([topLeft, topRight, bottomRight, bottomLeft], fac
     interpolatePoint(bottomLeft, topLeft, inset),
   ];
 }
-
-/** Returns the mean number of steps between two characters of a word; NaN without such a pair. */
-export const getCharacterPitch = (words) =>
-  sumBy(words, ({ startStep, endStep }) => endStep - startStep) /
-  sumBy(words, ({ text }) => text.length - 1);

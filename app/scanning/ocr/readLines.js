@@ -1,5 +1,6 @@
-import { decodeLines, LINE_HEIGHT_PX, STEP_WIDTH_PX } from './decodeLines';
 import { getAspectRatio } from './lineMetrics';
+import { createPixelInputs, LINE_HEIGHT_PX, STEP_WIDTH_PX } from './modelFormat';
+import { decodeLine } from './readScripts';
 
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 300;
@@ -15,19 +16,20 @@ function getLineRegion(corners, widthFactor) {
   };
 }
 
-/** Reads each of `boxes`. A line is a result of `decodeLines` with its `corners` and `pixels`. */
-export async function readLines(model, image, boxes, widthFactor = 1) {
+/** Reads each of `boxes`. A line is a result of `decodeLine` with its `corners` and `pixels`. */
+export async function readLines(runModel, image, boxes, widthFactor = 1) {
+  const samplePixels = (corners) =>
+    corners && image.readPixels(getLineRegion(corners, widthFactor));
   const lines = [];
-  let pendingLine = null;
-  for (const corners of boxes) {
-    // Sampled while the previous line is in the model, which runs on another thread.
-    const pixels = image.readPixels(getLineRegion(corners, widthFactor));
-    await pendingLine;
-    pendingLine = model(pixels).then((outputs) => {
-      const [line] = decodeLines(outputs);
-      lines.push({ ...line, corners, pixels });
-    });
+  let pixels = samplePixels(boxes[0]);
+  for (const [index, corners] of boxes.entries()) {
+    // The next line is sampled while this one is in the model, which runs on another thread.
+    const [outputs, nextPixels] = await Promise.all([
+      runModel('recognition', createPixelInputs(pixels)),
+      Promise.resolve(boxes[index + 1]).then(samplePixels),
+    ]);
+    lines.push(await decodeLine(runModel, { corners, pixels, outputs }));
+    pixels = nextPixels;
   }
-  await pendingLine;
   return lines;
 }

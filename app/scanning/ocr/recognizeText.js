@@ -1,70 +1,83 @@
-import { containsPoint, getAngle, shiftCorners } from '../geometry';
+import { getAngle, getSize, shiftCorners } from '../geometry';
 import { detectLines } from './detectLines';
-import {
-  countCharacters,
-  getAspectRatio,
-  getCharacterPitch,
-  getMeanConfidence,
-  scaleBoxHeight,
-  sumBy,
-} from './lineMetrics';
+import { getAspectRatio, sumBy } from './lineMetrics';
 import { readLines } from './readLines';
+import { reviseScripts } from './readScripts';
 import { splitLine } from './splitLine';
+import { countCharacters, getCharacterPitch, getConfidence } from './words';
 
 const MIN_LINE_CONFIDENCE = 0.5;
 const PROBE_LINE_COUNT = 3;
 // Upside-down text reads as few characters, or as characters of low confidence.
-const MIN_UPRIGHT_CONFIDENCE = 0.95;
-const MIN_UPRIGHT_CHARACTERS_PER_HEIGHT = 0.9;
+const MIN_UPRIGHT_CONFIDENCE = 0.9;
+const MIN_UPRIGHT_CHARACTERS_PER_HEIGHT = 0.7;
 // In steps per character. CTC needs a blank step between equal characters, or "555" reads as "5".
 const MIN_PITCH_STEPS = 2.05;
-const WIDENED_PITCH_STEPS = 2.4;
+const RESCALED_PITCH_STEPS = 2.4;
 const MAX_WIDTH_FACTOR = 1.6;
+// The limits of one image, which a page of text exceeds. The length is in line heights.
+const MAX_LINE_COUNT = 60;
+const MAX_TOTAL_LENGTH = 600;
 
 const flipBox = (box) => shiftCorners(box, 2);
+const listWords = (lines) => lines.flatMap(({ words }) => words);
 
-const getReadingScore = (lines) => countCharacters(lines) * getMeanConfidence(lines) ** 3;
+const getReadingScore = (lines) =>
+  countCharacters(listWords(lines)) * getConfidence(listWords(lines)) ** 3;
 
-const isClearlyUpright = (lines) =>
-  getMeanConfidence(lines) >= MIN_UPRIGHT_CONFIDENCE &&
-  countCharacters(lines) >=
+const isUprightReading = (lines) =>
+  getConfidence(listWords(lines)) >= MIN_UPRIGHT_CONFIDENCE &&
+  countCharacters(listWords(lines)) >=
     MIN_UPRIGHT_CHARACTERS_PER_HEIGHT * sumBy(lines, ({ corners }) => getAspectRatio(corners));
 
-/** Reads parallel `boxes` in the one of their two directions in which the longest read better. */
+/**
+ * Reads parallel `boxes` in the one of their two directions in which the longest read better.
+ * Unreadable lines show no direction, so further lines are compared in their place.
+ */
 async function readParallelLines(readBoxes, boxes) {
-  const sortedBoxes = [...boxes].sort(
+  const pendingBoxes = [...boxes].sort(
     (first, second) => getAspectRatio(second) - getAspectRatio(first),
   );
-  const probeBoxes = sortedBoxes.slice(0, PROBE_LINE_COUNT);
-  const otherBoxes = sortedBoxes.slice(PROBE_LINE_COUNT);
-  const probeLines = await readBoxes(probeBoxes);
-  if (!isClearlyUpright(probeLines)) {
-    const flippedLines = await readBoxes(probeBoxes.map(flipBox));
-    if (getReadingScore(flippedLines) > getReadingScore(probeLines)) {
-      return [...flippedLines, ...(await readBoxes(otherBoxes.map(flipBox)))];
+  const lines = [];
+  const getProbeLines = () => lines.filter(({ isUnreadable }) => !isUnreadable);
+  while (pendingBoxes.length > 0 && getProbeLines().length < PROBE_LINE_COUNT) {
+    lines.push(
+      ...(await readBoxes(pendingBoxes.splice(0, PROBE_LINE_COUNT - getProbeLines().length))),
+    );
+  }
+  if (!isUprightReading(getProbeLines())) {
+    const flippedLines = await readBoxes(lines.map(({ corners }) => flipBox(corners)));
+    if (getReadingScore(flippedLines) > getReadingScore(lines)) {
+      return [...flippedLines, ...(await readBoxes(pendingBoxes.map(flipBox)))];
     }
   }
-  return [...probeLines, ...(await readBoxes(otherBoxes))];
+  return [...lines, ...(await readBoxes(pendingBoxes))];
 }
 
 /** Reads a line of narrow characters again, stretched horizontally, and keeps the better result. */
-async function widenCrowdedLine(readBoxes, line) {
+async function rescaleNarrowLine(readBoxes, line) {
   const pitch = getCharacterPitch(line.words);
-  if (Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
-  const widthFactor = Math.min(WIDENED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
-  const [widenedLine] = await readBoxes([line.corners], widthFactor);
-  return getReadingScore([widenedLine]) > getReadingScore([line]) ? widenedLine : line;
+  if (line.isUnreadable || Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
+  const widthFactor = Math.min(RESCALED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
+  const [rescaledLine] = await readBoxes([line.corners], widthFactor);
+  return getReadingScore([rescaledLine]) > getReadingScore([line]) ? rescaledLine : line;
 }
 
-const containsCenterLine = (corners, box) =>
-  scaleBoxHeight(box, 0).every((point) => containsPoint(corners, point));
+/** Returns the tallest of `boxes` that fit the limits of one image. */
+function limitBoxes(boxes) {
+  let totalLength = 0;
+  return [...boxes]
+    .sort((first, second) => getSize(second).height - getSize(first).height)
+    .slice(0, MAX_LINE_COUNT)
+    .filter((box) => (totalLength += getAspectRatio(box)) <= MAX_TOTAL_LENGTH);
+}
 
-/** Detects and reads the lines of `image` in any orientation, except within `excludedCorners`. */
-export async function recognizeText(models, image, { excludedCorners } = {}) {
-  const isIncluded = (box) => !excludedCorners || !containsCenterLine(excludedCorners, box);
-  const { boxes, angle } = await detectLines(models.detection, image, isIncluded);
-  const readBoxes = (lineBoxes, widthFactor) =>
-    readLines(models.recognition, image, lineBoxes, widthFactor);
+/** Detects and reads the lines of `image` in any orientation. */
+export async function recognizeText(runModel, image) {
+  const { boxes: detectedBoxes, angle } = await detectLines(runModel, image);
+  const boxes = limitBoxes(detectedBoxes);
+  const skippedLineCount = detectedBoxes.length - boxes.length;
+  const readBoxes = (lineBoxes, widthFactor) => readLines(runModel, image, lineBoxes, widthFactor);
 
   // Text along a side of the card can run in either direction, whichever way the rest runs.
   const isCrosswise = (box) => Math.abs(Math.sin(getAngle(box) - angle)) > Math.SQRT1_2;
@@ -72,12 +85,14 @@ export async function recognizeText(models, image, { excludedCorners } = {}) {
     boxes.filter((box) => !isCrosswise(box)),
     ...boxes.filter(isCrosswise).map((box) => [box]),
   ];
-  const lines = [];
+  const readings = [];
   for (const group of groups) {
     for (const line of await readParallelLines(readBoxes, group)) {
-      if (line.confidence >= MIN_LINE_CONFIDENCE)
-        lines.push(await widenCrowdedLine(readBoxes, line));
+      readings.push(await rescaleNarrowLine(readBoxes, line));
     }
   }
-  return lines.flatMap((line) => splitLine(line, lines));
+  const lines = (await reviseScripts(runModel, readings)).filter(
+    ({ words, isUnreadable }) => isUnreadable || getConfidence(words) >= MIN_LINE_CONFIDENCE,
+  );
+  return { lines: lines.flatMap((line) => splitLine(line, lines)), skippedLineCount };
 }

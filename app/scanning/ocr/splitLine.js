@@ -1,7 +1,16 @@
 import { getAngle, getSize, interpolatePoint, rotatePoints } from '../geometry';
-import { STEP_WIDTH_PX } from './decodeLines';
-import { getCharacterPitch, getMeanConfidence, scaleBoxHeight } from './lineMetrics';
+import { scaleBoxHeight } from './lineMetrics';
 import { measureBlankWidth, measureTextHeight } from './measureInk';
+import { STEP_WIDTH_PX } from './modelFormat';
+import {
+  getCharacterPitch,
+  getConfidence,
+  getEndStep,
+  getStartStep,
+  getText,
+  joinWords,
+} from './words';
+import { isIcon } from './icons';
 
 // Distances between two words' nearest characters, in character pitches. A space is about 2.
 const MIN_COLUMN_DISTANCE = 4.5;
@@ -29,10 +38,19 @@ function isColumnStart(line, step, lines) {
 function createPart(line, words, stepRange) {
   const [topLeft, topRight, bottomRight, bottomLeft] = line.textCorners;
   const [start, end] = stepRange.map((step) => getStepFraction(line, step));
+  const characters = joinWords(words).map(({ text, probability, alternatives }) => ({
+    text,
+    probability,
+    alternatives,
+  }));
+  const probabilities = words.flatMap((word) =>
+    word.characters.map(({ probability }) => probability),
+  );
   return {
-    text: words.map(({ text }) => text).join(' '),
-    confidence: getMeanConfidence(words),
-    minConfidence: Math.min(...words.map(({ minConfidence }) => minConfidence)),
+    text: getText(characters),
+    characters,
+    confidence: getConfidence(words),
+    minConfidence: words.length > 0 ? Math.min(...probabilities) : 0,
     corners: [
       interpolatePoint(topLeft, topRight, start),
       interpolatePoint(topLeft, topRight, end),
@@ -44,23 +62,29 @@ function createPart(line, words, stepRange) {
 
 /**
  * Splits `line`, one of `lines` from `readLines`, where it bridges two columns. Returns its parts
- * as {text, confidence, minConfidence, corners}, each as tall as the text.
+ * as RecognizedLine objects, each as tall as the text.
  */
 export function splitLine(line, lines) {
   const { words, pixels } = line;
   const pitch = getCharacterPitch(words);
   const textHeight = measureTextHeight(pixels);
   const textLine = { pixels, textCorners: scaleBoxHeight(line.corners, textHeight) };
+  const stepCount = pixels.width / STEP_WIDTH_PX;
+  if (line.isUnreadable)
+    return [{ ...createPart(textLine, words, [0, stepCount]), isUnreadable: true }];
   // A part starts before its first character by the same margin as the whole line does.
-  const getStartStep = (word) => word.startStep - Math.min(words[0].startStep, pitch);
+  const getPartStart = (word) => getStartStep(word) - Math.min(getStartStep(words[0]), pitch);
 
-  function isColumnBreak({ endStep }, nextWord) {
-    const distance = (nextWord.startStep - endStep) / pitch;
+  function isColumnBreak(word, nextWord) {
+    if (isIcon(word.characters[0].text)) return false;
+    const distance = (getStartStep(nextWord) - getEndStep(word)) / pitch;
     if (distance >= MIN_COLUMN_DISTANCE) return true;
-    const xRange = [endStep, nextWord.startStep + 1].map((step) => step * STEP_WIDTH_PX);
+    const xRange = [getEndStep(word), getStartStep(nextWord) + 1].map(
+      (step) => step * STEP_WIDTH_PX,
+    );
     return (
       distance >= MIN_ALIGNED_COLUMN_DISTANCE &&
-      isColumnStart(line, getStartStep(nextWord), lines) &&
+      isColumnStart(line, getPartStart(nextWord), lines) &&
       measureBlankWidth(pixels, ...xRange) >= MIN_ALIGNED_BLANK_WIDTH * textHeight
     );
   }
@@ -69,11 +93,11 @@ export function splitLine(line, lines) {
   let [firstIndex, startStep] = [0, 0];
   for (let index = 1; index < words.length; index += 1) {
     if (isColumnBreak(words[index - 1], words[index])) {
-      const stepRange = [startStep, words[index - 1].endStep + 1];
+      const stepRange = [startStep, getEndStep(words[index - 1]) + 1];
       parts.push(createPart(textLine, words.slice(firstIndex, index), stepRange));
-      [firstIndex, startStep] = [index, getStartStep(words[index])];
+      [firstIndex, startStep] = [index, getPartStart(words[index])];
     }
   }
-  const lastRange = [startStep, pixels.width / STEP_WIDTH_PX];
+  const lastRange = [startStep, stepCount];
   return [...parts, createPart(textLine, words.slice(firstIndex), lastRange)];
 }

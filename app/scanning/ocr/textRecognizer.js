@@ -1,25 +1,44 @@
 import { recognizeText } from './recognizeText';
 
-const MODEL_NAMES = ['detection', 'recognition'];
+/**
+ * @typedef {object} RecognizedCharacter
+ * @property {string} text One code point. An icon is one of ICONS.
+ * @property {number} probability
+ * @property {{ text: string, probability: number }[]} alternatives Up to three other plausible
+ *   readings, the most probable first. '' means that the character may be absent. Two code points
+ *   are the character and one that may have been dropped after it, which can be a space.
+ */
 
 /**
- * `loadRuntime()` resolves to an onnxruntime module, and `loadModel(name)` to the path or URL of
- * one of MODEL_NAMES.
+ * @typedef {object} RecognizedLine
+ * @property {string} text
+ * @property {RecognizedCharacter[]} characters One for each code point of `text`.
+ * @property {number} confidence The mean probability of the characters other than spaces.
+ * @property {number} minConfidence Their lowest probability.
+ * @property {number[][]} corners Clockwise from the top-left for a reader.
+ * @property {true} [isUnreadable] The line is in a script that no model reads. `text` holds only
+ *   its numbers and Latin words, and is often empty.
+ */
+
+// The models `scripts` and `cjk` load when a line first needs them.
+const COMMON_MODEL_NAMES = ['detection', 'recognition'];
+
+/**
+ * `loadRuntime()` resolves to an onnxruntime module, and `loadModel(name)` to a model's path or URL.
  *
- * `recognize(image, {excludedCorners})` resolves to the lines of text, except those within
- * `excludedCorners`. A line is {text, confidence, minConfidence, corners}; its corners start at the
- * top-left for a reader.
+ * `recognize(image)` resolves to `{ lines, skippedLineCount }`. Lines are skipped only if the image
+ * holds far more text than a card does.
  */
 export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions }) {
   const modelPromises = new Map();
 
-  /** Resolves to a function from RGBA pixels to the model's output tensors. */
+  /** Resolves to a function from inputs, each `{ type, data, dims }`, to the output tensors. */
   async function createModel(modelName) {
     const { InferenceSession, Tensor } = await loadRuntime();
     const session = await InferenceSession.create(await loadModel(modelName), sessionOptions);
     // These tensors are JavaScript typed arrays, so the garbage collector frees them.
-    return ({ data, width, height }) =>
-      session.run({ pixels: new Tensor('uint8', data, [1, height, width, 4]) });
+    const createEntry = ([name, { type, data, dims }]) => [name, new Tensor(type, data, dims)];
+    return (inputs) => session.run(Object.fromEntries(Object.entries(inputs).map(createEntry)));
   }
 
   function getModel(modelName) {
@@ -33,16 +52,16 @@ export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions })
     return modelPromises.get(modelName);
   }
 
-  async function getModels() {
-    const models = {};
-    for (const modelName of MODEL_NAMES) models[modelName] = await getModel(modelName);
-    return models;
+  const runModel = async (modelName, inputs) => (await getModel(modelName))(inputs);
+
+  async function load() {
+    for (const modelName of COMMON_MODEL_NAMES) await getModel(modelName);
   }
 
-  return {
-    async load() {
-      await getModels();
-    },
-    recognize: async (image, options) => recognizeText(await getModels(), image, options),
-  };
+  async function recognize(image) {
+    await load();
+    return recognizeText(runModel, image);
+  }
+
+  return { load, runModel, recognize };
 }

@@ -1,7 +1,9 @@
 import { findBundleProblems } from '../../../scripts/findBundleProblems';
 
 const createAsset = (name, type) => ({ name, type, path: `assets/${name}.${type}` });
-const MODELS = [createAsset('detection', 'onnx'), createAsset('recognition', 'onnx')];
+const MODELS = ['detection', 'recognition', 'scripts', 'cjk'].map((name) =>
+  createAsset(name, 'onnx'),
+);
 const FONT = createAsset('Inter_700Bold', 'ttf');
 const OUTPUT = '{"bg-primary":{backgroundColor:["var","--color-primary"]}}';
 
@@ -31,9 +33,9 @@ test('reports a font that is only imported', () => {
 });
 
 test('reports a missing model', () => {
-  expect(findBundleProblems({ output: OUTPUT, modules: [], assets: [MODELS[0]] })).toEqual([
-    'lacks the recognition model',
-  ]);
+  expect(
+    findBundleProblems({ output: OUTPUT, modules: [], assets: MODELS.toSpliced(1, 1) }),
+  ).toEqual(['lacks the recognition model']);
 });
 
 test('reports a bundle without the compiled styles', () => {

@@ -7,7 +7,7 @@ const STEP_COUNT = 5;
 const computeCtc = (logits, label) => {
   const gradient = Float64Array.from(logits);
   applySoftmax(gradient, CLASS_COUNT);
-  return { loss: applyCtcGradient(gradient, CLASS_COUNT, label), gradient };
+  return { ...applyCtcGradient(gradient, CLASS_COUNT, label), gradient };
 };
 
 const logitsArbitrary = fc.array(fc.double({ min: -3, max: 3, noNaN: true }), {
@@ -19,6 +19,11 @@ const labelArbitrary = fc.array(fc.integer({ min: 1, max: CLASS_COUNT - 1 }), { 
 test('the loss sums over every alignment of the label', () => {
   // With two uniform steps, 3 of the 9 paths spell [1]: (1, 1), (1, blank) and (blank, 1).
   expect(computeCtc(Array(2 * CLASS_COUNT).fill(0), [1]).loss).toBeCloseTo(-Math.log(3 / 9));
+});
+
+test('reports the most probable step of each label entry', () => {
+  const logits = [0, 1, 0, 0, 2].flatMap((classIndex) => [0, 0, 0].with(classIndex, 5));
+  expect(computeCtc(logits, [1, 2]).peakSteps).toEqual([1, 4]);
 });
 
 test('the gradient matches finite differences of the loss', () => {

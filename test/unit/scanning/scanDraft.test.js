@@ -109,13 +109,25 @@ test('rotates the corners with the photo', async () => {
   );
 });
 
+test.each([
+  [0, true],
+  [1, false],
+])('with %i skipped lines, a complete card has isReady %s', async (skippedLineCount, isReady) => {
+  const recognize = async (view) => ({
+    ...(await textRecognizer.recognize(view)),
+    skippedLineCount,
+  });
+  const scan = await context.scanBytes(photoBytes, { textRecognizer: { recognize } });
+  expect(scan.isReady).toBe(isReady);
+});
+
 test('recognizes one crop at a time', async () => {
   const events = [];
   async function recognize() {
     events.push('start');
     await new Promise((resolve) => setTimeout(resolve, 50));
     events.push('end');
-    return [];
+    return { lines: [], skippedLineCount: 0 };
   }
   const { draft, photo } = await openPhoto({ textRecognizer: { recognize } });
   const corners = getBoxCorners({ x: 10, y: 20, width: 200, height: 100 });

@@ -33,7 +33,7 @@ export function setUpScanning() {
     /** Resolves to the lines that the recognizer finds in a whole image. */
     async recognizeBytes(bytes) {
       const image = await context.services.imageProcessor.decodeImage(bytes);
-      return context.services.textRecognizer.recognize(image).finally(image.dispose);
+      return (await context.services.textRecognizer.recognize(image).finally(image.dispose)).lines;
     },
   };
   beforeAll(async () => {

@@ -1,6 +1,6 @@
 /** `[weight, faker locale]` entries. */
 export const LOCALES = [
-  ...Object.entries({ en_US: 16, en_GB: 5, en_IN: 5, en_AU: 2, en_CA: 2, en_NG: 1, id_ID: 3 }),
+  ...Object.entries({ en_US: 24, en_GB: 7, en_IN: 7, en_AU: 2, en_CA: 2, en_NG: 1, id_ID: 3 }),
   ...Object.entries({ de: 8, de_AT: 1, de_CH: 1, fr: 7, es: 4, es_MX: 3, pt_BR: 4, pt_PT: 2 }),
   ...Object.entries({ it: 3, nl: 3, sv: 2, nb_NO: 2, da: 2, fi: 2, pl: 5, cs_CZ: 3, sk: 2 }),
   ...Object.entries({ hu: 2, hr: 2, ro: 2, lv: 2, tr: 6 }),
@@ -44,7 +44,18 @@ export const ADDRESS_PATTERNS = splitList(`Suite ###, P.O. Box ####, #th Floor, 
   Nº ##, n° ##, #º andar, #ª planta, Unit #?, Plot No. ###, Kat: # D: ##, Lot ##-#, Blk ###,
   Level ##, Apt. #?, Sector-##, Km #.#, lok. ##, CEP #####-###`);
 
-export const ICON_NAMES = splitList(`phone, phone-outline, phone-classic, phone-in-talk, cellphone,
-  deskphone, fax, printer, email, email-outline, web, earth, map-marker, map-marker-outline, home,
-  office-building, facebook, instagram, linkedin, twitter, whatsapp, skype, youtube, account, link,
-  send, monitor, clock-outline`);
+/** Short words in which I, l, 1, O and 0 stand beside each other or alone. */
+export const LOOKALIKE_PATTERNS =
+  splitList(`1 {word} Drive, 1{word}, #th Fl., 1st Fl., 11 {word} Hill,
+  {word} II, {word} III, I-## {word}, IL 6####, PA 1####, RI 0####, Elm {word}, Ill. 1#, Al {word},
+  {word} Intl., Illinois, Il {word}, {word} Allee 1#, {word}straße 1#, Groß{word}, Weiß, {word}gasse,
+  O1# 1?L, SW1? #?L, L1# 0??, H#L 1?#, No.1 {word}, IT {word}, AI {word}, İ{word}, {word} İş, Işıl,
+  Michał {word}, Paweł, Rafał, Białystok, Małgorzata, ul. Długa 1#, Wrocław, Bl. 1#, 10/1, Ltd., LLC`);
+
+export const DOMAIN_SUFFIXES =
+  splitList(`co.jp, ne.jp, co.kr, com.tw, com.cn, co.il, co.in, co.id, io,
+  nl, fi, li, cl, pl, it, info, ie, edu, gov, org, net, biz, co.uk, com.au, ac.uk, ru, gr, vn, ai`);
+
+export const ACCENTED_LOCALES = splitList(
+  'de, de, de, tr, tr, sv, fr, es, pt_BR, pl, cs_CZ, hu, fi',
+);

@@ -3,8 +3,6 @@ import path from 'node:path';
 
 const FONT_FILE_PATTERN = /\.(otf|ttc|ttf)$/;
 const RARE_WEIGHT_PATTERN = /100Thin|600SemiBold|900Black/;
-const ICON_FONT_PATH =
-  require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 
 const getFamily = (fontPath) => path.basename(fontPath).split(/[-_.]/)[0];
 
@@ -21,13 +19,14 @@ export const getFontDirectories = () => {
 
 /** Finds the font files under `fontDirectories` and loads each into CanvasKit on first use. */
 export const createFontLibrary = (canvasKit, fontDirectories) => {
-  const fontPaths = fontDirectories
-    .flatMap((directory) =>
-      readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name)),
-    )
-    .filter((fontPath) => FONT_FILE_PATTERN.test(fontPath) && !RARE_WEIGHT_PATTERN.test(fontPath));
-  const pathByFileName = new Map(fontPaths.map((fontPath) => [path.basename(fontPath), fontPath]));
-  const fileNames = [...pathByFileName.keys()].sort();
+  const filePaths = fontDirectories.flatMap((directory) =>
+    readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name)),
+  );
+  const pathByFileName = new Map(filePaths.map((filePath) => [path.basename(filePath), filePath]));
+  const fontFiles = [...pathByFileName.keys()]
+    .filter((fileName) => FONT_FILE_PATTERN.test(fileName) && !RARE_WEIGHT_PATTERN.test(fileName))
+    .sort()
+    .map((fileName) => ({ fileName, family: getFamily(fileName) }));
   const provider = canvasKit.TypefaceFontProvider.Make();
   const fontByPath = new Map();
 
@@ -43,11 +42,17 @@ export const createFontLibrary = (canvasKit, fontDirectories) => {
 
   return {
     provider,
-    getIconFont: () => loadFont(ICON_FONT_PATH),
+    loadFont,
+    getPath: (fileName) => {
+      if (!pathByFileName.has(fileName)) {
+        throw new Error(`No file ${fileName} in ${fontDirectories.join(', ')}`);
+      }
+      return pathByFileName.get(fileName);
+    },
     pickFont: (random, family) => {
-      const entries = fileNames
-        .filter((fileName) => getFamily(fileName) === family)
-        .map((fileName) => [getSamplingWeight(fileName), pathByFileName.get(fileName)]);
+      const entries = fontFiles
+        .filter((fontFile) => fontFile.family === family)
+        .map(({ fileName }) => [getSamplingWeight(fileName), pathByFileName.get(fileName)]);
       if (entries.length === 0) {
         throw new Error(`No font of the family ${family} in ${fontDirectories.join(', ')}`);
       }

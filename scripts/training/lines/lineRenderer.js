@@ -1,16 +1,24 @@
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import { LINE_HEIGHT_PX, STEP_WIDTH_PX } from '../../app/scanning/ocr/decodeLines';
+import { LINE_HEIGHT_PX, STEP_WIDTH_PX } from '../../../app/scanning/ocr/modelFormat';
+import { drawSymbol } from './drawSymbol';
 import { createFontLibrary, measureInk } from './fontLibrary';
 import { simulatePhoto } from './simulatePhoto';
 
 const PADDING_EM = 1.6;
+const MIDLINE_EM = 0.36;
 const MIN_STEPS_PER_CHARACTER = 1.35;
+
+const removeAccents = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .normalize('NFC');
 
 /** The crop follows the unaccented letters, as a detector's box does, but keeps most of a mark. */
 const getCropBox = ({ font, runs }, { fontSizePx, margins }, textWidthPx) => {
   const text = runs.map((run) => (run.font.family === font.family ? run.text : '')).join('');
-  const ink = measureInk(font, text);
-  const letters = measureInk(font, `H${text.normalize('NFD').replace(/\p{M}/gu, '')}`);
+  const ink = measureInk(font, `H${text}`);
+  const letters = measureInk(font, `H${removeAccents(text)}`);
   const inkHeight = letters.ascent + letters.descent;
   const ascent = Math.max(letters.ascent + margins.top * inkHeight, ink.ascent - 0.03);
   const descent = Math.max(letters.descent + margins.bottom * inkHeight, ink.descent - 0.05);
@@ -57,7 +65,7 @@ export const createLineRenderer = async (fontDirectories) => {
     const builder = trackResource(
       canvasKit.ParagraphBuilder.MakeFromFontProvider(style, fontLibrary.provider),
     );
-    for (const { text, font, scale } of runs) {
+    for (const { text, font, scale, symbol } of runs) {
       const textStyle = new canvasKit.TextStyle({
         color: canvasKit.BLACK,
         fontFamilies: [font.name],
@@ -66,27 +74,41 @@ export const createLineRenderer = async (fontDirectories) => {
         wordSpacing: fontSizePx * wordSpacing,
       });
       builder.pushStyle(textStyle);
-      builder.addText(text);
+      if (symbol) builder.addPlaceholder(fontSizePx * (scale + Math.max(0, letterSpacing)), 1);
+      else builder.addText(text);
     }
     const paragraph = trackResource(builder.build());
     paragraph.layout(1e5);
     return paragraph;
   };
 
-  const drawInk = (random, paragraph, { fontSizePx, neighborDistances, ruleDistances }) => {
+  const drawInk = (random, paragraph, { runs }, conditions) => {
+    const { fontSizePx, neighborDistances, ruleDistances, speckCount } = conditions;
     const paddingPx = PADDING_EM * fontSizePx;
     const width = Math.ceil(paragraph.getLongestLine() + 2 * paddingPx);
     const top = paddingPx - paragraph.getAlphabeticBaseline();
     return drawPixels(width, Math.ceil(paddingPx + fontSizePx), (canvas) => {
       canvas.clear(canvasKit.TRANSPARENT);
       canvas.drawParagraph(paragraph, paddingPx, top);
+      const symbolRuns = runs.filter(({ symbol }) => symbol);
+      paragraph.getRectsForPlaceholders().forEach(({ rect: [left, , right] }, index) => {
+        const center = [paddingPx + (left + right) / 2, paddingPx - MIDLINE_EM * fontSizePx];
+        drawSymbol(canvasKit, canvas, symbolRuns[index], center, fontSizePx);
+      });
+      const paint = trackResource(new canvasKit.Paint());
+      paint.setAntiAlias(true);
       for (const distance of neighborDistances) {
         const left = paddingPx + random.getNumber(-0.4, 0.4) * width;
         canvas.drawParagraph(paragraph, left, top + distance * fontSizePx);
       }
       for (const distance of ruleDistances) {
         const y = paddingPx + distance * fontSizePx;
-        canvas.drawRect4f(0, y, width, y + 0.06 * fontSizePx, trackResource(new canvasKit.Paint()));
+        canvas.drawRect4f(0, y, width, y + 0.06 * fontSizePx, paint);
+      }
+      for (let speckIndex = 0; speckIndex < speckCount; speckIndex += 1) {
+        paint.setAlphaf(random.getNumber(0.1, 0.6));
+        const [x, y] = [random.getNumber(0, width), random.getNumber(0, paddingPx + fontSizePx)];
+        canvas.drawCircle(x, y, random.getNumber(0.02, 0.06) * fontSizePx, paint);
       }
     });
   };
@@ -116,7 +138,7 @@ export const createLineRenderer = async (fontDirectories) => {
 
   const renderLine = (random, design, conditions) => {
     const paragraph = layOutRuns(design, conditions);
-    const photo = simulatePhoto(random, drawInk(random, paragraph, conditions), conditions);
+    const photo = simulatePhoto(random, drawInk(random, paragraph, design, conditions), conditions);
     const box = getCropBox(design, conditions, paragraph.getLongestLine());
     const pixels = cropLine(compressPhoto(photo, conditions.jpegQuality), box, conditions, design);
     resources.forEach((resource) => resource.delete());

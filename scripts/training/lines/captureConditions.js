@@ -37,6 +37,7 @@ export const pickClearConditions = (random) => {
     shear: 0,
     neighborDistances: [],
     ruleDistances: [],
+    speckCount: 0,
   };
 };
 
@@ -67,8 +68,9 @@ export const pickPoorConditions = (random) => {
     shear: random.getNumber(-0.1, 0.1),
     neighborDistances: [...pickSide(0.4, -1.45, -1.08), ...pickSide(0.4, 1.08, 1.45)],
     ruleDistances: [...pickSide(0.03, -1.2, -0.95), ...pickSide(0.06, 0.12, 0.4)],
+    speckCount: random.getBoolean(0.2) ? random.getInteger(5, 80) : 0,
   };
 };
 
-export const pickTrainingConditions = (random) =>
-  random.getBoolean(0.35) ? pickClearConditions(random) : pickPoorConditions(random);
+export const pickTrainingConditions = (random, clearShare) =>
+  random.getBoolean(clearShare) ? pickClearConditions(random) : pickPoorConditions(random);
