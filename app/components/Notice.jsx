@@ -3,7 +3,8 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const Notice = ({ icon = 'information-outline', text }) => {
+/** `action` is a 44-point control at the end, which does not add to the height. */
+const Notice = ({ icon = 'information-outline', text, action }) => {
   useAnnouncement(text);
   return (
     <View className="flex-row gap-2.5 rounded-button bg-warning-soft px-3 py-3">
@@ -11,6 +12,7 @@ const Notice = ({ icon = 'information-outline', text }) => {
       <AppText variant="subtitle" weight="medium" color="warningText" className="flex-1">
         {text}
       </AppText>
+      {action && <View className="-my-3 -mr-2 justify-center">{action}</View>}
     </View>
   );
 };

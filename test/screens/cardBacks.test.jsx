@@ -86,13 +86,17 @@ describe('in Review', () => {
   });
 
   test('removing the back removes its values', async () => {
-    await addBack();
+    await addBack([...BACK_LINES, { text: 'M +44 7700 900871', top: 0.8, height: 0.06 }]);
 
     await pressButton('Show the whole back');
     await pressButton('Remove back');
 
     await screen.findByRole('button', { name: 'Add back' });
-    expect(await saveContact()).toMatchObject({ website: '', cardBackImageUri: null });
+    expect(await saveContact()).toMatchObject({
+      phones: ['+44 20 7946 0000'],
+      website: '',
+      cardBackImageUri: null,
+    });
   });
 
   test('closing the camera keeps the edits', async () => {

@@ -8,6 +8,6 @@ const NOTICES = {
   },
 };
 
-const PhotoDefectNotice = ({ defect }) => <Notice {...NOTICES[defect]} />;
+const PhotoDefectNotice = ({ defect, action }) => <Notice {...NOTICES[defect]} action={action} />;
 
 export default PhotoDefectNotice;

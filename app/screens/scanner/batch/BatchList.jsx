@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
 import { isCardQueued, listCardCaptures } from '../../../scanning/batch/batchCards';
@@ -11,8 +10,7 @@ import { describeCard } from './describeCard';
 import InterruptedImportNotice from './InterruptedImportNotice';
 
 const CONTENT_STYLE = { paddingBottom: 16 };
-// Rows change their group as they are read, and the list must not scroll after them.
-const FIXED_SCROLL_POSITION = { disabled: true };
+const INITIAL_ROW_COUNT = 14;
 const GROUP_TITLES = {
   check: 'To check',
   retake: 'To retake',
@@ -42,12 +40,11 @@ function listItems(cards, duplicateIds) {
 
 /** The `cards` of a batch by their status, below its events. `rowProps` go to each CaptureRow. */
 const BatchList = ({ cards, duplicateIds, ...rowProps }) => (
-  <FlashList
+  <FlatList
     data={listItems(cards, duplicateIds)}
     keyExtractor={({ card, group }) => card?.id ?? group}
-    getItemType={({ card }) => (card ? 'card' : 'title')}
     contentContainerStyle={CONTENT_STYLE}
-    maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+    initialNumToRender={INITIAL_ROW_COUNT}
     ListHeaderComponent={
       <>
         <View className="border-b border-divider">

@@ -69,7 +69,7 @@ const CaptureRow = ({
             style={THUMBNAIL_STYLE}
           >
             {source ? (
-              <Photo source={source} recyclingKey={card.id} style={THUMBNAIL_STYLE} />
+              <Photo source={source} style={THUMBNAIL_STYLE} />
             ) : (
               <Icon name="image-outline" color="outlineStrong" />
             )}

@@ -58,17 +58,14 @@ const EventPill = ({ event }) => {
       />
       <AppText
         variant="subtitle"
-        weight="medium"
+        weight="semibold"
         color={description ? 'ink' : 'onDark'}
         numberOfLines={1}
         className="shrink"
       >
-        {description ? prefix : 'Add an event'}
-        <AppText variant="subtitle" weight="bold">
-          {description}
-        </AppText>
+        {description || 'Add an event'}
       </AppText>
-      {Boolean(description) && <Icon name="pencil-outline" size={16} />}
+      {Boolean(description) && <Icon name="chevron-down" size={18} />}
     </Touchable>
   );
 };
