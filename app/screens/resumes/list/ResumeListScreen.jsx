@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TabHeader from '../../../components/TabHeader';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useFocusedStore } from '../../../hooks/useFocusedStore';
 import { getNewResumeValues } from '../../../resumes/newResume';
 import ApplicationList from '../../applications/list/ApplicationList';
 import ResumeCard from './ResumeCard';
@@ -25,7 +26,7 @@ const LISTS = [
 const getId = (resume) => resume.id;
 
 const ResumeListScreen = ({ navigation }) => {
-  const resumes = useAppStore((state) => state.resumes);
+  const resumes = useFocusedStore((state) => state.resumes);
   const profile = useAppStore((state) => state.profile);
   const createResume = useAppStore((state) => state.createResume);
   const [listName, setListName] = useState('resumes');
