@@ -10,7 +10,7 @@ import OptionDialog from '../../../modals/OptionDialog';
 import { getDisplayTitle } from '../getDisplayTitle';
 import NameDialog from '../NameDialog';
 import PreviewPane from '../preview/PreviewPane';
-import { useResume } from '../useResume';
+import { useFocusedResume } from '../useResume';
 import EditPane from './EditPane';
 import { useJsonExport } from './useJsonExport';
 
@@ -25,7 +25,7 @@ const MENU_OPTIONS = [
 ];
 
 const ResumeEditorScreen = ({ navigation, route }) => {
-  const { resume, entries } = useResume(route.params.resumeId);
+  const { resume, entries } = useFocusedResume(route.params.resumeId);
   const updateResume = useAppStore((state) => state.updateResume);
   const [mode, setMode] = useState('edit');
   const [openSectionId, setOpenSectionId] = useState('experience');

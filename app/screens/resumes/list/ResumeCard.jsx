@@ -11,13 +11,13 @@ import { TEMPLATES } from '../../../resumes/templates';
 import { formatRecentDate } from '../../../utils/dates';
 import { getDisplayTitle } from '../getDisplayTitle';
 import TemplateThumbnail from '../TemplateThumbnail';
-import { useResume } from '../useResume';
+import { useFocusedResume } from '../useResume';
 
 const PADDING = 16;
 
 const ResumeCard = ({ resume, onDuplicate, onDelete }) => {
   const navigation = useNavigation();
-  const { entries } = useResume(resume.id);
+  const { entries } = useFocusedResume(resume.id);
   const thumbnailWidth = useIsNarrow() ? 78 : 100;
   const title = getDisplayTitle(resume);
   const templateText = `${TEMPLATES[resume.template].label} template`;
