@@ -1,18 +1,19 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { getDocuments } from '../../resumes/applications/documents';
 import { getSource } from '../../resumes/applications/tailoring';
-import { useResume } from '../resumes/useResume';
+import { useFocusedResume } from '../resumes/useResume';
 
 /**
  * Returns { application, storedResume, source, documents }. `application` is undefined once it is
  * deleted, and `storedResume` once its resume is. Without any resume, the last two are null.
+ * A covered screen gets no updates.
  */
 export function useApplication(applicationId) {
-  const application = useAppStore((state) =>
+  const application = useFocusedStore((state) =>
     state.applications.find(({ id }) => id === applicationId),
   );
-  const { resume, entries } = useResume(application?.resumeId);
+  const { resume, entries } = useFocusedResume(application?.resumeId);
   return useMemo(() => {
     const source = application ? getSource(application, resume ? { resume, entries } : null) : null;
     const documents = source && getDocuments(application, source);

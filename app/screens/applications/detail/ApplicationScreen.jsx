@@ -12,6 +12,7 @@ import Surface from '../../../components/Surface';
 import { getWebsiteUrl } from '../../../contacts/links';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
 import { DELETE_CONFIRMATION } from '../../../modals/confirmations';
@@ -35,6 +36,7 @@ const ApplicationScreen = ({ navigation, route }) => {
   const { openPreview, openShareDialog } = useDocumentActions(state);
   const { confirm, showDialog } = useOverlays();
   const { linking } = useServices();
+  const isNarrow = useIsNarrow();
   const goBack = useGoBack();
   // The screen stays mounted while it slides out after a deletion.
   if (!application) {
@@ -141,7 +143,11 @@ const ApplicationScreen = ({ navigation, route }) => {
                 label="Share"
                 onPress={openShareDialog}
               />
-              <Button icon="file-document-outline" label="Open sent PDF" onPress={openSentPdf} />
+              <Button
+                icon={isNarrow ? undefined : 'file-document-outline'}
+                label="Open sent PDF"
+                onPress={openSentPdf}
+              />
             </ButtonRow>
           ) : (
             <ButtonRow>

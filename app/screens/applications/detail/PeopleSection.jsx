@@ -15,7 +15,6 @@ import { formatNumber, joinNonEmpty } from '../../../utils/text';
 import ContactPickerDialog from '../ContactPickerDialog';
 import ListRow, { ROW_TEXT_INSET } from '../ListRow';
 import Monogram from '../Monogram';
-import { useApplication } from '../useApplication';
 import { useLinkedContacts } from '../useLinkedContacts';
 
 const FIRST_ROW_COUNT = 5;
@@ -28,7 +27,9 @@ function describeMeeting({ metAt, metOn, jobTitle }) {
 }
 
 const LinkDialog = ({ applicationId, onAnswer }) => {
-  const { application } = useApplication(applicationId);
+  const application = useAppStore((state) =>
+    state.applications.find(({ id }) => id === applicationId),
+  );
   const setLinked = useAppStore((state) => state.setApplicationContactLinked);
   const linkedContacts = useLinkedContacts(application);
   // An unlinked contact keeps its row, so that it can be linked again.
