@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   'nativewind',
   'onnxruntime-react-native',
+  'qr/',
   'react-error-boundary',
   'standard-navigation',
 ];

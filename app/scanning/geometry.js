@@ -121,3 +121,10 @@ export function intersectBoxes(first, second) {
     height: Math.min(first.y + first.height, second.y + second.height) - y,
   };
 }
+
+export const roundBox = ({ x, y, width, height }) => ({
+  x: Math.round(x),
+  y: Math.round(y),
+  width: Math.round(width),
+  height: Math.round(height),
+});

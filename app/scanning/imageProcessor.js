@@ -19,11 +19,22 @@ function withResource(resource, operation) {
   }
 }
 
+function createSurface(skia, width, height) {
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
+  return surface;
+}
+
+/** Returns a copy of `encodedImage` that holds its own pixels. */
+const rasterizeImage = (skia, encodedImage) =>
+  withResource(createSurface(skia, encodedImage.width(), encodedImage.height()), (surface) => {
+    surface.getCanvas().drawImage(encodedImage, 0, 0);
+    return surface.makeImageSnapshot();
+  });
+
 function createImage(skia, skiaImage) {
   function drawRegion({ corners, width, height }, readSurface) {
-    const surface = skia.Surface.Make(width, height);
-    if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
-    return withResource(surface, () => {
+    return withResource(createSurface(skia, width, height), (surface) => {
       const canvas = surface.getCanvas();
       canvas.clear(WHITE);
       canvas.concat(invertMatrix(createProjection({ width, height }, corners)));
@@ -61,16 +72,21 @@ function createImage(skia, skiaImage) {
  * `decodeImage(bytes)` resolves to an image, with its EXIF orientation applied, that the caller
  * disposes of. The image's `readPixels` (RGBA) and `encodeJpeg` take a region,
  * {corners, width, height}: a quadrilateral of the image and the size that it is stretched to.
- * Transparent pixels and those outside the image are white.
+ * Transparent pixels and those outside the image are white. Pass `isLarge` for an image that exceeds
+ * Skia's cache, which would otherwise decode it again for every region.
  */
 export function createImageProcessor({ skia }) {
   return {
-    async decodeImage(bytes) {
+    async decodeImage(bytes, { isLarge = false } = {}) {
       const skiaImage = withResource(skia.Data.fromBytes(bytes), (data) =>
         skia.Image.MakeImageFromEncoded(data),
       );
       if (!skiaImage) throw new UnreadableImageError();
-      return createImage(skia, skiaImage);
+      if (!isLarge) return createImage(skia, skiaImage);
+      return createImage(
+        skia,
+        withResource(skiaImage, () => rasterizeImage(skia, skiaImage)),
+      );
     },
   };
 }

@@ -1,10 +1,14 @@
+import { analyzeEdges } from './edges/analyzeEdges';
 import { detectCardCorners } from './edges/detectCardCorners';
+import { detectCardGroup } from './edges/detectCardGroup';
 import { MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
 import {
   containsPoint,
   expandBox,
-  fitSize,
+  getBoundingBox,
   getBoxCorners,
+  getCenter,
+  getDistance,
   getFullFrameCorners,
   getSize,
   isConvex,
@@ -23,14 +27,11 @@ function isDistant(corners, image) {
   return Math.max(width, height) <= MAX_DISTANT_CARD_LENGTH * Math.min(image.width, image.height);
 }
 
-function detectInImage(image) {
-  const { width, height } = image;
-  const corners = detectCardCorners({
-    width,
-    height,
-    readPixels: (maxSide) =>
-      image.readPixels({ corners: getFullFrameCorners(image), ...fitSize(image, maxSide) }),
-  })?.map(([x, y]) => [clampValue(x, width), clampValue(y, height)]);
+function detectInImage(image, analysis = analyzeEdges(image)) {
+  const corners = detectCardCorners(analysis)?.map(([x, y]) => [
+    clampValue(x, image.width),
+    clampValue(y, image.height),
+  ]);
   return corners && isConvex(corners) ? corners : null;
 }
 
@@ -48,10 +49,44 @@ function detectDistantCard(image) {
   return isCentered && isDistant(corners, image) ? corners : null;
 }
 
-/** Returns the card's `corners` inside `image`: the full frame unless `hasDetectedEdges`. */
+/** Returns `outlines` in rows from the top, and from left to right in a row. */
+function sortInReadingOrder(outlines) {
+  const sortAlong = (axis, items) =>
+    [...items].sort((first, second) => getCenter(first)[axis] - getCenter(second)[axis]);
+  const rows = [];
+  for (const outline of sortAlong(1, outlines)) {
+    const rowBox = rows.length > 0 && getBoundingBox(rows.at(-1)[0]);
+    if (rowBox && getCenter(outline)[1] < rowBox.y + rowBox.height) rows.at(-1).push(outline);
+    else rows.push([outline]);
+  }
+  return rows.flatMap((row) => sortAlong(0, row));
+}
+
+function findCentralOutline(outlines, { width, height }) {
+  const getOffset = (outline) => getDistance(getCenter(outline), [width / 2, height / 2]);
+  return outlines.reduce((best, outline) =>
+    getOffset(outline) < getOffset(best) ? outline : best,
+  );
+}
+
+/**
+ * Returns the card's `corners` inside `image`: the full frame unless `hasDetectedEdges`. If the
+ * image shows several cards, `groupOutlines` holds the corners of each and `corners` are those of
+ * the most central one. Otherwise `groupOutlines` is empty.
+ */
 export function locateCard(image) {
-  const coarseCorners = detectInImage(image);
+  const analysis = analyzeEdges(image);
+  const coarseCorners = detectInImage(image, analysis);
+  const groupOutlines = sortInReadingOrder(detectCardGroup(image, analysis, coarseCorners));
+  if (groupOutlines.length > 0) {
+    const corners = findCentralOutline(groupOutlines, image);
+    return { corners, hasDetectedEdges: true, groupOutlines };
+  }
   const isReliable = coarseCorners !== null && !isDistant(coarseCorners, image);
   const corners = isReliable ? coarseCorners : (detectDistantCard(image) ?? coarseCorners);
-  return { corners: corners ?? getFullFrameCorners(image), hasDetectedEdges: corners !== null };
+  return {
+    corners: corners ?? getFullFrameCorners(image),
+    hasDetectedEdges: corners !== null,
+    groupOutlines,
+  };
 }

@@ -1,17 +1,28 @@
+import { flagCutFields, hasPrintBeyondOutline, isCutByOutline } from './cutText';
 import { classifyLines } from './fields/classifyLines';
 import { getSize, isConvex } from './geometry';
 import { createImageView } from './imageView';
 import { writeTemporaryJpeg } from './importPhoto';
 import { layOutCard } from './layOutCard';
+import { applyQrContent } from './qr/applyQrContent';
+import { belongsToCode } from './qr/belongsToCode';
+import { decodeQrCodes } from './qr/decodeQrCodes';
+import { parseQrText } from './qr/parseQrText';
 
 const CARD_QUALITY_PERCENT = 88;
 
 /**
- * @typedef {object} CardReading A `Classification` (fields/shapes.js) with these properties.
+ * @typedef {object} CardReading A `Classification` (fields/shapes.js) with these properties. Its
+ *   evidence has `source: 'qr'` for a value that a QR code gave or confirmed, and two more reasons:
+ *   'qrDiffers', with the code's value as the first alternative, and 'cutOff'.
  * @property {{ uri: string, width: number, height: number }} cardImage The upright, cropped JPEG.
  * @property {import('./fields/shapes').Line[]} lines With boxes in pixels of `cardImage`.
+ * @property {string[]} qrCodes The text of each QR code that holds contact details or a link.
  * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
+
+/** True if the CardReading has text or a QR code. */
+export const hasContent = ({ lines, qrCodes = [] }) => lines.length > 0 || qrCodes.length > 0;
 
 /** Resolves to the recognizer's result within `corners`, in pixels of `image`, or its error. */
 async function recognizeLines(textRecognizer, { image, corners }) {
@@ -26,6 +37,19 @@ async function recognizeLines(textRecognizer, { image, corners }) {
   }
 }
 
+/** Returns the Classification of the printed `lines` together with the `contents` of QR codes. */
+function classifyCard(lines, contents) {
+  const classification = classifyLines(lines);
+  // Without print, no field can be missing from what was read.
+  const isCodeOnly = lines.length === 0 && contents.length > 0;
+  const printed = isCodeOnly ? { ...classification, fieldEvidence: {} } : classification;
+  const { fields, fieldEvidence: evidence } = contents.reduce(applyQrContent, printed);
+  const fieldEvidence = flagCutFields(evidence, lines);
+  const flaggedFields = Object.keys(fieldEvidence).filter((path) => fieldEvidence[path].reason);
+  const isReady = flaggedFields.length === 0 && Boolean(fields.fullName || fields.company);
+  return { ...classification, fields, fieldEvidence, flaggedFields, isReady };
+}
+
 /**
  * Reads what lies within the corners of `photo`, and nothing else.
  * @param {import('./scanDraft').Photo} photo
@@ -35,14 +59,32 @@ export async function readCard(services, photo) {
   if (!isConvex(photo.corners)) {
     throw new RangeError(`corners must be convex and clockwise: ${JSON.stringify(photo.corners)}`);
   }
-  const recognition = await recognizeLines(services.textRecognizer, photo);
-  const { corners, size, lines } = layOutCard(photo.corners, recognition.lines);
-  const classification = classifyLines(lines);
+  const [recognition, codes] = await Promise.all([
+    recognizeLines(services.textRecognizer, photo),
+    decodeQrCodes(photo.image, photo.corners),
+  ]);
+  const printedLines = recognition.lines
+    .filter((line) => !codes.some((code) => belongsToCode(line, code)))
+    .map((line) => (isCutByOutline(line.corners, photo.corners) ? { ...line, isCut: true } : line));
+  const { corners, size, lines } = layOutCard(photo.corners, printedLines);
+  const contactCodes = codes
+    .map(({ text }) => ({ text, content: parseQrText(text) }))
+    .filter(({ content }) => content);
+  const classification = classifyCard(
+    lines,
+    contactCodes.map(({ content }) => content),
+  );
+  const isComplete =
+    photo.defect === null &&
+    recognition.skippedLineCount === 0 &&
+    !lines.some(({ isCut }) => isCut) &&
+    !hasPrintBeyondOutline(photo.image, photo.corners);
   const bytes = photo.image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT);
   return {
     ...classification,
-    isReady: classification.isReady && photo.defect === null && recognition.skippedLineCount === 0,
+    isReady: classification.isReady && isComplete && !recognition.recognitionError,
     lines,
+    qrCodes: contactCodes.map(({ text }) => text),
     cardImage: { uri: await writeTemporaryJpeg(services, bytes), ...size },
     recognitionError: recognition.recognitionError,
   };

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { cutOutCards } from './cutOutCards';
 import { shiftCorners } from './geometry';
 import { importPhoto, PHOTO_FORMAT } from './importPhoto';
 import { locateCard } from './locateCard';
@@ -14,6 +15,9 @@ import { isBlurred } from './sharpness';
  * @property {number} height
  * @property {number[][]} corners The crop, clockwise from top-left.
  * @property {boolean} hasDetectedEdges
+ * @property {number[][][]} groupOutlines The corners of each card if there are several, else empty.
+ * @property {string} [sourceUri] The file that was imported, which can have more pixels.
+ * @property {number} rotation Clockwise degrees from `sourceUri` to `imageUri`.
  * @property {'blurred' | 'truncated' | null} defect A card with a defect always needs review.
  */
 
@@ -44,7 +48,7 @@ export function createScanDraft(services) {
   async function decodePhoto(imageUri) {
     const image = await imageProcessor.decodeImage(await files.readBytes(imageUri));
     images.push(image);
-    return { imageUri, image, width: image.width, height: image.height };
+    return { imageUri, image, width: image.width, height: image.height, rotation: 0 };
   }
 
   /** Resolves to a Photo. Rejects with UnreadableImageError if `sourceUri` is not an image. */
@@ -52,23 +56,33 @@ export function createScanDraft(services) {
     const { uri, isTruncated } = await importPhoto(services, sourceUri);
     registerTemporaryFile(uri);
     const decodedPhoto = await decodePhoto(uri);
-    const photo = { ...decodedPhoto, ...locateCard(decodedPhoto.image) };
+    const photo = { ...decodedPhoto, sourceUri, ...locateCard(decodedPhoto.image) };
     return { ...photo, defect: findDefect(photo, isTruncated) };
   }
 
-  /** Resolves to the Photo of a capture whose card has been located. */
-  async function openCapture({ photoUri, corners, photoDefect }) {
-    const decodedPhoto = await decodePhoto(files.getDocumentUri(photoUri));
-    return { ...decodedPhoto, corners, hasDetectedEdges: true, defect: photoDefect };
+  /** Resolves to the Photo of a file whose card has been located, such as a Cutout. */
+  async function openCutout({ imageUri, corners, defect }) {
+    const decodedPhoto = await decodePhoto(imageUri);
+    return { ...decodedPhoto, corners, hasDetectedEdges: true, groupOutlines: [], defect };
   }
+
+  const openCapture = ({ photoUri, corners, photoDefect }) =>
+    openCutout({ imageUri: files.getDocumentUri(photoUri), corners, defect: photoDefect });
 
   /** Resolves to a copy of `photo` that is turned 90° clockwise. */
   async function rotatePhoto(photo) {
     const options = { ...PHOTO_FORMAT, rotation: 90 };
     const { uri } = await imageManipulator.transformImage(photo.imageUri, options);
     registerTemporaryFile(uri);
-    const corners = shiftCorners(photo.corners, 3).map(([x, y]) => [photo.height - y, x]);
-    return { ...photo, ...(await decodePhoto(uri)), corners };
+    const rotateOutline = (corners) =>
+      shiftCorners(corners, 3).map(([x, y]) => [photo.height - y, x]);
+    return {
+      ...photo,
+      ...(await decodePhoto(uri)),
+      corners: rotateOutline(photo.corners),
+      groupOutlines: photo.groupOutlines.map(rotateOutline),
+      rotation: (photo.rotation + 90) % 360,
+    };
   }
 
   async function readAndRegisterCard(photo) {
@@ -102,6 +116,8 @@ export function createScanDraft(services) {
     registerTemporaryFile,
     openPhoto: (sourceUri) => registerStep(openPhoto(sourceUri)),
     openCapture: (capture) => registerStep(openCapture(capture)),
+    cutOutCards: (photo) => registerStep(cutOutCards(services, photo, registerTemporaryFile)),
+    openCutout: (cutout) => registerStep(openCutout(cutout)),
     rotatePhoto: (photo) => registerStep(rotatePhoto(photo)),
     readCard: (photo) => registerStep(readCachedCard(photo)),
     dispose,

@@ -1,28 +1,31 @@
+import { analyzeEdges } from '../../app/scanning/edges/analyzeEdges';
 import { detectCardCorners } from '../../app/scanning/edges/detectCardCorners';
-import { fitSize, getDistance, getFullFrameCorners } from '../../app/scanning/geometry';
+import { getDistance } from '../../app/scanning/geometry';
 import { createImageProcessor } from '../../app/scanning/imageProcessor';
 import { loadSkia } from '../node/skia';
 
-/** Runs the edge detector on an encoded image. `durationMs` excludes decoding and downscaling. */
-export async function detectCornersInImage(bytes) {
+/** Resolves to the result of `operation(image)` for the encoded image `bytes`. */
+export async function withDecodedImage(bytes, operation) {
   const image = await createImageProcessor({ skia: await loadSkia() }).decodeImage(bytes);
-  let startTime;
-  const corners = detectCardCorners({
-    width: image.width,
-    height: image.height,
-    readPixels(maxSide) {
-      const pixels = image.readPixels({
-        corners: getFullFrameCorners(image),
-        ...fitSize(image, maxSide),
-      });
+  try {
+    return await operation(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Runs the edge detector on an encoded image. `durationMs` excludes decoding and downscaling. */
+export const detectCornersInImage = (bytes) =>
+  withDecodedImage(bytes, (image) => {
+    let startTime;
+    function readPixels(region) {
+      const pixels = image.readPixels(region);
       startTime = performance.now();
       return pixels;
-    },
+    }
+    const corners = detectCardCorners(analyzeEdges({ ...image, readPixels }));
+    return { corners, durationMs: performance.now() - startTime };
   });
-  const durationMs = performance.now() - startTime;
-  image.dispose();
-  return { corners, durationMs };
-}
 
 /** The largest distance from an expected corner to the nearest actual one, over the diagonal. */
 export function getCornerError(expectedCorners, actualCorners) {

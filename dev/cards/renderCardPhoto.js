@@ -24,6 +24,8 @@ const DEFAULT_SCENE = {
   /** Opacity, from 0 to 1, of sensor noise. */
   noise: 0,
   isHandHeld: false,
+  /** Several cards instead of `card`, each as {card, corners}. */
+  placements: [],
   seed: 1,
 };
 /** As a fraction of the photo's long side; typical of a phone's main camera. */
@@ -56,10 +58,10 @@ export function getCardCorners(options) {
   ];
 }
 
-function drawCard(scene, card, cardImage) {
+function drawCard(scene, { card, corners, cardImage }) {
   const { painter } = scene;
   const outline = { width: card.width, height: card.height, radius: card.cornerRadius };
-  const matrix = createProjection(card, getCardCorners(scene));
+  const matrix = createProjection(card, corners);
   painter.drawTransformed(matrix, () => {
     // Translucent copies approximate the contact shadow at a fraction of the cost of a blur.
     for (const offset of [2, 4, 6, 9]) {
@@ -97,12 +99,17 @@ function drawNoise({ painter, random, width, height, noise }) {
  */
 export async function renderCardPhoto(options) {
   const settings = { ...DEFAULT_SCENE, ...options };
-  const cardImage = settings.card && (await paintCard(settings.card));
+  const placements = settings.card
+    ? [{ card: settings.card, corners: getCardCorners(settings) }]
+    : settings.placements;
+  const cardImages = await Promise.all(placements.map(({ card }) => paintCard(card)));
   const random = createRandom(settings.seed);
   const unblurredImage = await paintImage(settings, (painter) => {
     const scene = { ...settings, painter, random };
     drawBackground(scene, settings.background);
-    if (cardImage) drawCard(scene, applyDesignDefaults(settings.card), cardImage);
+    placements.forEach(({ card, corners }, index) =>
+      drawCard(scene, { card: applyDesignDefaults(card), corners, cardImage: cardImages[index] }),
+    );
     if (settings.shadow > 0) drawShadow(scene);
   });
   const photo = await paintImage(settings, (painter) => {

@@ -10,7 +10,7 @@ const COMMANDS = {
 };
 
 const USAGE = `Usage: npm run --silent cli -- COMMAND
-  scan IMAGE...
+  scan [--all] IMAGE...
   vcard BACKUP_JSON
   resume BACKUP_JSON OUTPUT_DIRECTORY
   match BACKUP_JSON POSTING_TEXT_FILE

@@ -1,5 +1,5 @@
 import { createNodeServices } from '../node/createNodeServices';
-import { scanFile } from '../node/scanFile';
+import { scanAllCards, scanFile } from '../node/scanFile';
 
 const roundToTenth = (value) => Math.round(value * 10) / 10;
 
@@ -13,13 +13,17 @@ async function getSourceCorners({ files, imageProcessor }, file, photo) {
   ]);
 }
 
-async function createScanRecord(services, file) {
+async function scanImage(services, file, isAll) {
   if ((await services.files.getSize(file)) === null) throw new Error('No such file');
-  const { photo, scan, durationMs } = await scanFile(services, file);
+  return isAll ? scanAllCards(services, file) : [await scanFile(services, file)];
+}
+
+async function createScanRecord(services, file, { photo, scan, durationMs }) {
   return {
     file,
     corners: await getSourceCorners(services, file, photo),
     lines: scan.lines,
+    qrCodes: scan.qrCodes,
     fields: scan.fields,
     flaggedFields: scan.flaggedFields,
     isReady: scan.isReady,
@@ -27,15 +31,23 @@ async function createScanRecord(services, file) {
   };
 }
 
-/** Prints one JSON line per image. Files that fail are reported after the others are scanned. */
-export async function runCommand(imagePaths) {
+/**
+ * Prints one JSON line per image, or with `--all` per card. Files that fail are reported after the
+ * others are scanned.
+ */
+export async function runCommand(commandArguments) {
+  const isAll = commandArguments.includes('--all');
+  const imagePaths = commandArguments.filter((argument) => argument !== '--all');
+  if (imagePaths.length === 0) throw new Error('Usage: scan [--all] IMAGE…');
   const services = await createNodeServices();
   const failures = [];
   try {
     await services.textRecognizer.load();
     for (const file of imagePaths) {
       try {
-        console.log(JSON.stringify(await createScanRecord(services, file)));
+        for (const result of await scanImage(services, file, isAll)) {
+          console.log(JSON.stringify(await createScanRecord(services, file, result)));
+        }
       } catch (error) {
         failures.push(`${file}: ${error.message}`);
       }

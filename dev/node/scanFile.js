@@ -1,18 +1,51 @@
 import { createScanDraft } from '../../app/scanning/scanDraft';
 
-/**
- * Scans the image at `filePath` as the app does when the user accepts the detected corners, and
- * deletes the temporary files. Resolves to { photo, scan, durationMs }.
- */
-export async function scanFile(services, filePath) {
+async function readPhoto(draft, photo) {
+  const scan = await draft.readCard(photo);
+  if (scan.recognitionError) throw new Error(scan.recognitionError);
+  return scan;
+}
+
+async function withDraft(services, operation) {
   const draft = createScanDraft(services);
   try {
-    const startTime = performance.now();
-    const photo = await draft.openPhoto(filePath);
-    const scan = await draft.readCard(photo);
-    if (scan.recognitionError) throw new Error(scan.recognitionError);
-    return { photo, scan, durationMs: performance.now() - startTime };
+    return await operation(draft);
   } finally {
     await draft.dispose();
   }
 }
+
+/**
+ * Scans the image at `filePath` as the app does when the user accepts the detected corners, and
+ * deletes the temporary files. Resolves to { photo, scan, durationMs }.
+ */
+export const scanFile = (services, filePath) =>
+  withDraft(services, async (draft) => {
+    const startTime = performance.now();
+    const photo = await draft.openPhoto(filePath);
+    return {
+      photo,
+      scan: await readPhoto(draft, photo),
+      durationMs: performance.now() - startTime,
+    };
+  });
+
+/** Resolves to a result as of `scanFile` for each card in the image. The first one's time includes finding them. */
+export const scanAllCards = (services, filePath) =>
+  withDraft(services, async (draft) => {
+    let startTime = performance.now();
+    const photo = await draft.openPhoto(filePath);
+    const cutouts = photo.groupOutlines.length > 0 ? await draft.cutOutCards(photo) : [null];
+    const results = [];
+    for (const [index, cutout] of cutouts.entries()) {
+      const scan = await readPhoto(draft, cutout ? await draft.openCutout(cutout) : photo);
+      const corners = photo.groupOutlines[index] ?? photo.corners;
+      results.push({
+        photo: { ...photo, corners },
+        scan,
+        durationMs: performance.now() - startTime,
+      });
+      startTime = performance.now();
+    }
+    return results;
+  });

@@ -5,6 +5,6 @@ module.exports = {
   rootDir: path.resolve(__dirname, '../..'),
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: { '\\.jsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-  // This package has only ES modules.
-  transformIgnorePatterns: ['node_modules/(?!@exodus/bytes)'],
+  // These packages have only ES modules.
+  transformIgnorePatterns: ['node_modules/(?!qr/|@exodus/bytes)'],
 };

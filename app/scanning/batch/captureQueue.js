@@ -1,3 +1,4 @@
+import { hasContent } from '../readCard';
 import { createScanDraft } from '../scanDraft';
 
 const RETRY_DELAY_MS = 30_000;
@@ -6,7 +7,7 @@ const MAX_ATTEMPT_COUNT = 2;
 /** Returns the changes to a capture that store `reading`, apart from its card image. */
 export function toCaptureChanges({ cardImage, recognitionError, ...reading }) {
   return {
-    status: reading.lines.length > 0 ? 'recognized' : 'failed',
+    status: hasContent(reading) ? 'recognized' : 'failed',
     failure: recognitionError ? { reason: 'recognizer', message: recognitionError } : null,
     scan: { ...reading, cardSize: { width: cardImage.width, height: cardImage.height } },
   };
@@ -24,6 +25,8 @@ export async function retryCaptures(store, captures) {
 
 async function locateCapture(draft, capture, { files }) {
   const photo = await draft.openPhoto(files.getDocumentUri(capture.photoUri));
+  const isGroup = photo.groupOutlines.length > 0 && !capture.frontId;
+  if (isGroup) return { cutouts: await draft.cutOutCards(photo) };
   return {
     changes: { corners: photo.corners, photoDefect: photo.defect },
     imageUris: { photoUri: photo.imageUri },
@@ -48,10 +51,10 @@ function selectNextCapture(captures) {
 
 /**
  * Takes the store's queued captures through two steps, locating the card and reading it, one step
- * at a time. A failed write goes to `onError` and is retried. Returns `stop`.
+ * at a time. A photo of several cards becomes one capture for each. A failed write goes to `onError` and is retried. Returns `stop`.
  */
 export function startCaptureQueue({ store, services, onError }) {
-  const { updateCapture } = store.getState();
+  const { splitCapture, updateCapture } = store.getState();
   // Attempts of this process that did not end it, although their result could not be stored.
   const survivedAttemptIds = new Set();
   let isBusy = false;
@@ -62,10 +65,14 @@ export function startCaptureQueue({ store, services, onError }) {
     const draft = createScanDraft(services);
     const runStep = capture.corners === null ? locateCapture : readCapture;
     try {
-      const { changes, imageUris } = await runStep(draft, capture, services).catch((error) => ({
-        changes: createFailure('photo', error.message),
-      }));
-      if (!isStopped) await updateCapture(capture.id, { ...changes, attemptCount: 0 }, imageUris);
+      const { changes, imageUris, cutouts } = await runStep(draft, capture, services).catch(
+        (error) => ({
+          changes: createFailure('photo', error.message),
+        }),
+      );
+      if (isStopped) return;
+      if (cutouts) await splitCapture(capture.id, cutouts);
+      else await updateCapture(capture.id, { ...changes, attemptCount: 0 }, imageUris);
     } finally {
       await draft.dispose();
     }

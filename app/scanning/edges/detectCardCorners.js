@@ -1,55 +1,69 @@
-import { shiftCorners } from '../geometry';
-import { computeEdgeMap } from './edgeMap';
-import { findImpliedLines } from './findImpliedLines';
+import { findImpliedLines, getBorderLines } from './findImpliedLines';
 import { findLines } from './findLines';
-import { findQuadrilaterals } from './findQuadrilaterals';
-import { findSegments } from './findSegments';
+import { findQuadrilaterals, getLocalReach } from './findQuadrilaterals';
 import { MIN_CERTAIN_QUALITY } from './isSafeCrop';
-import { createSideLines } from './lineGeometry';
-import { createSupportMap, traceLine } from './lineSupport';
+import { traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
 import { widenOutline } from './widenOutline';
 
-/** Size of the downscaled copy, which all pixel constants in this directory refer to. */
-const WORKING_PIXEL_COUNT = 40_000;
+const QUICK_LIMITS = {
+  maxSegmentCount: 200,
+  maxLineCount: 44,
+  maxGap: Infinity,
+  maxImpliedLineCount: 14,
+  minSideLength: 26,
+  getReach: () => Infinity,
+  maxQuadrilateralCount: 60,
+};
+/** On a busy background, a card's sides can be missing from the most prominent lines. */
+const THOROUGH_LIMITS = {
+  ...QUICK_LIMITS,
+  maxSegmentCount: 400,
+  maxLineCount: 130,
+  maxGap: 30,
+  maxImpliedLineCount: 30,
+  getReach: getLocalReach,
+  maxQuadrilateralCount: 200,
+};
+/** A weaker outline is searched for again. If it stays as weak, it may have left out text. */
+const MIN_TRUSTED_QUALITY = -1.2;
 
-function findCard(pixels) {
-  const edgeMap = computeEdgeMap(pixels);
-  const { segments, detailIndices } = findSegments(edgeMap);
-  const visibleLines = findLines(segments, pixels.width);
-  const supportMap = createSupportMap(edgeMap, segments);
-  const lines = [...visibleLines, ...findImpliedLines(visibleLines, pixels)].map((line) =>
-    traceLine(supportMap, line),
-  );
-  const quadrilaterals = findQuadrilaterals(lines).map((quadrilateral) =>
-    rateQuadrilateral(quadrilateral, pixels),
-  );
-  return selectCard(quadrilaterals, detailIndices, pixels);
+function findOutlines({ pixels, segments, supportMap }, limits) {
+  const visibleLines = findLines(segments, pixels.width, limits);
+  const lines = [
+    ...visibleLines,
+    ...findImpliedLines(visibleLines, limits.maxImpliedLineCount),
+    ...getBorderLines(pixels),
+  ].map((line) => traceLine(supportMap, line));
+  return findQuadrilaterals(lines, limits)
+    .sort((first, second) => second.support * second.perimeter - first.support * first.perimeter)
+    .slice(0, limits.maxQuadrilateralCount)
+    .map((quadrilateral) => rateQuadrilateral(quadrilateral, pixels));
 }
 
-/** The top side of clockwise corners is the one that points most nearly to the right. */
-function startAtTopLeft(corners) {
-  const directions = createSideLines(corners).map((side) => side.directionX);
-  return shiftCorners(corners, directions.indexOf(Math.max(...directions)));
+function findCard(analysis) {
+  const { pixels, detailIndices } = analysis;
+  const outlines = findOutlines(analysis, QUICK_LIMITS);
+  const card = selectCard(outlines, detailIndices, pixels);
+  if (!card || card.quality >= MIN_TRUSTED_QUALITY || !card.leavesOutDetail) return card;
+  return selectCard(
+    [...outlines, ...findOutlines(analysis, THOROUGH_LIMITS)],
+    detailIndices,
+    pixels,
+  );
 }
 
 /**
- * Returns the card's corners in source pixels, clockwise from top-left, or null if no card stands
- * out from a background. A corner can be outside the frame.
- *
- * `readPixels(maxSide)` returns a downscaled copy of the source as `{data, width, height}` in RGBA.
+ * Returns the card's corners in pixels of the image, clockwise from top-left, or null if no card
+ * stands out from a background. A corner can be outside the frame.
+ * @param {import('./analyzeEdges').EdgeAnalysis} analysis
  */
-export function detectCardCorners({ width, height, readPixels }) {
-  const elongation = Math.max(width / height, height / width);
-  const pixels = readPixels(Math.round(Math.sqrt(WORKING_PIXEL_COUNT * elongation)));
-  const card = findCard(pixels);
+export function detectCardCorners(analysis) {
+  const card = findCard(analysis);
   if (!card) return null;
-  const corners =
-    card.quality >= MIN_CERTAIN_QUALITY ? card.corners : widenOutline(card.corners, pixels);
-  // Lines pass through pixel centers, which are half a pixel from the pixels' origins.
-  return startAtTopLeft(corners).map(([x, y]) => [
-    ((x + 0.5) * width) / pixels.width,
-    ((y + 0.5) * height) / pixels.height,
-  ]);
+  const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
+  return analysis.mapToImage(
+    isCertain ? card.corners : widenOutline(card.corners, analysis.pixels),
+  );
 }

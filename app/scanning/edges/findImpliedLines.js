@@ -1,7 +1,13 @@
 import { getBoxCorners } from '../geometry';
-import { createLine, createSideLines, getOffset, getPointAt, getSine } from './lineGeometry';
+import {
+  createLine,
+  createSideLines,
+  getOffset,
+  getPointAt,
+  getPosition,
+  getSine,
+} from './lineGeometry';
 
-const MAX_CLOSING_LINE_COUNT = 14;
 const MAX_PAIR_SINE = 0.35;
 const MIN_CORNER_SINE = 0.97;
 const MIN_ASPECT_RATIO = 1.35;
@@ -28,9 +34,19 @@ function isCardSide(closingLine, line, otherLine) {
   );
 }
 
+/** A cheap test that rejects most pairs before `findClosingLines`. */
+function canBeCardSides(line, otherLine) {
+  if (Math.abs(getSine(line, otherLine)) > MAX_PAIR_SINE) return false;
+  const length = 2 * Math.max(line.halfLength, otherLine.halfLength);
+  const distance = Math.abs(getOffset(line, otherLine.x, otherLine.y));
+  const shift = Math.abs(getPosition(line, otherLine.x, otherLine.y));
+  return (
+    distance > MIN_CLOSING_HALF_LENGTH && distance < 2 * MAX_ASPECT_RATIO * length && shift < length
+  );
+}
+
 /** Where two nearly parallel lines end together, the line that joins their ends. */
 function findClosingLines(line, otherLine) {
-  if (Math.abs(getSine(line, otherLine)) > MAX_PAIR_SINE) return [];
   const otherSign = Math.sign(
     line.directionX * otherLine.directionX + line.directionY * otherLine.directionY,
   );
@@ -52,23 +68,24 @@ function snapToVisibleLine(closingLine, lines) {
   return visibleLine ?? closingLine;
 }
 
-function getBorderLines({ width, height }) {
-  return createSideLines(getBoxCorners({ x: -0.5, y: -0.5, width, height }));
+const markImplied = (line) => ({ ...line, isImplied: true });
+
+/** Returns the frame's borders, which are the implied lines of a side outside the photo. */
+export function getBorderLines({ width, height }) {
+  return createSideLines(getBoxCorners({ x: -0.5, y: -0.5, width, height })).map(markImplied);
 }
 
-/**
- * Returns lines that can replace one invisible side of a card: closing lines for a side that is
- * covered or matches the background, and the frame's borders for a side outside the photo.
- */
-export function findImpliedLines(lines, frameSize) {
-  const closingLines = lines
-    .flatMap((line, index) =>
-      lines.slice(0, index).flatMap((otherLine) => findClosingLines(otherLine, line)),
-    )
-    .slice(0, MAX_CLOSING_LINE_COUNT)
+/** Returns up to `maxCount` lines for a side of a card that is covered or matches the background. */
+export function findImpliedLines(lines, maxCount) {
+  const closingLines = [];
+  for (let second = 1; second < lines.length && closingLines.length < maxCount; second += 1) {
+    for (let first = 0; first < second; first += 1) {
+      if (!canBeCardSides(lines[first], lines[second])) continue;
+      closingLines.push(...findClosingLines(lines[first], lines[second]));
+    }
+  }
+  const snappedLines = closingLines
+    .slice(0, maxCount)
     .map((closingLine) => snapToVisibleLine(closingLine, lines));
-  return [...new Set(closingLines), ...getBorderLines(frameSize)].map((line) => ({
-    ...line,
-    isImplied: true,
-  }));
+  return [...new Set(snappedLines)].map(markImplied);
 }

@@ -9,8 +9,6 @@ import {
   getSine,
 } from './lineGeometry';
 
-const MAX_SEGMENT_COUNT = 200;
-const MAX_LINE_COUNT = 44;
 /** Limits within which a segment continues a line. The gap is a multiple of their mean length. */
 const MAX_MERGE_OFFSET = 1.5;
 const MAX_MERGE_SINE = 0.2;
@@ -27,7 +25,7 @@ const getSegmentWeight = ({ indices, strength, contrast }) =>
 /** Saturates with length, so that long background lines do not displace a card's short sides. */
 const getGroupRank = ({ indices, weight }) => weight / (indices.length + HALF_RANK_LENGTH);
 
-function isContinuation(line, segmentLine) {
+function isContinuation(line, segmentLine, maxGap) {
   if (Math.abs(getOffset(line, segmentLine.x, segmentLine.y)) > MAX_MERGE_OFFSET) return false;
   const meanLength = line.halfLength + segmentLine.halfLength;
   const gap = Math.abs(getPosition(line, segmentLine.x, segmentLine.y)) - meanLength;
@@ -35,15 +33,15 @@ function isContinuation(line, segmentLine) {
   return (
     sine <= MAX_MERGE_SINE &&
     sine * segmentLine.halfLength <= MAX_MERGE_OFFSET &&
-    gap <= MAX_MERGE_GAP * meanLength
+    gap <= Math.min(maxGap, MAX_MERGE_GAP * meanLength)
   );
 }
 
-function mergeSegments(weightedSegments, width) {
+function mergeSegments(weightedSegments, width, maxGap) {
   const groups = [];
   for (const { indices, weight } of weightedSegments) {
     const segmentLine = fitLine(indices, width);
-    const group = groups.find(({ line }) => isContinuation(line, segmentLine));
+    const group = groups.find(({ line }) => isContinuation(line, segmentLine, maxGap));
     if (group) {
       group.indices = group.indices.concat(indices);
       group.weight += weight;
@@ -64,14 +62,17 @@ function trimLine({ line, indices }, width) {
   );
 }
 
-/** Returns the most prominent lines first. Collinear segments, as around a thumb, form one line. */
-export function findLines(segments, width) {
+/**
+ * Returns the most prominent lines first. Collinear segments up to `maxGap` pixels apart, as around
+ * a thumb, form one line.
+ */
+export function findLines(segments, width, { maxSegmentCount, maxLineCount, maxGap }) {
   const weightedSegments = segments
     .map((segment) => ({ indices: segment.indices, weight: getSegmentWeight(segment) }))
     .sort((first, second) => second.weight - first.weight)
-    .slice(0, MAX_SEGMENT_COUNT);
-  return mergeSegments(weightedSegments, width)
+    .slice(0, maxSegmentCount);
+  return mergeSegments(weightedSegments, width, maxGap)
     .sort((first, second) => getGroupRank(second) - getGroupRank(first))
-    .slice(0, MAX_LINE_COUNT)
+    .slice(0, maxLineCount)
     .map((group) => trimLine(group, width));
 }

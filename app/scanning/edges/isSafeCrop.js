@@ -47,7 +47,7 @@ function isPartOfCroppedCard({ lines, quality }, { width, height }) {
 }
 
 /** A busy background reaches the frame's periphery. Detail that does not is the card's own text. */
-function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, height }) {
+export function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, height }) {
   const interior = getBoxCorners({
     x: PERIPHERY_FRACTION * width,
     y: PERIPHERY_FRACTION * height,
@@ -60,13 +60,14 @@ function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, height }) {
   );
 }
 
+export const leavesOutDetail = ({ outsideCount }, detailPoints) =>
+  outsideCount > MAX_PLAIN_OUTSIDE_FRACTION * detailPoints.length;
+
 /** Returns true if cropping to `candidate` removes a background and is unlikely to remove text. */
 export function isSafeCrop(candidate, detailPoints, frameSize) {
-  const { quality, insideCount, outsideCount } = candidate;
+  const { quality, insideCount } = candidate;
   if (insideCount < MIN_DETAIL_COUNT || isFullFrame(candidate, frameSize)) return false;
-  if (outsideCount <= MAX_PLAIN_OUTSIDE_FRACTION * detailPoints.length) {
-    return quality >= MIN_QUALITY_ON_PLAIN_BACKGROUND;
-  }
+  if (!leavesOutDetail(candidate, detailPoints)) return quality >= MIN_QUALITY_ON_PLAIN_BACKGROUND;
   return (
     quality >= MIN_QUALITY_ON_BUSY_BACKGROUND &&
     !isPartOfCroppedCard(candidate, frameSize) &&

@@ -36,7 +36,7 @@ function getVisibleRange(origin, direction, size) {
 
 /** Samples the support along `line` across the frame, for constant-time queries of any part. */
 export function traceLine({ width, height, supports, cosines, sines }, line) {
-  const { x, y, directionX, directionY, isImplied = false } = line;
+  const { x, y, directionX, directionY, halfLength, isImplied = false } = line;
   const [startX, endX] = getVisibleRange(x, directionX, width);
   const [startY, endY] = getVisibleRange(y, directionY, height);
   const start = Math.max(startX, startY);
@@ -60,7 +60,7 @@ export function traceLine({ width, height, supports, cosines, sines }, line) {
     }
     supportSums[sample + 1] = supportSums[sample] + support;
   }
-  return { x, y, directionX, directionY, isImplied, start, sampleCount, supportSums };
+  return { x, y, directionX, directionY, halfLength, isImplied, start, sampleCount, supportSums };
 }
 
 function getSampleIndex({ start, sampleCount }, position) {

@@ -19,7 +19,7 @@ const OVERSHOOT_PENALTY = 0.25;
 const CONTINUATION_PENALTY = 1;
 
 /** Undoes the perspective, and rates how far the result is from a rectangle of a card's format. */
-function getShapePenalty(corners, { width, height }) {
+export function getShapePenalty(corners, { width, height }) {
   const focalLength = FOCAL_LENGTH * Math.max(width, height);
   const centeredCorners = corners.map(([x, y]) => [x - width / 2, y - height / 2]);
   const matrix = createProjection({ width: 1, height: 1 }, centeredCorners);

@@ -1,6 +1,6 @@
 import { isConvex } from '../geometry';
 import { countPoints, sampleDetailPoints } from './detailPoints';
-import { isSafeCrop } from './isSafeCrop';
+import { isSafeCrop, leavesOutDetail } from './isSafeCrop';
 import { getSine } from './lineGeometry';
 
 const MAX_CANDIDATE_COUNT = 30;
@@ -55,5 +55,6 @@ export function selectCard(quadrilaterals, detailIndices, frameSize) {
     .sort((first, second) => getScore(second) - getScore(first));
   const [best] = candidates;
   const card = candidates.find((candidate) => isCardAroundPanel(candidate, best)) ?? best;
-  return card && isSafeCrop(card, detailPoints, frameSize) ? card : null;
+  if (!card || !isSafeCrop(card, detailPoints, frameSize)) return null;
+  return { ...card, leavesOutDetail: leavesOutDetail(card, detailPoints) };
 }

@@ -6,6 +6,7 @@ import {
   transformPoints,
 } from '../geometry';
 import { BYTES_PER_PIXEL } from './edgeMap';
+import { findMedianSample, getColorDistance } from './measureSurround';
 
 const UNIT_SIZE = { width: 1, height: 1 };
 const ROW_SAMPLE_COUNT = 32;
@@ -24,11 +25,6 @@ const MIN_ROW_PAPER_SHARE = 0.3;
 const MIN_MARGIN_PAPER_SHARE = 0.8;
 const MIN_BAND_PAPER_SHARE = 0.65;
 const MIN_BAND_INK_SHARE = 0.02;
-
-const getColorDistance = (data, offset, otherOffset) =>
-  Math.abs(data[offset] - data[otherOffset]) +
-  Math.abs(data[offset + 1] - data[otherOffset + 1]) +
-  Math.abs(data[offset + 2] - data[otherOffset + 2]);
 
 /** Returns the byte offsets of samples along the row at `y`, or null if it leaves the frame. */
 function sampleRow({ width, height }, projection, y) {
@@ -57,9 +53,6 @@ function countSamples(data, offsets, paperOffset) {
   }
   return { paperCount, inkCount };
 }
-
-const findMedianSample = (data, offsets) =>
-  [...offsets].sort((first, second) => data[first + 1] - data[second + 1])[offsets.length / 2];
 
 /**
  * Returns the depth of a printed band above the top side, as a fraction of the outline's height,

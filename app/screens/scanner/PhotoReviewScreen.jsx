@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useContactCreation } from '../../forms/useContactCreation';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import CropStep from './crop/CropStep';
 import ReadingStep from './review/ReadingStep';
@@ -7,12 +8,13 @@ import ReviewStep from './review/ReviewStep';
 import { useScanDraft } from './useScanDraft';
 import { useScanEvent } from './useScanEvent';
 
-/** Takes the photo `sourceUri` through the crop and the review to a saved contact. */
+/** Takes the photo `sourceUri` through the crop and the review to a saved contact. Several cards join the batch. */
 const PhotoReviewScreen = ({ navigation, route }) => {
   const { sourceUri } = route.params;
   const draft = useScanDraft();
   const event = useScanEvent();
   const createContact = useContactCreation();
+  const addCutouts = useAppStore((state) => state.addCutouts);
   const retake = useGoBack();
   const [{ step, photo, scan }, setState] = useState({ step: 'crop' });
   const returnToCrop = () => setState({ step: 'crop', photo });
@@ -35,6 +37,17 @@ const PhotoReviewScreen = ({ navigation, route }) => {
     });
   };
 
+  const confirmGroup = async (groupPhoto) => {
+    const cutouts = await draft.cutOutCards(groupPhoto);
+    if (!navigation.isFocused()) return;
+    if (cutouts.length === 1) {
+      setState({ step: 'reading', photo: await draft.openCutout(cutouts[0]) });
+      return;
+    }
+    await addCutouts(cutouts, { event });
+    navigation.replace('Batch');
+  };
+
   if (step === 'crop') {
     return (
       <CropStep
@@ -43,6 +56,7 @@ const PhotoReviewScreen = ({ navigation, route }) => {
         cancelLabel="Retake"
         onCancel={retake}
         onConfirm={(croppedPhoto) => setState({ step: 'reading', photo: croppedPhoto })}
+        onConfirmGroup={confirmGroup}
       />
     );
   }

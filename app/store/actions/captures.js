@@ -57,3 +57,33 @@ export function replaceCaptureEvent(transaction, replacedEvent, event) {
     }
   }
 }
+
+/**
+ * Adds a located capture for each of `cutouts`. Their timestamps are a millisecond apart, which
+ * keeps their order.
+ */
+export async function addCutouts(
+  transaction,
+  cutouts,
+  { event, createdAt = transaction.createTimestamp() },
+) {
+  for (const [index, { imageUri, corners, defect }] of cutouts.entries()) {
+    transaction.putRecord('captures', {
+      id: transaction.createId(),
+      createdAt: new Date(Date.parse(createdAt) + index).toISOString(),
+      photoUri: await transaction.addImage(imageUri),
+      event,
+      corners,
+      photoDefect: defect,
+    });
+  }
+}
+
+/** Replaces a capture of several cards with their `cutouts`. Its back becomes a card of its own. */
+export async function splitCapture(transaction, id, cutouts) {
+  await addCutouts(transaction, cutouts, transaction.getRecord('captures', id));
+  for (const back of transaction.records.captures.filter(({ frontId }) => frontId === id)) {
+    transaction.putRecord('captures', { ...back, frontId: null });
+  }
+  transaction.deleteRecord('captures', id);
+}

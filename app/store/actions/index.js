@@ -1,5 +1,12 @@
 import * as applicationActions from './applications';
-import { addCapture, deleteCaptures, replaceCaptureEvent, updateCapture } from './captures';
+import {
+  addCapture,
+  addCutouts,
+  deleteCaptures,
+  replaceCaptureEvent,
+  splitCapture,
+  updateCapture,
+} from './captures';
 import {
   createContact,
   createContacts,
@@ -30,6 +37,8 @@ export const RECORD_ACTIONS = {
   ...resumeActions,
   ...applicationActions,
   addCapture,
+  addCutouts,
+  splitCapture,
   updateCapture,
   deleteCaptures,
   replaceCaptureEvent,

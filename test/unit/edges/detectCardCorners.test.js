@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { analyzeEdges } from '../../../app/scanning/edges/analyzeEdges';
 import { detectCardCorners } from '../../../app/scanning/edges/detectCardCorners';
 import { getDistance, isConvex } from '../../../app/scanning/geometry';
 import { detectCornersInImage, getCornerError } from '../../../dev/cards/measureCorners';
@@ -153,11 +154,9 @@ test('arbitrary pixels of any size give null or convex corners', () => {
         { length: width * height * 4 },
         (_, index) => values[index % values.length],
       );
-      const corners = detectCardCorners({
-        width,
-        height,
-        readPixels: () => ({ data, width, height }),
-      });
+      const corners = detectCardCorners(
+        analyzeEdges({ width, height, readPixels: () => ({ data, width, height }) }),
+      );
       expect(corners === null || isConvex(corners)).toBe(true);
     }),
     { seed: 1, numRuns: 60 },

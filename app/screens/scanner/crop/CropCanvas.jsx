@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import Photo from '../../../components/Photo';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
@@ -33,25 +37,36 @@ function createOutlinePath(corners, scale) {
   return `M${corners.map(([x, y]) => `${x * scale} ${y * scale}`).join('L')}Z`;
 }
 
-/** The photo with its draggable outline. A drag runs on the UI thread and reports when it ends. */
-const CropCanvas = ({ photo, onChange }) => {
+/**
+ * The photo with the draggable outline at `corners`, if any, and the fixed ones of `otherCards`. A
+ * drag runs on the UI thread and reports when it ends.
+ */
+const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, onChange }) => {
   const { colors } = useTheme();
   const { files } = useServices();
   const [area, onAreaLayout] = useLayoutSize();
-  const corners = useSharedValue(photo.corners);
+  const corners = useSharedValue(outline ?? photo.corners);
   const activeIndex = useSharedValue(-1);
   const layout = fitPhoto(photo, area);
   const { scale, width, height, left, top } = layout;
   const source = files.getImageSource(photo.imageUri);
 
   useEffect(() => {
-    corners.set(photo.corners);
-  }, [corners, photo]);
+    if (outline) corners.set(outline);
+  }, [corners, outline]);
 
-  const outlineProps = useAnimatedProps(() => ({ d: createOutlinePath(corners.get(), scale) }));
-  const scrimProps = useAnimatedProps(() => ({
-    d: `M0 0H${width}V${height}H0Z${createOutlinePath(corners.get(), scale)}`,
-  }));
+  const hasOutline = outline !== undefined;
+  const createOtherPath = (isDropped) =>
+    otherCards
+      .filter((card) => card.isDropped === isDropped)
+      .map((card) => createOutlinePath(card.corners, scale))
+      .join('');
+  const [keptPath, droppedPath] = [false, true].map(createOtherPath);
+  const path = useDerivedValue(
+    () => `M0 0${keptPath}${hasOutline ? createOutlinePath(corners.get(), scale) : ''}`,
+  );
+  const outlineProps = useAnimatedProps(() => ({ d: path.get() }));
+  const scrimProps = useAnimatedProps(() => ({ d: `M0 0H${width}V${height}H0Z${path.get()}` }));
 
   return (
     <View testID="crop-canvas" className="flex-1" onLayout={onAreaLayout}>
@@ -73,9 +88,20 @@ const CropCanvas = ({ photo, onChange }) => {
                 strokeWidth={2.5}
                 strokeLinejoin="round"
               />
+              {droppedPath !== '' && (
+                <Path
+                  d={droppedPath}
+                  fill={colors.inkStrong}
+                  fillOpacity={0.4}
+                  stroke={colors.onDark}
+                  strokeWidth={1.5}
+                  strokeDasharray="5 4"
+                />
+              )}
             </Svg>
           </View>
-          {photo.corners.map((_, index) => (
+          {renderControls?.(layout)}
+          {outline?.map((_, index) => (
             <CornerHandle
               key={index}
               index={index}

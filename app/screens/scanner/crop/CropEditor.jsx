@@ -5,20 +5,12 @@ import StepFooter from '../StepFooter';
 import HintPill from '../HintPill';
 import PhotoDefectNotice from '../PhotoDefectNotice';
 import CropCanvas from './CropCanvas';
+import { useBusyAction } from './useBusyAction';
 
 const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
   const [photo, setPhoto] = useState(initialPhoto);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirming, confirmCrop] = useBusyAction(() => onConfirm(photo));
   const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
-
-  const confirmCrop = async () => {
-    setIsConfirming(true);
-    try {
-      await onConfirm(photo);
-    } finally {
-      setIsConfirming(false);
-    }
-  };
 
   // Reading starts at once, so that Confirm is immediate when the corners stay where they are.
   useEffect(() => {
@@ -33,7 +25,12 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
             <PhotoDefectNotice defect={photo.defect} />
           </View>
         )}
-        <CropCanvas key={photo.imageUri} photo={photo} onChange={setCorners} />
+        <CropCanvas
+          key={photo.imageUri}
+          photo={photo}
+          corners={photo.corners}
+          onChange={setCorners}
+        />
         <HintPill
           text={
             photo.hasDetectedEdges

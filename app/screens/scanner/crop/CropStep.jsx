@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Screen from '../../../components/Screen';
 import Spinner from '../../../components/Spinner';
@@ -7,24 +8,31 @@ import UnreadablePhoto from '../UnreadablePhoto';
 import { usePromiseResult } from '../usePromiseResult';
 import { useStepBack } from '../useStepBack';
 import CropEditor from './CropEditor';
+import GroupEditor from './GroupEditor';
 
-/** Loads a photo with `loadPhoto` and lets the user adjust its corners. */
-const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm }) => {
-  const { value: photo, error } = usePromiseResult(loadPhoto);
+/**
+ * Loads a photo with `loadPhoto` and lets the user adjust its corners. With `onConfirmGroup`, a
+ * photo of several cards shows them all; without it, only the central one.
+ */
+const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm, onConfirmGroup }) => {
+  const { value: loadedPhoto, error } = usePromiseResult(loadPhoto);
+  const [wholePhoto, setWholePhoto] = useState(null);
+  const photo = wholePhoto ?? loadedPhoto;
+  const editorProps = { draft, initialPhoto: photo, cancelLabel, onCancel };
   useStepBack(onCancel);
+
+  if (onConfirmGroup && photo?.groupOutlines.length > 0) {
+    return (
+      <Screen>
+        <GroupEditor {...editorProps} onConfirm={onConfirmGroup} onUseWholePhoto={setWholePhoto} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>
       <StackHeader title="Adjust crop" onLeave={onCancel} />
-      {photo && (
-        <CropEditor
-          draft={draft}
-          initialPhoto={photo}
-          cancelLabel={cancelLabel}
-          onCancel={onCancel}
-          onConfirm={onConfirm}
-        />
-      )}
+      {photo && <CropEditor {...editorProps} onConfirm={onConfirm} />}
       {error && (
         <UnreadablePhoto
           message={error.message}

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     width: LENS_SIZE,
     height: LENS_SIZE,
     borderRadius: RADIUS,
+    zIndex: 30,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

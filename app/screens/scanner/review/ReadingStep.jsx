@@ -3,6 +3,7 @@ import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
+import { hasContent } from '../../../scanning/readCard';
 import StepFooter from '../StepFooter';
 import { usePromiseResult } from '../usePromiseResult';
 import { useStepBack } from '../useStepBack';
@@ -15,7 +16,7 @@ const ReadingStep = ({ draft, photo, onDone, onRetake, onBack }) => {
   const { files } = useServices();
   const { showError } = useOverlays();
   const { value: scan, error, retry } = usePromiseResult(() => draft.readCard(photo));
-  const isEmpty = scan?.lines.length === 0;
+  const isEmpty = Boolean(scan) && !hasContent(scan);
   useStepBack(onBack);
 
   const handleResult = useEffectEvent(() => {

@@ -1,0 +1,83 @@
+import { containsPoint, getCenter, getSize } from '../geometry';
+import { analyzeEdges } from './analyzeEdges';
+import { countPoints } from './detailPoints';
+import { countAnchors, findGroup } from './findGroup';
+import { isPanelGroup } from './isPanelGroup';
+import { hasTextOutsideCrop } from './isSafeCrop';
+import { MAX_PERIMETER_RATIO, sumBy } from './selectGroup';
+
+const FINE_PIXEL_COUNT = 160_000;
+/** Counts and pixel sizes of the two passes. Lines stay short, so that neighbors share none. */
+const COARSE_LIMITS = {
+  maxSegmentCount: 170,
+  maxLineCount: 100,
+  maxGap: 5,
+  minSideLength: 13,
+  maxCandidateCount: 80,
+  maxDetailPointCount: 200,
+  minDetailCount: 1,
+  minAnchorQuality: -2.5,
+  clusterings: [{ minStrength: 20, cellSize: 1 }],
+};
+const FINE_LIMITS = {
+  maxSegmentCount: 500,
+  maxLineCount: 260,
+  maxGap: 10,
+  minSideLength: 24,
+  maxCandidateCount: 600,
+  maxDetailPointCount: 800,
+  minDetailCount: 3,
+  /** At least two members are this good, which chance arrangements of lines are not. */
+  minAnchorQuality: -2,
+  /** From a plain table, on which every edge belongs to a card, to a grained one. */
+  clusterings: [
+    { minStrength: 0, cellSize: 2 },
+    { minStrength: 12, cellSize: 2 },
+    { minStrength: 28, cellSize: 2 },
+    { minStrength: 0, cellSize: 5 },
+    { minStrength: 20, cellSize: 5 },
+  ],
+};
+/** As a fraction of the frame's perimeter. A card that is photographed alone is usually larger. */
+const MAX_SMALL_CARD_PERIMETER = 0.35;
+const MIN_COVERED_FRACTION = 0.5;
+
+function mayShowGroup(coarseAnalysis) {
+  const { group, detailPoints, pixels } = findGroup(coarseAnalysis, COARSE_LIMITS);
+  const maxPerimeter = MAX_SMALL_CARD_PERIMETER * 2 * (pixels.width + pixels.height);
+  const suggestsOthers = (card) =>
+    hasTextOutsideCrop(card, detailPoints, pixels) ||
+    (card.perimeter <= maxPerimeter &&
+      card.perimeter >= maxPerimeter / 2 &&
+      card.outsideCount > card.insideCount);
+  return group.length > 1 || group.some(suggestsOthers);
+}
+
+/** True if the larger outline at `singleCorners` holds text that `group`, such as keys and logos, lacks. */
+function isOutweighed(group, singleCorners, detailPoints) {
+  const { width, height } = getSize(singleCorners);
+  if (2 * (width + height) <= MAX_PERIMETER_RATIO * group[0].perimeter) return false;
+  const insideMembers = group.filter(({ corners }) =>
+    containsPoint(singleCorners, getCenter(corners)),
+  );
+  const coveredCount = sumBy(insideMembers, ({ insideCount }) => insideCount);
+  return coveredCount < MIN_COVERED_FRACTION * countPoints(singleCorners, detailPoints).insideCount;
+}
+
+/**
+ * Returns the corners of each whole card in `image` if it shows several, otherwise an empty list.
+ * The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group.
+ * `singleOutline` is the outline that the image has as a single card, or null.
+ */
+export function detectCardGroup(image, coarseAnalysis, singleOutline) {
+  if (!mayShowGroup(coarseAnalysis)) return [];
+  const analysis = analyzeEdges(image, FINE_PIXEL_COUNT);
+  const { group, candidates, detailPoints, pixels } = findGroup(analysis, FINE_LIMITS);
+  const scale = pixels.width / image.width;
+  const singleCorners = singleOutline?.map((corner) => corner.map((value) => value * scale));
+  const isGroup =
+    countAnchors(group, FINE_LIMITS) >= 2 &&
+    !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
+    !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners });
+  return isGroup ? group.map(({ corners }) => analysis.mapToImage(corners)) : [];
+}

@@ -1,0 +1,113 @@
+import {
+  createLine,
+  getCrossingPosition,
+  getOffset,
+  getPointAt,
+  getPosition,
+  getSine,
+} from './lineGeometry';
+
+// A card whose border is patterned or faint yields no straight lines, but its edge pixels still
+// form a cluster of a card's shape.
+
+/** A hull edge replaces a side of the rectangle if it has this share of its length and direction. */
+const MIN_HULL_EDGE_SHARE = 0.4;
+const MAX_HULL_EDGE_SINE = 0.2;
+
+/** Groups the pixels at `indices` whose cells of a grid touch. Returns lists of pixel indexes. */
+function groupPixels(indices, { width, height }, cellSize) {
+  const columnCount = Math.ceil(width / cellSize) + 2;
+  const getCell = (index) =>
+    (Math.floor(index / width / cellSize) + 1) * columnCount +
+    Math.floor((index % width) / cellSize) +
+    1;
+  const steps = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * columnCount + column));
+  const cells = indices.map(getCell);
+  // 0 for an empty cell, -1 for one that is not yet visited, or else its cluster's index plus 1.
+  const labels = new Int32Array(columnCount * (Math.ceil(height / cellSize) + 2));
+  for (const cell of cells) labels[cell] = -1;
+  const clusters = [];
+  cells.forEach((seedCell, member) => {
+    if (labels[seedCell] < 0) {
+      labels[seedCell] = clusters.push([]);
+      const stack = [seedCell];
+      while (stack.length > 0) {
+        const cell = stack.pop();
+        for (let step = 0; step < steps.length; step += 1) {
+          if (labels[cell + steps[step]] >= 0) continue;
+          labels[cell + steps[step]] = clusters.length;
+          stack.push(cell + steps[step]);
+        }
+      }
+    }
+    clusters[labels[seedCell] - 1].push(indices[member]);
+  });
+  return clusters;
+}
+
+/** Returns one half of the convex hull of sorted `points`, without its last point. */
+function findHullChain(points) {
+  const chain = [];
+  const isClockwise = ([x0, y0], [x1, y1], [x2, y2]) =>
+    (x1 - x0) * (y2 - y0) > (y1 - y0) * (x2 - x0);
+  for (const point of points) {
+    while (chain.length >= 2 && !isClockwise(chain.at(-2), chain.at(-1), point)) chain.pop();
+    chain.push(point);
+  }
+  return chain.slice(0, -1);
+}
+
+/** Returns the clockwise convex hull of the pixels at the ascending `indices`. */
+function findHull(indices, width) {
+  const getRow = (index) => Math.floor(index / width);
+  const rowEnds = indices
+    .filter(
+      (index, member) =>
+        getRow(indices[member - 1]) !== getRow(index) ||
+        getRow(indices[member + 1]) !== getRow(index),
+    )
+    .map((index) => [index % width, getRow(index)]);
+  return [...findHullChain(rowEnds), ...findHullChain(rowEnds.reverse())];
+}
+
+/** Returns the four sides of the smallest rectangle around `hull` that has a side on `edge`. */
+function fitRectangle(hull, edge) {
+  const positions = hull.map(([x, y]) => getPosition(edge, x, y));
+  const depth = Math.max(...hull.map(([x, y]) => getOffset(edge, x, y)));
+  const ends = [Math.min(...positions), Math.max(...positions)].map((end) => getPointAt(edge, end));
+  const farEnds = ends.map(([x, y]) => [x - depth * edge.directionY, y + depth * edge.directionX]);
+  return listEdges([...ends, ...farEnds.reverse()]);
+}
+
+const listEdges = (points) =>
+  points.map((point, index) => createLine(point, points[(index + 1) % points.length]));
+
+/** Returns the corners of the smallest rectangle around `hull`, with its sides in perspective. */
+function fitQuadrilateral(hull) {
+  const edges = listEdges(hull).sort((first, second) => second.halfLength - first.halfLength);
+  const getArea = ([top, right]) => top.halfLength * right.halfLength;
+  const rectangle = edges
+    .slice(0, 6)
+    .map((edge) => fitRectangle(hull, edge))
+    .reduce((best, sides) => (getArea(sides) < getArea(best) ? sides : best));
+  const followsSide = (edge, side) =>
+    edge.halfLength >= MIN_HULL_EDGE_SHARE * side.halfLength &&
+    Math.abs(getSine(edge, side)) <= MAX_HULL_EDGE_SINE &&
+    edge.directionX * side.directionX + edge.directionY * side.directionY > 0;
+  const sides = rectangle.map((side) => edges.find((edge) => followsSide(edge, side)) ?? side);
+  return sides.map((side, index) =>
+    getPointAt(side, getCrossingPosition(side, sides[(index + 3) % 4])),
+  );
+}
+
+/**
+ * Returns the clockwise corners around each cluster of at least `minPixelCount` of the pixels at
+ * the ascending `indices`. Pixels up to about `cellSize` apart are in one cluster.
+ */
+export function findEdgeClusters(indices, frameSize, { cellSize, minPixelCount }) {
+  return groupPixels(indices, frameSize, cellSize)
+    .filter((cluster) => cluster.length >= minPixelCount)
+    .map((cluster) => findHull(cluster, frameSize.width))
+    .filter((hull) => hull.length >= 4)
+    .map(fitQuadrilateral);
+}

@@ -1,0 +1,116 @@
+import { parseWebsite, shortenWebsite } from '../../contacts/links';
+import { areNamesCompatible, parseComparableName } from '../../contacts/nameComparison';
+import { isSharedMailbox } from '../../contacts/organizations';
+import { listPhoneFields } from '../../contacts/person';
+import { createPrintedText } from '../../contacts/printedText';
+import { parseSocialUrl } from '../../contacts/socials';
+import { joinLines, joinNonEmpty } from '../../utils/text';
+import { compareValues } from '../compareValues';
+import { haveSameScript, isProbablyWrong, mergeReadings, offerAlternative } from '../mergeReadings';
+import { listItems } from '../readingItems';
+
+// Shorteners, code generators, messengers, maps and stores, whose links are nobody's website.
+const SERVICE_HOST_PATTERN =
+  /(?:^|\.)(?:bit\.ly|bitly\.com|t\.co|t\.ly|goo\.gl|g\.page|g\.co|ow\.ly|is\.gd|rb\.gy|cutt\.ly|rebrand\.ly|buff\.ly|tiny\.cc|lnkd\.in|tinyurl\.com|shorturl\.at|linktr\.ee|flowcode\.com|qr[\w-]*\.\w+|[\w-]+qr\.\w+|wa\.me|whatsapp\.com|wechat\.com|weixin\.qq\.com|line\.me|lin\.ee|zalo\.me|kakao\.com|(?:maps|play|docs|drive)\.google\.com|(?:maps|apps)\.apple\.com|forms\.gle)$/;
+const MATCHING_RELATIONS = ['same', 'misread', 'shorter', 'longer'];
+const CONFIRMED_EVIDENCE = { lineIndexes: [], alternatives: [], risk: 0, source: 'qr' };
+
+const isServiceLink = (link) => SERVICE_HOST_PATTERN.test(parseWebsite(link).host);
+const isMatch = (...values) => MATCHING_RELATIONS.includes(compareValues(...values));
+const formatNote = (values) => `QR code: ${joinNonEmpty(values, ', ')}`;
+
+function toExactReading(fields) {
+  const paths = ['phones', 'faxes', 'emails', 'socials'].flatMap((name) =>
+    (fields[name] ?? []).map((_, index) => `${name}.${index}`),
+  );
+  return {
+    fields,
+    fieldEvidence: Object.fromEntries(paths.map((path) => [path, CONFIRMED_EVIDENCE])),
+  };
+}
+
+const mergeExactFields = (reading, fields) =>
+  mergeReadings(reading, toExactReading(fields), { isExact: true });
+
+/** Returns the fields that a bare `link` gives. It never displaces or contradicts a printed website. */
+function toLinkFields(link, { fields: { website }, fieldEvidence }) {
+  const social = parseSocialUrl(link);
+  if (social) return { socials: [social] };
+  const notes = formatNote([link]);
+  if (!website) return isServiceLink(link) ? { notes } : { website: link };
+  const site = parseWebsite(link).host;
+  const isMisread =
+    compareValues('website', website, site) === 'similar' && fieldEvidence.website?.reason;
+  if (isMatch('website', website, link) && compareValues('website', website, link) !== 'shorter') {
+    return { website: link };
+  }
+  if (!isMisread && !isMatch('website', website, site)) return { notes };
+  return { website: site, notes: shortenWebsite(link) === shortenWebsite(site) ? '' : notes };
+}
+
+/** False if the code names somebody other than the person printed on the card. */
+function isSamePerson({ fields, fieldEvidence }, codeFields) {
+  const [name, codeName] = [fields.fullName, codeFields.fullName];
+  if (!name || !codeName || !haveSameScript(name, codeName)) return true;
+  const evidence = fieldEvidence.fullName;
+  const isSharedEmail = (email) =>
+    !isSharedMailbox(email) &&
+    codeFields.emails.some((other) => compareValues('emails', email, other) === 'same');
+  const isMisassigned =
+    isProbablyWrong(evidence) ||
+    (evidence?.reason && createPrintedText(fields.rawText).hasSimilarText(codeName)) ||
+    [codeFields.company, codeFields.jobTitle].some(
+      (value) => value && isMatch('company', name, value),
+    );
+  return Boolean(
+    isMatch('fullName', name, codeName) ||
+    (evidence?.reason && compareValues('fullName', name, codeName) === 'similar') ||
+    isMisassigned ||
+    fields.emails.some(isSharedEmail) ||
+    areNamesCompatible(parseComparableName(fields), parseComparableName(codeFields), ''),
+  );
+}
+
+/** Keeps the print, notes the other person's details, and flags the name. */
+function noteOtherPerson(reading, codeFields) {
+  const { fullName, jobTitle, company, emails, website, address } = codeFields;
+  const numbers = listPhoneFields(codeFields).map(({ number }) => number);
+  const notes = formatNote([
+    fullName,
+    jobTitle,
+    company,
+    ...numbers,
+    ...emails,
+    website,
+    joinLines(address),
+  ]);
+  const noted = mergeReadings(reading, { fields: { notes } });
+  const { evidence } = offerAlternative(listItems(noted).fullName, fullName);
+  return { ...noted, fieldEvidence: { ...noted.fieldEvidence, fullName: evidence } };
+}
+
+function applyContact(reading, codeFields) {
+  const { company, website } = reading.fields;
+  // A company's own code often has the company in place of a name.
+  const companyName = codeFields.company || company;
+  const isCompanyName = compareValues('company', companyName, codeFields.fullName) === 'same';
+  const namedFields =
+    isCompanyName && reading.fields.fullName
+      ? { ...codeFields, fullName: '', nameParts: null }
+      : codeFields;
+  if (!isSamePerson(reading, namedFields)) return noteOtherPerson(reading, namedFields);
+  if (!website || !namedFields.website || !isServiceLink(namedFields.website)) {
+    return mergeExactFields(reading, namedFields);
+  }
+  const notes = joinNonEmpty([namedFields.notes, formatNote([namedFields.website])], '\n');
+  return mergeExactFields(reading, { ...namedFields, website: '', notes });
+}
+
+/**
+ * Returns the printed `reading` combined with the `content` of a QR code on the same card.
+ * @param {import('../readingItems').Reading} reading
+ * @param {import('./parseQrText').QrContent} content
+ * @returns {import('../readingItems').Reading}
+ */
+export const applyQrContent = (reading, { fields, link }) =>
+  link ? mergeExactFields(reading, toLinkFields(link, reading)) : applyContact(reading, fields);

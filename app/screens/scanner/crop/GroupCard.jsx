@@ -1,0 +1,71 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { getBoundingBox, interpolatePoint } from '../../../scanning/geometry';
+
+const TOGGLE_SIZE = 44;
+
+/** The controls of one card among several: a tap on it selects it, and a checkbox drops it. */
+const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => {
+  const { scale, left, top } = layout;
+  const corners = card.corners.map(([x, y]) => [left + x * scale, top + y * scale]);
+  const box = getBoundingBox(corners);
+  const [toggleX, toggleY] = interpolatePoint(corners[0], corners[1], 0.5);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Adjust card ${number}`}
+        aria-selected={isSelected}
+        onPress={onSelect}
+        className="absolute items-center justify-center"
+        style={{ left: box.x, top: box.y, width: box.width, height: box.height }}
+      >
+        {card.isDropped && (
+          <View className="rounded-full bg-scrim-strong px-2.5 py-1">
+            <AppText
+              variant="caption"
+              weight="medium"
+              color="onDark"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              Dropped
+            </AppText>
+          </View>
+        )}
+      </Pressable>
+      <Touchable
+        role="checkbox"
+        label={`Card ${number}`}
+        aria-checked={!card.isDropped}
+        onPress={onToggle}
+        className="absolute z-10 items-center justify-center rounded-full"
+        style={{
+          left: toggleX - TOGGLE_SIZE / 2,
+          top: toggleY - TOGGLE_SIZE / 2,
+          width: TOGGLE_SIZE,
+          height: TOGGLE_SIZE,
+        }}
+      >
+        <View
+          className={clsx(
+            'h-7 w-7 items-center justify-center rounded-full border',
+            card.isDropped ? 'border-on-dark bg-ink-strong' : 'border-ink-strong bg-on-dark',
+          )}
+        >
+          <Icon
+            name={card.isDropped ? 'plus' : 'check-bold'}
+            size={16}
+            color={card.isDropped ? 'onDark' : 'inkStrong'}
+          />
+        </View>
+      </Touchable>
+    </>
+  );
+};
+
+export default GroupCard;

@@ -1,0 +1,58 @@
+import { decodeQrCodes } from '../../../app/scanning/qr/decodeQrCodes';
+import { withDecodedImage } from '../../../dev/cards/measureCorners';
+import { createQrShapes } from '../../../dev/cards/qrScene';
+import { getCardCorners, renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
+import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
+
+const LINK = 'https://northwind.example/dana';
+
+const createCode = (changes) =>
+  createQrShapes({ text: LINK, x: 720, y: 300, size: 220, ...changes });
+
+async function decodeScene(shapes, changes, outline) {
+  const scene = {
+    card: { ...SAMPLE_CARD, shapes },
+    background: '#6f7f72',
+    width: 1400,
+    height: 1300,
+    ...changes,
+  };
+  const codes = await withDecodedImage(await renderCardPhoto(scene), (image) =>
+    decodeQrCodes(image, outline ?? getCardCorners(scene)),
+  );
+  return codes.map(({ text }) => text);
+}
+
+test.each([
+  ['turned by 37°', {}, { rotation: 37 }],
+  ['upside down and in perspective', {}, { rotation: 180, tilt: 35 }],
+  ['light on dark', { colors: ['#ffffff', '#16181d'] }, {}],
+  ['of 8 mm', { size: 95 }, { rotation: 5 }],
+  ['that is blurred and in shadow', {}, { blur: 2, shadow: 0.5 }],
+])('a code %s is decoded', async (_, codeChanges, sceneChanges) => {
+  expect(await decodeScene(createCode(codeChanges), sceneChanges)).toEqual([LINK]);
+});
+
+test('a code of 1,200 bytes is decoded', async () => {
+  const text = 'Avenida de América, '.repeat(57);
+  const shapes = createCode({ text, level: 'L', x: 540, y: 60, size: 480 });
+
+  expect(await decodeScene(shapes, { card: { shapes }, rotation: -12, tilt: 15 })).toEqual([text]);
+});
+
+test('both of two codes are decoded', async () => {
+  const shapes = [...createCode(), ...createCode({ text: 'tel:+442079460000', y: 30 })];
+
+  expect((await decodeScene(shapes)).sort()).toEqual([LINK, 'tel:+442079460000']);
+});
+
+test('a code outside the outline is ignored', async () => {
+  const outline = [
+    [180, 350],
+    [800, 350],
+    [800, 950],
+    [180, 950],
+  ];
+
+  expect(await decodeScene(createCode(), {}, outline)).toEqual([]);
+});

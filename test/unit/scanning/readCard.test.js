@@ -1,0 +1,73 @@
+import { getBoxCorners } from '../../../app/scanning/geometry';
+import { createQrShapes } from '../../../dev/cards/qrScene';
+import { renderCard } from '../../../dev/cards/renderCard';
+import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
+import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
+import { createTableScene } from '../../../dev/cards/tableScene';
+import { SAMPLE_FIELDS, setUpScanning } from './scanSetup';
+
+const context = setUpScanning();
+const MECARD = 'MECARD:N:Reyes,Dana;TEL:+447700900142;;';
+
+async function readWithin(card, box) {
+  const draft = context.createDraft();
+  const photo = await draft.openPhoto(await context.writeFile(await renderCard(card)));
+  return draft.readCard({ ...photo, corners: getBoxCorners(box) });
+}
+
+describe('a QR code', () => {
+  const shapes = createQrShapes({ text: MECARD, x: 720, y: 270, size: 240 });
+
+  test('adds to the print of its card', async () => {
+    const { fields } = await context.scanBytes(await renderCard({ ...SAMPLE_CARD, shapes }));
+
+    expect(fields).toMatchObject({
+      ...SAMPLE_FIELDS,
+      phones: [...SAMPLE_FIELDS.phones, '+447700900142'],
+      notes: '',
+    });
+  });
+
+  test('with only a caption is a contact that is ready', async () => {
+    const lines = [{ text: 'Scan me', x: 100, y: 320, size: 70 }];
+
+    expect(await context.scanBytes(await renderCard({ shapes, lines }))).toMatchObject({
+      fields: { fullName: 'Dana Reyes', company: '', phones: ['+447700900142'] },
+      qrCodes: [MECARD],
+      isReady: true,
+    });
+  });
+});
+
+describe('an outline', () => {
+  test('through a line flags its field', async () => {
+    const reading = await readWithin(SAMPLE_CARD, { x: 0, y: 0, width: 480, height: 600 });
+
+    expect(reading).toMatchObject({
+      isReady: false,
+      flaggedFields: expect.arrayContaining(['fullName']),
+    });
+  });
+
+  test('that leaves out the last line is not ready', async () => {
+    const reading = await readWithin(SAMPLE_CARD, { x: 0, y: 0, width: 1050, height: 478 });
+
+    expect(reading.isReady).toBe(false);
+  });
+});
+
+test('each card of a large photo is read with the pixels of the original', async () => {
+  const cards = [SAMPLE_CARD, SAMPLE_CARD];
+  const scene = createTableScene(1, { cards, width: 3200, height: 1800, background: '#6f7f72' });
+  const draft = context.createDraft();
+  const bytes = await renderCardPhoto({ ...scene, blur: 0, noise: 0, shadow: 0 });
+  const photo = await draft.rotatePhoto(await draft.openPhoto(await context.writeFile(bytes)));
+
+  const [cutout] = await draft.cutOutCards(photo);
+
+  const getLength = ([[x0, y0], [x1, y1]]) => Math.hypot(x1 - x0, y1 - y0);
+  expect(getLength(cutout.corners) / getLength(photo.groupOutlines[0])).toBeCloseTo(3200 / 2400);
+  expect((await draft.readCard(await draft.openCutout(cutout))).fields).toMatchObject(
+    SAMPLE_FIELDS,
+  );
+});
