@@ -91,6 +91,12 @@ describe('a blurred photo', () => {
     expect(screen.queryByText(BLUR_WARNING)).toBeNull();
   });
 
+  test('leaves the batch when Retake is pressed over the camera', async () => {
+    await pressButton('Retake');
+
+    expect(await screen.findByText('Scan them all, then review')).toBeOnTheScreen();
+  });
+
   test('can be retaken from the list', async () => {
     await pressButton('Review');
 

@@ -41,12 +41,17 @@ export const getCardDefect = ({ front, back }) =>
 
 export const hasFailedBack = ({ back }) => Boolean(back?.failure);
 
+/** The other side can settle flags, but not a doubt about the whole photo, such as skipped text. */
+const isReadyOrFlagged = (scan) =>
+  scan.isReady || scan.flaggedFields.length > 0 || !hasSideContent(scan);
+
 /** True if `card` can be saved without review. */
 export function isCardReady(card) {
   if (isCardQueued(card) || card.front.failure || hasFailedBack(card)) return false;
   const scans = listCardScans(card);
   return (
     scans.some(({ isReady }) => isReady) &&
+    scans.every(isReadyOrFlagged) &&
     !getCardDefect(card) &&
     listFlaggedValues(scans).length === 0
   );

@@ -65,3 +65,7 @@ test('the back completes a company that was guessed from the front', () => {
 
   expect(mergeSideFields([guessedFront, back]).company).toBe('Northwind Trading Ltd');
 });
+
+test('a back that is not ready for a reason other than a field needs review', () => {
+  expect(isReady(front, { ...buildScan({ fields: {} }), isReady: false })).toBe(false);
+});

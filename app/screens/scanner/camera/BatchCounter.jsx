@@ -36,17 +36,28 @@ const BackSwitch = ({ isOn, onChange }) => {
 /** The batch's progress, below a warning if the photo just taken has a defect. */
 const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview }) => {
   const captures = useAppStore((state) => state.captures);
+  const deleteCaptures = useAppStore((state) => state.deleteCaptures);
   const cards = useBatchCards();
   const [earlierIds] = useState(() => captures.map(({ id }) => id));
   if (captures.length === 0) return <HintPill text="Scan them all, then review" />;
 
-  const { id, photoDefect } = captures.at(-1);
+  const { id, frontId, photoDefect } = captures.at(-1);
   const hasNewDefect = Boolean(photoDefect) && !earlierIds.includes(id);
   const { back } = cards.at(-1);
+  const retakePhoto = async () => {
+    await deleteCaptures([id]);
+    onChangeIsBackNext(frontId !== null);
+  };
   return (
     <View className="mx-4 gap-2">
-      {hasNewDefect && <PhotoDefectNotice key={id} defect={photoDefect} />}
-      {back && !back.photoDefect ? (
+      {hasNewDefect && (
+        <PhotoDefectNotice
+          key={id}
+          defect={photoDefect}
+          action={<Button label="Retake" variant="text" size="compact" onPress={retakePhoto} />}
+        />
+      )}
+      {back ? (
         <HintPill text={`Back added to card ${cards.length}`} />
       ) : (
         <BackSwitch isOn={isBackNext} onChange={onChangeIsBackNext} />
