@@ -23,9 +23,6 @@ const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 export const getFieldName = (path) => path.split('.')[0].replace('faxes', 'phones');
 
-/** A side may have only a QR code. */
-export const hasSideContent = ({ lines, qrCodes = [] }) => lines.length + qrCodes.length > 0;
-
 /** Returns the front of a saved `contact`, whose image is at `uri`. Its lines were not stored. */
 export const createSavedSide = (contact, uri) => ({
   cardImage: { uri, ...STANDARD_CARD_SIZE },

@@ -1,4 +1,5 @@
-import { hasSideContent, listFlaggedValues } from '../cardSides';
+import { listFlaggedValues } from '../cardSides';
+import { hasContent } from '../readCard';
 
 /**
  * @typedef {object} BatchCard
@@ -33,7 +34,7 @@ export const isCardQueued = (card) =>
 export const listCardScans = (card) =>
   card.front.scan ? listCardCaptures(card).flatMap(({ scan }) => scan ?? []) : [];
 
-export const hasCardText = (card) => listCardScans(card).some(hasSideContent);
+export const hasCardText = (card) => listCardScans(card).some(hasContent);
 
 /** Returns the defect of the first photo that has one. A back without text may be blurred. */
 export const getCardDefect = ({ front, back }) =>
@@ -43,7 +44,7 @@ export const hasFailedBack = ({ back }) => Boolean(back?.failure);
 
 /** The other side can settle flags, but not a doubt about the whole photo, such as skipped text. */
 const isReadyOrFlagged = (scan) =>
-  scan.isReady || scan.flaggedFields.length > 0 || !hasSideContent(scan);
+  scan.isReady || scan.flaggedFields.length > 0 || !hasContent(scan);
 
 /** True if `card` can be saved without review. */
 export function isCardReady(card) {

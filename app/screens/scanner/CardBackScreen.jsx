@@ -4,7 +4,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
-import { createSavedSide, hasSideContent } from '../../scanning/cardSides';
+import { createSavedSide } from '../../scanning/cardSides';
+import { hasContent } from '../../scanning/readCard';
 import { useContact } from '../contacts/useContact';
 import ReviewStep from './review/ReviewStep';
 import SideScan from './SideScan';
@@ -32,7 +33,7 @@ const CardBackScreen = ({ route }) => {
       <SideScan
         title="Back of the card"
         draft={draft}
-        onDone={(back) => (hasSideContent(back) ? setReading(back) : saveContact({}, { back }))}
+        onDone={(back) => (hasContent(back) ? setReading(back) : saveContact({}, { back }))}
         onCancel={goBack}
       />
     );
