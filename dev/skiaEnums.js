@@ -3,6 +3,7 @@ export const SKIA_ENUMS = {
   clipIntersect: 1,
   filterLinear: 1,
   formatJpeg: 3,
+  formatPng: 4,
   mipmapLinear: 2,
   styleStroke: 1,
   tileClamp: 0,

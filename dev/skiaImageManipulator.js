@@ -3,7 +3,7 @@ import { SKIA_ENUMS } from './skiaEnums';
 
 const DEFAULT_QUALITY = 0.9;
 
-const drawTransformedImage = (skia, image, { rotation = 0, maxSide = Infinity }) => {
+const drawTransformedImage = (skia, image, { format, rotation = 0, maxSide = Infinity }) => {
   const size = { width: image.width(), height: image.height() };
   const { width: scaledWidth, height: scaledHeight } = fitSize(size, maxSide);
   const isSideways = rotation % 180 !== 0;
@@ -12,7 +12,7 @@ const drawTransformedImage = (skia, image, { rotation = 0, maxSide = Infinity })
     isSideways ? scaledWidth : scaledHeight,
   );
   const canvas = surface.getCanvas();
-  canvas.clear(skia.Color('white'));
+  canvas.clear(skia.Color(format === 'png' ? 'transparent' : 'white'));
   canvas.translate(surface.width() / 2, surface.height() / 2);
   canvas.rotate(rotation, 0, 0);
   canvas.drawImageRectOptions(
@@ -36,9 +36,11 @@ export const createSkiaImageManipulator = ({ loadSkia, files, createUuid }) => (
     const surface = drawTransformedImage(skia, image, options);
     const snapshot = surface.makeImageSnapshot();
     try {
-      const uri = files.getCacheUri(`temporary/${createUuid()}.jpg`);
+      const isPng = options.format === 'png';
+      const encoding = isPng ? SKIA_ENUMS.formatPng : SKIA_ENUMS.formatJpeg;
+      const uri = files.getCacheUri(`temporary/${createUuid()}.${isPng ? 'png' : 'jpg'}`);
       const quality = Math.round((options.quality ?? DEFAULT_QUALITY) * 100);
-      await files.writeBytes(uri, snapshot.encodeToBytes(SKIA_ENUMS.formatJpeg, quality));
+      await files.writeBytes(uri, snapshot.encodeToBytes(encoding, quality));
       return { uri, width: snapshot.width(), height: snapshot.height() };
     } finally {
       [snapshot, surface, image].forEach((resource) => resource.dispose());

@@ -2,7 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { create as parseFont } from 'fontkit';
 import subsetFont from 'subset-font';
-import { FONT_FACES, getFontName, UNITS_PER_EM } from '../app/resumes/layout/fontFaces';
+import { CARD_ONLY_FACES, FONT_FACES, getFontName, UNITS_PER_EM } from '../app/resumes/layout/fontFaces';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/generated');
 const OUTLINE_FACE = 'inter700';
@@ -51,20 +51,21 @@ function getOutline(font, character) {
   return { path: svgPath.replace(/-?[\d.]+/g, Math.round), advance: getAdvance(font, character) };
 }
 
-/** Writes each face as base64 WOFF2, and apart from those the metrics that layout needs. */
+/** Writes each resume face as base64 WOFF2, and apart from those the metrics of all faces. */
 async function buildResumeFonts() {
   const fontData = {};
   const metrics = { characters: CHARACTERS, advances: {}, capitalOutlines: {} };
-  for (const [name, face] of Object.entries(FONT_FACES)) {
+  for (const [name, face] of Object.entries({ ...FONT_FACES, ...CARD_ONLY_FACES })) {
     const source = await readFontFile(face);
+    const font = parseFont(source);
+    metrics.advances[name] = [...CHARACTERS].map((character) => getAdvance(font, character));
+    if (name in CARD_ONLY_FACES) continue;
     const subset = await subsetFont(source, CHARACTERS, {
       targetFormat: 'woff2',
       keepFeatures: POSITIONING_FEATURES,
       noHinting: true,
     });
     fontData[name] = subset.toString('base64');
-    const font = parseFont(source);
-    metrics.advances[name] = [...CHARACTERS].map((character) => getAdvance(font, character));
     if (name !== OUTLINE_FACE) continue;
     for (const capital of CHARACTERS.match(OUTLINE_PATTERN))
       metrics.capitalOutlines[capital] = getOutline(font, capital);

@@ -128,7 +128,16 @@ const toRecordValues = ({ suppliedName, suppliedAddress, ...formValues }) => ({
 });
 
 /** Turns the values of the profile form into record values. */
-export const personFormSchema = z.object(personShape).transform(toRecordValues);
+export const ownCardFormSchema = z
+  .object({ ...personShape, label: lineSchema })
+  .transform(toRecordValues);
+
+/** Returns the person in `formValues` that are still being typed and may be invalid. */
+export const toDraftPerson = (formValues) =>
+  toRecordValues({
+    ...formValues,
+    emails: formValues.emails.map(({ value }) => ({ value: normalizeEmail(value) })),
+  });
 
 /** Turns the values of the contact and review forms into record values. */
 export const contactFormSchema = z

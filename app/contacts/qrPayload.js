@@ -1,10 +1,13 @@
 import { countUtf8Bytes } from '../utils/text';
+import { omitExcludedDetails } from './sharedDetails';
 import { buildUnfoldedVCard } from './vCard';
 
 /** Above this size the modules become too small to scan quickly from a phone screen. */
 export const TARGET_PAYLOAD_BYTE_COUNT = 1200;
 /** Capacity of the largest QR code (version 40) in byte mode at error correction level L. */
 export const MAX_PAYLOAD_BYTE_COUNT = 2953;
+// The marker of UTF-8 text takes the room of one byte.
+const UTF8_MARKER = { mode: 'eci', data: 26 };
 
 // In the order of omission.
 const OPTIONAL_FIELDS = [
@@ -28,6 +31,17 @@ const OMISSION_NOTICES = {
   'socials,address': 'Social links and your address were left out to keep the code easy to scan.',
 };
 
+const isAscii = (text) => countUtf8Bytes(text) === text.length;
+
+/**
+ * Returns the encoder's segments for `text`. One byte segment skips its search for mixed modes.
+ * Without the marker, a scanner guesses the character set, and zbar reads "é" as Big5.
+ */
+export const listQrSegments = (text) => [
+  ...(isAscii(text) ? [] : [UTF8_MARKER]),
+  { mode: 'byte', data: text },
+];
+
 function getLongestFieldLabel(profile) {
   const getByteCount = (fieldName) => countUtf8Bytes([profile[fieldName]].flat().join('\n'));
   const [longestFieldName] = Object.keys(RETAINED_FIELD_LABELS).sort(
@@ -44,11 +58,12 @@ function getNotice(profile, omittedFieldNames, byteCount) {
 }
 
 /**
- * Returns the QR code content of `profile` as { status: 'ready', text, byteCount, notice }, or
+ * Returns the QR code content of the own `card` as { status: 'ready', text, byteCount, notice }, or
  * { status: 'missingName' | 'tooLong', notice } when there can be no code. `notice` is a message
- * for the user, or an empty string when the code holds the whole profile and is easy to scan.
+ * for the user, or an empty string when the code holds every shared detail and is easy to scan.
  */
-export function buildQrPayload(profile) {
+export function buildQrPayload(card) {
+  const profile = omitExcludedDetails(card);
   if (profile.fullName.trim() === '') {
     return { status: 'missingName', notice: 'Add your name to get your QR code.' };
   }
@@ -63,7 +78,7 @@ export function buildQrPayload(profile) {
     }
   }
   const byteCount = countUtf8Bytes(text);
-  if (byteCount > MAX_PAYLOAD_BYTE_COUNT) {
+  if (byteCount + (isAscii(text) ? 0 : 1) > MAX_PAYLOAD_BYTE_COUNT) {
     const advice = `Shorten your ${getLongestFieldLabel(profile)}.`;
     return { status: 'tooLong', notice: `Your details don’t fit in a QR code. ${advice}` };
   }

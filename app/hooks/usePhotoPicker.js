@@ -6,10 +6,10 @@ const MAX_PHOTO_SIDE_PIXELS = 720;
 const UNREADABLE_PHOTO_MESSAGE = 'That photo couldn’t be opened. Choose another one.';
 
 /**
- * Returns { pickPhoto, isLoading }. `pickPhoto` resolves to the URI of a downscaled temporary JPEG
- * that the caller deletes, or to null when the user cancels.
+ * Returns { pickPhoto, isLoading }. `pickPhoto` resolves to the URI of a downscaled temporary image
+ * that the caller deletes, or to null when the user cancels. The `format` 'png' keeps transparency.
  */
-export function usePhotoPicker() {
+export function usePhotoPicker({ format = 'jpeg' } = {}) {
   const { files, imageManipulator, imagePicker } = useServices();
   const [isLoading, setIsLoading] = useState(false);
 
@@ -20,6 +20,7 @@ export function usePhotoPicker() {
     try {
       const image = await imageManipulator.transformImage(pickedUri, {
         maxSide: MAX_PHOTO_SIDE_PIXELS,
+        format,
       });
       return image.uri;
     } catch (error) {

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useOpenedFiles } from '../screens/contacts/importing/useOpenedFiles';
 import { useTheme } from '../theme/useTheme';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 import TabBar from './TabBar';
+import { useShortcuts } from './useShortcuts';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -48,8 +49,11 @@ const TabNavigator = () => {
 /** One stack above the tabs, so that every pushed screen covers the tab bar. */
 const RootNavigator = () => {
   const navigationTheme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useShortcuts(navigationRef, isReady);
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer ref={navigationRef} onReady={() => setIsReady(true)} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_ROUTES).map(([name, component]) => (

@@ -2,7 +2,11 @@ import { COLLECTIONS, createEmptyRecords, isSingleton } from './collections';
 
 // A change is {collection, id, record}. `record` is null for a deletion, and `id` is undefined in
 // a collection that holds a single record.
-export const createPut = (collection, record) => ({ collection, id: record.id, record });
+export const createPut = (collection, record) => ({
+  collection,
+  id: isSingleton(collection) ? undefined : record.id,
+  record,
+});
 export const createDeletion = (collection, id) => ({ collection, id, record: null });
 
 function mergeSortedLists(left, right, compare) {

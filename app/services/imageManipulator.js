@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
 const DEFAULT_QUALITY = 0.9;
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 /** Calls `operation` with a native object, then frees its memory. */
 const withNativeObject = async (nativeObject, operation) => {
@@ -14,11 +15,11 @@ const withNativeObject = async (nativeObject, operation) => {
   }
 };
 
-const saveJpeg = (source, { rotation = 0, quality = DEFAULT_QUALITY }) =>
+const saveImage = (source, { format = 'jpeg', rotation = 0, quality = DEFAULT_QUALITY }) =>
   withNativeObject(ImageManipulator.manipulate(source), async (context) => {
     if (rotation !== 0) context.rotate(rotation);
     return withNativeObject(await context.renderAsync(), (image) =>
-      image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+      image.saveAsync({ format: SAVE_FORMATS[format], compress: quality }),
     );
   });
 
@@ -31,7 +32,7 @@ export const imageManipulator = {
     const source = await Image.loadAsync(sourceUri, { maxWidth: maxSide, maxHeight: maxSide });
     try {
       const { uri, width, height } = await withNativeObject(source, () =>
-        saveJpeg(source, options),
+        saveImage(source, options),
       );
       return { uri: await moveToTemporaryDirectory(uri), width, height };
     } finally {

@@ -1,4 +1,5 @@
 import { addressBook } from './addressBook';
+import { brightness } from './brightness';
 import { calendar } from './calendar';
 import { camera } from './camera';
 import { clipboard } from './clipboard';
@@ -11,18 +12,22 @@ import { haptics } from './haptics';
 import { imageManipulator } from './imageManipulator';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
+import { keepAwake } from './keepAwake';
 import { linking } from './linking';
 import { openedFiles } from './openedFiles';
 import { pdfViewer } from './pdfViewer';
 import { printer } from './printer';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
+import { createShortcuts } from './shortcuts';
 import { createSplashScreen } from './splashScreen';
 import { storage } from './storage';
 import { textRecognizer } from './textRecognizer';
+import { viewCapture } from './viewCapture';
 
 export const createNativeServices = () => ({
   addressBook,
+  brightness,
   calendar,
   camera,
   clipboard,
@@ -35,13 +40,16 @@ export const createNativeServices = () => ({
   imageManipulator,
   imagePicker,
   imageProcessor,
+  keepAwake,
   linking,
   openedFiles,
   pdfViewer,
   printer,
   screenReader,
   sharing,
+  shortcuts: createShortcuts(),
   splashScreen: createSplashScreen(),
   storage,
   textRecognizer,
+  viewCapture,
 });

@@ -61,8 +61,8 @@ export function createTransaction({ records, services, imageStorage, createTimes
   }
 
   /** Copies the file at `sourceUri` into the image directory and returns its relative path. */
-  async function addImage(sourceUri) {
-    const path = imageStorage.createImagePath();
+  async function addImage(sourceUri, extension) {
+    const path = imageStorage.createImagePath(extension);
     addedImagePaths.push(path);
     await files.copy(sourceUri, files.getDocumentUri(path));
     return path;

@@ -14,16 +14,20 @@ import MaterialDesignIcons from '@react-native-vector-icons/material-design-icon
 
 /** Font files by family name. Each weight has its own import, so unused ones are not bundled. */
 export const FONT_SOURCES = {
-  CormorantGaramond_500Medium_Italic,
-  CormorantGaramond_600SemiBold,
-  Inter_300Light,
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
+  MaterialDesignIcons,
+};
+
+/** The further fonts of cards and resume thumbnails, which load when they are first shown. */
+export const DISPLAY_FONT_SOURCES = {
+  CormorantGaramond_500Medium_Italic,
+  CormorantGaramond_600SemiBold,
+  Inter_300Light,
   JetBrainsMono_400Regular,
   JetBrainsMono_700Bold,
-  MaterialDesignIcons,
   SourceSerif4_400Regular,
   SourceSerif4_400Regular_Italic,
   SourceSerif4_600SemiBold,

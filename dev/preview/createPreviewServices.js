@@ -1,3 +1,5 @@
+import { toBlob } from 'html-to-image';
+
 import { device } from '../../app/services/device';
 import { getFileName } from '../../app/utils/fileNames';
 import { createFixedTextRecognizer } from '../fixedTextRecognizer';
@@ -83,6 +85,10 @@ export const createPreviewServices = async ({
     datePicker: { Calendar: DateInput },
     device,
     screenReader: { moveFocus: noop },
+    brightness: { getLevel: async () => 1, setLevel: noop, restoreLevel: noop },
+    keepAwake: { activate: noop, deactivate: noop },
+    shortcuts: { setItems: noop, subscribe: () => () => {} },
+    viewCapture: { capturePng: async (element) => writeTemporaryFile(await toBlob(element)) },
     splashScreen: { hide: noop },
   };
 };

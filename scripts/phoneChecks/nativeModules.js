@@ -112,12 +112,14 @@ export const createExpoGlobal = ({ onSplashScreenHidden }) => ({
   modules: {
     ...createStubs(
       [
+        'ExpoBrightness',
         'ExpoCalendar',
         'ExpoCamera',
         'ExpoClipboard',
         'ExpoHaptics',
         'ExpoImageManipulator',
         'ExponentImagePicker',
+        'ExpoKeepAwake',
         'ExpoPrint',
         'ExpoSharing',
       ],
@@ -132,6 +134,7 @@ export const createExpoGlobal = ({ onSplashScreenHidden }) => ({
     ExpoLocalization: createExpoModule({
       getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US' }],
     }),
+    ExpoQuickActions: createExpoModule({ initial: null }),
     ExpoSplashScreen: createExpoModule({ hide: onSplashScreenHidden }),
     FileSystem: createExpoModule({
       cacheDirectory: 'file:///cache/',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
+import { createFakeBrightness, createFakeKeepAwake, createFakeShortcuts, createFakeViewCapture } from './display';
 import { createFakeFiles } from './files';
 import { createFakeImageManipulator, createFakeImageProcessor } from './images';
 import { createFakeDocumentPicker, createFakeImagePicker, createFakeOpenedFiles } from './pickers';
@@ -46,6 +47,10 @@ export const createFakeServices = (overrides = {}) => {
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },
     screenReader: { moveFocus: jest.fn() },
+    brightness: createFakeBrightness(),
+    keepAwake: createFakeKeepAwake(),
+    shortcuts: createFakeShortcuts(),
+    viewCapture: createFakeViewCapture(dependencies),
     splashScreen: { hide: jest.fn(async () => {}) },
     ...overrides,
   };

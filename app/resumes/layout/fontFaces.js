@@ -16,6 +16,13 @@ export const FONT_FACES = {
   cormorant600: { ...CORMORANT, variant: '600SemiBold' },
 };
 
+/** Faces that only own cards use. They have metrics, and no resume embeds them. */
+export const CARD_ONLY_FACES = {
+  cormorant500Italic: { ...CORMORANT, variant: '500Medium_Italic' },
+  jetBrainsMono400: { family: 'JetBrains Mono', variant: '400Regular' },
+  jetBrainsMono700: { family: 'JetBrains Mono', variant: '700Bold' },
+};
+
 /** Font metrics are stored in these units. */
 export const UNITS_PER_EM = 1000;
 

@@ -1,21 +1,23 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { createBlankCard } from '../../records/ownCards';
 import { useTheme } from '../../theme/useTheme';
 import { CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from './card/dimensions';
 import { getCardContent } from './card/cardContent';
 import FrontFace from './card/FrontFace';
+import { layOutFace } from './layout/layOutFace';
 import { CARD_THEMES } from './themes';
 
 const FULL_SIZE = 240;
 const MAX_WINDOW_FRACTION = 0.3;
-const CONTENT = getCardContent({
+const EXAMPLE_FIELDS = {
   fullName: 'Your Name',
   jobTitle: 'Your title',
   company: 'Your company',
   phones: ['Phone'],
   emails: ['Email'],
   website: 'Website',
-});
+};
 const CARDS = [
   { themeId: 'emerald', x: -6, y: -24, rotation: '-13deg', scale: 0.64 },
   { themeId: 'obsidianGold', x: 4, y: -3, rotation: '-4deg', scale: 0.64 },
@@ -27,6 +29,7 @@ const CardStackIllustration = () => {
   const { shadows } = useTheme();
   const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   const sizeRatio = size / FULL_SIZE;
+  const content = getCardContent({ ...createBlankCard(), ...EXAMPLE_FIELDS });
   return (
     <View aria-hidden className="rounded-full bg-accent-soft" style={{ width: size, height: size }}>
       {CARDS.map(({ themeId, x, y, rotation, scale }) => (
@@ -41,7 +44,7 @@ const CardStackIllustration = () => {
             transform: [{ rotate: rotation }, { scale: scale * sizeRatio }],
           }}
         >
-          <FrontFace theme={CARD_THEMES[themeId]} content={CONTENT} />
+          <FrontFace theme={CARD_THEMES[themeId]} layout={layOutFace(CARD_THEMES[themeId].arrange, content)} />
         </View>
       ))}
     </View>

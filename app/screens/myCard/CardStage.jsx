@@ -6,27 +6,34 @@ import { buildQrPayload } from '../../contacts/qrPayload';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useServices } from '../../hooks/useServices';
-import { getCardContent } from './card/cardContent';
+import { useCardFace } from './card/useCardFace';
 import BackControls from './controls/BackControls';
 import ControlPanel from './controls/ControlPanel';
 import FrontControls from './controls/FrontControls';
 import InteractiveCard from './InteractiveCard';
 import { useFlip } from './motion/useFlip';
 import { useStageLayout } from './motion/useStageLayout';
+import ShareButton from './share/ShareButton';
+import { useBrightScreen } from './useBrightScreen';
 
-/** The card of `profile` with the controls of its visible side. */
-const CardStage = ({ profile, onEdit }) => {
+/** The own `card` with the controls of its visible side. A new `qrRequestId` shows the QR side. */
+const CardStage = ({ card, qrRequestId, onEdit }) => {
   const { haptics } = useServices();
   const isFocused = useIsFocused();
   const isReduceMotionOn = useReduceMotion();
   const { layout, onViewportLayout, onFrontControlsLayout, onBackControlsLayout } =
     useStageLayout();
-  const content = useMemo(() => getCardContent(profile), [profile]);
-  const payload = useMemo(() => buildQrPayload(profile), [profile]);
+  const face = useCardFace(card);
+  const payload = useMemo(() => buildQrPayload(card), [card]);
   const canFlip = payload.status === 'ready';
 
-  const [isFlipped, setIsFlipped] = useState(false);
-  // A restore can replace the profile while the QR side is showing.
+  const [isFlipped, setIsFlipped] = useState(Boolean(qrRequestId));
+  const [handledRequestId, setHandledRequestId] = useState(qrRequestId);
+  if (qrRequestId !== handledRequestId) {
+    setHandledRequestId(qrRequestId);
+    if (qrRequestId) setIsFlipped(true);
+  }
+  // A restore or another chip can replace the card while the QR side is showing.
   if (isFlipped && !canFlip) setIsFlipped(false);
   const { progress, isFlipping } = useFlip(isFlipped, isReduceMotionOn);
   const toggleSide = () => {
@@ -36,13 +43,16 @@ const CardStage = ({ profile, onEdit }) => {
   };
   const flip = { progress, isFlipped, isFlipping, toggleSide };
   useAndroidBack(toggleSide, isFlipped && isFocused);
+  useBrightScreen(isFlipped && isFocused);
+  const shareButton = payload.status !== 'missingName' && (
+    <ShareButton card={card} face={face} payload={payload} />
+  );
 
   return (
     <ScrollView className="flex-1" alwaysBounceVertical={false} onLayout={onViewportLayout}>
       <View className="overflow-hidden" style={{ height: layout.contentHeight }}>
         <InteractiveCard
-          profile={profile}
-          content={content}
+          face={face}
           payload={payload}
           layout={layout}
           flip={flip}
@@ -50,8 +60,9 @@ const CardStage = ({ profile, onEdit }) => {
         />
         <ControlPanel side="front" flip={flip} onLayout={onFrontControlsLayout}>
           <FrontControls
-            profile={profile}
-            monogram={content.monogram}
+            card={card}
+            face={face}
+            shareButton={shareButton}
             payload={payload}
             isCompact={layout.isCompact}
             isReduceMotionOn={isReduceMotionOn}
@@ -61,6 +72,8 @@ const CardStage = ({ profile, onEdit }) => {
         </ControlPanel>
         <ControlPanel side="back" flip={flip} onLayout={onBackControlsLayout}>
           <BackControls
+            card={card}
+            shareButton={shareButton}
             notice={canFlip ? payload.notice : ''}
             isCompact={layout.isCompact}
             onFlip={toggleSide}

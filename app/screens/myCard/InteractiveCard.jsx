@@ -1,18 +1,20 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useStoredImageSource } from '../../hooks/useStoredImageSource';
+import { durationsMs } from '../../theme/tokens';
 import { joinNonEmpty } from '../../utils/text';
 import BackFace from './card/BackFace';
 import FrontFace from './card/FrontFace';
+import { useLearnGesture } from './controls/useLearnGesture';
 import AnimatedFace from './motion/AnimatedFace';
 import Gloss from './motion/Gloss';
 import GroundShadow from './motion/GroundShadow';
 import { useTilt } from './motion/useTilt';
-import { CARD_THEMES } from './themes';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const FADE_IN = FadeIn.duration(durationsMs.transition);
 const MAX_TAP_DISTANCE = 10;
 // The ground shadow needs this much free space above and below the front face, in points.
 const MIN_GROUND_SHADOW_SPACE = 36;
@@ -22,12 +24,12 @@ function describeFront({ name, jobTitle, company, phone, email, website }) {
 }
 
 /** Both faces of the card, and one touch target over the visible face. It fills its parent. */
-const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMotionOn }) => {
+const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
   const { progress, isFlipped, toggleSide } = flip;
-  const { panGesture, horizontalTilt, verticalTilt } = useTilt(!isReduceMotionOn);
+  const { theme, content, frontLayout } = face;
+  const learnGesture = useLearnGesture();
+  const { panGesture, horizontalTilt, verticalTilt } = useTilt(!isReduceMotionOn, learnGesture);
   const motion = { progress, horizontalTilt, verticalTilt, isReduceMotionOn };
-  const theme = CARD_THEMES[profile.theme];
-  const photoSource = useStoredImageSource(profile.photoUri);
   // The code is encoded after the front has been painted and before the first flip.
   const deferredPayload = useDeferredValue(payload, null);
   const canFlip = payload.status === 'ready';
@@ -38,7 +40,10 @@ const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMoti
     .enabled(canFlip)
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
-    .onStart(toggleSide);
+    .onStart(() => {
+      toggleSide();
+      learnGesture('flip');
+    });
 
   return (
     <>
@@ -51,7 +56,9 @@ const InteractiveCard = ({ profile, content, payload, layout, flip, isReduceMoti
           <GroundShadow front={layout.front} motion={motion} />
         )}
         <AnimatedFace side="front" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
-          <FrontFace theme={theme} content={content} photoSource={photoSource} />
+          <Animated.View key={theme.label} entering={FADE_IN}>
+<FrontFace theme={theme} layout={frontLayout} />
+</Animated.View>
           {!isReduceMotionOn && (
             <Gloss horizontalTilt={horizontalTilt} verticalTilt={verticalTilt} />
           )}

@@ -1,44 +1,40 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { joinNonEmpty } from '../../../utils/text';
-import CardName from './CardName';
+import { layOutFace } from '../layout/layOutFace';
+import { scaleTextStyle } from '../layout/wrapCardText';
+import BlockColumn from './BlockColumn';
 import CardText from './CardText';
 import { BACK_HEIGHT, CARD_WIDTH } from './dimensions';
-import FittedText from './FittedText';
 import QrTile from './QrTile';
 
-const TEXT_WIDTH = 290;
-const MAX_ROLE_LENGTH = 56;
-const NAME_FONT_SCALE = 0.88;
+const HEADER_STYLE = { height: 92, paddingTop: 16 };
+const NAME_SCALE = 0.88;
 
 const BackFace = ({ theme, content, payload }) => {
-  const { name, caption } = theme.styles;
-  const { nameLines, jobTitle, company } = content;
-  const role = joinNonEmpty([jobTitle, company], ' · ');
-  const captionStyle = { ...caption, fontSize: 12, lineHeight: 17 };
+  const captionStyle = { ...theme.styles.caption, fontSize: 12 };
+  const nameStyle = scaleTextStyle(theme.styles.name, NAME_SCALE);
+  const arrangeHeader = ({ name, jobTitle, company }) => ({
+    width: 290,
+    height: 68,
+    blocks: [
+      { key: 'name', texts: [name], style: nameStyle, minScale: 0.65, leading: 1.2 },
+      { key: 'role', texts: [jobTitle, company], separator: ' · ', style: captionStyle, gap: 2 },
+    ],
+  });
 
   return (
     <View className="items-center" style={{ width: CARD_WIDTH, height: BACK_HEIGHT }}>
       <theme.Background width={CARD_WIDTH} height={BACK_HEIGHT} />
-      <View className="h-[92px] justify-center pt-3">
-        <CardName
-          lines={nameLines}
-          width={TEXT_WIDTH}
-          align="center"
-          style={{ ...name, fontSize: name.fontSize * NAME_FONT_SCALE }}
-          Line={theme.NameLine}
-        />
-        <FittedText
-          text={role.length > MAX_ROLE_LENGTH ? company || jobTitle : role}
-          width={TEXT_WIDTH}
-          align="center"
-          style={captionStyle}
-        />
-      </View>
+      <BlockColumn
+        blocks={layOutFace(arrangeHeader, content).blocks}
+        align="center"
+        NameLine={theme.NameLine}
+        style={HEADER_STYLE}
+      />
       <QrTile text={payload.text} byteCount={payload.byteCount} />
       <View className="flex-1 justify-center pb-3">
-        <CardText text="Scan to save my contact" style={captionStyle} />
+        <CardText text="Scan to save my contact" style={[captionStyle, { lineHeight: 17 }]} />
       </View>
     </View>
   );

@@ -1,19 +1,21 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { durationsMs } from '../../../theme/tokens';
 import { CARD_WIDTH, FRONT_HEIGHT } from './dimensions';
 
-const FADE_IN = FadeIn.duration(durationsMs.transition);
-
-const FrontFace = ({ theme, content, photoSource }) => (
-  <View style={{ width: CARD_WIDTH, height: FRONT_HEIGHT }}>
-    <theme.Background width={CARD_WIDTH} height={FRONT_HEIGHT} />
-    <Animated.View key={theme.label} entering={FADE_IN} style={{ flex: 1 }}>
-      <theme.Front content={content} photoSource={photoSource} />
-    </Animated.View>
-  </View>
-);
+/** `layout` is the result of `layOutFace` for `theme`. */
+const FrontFace = ({ theme, layout }) => {
+  // The same element skips rendering the artwork again on each keystroke in the form.
+  const background = useMemo(
+    () => <theme.Background width={CARD_WIDTH} height={FRONT_HEIGHT} />,
+    [theme],
+  );
+  return (
+    <View style={{ width: CARD_WIDTH, height: FRONT_HEIGHT }}>
+      {background}
+      <theme.Front layout={layout} />
+    </View>
+  );
+};
 
 export default memo(FrontFace);

@@ -2,13 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { listQrSegments } from '../../../contacts/qrPayload';
 import { useTheme } from '../../../theme/useTheme';
 import { getQrCodeSize, QR_TILE_SIZE } from './qrCodeSize';
 
-/**
- * The QR code on an opaque white tile. One byte segment skips the encoder's search for mixed modes,
- * and lets a scanner detect UTF-8 from the whole text.
- */
+/** The QR code on an opaque white tile. */
 const QrTile = ({ text, byteCount }) => {
   const { colors } = useTheme();
   return (
@@ -18,7 +16,7 @@ const QrTile = ({ text, byteCount }) => {
     >
       <QRCode
         testID="qr-code"
-        value={[{ data: text, mode: 'byte' }]}
+        value={listQrSegments(text)}
         ecl="L"
         size={getQrCodeSize(byteCount)}
         color={colors.inkStrong}

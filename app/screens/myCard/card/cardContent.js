@@ -1,43 +1,57 @@
-import { splitPersonName } from '../../../contacts/personName';
+import { getNameParts, listPhones } from '../../../contacts/person';
+import { omitExcludedDetails } from '../../../contacts/sharedDetails';
 import { collapseWhitespace, getInitials, joinNonEmpty } from '../../../utils/text';
 
 const PLACEHOLDER_NAME = 'Your Name';
-const MAX_SINGLE_LINE_NAME_LENGTH = 26;
 const CJK_PATTERN = /^[\p{Script=Han}\p{Script=Hangul}]{1,2}/u;
+const FIELD_NOUNS = {
+  name: 'name',
+  jobTitle: 'job title',
+  company: 'company',
+  phone: 'phone number',
+  email: 'email',
+  website: 'website',
+};
 
-function findMiddleSpaceIndex(text) {
-  const getDistance = (index) => Math.abs(index - (text.length - 1) / 2);
-  const spaceIndexes = Array.from(text.matchAll(/ /g), (match) => match.index);
-  return spaceIndexes.sort((first, second) => getDistance(first) - getDistance(second))[0];
-}
+const cleanText = (text) => collapseWhitespace(text).normalize('NFC');
 
-function splitAtSpace(text, spaceIndex) {
-  return spaceIndex > 0 ? [text.slice(0, spaceIndex), text.slice(spaceIndex + 1)] : [text];
+function splitBeforeFamilyName(name, familyName) {
+  const spaceIndex = familyName ? name.lastIndexOf(` ${familyName}`) : -1;
+  return spaceIndex > 0 ? [name.slice(0, spaceIndex), name.slice(spaceIndex + 1)] : [name];
 }
 
 /**
- * Returns the text that a card face shows for `profile`. `nameLines` has two lines only for a long
- * name; `stackedNameLines` also breaks a short name of several words, unless it is CJK.
+ * Returns the text that a face shows for the own `card`, without its excluded details.
+ * `stackedName` is the name split before its family name, unless it is CJK.
  */
-export function getCardContent({ fullName, jobTitle, company, phones, emails, website }) {
-  const name = collapseWhitespace(fullName) || PLACEHOLDER_NAME;
-  const { givenName, familyName } = splitPersonName(name);
+export function getCardContent(card) {
+  const { fullName, nameParts, jobTitle, company, emails, website, phones } =
+    omitExcludedDetails(card);
+  const name = cleanText(fullName) || PLACEHOLDER_NAME;
+  const { givenName, familyName } = getNameParts({ nameParts, fullName: name });
   const cjkMonogram = CJK_PATTERN.exec(name)?.[0];
-  const isLongName = name.length > MAX_SINGLE_LINE_NAME_LENGTH;
-  const familyNameSpaceIndex = familyName ? name.lastIndexOf(` ${familyName}`) : -1;
-  const stackedNameLines = splitAtSpace(
-    name,
-    isLongName || familyNameSpaceIndex < 0 ? findMiddleSpaceIndex(name) : familyNameSpaceIndex,
-  );
   return {
     name,
-    nameLines: isLongName ? stackedNameLines : [name],
-    stackedNameLines: cjkMonogram && !isLongName ? [name] : stackedNameLines,
-    monogram: cjkMonogram ?? getInitials(joinNonEmpty([givenName, familyName], ' ')),
-    jobTitle: collapseWhitespace(jobTitle),
-    company: collapseWhitespace(company),
-    phone: collapseWhitespace(phones[0] ?? ''),
-    email: collapseWhitespace(emails[0] ?? ''),
-    website: collapseWhitespace(website).replace(/^https?:\/\/|\/$/gi, ''),
+    stackedName: cjkMonogram ? [name] : splitBeforeFamilyName(name, familyName),
+    monogram: cjkMonogram ?? getInitials(joinNonEmpty([givenName, familyName], ' ') || name),
+    jobTitle: cleanText(jobTitle),
+    company: cleanText(company),
+    phone: cleanText(listPhones({ phones })[0]?.number ?? ''),
+    email: cleanText(emails[0] ?? ''),
+    website: cleanText(website).replace(/^https?:\/\/|\/$/gi, ''),
   };
+}
+
+/** Returns the notice for the `omittedFieldNames` of a face's layout, or '' if there are none. */
+export function describeOmissions(omittedFieldNames) {
+  const nouns = omittedFieldNames.map((name) => FIELD_NOUNS[name]).filter(Boolean);
+  const list = joinNonEmpty([nouns.slice(0, -1).join(', '), nouns.at(-1)], ' and ');
+  return joinNonEmpty(
+    [
+      nouns.length === 1 && `Your ${list} doesn’t fit on the card. It’s still in the QR code.`,
+      nouns.length > 1 && `Your ${list} don’t fit on the card. They’re still in the QR code.`,
+      omittedFieldNames.includes('logo') && 'Shorten your details to make room for your logo.',
+    ],
+    ' ',
+  );
 }

@@ -3,59 +3,44 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Notice from '../../../components/Notice';
+import { describeOmissions } from '../card/cardContent';
 import GestureHints from './GestureHints';
 import ThemePicker from './ThemePicker';
 
 const FrontControls = ({
-  profile,
-  monogram,
+  card,
+  face,
   payload,
   isCompact,
   isReduceMotionOn,
+  shareButton,
   onFlip,
   onEdit,
 }) => {
   const canFlip = payload.status === 'ready';
   const isNameMissing = payload.status === 'missingName';
-
-  const flipButton = (
-    <Button
-      label={isCompact ? 'QR code' : 'Show QR code'}
-      icon="qrcode"
-      isDisabled={!canFlip}
-      onPress={onFlip}
-    />
-  );
-  const editButton = (
-    <Button
-      label={isNameMissing ? 'Add your name' : 'Edit profile'}
-      icon={isCompact ? undefined : 'pencil-outline'}
-      variant={canFlip ? 'secondary' : 'primary'}
-      onPress={onEdit}
-    />
-  );
+  const notice = canFlip ? describeOmissions(face.frontLayout.omittedFieldNames) : payload.notice;
 
   return (
-    <View className={isCompact ? 'gap-2.5 px-4 pb-3' : 'gap-4 px-4 pb-4'}>
-      {canFlip ? (
-        <View className={isCompact ? undefined : 'pb-4'}>
-          <GestureHints isReduceMotionOn={isReduceMotionOn} />
-        </View>
+    <View className={isCompact ? 'gap-2 px-4 pb-3' : 'gap-4 px-4 pb-4'}>
+      {notice ? (
+        <Notice icon={isNameMissing ? 'account-edit-outline' : undefined} text={notice} />
       ) : (
-        <Notice icon={isNameMissing ? 'account-edit-outline' : undefined} text={payload.notice} />
+        <GestureHints isReduceMotionOn={isReduceMotionOn} />
       )}
-      <ThemePicker selectedThemeId={profile.theme} monogram={monogram} />
-      {isCompact ? (
+      <ThemePicker card={card} monogram={face.content.monogram} isCompact={isCompact} />
+      <View className={isCompact ? 'gap-2' : 'gap-2.5'}>
+        <Button label="Show QR code" icon="qrcode" isDisabled={!canFlip} onPress={onFlip} />
         <ButtonRow>
-          {flipButton}
-          {editButton}
+          {shareButton}
+          <Button
+            label={isNameMissing ? 'Add your name' : 'Edit profile'}
+            icon="pencil-outline"
+            variant={canFlip ? 'secondary' : 'primary'}
+            onPress={onEdit}
+          />
         </ButtonRow>
-      ) : (
-        <View className="gap-2.5">
-          {flipButton}
-          {editButton}
-        </View>
-      )}
+      </View>
     </View>
   );
 };

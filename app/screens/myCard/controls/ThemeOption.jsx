@@ -6,7 +6,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 
 // Below this swatch size, adjacent labels would overlap.
-const MIN_FULL_LABEL_SIZE = 48;
+const MIN_FULL_LABEL_SIZE = 44;
 
 const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (
   <Touchable

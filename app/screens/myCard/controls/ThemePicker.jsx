@@ -1,39 +1,31 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Surface from '../../../components/Surface';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
+import { getOwnCardId } from '../../../records/ownCards';
 import { CARD_THEMES } from '../themes';
 import ThemeOption from './ThemeOption';
 
-const MAX_SWATCH_SIZE = 54;
+const MAX_SWATCH_SIZE = 44;
 // The screen's margins and the surface's padding, then each option's ring and check mark.
 const ROW_INSET = 48;
 const OPTION_INSET = 12;
 
-const ThemePicker = ({ selectedThemeId, monogram }) => {
+const ThemePicker = ({ card, monogram, isCompact }) => {
   const { haptics } = useServices();
   const saveProfile = useAppStore((state) => state.saveProfile);
   const themeEntries = Object.entries(CARD_THEMES);
   const optionWidth = (useWindowDimensions().width - ROW_INSET) / themeEntries.length;
 
   const selectTheme = async (themeId) => {
-    if (themeId === selectedThemeId) return;
+    if (themeId === card.theme) return;
     haptics.signalSelection();
-    await saveProfile({ theme: themeId });
+    await saveProfile({ theme: themeId }, { cardId: getOwnCardId(card) });
   };
 
   return (
-    <Surface className="gap-1 px-2 pb-3 pt-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-2">
-        <AppText weight="bold" role="heading">
-          Theme
-        </AppText>
-        <AppText variant="subtitle" color="secondary">
-          {CARD_THEMES[selectedThemeId].label}
-        </AppText>
-      </View>
+    <Surface className={isCompact ? 'px-2 py-1' : 'px-2 py-2.5'}>
       <View role="radiogroup" aria-label="Theme" className="flex-row">
         {themeEntries.map(([themeId, theme]) => (
           <ThemeOption
@@ -41,7 +33,7 @@ const ThemePicker = ({ selectedThemeId, monogram }) => {
             theme={theme}
             size={Math.min(MAX_SWATCH_SIZE, Math.floor(optionWidth - OPTION_INSET))}
             monogram={monogram}
-            isSelected={themeId === selectedThemeId}
+            isSelected={themeId === card.theme}
             onPress={() => selectTheme(themeId)}
           />
         ))}

@@ -10,8 +10,8 @@ const FADE_DURATION_MS = 200;
  * `isFlipping` is true until the animation ends.
  */
 export function useFlip(isFlipped, isReduceMotionOn) {
-  const progress = useSharedValue(0);
-  const [isSettledFlipped, setIsSettledFlipped] = useState(false);
+  const progress = useSharedValue(Number(isFlipped));
+  const [isSettledFlipped, setIsSettledFlipped] = useState(isFlipped);
 
   useEffect(() => {
     const timing = {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, ReduceMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 export const MAX_TILT_DEGREES = 15;
 
@@ -14,7 +15,7 @@ const SPRING = { damping: 14, stiffness: 160, mass: 1, reduceMotion: ReduceMotio
  * Returns `panGesture` and the shared values that it sets on the UI thread: `horizontalTilt` and
  * `verticalTilt`, in degrees, positive for a drag to the right and downwards.
  */
-export function useTilt(isEnabled) {
+export function useTilt(isEnabled, learnGesture) {
   const horizontalTilt = useSharedValue(0);
   const verticalTilt = useSharedValue(0);
 
@@ -39,8 +40,9 @@ export function useTilt(isEnabled) {
         .onEnd(() => {
           horizontalTilt.set(withSpring(0, SPRING));
           verticalTilt.set(withSpring(0, SPRING));
+          scheduleOnRN(learnGesture, 'tilt');
         }),
-    [isEnabled, horizontalTilt, verticalTilt],
+    [isEnabled, horizontalTilt, verticalTilt, learnGesture],
   );
 
   return { panGesture, horizontalTilt, verticalTilt };

@@ -1,19 +1,24 @@
+import { arrangeCyber } from './cyberDark/arrangeCyber';
 import CyberBackground from './cyberDark/CyberBackground';
 import CyberFront from './cyberDark/CyberFront';
 import CyberSwatch from './cyberDark/CyberSwatch';
 import { styles as cyberStyles } from './cyberDark/styles';
+import { arrangeEmerald } from './emerald/arrangeEmerald';
 import EmeraldBackground from './emerald/EmeraldBackground';
 import EmeraldFront from './emerald/EmeraldFront';
 import EmeraldSwatch from './emerald/EmeraldSwatch';
 import { styles as emeraldStyles } from './emerald/styles';
+import { arrangeIvory } from './ivory/arrangeIvory';
 import IvoryBackground from './ivory/IvoryBackground';
 import IvoryFront from './ivory/IvoryFront';
 import IvorySwatch from './ivory/IvorySwatch';
 import { styles as ivoryStyles } from './ivory/styles';
+import { arrangeMarble } from './marble/arrangeMarble';
 import MarbleBackground from './marble/MarbleBackground';
 import MarbleFront from './marble/MarbleFront';
 import MarbleSwatch from './marble/MarbleSwatch';
 import { styles as marbleStyles } from './marble/styles';
+import { arrangeObsidian } from './obsidianGold/arrangeObsidian';
 import FoilText from './obsidianGold/FoilText';
 import ObsidianBackground from './obsidianGold/ObsidianBackground';
 import ObsidianFront from './obsidianGold/ObsidianFront';
@@ -21,8 +26,9 @@ import ObsidianSwatch from './obsidianGold/ObsidianSwatch';
 import { styles as obsidianStyles } from './obsidianGold/styles';
 
 /**
- * Themes by the value of `profile.theme`. `Background` fills both faces and `Front` lays out the
- * front. The QR side takes `styles.name`, `styles.caption` and the optional `NameLine` component.
+ * Themes by the value of `profile.theme`. `Background` fills both faces and `Front` draws the
+ * front from the Arrangement of `arrange`.
+ * The QR side takes `styles.name`, `styles.caption` and the optional `NameLine` component.
  * `edgeColor` shows the card's thickness while it tilts.
  */
 export const CARD_THEMES = {
@@ -31,6 +37,7 @@ export const CARD_THEMES = {
     shortLabel: 'Ivory',
     edgeColor: '#D5C8A9',
     styles: ivoryStyles,
+    arrange: arrangeIvory,
     Background: IvoryBackground,
     Front: IvoryFront,
     Swatch: IvorySwatch,
@@ -40,6 +47,7 @@ export const CARD_THEMES = {
     shortLabel: 'Obsidian',
     edgeColor: '#B8893A',
     styles: obsidianStyles,
+    arrange: arrangeObsidian,
     Background: ObsidianBackground,
     Front: ObsidianFront,
     NameLine: FoilText,
@@ -50,6 +58,7 @@ export const CARD_THEMES = {
     shortLabel: 'Emerald',
     edgeColor: '#34D399',
     styles: emeraldStyles,
+    arrange: arrangeEmerald,
     Background: EmeraldBackground,
     Front: EmeraldFront,
     Swatch: EmeraldSwatch,
@@ -59,6 +68,7 @@ export const CARD_THEMES = {
     shortLabel: 'Cyber',
     edgeColor: '#818CF8',
     styles: cyberStyles,
+    arrange: arrangeCyber,
     Background: CyberBackground,
     Front: CyberFront,
     Swatch: CyberSwatch,
@@ -68,6 +78,7 @@ export const CARD_THEMES = {
     shortLabel: 'Marble',
     edgeColor: '#C9AA72',
     styles: marbleStyles,
+    arrange: arrangeMarble,
     Background: MarbleBackground,
     Front: MarbleFront,
     Swatch: MarbleSwatch,

@@ -14,19 +14,17 @@ export const styles = {
   company: {
     fontFamily: REGULAR_FAMILY,
     fontSize: 9,
-    lineHeight: 13,
     letterSpacing: 1,
     textTransform: 'uppercase',
     color: '#F0ABFC',
   },
-  jobTitle: { fontFamily: REGULAR_FAMILY, fontSize: 11, lineHeight: 15, color: CYAN },
+  jobTitle: { fontFamily: REGULAR_FAMILY, fontSize: 11, color: CYAN },
   detailLabel: {
     fontFamily: REGULAR_FAMILY,
     fontSize: 9,
-    lineHeight: 15,
     letterSpacing: 0.6,
     color: '#94A3B8',
   },
-  detail: { fontFamily: REGULAR_FAMILY, fontSize: 9.5, lineHeight: 15, color: '#E2E8F0' },
+  detail: { fontFamily: REGULAR_FAMILY, fontSize: 9.5, color: '#E2E8F0' },
   caption: { fontFamily: REGULAR_FAMILY, color: CYAN },
 };

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import FittedText from '../../card/FittedText';
+import Monogram from '../../card/Monogram';
 import IvoryBackground from './IvoryBackground';
 import { BRONZE, styles } from './styles';
 
@@ -13,7 +13,7 @@ const IvorySwatch = ({ size, monogram }) => (
       className="h-8 w-8 items-center justify-center rounded-full border"
       style={{ borderColor: BRONZE }}
     >
-      <FittedText text={monogram} width={24} align="center" style={MONOGRAM_STYLE} />
+      <Monogram text={monogram} width={24} style={MONOGRAM_STYLE} />
     </View>
   </>
 );

@@ -1,3 +1,4 @@
+export const IVORY = '#FFFDF6';
 export const BRONZE = '#8A7350';
 
 const LETTERPRESS = {
@@ -18,20 +19,17 @@ export const styles = {
     ...LETTERPRESS,
     fontFamily: 'CormorantGaramond_600SemiBold',
     fontSize: 29,
-    lineHeight: 38,
     letterSpacing: -1,
     color: '#5C4A2E',
   },
   role: {
     fontFamily: 'CormorantGaramond_500Medium_Italic',
     fontSize: 13.5,
-    lineHeight: 17,
     color: '#6B5636',
   },
   detail: {
     fontFamily: 'Inter_400Regular',
     fontSize: 9,
-    lineHeight: 13.5,
     letterSpacing: 0.5,
     color: '#57534E',
   },

@@ -1,53 +1,52 @@
-import { useId } from 'react';
+import { useId, useMemo } from 'react';
 import { View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
-import { joinNonEmpty } from '../../../../utils/text';
 import Artwork from '../../card/Artwork';
-import CardName from '../../card/CardName';
+import BlockColumn from '../../card/BlockColumn';
+import CardLogo from '../../card/CardLogo';
 import CardPhoto from '../../card/CardPhoto';
 import { CARD_WIDTH } from '../../card/dimensions';
-import FittedText from '../../card/FittedText';
 import Gradient from '../../card/Gradient';
-import { BRASS, styles } from './styles';
+import { BRASS, MARBLE } from './styles';
 
-const BAND_HEIGHT = 36;
 const BAND_COLORS = ['#CDB07A', '#F0E0B8', '#DCC391', '#EBD9AE', '#C9AA72'];
+const RULE = <View style={{ width: 28, height: 0.8, marginRight: 1, backgroundColor: BRASS }} />;
 
-const MarbleFront = ({ content, photoSource }) => {
+const MarbleFront = ({ layout: { content, blocks, photoSize } }) => {
   const id = useId();
-  const { nameLines, jobTitle, company, phone, email, website } = content;
-  const textWidth = photoSource ? 212 : 280;
+  const { logo, photo } = content;
+  const band = blocks.at(-1);
+  const bandHeight = band.height + band.gap;
+  const foil = useMemo(
+    () => (
+      <Artwork height={bandHeight}>
+        <Gradient id={id} colors={BAND_COLORS} />
+        <Rect width={CARD_WIDTH} height={bandHeight} fill={`url(#${id})`} />
+        <Path d={`M0 .35H${CARD_WIDTH}`} stroke={BRASS} strokeWidth={0.7} />
+        <Path d={`M0 1.2H${CARD_WIDTH}`} stroke="#FFFFFF" strokeOpacity={0.6} strokeWidth={0.6} />
+      </Artwork>
+    ),
+    [id, bandHeight],
+  );
 
   return (
     <>
-      <View className="flex-1 flex-row items-center pl-6 pr-[23px] pt-1">
-        {photoSource && (
-          <CardPhoto source={photoSource} size={76} ringColor="#C9AA72" ringWidth={1.5} />
-        )}
-        <View className="flex-1 items-end">
-          <FittedText text={company} width={textWidth} align="right" style={styles.company} />
-          <View
-            className="mb-1.5 mr-px mt-[7px] h-[0.8px] w-7"
-            style={{ backgroundColor: BRASS }}
-          />
-          <CardName lines={nameLines} width={textWidth} align="right" style={styles.name} />
-          <FittedText text={jobTitle} width={textWidth} align="right" style={styles.jobTitle} />
-        </View>
-      </View>
-      <View className="items-center justify-center" style={{ height: BAND_HEIGHT }}>
-        <Artwork height={BAND_HEIGHT}>
-          <Gradient id={id} colors={BAND_COLORS} />
-          <Rect width={CARD_WIDTH} height={BAND_HEIGHT} fill={`url(#${id})`} />
-          <Path d={`M0 .35H${CARD_WIDTH}`} stroke={BRASS} strokeWidth={0.7} />
-          <Path d={`M0 1.2H${CARD_WIDTH}`} stroke="#FFFFFF" strokeOpacity={0.6} strokeWidth={0.6} />
-        </Artwork>
-        <FittedText
-          text={joinNonEmpty([phone, email, website], '\u2002\u2002|\u2002\u2002')}
-          width={314}
-          align="center"
-          style={styles.detail}
+      <View className="flex-1 flex-row items-center pl-6 pr-[23px]">
+        {photo && <CardPhoto source={photo} size={photoSize} ringColor="#C9AA72" ringWidth={1.5} />}
+        <BlockColumn
+          blocks={blocks.slice(0, -1)}
+          align="right"
+          artwork={{
+            rule: RULE,
+            logo: <CardLogo logo={logo} slotHeight={blocks[0].height} backgroundColor={MARBLE} />,
+          }}
+          style={{ flex: 1 }}
         />
+      </View>
+      <View style={{ height: bandHeight }}>
+        {foil}
+        <BlockColumn blocks={[{ ...band, gap: 0 }]} align="center" style={{ flex: 1 }} />
       </View>
     </>
   );

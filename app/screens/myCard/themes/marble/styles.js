@@ -1,3 +1,4 @@
+export const MARBLE = '#FAF7EF';
 export const BRASS = '#A8874E';
 
 export const styles = {
@@ -10,7 +11,6 @@ export const styles = {
   company: {
     fontFamily: 'SourceSerif4_600SemiBold',
     fontSize: 9,
-    lineHeight: 13,
     letterSpacing: 2.4,
     textTransform: 'uppercase',
     color: '#6F5527',
@@ -18,13 +18,11 @@ export const styles = {
   jobTitle: {
     fontFamily: 'SourceSerif4_400Regular_Italic',
     fontSize: 13,
-    lineHeight: 18,
     color: '#5A4A30',
   },
   detail: {
     fontFamily: 'SourceSerif4_600SemiBold',
     fontSize: 10,
-    lineHeight: 15,
     color: '#33280F',
   },
   caption: { fontFamily: 'SourceSerif4_400Regular', color: '#4A3C25' },

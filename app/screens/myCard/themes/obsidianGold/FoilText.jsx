@@ -5,11 +5,11 @@ import CardText from '../../card/CardText';
 const BASE_COLOR = '#C39848';
 // From the baseline upwards. Each band covers the line from its top down to `heightRatio`.
 const BANDS = [
-  { heightRatio: 0.67, color: '#CFA95C' },
-  { heightRatio: 0.6, color: '#DBBA70' },
-  { heightRatio: 0.53, color: '#E5CA83' },
-  { heightRatio: 0.46, color: '#EED89A' },
-  { heightRatio: 0.39, color: '#F7E8B4' },
+  { heightRatio: 0.64, color: '#CFA95C' },
+  { heightRatio: 0.58, color: '#DBBA70' },
+  { heightRatio: 0.525, color: '#E5CA83' },
+  { heightRatio: 0.47, color: '#EED89A' },
+  { heightRatio: 0.41, color: '#F7E8B4' },
 ];
 
 /** Text with a vertical gold gradient. Native text has no gradient fill, so it is clipped copies. */

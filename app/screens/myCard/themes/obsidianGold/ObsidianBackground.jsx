@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import Artwork from '../../card/Artwork';
 import Gradient from '../../card/Gradient';
-import { GOLD, GOLD_GRADIENT } from './styles';
+import { GOLD, GOLD_GRADIENT, OBSIDIAN } from './styles';
 
 const buildNotchedBorderPath = (width, height) =>
   `M23 14H${width - 23}a9 9 0 0 0 9 9V${height - 23}a9 9 0 0 0-9 9H23a9 9 0 0 0-9-9V23a9 9 0 0 0 9-9Z`;
@@ -12,7 +12,7 @@ const ObsidianBackground = ({ width, height }) => {
   const id = useId();
   return (
     <Artwork width={width} height={height}>
-      <Gradient id={`${id}base`} colors={['#26231F', '#080808']} cx="50%" cy="25%" r="90%" />
+      <Gradient id={`${id}base`} colors={[OBSIDIAN, '#080808']} cx="50%" cy="25%" r="90%" />
       <Gradient
         id={`${id}gold`}
         colors={GOLD_GRADIENT}

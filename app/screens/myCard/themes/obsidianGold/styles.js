@@ -1,3 +1,4 @@
+export const OBSIDIAN = '#26231F';
 export const GOLD = '#E3C77E';
 export const DARK_GOLD = '#C99E4A';
 export const GOLD_GRADIENT = ['#B8893A', '#F6E3A1', DARK_GOLD, '#FBEFC0', '#B8893A'];
@@ -11,18 +12,16 @@ export const styles = {
   },
   jobTitle: {
     fontFamily: 'Inter_500Medium',
-    fontSize: 8,
-    lineHeight: 12,
-    letterSpacing: 2.4,
+    fontSize: 9,
+    letterSpacing: 2,
     textTransform: 'uppercase',
     color: '#E7DCC0',
   },
   company: {
     fontFamily: 'CormorantGaramond_500Medium_Italic',
     fontSize: 14,
-    lineHeight: 19,
     color: GOLD,
   },
-  detail: { fontFamily: 'Inter_400Regular', fontSize: 9, lineHeight: 14, color: '#CFC6B0' },
+  detail: { fontFamily: 'Inter_400Regular', fontSize: 9, color: '#CFC6B0' },
   caption: { fontFamily: 'Inter_400Regular', color: '#CFC6B0' },
 };
