@@ -2,12 +2,13 @@ import isEqual from 'fast-deep-equal';
 
 import { createDeletion, createPut } from '../records/changes';
 import { COLLECTIONS, listRecords } from '../records/collections';
+import { OWN_CARD_COLLECTION_NAMES } from '../records/ownCards';
 import { hasSameAddressBookDetails } from '../records/recordContent';
 import { getRecordName } from '../records/recordLabel';
-import { PERSON_FIELD_NAMES } from '../records/schemas';
 import { isInFuture, isNewerRecord } from '../records/timestamps';
 import { mapInSlices } from '../utils/timeSlices';
 import { DATED_COLLECTION_NAMES } from './format';
+import { isBlankCard, matchOwnCards } from './matchOwnCards';
 import { mergeTags } from './mergeTags';
 import { planUnknownKeyChanges } from './unknownKeys';
 
@@ -18,11 +19,7 @@ import { planUnknownKeyChanges } from './unknownKeys';
  */
 
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));
-const isEmptyValue = (value) => Object.keys(value ?? '').length === 0;
-const isBlankCard = (card) =>
-  [...PERSON_FIELD_NAMES, ...COLLECTIONS.profile.imageFields].every((field) =>
-    isEmptyValue(card[field]),
-  );
+const isOwnCard = (collection) => OWN_CARD_COLLECTION_NAMES.includes(collection);
 
 /** `exportedToDevice` describes this phone's address book, so the file's value is ignored. */
 const applyDeviceState = (contact, local) => ({
@@ -31,7 +28,7 @@ const applyDeviceState = (contact, local) => ({
 });
 
 function shouldOverwrite(collection, local, incoming) {
-  if (collection === 'profile' && isBlankCard(local) !== isBlankCard(incoming)) {
+  if (isOwnCard(collection) && isBlankCard(local) !== isBlankCard(incoming)) {
     return isBlankCard(local);
   }
   // The true time of an edit that is dated in the future is unknown.
@@ -69,8 +66,8 @@ function createContactMerger(localTags, incomingTags, mapTagIds) {
 /** Returns the preferred version, with the other version's image in each field where it is lost. */
 async function mergeImages({ collection, local, incoming, isOverwritten, isImageDamaged }) {
   let record = isOverwritten ? incoming : local;
-  // The own card has no id, so its two versions may show two people.
-  if (collection === 'profile' && local.fullName !== incoming.fullName) return record;
+  // An own card of the first release has no id, so its two versions may show two people.
+  if (isOwnCard(collection) && local.fullName !== incoming.fullName) return record;
   // An application's photo belongs to its copy of the resume.
   if (collection === 'applications' && !isEqual(local.resumeCopy, incoming.resumeCopy))
     return record;
@@ -125,10 +122,11 @@ export async function planMerge({ local, incoming, createId, isImageDamaged, yie
     if (tag !== localTag) addChange('tags', localTag ? 'overwritten' : 'added', tag, localTag);
   }
 
+  const matchedIncoming = { ...incoming, ...matchOwnCards(local, incoming) };
   const mergeContact = createContactMerger(local.tags, incoming.tags, mapTagIds);
   for (const collection of DATED_COLLECTION_NAMES.filter((name) => name !== 'tags')) {
     const localById = indexById(listRecords(local, collection));
-    for (const incomingRecord of listRecords(incoming, collection)) {
+    for (const incomingRecord of listRecords(matchedIncoming, collection)) {
       const localRecord = localById.get(incomingRecord.id);
       const isOverwritten = localRecord && shouldOverwrite(collection, localRecord, incomingRecord);
       const versions = { collection, local: localRecord, incoming: incomingRecord, isOverwritten };

@@ -12,6 +12,7 @@ import {
   MAX_TEXT_LENGTH,
 } from './format';
 import { createJsonSplitter } from './jsonSplitter';
+import { arrangeOwnCards } from './matchOwnCards';
 import { createRecordError, normalizeTimestamp, parseRecord } from './parseRecord';
 import { readTextChunks } from './readTextChunks';
 import { createUnknownKeyParts } from './unknownKeys';
@@ -141,7 +142,7 @@ async function parseRecords({ root, exportedAt, extractor, yieldIfDue }) {
       records[collection] = await parseList(collection, value ?? []);
     }
   }
-  return records;
+  return { ...records, ...arrangeOwnCards(records) };
 }
 
 /**

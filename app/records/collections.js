@@ -1,6 +1,7 @@
 import { applicationSchema } from './applicationSchemas';
 import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
 import {
+  additionalProfileSchema,
   captureSchema,
   contactSchema,
   profileSchema,
@@ -29,7 +30,13 @@ export const COLLECTIONS = {
     imageFields: [],
     compare: (a, b) => a.name.localeCompare(b.name) || compareValues(a.id, b.id),
   },
-  profile: { noun: 'own card', schema: profileSchema, imageFields: ['photoUri'] },
+  profile: { noun: 'own card', schema: profileSchema, imageFields: ['photoUri', 'logoUri'] },
+  additionalProfiles: {
+    noun: 'own card',
+    schema: additionalProfileSchema,
+    imageFields: ['photoUri', 'logoUri'],
+    compare: (a, b) => a.order - b.order || compareValues(a.id, b.id),
+  },
   resumes: {
     noun: 'resume',
     schema: resumeSchema,

@@ -10,7 +10,7 @@ const mockEncodedTexts = [];
 jest.mock('qrcode', () => {
   const encoder = jest.requireActual('qrcode');
   const create = (segments, options) => {
-    mockEncodedTexts.push(segments.map(({ data }) => data).join(''));
+    mockEncodedTexts.push(segments.at(-1).data);
     return encoder.create(segments, options);
   };
   return { ...encoder, create };

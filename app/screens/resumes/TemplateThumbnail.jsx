@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import Photo from '../../components/Photo';
+import { useDisplayFonts } from '../../hooks/useDisplayFonts';
 import { useStoredImageSource } from '../../hooks/useStoredImageSource';
 import { FONT_FACES, getFontName, UNITS_PER_EM } from '../../resumes/layout/fontFaces';
 import { useTheme } from '../../theme/useTheme';
@@ -64,6 +65,7 @@ function renderStrokes(textItems) {
 /** The first page of a resume or of its `letter`, in its own template or in `templateId`. */
 const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
   const { shadows } = useTheme();
+  const areFontsReady = useDisplayFonts();
   const photoSource = useStoredImageSource(resume.photoUri);
   const { pages, fittedResume } = useResumeLayout(resume, entries, templateId, letter);
   const { design } = fittedResume;
@@ -85,7 +87,7 @@ const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
       >
         {getItems('box').map(renderBox)}
         {getItems('outline').map(renderOutline)}
-        {getItems('text').filter(isLegible).map(renderText)}
+        {areFontsReady && getItems('text').filter(isLegible).map(renderText)}
         {renderStrokes(getItems('text').filter((item) => !isLegible(item)))}
       </Svg>
       {photo && (

@@ -5,25 +5,25 @@ const getContent = (fields) => getCardContent(buildProfile(fields));
 
 test.each([
   ['Dr. Ana de la Cruz Jr.', 'AC'],
+  ['Jane Smith, Realtor', 'JS'],
   ['Cher', 'C'],
   ['山田 太郎', '山田'],
 ])('gives "%s" the monogram "%s"', (fullName, expectedMonogram) => {
   expect(getContent({ fullName }).monogram).toBe(expectedMonogram);
 });
 
-test('keeps a short name on one line', () => {
-  expect(getContent({ fullName: 'Ana de la Cruz' }).nameLines).toEqual(['Ana de la Cruz']);
+test('follows corrected name parts in the monogram', () => {
+  const nameParts = { givenName: 'Wei', familyName: 'Chen' };
+  expect(getContent({ fullName: 'Chen Wei', nameParts }).monogram).toBe('WC');
 });
 
-test('breaks a long name at the space nearest its middle', () => {
-  expect(getContent({ fullName: 'Alexandra Catherine Montgomery de Reyes' }).nameLines).toEqual([
-    'Alexandra Catherine',
-    'Montgomery de Reyes',
-  ]);
+test('shows the first phone that is not excluded', () => {
+  const phones = ['+44 7700 900417', '+44 20 7946 0123'];
+  expect(getContent({ phones, excludedValues: [phones[0]] }).phone).toBe(phones[1]);
 });
 
 test('stacks a short name at its family name', () => {
-  expect(getContent({ fullName: 'Ana de la Cruz' }).stackedNameLines).toEqual([
+  expect(getContent({ fullName: 'Ana de la Cruz' }).stackedName).toEqual([
     'Ana',
     'de la Cruz',
   ]);

@@ -15,12 +15,14 @@ function joinPhrases(phrases) {
 }
 
 /** Returns "12 contacts, 2 resumes and 1 card" for the non-zero `counts` by collection. */
-export const describeCounts = (counts) =>
-  joinPhrases(
-    Object.entries(counts).map(
-      ([name, count]) => count > 0 && formatCount(count, COLLECTIONS[name].noun),
-    ),
-  );
+export function describeCounts(counts) {
+  const countsByNoun = new Map();
+  for (const [name, count] of Object.entries(counts)) {
+    const { noun } = COLLECTIONS[name];
+    countsByNoun.set(noun, (countsByNoun.get(noun) ?? 0) + count);
+  }
+  return joinPhrases([...countsByNoun].map(([noun, count]) => count > 0 && formatCount(count, noun)));
+}
 
 export function formatName(name) {
   if (!name) return 'Unnamed';
