@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildProfile } from '../fixtures/factories';
@@ -59,6 +59,18 @@ test('tapping the card flips it to a QR code with the name, phone and email', as
     tel: ['+34 910 000 000'],
     email: ['jose@example.com'],
   });
+});
+
+test('drops the hint of a gesture once it was used', async () => {
+  const services = await openCard();
+  await findCard();
+  await tapCard();
+
+  await restartApp(services);
+  await selectTab('My Card');
+
+  expect(await screen.findByText('Drag to tilt')).toBeOnTheScreen();
+  expect(screen.queryByText('Tap to flip')).toBeNull();
 });
 
 test('a screen reader can flip the card', async () => {
@@ -132,7 +144,9 @@ test('shares a .vcf file that has the fields omitted from the QR code', async ()
   const services = await openCard({ address });
 
   await pressButton('Share card');
+  await pressButton('Contact file');
 
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   const [{ uri, text }] = services.sharing.sharedFiles;
   expect(decodeURI(uri)).toMatch(/\/José García\.vcf$/);
   expect(parseVCard(text).adr[0][2]).toBe(address);

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {
+  addLogo,
   dragCard,
   selectTheme,
   showFrontSide,
@@ -21,11 +22,12 @@ async function captureThemes(page, capture) {
   }
 }
 
-const createThemeScene = (name, textsByLabel, { hasPhoto = false } = {}) => ({
+const createThemeScene = (name, textsByLabel, { hasPhoto = false, hasLogo = false } = {}) => ({
   name: `card-${name}`,
   run: async (page, capture) => {
     await selectTab(page, 'My Card');
     await pressButton(page, 'Get started');
+    if (hasLogo) await addLogo(page);
     if (hasPhoto) {
       await pickFiles(page, 'Add photo', PHOTO_PATH);
       await page.getByRole('button', { name: 'Remove photo' }).waitFor();
@@ -79,6 +81,29 @@ export const SCENES = [
       await capture('front');
     },
   },
+  {
+    name: 'card-several',
+    query: 'sample',
+    run: async (page, capture) => {
+      await selectTab(page, 'My Card');
+      await pressButton(page, 'New card');
+      await capture('1-new');
+      await page.getByRole('button', { name: /^Copy/ }).click();
+      await addLogo(page);
+      await capture('2-form');
+      await submitProfile(page, { 'Card label (only you see this)': 'Advisory' });
+      await selectTheme(page, 'Obsidian Gold');
+      await capture('3-chips');
+      await pressButton(page, 'Share card');
+      await capture('4-share');
+      await pressButton(page, 'Cancel');
+      await showQrSide(page);
+      await capture('5-qr');
+      await page.getByRole('button', { name: /^Details on this code/ }).click();
+      await page.getByRole('checkbox').last().click();
+      await capture('6-details');
+    },
+  },
   createThemeScene('name-only', { 'Full name': 'Nadia Whitlock' }),
   createThemeScene(
     'long-with-photo',
@@ -90,7 +115,7 @@ export const SCENES = [
       Email: 'alexandra.montgomery@halden.example',
       Website: 'halden.example/people',
     },
-    { hasPhoto: true },
+    { hasPhoto: true, hasLogo: true },
   ),
   createThemeScene('non-latin', {
     'Full name': '山田 太郎',

@@ -13,14 +13,17 @@ class NativeContact {
 }
 
 export const expoModules = {
+  ExpoBrightness: createMock(['getBrightnessAsync', 'setBrightnessAsync', 'restoreSystemBrightnessAsync']),
   ExpoCalendar: createMock(['createEventInCalendarAsync', 'requestCalendarPermissionsAsync']),
   ExpoCamera: createMock(['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   ExpoContactsNext: createMock(['requestPermissionsAsync'], { Contact: NativeContact }),
   ExpoHaptics: createMock(['selectionAsync', 'notificationAsync', 'impactAsync']),
   ExpoImage: createMock(['loadAsync', 'clearDiskCache']),
   ExpoImageManipulator: createMock(['manipulate']),
+  ExpoKeepAwake: createMock(['activate', 'deactivate']),
   ExponentImagePicker: createMock(['launchImageLibraryAsync']),
   ExpoPrint: createMock(['print', 'printToFileAsync']),
+  ExpoQuickActions: createMock(['setItems', 'addListener'], { initial: { id: 'launch' } }),
   ExpoSharing: createMock(['shareAsync']),
   ExpoSplashScreen: createMock(['preventAutoHideAsync', 'hide']),
 };
@@ -34,6 +37,7 @@ export const turboModules = {
   RNCMaterialTimePicker: {},
   RNCTimePicker: {},
   RNDocumentPicker: createMock(['pick', 'releaseSecureAccess', 'saveDocument', 'writeDocuments']),
+  RNViewShot: createMock(['captureRef']),
 };
 
 Object.assign(globalThis.expo.modules, expoModules);

@@ -3,7 +3,6 @@ import decodeWithJsQr from 'jsqr';
 import { create as createQrCode } from 'qrcode';
 
 import { buildQrPayload, listQrSegments, MAX_PAYLOAD_BYTE_COUNT } from '../../../app/contacts/qrPayload';
-import { buildProfileOfByteCount } from '../../fixtures/cardProfiles';
 import { buildProfile } from '../../fixtures/factories';
 
 const MODULE_PIXELS = 4;
@@ -51,8 +50,10 @@ test.each([
 });
 
 test('the marker takes one byte of the largest code', () => {
+  const buildCard = (jobTitle) => buildProfile({ fullName: 'José Vega', jobTitle });
+  const otherByteCount = buildQrPayload(buildCard('x')).byteCount - 1;
   const buildPayload = (byteCount) =>
-    buildQrPayload(buildProfileOfByteCount(byteCount, { fullName: 'José Vega' }));
+    buildQrPayload(buildCard('x'.repeat(byteCount - otherByteCount)));
   expect(encodeText(buildPayload(MAX_PAYLOAD_BYTE_COUNT - 1).text).version).toBe(40);
   expect(buildPayload(MAX_PAYLOAD_BYTE_COUNT).status).toBe('tooLong');
 });
