@@ -35,7 +35,11 @@ function drawLogo() {
 
 /** Picks a logo in the open profile form. */
 export async function addLogo(page) {
-  await pickFiles(page, 'Add logo', { name: 'logo.png', mimeType: 'image/png', buffer: drawLogo() });
+  await pickFiles(page, 'Add logo', {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: drawLogo(),
+  });
   await page.getByTestId('live-card').getByTestId('card-logo').waitFor();
 }
 

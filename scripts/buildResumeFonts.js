@@ -2,7 +2,12 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { create as parseFont } from 'fontkit';
 import subsetFont from 'subset-font';
-import { CARD_ONLY_FACES, FONT_FACES, getFontName, UNITS_PER_EM } from '../app/resumes/layout/fontFaces';
+import {
+  CARD_ONLY_FACES,
+  FONT_FACES,
+  getFontName,
+  UNITS_PER_EM,
+} from '../app/resumes/layout/fontFaces';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/generated');
 const OUTLINE_FACE = 'inter700';

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useOpenedFiles } from '../screens/contacts/importing/useOpenedFiles';
@@ -53,7 +57,12 @@ const RootNavigator = () => {
   const [isReady, setIsReady] = useState(false);
   useShortcuts(navigationRef, isReady);
   return (
-    <NavigationContainer ref={navigationRef} onReady={() => setIsReady(true)} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_ROUTES).map(([name, component]) => (

@@ -1,4 +1,8 @@
-import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import {
+  getBrightnessAsync,
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from 'expo-brightness';
 import { Platform } from 'react-native';
 
 /** Levels are from 0 to 1. On Android they apply to the app's window, which needs no permission. */

@@ -59,7 +59,11 @@ function measureFace(face, cardWidth) {
     };
   });
   const logo = face.querySelector('[data-testid=card-logo]');
-  return { lines, logoBox: logo && toCardBox(logo.getBoundingClientRect()), height: faceBox.height / scale };
+  return {
+    lines,
+    logoBox: logo && toCardBox(logo.getBoundingClientRect()),
+    height: faceBox.height / scale,
+  };
 }
 
 const isOverlapping = (a, b) =>
@@ -81,7 +85,8 @@ async function listFaults(side, expectedTexts) {
     const otherBoxes = [face.logoBox, ...lines.map((other) => other !== line && other.box)];
     if (fontSize < 9) faults.push(`${text} has ${fontSize} points`);
     if (isTruncated || Math.min(...margins) < MIN_MARGIN) faults.push(`${text} is cut`);
-    if (otherBoxes.some((other) => other && isOverlapping(box, other))) faults.push(`${text} overlaps`);
+    if (otherBoxes.some((other) => other && isOverlapping(box, other)))
+      faults.push(`${text} overlaps`);
   }
   return faults;
 }
@@ -92,9 +97,20 @@ async function listFaultsInEveryTheme({ fullName, jobTitle, company, phones, ema
     await selectTheme(page, label);
     await page.evaluate(() => document.fonts.ready);
     const isWebsiteOmitted = await page.getByText(/^Your website doesn’t fit/).isVisible();
-    const texts = [fullName, jobTitle, company, phones[0], emails[0], isWebsiteOmitted ? '' : website];
+    const texts = [
+      fullName,
+      jobTitle,
+      company,
+      phones[0],
+      emails[0],
+      isWebsiteOmitted ? '' : website,
+    ];
     faults.push(...(await listFaults('front', texts)).map((fault) => `${label}: ${fault}`));
-    faults.push(...(await listFaults('back', texts.slice(0, 3))).map((fault) => `${label}, QR side: ${fault}`));
+    faults.push(
+      ...(await listFaults('back', texts.slice(0, 3))).map(
+        (fault) => `${label}, QR side: ${fault}`,
+      ),
+    );
   }
   return faults;
 }
@@ -114,14 +130,20 @@ describe.each(Object.keys(PHONES))('on a %s phone', (phoneName) => {
       await page.getByTestId('card-front').getByTestId('card-logo').waitFor();
 
       const faultsWithLogo = await listFaultsInEveryTheme(profile);
-      expect({ faultsWithoutLogo, faultsWithLogo }).toEqual({ faultsWithoutLogo: [], faultsWithLogo: [] });
+      expect({ faultsWithoutLogo, faultsWithLogo }).toEqual({
+        faultsWithoutLogo: [],
+        faultsWithLogo: [],
+      });
     },
   );
 });
 
 async function shareImage(optionName) {
   await pressButton(page, 'Share card');
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, optionName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, optionName),
+  ]);
   return PNG.sync.read(await readFile(await download.path()));
 }
 

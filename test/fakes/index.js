@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createFixedTextRecognizer } from '../../dev/fixedTextRecognizer';
 import { createFakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
-import { createFakeBrightness, createFakeKeepAwake, createFakeShortcuts, createFakeViewCapture } from './display';
+import {
+  createFakeBrightness,
+  createFakeKeepAwake,
+  createFakeShortcuts,
+  createFakeViewCapture,
+} from './display';
 import { createFakeFiles } from './files';
 import { createFakeImageManipulator, createFakeImageProcessor } from './images';
 import { createFakeDocumentPicker, createFakeImagePicker, createFakeOpenedFiles } from './pickers';

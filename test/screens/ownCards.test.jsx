@@ -5,7 +5,15 @@ import { createFakeServices } from '../fakes';
 import { createFakeShortcuts } from '../fakes/display';
 import { buildProfile } from '../fixtures/factories';
 import { parseVCard } from '../support/parseVCard';
-import { fillField, pressButton, pressRole, readStoredState, renderApp, restartApp, selectTab } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressRole,
+  readStoredState,
+  renderApp,
+  restartApp,
+  selectTab,
+} from '../support/renderApp';
 import { sendAppToBackground } from '../support/resumeActions';
 
 const PRIVATE_PHONE = '+44 7700 900417';
@@ -22,7 +30,16 @@ async function openCards(otherCompanies = [], profile = PROFILE) {
   return services;
 }
 
-const findCard = (text) => screen.findByRole('button', { name: new RegExp(`^Your card:.*${text}`) });
+const findCard = (text) =>
+  screen.findByRole('button', { name: new RegExp(`^Your card:.*${text}`) });
+
+/** The controls of the QR side ignore touches until the flip has ended. */
+async function flipToQrSide() {
+  await pressButton('Show QR code');
+  await waitFor(() =>
+    expect(screen.getByTestId('back-controls')).toHaveProp('pointerEvents', 'auto'),
+  );
+}
 
 async function shareAs(services, optionName) {
   await pressButton('Share card');
@@ -106,7 +123,7 @@ describe('the form', () => {
 describe('sharing', () => {
   test('an unchecked number leaves the face and the contact file', async () => {
     const services = await openCards();
-    await pressButton('Show QR code');
+    await flipToQrSide();
 
     await pressButton('Details on this code: All');
     await pressRole('checkbox', `Phone: ${PRIVATE_PHONE}`);
@@ -121,14 +138,17 @@ describe('sharing', () => {
     ['Card image', 'Alex Morgan card.png'],
     ['QR code image', 'Alex Morgan QR code.png'],
   ])('"%s" shares %s', async (optionName, title) => {
-    expect(await shareAs(await openCards(), optionName)).toMatchObject({ title, mimeType: 'image/png' });
+    expect(await shareAs(await openCards(), optionName)).toMatchObject({
+      title,
+      mimeType: 'image/png',
+    });
   });
 });
 
 describe('the QR side', () => {
   async function showQrSide() {
     const services = await openCards();
-    await pressButton('Show QR code');
+    await flipToQrSide();
     await waitFor(() => expect(services.brightness.level).toBe(1));
     return services;
   }

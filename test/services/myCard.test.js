@@ -1,6 +1,6 @@
-import { expoModules, turboModules } from './support/nativeModules';
+import { expoModules } from './support/nativeModules';
 
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { brightness } from '../../app/services/brightness';
 import { files } from '../../app/services/files';
@@ -31,9 +31,9 @@ test('keepAwake releases the tag that it activated', async () => {
 
 test('viewCapture moves the captured file by its URI', async () => {
   const moveFile = jest.spyOn(files, 'move').mockResolvedValue();
-  turboModules.RNViewShot.captureRef.mockResolvedValue(
-    Platform.select({ ios: '/tmp/a.png', android: 'file:///tmp/a.png' }),
-  );
+  jest
+    .spyOn(NativeModules.RNViewShot, 'captureRef')
+    .mockResolvedValue(Platform.select({ ios: '/tmp/a.png', android: 'file:///tmp/a.png' }));
   const uri = await viewCapture.capturePng(7);
   expect(moveFile).toHaveBeenCalledWith('file:///tmp/a.png', uri);
 });

@@ -44,7 +44,10 @@ const CardStackIllustration = () => {
             transform: [{ rotate: rotation }, { scale: scale * sizeRatio }],
           }}
         >
-          <FrontFace theme={CARD_THEMES[themeId]} layout={layOutFace(CARD_THEMES[themeId].arrange, content)} />
+          <FrontFace
+            theme={CARD_THEMES[themeId]}
+            layout={layOutFace(CARD_THEMES[themeId].arrange, content)}
+          />
         </View>
       ))}
     </View>

@@ -57,8 +57,8 @@ const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
         )}
         <AnimatedFace side="front" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
           <Animated.View key={theme.label} entering={FADE_IN}>
-<FrontFace theme={theme} layout={frontLayout} />
-</Animated.View>
+            <FrontFace theme={theme} layout={frontLayout} />
+          </Animated.View>
           {!isReduceMotionOn && (
             <Gloss horizontalTilt={horizontalTilt} verticalTilt={verticalTilt} />
           )}

@@ -18,7 +18,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
 import { DELETE_CONFIRMATION } from '../../modals/confirmations';
-import { createBlankCard, findOwnCard, getOwnCardLabel, listOwnCards } from '../../records/ownCards';
+import {
+  createBlankCard,
+  findOwnCard,
+  getOwnCardLabel,
+  listOwnCards,
+} from '../../records/ownCards';
 import { quoteText } from '../../records/recordLabel';
 import ImageField from './profile/ImageField';
 import LiveCard from './profile/LiveCard';

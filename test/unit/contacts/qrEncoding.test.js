@@ -2,7 +2,11 @@ import { BitMatrix, QRCodeReader } from '@zxing/library';
 import decodeWithJsQr from 'jsqr';
 import { create as createQrCode } from 'qrcode';
 
-import { buildQrPayload, listQrSegments, MAX_PAYLOAD_BYTE_COUNT } from '../../../app/contacts/qrPayload';
+import {
+  buildQrPayload,
+  listQrSegments,
+  MAX_PAYLOAD_BYTE_COUNT,
+} from '../../../app/contacts/qrPayload';
 import { buildProfile } from '../../fixtures/factories';
 
 const MODULE_PIXELS = 4;
@@ -29,18 +33,21 @@ function readWithJsQr(matrix) {
   return decodeWithJsQr(pixels, side, side);
 }
 
-describe.each(['José Vega', '山田 太郎', 'عبد الله', 'Jane Smith'])('the code of "%s"', (fullName) => {
-  const { text } = buildQrPayload(buildProfile({ fullName }));
+describe.each(['José Vega', '山田 太郎', 'عبد الله', 'Jane Smith'])(
+  'the code of "%s"',
+  (fullName) => {
+    const { text } = buildQrPayload(buildProfile({ fullName }));
 
-  test('is read by jsQR', () => {
-    expect(readWithJsQr(drawCode(text)).data).toBe(text);
-  });
+    test('is read by jsQR', () => {
+      expect(readWithJsQr(drawCode(text)).data).toBe(text);
+    });
 
-  test('is read by ZXing', () => {
-    const bitmap = { getBlackMatrix: () => drawCode(text) };
-    expect(new QRCodeReader().decode(bitmap).getText()).toBe(text);
-  });
-});
+    test('is read by ZXing', () => {
+      const bitmap = { getBlackMatrix: () => drawCode(text) };
+      expect(new QRCodeReader().decode(bitmap).getText()).toBe(text);
+    });
+  },
+);
 
 test.each([
   ['José Vega', [{ type: 'eci', assignmentNumber: 26 }, { type: 'byte' }]],

@@ -23,10 +23,7 @@ test('shows the first phone that is not excluded', () => {
 });
 
 test('stacks a short name at its family name', () => {
-  expect(getContent({ fullName: 'Ana de la Cruz' }).stackedName).toEqual([
-    'Ana',
-    'de la Cruz',
-  ]);
+  expect(getContent({ fullName: 'Ana de la Cruz' }).stackedName).toEqual(['Ana', 'de la Cruz']);
 });
 
 test('shows a website without its scheme', () => {

@@ -38,9 +38,18 @@ describe.each(Object.entries(ARRANGERS))('%s', (_, arrange) => {
 
   test('shows each detail whole, within its column and at 9 points, or omits it', () => {
     const text = fc
-      .array(fc.constantFrom('W', 'il', 'Engineering', ' ', ' ', '株式', 'شركة', '/', 'ß'), { maxLength: 50, size: 'max' })
+      .array(fc.constantFrom('W', 'il', 'Engineering', ' ', ' ', '株式', 'شركة', '/', 'ß'), {
+        maxLength: 50,
+        size: 'max',
+      })
       .map((pieces) => pieces.join(''));
-    const fields = fc.record({ fullName: text, jobTitle: text, company: text, website: text, emails: fc.tuple(text) });
+    const fields = fc.record({
+      fullName: text,
+      jobTitle: text,
+      company: text,
+      website: text,
+      emails: fc.tuple(text),
+    });
     const images = fc.record({ logo: fc.boolean(), photo: fc.boolean() });
     fc.assert(
       fc.property(fields, images, (cardFields, cardImages) => {

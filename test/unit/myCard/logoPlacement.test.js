@@ -1,4 +1,8 @@
-import { choosePlateColor, getLogoSize, listInkLuminances } from '../../../app/screens/myCard/card/logoPlacement';
+import {
+  choosePlateColor,
+  getLogoSize,
+  listInkLuminances,
+} from '../../../app/screens/myCard/card/logoPlacement';
 
 const TRANSPARENT = [0, 0, 0, 0];
 const NAVY = [30, 58, 138, 255];

@@ -19,6 +19,7 @@ const ControlPanel = ({ side, flip: { progress, isFlipped, isFlipping }, onLayou
 
   return (
     <View
+      testID={`${side}-controls`}
       aria-hidden={!isActive}
       pointerEvents={isActive && !isFlipping ? 'auto' : 'none'}
       className="absolute inset-x-0 bottom-0"

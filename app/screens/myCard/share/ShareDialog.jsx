@@ -66,7 +66,11 @@ const ShareDialog = ({ card, face, payload, onAnswer }) => {
           </ScaledFace>
         )}
       </View>
-      <Dialog title="Share your card" message={getOwnCardLabel(card)} onClose={() => onAnswer(null)}>
+      <Dialog
+        title="Share your card"
+        message={getOwnCardLabel(card)}
+        onClose={() => onAnswer(null)}
+      >
         <View>
           <DividedList inset={0}>
             <ShareOption

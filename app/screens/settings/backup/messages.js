@@ -21,7 +21,9 @@ export function describeCounts(counts) {
     const { noun } = COLLECTIONS[name];
     countsByNoun.set(noun, (countsByNoun.get(noun) ?? 0) + count);
   }
-  return joinPhrases([...countsByNoun].map(([noun, count]) => count > 0 && formatCount(count, noun)));
+  return joinPhrases(
+    [...countsByNoun].map(([noun, count]) => count > 0 && formatCount(count, noun)),
+  );
 }
 
 export function formatName(name) {

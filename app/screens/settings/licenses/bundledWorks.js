@@ -46,8 +46,18 @@ export const BUNDLED_WORK_SECTIONS = [
         license: MIT,
         notice: 'Copyright (c) 2025 Vojtech Novak',
       },
-      { id: 'view-shot', name: 'React Native View Shot', license: MIT, notice: 'Copyright (c) 2016 Gaëtan Renaudeau' },
-      { id: 'quick-actions', name: 'Expo Quick Actions', license: MIT, notice: 'Copyright (c) 2023 Evan Bacon' },
+      {
+        id: 'view-shot',
+        name: 'React Native View Shot',
+        license: MIT,
+        notice: 'Copyright (c) 2016 Gaëtan Renaudeau',
+      },
+      {
+        id: 'quick-actions',
+        name: 'Expo Quick Actions',
+        license: MIT,
+        notice: 'Copyright (c) 2023 Evan Bacon',
+      },
       { id: 'fflate', name: 'fflate', license: MIT, notice: 'Copyright (c) 2023 Arjun Barrett' },
       {
         id: 'exodus-bytes',

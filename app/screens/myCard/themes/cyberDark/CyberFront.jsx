@@ -42,7 +42,8 @@ const CyberFront = ({ layout: { content, blocks, isCompact, slotHeight, top, wid
   );
   return (
     <>
-      {!isCompact && (photo ? renderPhoto(66, { position: 'absolute', left: 258, top: 108 }) : TRACES)}
+      {!isCompact &&
+        (photo ? renderPhoto(66, { position: 'absolute', left: 258, top: 108 }) : TRACES)}
       <View
         className="absolute right-[23px] flex-row items-center"
         style={{ top, height: slotHeight, gap: HEADER_GAP }}

@@ -14,7 +14,9 @@ const IvoryFront = ({ layout: { content, blocks, badge, left, width } }) => (
       blocks={blocks}
       artwork={{
         rule: RULE,
-        logo: <CardLogo logo={content.logo} slotHeight={blocks[0].height} backgroundColor={IVORY} />,
+        logo: (
+          <CardLogo logo={content.logo} slotHeight={blocks[0].height} backgroundColor={IVORY} />
+        ),
       }}
       style={{ flex: 1, width, marginLeft: left }}
     />
