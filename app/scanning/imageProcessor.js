@@ -9,6 +9,7 @@ const ALPHA_TYPE_UNPREMULTIPLIED = 3;
 const IMAGE_FORMAT_JPEG = 3;
 
 const WHITE = Float32Array.of(1, 1, 1, 1);
+const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
 /** Calls `operation(resource)` and then disposes of the Skia `resource`. */
 function withResource(resource, operation) {
@@ -33,10 +34,10 @@ const rasterizeImage = (skia, encodedImage) =>
   });
 
 function createImage(skia, skiaImage) {
-  function drawRegion({ corners, width, height }, readSurface) {
+  function drawRegion({ corners, width, height, keepsAlpha }, readSurface) {
     return withResource(createSurface(skia, width, height), (surface) => {
       const canvas = surface.getCanvas();
-      canvas.clear(WHITE);
+      canvas.clear(keepsAlpha ? TRANSPARENT : WHITE);
       canvas.concat(invertMatrix(createProjection({ width, height }, corners)));
       canvas.drawImageOptions(skiaImage, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_NEAREST);
       return readSurface(surface);
@@ -72,7 +73,8 @@ function createImage(skia, skiaImage) {
  * `decodeImage(bytes)` resolves to an image, with its EXIF orientation applied, that the caller
  * disposes of. The image's `readPixels` (RGBA) and `encodeJpeg` take a region,
  * {corners, width, height}: a quadrilateral of the image and the size that it is stretched to.
- * Transparent pixels and those outside the image are white. Pass `isLarge` for an image that exceeds
+ * Transparent pixels and those outside the image are white, unless the region `keepsAlpha`.
+ * Pass `isLarge` for an image that exceeds
  * Skia's cache, which would otherwise decode it again for every region.
  */
 export function createImageProcessor({ skia }) {

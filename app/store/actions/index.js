@@ -16,7 +16,7 @@ import {
   updateContacts,
 } from './contacts';
 import { importContacts, undoContactImport } from './contactImport';
-import { saveProfile } from './profile';
+import { createProfile, deleteProfile, saveProfile } from './profile';
 import * as resumeActions from './resumes';
 import { updateSettings } from './settings';
 import { deleteTag, saveTag } from './tags';
@@ -33,7 +33,9 @@ export const RECORD_ACTIONS = {
   undoContactImport,
   saveTag,
   deleteTag,
+  createProfile,
   saveProfile,
+  deleteProfile,
   ...resumeActions,
   ...applicationActions,
   addCapture,

@@ -30,6 +30,12 @@ export const BUNDLED_WORK_SECTIONS = [
         notice: 'Copyright (c) Microsoft Corporation',
       },
       {
+        id: 'qr',
+        name: 'qr',
+        license: MIT,
+        notice: 'Copyright (c) 2023 Paul Miller (https://paulmillr.com)',
+      },
+      {
         id: 'skia',
         name: 'Skia',
         license: BSD,
