@@ -1,4 +1,4 @@
-import { COLLECTIONS, collectImagePaths, listRecords } from '../records/collections';
+import { COLLECTIONS, collectImagePaths, isSingleton, listRecords } from '../records/collections';
 
 /** Returns the image paths of the `records` that `changes` overwrite or delete. */
 export function listPreviousImagePaths(records, changes) {
@@ -6,7 +6,7 @@ export function listPreviousImagePaths(records, changes) {
   const paths = [];
   for (const name of new Set(changes.map(({ collection }) => collection))) {
     for (const record of listRecords(records, name)) {
-      if (!changedIds.has(record.id)) continue;
+      if (!isSingleton(name) && !changedIds.has(record.id)) continue;
       for (const field of COLLECTIONS[name].imageFields) {
         if (record[field]) paths.push(record[field]);
       }

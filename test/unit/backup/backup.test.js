@@ -23,6 +23,7 @@ describe('creating a backup', () => {
     expect(JSON.parse(await app.files.readText(uri))).toEqual({
       format: 'app-backup',
       version: 1,
+      additionalProfiles: [],
       applications: [],
       exportedAt,
       profile: null,

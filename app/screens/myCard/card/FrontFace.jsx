@@ -5,15 +5,16 @@ import { CARD_WIDTH, FRONT_HEIGHT } from './dimensions';
 
 /** `layout` is the result of `layOutFace` for `theme`. */
 const FrontFace = ({ theme, layout }) => {
+  const { Background, Front } = theme;
   // The same element skips rendering the artwork again on each keystroke in the form.
   const background = useMemo(
-    () => <theme.Background width={CARD_WIDTH} height={FRONT_HEIGHT} />,
-    [theme],
+    () => <Background width={CARD_WIDTH} height={FRONT_HEIGHT} />,
+    [Background],
   );
   return (
     <View style={{ width: CARD_WIDTH, height: FRONT_HEIGHT }}>
       {background}
-      <theme.Front layout={layout} />
+      <Front layout={layout} />
     </View>
   );
 };

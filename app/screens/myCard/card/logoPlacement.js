@@ -1,4 +1,5 @@
 import { getContrastRatio, getHexLuminance, getLuminance } from '../../../theme/contrast';
+import { LOGO_PLATE_COLORS } from '../themes/logoPlates';
 
 const MAX_WIDTH = 120;
 const MAX_HEIGHT = 32;
@@ -8,7 +9,6 @@ const MAX_FAINT_SHARE = 0.15;
 // A logo with no transparency to speak of brings its own background.
 const MIN_OPAQUE_COVERAGE = 0.95;
 const MIN_INK_ALPHA = 128;
-const PLATE_COLORS = ['#FFFFFF', '#111827'];
 const PLATE_PADDING = { horizontal: 9, vertical: 6 };
 
 /** The width of the widest logo with its plate. */
@@ -41,7 +41,7 @@ export function choosePlateColor(luminances, backgroundColor) {
   };
   const faintCount = countFaint(backgroundColor);
   if (faintCount <= MAX_FAINT_SHARE * luminances.length) return null;
-  const [plateColor] = [...PLATE_COLORS].sort((a, b) => countFaint(a) - countFaint(b));
+  const [plateColor] = [...LOGO_PLATE_COLORS].sort((a, b) => countFaint(a) - countFaint(b));
   return countFaint(plateColor) < faintCount ? plateColor : null;
 }
 
