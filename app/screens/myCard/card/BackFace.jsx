@@ -16,7 +16,7 @@ const BackFace = ({ theme, content, payload }) => {
   const nameStyle = scaleTextStyle(theme.styles.name, NAME_SCALE);
   const arrangeHeader = ({ name, jobTitle, company }) => ({
     width: 290,
-    height: 68,
+    height: 64,
     blocks: [
       { key: 'name', texts: [name], style: nameStyle, minScale: 0.65, leading: 1.2 },
       { key: 'role', texts: [jobTitle, company], separator: ' · ', style: captionStyle, gap: 2 },

@@ -54,7 +54,7 @@ const DetailsDialog = ({ card, onAnswer }) => {
                     {detail.title}
                   </AppText>
                   <AppText color={isIncluded ? 'ink' : 'secondary'} numberOfLines={2}>
-                    {joinLines(detail.value)}
+                    {detail.handle ?? joinLines(detail.value)}
                   </AppText>
                 </View>
                 <Icon

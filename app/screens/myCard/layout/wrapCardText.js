@@ -22,6 +22,8 @@ const BREAK_PATTERNS = [
   /(?<=[/-])|(?=\.)/,
   /(?=\P{M})/u,
 ];
+// The widths to try for two lines, as fractions of the whole text.
+const BALANCED_WIDTH_FRACTIONS = [0.55, 0.65, 0.8];
 
 export const hasJoinedScript = (text) => JOINED_SCRIPT_PATTERN.test(text);
 
@@ -71,7 +73,9 @@ export function wrapCardText(text, style, width) {
   const pieces = splitToFit(text, createWidthCheck(width), BREAK_PATTERNS);
   const lines = fillLines(pieces, createWidthCheck(width));
   if (lines.length !== 2) return lines;
-  const balancedWidth = Math.min(width, 0.6 * measureCardText(text, style));
-  const balancedLines = fillLines(pieces, createWidthCheck(balancedWidth));
-  return balancedLines.length === 2 ? balancedLines : lines;
+  const textWidth = measureCardText(text, style);
+  const candidates = BALANCED_WIDTH_FRACTIONS.map((fraction) =>
+    fillLines(pieces, createWidthCheck(Math.min(width, fraction * textWidth))),
+  );
+  return candidates.find(({ length }) => length === 2) ?? lines;
 }

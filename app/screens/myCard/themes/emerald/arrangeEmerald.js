@@ -35,7 +35,7 @@ export function arrangeEmerald(content, isCompact) {
       {
         key: 'links',
         texts: [email, website],
-        separator: '   /   ',
+        separator: '\u00a0\u00a0 /\u00a0\u00a0 ',
         style: styles.detail,
         leading: isCompact ? 1.4 : 1.55,
       },

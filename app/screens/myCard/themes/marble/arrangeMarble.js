@@ -40,7 +40,7 @@ export function arrangeMarble(content, isCompact) {
       {
         key: 'band',
         texts: [phone, email, website],
-        separator: '    |    ',
+        separator: '\u00a0\u00a0 |\u00a0\u00a0 ',
         style: styles.detail,
         width: 318,
         minHeight: 18,

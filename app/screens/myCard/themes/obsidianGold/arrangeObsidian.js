@@ -36,7 +36,7 @@ export function arrangeObsidian(content, isCompact) {
       {
         key: 'details',
         texts: [phone, email, website],
-        separator: '  ·  ',
+        separator: '\u00a0 ·\u00a0 ',
         style: styles.detail,
         leading: 1.4,
         gap: 4,
