@@ -37,7 +37,7 @@ const VALUE_MATCHERS = {
   phone: ({ value }, other) => isSamePhone(value, other),
   email: ({ value }, other) => value.trim().toLowerCase() === other.trim().toLowerCase(),
   website: isSameLink,
-  social: (detail, other) => isSameLink(detail, other) || detail.handle === other,
+  social: (detail, other) => isSameLink(detail, other) || isSamePhone(detail.handle, other),
   address: isSameText,
 };
 
