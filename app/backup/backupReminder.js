@@ -18,23 +18,46 @@ const findLatestTimestamp = (timestamps, nowMs) =>
     .sort()
     .pop() ?? '';
 
+const getBackupTimestamp = ({ lastBackupAt, restoredBackupAt }, nowMs) =>
+  findLatestTimestamp([lastBackupAt, restoredBackupAt], nowMs);
+
+const getDeletionCount = ({ deletions }, backupAt) =>
+  deletions?.backupAt === backupAt ? deletions.count : 0;
+
 /**
- * Returns the number of changed records that no backup holds, or 0 if no reminder is due. It is due
- * from 20 changes on, two weeks after the last backup (without one, after the first record) and
- * two weeks after it was dismissed.
+ * Returns `settings.deletions` after `changes` to `records`, or null if they delete no record that
+ * the last backup holds.
+ */
+export function addDeletions(records, changes, nowMs = Date.now()) {
+  const backupAt = getBackupTimestamp(records.settings, nowMs);
+  const deletedIds = new Set(changes.filter(({ record }) => !record).map(({ id }) => id));
+  if (!backupAt || deletedIds.size === 0) return null;
+  const isDeletedFromBackup = ({ id, createdAt }) => deletedIds.has(id) && !(createdAt > backupAt);
+  const { length } = DATED_COLLECTION_NAMES.flatMap((name) =>
+    listRecords(records, name).filter(isDeletedFromBackup),
+  );
+  if (length === 0) return null;
+  return { backupAt, count: getDeletionCount(records.settings, backupAt) + length };
+}
+
+/**
+ * Returns the number of changed and deleted records since the last backup, or 0 if no reminder is
+ * due. It is due from 20 changes on, two weeks after the last backup (without one, after the first
+ * record) and two weeks after it was dismissed.
  */
 export function countOverdueChanges(state, nowMs = Date.now()) {
-  const { lastBackupAt, restoredBackupAt, backupReminderDismissedAt } = state.settings;
+  const { backupReminderDismissedAt } = state.settings;
   const threshold = new Date(nowMs - REMINDER_DELAY_MS).toISOString();
   const isOverdue = (timestamp) => timestamp <= threshold;
-  const backupAt = findLatestTimestamp([lastBackupAt, restoredBackupAt], nowMs);
+  const backupAt = getBackupTimestamp(state.settings, nowMs);
   const delayStart = findLatestTimestamp([backupAt, backupReminderDismissedAt], nowMs);
   if (delayStart && !isOverdue(delayStart)) return 0;
 
   const changedRecords = listChangedRecords(state, backupAt);
-  if (changedRecords.length < MIN_CHANGE_COUNT) return 0;
+  const changeCount = changedRecords.length + getDeletionCount(state.settings, backupAt);
+  if (changeCount < MIN_CHANGE_COUNT) return 0;
   const isDue =
     delayStart !== '' ||
     changedRecords.some(({ createdAt, updatedAt }) => isOverdue(createdAt ?? updatedAt));
-  return isDue ? changedRecords.length : 0;
+  return isDue ? changeCount : 0;
 }

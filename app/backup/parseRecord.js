@@ -7,6 +7,7 @@ import { migrateRecord } from '../records/migrations';
 import { getRecordLabel, quoteText } from '../records/recordLabel';
 import { omitEmptyFields } from '../records/schemaFields';
 import { serializeRecord } from '../records/serializeRecord';
+import { parseWithUnknownValues } from '../records/unknownValues';
 import { createDamagedError } from './errors';
 
 const EXPECTED_FORMS = {
@@ -81,7 +82,7 @@ export function createRecordError({ collection, index, item }, problem) {
 export function parseRecord(source) {
   const { collection, item } = source;
   const parseValues = (schema, values) => {
-    const result = schema.safeParse(values);
+    const result = parseWithUnknownValues(schema, values);
     if (result.success) return result.data;
     throw createRecordError(source, describeProblem(item, result.error.issues[0]));
   };

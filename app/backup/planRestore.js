@@ -5,7 +5,7 @@ import { COLLECTIONS, listRecords } from '../records/collections';
 import { OWN_CARD_COLLECTION_NAMES } from '../records/ownCards';
 import { hasSameAddressBookDetails } from '../records/recordContent';
 import { getRecordName } from '../records/recordLabel';
-import { isInFuture, isNewerRecord } from '../records/timestamps';
+import { getEarliestEditTimestamp, isInFuture, isNewerRecord } from '../records/timestamps';
 import { mapInSlices } from '../utils/timeSlices';
 import { DATED_COLLECTION_NAMES } from './format';
 import { isBlankCard, matchOwnCards } from './matchOwnCards';
@@ -32,7 +32,8 @@ function shouldOverwrite(collection, local, incoming) {
     return isBlankCard(local);
   }
   // The true time of an edit that is dated in the future is unknown.
-  if (isInFuture(incoming.updatedAt) && !isInFuture(local.updatedAt)) return false;
+  const isUndated = isInFuture(incoming.updatedAt) && !getEarliestEditTimestamp(incoming);
+  if (isUndated && !isInFuture(local.updatedAt)) return false;
   return isNewerRecord(incoming, local);
 }
 

@@ -1,5 +1,5 @@
 import { COLLECTIONS, isSingleton } from '../records/collections';
-import { getEditTimestamps, isInFuture } from '../records/timestamps';
+import { getEarliestEditTimestamp, getEditTimestamps, isInFuture } from '../records/timestamps';
 import { freezeSentApplications } from '../resumes/applications/statuses';
 import { isImageReference, parseEmbeddedImage } from './embeddedImage';
 import { createDamagedError, createNotBackupError, createTooLargeError } from './errors';
@@ -96,10 +96,12 @@ function assertSupportedFormat(root) {
   }
 }
 
-/** No edit is later than its backup, so `exportedAt` replaces an `updatedAt` in the future. */
+/** Replaces an `updatedAt` in the future by its earliest true time, or else by `exportedAt`. */
 function correctFutureTimestamp(record, exportedAt) {
   const isCorrectable = exportedAt && isInFuture(record.updatedAt) && !isInFuture(exportedAt);
-  return isCorrectable ? { ...record, ...getEditTimestamps(record, exportedAt) } : record;
+  if (!isCorrectable) return record;
+  const timestamp = getEarliestEditTimestamp(record) ?? exportedAt;
+  return { ...record, ...getEditTimestamps(record, timestamp) };
 }
 
 async function parseRecords({ root, exportedAt, extractor, yieldIfDue }) {

@@ -1,6 +1,7 @@
 import { COLLECTIONS, isSingleton, listRecords } from '../records/collections';
 import { DataError } from '../records/DataError';
 import { getRecordLabel } from '../records/recordLabel';
+import { restoreUnknownValues } from '../records/unknownValues';
 import { countUtf8Bytes } from '../utils/text';
 import { createDataUri, getDataUriLength, readStoredImage } from './embeddedImage';
 import {
@@ -89,7 +90,7 @@ export async function writeBackup({ files, uri, records, exportedAt, yieldIfDue 
       if (!image) missingImageCount += 1;
       dataUris[field] = image && createDataUri(image);
     }
-    bufferedText += JSON.stringify({ ...record, ...dataUris });
+    bufferedText += JSON.stringify({ ...restoreUnknownValues(record), ...dataUris });
     if (bufferedText.length >= FLUSH_LENGTH) {
       await files.appendText(uri, bufferedText);
       bufferedText = '';

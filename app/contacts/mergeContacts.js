@@ -29,7 +29,7 @@ export function listMergeChanges(kept, removed, options) {
 
 /** Returns `kept` with `changes`, and with the activities, card text and unknown keys of both. */
 export function combineContacts(kept, removed, changes) {
-  const { supersededUpdatedAt, ...removedFields } = removed;
+  const { supersededUpdatedAt, baseUpdatedAt, ...removedFields } = removed;
   const combined = { ...removedFields, ...kept, ...applyContactChanges(kept, changes) };
   const activityIds = new Set(combined.activities.map(({ id }) => id));
   return {

@@ -13,6 +13,8 @@ const MIN_DIGIT_COUNT = 3;
 const MIN_DIGIT_COUNT_BESIDE_WORDS = 6;
 const MIN_SUBSCRIBER_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 17;
+const MIN_RANGE_START_DIGIT_COUNT = 9;
+const MAX_RANGE_SPAN = 9;
 // The end of a whole number is the same with and without its country code.
 const MAX_QUERY_DIGIT_COUNT = 9;
 
@@ -37,6 +39,7 @@ const PHONEWORD_PATTERN = /^[\d +().-]{3,9}[-. ](?!EXT|X\d)[A-Z][A-Z\d-]{3,}$/;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 // The code of zero in the Arabic, Persian and Thai scripts is a multiple of 16.
 const NON_ASCII_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
+const NATIONAL_RANGE_PATTERN = /^([^+]*\d\)?[ .-]?\d{3,4}[ .-]\d{4}) ?[‐-―-] ?(\d{1,4})$/;
 const WHOLE_ENDING_PATTERN = /\d{4}$/;
 const PHONE_QUERY_PATTERN = /^[\d\s+().\-/]+$/;
 
@@ -144,11 +147,23 @@ function parseInternationalNumber(number) {
   return [shortRangeStart, rangeStart].find((candidate) => candidate?.isValid());
 }
 
+/**
+ * Returns a national `number` without the "-3" of "020 7946 0111-3". Without a numbering plan, only
+ * a short ascending range after a group of four digits is told from a direct-dial extension.
+ */
+function removeNationalRange(number) {
+  const [, start, end] = NATIONAL_RANGE_PATTERN.exec(number) ?? [];
+  if (!start || countDigits(start) < MIN_RANGE_START_DIGIT_COUNT) return number;
+  const span = Number(end) - Number(start.slice(-end.length));
+  return span > 0 && span <= MAX_RANGE_SPAN ? start : number;
+}
+
 /** Returns the "+" and digits that reach `phone`, without its extension. */
 export function getDialNumber({ number }) {
   const prefix = isInternational(number) ? '+' : '';
   return (
-    parseInternationalNumber(number)?.number ?? prefix + extractDigits(removeTrunkZero(number))
+    parseInternationalNumber(number)?.number ??
+    prefix + extractDigits(removeTrunkZero(removeNationalRange(number)))
   );
 }
 
@@ -163,7 +178,10 @@ export function formatForDialler(text) {
   const rangeStart = mayBeRange && parseInternationalNumber(phone.number);
   const isRange = rangeStart && !parseDigits(phone.number)?.isPossible();
   return joinNonEmpty(
-    [isRange ? rangeStart.formatInternational() : phone.number, phone.extension],
+    [
+      isRange ? rangeStart.formatInternational() : removeNationalRange(phone.number),
+      phone.extension,
+    ],
     ',',
   );
 }

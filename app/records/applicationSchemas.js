@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
-import { createNullableSchema, id, imagePath, text, textList, versionShape } from './schemas';
+import {
+  createNullableSchema,
+  id,
+  imagePath,
+  text,
+  textList,
+  unknownValues,
+  versionShape,
+} from './schemas';
 
 export const APPLICATION_STATUSES = ['saved', 'applied', 'interview', 'offer', 'closed'];
 
@@ -62,5 +70,6 @@ export const applicationSchema = z.looseObject({
   photoUri: imagePath,
   // Set once the application is sent. `letterBlocks` is empty if it had no letter.
   sent: createNullableSchema(z.looseObject({ letterBlocks: z.array(letterBlockSchema) })),
+  unknownValues,
   ...versionShape,
 });

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { applicationSchema } from './applicationSchemas';
 import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
 import {
@@ -6,6 +8,7 @@ import {
   contactSchema,
   profileSchema,
   settingsSchema,
+  storedEmailTemplateSchema,
   tagSchema,
   unknownKeyPartSchema,
 } from './schemas';
@@ -20,7 +23,8 @@ const compareValues = (left, right) => (left < right ? -1 : left > right ? 1 : 0
 export const COLLECTIONS = {
   contacts: {
     noun: 'contact',
-    schema: contactSchema,
+    // Compiled, because a load or a bulk edit validates thousands.
+    schema: z.compile(contactSchema),
     imageFields: ['cardImageUri', 'cardBackImageUri'],
     compare: (a, b) => compareValues(b.createdAt, a.createdAt) || compareValues(a.id, b.id),
   },
@@ -55,6 +59,7 @@ export const COLLECTIONS = {
     imageFields: ['photoUri'],
     compare: (a, b) => compareValues(b.updatedAt, a.updatedAt) || compareValues(a.id, b.id),
   },
+  emailTemplate: { noun: 'email template', schema: storedEmailTemplateSchema, imageFields: [] },
   unknownKeyParts: {
     schema: unknownKeyPartSchema,
     imageFields: [],

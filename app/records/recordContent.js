@@ -3,7 +3,12 @@ import isEqual from 'fast-deep-equal';
 import { PERSON_FIELD_NAMES } from './schemas';
 
 // Versions, and facts about this phone.
-const NON_CONTENT_FIELDS = new Set(['updatedAt', 'supersededUpdatedAt', 'exportedToDevice']);
+const NON_CONTENT_FIELDS = new Set([
+  'updatedAt',
+  'supersededUpdatedAt',
+  'baseUpdatedAt',
+  'exportedToDevice',
+]);
 
 const hasEqualFields = (record, other, fieldNames) =>
   fieldNames.every((name) => record[name] === other[name] || isEqual(record[name], other[name]));

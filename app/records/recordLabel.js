@@ -7,7 +7,12 @@ export const quoteText = (text) =>
 /** Returns the name by which the user knows `record`, or '' if it has none. */
 export function getRecordName(record) {
   const name =
-    record?.fullName || record?.company || record?.name || record?.title || record?.heading;
+    record?.fullName ||
+    record?.company ||
+    record?.name ||
+    record?.title ||
+    record?.heading ||
+    record?.subject;
   return typeof name === 'string' ? name : '';
 }
 

@@ -8,11 +8,12 @@ import {
   imagePath,
   text,
   textList,
+  unknownValues,
   versionShape,
 } from './schemas';
 
 export const RESUME_TEMPLATE_IDS = ['modern', 'clean', 'classic', 'ats', 'executive'];
-/** The sections of backup version 1, which `section` and `sectionOrder` are limited to. */
+/** What this release writes to `section` and `sectionOrder`. Another id opens as a custom section. */
 export const RESUME_SECTION_IDS = ['experience', 'education', 'skill', 'language', 'certification'];
 export const RESUME_ACCENT_IDS = ['teal', 'blue', 'violet', 'rose', 'rust', 'bronze', 'slate'];
 export const RESUME_SPACING_IDS = ['tight', 'normal', 'roomy'];
@@ -46,7 +47,7 @@ export const resumeSchema = z.looseObject({
   summary: text,
   jobPosting: text,
   paperSize: createNullableSchema(z.enum(['a4', 'letter'])),
-  sectionOrder: createListSchema(z.enum(RESUME_SECTION_IDS)).transform((sections) => [
+  sectionOrder: createListSchema(id).transform((sections) => [
     ...new Set([...sections, ...RESUME_SECTION_IDS]),
   ]),
   // Every section in order; overrides `sectionOrder`. An empty title means the language's heading.
@@ -64,6 +65,7 @@ export const resumeSchema = z.looseObject({
   jsonResumePatch,
   // The top-level keys of an imported JSON Resume file that belong to no section.
   jsonResumeExtras: createNullableSchema(jsonObject),
+  unknownValues,
   ...versionShape,
 });
 
@@ -71,7 +73,7 @@ export const resumeSchema = z.looseObject({
 export const resumeEntrySchema = z.looseObject({
   id,
   resumeId: id,
-  section: z.enum(RESUME_SECTION_IDS),
+  section: id,
   // Set for an entry of any other section; `section` is then 'certification'.
   extraSectionId: createNullableSchema(id),
   order: z.int().default(0),

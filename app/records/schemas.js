@@ -68,8 +68,23 @@ export const activitySchema = z.looseObject({
   text,
 });
 
-// See timestamps.js for `supersededUpdatedAt`.
-export const versionShape = { updatedAt: timestamp, supersededUpdatedAt: timestamp.optional() };
+// See timestamps.js for `supersededUpdatedAt` and `baseUpdatedAt`.
+export const versionShape = {
+  updatedAt: timestamp,
+  supersededUpdatedAt: timestamp.optional(),
+  baseUpdatedAt: timestamp.optional(),
+};
+
+// See unknownValues.js. Only records in memory have this field.
+export const unknownValues = z
+  .array(
+    z.object({
+      path: z.array(z.string()),
+      original: z.string(),
+      substitute: z.string().nullable(),
+    }),
+  )
+  .optional();
 
 const eventShape = { metAt: text, metOn: calendarDate, tagIds: textList };
 
@@ -108,10 +123,18 @@ export const profileSchema = z.looseObject({
   // See contacts/sharedDetails.js.
   excludedValues: textList,
   theme: z.enum(CARD_THEME_IDS).default('ivory'),
+  unknownValues,
   ...versionShape,
 });
 
 export const additionalProfileSchema = profileSchema.extend({ id, order: z.number().default(0) });
+
+/** The follow-up email. There is no record until the user changes the default. */
+export const storedEmailTemplateSchema = z.looseObject({
+  subject: text,
+  body: text,
+  ...versionShape,
+});
 
 /** A part of the JSON text that holds the unknown top-level keys of restored backups. */
 export const unknownKeyPartSchema = z.looseObject({ id, text });
@@ -169,13 +192,13 @@ export const settingsSchema = z.looseObject({
   // The `exportedAt` of the backup that supplied all records, through Replace or a first Merge.
   restoredBackupAt: createNullableSchema(timestamp),
   backupReminderDismissedAt: createNullableSchema(timestamp),
+  // The number of records that the backup of `backupAt` holds and that were deleted since.
+  deletions: createNullableSchema(z.looseObject({ backupAt: timestamp, count: z.int() })),
   selectedOwnCardId: createNullableSchema(id),
   // The gestures on My Card that no longer need a hint: 'tilt' and 'flip'.
   learnedGestures: textList,
   exportFormatId: text,
   contactSortOrder: z.string().default('recent'),
-  // Null until the user changes the default.
-  emailTemplate: createNullableSchema(z.looseObject({ subject: text, body: text })),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
   // The progress of copying picked photos into the batch. It outlives an interrupted import.
   captureImport: createNullableSchema(

@@ -8,6 +8,7 @@ import { convertToDataError, DataError } from '../records/DataError';
 import { SHARED_DIRECTORY, TEMPORARY_DIRECTORY } from '../utils/cacheDirectories';
 import { getToday } from '../utils/dates';
 import { createYielder } from '../utils/timeSlices';
+import { saveRestoredImage } from './restoredImages';
 
 const BACKUP_FAILED_MESSAGE =
   'Free up some space on your phone and try again. The backup file couldn’t be written.';
@@ -32,7 +33,8 @@ function omitOrphanEntries(records) {
  * where no record refers to them yet. Merging or replacing then commits the staged records.
  * `taskOptions` is {onProgress(fraction), signal}.
  */
-export function createBackupActions({ files, device }, database, getState) {
+export function createBackupActions(services, database, getState) {
+  const { files, device } = services;
   const { imageStorage } = database;
   const createId = () => device.createUuid();
   let staged = null;
@@ -80,12 +82,12 @@ export function createBackupActions({ files, device }, database, getState) {
   async function stageBackup(uri, taskOptions) {
     await discardStagedBackup();
     const imagePaths = [];
-    const saveImage = async ({ base64, extension }) => {
+    const createPath = (extension) => {
       const path = imageStorage.createImagePath(extension);
       imagePaths.push(path);
-      await files.writeBase64(files.getDocumentUri(path), base64);
       return path;
     };
+    const saveImage = (image) => saveRestoredImage(services, image, createPath);
     try {
       const yieldIfDue = createYielder(taskOptions);
       const scratchUri = files.getCacheUri(`${TEMPORARY_DIRECTORY}/restore-chunk.txt`);

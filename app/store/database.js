@@ -1,3 +1,4 @@
+import { addDeletions } from '../backup/backupReminder';
 import { applyChanges } from '../records/changes';
 import { COLLECTIONS } from '../records/collections';
 import { convertToDataError, DataError } from '../records/DataError';
@@ -10,6 +11,14 @@ import { createTransaction } from './transaction';
 
 const WRITE_FAILED_MESSAGE =
   'Your phone may be out of storage. Nothing was changed. Free up some space and try again.';
+
+/** Adds the transaction's deletions to the count that the backup reminder reads. */
+function countDeletions({ records, changes, putValidRecord }) {
+  const deletions = addDeletions(records, changes);
+  if (!deletions) return;
+  const settingsChange = changes.findLast(({ collection }) => collection === 'settings');
+  putValidRecord('settings', { ...(settingsChange?.record ?? records.settings), deletions });
+}
 
 /** Commits changes to storage, the image directory and the store's state. Calls must not overlap. */
 export function createDatabase(services, { getState, setState }) {
@@ -78,6 +87,7 @@ export function createDatabase(services, { getState, setState }) {
     const records = getState();
     const transaction = createTransaction({ records, services, imageStorage, createTimestamp });
     const result = await guardWrite(transaction.addedImagePaths, () => collectChanges(transaction));
+    if (!keepUndoCopy) countDeletions(transaction);
     await (keepUndoCopy ? commitWithUndoCopy(transaction) : commitChanges(transaction));
     return result;
   }

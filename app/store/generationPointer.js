@@ -5,7 +5,7 @@ import { DataError } from '../records/DataError';
 const SCHEMA_VERSION = 1;
 export const KEY_PREFIX = 'deckle/';
 export const POINTER_KEY = `${KEY_PREFIX}pointer`;
-/** Tells pointer recovery which generations are not the current one. */
+/** A second record of each generation's role, against which the pointer is checked. */
 export const INACTIVE_GENERATIONS_KEY = `${KEY_PREFIX}inactive`;
 export const DEVICE_GENERATION = 'device';
 
@@ -16,6 +16,8 @@ const undoCopySchema = z.object({ generation: z.string(), createdAt: z.iso.datet
 
 const inactiveGenerationsSchema = z
   .object({
+    // Absent in the first release's data, and in a restore after a failed load.
+    current: z.string().optional(),
     // Generations that are being written or removed.
     incomplete: z.array(z.string()),
     undoCopy: undoCopySchema.optional(),
@@ -24,6 +26,8 @@ const inactiveGenerationsSchema = z
 
 const pointerSchema = z.looseObject({
   generation: z.string().min(1),
+  // The generation that was current before this one.
+  replacedGeneration: z.string().optional(),
   // The generation from before the last restore.
   undoCopy: undoCopySchema.optional(),
   // Set when the pointer was lost: images without a record are then the user's only copy.
@@ -43,9 +47,9 @@ export const createPointerEntry = (pointer) => [
   JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...pointer }),
 ];
 
-export const createInactiveGenerationsEntry = (incomplete, undoCopy) => [
+export const createInactiveGenerationsEntry = (current, incomplete, undoCopy) => [
   INACTIVE_GENERATIONS_KEY,
-  incomplete.length > 0 || undoCopy ? JSON.stringify({ incomplete, undoCopy }) : null,
+  JSON.stringify({ current, incomplete, undoCopy }),
 ];
 
 function parseJson(text) {
@@ -77,29 +81,39 @@ function listGenerations(keys) {
   return [...keyCounts.keys()].sort((a, b) => keyCounts.get(b) - keyCounts.get(a));
 }
 
+/** True if the inactive key's `current` agrees with `pointer`, also right after a switch. */
+const isPointerConfirmed = ({ generation, replacedGeneration }, { current, incomplete }) =>
+  generation === current || (replacedGeneration === current && incomplete.includes(generation));
+
 /**
  * Returns { pointer, isRecovered }. If the stored pointer is missing, invalid or names a wrong
- * generation, the recovered one names the intact generation, or else a new one.
+ * generation, the recovered one names the intact generation, or else a new one. It keeps every
+ * other generation.
  */
 export async function resolvePointer({ readValue }, allKeys, createId) {
   const stored = parsePointer(await readValue(POINTER_KEY));
-  const { incomplete, undoCopy } = inactiveGenerationsSchema.parse(
+  const inactive = inactiveGenerationsSchema.parse(
     parseJson(await readValue(INACTIVE_GENERATIONS_KEY)),
   );
-  const pointer = stored?.generation === undoCopy?.generation ? undefined : stored;
-  const prefix = pointer && getGenerationPrefix(pointer.generation);
-  if (pointer && allKeys.some((key) => key.startsWith(prefix))) {
+  if (stored && isPointerConfirmed(stored, inactive))
+    return { pointer: stored, isRecovered: false };
+
+  const { current, incomplete } = inactive;
+  const pointer = stored?.generation === inactive.undoCopy?.generation ? undefined : stored;
+  const undoCopy = inactive.undoCopy ?? (current ? undefined : pointer?.undoCopy);
+  // A generation without records has no keys, and so is not listed.
+  const generations = listGenerations(allKeys).filter((name) => name !== undoCopy?.generation);
+  const excluded = [...incomplete, ...(pointer?.keptGenerations ?? [])];
+  const candidates = generations.filter((name) => !excluded.includes(name));
+  if (pointer && candidates.every((name) => name === pointer.generation)) {
     return { pointer, isRecovered: false };
   }
 
-  const inactive = [...incomplete, undoCopy?.generation, ...(pointer?.keptGenerations ?? [])];
-  const intact = listGenerations(allKeys).filter((generation) => !inactive.includes(generation));
-  // A generation without records has no keys.
-  if (pointer && (intact.length === 0 || [...incomplete, ...intact].includes(pointer.generation))) {
-    return { pointer, isRecovered: false };
-  }
-
-  const [generation = createId(), ...keptGenerations] = intact;
+  const generation =
+    [current, pointer?.generation].find((name) => generations.includes(name)) ??
+    candidates[0] ??
+    createId();
+  const keptGenerations = generations.filter((name) => name !== generation);
   return {
     pointer: { generation, undoCopy, keptGenerations, keepsUnreferencedImages: true },
     isRecovered: true,

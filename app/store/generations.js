@@ -53,7 +53,7 @@ export function createGenerations(keyValueStore, createId) {
     const generations = new Set([...staleKeys.map(getKeyGeneration), ...addedGenerations]);
     // An abandoned journal names the current generation, and some keys name none.
     const incomplete = [...generations].filter((name) => name && name !== pointer?.generation);
-    const [key, value] = createInactiveGenerationsEntry(incomplete, undoCopy);
+    const [key, value] = createInactiveGenerationsEntry(pointer?.generation, incomplete, undoCopy);
     if (value !== (await keyValueStore.readValue(key))) {
       await keyValueStore.writeAtomically([[key, value]]);
     }
@@ -67,7 +67,7 @@ export function createGenerations(keyValueStore, createId) {
     const { generation: previous, undoCopy, keepsUnreferencedImages } = pointer ?? {};
     const isUndo = generation === undoCopy?.generation;
     await markInactiveGenerations([generation], isUndo ? undefined : undoCopy);
-    const nextPointer = { generation, keepsUnreferencedImages };
+    const nextPointer = { generation, replacedGeneration: previous, keepsUnreferencedImages };
     if (undoCreatedAt && previous) {
       nextPointer.undoCopy = { generation: previous, createdAt: undoCreatedAt };
     }

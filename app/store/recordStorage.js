@@ -7,6 +7,7 @@ import {
 } from '../records/collections';
 import { migrateRecord } from '../records/migrations';
 import { serializeRecord } from '../records/serializeRecord';
+import { parseWithUnknownValues } from '../records/unknownValues';
 import { createYielder, forEachInSlices, mapInSlices } from '../utils/timeSlices';
 import { DEVICE_GENERATION, getGenerationPrefix } from './generationPointer';
 import { createGenerations } from './generations';
@@ -28,7 +29,8 @@ function parseEntry(key, value) {
   const collection = key.split('/')[2];
   try {
     const values = migrateRecord(collection, JSON.parse(value));
-    return createPut(collection, COLLECTIONS[collection].schema.parse(values));
+    const result = parseWithUnknownValues(COLLECTIONS[collection].schema, values);
+    return result.success ? createPut(collection, result.data) : null;
   } catch {
     return null;
   }

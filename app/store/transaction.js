@@ -4,6 +4,7 @@ import { DataError } from '../records/DataError';
 import { hasSameContent } from '../records/recordContent';
 import { applyFieldChanges, omitEmptyFields } from '../records/schemaFields';
 import { getEditTimestamps } from '../records/timestamps';
+import { omitReplacedValues } from '../records/unknownValues';
 import { createYielder } from '../utils/timeSlices';
 
 function validateRecord(collection, values) {
@@ -16,7 +17,9 @@ function validateRecord(collection, values) {
 /** Returns the valid record that `changes` make of `previous`, which is null for a new record. */
 export function buildRecord(collection, previous, changes) {
   const { schema } = COLLECTIONS[collection];
-  return validateRecord(collection, applyFieldChanges(schema, previous, changes));
+  return omitReplacedValues(
+    validateRecord(collection, applyFieldChanges(schema, previous, changes)),
+  );
 }
 
 /**

@@ -5,14 +5,20 @@ import path from 'node:path';
 
 import { createAppStore } from '../../app/store';
 import { createMemoryStorage } from '../memoryStorage';
+import { createSkiaImageManipulator } from '../skiaImageManipulator';
 import { createNodeFiles } from './nodeFiles';
+
+// Only an oversized image in a backup needs Skia.
+const loadSkia = () => require('./skia').loadSkia();
 
 /** Returns a loaded, empty store whose files are in a temporary directory until `dispose()`. */
 export async function createNodeStore() {
   const rootDirectory = await fs.mkdtemp(path.join(tmpdir(), 'deckle-store-'));
+  const files = createNodeFiles(rootDirectory);
   const services = {
     storage: createMemoryStorage(),
-    files: createNodeFiles(rootDirectory),
+    files,
+    imageManipulator: createSkiaImageManipulator({ loadSkia, files, createUuid: randomUUID }),
     device: { createUuid: randomUUID },
   };
   const store = createAppStore(services);

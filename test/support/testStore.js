@@ -75,11 +75,18 @@ async function startStore(services) {
 }
 
 /** Returns a loaded store over fakes that share one write counter, with helpers for tests. */
-export function createTestStore({ items, contents, documentDirectory, createUuid } = {}) {
+export function createTestStore({
+  items,
+  contents,
+  documentDirectory,
+  createUuid,
+  imageManipulator,
+} = {}) {
   const faults = createWriteFaults();
   return startStore({
     storage: createFakeStorage({ items, faults }),
     files: createFakeFiles({ contents, documentDirectory, faults }),
     device: { createUuid: createUuid ?? randomUUID },
+    imageManipulator,
   });
 }

@@ -42,7 +42,7 @@ export function useFollowUpEmails() {
   const { device } = useServices();
   const { showDialog, showSuccess } = useOverlays();
   const openUrl = useOpenUrl();
-  const template = useAppStore((state) => state.settings.emailTemplate) ?? DEFAULT_EMAIL_TEMPLATE;
+  const template = useAppStore((state) => state.emailTemplate) ?? DEFAULT_EMAIL_TEMPLATE;
   const ownName = useAppStore((state) => state.profile?.fullName ?? '');
   const updateContacts = useAppStore((state) => state.updateContacts);
 

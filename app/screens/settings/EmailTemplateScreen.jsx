@@ -33,9 +33,9 @@ const TemplatePreview = ({ control, contact }) => {
 };
 
 const EmailTemplateScreen = () => {
-  const storedTemplate = useAppStore((state) => state.settings.emailTemplate);
+  const storedTemplate = useAppStore((state) => state.emailTemplate);
   const latestContact = useAppStore((state) => state.contacts[0]);
-  const updateSettings = useAppStore((state) => state.updateSettings);
+  const saveEmailTemplate = useAppStore((state) => state.saveEmailTemplate);
   const goBack = useGoBack();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(emailTemplateSchema),
@@ -44,7 +44,7 @@ const EmailTemplateScreen = () => {
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   const saveTemplate = handleSubmit(async (emailTemplate) => {
-    await updateSettings({ emailTemplate });
+    await saveEmailTemplate(emailTemplate);
     allowLeaving();
     goBack();
   });

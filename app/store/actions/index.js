@@ -15,6 +15,7 @@ import {
   updateContact,
   updateContacts,
 } from './contacts';
+import { saveEmailTemplate } from './emailTemplate';
 import { importContacts, undoContactImport } from './contactImport';
 import { createProfile, deleteProfile, saveProfile } from './profile';
 import * as resumeActions from './resumes';
@@ -44,5 +45,6 @@ export const RECORD_ACTIONS = {
   updateCapture,
   deleteCaptures,
   replaceCaptureEvent,
+  saveEmailTemplate,
   updateSettings,
 };

@@ -1,6 +1,7 @@
 import { countOverdueChanges } from '../../../app/backup/backupReminder';
 import { createEmptyRecords } from '../../../app/records/collections';
 import { buildContact } from '../../fixtures/factories';
+import { buildBackup, createTestStore } from '../../support/testStore';
 
 const NOW_MS = Date.parse('2026-10-30T12:00:00Z');
 const getTimestamp = (ageInDays) => new Date(NOW_MS - ageInDays * 86_400_000).toISOString();
@@ -24,4 +25,32 @@ test.each([
   expect(countOverdueChanges({ ...createEmptyRecords(), contacts, settings }, NOW_MS)).toBe(
     expectedCount,
   );
+});
+
+describe('deleting 20 contacts', () => {
+  async function deleteContactsAfterBackup(ageInDays) {
+    const app = await createTestStore();
+    const createdAt = getTimestamp(ageInDays);
+    const contacts = Array.from({ length: 20 }, () => buildContact({ createdAt }));
+    await app.replaceWithFile(buildBackup({ contacts }));
+    await app.actions.updateSettings({ lastBackupAt: getTimestamp(30) });
+    for (const { id } of contacts) await app.actions.deleteContacts([id]);
+    return app.restart();
+  }
+
+  test('counts if the last backup holds them', async () => {
+    const app = await deleteContactsAfterBackup(40);
+    expect(countOverdueChanges(app.getState(), NOW_MS)).toBe(20);
+  });
+
+  test('does not count if they were created after it', async () => {
+    const app = await deleteContactsAfterBackup(20);
+    expect(countOverdueChanges(app.getState(), NOW_MS)).toBe(0);
+  });
+
+  test('no longer counts after the next backup', async () => {
+    const app = await deleteContactsAfterBackup(40);
+    await app.actions.updateSettings({ lastBackupAt: getTimestamp(15) });
+    expect(countOverdueChanges(app.getState(), NOW_MS)).toBe(0);
+  });
 });

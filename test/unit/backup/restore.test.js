@@ -74,7 +74,7 @@ test.each([
   ['an impossible date', changeContact({ metOn: '2026-02-30' }), 'invalid metOn'],
   ['an ambiguous date', changeContact({ metOn: '01/02/2026' }), 'should look like 2026-10-13'],
   ['a time without an offset', changeContact({ createdAt: '2026-01-15T10:00' }), 'createdAt'],
-  ['an unknown theme', buildBackup({ profile: { theme: 'GOLD' } }), 'ivory or obsidianGold'],
+  ['a theme that is no text', buildBackup({ profile: { theme: 7 } }), 'ivory or obsidianGold'],
   ['a long tag name', buildBackup({ tags: [buildTag({ name: 'x'.repeat(25) })] }), 'invalid name'],
   ['an entry without a resume', buildBackup({ resumeEntries: [buildResumeEntry()] }), 'a resume'],
   ['invalid base64', changeContact({ cardImageUri: `${dataUri}!` }), 'has an image that is'],

@@ -102,6 +102,30 @@ describe.each([
     });
   });
 
+  test("keeps another phone's later edit over one that a wrong clock dated", async () => {
+    shiftClock(365);
+    await editContact(phoneA, { notes: 'Dated next year' });
+    await editContact(phoneA, { notes: 'Dated next year again' });
+    shiftClock(-364);
+    await editContact(phoneB, { notes: 'Latest' });
+    shiftClock(1);
+    expect(getContact(await mergePhones()).notes).toBe('Latest');
+  });
+
+  test('keeps an edit that a wrong clock dated over the version before it', async () => {
+    shiftClock(365);
+    await editContact(phoneA, { notes: 'Latest' });
+    shiftClock(-365);
+    expect(getContact(await mergePhones()).notes).toBe('Latest');
+  });
+
+  test('keeps the newer email template', async () => {
+    await phoneB.actions.saveEmailTemplate({ subject: 'Earlier', body: '' });
+    shiftClock(1);
+    await phoneA.actions.saveEmailTemplate({ subject: 'Latest', body: '' });
+    expect((await mergePhones()).getState().emailTemplate.subject).toBe('Latest');
+  });
+
   test('keeps an edit made after a wrong clock was corrected', async () => {
     shiftClock(365);
     await editContact(phoneA, { notes: 'Dated next year' });
@@ -175,4 +199,10 @@ describe('“In phone contacts”', () => {
       expect(getContact(phoneA)).toMatchObject({ [field]: value, exportedToDevice: expected });
     });
   });
+});
+
+test('a restore on a new phone brings the email template', async () => {
+  const template = await phoneA.actions.saveEmailTemplate({ subject: 'Hello', body: 'Hi' });
+  await phoneB.replaceWithFile(await phoneA.readBackupText());
+  expect(phoneB.getState().emailTemplate).toEqual(template);
 });

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { listPhoneFields, listPhones, toPhoneFields } from '../../../app/contacts/person';
-import { isPossiblePhone, isSamePhone, parsePhones } from '../../../app/contacts/phoneNumbers';
+import {
+  formatForDialler,
+  getDialNumber,
+  isPossiblePhone,
+  isSamePhone,
+  parsePhones,
+} from '../../../app/contacts/phoneNumbers';
 
 test.each([
   ['020 7946 0111', '+44 20 7946 0111'],
@@ -58,4 +64,19 @@ test('labelled phones convert back to the same fields', () => {
   const fields = { phones: ['101', 'constructor'], phoneLabels: { 101: 'home' }, faxes: ['101'] };
 
   expect(toPhoneFields(listPhoneFields(fields))).toEqual(fields);
+});
+
+test.each([
+  ['020 7946 0111-3', '02079460111'],
+  ['(212) 555-0147-49', '2125550147'],
+  ['03-5555-0141–0145', '0355550141'],
+  ['089 123456-12', '08912345612'],
+  ['0711 1234-35', '0711123435'],
+  ['089 555 0147-0', '08955501470'],
+])('the national number %s dials %s', (text, expectedNumber) => {
+  expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
+});
+
+test("another app's dialler gets the start of a national range", () => {
+  expect(formatForDialler('020 7946 0111-3')).toBe('020 7946 0111');
 });

@@ -75,6 +75,37 @@ test('a pointer that names the undo copy opens the current generation', async ()
   expect((await restartTwice()).getSnapshot()).toEqual(app.getSnapshot());
 });
 
+describe('when the pointer names a leftover generation with records', () => {
+  function addLeftoverGeneration() {
+    app.storage.items.set('deckle/leftover/contacts/1', JSON.stringify(buildContact()));
+    app.storage.items.set(POINTER_KEY, createPointer('leftover'));
+  }
+
+  test('the intact generation opens', async () => {
+    addLeftoverGeneration();
+    expect((await restartTwice()).getSnapshot()).toEqual(app.getSnapshot());
+  });
+
+  test('the generation of an interrupted restore is not opened', async () => {
+    await app.stageFile(buildBackup({ contacts: buildContacts(9) }));
+    app.faults.crashFromWrite(7);
+    await expect(app.actions.replaceWithStagedBackup()).rejects.toThrow('storage');
+    app.faults.recover();
+    const [generation] = JSON.parse(app.storage.items.get('deckle/inactive')).incomplete;
+    app.storage.items.set(POINTER_KEY, createPointer(generation));
+    expect((await restartTwice()).getSnapshot()).toEqual(app.getSnapshot());
+  });
+
+  test('data of the first release, which cannot show the intact one, is all kept', async () => {
+    app.storage.items.delete('deckle/inactive');
+    addLeftoverGeneration();
+    const expectedKeys = [...app.storage.items.keys()];
+    await restartTwice();
+    expect([...app.storage.items.keys()]).toEqual(expect.arrayContaining(expectedKeys));
+    expect(app.listImages()).toHaveLength(2);
+  });
+});
+
 test('an app that Replace emptied stays empty', async () => {
   await app.replaceWithFile(buildBackup());
   expect((await restartTwice()).getState().contacts).toEqual([]);
