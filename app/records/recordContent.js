@@ -10,19 +10,15 @@ const NON_CONTENT_FIELDS = new Set([
   'exportedToDevice',
 ]);
 
-const hasEqualFields = (record, other, fieldNames) =>
-  fieldNames.every((name) => record[name] === other[name] || isEqual(record[name], other[name]));
+const hasEqualField = (record, other, name) =>
+  record[name] === other[name] || isEqual(record[name], other[name]);
 
 /** True if two versions of a record differ in nothing but NON_CONTENT_FIELDS. */
 export function hasSameContent(record, other) {
-  const fieldNames = Object.keys({ ...record, ...other });
-  return hasEqualFields(
-    record,
-    other,
-    fieldNames.filter((name) => !NON_CONTENT_FIELDS.has(name)),
-  );
+  const isUnchanged = (name) => NON_CONTENT_FIELDS.has(name) || hasEqualField(record, other, name);
+  return Object.keys(record).every(isUnchanged) && Object.keys(other).every(isUnchanged);
 }
 
 /** True if two versions of a contact give the same entry in the phone's address book. */
 export const hasSameAddressBookDetails = (contact, other) =>
-  hasEqualFields(contact, other, PERSON_FIELD_NAMES);
+  PERSON_FIELD_NAMES.every((name) => hasEqualField(contact, other, name));

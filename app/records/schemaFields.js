@@ -72,17 +72,18 @@ function replaceValue(schema, previous, value) {
  */
 export function applyFieldChanges(schema, record, changes) {
   const knownChanges = selectKnownChanges(schema, record, changes);
-  const cleared = Object.fromEntries(Object.keys(knownChanges).map((name) => [name, undefined]));
-  return { ...record, ...cleared, ...omitEmptyFields(schema, knownChanges) };
+  const values = omitEmptyFields(schema, knownChanges);
+  const result = { ...record };
+  for (const name of Object.keys(knownChanges)) result[name] = values[name];
+  return result;
 }
 
 function selectKnownChanges(objectSchema, previous, changes) {
-  return Object.fromEntries(
-    Object.entries(changes)
-      .filter(([name]) => isKnownField(objectSchema, name))
-      .map(([name, value]) => [
-        name,
-        replaceValue(objectSchema.shape[name], previous?.[name], value),
-      ]),
-  );
+  const { shape } = objectSchema;
+  const knownChanges = {};
+  for (const name of Object.keys(changes)) {
+    if (!Object.hasOwn(shape, name)) continue;
+    knownChanges[name] = replaceValue(shape[name], previous?.[name], changes[name]);
+  }
+  return knownChanges;
 }

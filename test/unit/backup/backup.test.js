@@ -25,6 +25,7 @@ describe('creating a backup', () => {
       version: 1,
       additionalProfiles: [],
       applications: [],
+      emailTemplate: null,
       exportedAt,
       profile: null,
       contacts: [{ ...contact, cardImageUri: createJpegDataUri('card') }],

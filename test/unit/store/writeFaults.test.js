@@ -111,8 +111,8 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
       const { settings, ...collections } = expectedSnapshot;
       const records = Object.values(collections).flat();
       const images = records.flatMap(Object.values).filter((value) => value instanceof Uint8Array);
-      // The one key that is not a record is the pointer.
-      expect(app.storage.items.size).toBe(records.length + 1);
+      // The keys that are not records are the pointer and `deckle/inactive`.
+      expect(app.storage.items.size).toBe(records.length + 2);
       expect(app.listImages()).toHaveLength(images.length);
     }
   });
