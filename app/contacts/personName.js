@@ -73,7 +73,7 @@ export const isGeneration = (word) => GENERATION_PATTERN.test(getWordKey(word));
 /** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
 function isTrailingSuffix(words) {
   const word = words.at(-1);
-  if (isGeneration(word)) return true;
+  if (isGeneration(word) || (words.length > 2 && /[®™]$/.test(word))) return true;
   const isMixedCase = hasLowercase(words.slice(0, -1).join(''));
   if (!isCredential(word)) {
     return words.length > 2 && isMixedCase && UNPRONOUNCEABLE_PATTERN.test(word);

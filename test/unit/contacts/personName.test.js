@@ -30,6 +30,7 @@ test.each([
   ['山田 太郎', { givenName: '太郎', familyName: '山田' }],
   ['김 민준', { givenName: '민준', familyName: '김' }],
   ['Анна Иванова', { givenName: 'Анна', familyName: 'Иванова' }],
+  ['Jane Doe REALTOR®', { givenName: 'Jane', familyName: 'Doe', suffix: 'REALTOR®' }],
   ['Jane Doe, Realtor', { givenName: 'Jane', familyName: 'Doe', suffix: 'Realtor' }],
   [
     'Jane Doe, Interior Designer',
