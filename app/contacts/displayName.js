@@ -1,4 +1,4 @@
-/** Returns the name under which a contact is listed. A restored contact may have neither value. */
-export function getDisplayName({ fullName, company }) {
-  return fullName || company || 'Unnamed contact';
+/** Returns the name under which a contact is listed. An imported one may have only a detail. */
+export function getDisplayName({ fullName, company, emails, phones }) {
+  return fullName || company || emails?.[0] || phones?.[0] || 'Unnamed contact';
 }

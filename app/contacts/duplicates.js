@@ -75,9 +75,11 @@ function createMatcher(values) {
     hasSameName(contact) &&
     (hasSharedPhoneOrEmail(contact) || hasSameCompany(contact)) &&
     !hasOtherMailbox(contact);
-  // A card without a person is identified by its company, which then needs a second match.
+  // A card without a person is identified by its company, if any, and a phone or an email.
   const isSameBusiness = (contact) =>
-    contact.fullName === '' && hasSharedPhoneOrEmail(contact) && hasSameCompany(contact);
+    contact.fullName === '' &&
+    hasSharedPhoneOrEmail(contact) &&
+    (hasSameCompany(contact) || (!contact.company && !values.company));
   const isSameOwner = name.words.length > 0 ? isSamePerson : isSameBusiness;
   const isSameCard = (contact) =>
     contact.rawText.length >= MIN_IDENTIFYING_TEXT_LENGTH && contact.rawText === values.rawText;

@@ -146,6 +146,7 @@ export const contactFormSchema = z
     metAt: lineSchema,
     metOn: z.iso.date().nullable(),
     followUpOn: z.iso.date().nullable(),
+    followUpNote: lineSchema,
     tagIds: z.array(z.string()),
     notes: paragraphSchema,
   })
@@ -153,7 +154,10 @@ export const contactFormSchema = z
     if (fullName || company) return;
     context.addIssue({ code: 'custom', path: ['fullName'], message: 'Add a name or a company' });
   })
-  .transform(toRecordValues);
+  .transform((values) => ({
+    ...toRecordValues(values),
+    followUpNote: values.followUpOn ? values.followUpNote : '',
+  }));
 
 export function toPersonFormValues(person) {
   return {
@@ -178,6 +182,7 @@ export function toContactFormValues(contact) {
     metAt: contact?.metAt ?? '',
     metOn: contact?.metOn ?? null,
     followUpOn: contact?.followUpOn ?? null,
+    followUpNote: contact?.followUpNote ?? '',
     tagIds: contact?.tagIds ?? [],
     notes: contact?.notes ?? '',
   };

@@ -1,5 +1,5 @@
 import { collapseWhitespace, splitFoldedWords } from '../utils/text';
-import { COUNTRIES, REGION_CODES, REGION_NAMES } from './vocabulary/places';
+import { COUNTRIES, COUNTRY_CODES_BY_TERM, REGION_CODES, REGION_NAMES } from './vocabulary/places';
 
 /**
  * @typedef {object} AddressParts Absent parts are empty strings.
@@ -35,6 +35,14 @@ const STREET_PATTERN =
   /\b(?:street|road|rd|avenue|ave|av|boulevard|blvd|broadway|lane|ln|drive|dr|way|court|place|pl|square|sq|parkway|pkwy|highway|hwy|circle|terrace|plaza|route|rue|via|calle|rua|box|postfach|postbus|bp|cs|cep|cp|pin|zip|suite|ste|unit|room|floor|level|apt|building|bldg|tower|house|cent(?:er|re)|no|plot|lot|main)\b|. st\.?(?: [nsew]{1,2})?$|(?:stra(?:ss|ß)e|str\.|weg|gasse|platz|allee|straat|laan|gatan|vej)$/i;
 const CITY_OR_STATE_PATTERN = /^(?:new york|washington|victoria)$/i;
 const UNIT_PATTERN = /^(?:suite|ste|unit|room|floor|level|apt|building|#)\W*\w+$/i;
+
+// Addresses whose form shows the country without its name.
+const COUNTRY_PATTERNS = [
+  ['US', /^\d[^]*, ?[A-Z]{2},? \d{5}(?:-\d{4})?$/],
+  ['CA', /\b[A-Z]\d[A-Z] ?\d[A-Z]\d$/],
+  ['GB', /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}$/],
+  ['JP', /^〒/],
+];
 
 const getTerm = (text) => splitFoldedWords(text).join('_');
 const isCity = (text = '') => CITY_PATTERN.test(text) && !STREET_PATTERN.test(text);
@@ -118,4 +126,13 @@ export function parseAddress(address) {
     ? { postalCode, region, city, street }
     : parseLines(address.replace(UNSEPARATED_US_ADDRESS_PATTERN, '$1, $2'));
   return { ...EMPTY_ADDRESS_PARTS, ...parts };
+}
+
+/** Returns the ISO 3166 code of the country of `address`, whose parts are given, if it is evident. */
+export function findCountryCode(address, { country, region }) {
+  if (/^(?!UK)[A-Z]{2}$/.test(country)) return country;
+  if (country) return COUNTRY_CODES_BY_TERM.get(getTerm(country));
+  if (address.length > MAX_ADDRESS_LENGTH) return undefined;
+  const code = COUNTRY_PATTERNS.find(([, pattern]) => pattern.test(address))?.[0];
+  return code === 'US' && !isRegion(region) ? undefined : code;
 }

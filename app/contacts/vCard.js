@@ -60,7 +60,7 @@ function buildLines(person) {
     'BEGIN:VCARD',
     'VERSION:3.0',
     `N:${joinComponents([familyName, givenName, middleName, prefix, suffix])}`,
-    `FN:${escapeText(hasName ? fullName : company)}`,
+    `FN:${escapeText(hasName ? fullName : company || emails[0] || phones[0]?.number || '')}`,
     alternateName && `NICKNAME:${escapeText(alternateName)}`,
     (company || department) &&
       `ORG:${joinComponents(department ? [company, department] : [company])}`,
@@ -71,7 +71,7 @@ function buildLines(person) {
     buildAddressLine(person),
     note && `NOTE:${escapeText(note)}`,
     // Apple Contacts lists the record under its company.
-    !hasName && 'X-ABShowAs:COMPANY',
+    !hasName && company && 'X-ABShowAs:COMPANY',
     'END:VCARD',
   ].filter(Boolean);
 }

@@ -20,6 +20,9 @@ const MeetingFields = ({ children }) => {
       <TagsField tagIds={tagIds.value} onChange={tagIds.onChange} />
       {children}
       <FollowUpField value={followUpOn.value} onChange={followUpOn.onChange} />
+      {followUpOn.value && (
+        <FormTextField name="followUpNote" label="Next step" placeholder="Send the quote" />
+      )}
     </FormSection>
   );
 };

@@ -200,6 +200,17 @@ export const settingsSchema = z.looseObject({
   exportFormatId: text,
   contactSortOrder: z.string().default('recent'),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
+  // The last import of contacts, until it is undone or dismissed. The contacts that it created are
+  // those whose `createdAt` is between `startedAt` and `endedAt`.
+  contactImport: createNullableSchema(
+    z.looseObject({
+      startedAt: timestamp,
+      endedAt: timestamp,
+      createdCount: z.int(),
+      updatedCount: z.int(),
+      createdTagIds: textList,
+    }),
+  ),
   // The progress of copying picked photos into the batch. It outlives an interrupted import.
   captureImport: createNullableSchema(
     z.looseObject({ totalCount: z.int(), addedCount: z.int(), isInterrupted: flag }),

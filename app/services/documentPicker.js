@@ -29,8 +29,9 @@ export async function copyToTemporaryDirectory(uri) {
 
 export const documentPicker = {
   /**
-   * Resolves to the URI of a temporary copy, or to null when the user cancels. `checkSize` gets
-   * the byte count before the copy, if the provider reports one, and throws to refuse the file.
+   * Resolves to { uri, name }, or to null when the user cancels. `uri` is a temporary copy, and
+   * `name` may be null. `checkSize` gets the byte count before the copy, if the provider reports
+   * one, and throws to refuse the file.
    */
   pickFile: async ({ checkSize } = {}) => {
     // In 'open' mode the system makes no copy of its own. Every type is offered, because Android
@@ -39,7 +40,7 @@ export const documentPicker = {
     if (!document) return null;
     try {
       if (typeof document.size === 'number') checkSize?.(document.size);
-      return await copyToTemporaryDirectory(document.uri);
+      return { uri: await copyToTemporaryDirectory(document.uri), name: document.name };
     } finally {
       await releaseSecureAccess([document.uri]);
     }

@@ -21,7 +21,7 @@ export const createPreviewPickers = ({ writeTemporaryFile }) => ({
       const [file] = await chooseFiles();
       if (!file) return null;
       checkSize?.(file.size);
-      return writeTemporaryFile(file);
+      return { uri: await writeTemporaryFile(file), name: file.name };
     },
   },
 });

@@ -24,14 +24,15 @@ export const createFakeDocumentPicker = ({ files, createTemporaryUri }) => {
   const queuedFiles = [];
 
   return {
-    queueFile: (content) => queuedFiles.push(content),
+    queueFile: (content, name = null) => queuedFiles.push({ content, name }),
     pickFile: async ({ checkSize } = {}) => {
       if (queuedFiles.length === 0) return null;
-      const bytes = new Uint8Array(Buffer.from(queuedFiles.shift()));
+      const { content, name } = queuedFiles.shift();
+      const bytes = new Uint8Array(Buffer.from(content));
       checkSize?.(bytes.length);
       const uri = createTemporaryUri('json');
       files.contents.set(uri, bytes);
-      return uri;
+      return { uri, name };
     },
   };
 };
@@ -50,6 +51,6 @@ export const createFakeOpenedFiles = (dependencies) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    takeFile: (uri, options) => documentPicker.pickFile(options),
+    takeFile: async (uri, options) => (await documentPicker.pickFile(options)).uri,
   };
 };

@@ -222,3 +222,12 @@ describe('a duplicate', () => {
     expect((await readContacts(services)).map(({ phones }) => phones)).toEqual(expectedPhones);
   });
 });
+
+test('changes the text of the next step', async () => {
+  const services = await openEditForm({ followUpOn: '2030-01-10', followUpNote: 'Call' });
+
+  await fillField('Next step', 'Send the quote');
+  await saveContact(services);
+
+  expect(await readContacts(services)).toMatchObject([{ followUpNote: 'Send the quote' }]);
+});

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildContact } from '../fixtures/factories';
 import { readContacts } from '../support/contactActions';
-import { pressButton, renderApp, selectTab } from '../support/renderApp';
+import { pressButton, renderApp, restartApp, selectTab } from '../support/renderApp';
 
 const VCARD = 'BEGIN:VCARD\nVERSION:3.0\nFN:Ida Moss\nEMAIL:ida@example.com\nEND:VCARD';
 const RECORDS = { contacts: [buildContact({ fullName: 'Ida Moss', emails: ['ida@example.com'] })] };
@@ -11,6 +11,12 @@ async function pickFromEmptyList(content) {
   services.documentPicker.queueFile(content);
   await pressButton('Import');
   return services;
+}
+
+async function undoImport() {
+  await pressButton('Undo');
+  await pressButton('Undo import');
+  await screen.findByText('Import undone');
 }
 
 test('imports a .vcf file from the empty list', async () => {
@@ -33,9 +39,8 @@ test('undoes an import', async () => {
   const services = await pickFromEmptyList(VCARD);
   await pressButton('Import 1 contact');
 
-  await pressButton('Undo');
+  await undoImport();
 
-  await screen.findByText('Import undone');
   expect(await readContacts(services)).toEqual([]);
 });
 
@@ -94,4 +99,34 @@ test('previews a file that another app opens', async () => {
   await act(() => openedFiles.openFile(VCARD));
 
   expect(await screen.findByLabelText('1 new')).toBeOnTheScreen();
+});
+
+test('names the file above its columns', async () => {
+  const { documentPicker } = await renderApp();
+  documentPicker.queueFile('Name\nIda Moss', 'old-cards.csv');
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('old-cards.csv')).toBeOnTheScreen();
+});
+
+test('an import can be undone after a restart', async () => {
+  const services = await pickFromEmptyList(VCARD);
+  await pressButton('Import 1 contact');
+  await screen.findByText('Imported 1 contact');
+  await restartApp(services);
+
+  await undoImport();
+
+  expect(await readContacts(services)).toEqual([]);
+});
+
+test('dismissing the notice keeps the contacts', async () => {
+  const services = await pickFromEmptyList(VCARD);
+  await pressButton('Import 1 contact');
+
+  await pressButton('Keep the import');
+
+  await waitFor(() => expect(screen.queryByText('Imported 1 contact')).toBeNull());
+  expect(await readContacts(services)).toHaveLength(1);
 });

@@ -13,7 +13,7 @@ const TEMPORARY_URI = files.getCacheUri('temporary/');
 
 async function queueDocument(text, size = text.length) {
   const uri = await createCacheFile('provider/backup.json', text);
-  pick.mockResolvedValue([{ uri, size, type: 'application/json' }]);
+  pick.mockResolvedValue([{ uri, size, name: 'backup.json', type: 'application/json' }]);
   return uri;
 }
 
@@ -35,7 +35,10 @@ test('opens the original, so the system makes no copy', async () => {
 
 test('resolves to a copy in the temporary directory', async () => {
   await queueDocument('{}');
-  expect(await documentPicker.pickFile()).toBe(`${TEMPORARY_URI}uuid`);
+  expect(await documentPicker.pickFile()).toEqual({
+    uri: `${TEMPORARY_URI}uuid`,
+    name: 'backup.json',
+  });
   expect(await files.readText(`${TEMPORARY_URI}uuid`)).toBe('{}');
 });
 

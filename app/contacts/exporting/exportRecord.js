@@ -52,7 +52,7 @@ export function createRecordBuilder(tags) {
   return function buildExportRecord(contact) {
     const name = getNameParts(contact);
     const address = getAddressParts(contact);
-    const { phones, remarks } = listPhoneCells(contact);
+    const { phones, remarks } = listPhoneCells(contact, address);
     const tagNames = contact.tagIds.map((id) => namesById.get(id)).filter(Boolean);
     return {
       fullName: contact.fullName,

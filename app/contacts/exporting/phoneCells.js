@@ -1,12 +1,14 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { extractDigits } from '../../utils/text';
+import { extractDigits, joinNonEmpty } from '../../utils/text';
 import { getPhoneLabelTitle, isKnownPhoneLabel, listPhones } from '../person';
 import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneNumbers';
+import { findCountryCode } from '../postalAddress';
 
 // The calling code, and any trunk prefix after it, are within these first digits.
 const PREFIX_LENGTH = 5;
 // The first digits, with the calling code, that decide the type of a number.
 const RANGE_LENGTH = 7;
+const EXTENSION_SEPARATOR = ' ext. ';
 const SPACED_NUMBER_PATTERN = /^\+\d[\d ]{5,20}\d$/;
 const PLAIN_NUMBER_PATTERN = /^\+?[\d ().-]+$/;
 const EXTENSION_PATTERN = new RegExp(String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`, 'i');
@@ -34,6 +36,43 @@ function createInternationalFormatter() {
   };
 }
 
+// The full numbering plans load on first use.
+const parseWithFullPlans = (...parameters) =>
+  require('libphonenumber-js/max').parsePhoneNumberFromString(...parameters);
+
+/**
+ * Returns `addCallingCode(cell, countryCode)`, which gives the international form of a national
+ * `cell`. The contact may have a number of another country, so the cell stays unless it is valid in
+ * `countryCode` and has that country's trunk prefix. Numbers of one range share one validation.
+ */
+function createCallingCodeAdder() {
+  const rulesByRange = new Map();
+
+  function findRule(digits, countryCode) {
+    const parsedNumber = parseWithFullPlans(digits, countryCode);
+    if (!parsedNumber?.isValid()) return null;
+    const { countryCallingCode, nationalNumber } = parsedNumber;
+    const nationalDigits = extractDigits(parsedNumber.formatNational());
+    const isNational = [nationalDigits, countryCallingCode + nationalNumber].includes(digits);
+    if (!isNational || !digits.endsWith(nationalNumber)) return null;
+    const groups = parsedNumber.formatInternational().match(/\d+/g).slice(1);
+    return { countryCallingCode, groupLengths: groups.map(({ length }) => length) };
+  }
+
+  return function addCallingCode(cell, countryCode) {
+    const [number, extension] = cell.split(EXTENSION_SEPARATOR);
+    const digits = extractDigits(number);
+    const range = `${countryCode} ${digits.slice(0, RANGE_LENGTH)} ${digits.length}`;
+    if (!rulesByRange.has(range)) rulesByRange.set(range, findRule(digits, countryCode));
+    const rule = rulesByRange.get(range);
+    if (!rule) return cell;
+    let end = digits.length - rule.groupLengths.reduce((sum, length) => sum + length);
+    const groups = rule.groupLengths.map((length) => digits.slice(end, (end += length)));
+    const international = `+${rule.countryCallingCode} ${groups.join(' ')}`;
+    return joinNonEmpty([international, extension], EXTENSION_SEPARATOR);
+  };
+}
+
 /** True if `text` has words or digits, such as opening hours, that its cell lacks. */
 function hasRemark(text, cell) {
   if (text === cell) return false;
@@ -46,12 +85,13 @@ function hasRemark(text, cell) {
 }
 
 /**
- * Returns `listPhoneCells(person)`, which gives { phones, remarks }. Each of `phones` is
+ * Returns `listPhoneCells(person, addressParts)`, which gives { phones, remarks }. Each of `phones` is
  * { cell, label } for a validated number. A spreadsheet cannot calculate such a cell, because an
  * international number has spaces between its digits. All other phone text is in `remarks`.
  */
 export function createPhoneCellLister() {
   const formatInternational = createInternationalFormatter();
+  const addCallingCode = createCallingCodeAdder();
 
   function formatCell(text) {
     const spacedCell = SPACED_NUMBER_PATTERN.test(text) && formatInternational(text);
@@ -63,15 +103,22 @@ export function createPhoneCellLister() {
     const cell = number.includes('+')
       ? formatInternational(number)
       : (hasExitCode && formatInternational(number.slice(2))) || number;
-    return cell && extension ? `${cell} ext. ${extension}` : cell;
+    return cell && extension ? cell + EXTENSION_SEPARATOR + extension : cell;
   }
 
-  return function listPhoneCells(person) {
+  return function listPhoneCells(person, addressParts) {
     const phones = [];
     const remarks = [];
     for (const { number: text, label } of listPhones(person)) {
       const cell = formatCell(text);
-      if (cell) phones.push({ cell, label: isKnownPhoneLabel(label) ? label : '' });
+      const isNational = cell && cell[0] !== '+';
+      const countryCode = isNational && findCountryCode(person.address, addressParts);
+      if (cell) {
+        phones.push({
+          cell: countryCode ? addCallingCode(cell, countryCode) : cell,
+          label: isKnownPhoneLabel(label) ? label : '',
+        });
+      }
       if (!cell || hasRemark(text, cell)) remarks.push(`${getPhoneLabelTitle(label)}: ${text}`);
     }
     return { phones, remarks };
@@ -83,14 +130,13 @@ export function createPhoneCellLister() {
  * reserves that range for mobile phones.
  */
 export function createMobileLabeller() {
-  // Only the full numbering plans know the type of a number, so they load on first use.
-  const { parsePhoneNumberFromString: parseWithType } = require('libphonenumber-js/max');
   const typesByRange = new Map();
   return function labelMobile(phone) {
     if (phone.label || phone.cell[0] !== '+') return phone;
     const digits = extractDigits(phone.cell);
     const range = `${digits.slice(0, RANGE_LENGTH)} ${digits.length}`;
-    if (!typesByRange.has(range)) typesByRange.set(range, parseWithType(phone.cell)?.getType());
+    if (!typesByRange.has(range))
+      typesByRange.set(range, parseWithFullPlans(phone.cell)?.getType());
     return typesByRange.get(range) === 'MOBILE' ? { ...phone, label: 'mobile' } : phone;
   };
 }

@@ -23,7 +23,8 @@ const MAX_LIST_LENGTH = 100;
 const MAX_SAMPLE_LENGTH = 80;
 
 function findProblem({ fullName, company, notes, phones, faxes, emails, socials }) {
-  if (!fullName && !company) return 'No name or company';
+  const hasIdentity = fullName || company || emails.length > 0 || phones.length > 0;
+  if (!hasIdentity) return 'No name, company, email or phone';
   const hasLongList = [phones, faxes, emails, socials].some(
     ({ length }) => length > MAX_LIST_LENGTH,
   );

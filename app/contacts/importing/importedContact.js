@@ -26,10 +26,10 @@ import { buildAddresses, buildName } from './joinParts';
  */
 
 const PHONE_FIELD_PATTERNS = [
-  ['fax', /fax/i],
-  ['mobile', /cell|mobil|iphone|handy|portable|m[oó]vil/i],
+  ['fax', /fax|传真|傳真|팩스/i],
+  ['mobile', /cell|mobil|iphone|handy|portable|m[oó]vil|携帯|手机|手機|휴대/i],
   ['home', /home|privat|personal|domicile/i],
-  ['work', /work|business|office|main|company|direct|geschäft|bureau/i],
+  ['work', /work|business|office|main|company|direct|geschäft|bureau|会社|部門|直通/i],
 ];
 const KNOWN_LABEL_PATTERN = /\b(?:cell|mobile|iphone|home|work|main|other|text|msg|phone)\b|\W/gi;
 // What a spreadsheet leaves of a long number: 4.93056E+11.
@@ -38,7 +38,7 @@ const SYSTEM_TAG_PATTERN = /^(?:\* )?my ?contacts$/i;
 
 /** Returns the entry field for a phone number with `label`, such as "Business Fax". */
 export const getPhoneField = (label) =>
-  PHONE_FIELD_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'phone';
+  PHONE_FIELD_PATTERNS.find(([, pattern]) => pattern.test(label.normalize('NFC')))?.[0] ?? 'phone';
 
 // A reader stores `entry` in `draft`, and returns false if the entry belongs in the notes.
 

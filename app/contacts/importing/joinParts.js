@@ -16,14 +16,15 @@ function joinNameParts({ prefix, givenName, middleName, familyName, suffix }) {
   return joinNonEmpty([prefix, ...names, suffix], ' ');
 }
 
-export function buildName({ fields, nameParts: suppliedParts }) {
+export function buildName({ fields, nameParts: suppliedParts, emails, phones }) {
   const nameParts = { ...EMPTY_NAME_PARTS, ...suppliedParts };
   const { fullName = '', company } = fields;
   if (nameParts.givenName || nameParts.familyName) {
     return { fullName: fullName || joinNameParts(nameParts), nameParts };
   }
-  // A vCard must have FN, so that of a business repeats its company.
-  const name = fullName === company ? '' : fullName;
+  // A vCard must have FN, so one without a person repeats its company, email or phone.
+  const otherValues = [company, ...emails, ...phones.map(({ number }) => number)];
+  const name = otherValues.includes(fullName) ? '' : fullName;
   const missingParts = Object.entries(suppliedParts).filter(([, part]) => !name.includes(part));
   const parts = { ...EMPTY_NAME_PARTS, ...Object.fromEntries(missingParts), givenName: name };
   return { fullName: joinNameParts(parts), nameParts: null };

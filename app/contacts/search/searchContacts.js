@@ -63,9 +63,9 @@ export function searchContacts(contacts, query, tags = []) {
     const entry = getSearchEntry(contact);
     return nameStarts.every((start) => entry.names.includes(start));
   });
-  const similar =
-    matches.length > MAX_MATCH_COUNT_FOR_TYPOS
-      ? []
-      : selectTypoMatches(contacts, terms, tags, matches);
+  const mayHaveTypo =
+    matches.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
+    terms.some((term) => term.isNearlyIn !== term.isIn);
+  const similar = mayHaveTypo ? selectTypoMatches(contacts, terms, tags, matches) : [];
   return { names, others, similar };
 }

@@ -13,6 +13,7 @@ const MIN_TYPO_PREFIX_LENGTH = 5;
  * @property {string} text
  * @property {(text: string) => boolean} isIn
  * @property {(text: string) => boolean} isNearlyIn Also true for a word that is one typo away.
+ *   It is `isIn` itself if the term allows no typo.
  */
 
 function createExactMatcher(term) {
@@ -39,14 +40,15 @@ function createTypoPattern(term) {
 }
 
 /**
- * One typo leaves the head or the tail of `term` intact. The pattern is tried only around those,
- * because scanning every text with it is too slow without a JIT.
+ * One typo leaves the head or the tail of `term` intact, or swaps the letters at which they meet.
+ * The pattern is tried only around those, because scanning every text with it is too slow without
+ * a JIT.
  */
 function createTypoMatcher(term) {
-  if (!TYPO_TERM_PATTERN.test(term)) return () => false;
   const tailOffset = Math.ceil(term.length / 2);
-  const head = term.slice(0, tailOffset - 1);
+  const head = term.slice(0, tailOffset);
   const tail = term.slice(tailOffset);
+  const swappedWord = head.slice(0, -1) + tail[0] + head.at(-1) + tail.slice(1);
   let pattern;
 
   function matchesAt(text, index) {
@@ -59,6 +61,13 @@ function createTypoMatcher(term) {
 
   return (text) => {
     for (let index = text.indexOf(head); index >= 0; index = text.indexOf(head, index + 1)) {
+      if (matchesAt(text, index)) return true;
+    }
+    for (
+      let index = text.indexOf(swappedWord);
+      index >= 0;
+      index = text.indexOf(swappedWord, index + 1)
+    ) {
       if (matchesAt(text, index)) return true;
     }
     for (let index = text.indexOf(tail); index >= 0; index = text.indexOf(tail, index + 1)) {
@@ -76,6 +85,7 @@ export function parseSearchTerms(query) {
   const words = new Set(foldSearchText(query).split(/\s+/).filter(Boolean));
   return [...words].slice(0, MAX_TERM_COUNT).map((term) => {
     const isIn = createExactMatcher(term);
+    if (!TYPO_TERM_PATTERN.test(term)) return { text: term, isIn, isNearlyIn: isIn };
     const hasTypoIn = createTypoMatcher(term);
     return { text: term, isIn, isNearlyIn: (text) => isIn(text) || hasTypoIn(text) };
   });

@@ -1,22 +1,39 @@
 import { createTermSet } from './createTermSet';
 
-export const COUNTRIES = createTermSet(`
-  usa u_s_a united_states uk u_k united_kingdom great_britain england scotland wales ireland canada
-  australia new_zealand south_africa india pakistan bangladesh sri_lanka nepal china p_r_china prc
-  r_o_c roc hong_kong macau taiwan japan korea south_korea singapore malaysia indonesia thailand
-  vietnam viet_nam philippines cambodia myanmar laos brunei uae u_a_e arab_emirates saudi_arabia ksa
-  qatar kuwait oman bahrain israel jordan lebanon iran iraq egypt morocco maroc algeria algerie
-  tunisia tunisie nigeria ghana kenya tanzania uganda ethiopia senegal cameroon turkey turkiye
-  germany deutschland allemagne austria osterreich switzerland schweiz suisse svizzera liechtenstein
-  france belgium belgique belgie luxembourg netherlands the_netherlands nederland holland spain
-  espana portugal italy italia malta greece cyprus poland polska czech_republic czechia
-  ceska_republika slovakia slovensko hungary magyarorszag romania bulgaria serbia srbija croatia
-  hrvatska slovenia slovenija ukraine russia belarus lithuania latvia estonia finland suomi sweden
-  sverige norway norge denmark danmark iceland kazakhstan mexico brazil brasil argentina chile
-  colombia peru ecuador venezuela uruguay paraguay bolivia panama costa_rica guatemala honduras
-  el_salvador nicaragua puerto_rico dominican_republic cuba jamaica
-  united_states_of_america united_arab_emirates republic_of_korea россия украина ελλαδα
-`);
+// Each group is an ISO 3166 code, followed by the terms that name its country.
+const COUNTRY_GROUPS = `
+  US usa u_s_a united_states united_states_of_america,
+  GB uk u_k united_kingdom great_britain england scotland wales, IE ireland, CA canada,
+  AU australia, NZ new_zealand, ZA south_africa, IN india, PK pakistan, BD bangladesh, LK sri_lanka,
+  NP nepal, CN china p_r_china prc, TW r_o_c roc taiwan, HK hong_kong, MO macau, JP japan,
+  KR korea south_korea republic_of_korea, SG singapore, MY malaysia, ID indonesia, TH thailand,
+  VN vietnam viet_nam, PH philippines, KH cambodia, MM myanmar, LA laos, BN brunei,
+  AE uae u_a_e arab_emirates united_arab_emirates, SA saudi_arabia ksa, QA qatar, KW kuwait,
+  OM oman, BH bahrain, IL israel, JO jordan, LB lebanon, IR iran, IQ iraq, EG egypt,
+  MA morocco maroc, DZ algeria algerie, TN tunisia tunisie, NG nigeria, GH ghana, KE kenya,
+  TZ tanzania, UG uganda, ET ethiopia, SN senegal, CM cameroon, TR turkey turkiye,
+  DE germany deutschland allemagne, AT austria osterreich, CH switzerland schweiz suisse svizzera,
+  LI liechtenstein, FR france, BE belgium belgique belgie, LU luxembourg,
+  NL netherlands the_netherlands nederland holland, ES spain espana, PT portugal, IT italy italia,
+  MT malta, GR greece ελλαδα, CY cyprus, PL poland polska,
+  CZ czech_republic czechia ceska_republika, SK slovakia slovensko, HU hungary magyarorszag,
+  RO romania, BG bulgaria, RS serbia srbija, HR croatia hrvatska, SI slovenia slovenija,
+  UA ukraine украина, RU russia россия, BY belarus, LT lithuania, LV latvia, EE estonia,
+  FI finland suomi, SE sweden sverige, NO norway norge, DK denmark danmark, IS iceland,
+  KZ kazakhstan, MX mexico, BR brazil brasil, AR argentina, CL chile, CO colombia, PE peru,
+  EC ecuador, VE venezuela, UY uruguay, PY paraguay, BO bolivia, PA panama, CR costa_rica,
+  GT guatemala, HN honduras, SV el_salvador, NI nicaragua, PR puerto_rico, DO dominican_republic,
+  CU cuba, JM jamaica
+`;
+
+export const COUNTRY_CODES_BY_TERM = new Map(
+  COUNTRY_GROUPS.split(',').flatMap((group) => {
+    const [code, ...terms] = createTermSet(group);
+    return terms.map((term) => [term, code]);
+  }),
+);
+
+export const COUNTRIES = new Set(COUNTRY_CODES_BY_TERM.keys());
 
 /** Abbreviations of states and provinces in the US, Canada, Australia and Brazil. */
 export const REGION_CODES = createTermSet(`

@@ -5,7 +5,8 @@ import { createTagSchema, getTagNameKey } from '../../contacts/tags';
 import { joinNonEmpty } from '../../utils/text';
 import { createYielder, forEachInSlices } from '../../utils/timeSlices';
 import { putChangedContact, putNewContact } from './contacts';
-import { saveTag } from './tags';
+import { updateSettings } from './settings';
+import { saveTag, selectExistingTagIds } from './tags';
 
 // A column with a different value in each row would otherwise bury the user's own tags.
 const MAX_NEW_TAG_COUNT = 100;
@@ -47,9 +48,10 @@ function toContactValues({ tagNames, ...values }, getTagId, createId) {
 }
 
 /**
- * Saves an ImportPlan, and returns the receipt that `undoContactImport` takes. `duplicateChoice`
- * is 'skip', 'update' or 'keepBoth'. Unless it is 'keepBoth', rows of the file that describe one
- * new person become one contact. The new contacts get `tag`, a { name, color } that is created if it is missing.
+ * Saves an ImportPlan, and returns the setting `contactImport` together with `updates`, the earlier
+ * versions of the updated contacts. `duplicateChoice` is 'skip', 'update' or 'keepBoth'. Unless it
+ * is 'keepBoth', rows of the file that describe one new person become one contact. The new contacts
+ * get `tag`, a { name, color } that is created if it is missing.
  */
 export async function importContacts(transaction, plan, options) {
   const { duplicateChoice, tag, onProgress, signal } = options;
@@ -91,33 +93,57 @@ export async function importContacts(transaction, plan, options) {
 
   // `records` is the state from before the action, which lacks the new tags.
   const taggedTransaction = { ...transaction, records: { ...records, tags: listTags() } };
-  const receipt = { createdIds: [], updates: [], createdTagIds: createdTags.map(({ id }) => id) };
+  const startedAt = transaction.createTimestamp();
   await runSteps(newValues, (values) => {
     const tagIds = importTagId ? [importTagId, ...values.tagIds] : values.tagIds;
-    receipt.createdIds.push(putNewContact(taggedTransaction, { ...values, tagIds }).id);
+    putNewContact(taggedTransaction, { ...values, tagIds });
   });
+  const updates = [];
   await runSteps([...updatedValues], ([id, values]) => {
     const previous = savedContacts.get(id);
     const { updatedAt } = putChangedContact(taggedTransaction, previous, values);
-    if (updatedAt !== previous.updatedAt) receipt.updates.push({ previous, updatedAt });
+    if (updatedAt !== previous.updatedAt) updates.push({ previous, updatedAt });
   });
-  return receipt;
+  const contactImport = {
+    startedAt,
+    endedAt: transaction.createTimestamp(),
+    createdCount: newValues.length,
+    updatedCount: updates.length,
+    createdTagIds: createdTags.map(({ id }) => id),
+  };
+  if (newValues.length + updates.length > 0) updateSettings(transaction, { contactImport });
+  return { ...contactImport, updates };
 }
 
-/** Reverts an import. A contact that was edited since then stays as it is, with its tags. */
-export function undoContactImport(transaction, { createdIds, updates, createdTagIds }) {
-  const createdIdSet = new Set(createdIds);
+/**
+ * Reverts the import in the settings, with the `updates` that `importContacts` returned. A contact
+ * that was edited or linked to an application since then stays as it is, with its tags. Returns
+ * the number of those.
+ */
+export function undoContactImport(transaction, updates = []) {
+  const { contacts, tags, applications, settings } = transaction.records;
+  const { startedAt, endedAt, createdTagIds } = settings.contactImport;
   const updatesById = new Map(updates.map((update) => [update.previous.id, update]));
+  const linkedIds = new Set(applications.flatMap(({ linkedContactIds }) => linkedContactIds));
   const usedTagIds = new Set();
-  for (const contact of transaction.records.contacts) {
-    const update = updatesById.get(contact.id);
-    if (createdIdSet.has(contact.id) && contact.updatedAt === contact.createdAt) {
-      transaction.deleteRecord('contacts', contact.id);
-    } else if (update?.updatedAt === contact.updatedAt) {
-      transaction.putNewVersion('contacts', contact, update.previous);
-    } else for (const tagId of contact.tagIds) usedTagIds.add(tagId);
+  let keptCount = 0;
+  for (const contact of contacts) {
+    const { id, createdAt, updatedAt } = contact;
+    const update = updatesById.get(id);
+    const isCreated = createdAt > startedAt && createdAt < endedAt;
+    if (isCreated && updatedAt === createdAt && !linkedIds.has(id)) {
+      transaction.deleteRecord('contacts', id);
+    } else if (update?.updatedAt === updatedAt) {
+      const tagIds = selectExistingTagIds(tags, update.previous.tagIds);
+      transaction.putNewVersion('contacts', contact, { ...update.previous, tagIds });
+    } else {
+      if (isCreated || update) keptCount += 1;
+      for (const tagId of contact.tagIds) usedTagIds.add(tagId);
+    }
   }
-  for (const tagId of createdTagIds) {
+  for (const tagId of selectExistingTagIds(tags, createdTagIds)) {
     if (!usedTagIds.has(tagId)) transaction.deleteRecord('tags', tagId);
   }
+  updateSettings(transaction, { contactImport: null });
+  return keptCount;
 }

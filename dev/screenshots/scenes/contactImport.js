@@ -7,7 +7,7 @@ const CSV_LINES = [
   'Felix,Arndt,Alpenwerk AG,Engineer,ask Noor,felix@alpenwerk.example,,',
   'Ines,Carvalho,Lumen Optics,Owner,,,,',
   'Dana,Reyes,Northwind Ltd,Head of Product,,,,',
-  ',,,,+44 20 7946 0733,,,',
+  ',,,Buyer,,,,',
   'Greta,Sandoval,Harrow,Sons,Partner,,,,Hall 2',
 ];
 
@@ -38,6 +38,9 @@ export const SCENES = [
       await pressButton(page, /^Import \d/);
       await waitForText(page, /^Imported \d/);
       await capture('done');
+      await pressButton(page, 'Undo');
+      await capture('undo');
+      await pressButton(page, 'Cancel');
       await pressButton(page, 'Add');
       await capture('new-contact');
     },

@@ -155,3 +155,8 @@ describe('social links', () => {
     expect(parseSocial(network, handle).data.socials).toEqual([{ network, handle }]);
   });
 });
+
+test('a next step without a date loses its text', () => {
+  const formValues = toContactFormValues({ fullName: 'Ida Moss', followUpNote: 'Call' });
+  expect(contactFormSchema.parse(formValues).followUpNote).toBe('');
+});

@@ -17,7 +17,7 @@ const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 const ROW_INSET = 16;
 
 /** Shows the mapping of `table` for the user to change. Columns without any value are hidden. */
-const ColumnsStep = ({ table, onChangeColumn, onContinue }) => {
+const ColumnsStep = ({ fileName, table, onChangeColumn, onContinue }) => {
   const { columns, rows } = table;
   const ambiguousDate = useMemo(() => findAmbiguousDate(table), [table]);
   const usedColumns = columns.filter(({ sample }) => sample);
@@ -42,8 +42,8 @@ const ColumnsStep = ({ table, onChangeColumn, onContinue }) => {
         <Surface>
           <SettingsRow
             icon="file-delimited-outline"
-            title={formatCount(rows.length, 'row')}
-            subtitle={`${recognizedColumns.length} of ${formatCount(usedColumns.length, 'column')} recognized`}
+            title={fileName ?? 'Your file'}
+            subtitle={`${formatCount(rows.length, 'row')} · ${recognizedColumns.length} of ${formatCount(usedColumns.length, 'column')} recognized`}
           />
         </Surface>
         {unrecognizedColumns.length > 0 && (

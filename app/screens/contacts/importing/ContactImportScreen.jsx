@@ -15,7 +15,7 @@ import { useImportSteps } from './useImportSteps';
 
 const READING_TITLE = 'Reading contacts…';
 
-/** Imports the temporary file `route.params.uri`. Nothing is saved before the last step. */
+/** Imports the temporary file `route.params.uri`, which may have a `name`. Nothing is saved before the last step. */
 const ContactImportScreen = ({ route }) => {
   const { step, table, updateColumn, confirmColumns, returnToColumns } = useImportSteps(
     route.params.uri,
@@ -50,7 +50,12 @@ const ContactImportScreen = ({ route }) => {
         </EmptyState>
       )}
       {step.name === 'columns' && (
-        <ColumnsStep table={table} onChangeColumn={updateColumn} onContinue={confirmColumns} />
+        <ColumnsStep
+          fileName={route.params.name}
+          table={table}
+          onChangeColumn={updateColumn}
+          onContinue={confirmColumns}
+        />
       )}
       {step.name === 'preview' && <PreviewStep plan={step.plan} />}
     </Screen>

@@ -100,7 +100,7 @@ const PreviewStep = ({ plan }) => {
         <NoticeSection title="Moved to the notes" icon="note-text-outline" notices={warnings} />
         {importCount > 0 && (
           <AppText variant="subtitle" color="secondary" className="mt-2 text-center">
-            You can undo this import right afterwards.
+            You can undo this import afterwards.
           </AppText>
         )}
       </ScrollArea>

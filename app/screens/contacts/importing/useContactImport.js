@@ -19,11 +19,11 @@ export function useContactImport({ replacesScreen = false } = {}) {
   const { documentPicker } = useServices();
 
   return async () => {
-    const uri = await documentPicker.pickFile({ checkSize: checkImportSize }).catch((error) => {
+    const file = await documentPicker.pickFile({ checkSize: checkImportSize }).catch((error) => {
       throw convertToOpenError(error);
     });
-    if (!uri) return;
-    if (replacesScreen) navigation.replace('ContactImport', { uri });
-    else navigation.navigate('ContactImport', { uri });
+    if (!file) return;
+    if (replacesScreen) navigation.replace('ContactImport', file);
+    else navigation.navigate('ContactImport', file);
   };
 }

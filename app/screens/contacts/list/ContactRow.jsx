@@ -56,7 +56,12 @@ const ContactRow = ({
         isLast && 'rounded-b-surface',
       )}
     >
-      {!isFirst && <Divider inset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET} />}
+      {/* The divider adds no height, because FlashList ignores a change of one point. */}
+      {!isFirst && (
+        <View className="absolute left-0 right-0 top-0">
+          <Divider inset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET} />
+        </View>
+      )}
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}

@@ -10,8 +10,9 @@ import { listBatchCards } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
 import InterruptedImportNotice from '../../scanner/batch/InterruptedImportNotice';
 import BackupReminder from '../../settings/backup/BackupReminder';
+import ImportUndoNotice from '../importing/ImportUndoNotice';
 
-/** The notices above the list: unreadable records, unreviewed scans and the backup reminder. */
+/** The notices above the list: unreadable records, imports, unreviewed scans and backups. */
 const ListNotices = () => {
   const navigation = useNavigation();
   const cardCount = useAppStore((state) => listBatchCards(state.captures).length);
@@ -20,14 +21,22 @@ const ListNotices = () => {
   );
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
   const overdueChangeCount = useAppStore(countOverdueChanges);
-  if (cardCount === 0 && !hasImportNotice && !hasUnreadableRecords && overdueChangeCount === 0)
-    return null;
+  const contactImport = useAppStore((state) => state.settings.contactImport);
+  const notices = [
+    cardCount,
+    hasImportNotice,
+    hasUnreadableRecords,
+    overdueChangeCount,
+    contactImport,
+  ];
+  if (!notices.some(Boolean)) return null;
 
   const text = `${formatCount(cardCount, 'card')} waiting for review`;
   return (
     <View className="gap-2 px-4 pb-1 pt-3">
       <UnreadableRecordsNotice />
       <InterruptedImportNotice />
+      {contactImport && <ImportUndoNotice contactImport={contactImport} />}
       {cardCount > 0 && (
         <Touchable
           label={text}
@@ -41,7 +50,9 @@ const ListNotices = () => {
           <Icon name="chevron-right" color="accentStrong" />
         </Touchable>
       )}
-      {overdueChangeCount > 0 && <BackupReminder changeCount={overdueChangeCount} />}
+      {overdueChangeCount > 0 && !contactImport && (
+        <BackupReminder changeCount={overdueChangeCount} />
+      )}
     </View>
   );
 };

@@ -50,7 +50,7 @@ export function useResumeImport() {
   const readPickedFile = async () => {
     let uri;
     try {
-      uri = await documentPicker.pickFile({ checkSize: checkFileSize });
+      uri = (await documentPicker.pickFile({ checkSize: checkFileSize }))?.uri;
       if (!uri) return null;
       checkFileSize(await files.getSize(uri));
       return await files.readBytes(uri);

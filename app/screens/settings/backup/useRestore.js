@@ -39,9 +39,9 @@ export function useRestore() {
   }
 
   async function pickAndRestoreFile() {
-    const uri = await documentPicker.pickFile({ checkSize: checkBackupSize });
-    if (!uri) return;
-    const backup = await stagePickedFile(uri);
+    const file = await documentPicker.pickFile({ checkSize: checkBackupSize });
+    if (!file) return;
+    const backup = await stagePickedFile(file.uri);
     const mode = await showDialog(RestoreDialog, { backup });
     if (!mode) return discardStagedBackup();
     if (mode === 'merge') {

@@ -142,3 +142,24 @@ test('an independent parser reads any text back unchanged, apart from the formul
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  ['030 5550 1234', 'Torstraße 1, 10119 Berlin, Deutschland', '+49 30 55501234'],
+  ['020 7946 0111 ext. 4', '48 Quay Street, London SW1A 1AA', '+44 20 7946 0111 ext. 4'],
+  ['(503) 555-0142', '12 Main St, Portland, OR 97201', '+1 503 555 0142'],
+  ['1-800-555-0142', '12 Main St, Portland, OR 97201, USA', '+1 800 555 0142'],
+  ['02 5550 1234', 'Via Roma 1, 20121 Milano, Italia', '+39 02 5550 1234'],
+])('adds the country code to %s at %s', async (phone, address, expectedCell) => {
+  const [row] = await exportRows([buildContact({ phones: [phone], address, notes: '' })]);
+  expect(row).toMatchObject({ Phone: expectedCell, Notes: '' });
+});
+
+test.each([
+  ['(415) 555-0142', 'Torstraße 1, 10119 Berlin, Germany'],
+  ['7946 0111', '48 Quay Street, London SW1A 1AA'],
+  ['347 555 0142', 'Via Roma 1, Milano, MI 20121'],
+  ['030 5550 1234', 'Torstraße 1'],
+])('adds no country code to %s at %s', async (phone, address) => {
+  const [row] = await exportRows([buildContact({ phones: [phone], address })]);
+  expect(row.Phone).toBe(phone);
+});

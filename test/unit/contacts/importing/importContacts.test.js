@@ -1,3 +1,4 @@
+import { getDisplayName } from '../../../../app/contacts/displayName';
 import { buildContact } from '../../../fixtures/factories';
 import { planContent } from '../../../support/importContacts';
 import { createTestStore } from '../../../support/testStore';
@@ -79,9 +80,8 @@ test('a cancelled import saves nothing', async () => {
 
 test('undo removes new contacts and tags, and reverts updates', async () => {
   const store = await createSeededStore();
-  await store.actions.undoContactImport(
-    await importText(store, FILE_TEXT, { duplicateChoice: 'update' }),
-  );
+  const { updates } = await importText(store, FILE_TEXT, { duplicateChoice: 'update' });
+  await store.actions.undoContactImport(updates);
   expect((await store.restart()).getState()).toMatchObject({
     contacts: [{ ...SAVED_VALUES, notes: '' }],
     tags: [],
@@ -90,8 +90,54 @@ test('undo removes new contacts and tags, and reverts updates', async () => {
 
 test('undo keeps a contact that was edited after the import', async () => {
   const store = await createSeededStore();
-  const receipt = await importText(store, FILE_TEXT);
-  await store.actions.updateContact(receipt.createdIds[0], { notes: 'Called' });
-  await store.actions.undoContactImport(receipt);
+  await importText(store, FILE_TEXT);
+  await store.actions.updateContact(findContacts(store, 'Bo Lind')[0].id, { notes: 'Called' });
+  await store.actions.undoContactImport();
   expect(findContacts(store, 'Bo Lind')).toMatchObject([{ notes: 'Called' }]);
 });
+
+test('undo keeps a contact that was added after the import', async () => {
+  const store = await createSeededStore();
+  await importText(store, FILE_TEXT);
+  await store.actions.createContact({ fullName: 'Eva Falk' });
+  await store.actions.undoContactImport();
+  expect(findContacts(store, 'Eva Falk')).toHaveLength(1);
+});
+
+test('undo keeps a contact that was linked to an application', async () => {
+  const store = await createSeededStore();
+  await importText(store, FILE_TEXT);
+  const application = await store.actions.createApplication({ company: 'Tern' });
+  const [contact] = findContacts(store, 'Bo Lind');
+  await store.actions.setApplicationContactLinked(application.id, contact.id, true);
+  expect(await store.actions.undoContactImport()).toBe(1);
+});
+
+test('undo does not bring back the id of a deleted tag', async () => {
+  const store = await createTestStore();
+  const tag = await store.actions.saveTag({ name: 'Client', color: '#16A34A' });
+  await store.actions.createContact({ ...SAVED_VALUES, tagIds: [tag.id] });
+  const { updates } = await importText(store, FILE_TEXT, { duplicateChoice: 'update' });
+  await store.actions.deleteTag(tag.id);
+  await store.actions.undoContactImport(updates);
+  expect(findContacts(store, 'Ida Moss')).toMatchObject([{ tagIds: [] }]);
+});
+
+describe.each(['EMAIL:info@example.com', 'TEL:+44 20 7946 0733'])(
+  'a vCard with only %s',
+  (line) => {
+    const text = `BEGIN:VCARD\nVERSION:3.0\nFN:\n${line}\nEND:VCARD`;
+
+    test('is listed under that value', async () => {
+      const store = await createTestStore();
+      await importText(store, text);
+      expect(store.getState().contacts.map(getDisplayName)).toEqual([line.split(':')[1]]);
+    });
+
+    test('is already here in a second import', async () => {
+      const store = await createTestStore();
+      await importText(store, text);
+      expect(await importText(store, text)).toMatchObject({ createdCount: 0 });
+    });
+  },
+);
