@@ -29,6 +29,9 @@ function createWordMatcher(words) {
   };
 }
 
+const listLinkedInHandles = ({ socials = [] }) =>
+  socials.filter(({ network }) => network === 'linkedin').map(({ handle }) => handle.toLowerCase());
+
 /** Returns a predicate that tells whether a contact is the person that `values` describe. */
 function createMatcher(values) {
   const name = parseComparableName(values);
@@ -71,9 +74,20 @@ function createMatcher(values) {
       list.some((email) => !isSharedMailbox(email)),
     ) &&
     haveSameDomain(contact.emails, values.emails);
+  const profiles = listLinkedInHandles(values);
+  const hasSharedProfile = (contact) =>
+    listLinkedInHandles(contact).some((handle) => profiles.includes(handle));
+  // A scan may have misread a handle, but a file has not.
+  const hasOtherProfile = (contact) =>
+    !contact.rawText &&
+    !values.rawText &&
+    profiles.length > 0 &&
+    listLinkedInHandles(contact).length > 0;
   const isSamePerson = (contact) =>
     hasSameName(contact) &&
-    (hasSharedPhoneOrEmail(contact) || hasSameCompany(contact)) &&
+    (hasSharedPhoneOrEmail(contact) ||
+      hasSharedProfile(contact) ||
+      (hasSameCompany(contact) && !hasOtherProfile(contact))) &&
     !hasOtherMailbox(contact);
   // A card without a person is identified by its company, if any, and a phone or an email.
   const isSameBusiness = (contact) =>

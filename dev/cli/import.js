@@ -26,7 +26,8 @@ async function importContacts(store, filePath) {
     store.getState().contacts,
   );
   const { newRows, duplicateRows, problems, warnings } = plan;
-  const formatNotice = ({ location, reason, sample }) => `${location}: ${reason} (${sample}).`;
+  const formatNotice = ({ location, reason, sample }) =>
+    sample ? `${location}: ${reason} (${sample}).` : `${location}: ${reason}.`;
   const problemNotices = problems.map((problem) => `${formatNotice(problem)} Left out.`);
   if (newRows.length + duplicateRows.length === 0) throw new Error(problemNotices.join('\n'));
   await store.getState().importContacts(plan, { duplicateChoice: 'update' });

@@ -25,7 +25,8 @@ export function createDuplicateIndex() {
       .flatMap(parsePhones)
       .map(({ number }) => extractDigits(number).slice(-PHONE_ENDING_LENGTH));
     const companyKey = getCachedCompanyKey(person.company);
-    const details = [...emails, ...phoneEndings, companyKey].filter(Boolean);
+    const handles = person.socials.map(({ handle }) => handle.toLowerCase());
+    const details = [...emails, ...phoneEndings, ...handles, companyKey].filter(Boolean);
     const nameKeys = name ? [name, `printed|${person.fullName}`] : [];
     return [...emails, ...details.map((detail) => `${name || companyKey}|${detail}`), ...nameKeys];
   }

@@ -31,8 +31,8 @@ function findProblem({ fullName, company, notes, phones, faxes, emails, socials 
   return hasLongList || notes.length > MAX_NOTES_LENGTH ? 'Too much for one contact' : undefined;
 }
 
-const getSample = ({ fullName, company, emails, phones, notes }) =>
-  fullName || company || emails[0] || phones[0] || notes;
+const getSample = ({ fullName, company, emails, phones, jobTitle, address, notes }) =>
+  fullName || company || emails[0] || phones[0] || jobTitle || address || notes;
 
 const createNotice = (location, reason, text) => ({
   location,

@@ -105,7 +105,11 @@ function readWebsite(draft, entry) {
 }
 
 function readTag(draft, { value }) {
-  if (!SYSTEM_TAG_PATTERN.test(value)) draft.tagNames.push(collapseWhitespace(value));
+  // Google marks its own groups, such as "* starred", with an asterisk.
+  const name = collapseWhitespace(
+    value.replace(/^\* (?=starred$|family$|friends$|coworkers$)/, ''),
+  );
+  if (!SYSTEM_TAG_PATTERN.test(name)) draft.tagNames.push(name);
   return true;
 }
 

@@ -68,7 +68,11 @@ function readProperty({ name, types, value }, { label, index, unescape }) {
     title,
     value: entryValue ?? '',
   });
-  const typeText = joinNonEmpty([label, ...types.filter((type) => !GENERIC_TYPES.has(type))], ' ');
+  // Android writes a custom label as the type X-Boat.
+  const typeNames = types
+    .filter((type) => !GENERIC_TYPES.has(type))
+    .map((type) => type.replace(/^x-/, ''));
+  const typeText = joinNonEmpty([label, ...typeNames], ' ');
   const addressGroup = { id: index, label: typeText };
 
   switch (name) {

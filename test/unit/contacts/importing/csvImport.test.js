@@ -181,3 +181,27 @@ test('keeps numbered addresses apart', async () => {
     notes: 'Other address: 9 Mill Lane, York',
   });
 });
+
+test('a name with the same LinkedIn profile is one person', async () => {
+  const row = 'Ida Moss,https://www.linkedin.com/in/ida-moss';
+  expect(await readLines('Name,URL', row, row)).toHaveLength(1);
+});
+
+test('colleagues with one name and two LinkedIn profiles stay apart', async () => {
+  const contacts = await readLines(
+    'Name,Company,URL',
+    'Ida Moss,Tern,https://www.linkedin.com/in/ida-moss-12',
+    'Ida Moss,Tern,https://www.linkedin.com/in/ida-moss-99',
+  );
+  expect(contacts).toHaveLength(2);
+});
+
+test('drops the asterisk of a group that Google defines', async () => {
+  const [contact] = await readLines('Name,Labels', 'Ida Moss,* myContacts ::: * starred');
+  expect(contact.tagNames).toEqual(['starred']);
+});
+
+test('notes a custom Android label without its prefix', async () => {
+  const [contact] = await readLines('BEGIN:VCARD', 'FN:Ida', 'TEL;X-Boat:555 0100', 'END:VCARD');
+  expect(contact.notes).toBe('Boat: 555 0100');
+});
