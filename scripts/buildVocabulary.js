@@ -1,13 +1,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { allLocales } from '@faker-js/faker';
-import { splitWords } from '../app/scanning/fields/words';
-import { foldText } from '../app/utils/text';
+import { splitWords } from '../app/scanning/fields/vocabulary/words';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../app/scanning/fields/vocabulary/generated');
 const LOCALE_NAMES = `
   af_ZA cs_CZ da de de_CH en en_AU en_CA en_HK en_IN en_NG en_ZA es es_MX fi fr fr_BE fr_CA fr_CH hr
-  hu id_ID it nb_NO nl nl_BE pl pt_BR pt_PT ro sk sv tr vi
+  hu id_ID it nb_NO nl nl_BE pl pt_BR pt_PT ro sk sv tr vi el ja mk ru uk
 `
   .trim()
   .split(/\s+/);
@@ -16,7 +15,7 @@ const DICTIONARY_FILES = ['english', 'american', 'british'].flatMap((dialect) =>
 );
 const FAKER_CREDIT = 'Derived from the locale data of Faker (MIT license; see LICENSES.txt).';
 const SCOWL_CREDIT = 'Derived from SCOWL, Copyright 2000-2016 Kevin Atkinson (see LICENSES.txt).';
-const MIN_TERM_LENGTH = 3;
+const TERM_PATTERN = /^(?:[a-z_\u0370-\u04ff]{3,}|[\u4e00-\u9fff]{2,})$/;
 const MAX_LINE_LENGTH = 98;
 
 /** A Faker entry is a list, or an object with one list per gender. */
@@ -29,25 +28,17 @@ function foldTerms(values, maxWordCount) {
     .map(splitWords)
     .filter((words) => words.length <= maxWordCount)
     .map((words) => words.join('_'))
-    .filter((term) => term.length >= MIN_TERM_LENGTH && /^[a-z_]+$/.test(term));
+    .filter((term) => TERM_PATTERN.test(term));
 }
 
-/** Returns the lowercase words that match `pattern` and have no other spelling among `values`. */
-function selectSpellings(values, pattern) {
-  const words = values.flatMap((value) =>
-    value
-      .replace(/İ/g, 'i')
-      .toLowerCase()
-      .split(/\P{L}+/u),
-  );
-  const spellingsByKey = new Map();
-  for (const word of words) {
-    const key = foldText(word);
-    spellingsByKey.set(key, (spellingsByKey.get(key) ?? new Set()).add(word));
-  }
-  return words.filter(
-    (word) => pattern.test(word) && spellingsByKey.get(foldText(word)).size === 1,
-  );
+/** Returns the lowercase Latin words of `values` that have diacritics. */
+function selectAccentedWords(values) {
+  const words = values
+    .join(' ')
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .split(/\P{L}+/u);
+  return words.filter((word) => /[ß-ỹ]/.test(word) && /^\p{Script=Latin}+$/u.test(word));
 }
 
 function writeTermFile(fileName, constantName, credit, terms) {
@@ -71,7 +62,5 @@ writeTermFile('givenNames.js', 'GIVEN_NAME_TERMS', FAKER_CREDIT, foldTerms(given
 writeTermFile('surnames.js', 'SURNAME_TERMS', FAKER_CREDIT, foldTerms(surnames, 1));
 writeTermFile('places.js', 'PLACE_TERMS', FAKER_CREDIT, foldTerms(places, 3));
 writeTermFile('englishWords.js', 'ENGLISH_WORD_TERMS', SCOWL_CREDIT, foldTerms(englishWords, 1));
-const accentedPlaces = selectSpellings(places, /^(?=.{5}).*[À-ž]/);
-const accentedNames = selectSpellings([...givenNames, ...surnames], /[łßü]/);
-writeTermFile('accentedPlaces.js', 'ACCENTED_PLACE_TERMS', FAKER_CREDIT, accentedPlaces);
+const accentedNames = selectAccentedWords([...givenNames, ...surnames, ...places]);
 writeTermFile('accentedNames.js', 'ACCENTED_NAME_TERMS', FAKER_CREDIT, accentedNames);

@@ -11,7 +11,7 @@ export const HONORIFICS = createTermSet(`
   psic arqta abg abog econ mtr ths pgs gs
   stom wet drg
   rt
-  pd apl hna pbro
+  pd apl hna pbro д_р проф доц инж δρ
 `);
 
 /** Honorifics that are also given names, initials or words, and need a full stop. */
@@ -34,7 +34,7 @@ export const POST_NOMINALS = createTermSet(`
   atc cscs rdn rph lac lpcc ncc bcba cism ccna ccnp ccie mcse itil csm cmp cae cfre cha chme shrm
   lutcf ricp cima crpc aif sior cpsm aicp asla ncarb iida pls eit msp mkom mpd mkes mhum spsi ssi
   ssos apt usaf usn usmc ret
-  mp jp
+  mp jp ктн дмн кмн кэн дтн
 `);
 
 export const NAME_PARTICLES = createTermSet(`

@@ -48,7 +48,7 @@ function createIcon({ x, y }, index, color) {
   return { ...bounds, color, radius: index % 2 === 0 ? 10 : 3, strokeWidth: 3 };
 }
 
-/** Returns { card, expected, logos }: the input of `renderCard` and the fields that it shows. */
+/** Returns { card, expected, alternatives }: the input of `renderCard` and the fields that it shows. */
 export function parseDesign(text, styleIndex) {
   const style = STYLES[styleIndex % STYLES.length];
   const blocks = text.split(/^\s*@(?=\w+-\w+$)/m).slice(1);
@@ -71,5 +71,5 @@ export function parseDesign(text, styleIndex) {
   };
   const { color, textColor } = style;
   const card = { width: WIDTH, height: HEIGHT, color, textColor, lines, shapes };
-  return { card, expected, logos: getValues('logo') };
+  return { card, expected, alternatives: { company: getValues('logo') } };
 }

@@ -23,18 +23,18 @@ function createScene(seed) {
 
 /**
  * Renders each design of `setName`.txt as a photo and scans it.
- * Returns [{ expected, logos, scan }], where `scan` is the result of `readCard`.
+ * Returns [{ expected, alternatives, scan }], where `scan` is the result of `readCard`.
  */
 export async function scanDesigns(setName, services) {
   const designTexts = readFileSync(path.join(__dirname, `${setName}.txt`), 'utf8').split('===\n');
   const photoUri = services.files.getCacheUri('design.jpg');
   const results = [];
   for (const [index, designText] of designTexts.entries()) {
-    const { card, expected, logos } = parseDesign(designText, index);
+    const { card, expected, alternatives } = parseDesign(designText, index);
     const photoBytes = await renderCardPhoto({ card, ...createScene(index + 1) });
     await services.files.writeBytes(photoUri, photoBytes);
     const { scan } = await scanFile(services, photoUri);
-    results.push({ expected, logos, scan });
+    results.push({ expected, alternatives, scan });
   }
   return results;
 }

@@ -5,7 +5,7 @@ const readName = (row) => classifyRows([`## ${row}`, 'Consultant', '', '555-0134
 test.each([
   ['a nickname', 'Nattaporn Srisawat (Noon)', 'Nattaporn Srisawat'],
   ['a form of address', 'Dang Tran Phuong (Mr.)', 'Dang Tran Phuong'],
-  ['a rank', 'DEREK J. OSTROWSKI, Lt Col, USAF', 'DEREK J. OSTROWSKI'],
+  ['a rank', 'DEREK J. OSTROWSKI, Lt Col, USAF', 'Derek J. Ostrowski'],
   ['a badge number', 'Rosa Delgado #1842', 'Rosa Delgado'],
   ['a degree with no comma', 'Wen-Hsiang Tsao Ph.D.', 'Wen-Hsiang Tsao'],
   ['an unlisted decoration', 'Lee Chong Hin DPMS', 'Lee Chong Hin'],
@@ -19,7 +19,6 @@ test.each([
 });
 
 test.each([
-  'KIM, Dae-hyun',
   'Tan Wei Ming, Alvin',
   'Kumaresan a/l Subramaniam',
   "Joost van 't Hof",
@@ -28,8 +27,12 @@ test.each([
   expect(readName(row)).toBe(row);
 });
 
+test('a surname before a comma stays first', () => {
+  expect(readName('KIM, Dae-hyun')).toBe('Kim, Dae-hyun');
+});
+
 test('a short uppercase name before a degree is no list of degrees', () => {
-  expect(readName('LIM JOO HAN, PHD')).toBe('LIM JOO HAN');
+  expect(readName('LIM JOO HAN, PHD')).toBe('Lim Joo Han');
 });
 
 test('a removed nickname is kept in the notes', () => {
@@ -57,7 +60,7 @@ test('a line of degrees identifies the name above it', () => {
 
 test('a romanized name is preferred to the Chinese name beside it', () => {
   const rows = ['## ZHANG Xiaofeng 张晓峰', 'Vice General Manager 副总经理', '', 'zxf@example.cn'];
-  expect(classifyRows(rows).fullName).toBe('ZHANG Xiaofeng');
+  expect(classifyRows(rows).fullName).toBe('Zhang Xiaofeng');
 });
 
 test.each(['李晓燕 总经理', '李晓燕总经理', '总经理 李晓燕'])(
@@ -76,7 +79,7 @@ test('a given name alone is separated from the title on its line', () => {
 
 test('a freelancer is a person although the domain repeats the name', () => {
   const rows = ['# ALEX RIVERS', 'PHOTOGRAPHER', '', 'www.alexrivers.com', '555-0134'];
-  expect(classifyRows(rows)).toMatchObject({ fullName: 'ALEX RIVERS', company: '' });
+  expect(classifyRows(rows)).toMatchObject({ fullName: 'Alex Rivers', company: '' });
 });
 
 test.each([

@@ -18,12 +18,12 @@ describe('full name', () => {
     ['Anjali R. Menon, M.D., FAAP', 'Anjali R. Menon'],
     ['Nigel Payne BSc (Hons)', 'Nigel Payne'],
     ['Robert Lind, Jr.', 'Robert Lind, Jr.'],
-    ['Aurélie DUCHÊNE', 'Aurélie DUCHÊNE'],
+    ['Aurélie DUCHÊNE', 'Aurélie Duchêne'],
     ['Sjoerd van der Veldt', 'Sjoerd van der Veldt'],
     ['K. S. Raghavendra', 'K. S. Raghavendra'],
     ['Jun Hao Ma', 'Jun Hao Ma'],
-    ['NORAWILSON', 'NORA WILSON'],
-    ['lngrid Berg', 'Ingrid Berg'],
+    ['NOR{A|A }WILSON', 'Nora Wilson'],
+    ['{l|I}ngrid Berg', 'Ingrid Berg'],
   ])('is read from "%s"', (row, fullName) => {
     expect(classifyRows([`## ${row}`, 'Consultant', '', '555-0134']).fullName).toBe(fullName);
   });
@@ -33,7 +33,7 @@ describe('full name', () => {
   });
 
   test('may take two lines', () => {
-    expect(classifyRows(['# NORA', '# LINDQVIST', 'Architect']).fullName).toBe('NORA LINDQVIST');
+    expect(classifyRows(['# NORA', '# LINDQVIST', 'Architect']).fullName).toBe('Nora Lindqvist');
   });
 
   test('is empty on a shop card', () => {
@@ -76,7 +76,7 @@ describe('job title', () => {
   test('excludes the department', () => {
     expect(classifyRows(['## Nora Lindqvist', 'Engineer', 'Research Department'])).toMatchObject({
       jobTitle: 'Engineer',
-      notes: 'Research Department',
+      department: 'Research Department',
     });
   });
 
@@ -131,7 +131,7 @@ describe('company', () => {
   );
 
   test("takes the domain's spelling of a misread logo", () => {
-    expect(classifyRows(['# TIDEVVELL', '', 'www.tidewell.com', '555-0134']).company).toBe(
+    expect(classifyRows(['# TIDE{V|W}ELL', '', 'www.tidewell.com', '555-0134']).company).toBe(
       'TIDEWELL',
     );
   });

@@ -1,9 +1,9 @@
 import { classifyRows } from './classifyRows';
 
 test.each([
-  ['the domain of the website', ['mara.quistOexample.com', 'www.example.com'], 'example.com'],
-  ['a webmail domain', ['mara.quistegmail.com'], 'gmail.com'],
-  ['a label', ['Email: mara.quistQexample.com'], 'example.com'],
+  ['the domain of the website', ['mara.quist{O|@}example.com', 'www.example.com'], 'example.com'],
+  ['a webmail domain', ['mara.quist{e|@}gmail.com'], 'gmail.com'],
+  ['a label', ['Email: mara.quist{Q|@}example.com'], 'example.com'],
 ])('restores a misread at sign from %s', (description, rows, domain) => {
   expect(classifyRows(rows).emails).toEqual([`mara.quist@${domain}`]);
 });

@@ -33,10 +33,10 @@ test.each([
   '206 555 0101 phone 206 555 0102 fax',
   '206 555 0101 (p) 206 555 0102 (f)',
   '电话：206 555 0101 传真：206 555 0102',
-])('moves the fax number of "%s" to the notes', (row) => {
+])('separates the fax number of "%s"', (row) => {
   expect(classifyRows([row])).toMatchObject({
     phones: ['206 555 0101'],
-    notes: 'Fax: 206 555 0102',
+    faxes: ['206 555 0102'],
   });
 });
 
@@ -45,7 +45,7 @@ test('keeps a number that is both phone and fax', () => {
 });
 
 test('applies a fax label to each number of its list', () => {
-  expect(classifyRows(['Fax: 25550123, 25550124']).notes).toBe('Fax: 25550123\nFax: 25550124');
+  expect(classifyRows(['Fax: 25550123, 25550124']).faxes).toEqual(['25550123', '25550124']);
 });
 
 test('reads labels from a separate column', () => {
@@ -53,7 +53,7 @@ test('reads labels from a separate column', () => {
   const numbers = createColumn(['040 555012-0', '040 555012-99'], { x: 200 });
   expect(classifyLines([...labels, ...numbers]).fields).toMatchObject({
     phones: ['040 555012-0'],
-    notes: 'Fax: 040 555012-99',
+    faxes: ['040 555012-99'],
   });
 });
 

@@ -6,7 +6,7 @@ import { createColumn } from './classifyRows';
 const OPTIONS = { seed: 7, numRuns: 100 };
 const FRAGMENTS = `Nora Lindqvist Dr. PhD Manager of Tidewell Ltd GmbH Co. Street Suite 12 97301 OR
   Tel Fax: F +44 (0) 555-0134 0171 ext. / | , - @ . ( ) & www. example .com https:// nora@ 王小明 公司
-  Address: E-mail O l 8.00 © İ ß`.split(/\s+/);
+  Address: E-mail O l 8.00 © İ ß \ue000 \ue002 김 Ольга`.split(/\s+/);
 const ROWS = [
   '## Nora Lindqvist',
   'Sales Director',
@@ -51,19 +51,19 @@ function checkProperty(arbitrary, check) {
   );
 }
 
-test('gives one line field per line for any text and boxes', () => {
-  checkProperty(linesArbitrary, ({ lineFields }, lines) => {
-    expect(lineFields).toHaveLength(lines.length);
+test('gives one list of values per line for any text and boxes', () => {
+  checkProperty(linesArbitrary, ({ lineValues }, lines) => {
+    expect(lineValues).toHaveLength(lines.length);
   });
 });
 
 test('marks every email and website that the contact form rejects', () => {
-  checkProperty(linesArbitrary, ({ fields, doubtfulFields }) => {
+  checkProperty(linesArbitrary, ({ fields, flaggedFields }) => {
     const invalidPaths = fields.emails.flatMap((email, index) =>
       isEmail(email) ? [] : [`emails.${index}`],
     );
     if (fields.website && !parseWebsite(fields.website)) invalidPaths.push('website');
-    expect(doubtfulFields).toEqual(expect.arrayContaining(invalidPaths));
+    expect(flaggedFields).toEqual(expect.arrayContaining(invalidPaths));
   });
 });
 
@@ -74,12 +74,18 @@ test('keeps every digit in the raw text', () => {
   });
 });
 
-test('puts every word in a field or in the notes', () => {
-  checkProperty(cardArbitrary, ({ fields: { rawText, ...fields } }, lines) => {
-    const words = listWords(lines.map(({ text }) => text).join(' '));
+test('puts every word but a label in a field or in the notes', () => {
+  checkProperty(cardArbitrary, ({ fields: { rawText, phoneLabels, ...fields } }, lines) => {
+    const words = listWords(lines.map(({ text }) => text.replace('Fax', '')).join(' '));
     expect(listWords(Object.values(fields).flat().join(' '))).toEqual(
       expect.arrayContaining(words),
     );
+  });
+});
+
+test('keeps icons out of every field', () => {
+  checkProperty(linesArbitrary, ({ fields }) => {
+    expect(JSON.stringify(fields)).not.toMatch(/[\ue000-\uf8ff]/);
   });
 });
 

@@ -1,13 +1,8 @@
 import { parseWebsite } from '../../../contacts/links';
 import { LEGAL_FORMS } from '../../../contacts/vocabulary/organizations';
 import { COUNTRIES, REGION_CODES, REGION_NAMES } from '../../../contacts/vocabulary/places';
-import {
-  createPhrase,
-  hasLegalForm,
-  hasOrganizationWord,
-  hasRole,
-  isPlace,
-} from '../../../scanning/fields/lexicon';
+import { describeText } from '../../../scanning/fields/labelling/textFeatures';
+import { getTermTags } from '../../../scanning/fields/vocabulary/lexicon';
 import { foldText, splitFoldedWords } from '../../../utils/text';
 
 const DEGREE_PATTERN =
@@ -26,14 +21,20 @@ const LINKING_WORDS = new Set('of de di in at for the and van von zu do da del w
 
 const toTerm = (text) => splitFoldedWords(text).join('_');
 const isRegion = (term) => COUNTRIES.has(term) || REGION_NAMES.has(term);
-const isPlaceTerm = (term) => isPlace(term) || isRegion(term) || REMOTE_WORDS.has(term);
+const isPlaceTerm = (term) =>
+  getTermTags(term).includes('place') || isRegion(term) || REMOTE_WORDS.has(term);
 const isRegionText = (text) =>
   isRegion(toTerm(text)) || (/^[A-Z]{2,3}$/.test(text) && REGION_CODES.has(toTerm(text)));
 
 export const countWords = (text) => text.split(' ').length;
 export const isUppercase = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
-export const isJobTitle = (text) => hasRole(createPhrase(text));
-export const isCompany = (text) => hasLegalForm(createPhrase(text));
+export const isJobTitle = (text) => Boolean(describeText(text)['has:role']);
+
+export function isCompany(text) {
+  const features = describeText(text);
+  const hasFormAtEdge = features['last:finalLegal'] || features['first:initialLegal'];
+  return Boolean(features['has:legal'] || (hasFormAtEdge && !features['wordCount:1']));
+}
 
 /** Prose has a high share of words in lowercase, and a name a low one. */
 export function getLowercaseShare(text) {
@@ -54,8 +55,8 @@ export function rateAsTitle(text, sectionKind) {
     const foldedText = foldText(text);
     return Number(DEGREE_PATTERN.test(foldedText)) - 2 * Number(SCHOOL_PATTERN.test(foldedText));
   }
-  const phrase = createPhrase(text);
-  return 2 * hasRole(phrase) - 3 * hasLegalForm(phrase) - hasOrganizationWord(phrase);
+  const isOrganization = Boolean(describeText(text)['has:organization']);
+  return 2 * isJobTitle(text) - 3 * isCompany(text) - isOrganization;
 }
 
 /** True for "Larkfield Leeds", and false for "West Leeds". */

@@ -1,8 +1,7 @@
-/**
- * Frequent words that are practically never printed without their diacritics. None of them, once
- * folded, is a word of another supported language.
- */
-export const ACCENTED_WORDS = `
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
+
+/** Frequent words that are practically never printed without their diacritics. Not folded. */
+export const ACCENTED_WORDS = createTermSet(`
   geschäftsführer geschäftsführerin geschäftsführung geschäftsführender geschäftsleitung
   geschäftsstelle universität fakultät außendienst gebäude qualität rechtsanwältin rechtsanwälte
   ärztin fachärztin zahnärztin wirtschaftsprüfer sachverständiger kaufmännischer bäckerei österreich
@@ -13,13 +12,9 @@ export const ACCENTED_WORDS = `
   pośrednik rzeczoznawca józefa piłsudskiego kościuszki słowackiego wolności niepodległości
   ředitel ředitelka obchodní vedoucí náměstí serviços soluções comunicação construção manutenção
   administração associação fundação informações
-`;
-
-/** As ACCENTED_WORDS, but the uppercase of "i" is "İ". */
-export const TURKISH_WORDS = `
   müdürü müdür müdürlüğü mühendisi mühendis mühendislik başkanı başkan yardımcısı danışmanı danışman
   danışmanlık uzmanı satış yönetim yönetici yöneticisi koordinatörü direktörü üniversitesi fakültesi
   bölümü bölge bölgesi bulvarı sokağı inşaat şirketi şube şubesi bilişim yazılım müşaviri müşavir
   müşteri ürünleri çarşısı bürosu öğretim görevlisi türkiye kadıköy beşiktaş şişli üsküdar ümraniye
   ataşehir çankaya bakırköy beyoğlu kağıthane bağcılar
-`;
+`);

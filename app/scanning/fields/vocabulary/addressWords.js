@@ -1,4 +1,4 @@
-import { createTermSet } from './createTermSet';
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
 /** Words that mean a street or a post box and little else. */
 export const STREET_WORDS = createTermSet(`
@@ -10,6 +10,8 @@ export const STREET_WORDS = createTermSet(`
   vicolo strada contrada c_so postbus ul ulica aleja aleje osiedle cad cd cadde caddesi sok sk sokak
   sokagi mah mh mahallesi bulvari bulv blv postboks namesti ulice utca bulevardul calea
   marg salai sarani gali jalan jl jln lorong persiaran lebuh soi thanon duong
+  ул улица вул вулиця пр_т пр_кт просп проспект пер переулок пров шоссе наб набережная бул бульвар
+  булевар б_р проезд пл площадь οδος λεωφ λεωφορος πλατεια χλμ
 `);
 
 /** Street types that are also words or names, and need a number or another signal. */
@@ -32,6 +34,7 @@ export const UNIT_WORDS = createTermSet(`
   etage raum gebaude geb og stock bat batiment bureau piso planta oficina of local nave depto int
   andar sala conj cj loja lote quadra bloco piano scala interno lok lokal pok pietro kat daire blok
   lantai lt kav rt rw tingkat aras moo tang
+  so lau ngo hem lo д дом буд стр корп корпус оф офис офіс кв этаж эт ет пом каб лит οροφος τ_κ τκ
 `);
 
 /** Buildings, districts and landmarks. */
@@ -50,6 +53,7 @@ export const LOCALITY_WORDS = createTermSet(`
   apt carsisi taman kampung bandar seksyen wisma menara bangunan gedung graha ruko komplek kawasan
   kel kec kelurahan kecamatan kabupaten barangay brgy subdivision tambon amphoe khet khwaeng muang
   phuong quan ward ku shi cho chome gu dong
+  tp huyen tinh xa kcn khu thi_tran thanh_pho г гор город гр обл область раион р_н краи мкр пос бц тц жк
 `);
 
 /** Names of organizations that contain a locality word. */
@@ -66,7 +70,7 @@ export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind besi
 
 /** Words that introduce an address and are not part of it. */
 export const ADDRESS_LABEL_PATTERN =
-  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|[đd]c|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:公司)?[地住] ?[址所] ?:? ?/iu;
+  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|[đd]\/?c|vp|vpgd|văn phòng|trụ sở|адреса?|офис|διεύθυνση|δ\/νση|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:(?:公司)?[地住] ?[址所]|주 ?소|본 ?사|공 ?장|本 ?社)[ .:]*|^(?:總?公司|工廠) ?: ?|^A\. (?=[\d(]|[가-힣]|P\.?O)/iu;
 
 export const CJK_ADDRESS_PATTERN =
-  /[省市区區县縣镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層]|丁目|大厦|大廈/g;
+  /[省市区區县縣県镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層階番]|丁目|大厦|大廈|ビル|[가-힣\d][시도구군동읍면로길층호](?![가-힣])|빌딩|타워|서울/g;

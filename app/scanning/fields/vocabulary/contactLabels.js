@@ -1,27 +1,41 @@
-import { createTermSet } from './createTermSet';
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
-export const PHONE_LABELS = createTermSet(`
-  t p m c o d h w tel tele telephone phone phones ph phn pho tl mobile mob mo mbl mobil cell cel
-  cellular cellphone direct dir dd ddi did dl office off ofc work home res resi main toll tollfree
-  freephone hotline helpline landline switchboard reception contact call text sms voice pager
-  whatsapp wa viber hp handphone gsm telefon fon handy funk durchwahl zentrale buro privat natel
-  portable port fixe bureau standard telefono telefonos tels telf tlf tfno tlfno fono movil celular
-  fijo oficina telefone fone fones telemovel tlm cellulare ufficio telefoon mobiel kom komorka
-  pbx bus business infolinia zap is tty tdd mobilni mobiltelefon mobiltelefonu puh puhelin telp telepon dt
-  r nextel conm conmutador lada dtdd mp mb mobi ofis sekretariat secretary secretariat
-  appointments reservations emergency general voicemail voip handset centralino
+/** Matches the private-use characters, which stand for icons. */
+export const ICON_PATTERN = /[\ue000-\uf8ff]/g;
+
+export const WORK_LABELS = createTermSet(`
+  t p o d w tel tele telephone phone phones ph phn pho tl direct dir dd ddi did dl office off ofc
+  work main toll tollfree freephone hotline helpline landline switchboard reception voice telefon
+  fon durchwahl zentrale buro fixe bureau standard telefono telefonos tels telf tlf tfno tlfno fono
+  fijo oficina telefone fone fones ufficio telefoon pbx bus business infolinia is puh puhelin telp
+  telepon dt conm conmutador lada ofis sekretariat secretary secretariat appointments reservations
+  general centralino dien thoai т тел телефон раб τ τηλ τηλεφωνο
+`);
+
+export const MOBILE_LABELS = createTermSet(`
+  m c mobile mob mo mbl mobil cell cel cellular cellphone text sms whatsapp wa viber hp handphone gsm
+  handy funk natel portable port movil celular telemovel tlm cellulare mobiel kom komorka zap
+  mobilni mobiltelefon mobiltelefonu nextel dtdd mp mb mobi handset di dong zalo м моб мобильныи сот
+  κ κιν κινητο
+`);
+
+export const HOME_LABELS = createTermSet('h r home res resi residence privat');
+
+/** Labels of numbers that are none of the above. */
+export const UNTYPED_PHONE_LABELS = createTermSet(`
+  contact kontakt contato contacto call pager tty tdd emergency voicemail voip
 `);
 
 /** Includes the usual misreadings of "Fax". */
 export const FAX_LABELS = createTermSet(`
   f fx fax faks facsimile telefax telefaks telec telecopie telecopieur efax faxe faksi belgegecer eax fex
   fay fac fak fox fux ax fa fas faz pax rax fsx fnx faksimile faksimili fernkopie
-  telecop telefacsimile tfx
+  telecop telefacsimile tfx ф факс φαξ
 `);
 
 /** Words that occur in a phone label without giving its type. */
 export const LABEL_FILLERS = createTermSet(`
-  no nos nr number line free dial us me or and at on ext code nummer numero
+  no nos nr number line free dial us me or and at on ext code nummer numero lub albo ou oder или
 `);
 
 /** Labels of tax, license, registration and bank numbers. */
@@ -33,6 +47,7 @@ export const IDENTIFIER_LABELS = createTermSet(`
   nip regon krs vergi v_d vkn mersis sicil org orgnr cvr ico dic npwp mst qq icq orcid
   regd registered cert certificate permit provider serial adoszam oib pib cui tunnus bank bca acc
   ext extn skype wechat msn dx sst brn ssm trn ntn siup crc rpps adeli colegiado matricula
+  gg telex tlx stk tk инн кпп огрн огрнип окпо бик єдрпоу еик булстат пиб αφμ γεμη
 `);
 
 /** Labels of post box numbers and postcodes, which have fewer digits than most phone numbers. */
@@ -47,16 +62,24 @@ export const SCHEDULE_WORDS = createTermSet(`
   uhr offnungszeiten sprechzeiten lundi vendredi samedi dimanche ouvert horaires lunes viernes
   sabado horario segunda domingo sexta lunedi venerdi sabato orario maandag vrijdag zaterdag pon pn sob godz czynne
   pazartesi cumartesi
+  otwarcia mo_cua пн пт сб вс выходных ежедневно δευτερα παρασκευη σαββατο
 `);
 
 /** Labels and headings that carry no value, in addition to the phone and fax labels. */
 export const OTHER_LABELS = createTermSet(`
   e email mail e_mail courriel correo eposta e_posta web website site internet url www homepage
   address add addr adresse adres direccion endereco indirizzo name
+  саит почта эл адрес
 `);
 
-export const CJK_PHONE_LABEL_PATTERN =
-  /电 ?话|電 ?話|手 ?[机機]|移动|行動|携帯|直[线線通]|总机|总線|专线|專線|热线/;
-export const CJK_FAX_LABEL_PATTERN = /[传傳] ?真/;
-export const CJK_IDENTIFIER_LABEL_PATTERN = /統一編號|統編|税号|账号|帳號/;
+/** Labels in Chinese, Japanese and Korean, by the type of the number. */
+export const CJK_LABEL_PATTERNS = {
+  fax: /[传傳] ?真|ファッ?クス|팩 ?스|전 ?송/,
+  mobile: /手 ?[机機提]|移动|行 ?動|携 ?帯|휴 ?대|핸드폰|모바일/,
+  work: /电 ?话|電 ?話|直[线線通]|总机|總機|总线|专线|專線|热线|^代表$|전 ?화|직 ?통|연락처|사무실/,
+};
+export const CJK_IDENTIFIER_LABEL_PATTERN =
+  /統一編號|統編|税号|账号|帳號|登録|免許|사업자|등록|계좌|은행|농협/;
 export const CJK_POSTAL_LABEL_PATTERN = /邮 ?编|郵 ?編|〒/;
+export const CJK_OTHER_LABEL_PATTERN =
+  /^(?:邮箱|郵箱|信箱|電子[郵信].|电邮|電郵|网址|網址|メール|이메일|홈페이지)\W*$/;

@@ -1,9 +1,10 @@
-import { createTermSet } from './createTermSet';
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
 /** Words that continue a phrase, so a line cannot end with them. */
 export const CONNECTORS = createTermSet(`
   of and for the at in to und fur der des im de du et pour la en del y para da do dos das e di della
   per van voor ds i w na ve och og dan
+  va по и с за на з та και
 `);
 
 /** Endings that derive ordinary words, which lets a word be recognized without a dictionary. */
@@ -24,4 +25,5 @@ export const SLOGAN_WORDS = createTermSet(`
   equal_opportunity registered_in registered_office recycled stockist stockists exporters_of
   importers_of zapraszamy oferujemy menerima melayani
   por
+  chuyen uy_tin chat_luong phuc_vu quy_khach cac_loai мы вас ваш ваша для все любые скидка σας για απο
 `);

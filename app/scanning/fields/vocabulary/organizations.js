@@ -1,29 +1,4 @@
-import { createTermSet } from './createTermSet';
-
-/** Legal forms that identify a company wherever they appear in a line. */
-export const LEGAL_FORMS = createTermSet(`
-  inc incorporated corp corporation ltd limited llc llp pllc plc pvt pty pte l_l_c l_l_p gmbh mbh
-  ggmbh gesmbh gbr ohg kgaa partg sarl s_a_r eurl sasu selarl sprl bvba ltda ltee eireli cia srl
-  s_r_l s_p_a s_n_c s_a_s s_a_c sa_de_cv a_de_c slu s_l_u lda unipessoal sp_z spzoo z_o_o sp_j sp_k
-  spolka ltd_sti sirketi oyj aps sro s_r_o spol kft zrt nyrt d_o_o sdn bhd berhad tbk tnhh jsc ojsc fze
-  fzco fzc dmcc wll w_l_l coltd pvtltd vof v_o_f
-`);
-
-/** Legal forms that are also words or abbreviations, and count only at the end of a line. */
-export const FINAL_LEGAL_FORMS = createTermSet(`
-  co company ag kg ug se eg e_v e_k sa s_a sas spa snc sl s_l s_c bv b_v nv n_v ab as a_s asa oy
-  sti lp l_p p_c p_a k_k
-`);
-
-/** Words of longer legal forms, which identify no company by themselves. */
-export const LEGAL_FORM_PARTS = createTermSet(`
-  private san tic sp oo cv persero
-`);
-
-/** Legal forms that precede the name. */
-export const INITIAL_LEGAL_FORMS = createTermSet(`
-  pt cv ud uab sia ooo phu pphu fhu puh p_h_u p_p_h f_h_u cong_ty
-`);
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
 /** Nouns that are part of an organization's name. */
 export const ORGANIZATION_WORDS = createTermSet(`
@@ -89,8 +64,15 @@ export const ORGANIZATION_WORDS = createTermSet(`
   tap_doan
   san_tic san_ve_tic tic rice_mill brokerage industrie handels
 
-  contracting takeaway
+  contracting takeaway point world palace corner hub depot outlet showroom
   optik optyk optique
+  cong_ty co_phan cua_hang co_so nha_khoa nha_thuoc trung_tam hoc_vien doanh_nghiep dntn xi_nghiep
+  компания компании компанія группа група гк нпо нпп тд завод фабрика банк центр институт інститут
+  университет університет универзитет академия агентство агенция студия салон магазин ресторан кафе
+  клиника гостиница отель хотел холдинг корпорация общество предприятие учреждение министерство фонд
+  фирма бюро школа коллегия ассоциация автосервис фоп прат ад еад доо д_о_о
+  εταιρεια ομιλος τραπεζα πανεπιστημιο ινστιτουτο δημος υπουργειο ξενοδοχειο εστιατοριο ταβερνα
+  φαρμακειο γραφειο κεντρο συνεργειο κομμωτηριο αφοι σια αεβε αβεε ο_ε ε_ε ι_κ_ε
 `);
 
 /** Organization nouns that never name the area of a job. */
@@ -109,11 +91,8 @@ export const PARENT_INSTITUTION_WORDS = createTermSet(`
 export const ORGANIZATION_SUFFIX_PATTERN =
   /...(?:ministerium|institut|universitat|verband|kammer|stiftung|praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|service|gmbh)$/;
 
-export const COMPANY_LABEL_PATTERN =
-  /^(?:company(?: name)?|organi[sz]ation|employer|firma) ?: ?(?=\S)/i;
-
 export const CJK_ORGANIZATION_PATTERN =
-  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|酒家|酒楼|酒樓|餐厅|餐廳|餐馆|旅行社|诊所|診所|科技|实业|實業|企业|企業|商事|商会|基金会|基金會|委员会|政府|商行|中心$|[厂廠店]$/;
+  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|酒家|酒楼|酒樓|餐厅|餐廳|餐馆|旅行社|诊所|診所|科技|实业|實業|企业|企業|商事|商会|基金会|基金會|委员会|政府|商行|法人|製作所|工業|工业|産業|電機|建設|不動産|病院|クリニック|ホテル|民宿|회사|법인|대학교|은행|연구원$|병원|의원|치과|협회|재단|공사|전자|산업|건설|물산|상사|그룹|테크|시스템|부동산|사무소|식당|中心$|[厂廠店屋社]$/;
 
 /** Nouns of shop names and service lists that the English dictionary file lacks. */
 export const TRADE_WORDS = createTermSet(`

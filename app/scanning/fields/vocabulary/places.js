@@ -1,28 +1,4 @@
-import { createTermSet } from './createTermSet';
-
-export const COUNTRIES = createTermSet(`
-  usa u_s_a united_states uk u_k united_kingdom great_britain england scotland wales ireland canada
-  australia new_zealand south_africa india pakistan bangladesh sri_lanka nepal china p_r_china prc
-  r_o_c roc hong_kong macau taiwan japan korea south_korea singapore malaysia indonesia thailand
-  vietnam viet_nam philippines cambodia myanmar laos brunei uae u_a_e arab_emirates saudi_arabia ksa
-  qatar kuwait oman bahrain israel jordan lebanon iran iraq egypt morocco maroc algeria algerie
-  tunisia tunisie nigeria ghana kenya tanzania uganda ethiopia senegal cameroon turkey turkiye
-  germany deutschland allemagne austria osterreich switzerland schweiz suisse svizzera liechtenstein
-  france belgium belgique belgie luxembourg netherlands the_netherlands nederland holland spain
-  espana portugal italy italia malta greece cyprus poland polska czech_republic czechia
-  ceska_republika slovakia slovensko hungary magyarorszag romania bulgaria serbia srbija croatia
-  hrvatska slovenia slovenija ukraine russia belarus lithuania latvia estonia finland suomi sweden
-  sverige norway norge denmark danmark iceland kazakhstan mexico brazil brasil argentina chile
-  colombia peru ecuador venezuela uruguay paraguay bolivia panama costa_rica guatemala honduras
-  el_salvador nicaragua puerto_rico dominican_republic cuba jamaica
-`);
-
-/** Abbreviations of states and provinces in the US, Canada, Australia and Brazil. */
-export const REGION_CODES = createTermSet(`
-  al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny
-  nc nd oh ok or pa pr ri sc sd tn tx ut vt va wa wv wi wy ab bc mb nb nl ns on pe qc sk nsw vic qld
-  act tas nt sa sp rj mg rs ba ce df go es am
-`);
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
 /** What precedes a US postcode that starts with 9. */
 export const WESTERN_STATES = createTermSet(
@@ -58,4 +34,6 @@ export const PLACES = createTermSet(`
   yangon sao_paulo rio_de_janeiro belo_horizonte brasilia curitiba porto_alegre salvador recife
   fortaleza campinas buenos_aires caba santiago lima bogota medellin quito caracas montevideo cdmx
   guadalajara monterrey calif penna tenn conn mich minn wisc okla ariz colo fla
+  москва санкт_петербург киів софия пловдив варна београд нови_сад минск алматы българия србија рф
+  αθηνα θεσσαλονικη πειραιας πατρα ηρακλειο αττικη μαρουσι γλυφαδα κυπρος λευκωσια tp_hcm tphcm
 `);

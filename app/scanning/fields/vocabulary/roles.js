@@ -1,4 +1,4 @@
-import { createTermSet } from './createTermSet';
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 
 /** Nouns that name a position or profession. */
 export const ROLES = createTermSet(`
@@ -17,7 +17,7 @@ export const ROLES = createTermSet(`
   head headmaster herbalist hygienist illustrator incharge in_charge inspector installer instructor
   intern interpreter inventor investigator investor journalist judge landscaper lawyer lead leader
   lecturer liaison librarian lieutenant machinist magician manager marketer mayor mechanic mediator
-  member mentor merchandiser mgr midwife minister musician negotiator notary nurse nutritionist
+  member mentor merchandiser midwife minister musician negotiator notary nurse nutritionist
   officer operator optician optometrist organiser organizer originator orthodontist owner painter
   paralegal partner pastor pediatrician paediatrician pharmacist photographer physician physicist
   pianist pilot planner plumber postdoc practitioner presenter president principal processor
@@ -27,7 +27,7 @@ export const ROLES = createTermSet(`
   singer solicitor sommelier speaker specialist spokesperson statistician strategist student stylist
   superintendent supervisor surgeon surveyor teacher technician teller tester trader trainee trainer
   translator treasurer trustee tutor underwriter veterinarian videographer volunteer webmaster
-  welder writer candidate scrum_master tour_guide loan_officer exec engr asst dir
+  welder writer candidate scrum_master tour_guide loan_officer exec engr asst dir sales_mgr general_mgr gen_mgr asst_mgr project_mgr service_mgr marketing_mgr
   ceo cfo coo cto cio cmo cso cpo cro cco cdo ciso chro vp svp evp avp gm agm dgm
 
   anwalt anwaltin apotheker apothekerin architekt architektin arzt arztin aussendienst dozent
@@ -87,7 +87,7 @@ export const ROLES = createTermSet(`
   reditelka riaditel vedouci veduci zastupce igazgato mernok tanacsado tulajdonos ugyvezeto vezeto
   direktur dosen kepala ketua komisaris konsultan manajer pemilik pengarah pengurus pegawai
   eksekutif jurutera pensyarah giam_doc truong_phong nhan_vien chuyen_vien ky_su chu_tich
-  admiral aide alderman assemblyman chairlady co_owner commodore congressman congresswoman constable
+  admiral aide alderman assemblyman chairlady co_owner co_ordinator commodore congressman congresswoman constable
   coroner courier custodian deacon demonstrator diplomat docent driver envoy ethnographer
   firefighter fundraiser goldsmith groomer guru headmistress headteacher host hostess imam innkeeper
   integrator jeweler masseuse modeler ombudsman paramedic pathologist physio preacher priest
@@ -107,11 +107,23 @@ export const ROLES = createTermSet(`
   c_e_o c_f_o c_o_o c_t_o v_p g_m doctor_of
   barber grafiker grafikerin isletmeci orthophoniste
   optisyen oberrat oberratin regierungsrat studienrat lehrer lehrerin
+  truong_nhom truong_ban cua_hang_truong dai_dien tro_ly thu_ky kien_truc_su duoc_si hieu_truong co_van
+  директор директора менеджер мениджър менаџер руководитель керівник ръководител руководилац начальник
+  началник заместитель заступник заместник заменик специалист спеціаліст фахівець инженер інженер
+  инжењер бухгалтер счетоводител адвокат юрист юрисконсульт нотариус врач лікар лекар дизаинер
+  архитектор консультант консултант представитель представник представител президент председатель
+  голова председател председник управляющии управител основатель засновник учредитель владелец власник
+  собственик партнер профессор професор доцент сотрудник эксперт експерт агент риэлтор риелтор брокер
+  мастер фотограф аналитик разработчик программист советник помощник секретарь администратор
+  координатор заведующии заведующая стилист тренер преподаватель технолог
+  διευθυντης διευθυντρια συμβουλος δικηγορος μηχανικος υπευθυνος υπευθυνη προεδρος αντιπροεδρος
+  λογιστης καθηγητης καθηγητρια αρχιτεκτων αρχιτεκτονας προισταμενος προισταμενη ιδιοκτητης χειρουργος
+  ιατρος συμβολαιογραφος φαρμακοποιος πωλητης στελεχος γραμματεας τεχνικος ειδικος μεσιτης
 `);
 
 /** Endings of compound role nouns, such as "Vertriebsleiter" and "cardiologist". */
 export const ROLE_SUFFIX_PATTERN =
-  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|lehrer|lehrerin|inhaber|inhaberin|fachmann|fachfrau|fachkraft|angestellter?|sekretarin|planer|planerin|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue|ographer|iatrist|dontist|phoniste|therapeute|terapeuta)$/;
+  /...(?:manager|managerin|director|engineer|designer|developer|president|consultant|officer|founder|specialist|executive|ologist|therapist|lehrer|lehrerin|inhaber|inhaberin|fachmann|fachfrau|fachkraft|angestellter?|sekretarin|planer|planerin|leiter|leiterin|berater|beraterin|fuhrer|fuhrerin|anwalt|anwaltin|arzt|arztin|meister|meisterin|ingenieur|kaufmann|kauffrau|techniker|referent|referentin|assistent|assistentin|bearbeiter|bearbeiterin|entwickler|makler|maklerin|beauftragter?|therapeut|therapeutin|fachwirt|betriebswirt|betreuer|direktor|adviseur|leider|medewerker|directeur|chef|sjef|ledare|leder|konsulent|ansvarig|johtaja|paallikko|vezeto|ologo|ologa|ologue|ographer|iatrist|dontist|phoniste|therapeute|terapeuta|олог|терапевт|λογος|ιατρος|τεχνικος)$/;
 
 /** Words that qualify a role: rank, area and department. */
 export const ROLE_MODIFIERS = createTermSet(`
@@ -144,7 +156,16 @@ export const ROLE_MODIFIERS = createTermSet(`
   licensing membership outreach recruiting regulatory sustainability
   guest
   innendienst
+  kinh_doanh ky_thuat nhan_su du_an ban_hang dieu_hanh генеральныи генерального генеральнии главныи
+  головнии главен ведущии старшии коммерческии исполнительныи изпълнителен техническии финансовыи
+  региональныи продаж продажам продажу продажби развитию маркетингу клиентами проектов
+  γενικος διευθυνων πωλησεων πολιτικος εμπορικος οικονομικος αναπτυξης
 `);
+
+/** Roles whose title can name the unit that their holder leads. */
+export const LEADER_ROLES = createTermSet(
+  'chief head chair dean director president vp svp manager',
+);
 
 /** Modifiers that need a noun after them, so a title that ends with one wraps. */
 export const OPEN_MODIFIERS = createTermSet(`
@@ -161,8 +182,11 @@ export const DEPARTMENT_WORDS = createTermSet(`
   departamento facultad faculdade gerencia diretoria setor dipartimento facolta ufficio afdeling
   faculteit dzial katedra oddzial wydzial birimi bolumu departmani fakultesi mudurlugu avdelning
   avdeling oddeleni bahagian divisi fakultas jabatan
+  phong khoa chi_nhanh bo_phan отдел відділ департамент управление кафедра факультет филиал сектор
+  дирекция служба лаборатория τμημα διευθυνση τομεας σχολη
 `);
 
 export const CJK_ROLE_PATTERN =
-  /经理|經理|总监|總監|总裁|總裁|董事|主任|主管|工程师|工程師|设计师|設計師|顾问|顧問|教授|研究员|研究員|专员|專員|助理|秘书|秘書|律师|律師|医师|醫師|创始人|創辦人|合伙人|执行长|執行長|协理|協理|副理|襄理|代表|取締役|[社部課课科处處院所厂廠店局会會组組係室校][长長]/;
-export const CJK_DEPARTMENT_PATTERN = /[部課课科处處组組系]$/;
+  /(?:副|代表|常務|専務|[总總])?(?:经理|經理|总监|總監|总裁|總裁|董事[长長]?|取締役|[社部課课科处處院所厂廠店局会會组組係室校次][长長])|主任|主管|主査|主事|主幹|工程师|工程師|设计师|設計師|顾问|顧問|教授|講師|助教|研究员|研究員|专员|專員|助理|秘书|秘書|律师|律師|医师|醫師|医師|會計師|创始人|創辦人|負責人|合伙人|执行长|執行長|协理|協理|副理|襄理|代表|役員|理事|担当|弁護士|税理士|建築士|書士|マネー?ジャー?|エンジニア|デザイナー|ディレクター|コンサルタント|リーダー|プロデューサー|チーフ|アドバイザー|オーナー|대 ?표(?: ?이 ?사)?|(?:본부|센터|지점|[사회부차과팀실원소국점계]) ?장|[전상]무|이 ?사(?![가-힣])|대 ?리(?!점)|주 ?임|사 ?원|책임|선임|수석|(?<![가-힣]{3})연구원|교수|매니저|변호사|세무사|회계사|중개사|디자이너|엔지니어|컨설턴트|전문의|위원|고문|프로(?![가-힣])/;
+export const CJK_DEPARTMENT_PATTERN =
+  /(?:[部課课科处處组組系室係局]|グループ|チーム|センター|支店|支社|営業所|分公司|[부팀실과국]|연구소|센터|지점|사업단)(?= |$)/;

@@ -1,0 +1,70 @@
+import { isCredential, removeNameAffixes, splitPersonName } from '../../../contacts/personName';
+import { NAME_PARTICLES } from '../../../contacts/vocabulary/names';
+import { foldText } from '../../../utils/text';
+import { getTermTags } from '../vocabulary/lexicon';
+import { isUppercase, splitWords } from '../vocabulary/words';
+
+const HEADING_PATTERN = /^[\p{L} .&/()]{2,30}:[ -]*(?=.{10})/u;
+// A badge number, and titles that look like initials or words but precede a name of three words
+const UNLISTED_AFFIX_PATTERN =
+  / ?#\d+$|[®™]|^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.|BS\.) ?(?=\p{L}{2,} \S{2,} \S{2})|^\p{Ll}{2,}\. (?=\p{Lu}\S+ \p{Lu})/gu;
+const ADDRESS_TAGS = ['street', 'ambiguousStreet', 'unit', 'postal'];
+const LETTER_SPACED_NAME_PATTERN = /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$/;
+
+const trimPunctuation = (text) =>
+  text.replace(/[ ,:;-]+$/, '').replace(/^\(([^()]*)\)$|^\(([^()]*)$/, '$1$2');
+const joinTexts = (texts) => trimPunctuation(texts.join(' '));
+
+function capitalizeWord(word, index, words) {
+  const isParticle = index > 0 && index < words.length - 1 && NAME_PARTICLES.has(foldText(word));
+  // Initials such as "JK" and generations such as "III" stay in capitals.
+  if (!isUppercase(word) || /^(?:[^AEIOUY\u00c0-\uffff]{1,3}|I{2,3}|IV)$/.test(word)) return word;
+  const isTurkish = /[İĞŞ]/.test(words.join(''));
+  const lowercaseWord = (isTurkish ? word.replace(/I/g, 'ı') : word)
+    .replace(/İ/g, 'i')
+    .toLowerCase();
+  if (isParticle && /^(?:v[ao]n|de[rn]?|d[ao]s?|bin|binti)$/.test(lowercaseWord))
+    return lowercaseWord;
+  return lowercaseWord.replace(/(?<=^|[^\p{L}\p{M}]|\bmc)\p{L}/gu, (_, offset) => word[offset]);
+}
+
+/** Returns "Nora McKay" for "Dr. NORA MCKAY, PhD". */
+function formatName(texts) {
+  const printedName = joinTexts(texts).replace(UNLISTED_AFFIX_PATTERN, '');
+  const lastPart = /, (\p{Lu}\p{Ll}{2,})$/u.exec(printedName)?.[1] ?? '';
+  const endsWithGivenName = getTermTags(foldText(lastPart)).includes('given');
+  const name = endsWithGivenName ? printedName : removeNameAffixes(printedName);
+  if (LETTER_SPACED_NAME_PATTERN.test(name)) {
+    // Korean and Chinese names have no space, whereas the longer Japanese ones have one.
+    const { familyName, givenName } = splitPersonName(name.replace(/ /g, ''));
+    return [familyName, givenName].join(familyName.length + givenName.length > 3 ? ' ' : '');
+  }
+  return name.split(' ').map(capitalizeWord).join(' ');
+}
+
+/** Removes degrees, as in "Senior Engineer, PE, PMP". */
+function formatTitle(texts) {
+  const title = joinTexts(texts);
+  const [, start, end] = /^(.*?)((?: ?[,/|] ?[A-Z][A-Za-z.]{1,5})+)$/.exec(title) ?? [];
+  return end?.match(/[A-Za-z.]+/g).every(isCredential) ? start : title;
+}
+
+/** Removes a heading such as "Northern Branch:", but not the "No:" of a house number. */
+function formatAddress(texts) {
+  const address = texts
+    .map((text) => text.replace(/[ ,:-]+$/, ''))
+    .join(', ')
+    .replace(/ ?,(?=\p{L})| , ?/gu, ', ');
+  const [heading] = HEADING_PATTERN.exec(address) ?? [''];
+  const isAddressPart = splitWords(heading).some(
+    (word) => word !== 'office' && getTermTags(word).some((tag) => ADDRESS_TAGS.includes(tag)),
+  );
+  return isAddressPart ? address : address.slice(heading.length);
+}
+
+const FORMATTERS = { fullName: formatName, jobTitle: formatTitle, address: formatAddress };
+
+/** Returns the value that the printed `texts` give the field `fieldName`. */
+export function formatValue(fieldName, texts) {
+  return texts.length > 0 ? (FORMATTERS[fieldName] ?? joinTexts)(texts) : '';
+}

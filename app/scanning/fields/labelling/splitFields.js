@@ -1,0 +1,91 @@
+import { getMatchRange, splitSegments } from '../segments/splitSegments';
+import { CJK_DEPARTMENT_PATTERN, CJK_ROLE_PATTERN } from '../vocabulary/roles';
+import { CJK_PATTERN, getScript } from '../vocabulary/words';
+import { describeLinkMatches } from './linkFeatures';
+import { addFeatures, predictProbability } from './network';
+
+// A line can hold several fields, as "Name, Title" and "Company | Street" do.
+
+const MAX_LINE_LENGTH = 120;
+const MAX_SPACED_WORD_COUNT = 8;
+const SEPARATOR_PATTERN = new RegExp(
+  [
+    String.raw` ?[|•·●▪■◆♦★丨,:;/] ?| [-*lI] | at | ?(?=\()| `,
+    `(?<=${CJK_PATTERN.source})(?=[A-Za-z]{3})|(?<=[a-z]{3})(?=${CJK_PATTERN.source})`,
+  ].join('|'),
+  'g',
+);
+const CJK_TERM_PATTERN = new RegExp(
+  `${CJK_ROLE_PATTERN.source}|${CJK_DEPARTMENT_PATTERN.source}`,
+  'g',
+);
+
+/** Returns the ranges of the separators of `text`, and the ends of its unspaced role words. */
+function findSeparators(text) {
+  const separators = [...text.matchAll(SEPARATOR_PATTERN)].map(getMatchRange);
+  const termEnds = CJK_PATTERN.test(text)
+    ? [...text.matchAll(CJK_TERM_PATTERN)]
+        .flatMap((match) => Object.values(getMatchRange(match)))
+        .filter((offset) =>
+          [offset - 1, offset].every((index) => CJK_PATTERN.test(text.charAt(index))),
+        )
+    : [];
+  return [...separators, ...termEnds.map((offset) => ({ start: offset, end: offset }))]
+    .filter(({ start, end }) => start > 0 && end < text.length)
+    .sort((first, second) => first.start - second.start);
+}
+
+/** Returns { start, end, features } for each position at which a field of `text` may end. */
+export function listBoundaries(text, { describeText, linkNames }) {
+  if (text.length > MAX_LINE_LENGTH) return [];
+  const lineFeatures = describeText(text);
+  const hasRole = lineFeatures['has:role'];
+  const hasSeveralFields =
+    hasRole ||
+    ['has:legal', 'has:finalLegal', 'has:department', 'has:organization', 'bullet'].some(
+      (name) => lineFeatures[name],
+    ) ||
+    !lineFeatures['script:latin'];
+  if (!hasSeveralFields) return [];
+  const isShort = text.split(' ').length <= MAX_SPACED_WORD_COUNT;
+  return findSeparators(text).flatMap(({ start, end }) => {
+    const [left, separator, right] = [
+      text.slice(0, start),
+      text.slice(start, end),
+      text.slice(end),
+    ];
+    const changesScript = getScript(left) !== getScript(right);
+    const mayEndAtSpace = (hasRole && isShort) || changesScript || CJK_PATTERN.test(text);
+    if (separator === ' ' && !mayEndAtSpace && right[0] !== '(') return [];
+    const mark =
+      separator.trim().replace(/[•·●▪■◆♦★丨*lI]/, '|') || (right[0] === '(' ? '(' : separator);
+    const features = { [`separator:${mark}`]: true, changesScript };
+    addFeatures(features, 'left:', describeText(left));
+    addFeatures(features, 'right:', describeText(right));
+    addFeatures(features, 'left:', describeLinkMatches(left, linkNames));
+    addFeatures(features, 'right:', describeLinkMatches(right, linkNames));
+    return { start, end, features };
+  });
+}
+
+/** Splits each text segment at its most likely boundary, and the parts again. */
+export function splitFields(segments, context, network) {
+  return segments.flatMap((segment) => {
+    if (segment.kind !== 'text' || segment.isUnreadable) return segment;
+    const [boundary] = listBoundaries(segment.text, context)
+      .map(({ features, ...range }) => ({
+        range,
+        probability: predictProbability(network, features),
+      }))
+      .sort((first, second) => second.probability - first.probability);
+    if (!boundary) return segment;
+    const { range, probability } = boundary;
+    const splitRisk = Math.max(segment.splitRisk ?? 0, Math.min(probability, 1 - probability));
+    if (probability < 0.5) return { ...segment, splitRisk };
+    return splitFields(
+      splitSegments([{ ...segment, splitRisk }], () => [range]),
+      context,
+      network,
+    );
+  });
+}

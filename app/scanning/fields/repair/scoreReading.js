@@ -1,0 +1,74 @@
+import { foldText } from '../../../utils/text';
+import { isPublicHost } from '../values/domains';
+import { ACCENTED_WORDS } from '../vocabulary/accentedWords';
+import { getTermTags, isAccentedSpelling } from '../vocabulary/lexicon';
+import { hasForeignLetter } from './languages';
+
+/** How much more likely each kind of evidence makes a reading, as a natural logarithm. */
+const LOG_ODDS = {
+  listedWord: 3,
+  repeatedWord: 3,
+  listedAccents: 1.5,
+  requiredAccents: 3,
+  initial: 2,
+  foreignLetter: -2,
+  accentedEnglishWord: -3,
+  accentedLink: -6,
+  irregularShape: -5,
+  topLevelDomain: 5,
+  postcode: 4,
+  // Brand names are often two listed words.
+  addedSpace: -1,
+};
+const MIN_WORD_LENGTH = 3;
+const REGULAR_SHAPE_PATTERN =
+  /^(?:\p{Lu}?\p{Ll}+(?:\p{Lu}\p{Ll}+)*\p{Lu}*|\p{Lu}+|[A-HJ-NP-Z]{0,3}\d+(?:[A-HJ-NP-Za-km-np-z]\p{L}?)?|\p{L}{2,}[^\dOoIl]\d+)$/u;
+// The two halves of British and Canadian postcodes, and a US state code with its postcode
+const POSTCODE_PATTERN =
+  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d|[A-Z]{2} \d{5})\b/;
+const POSTCODE_HALF_LENGTH = 6;
+
+export const hasIrregularShape = (word) =>
+  !REGULAR_SHAPE_PATTERN.test(word) && /^[\dA-Za-zÀ-ž]+$/.test(word);
+
+function scoreWord(word, { textBefore, textAfter, cardLetters, isRepeated }, isPart) {
+  const term = foldText(word);
+  const tags = term.length >= MIN_WORD_LENGTH || isPart ? getTermTags(term) : [];
+  const tokenStart = /\S*$/.exec(textBefore)[0];
+  const isInLink = /@|www\.|\.com\b/i.test(tokenStart + /^\S*/.exec(textAfter)[0]);
+  const isListedAccented = isAccentedSpelling(word.toLowerCase());
+  const isForeign = !isListedAccented && hasForeignLetter(word, cardLetters);
+  const isPostcode = POSTCODE_PATTERN.test(
+    textBefore.slice(-POSTCODE_HALF_LENGTH) + word + textAfter.slice(0, POSTCODE_HALF_LENGTH),
+  );
+  const isHostEnd = /(?:@|www\.).*\.$/i.test(tokenStart) && !/^\.\w/.test(textAfter);
+  const evidence = {
+    listedWord: tags.length > 0,
+    repeatedWord: term.length >= MIN_WORD_LENGTH && isRepeated(term),
+    listedAccents: isListedAccented && !hasForeignLetter(word, cardLetters),
+    requiredAccents: ACCENTED_WORDS.has(word.toLowerCase()),
+    initial:
+      /^\p{L}$/u.test(word) && textAfter[0] === '.' && (isInLink || /\b[A-Z]\.$/.test(textBefore)),
+    foreignLetter: isForeign,
+    accentedEnglishWord: isForeign && tags.includes('english'),
+    accentedLink: isInLink && hasForeignLetter(word, ''),
+    irregularShape: !isPostcode && hasIrregularShape(word),
+    topLevelDomain: isHostEnd && isPublicHost(`example.${term}`),
+    postcode: isPostcode,
+  };
+  return Object.keys(evidence).reduce(
+    (sum, name) => sum + (evidence[name] ? LOG_ODDS[name] : 0),
+    0,
+  );
+}
+
+/**
+ * Returns the log odds that the context gives `text`, one reading of a word of a line.
+ * @param {{ textBefore: string, textAfter: string, cardLetters: string,
+ *   isRepeated: (foldedWord: string) => boolean }} context
+ */
+export function scoreReading(text, context) {
+  const words = text.split(' ');
+  if (words.length === 1) return scoreWord(text, context, false);
+  return Math.min(...words.map((word) => scoreWord(word, context, true))) + LOG_ODDS.addedSpace;
+}

@@ -1,0 +1,105 @@
+import { EXTENSION_LABEL_SOURCE } from '../../../contacts/phoneNumbers';
+import { extractDigits } from '../../../utils/text';
+
+const MIN_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 15;
+const MAX_NATIONAL_DIGIT_COUNT = 13;
+const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
+const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?(?:\d\d:)?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|,(?=\d))*\d/g;
+const EXTENSION_PATTERN = new RegExp(
+  String.raw`^[ ,]*\(?(?:${EXTENSION_LABEL_SOURCE})[.: ]*\d{1,5}(?:-\d{1,4}(?![\d-]))?\b\)?`,
+  'i',
+);
+const VANITY_NUMBER_PATTERN =
+  /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
+// Indian house numbers, Brazilian tax numbers and bank accounts
+const IDENTIFIER_PATTERN =
+  /^\d\d?-\d\d?-\d{1,4}\/|^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$|(?:\d{4} ){4}\d\d/;
+const DIGIT_GROUP_PATTERN = /(?<![\p{L}\d])(?=[OoIl]*\d)[\dOoIl]{2,}(?![\p{L}\d])/gu;
+const OPENING_HOURS_PATTERN = /(?<=[ (])24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|[/x] ?7\b))/gi;
+const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
+const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
+
+const countDigits = (text) => extractDigits(text).length;
+const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\d\d|\(0\)/g, ''));
+
+/** A number has no letters, so O and l among its digits are 0 and 1. The length is unchanged. */
+function parseDigits(text) {
+  return text.replace(DIGIT_GROUP_PATTERN, (group) =>
+    group.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'),
+  );
+}
+
+/** Returns the index of the separator between two numbers in `text`, or -1. */
+function findSeparatorIndex(text) {
+  // In "2555 0123 / 24 / 25" the short groups are other endings of the first number.
+  const endingsIndex = text.search(/(?: ?\/ ?\d{1,3}){2,}$/);
+  if (endingsIndex > 0 && countNationalDigits(text.slice(0, endingsIndex)) >= MIN_DIGIT_COUNT)
+    return endingsIndex;
+  const separatesNumbers = ({ index }) =>
+    countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
+    countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
+  const explicitSeparator = [...text.matchAll(/[/,·•*]| - /g)].find(separatesNumbers);
+  if (explicitSeparator) return explicitSeparator.index;
+  if (countNationalDigits(text) <= MAX_NATIONAL_DIGIT_COUNT) return -1;
+  const lastEndingIndex = text.search(/ ?\/ ?\d{1,5}$/);
+  if (lastEndingIndex > 0) return lastEndingIndex;
+  const getImbalance = ({ index }) =>
+    Math.abs(countNationalDigits(text.slice(0, index)) - countDigits(text.slice(index)));
+  const [mostEvenSeparator] = [...text.matchAll(/ |(?=\()/g)]
+    .filter(separatesNumbers)
+    .sort((first, second) => getImbalance(first) - getImbalance(second));
+  if (!mostEvenSeparator) return -1;
+  const isOneNumber = countDigits(text) <= MAX_DIGIT_COUNT && getImbalance(mostEvenSeparator) > 0;
+  return isOneNumber ? -1 : mostEvenSeparator.index;
+}
+
+function splitRun(text, start) {
+  const index = findSeparatorIndex(text);
+  if (index !== -1) {
+    return [
+      ...splitRun(text.slice(0, index), start),
+      ...splitRun(text.slice(index), start + index),
+    ];
+  }
+  const match = /[+([\d].*\d/.exec(text);
+  return match ? [{ start: start + match.index, value: match[0] }] : [];
+}
+
+function formatNumber(text) {
+  const number = text
+    .replace(/\[/g, '(')
+    .replace(/]/g, ')')
+    .replace(/[·•*_,]|: ?/g, ' ');
+  if (!number.includes(')')) return number.replace(/\(/g, '');
+  return number.includes('(') ? number : `(${number}`;
+}
+
+/** Returns { start, end, value } for each run of 7 to 15 digits, whatever its context. */
+export function findNumbers(text) {
+  const vanityMatch = VANITY_NUMBER_PATTERN.exec(text);
+  if (vanityMatch) {
+    const [value] = vanityMatch;
+    return [{ start: vanityMatch.index, end: vanityMatch.index + value.length, value }];
+  }
+  const numbers = [];
+  for (const match of parseDigits(text)
+    .replace(OPENING_HOURS_PATTERN, '##')
+    .matchAll(NUMBER_RUN_PATTERN)) {
+    const run = match[0].trimStart();
+    if (IDENTIFIER_PATTERN.test(run)) continue;
+    const runStart = match.index + match[0].length - run.length;
+    const followsText = /\p{L}{2}[ ,-]*$/u.test(text.slice(0, runStart));
+    const prefixPattern = followsText ? LEADING_POSTCODE_PATTERN : LEADING_ICON_PATTERN;
+    const prefixLength = prefixPattern.exec(run)?.[0].length ?? 0;
+    for (const { start, value } of splitRun(run.slice(prefixLength), runStart + prefixLength)) {
+      const digitCount = countDigits(value);
+      if (start < numbers.at(-1)?.end || digitCount < MIN_DIGIT_COUNT) continue;
+      if (digitCount > MAX_DIGIT_COUNT) continue;
+      const extension = EXTENSION_PATTERN.exec(text.slice(start + value.length))?.[0] ?? '';
+      const end = start + value.length + extension.length;
+      numbers.push({ start, end, value: formatNumber(value) + extension });
+    }
+  }
+  return numbers;
+}

@@ -1,0 +1,328 @@
+import { romanize } from '../../app/scanning/fields/vocabulary/words';
+import { ICONS } from '../../app/scanning/ocr/icons';
+import { LOCALE_WEIGHTS, createExpander, getTranslationLocale } from './grammar';
+
+/**
+ * @typedef {object} Row One printed line of a generated card.
+ * @property {{ text: string, label: string }[]} parts A separator or a printed label has label ''.
+ * @property {number} scale The text size relative to the card's body text.
+ */
+
+const SEPARATORS = [' | ', ' • ', ' ', ', ', ' / ', ' - '];
+
+const TRANSLATION_PROBABILITIES = {
+  translated: { name: 1, title: 0.95, department: 0.9, company: 0.95, address: 0.8 },
+  romanized: { name: 0.85, company: 0.3 },
+};
+
+const createPart = (text, label = '') => ({ text, label });
+const toLetters = (text) => romanize(text).replace(/[^a-z\d]/g, '');
+
+const createRows = (text, label, scale = 1) =>
+  text.split('//').map((rowText) => ({ parts: [createPart(rowText, label)], scale }));
+
+const joinRows = (first, separator, second) => ({
+  ...first,
+  parts: [...first.parts, createPart(separator), ...second.parts],
+});
+
+/** Returns both lists of rows, with the last of `first` and the first of `second` on one line. */
+function concatenateRows(first, separator, second) {
+  if (first.length === 0 || second.length === 0) return [...first, ...second];
+  return [...first.slice(0, -1), joinRows(first.at(-1), separator, second[0]), ...second.slice(1)];
+}
+
+const addPrefix = (prefix, [first, ...rest]) => [
+  { ...first, parts: [createPart(`${prefix} `), ...first.parts] },
+  ...rest,
+];
+
+function createWriter(random) {
+  const locale = random.pickWeighted(LOCALE_WEIGHTS);
+  const expand = createExpander(locale, random);
+  const translationLocale = getTranslationLocale(locale);
+  const expandLatin = translationLocale ? createExpander(translationLocale, random) : expand;
+  const isUppercaseCard = random.getBoolean(0.1);
+  return {
+    locale,
+    random,
+    expand,
+    expandLatin,
+    isCjk: /^(?:ja|ko|zh)/.test(locale),
+    // A translated card repeats every field in Latin letters; a romanized one just a few.
+    translation: translationLocale && random.pickItem([null, null, 'romanized', 'translated']),
+    /** Returns the rows of `createOptionalRows()` with `probability`, otherwise none. */
+    sample: (probability, createOptionalRows) =>
+      random.getBoolean(probability) ? createOptionalRows() : [],
+    applyCase: (text, uppercaseProbability) => {
+      if (isUppercaseCard || random.getBoolean(uppercaseProbability)) return text.toUpperCase();
+      return random.getBoolean(0.04) ? text.toLowerCase() : text;
+    },
+  };
+}
+
+/** Returns the rows of `ruleName`, followed or preceded by its Latin version on a bilingual card. */
+function writeField(writer, ruleName, label, scale, uppercaseProbability) {
+  const { random, expand, expandLatin, applyCase, translation } = writer;
+  const write = (expandRule, rowLabel, rowScale) =>
+    createRows(applyCase(expandRule(ruleName), uppercaseProbability), rowLabel, rowScale);
+  const probability = TRANSLATION_PROBABILITIES[translation]?.[label] ?? 0;
+  if (!random.getBoolean(probability)) return write(expand, label, scale);
+  const isLatinExpected = translation === 'translated' && writer.locale !== 'vi';
+  const rows = write(expand, isLatinExpected ? `${label}:second` : label, scale);
+  const latinLabel = isLatinExpected ? label : `${label}:second`;
+  const latinRows = write(expandLatin, latinLabel, scale * random.getNumber(0.5, 1));
+  if (label !== 'address' && random.getBoolean(0.3)) {
+    return concatenateRows(rows, random.pickItem([' ', ' ', ' / ']), latinRows);
+  }
+  return random.getBoolean(0.85) ? [...rows, ...latinRows] : [...latinRows, ...rows];
+}
+
+function writePerson(writer, isShop, isFreelancer) {
+  const { random, expand, sample, isCjk } = writer;
+  const nameScale =
+    random.pickItem([1, 1.15, 1.3, 1.4, 1.5, 1.8, 2.1, 2.4]) * (isCjk || isFreelancer ? 1.3 : 1);
+  let name = writeField(writer, 'name', 'name', nameScale, 0.25);
+  if (!isCjk && !writer.translation && random.getBoolean(0.13))
+    name = addPrefix(expand('honorific'), name);
+  else if (!isCjk && random.getBoolean(0.03)) name = addPrefix(expand('ownerLabel'), name);
+  if (!isCjk && !writer.translation && random.getBoolean(0.08)) {
+    name = concatenateRows(
+      name,
+      random.pickItem([', ', ' ']),
+      createRows(expand('credentials'), ''),
+    );
+  }
+  const degrees = sample(0.06, () => createRows(expand('credentials'), 'other', 0.9));
+  const titleScale = random.getNumber(0.85, 1.15);
+  let title = sample(isShop ? 0.45 : 0.88, () =>
+    writeField(writer, 'jobTitle', 'title', titleScale, 0.15),
+  );
+  if (title.length > 0 && random.getBoolean(0.03)) {
+    title = concatenateRows(title, ', ', createRows(expand('registration'), 'other'));
+  } else if (title.length === 1 && random.getBoolean(0.06)) {
+    title = [...title, ...createRows(expand('jobTitle'), 'title:second', titleScale)];
+  }
+  const isJoined = random.getBoolean(0.12);
+  // An area on the title's line is part of the title.
+  const departmentRule =
+    isJoined || isCjk || random.getBoolean(0.7) ? 'department' : 'departmentOrArea';
+  const department = sample(isShop ? 0 : isCjk ? 0.55 : 0.22, () =>
+    writeField(writer, departmentRule, 'department', titleScale, 0.05),
+  );
+  const joiner = random.getBoolean(0.25) ? ' ' : expand('titleJoiner');
+  const arrangements = [
+    [isCjk ? 2 : 14, () => [...name, ...degrees, ...title, ...department]],
+    [isCjk ? 6 : 1, () => [...department, ...title, ...name, ...degrees]],
+    [isCjk ? 3 : 0, () => [...concatenateRows(department, joiner, title), ...name]],
+    [isJoined ? 100 : 0, () => [...name, ...concatenateRows(title, joiner, department)]],
+    [isCjk ? 3 : 2, () => [...concatenateRows(name, joiner, title), ...department]],
+    [
+      isCjk ? 3 : 0.8,
+      () => [
+        ...department,
+        ...concatenateRows(title, isCjk ? ' ' : random.pickItem([': ', ' ', ' - ']), name),
+      ],
+    ],
+    [isCjk ? 1.5 : 0, () => concatenateRows(name, '', title)],
+    [
+      isCjk ? 0 : 0.4,
+      () =>
+        concatenateRows(
+          concatenateRows(name, ' (', title),
+          '',
+          createRows(title.length > 0 ? ')' : '', ''),
+        ),
+    ],
+  ];
+  return random.pickWeighted(arrangements)();
+}
+
+function createLinks(writer, hasPerson, companyText) {
+  const { random, expand, expandLatin, isCjk } = writer;
+  const expandRomanized = isCjk || writer.translation ? expandLatin : expand;
+  const [given, surname, brand] = ['given', 'surname', 'brand'].map((name) =>
+    toLetters(expandRomanized(name)),
+  );
+  const words = companyText.split(/[ /]+/).map(toLetters).filter(Boolean);
+  const stem = random.pickWeighted([
+    [4, companyText && toLetters(companyText).includes(brand) ? brand : words[0]],
+    [3, words.slice(0, 2).join('')],
+    [0.5, words.slice(0, 2).join('-')],
+    [0.7, words.join('').slice(0, 24)],
+    [1, words.length > 2 ? words.map((word) => word[0]).join('') : brand.slice(0, 4)],
+    [1.3, expand('invented')],
+  ]);
+  const fallbackStem = random.pickItem([given + surname, given + surname, brand]);
+  const domain = `${stem?.length > 1 ? stem : fallbackStem}.${expand('suffix')}`;
+  const localPart = random.pickWeighted([
+    [hasPerson ? 3 : 0, `${given}.${surname}`],
+    [hasPerson ? 2 : 0, given[0] + surname],
+    [hasPerson ? 2 : 0.2, given],
+    [hasPerson ? 1 : 0, random.pickItem([surname, given + surname, given[0] + surname[0]])],
+    [2, expand('mailbox')],
+    [0.7, expand('invented')],
+  ]);
+  const webmailName = hasPerson && random.getBoolean(0.7) ? localPart : domain.split('.')[0];
+  return {
+    email: random.getBoolean(0.2)
+      ? `${webmailName}@${expand('webmail')}`
+      : `${localPart}@${domain}`,
+    website: random.pickItem(['www.', 'www.', 'www.', '']) + domain,
+  };
+}
+
+function writeContacts(writer, links) {
+  const { random, expand, sample } = writer;
+  const style = random.pickItem(['label', 'label', 'none', 'icon']);
+  const write = (kind, value) => {
+    const rows = createRows(value, kind);
+    if (style === 'icon') return addPrefix(ICONS[kind] ?? ICONS.web, rows);
+    const isLabelled = kind === 'fax' || (style === 'label' && random.getBoolean(0.8));
+    const labelRule = kind === 'phone' && random.getBoolean(0.1) ? 'unknownLabel' : `${kind}Label`;
+    return isLabelled ? addPrefix(expand(labelRule), rows) : rows;
+  };
+  return [
+    ...sample(0.85, () => write('phone', expand('phone'))),
+    ...sample(0.3, () => write('fax', expand('phone'))),
+    ...sample(0.4, () => write('mobile', expand('mobile'))),
+    ...sample(0.75, () => write('email', links.email)),
+    ...sample(0.55, () => write('website', links.website)),
+  ].reduce(
+    (rows, row) =>
+      random.getBoolean(0.12)
+        ? concatenateRows(rows, random.pickItem(SEPARATORS), [row])
+        : [...rows, row],
+    [],
+  );
+}
+
+function writeAddress(writer) {
+  const { random, expand, sample } = writer;
+  const addLabel = (rows, probability, ruleName = 'addressLabel') =>
+    random.getBoolean(probability) ? addPrefix(expand(ruleName), rows) : rows;
+  const rows = addLabel(writeField(writer, 'address', 'address', 1, 0.03), 0.12);
+  const secondOffice = sample(0.1, () =>
+    addLabel(
+      createRows(expand('address'), 'address:other'),
+      0.6,
+      random.pickItem(['addressLabel', 'secondAddressLabel']),
+    ),
+  );
+  return [...(random.getBoolean(0.08) ? addPrefix(ICONS.other, rows) : rows), ...secondOffice];
+}
+
+function writeExtras(writer, isShop) {
+  const { random, expand, sample } = writer;
+  const writeList = (ruleName, maxCount, scale) =>
+    Array.from({ length: random.getInteger(1, maxCount) }, () =>
+      createRows(writer.applyCase(expand(ruleName), 0.15), 'other', scale),
+    ).flat();
+  return [
+    ...sample(isShop ? 0.5 : 0.1, () => writeList('services', 4, random.getNumber(0.8, 1.3))),
+    ...sample(isShop ? 0.3 : 0.1, () => writeList('tagline', 2, random.getNumber(0.7, 1.3))),
+    ...sample(isShop ? 0.3 : 0.02, () => writeList('hours', 2, 1)),
+    ...sample(0.04, () => createRows(expand('secondName'), 'name:other', 1.1)),
+    ...sample(isShop ? 0.12 : 0.01, () => writeList('stockedBrand', 3, random.getNumber(0.8, 1.8))),
+  ];
+}
+
+/** Returns the rows of the heading, and the company's rows if they stand in another block. */
+function writeCompany(writer, isShop) {
+  const { random, expand, expandLatin, sample, applyCase } = writer;
+  const tagline = sample(0.3, () =>
+    createRows(applyCase(expand('tagline'), 0.2), 'other', random.getNumber(0.7, 1.2)),
+  );
+  if (!isShop && random.getBoolean(0.05)) return { heading: [], smallPrint: [] };
+  if (isShop || random.getBoolean(0.5)) {
+    const scale = random.getNumber(isShop ? 1.4 : 1.1, 2.8);
+    const rows = writeField(writer, isShop ? 'shop' : 'company', 'company', scale, 0.4);
+    if (rows.length > 1 && random.getBoolean()) {
+      random.pickItem([rows[0], rows[1], rows[1]]).scale *= random.getNumber(0.4, 0.85);
+    }
+    if (isShop && rows.length === 1 && random.getBoolean(0.3)) {
+      tagline.unshift(...createRows(expand('shopDescription'), 'other'));
+    }
+    const monogram = sample(0.12, () =>
+      createRows(expand('junk'), 'logo', random.getNumber(1.5, 4)),
+    );
+    const heading = random.getBoolean(0.05)
+      ? concatenateRows(rows, random.pickItem([' | ', ' - ']), tagline)
+      : [...rows, ...tagline];
+    return { heading: [...monogram, ...heading], smallPrint: [] };
+  }
+  const smallPrint = writeField(writer, 'company', 'company', random.getNumber(1, 1.25), 0.15);
+  if (random.getBoolean(0.06)) smallPrint.push(...createRows(expand('companyRemark'), 'other'));
+  const text = smallPrint.flatMap(({ parts }) => parts.map((part) => part.text)).join(' ');
+  const initials = text.match(/(?<!\p{L})\p{Lu}/gu)?.join('');
+  const logoText =
+    initials?.length > 2 && random.getBoolean(0.25) ? initials : expandLatin('brand');
+  const logo = sample(0.55, () =>
+    createRows(
+      applyCase(random.getBoolean(0.2) ? text.split(' ').slice(0, 2).join('//') : logoText, 0.5),
+      'logo',
+      random.getNumber(1.4, 3.2),
+    ),
+  );
+  return { heading: [...logo, ...tagline], smallPrint };
+}
+
+/** Returns { locale, blocks } of an invented card, where each of the named `blocks` is a Row[]. */
+export function createCardContent(random) {
+  const writer = createWriter(random);
+  const { expand, sample } = writer;
+  const isShop = random.getBoolean(0.25);
+  const isFreelancer = !isShop && random.getBoolean(0.12);
+  const { heading, smallPrint } = isFreelancer
+    ? { heading: [], smallPrint: [] }
+    : writeCompany(writer, isShop);
+  const person = sample(isShop ? 0.4 : 1, () => writePerson(writer, isShop, isFreelancer));
+  const companyParts = [...heading, ...smallPrint].flatMap(({ parts }) => parts);
+  const companyText = companyParts
+    .flatMap(({ text, label }) => (label === 'company' ? text : []))
+    .join(' ');
+  const blocks = {
+    heading,
+    person,
+    address: sample(0.82, () => writeAddress(writer)),
+    contacts: writeContacts(writer, createLinks(writer, person.length > 0, companyText)),
+    extras: writeExtras(writer, isShop),
+    junk: sample(0.2, () => createRows(expand('junk'), 'junk', random.getNumber(0.5, 3))),
+  };
+  const position = random.pickWeighted([
+    [8, () => blocks.address.unshift(...smallPrint)],
+    [7, () => blocks.person.push(...smallPrint)],
+    [3, () => blocks.heading.push(...smallPrint)],
+    [
+      1,
+      () =>
+        (blocks.address = concatenateRows(
+          smallPrint,
+          random.pickItem([', ', ' | ', ' · ']),
+          blocks.address,
+        )),
+    ],
+    [
+      1,
+      () =>
+        (blocks.person = concatenateRows(
+          person,
+          random.pickItem([', ', ', ', ' | ', ' at ']),
+          smallPrint,
+        )),
+    ],
+  ]);
+  position();
+  if (random.getBoolean(0.07)) {
+    blocks.address = concatenateRows(
+      blocks.address,
+      random.pickItem(SEPARATORS),
+      blocks.contacts.splice(0, 1),
+    );
+  }
+  const registration = sample(0.13, () => createRows(expand('registration'), 'other', 0.95));
+  random
+    .pickItem([blocks.address, blocks.contacts, blocks.person, blocks.heading])
+    .push(...registration);
+  return { locale: writer.locale, blocks };
+}

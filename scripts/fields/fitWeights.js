@@ -1,0 +1,169 @@
+import { chooseValues } from '../../app/scanning/fields/choice/chooseValues';
+import { TEXT_FIELDS, listCandidates } from '../../app/scanning/fields/choice/listCandidates';
+import { parseLines } from '../../app/scanning/fields/classifyLines';
+import { describeCard } from '../../app/scanning/fields/labelling/describeCard';
+import {
+  LABELS,
+  addLabelFeatures,
+  predictLabels,
+} from '../../app/scanning/fields/labelling/labelSegments';
+import { applySoftmax, predict } from '../../app/scanning/fields/labelling/network';
+import { listBoundaries, splitFields } from '../../app/scanning/fields/labelling/splitFields';
+import { describeRisks } from '../../app/scanning/fields/review/reviewChoices';
+import { filterByKind } from '../../app/scanning/fields/segments/splitSegments';
+import { createRandom } from '../../dev/cards/random';
+import { FOLD_COUNT } from './examples';
+import { isFieldBoundary, judgeChoice, listTargetCandidates, listTargetLabels } from './targets';
+import { createTrainer } from './trainNetwork';
+
+// A network first learns from the generated cards, for `epochCount` passes. Each fold's copy then
+// makes `realEpochCount` passes over the other folds' real cards, as `realShare` of its samples.
+const LINEAR_MODEL = {
+  hiddenCount: 0,
+  outputCount: 1,
+  minFeatureCount: 20,
+  dropout: 0.1,
+  learningRate: 0.008,
+  epochCount: 8,
+  realEpochCount: 20,
+  realShare: 0.25,
+};
+const STAGES = {
+  split: { ...LINEAR_MODEL, hiddenCount: 16, learningRate: 0.02, realShare: 0.1 },
+  label: {
+    ...LINEAR_MODEL,
+    hiddenCount: 40,
+    outputCount: LABELS.length,
+    dropout: 0.2,
+    epochCount: 6,
+    realEpochCount: 12,
+    realShare: 0.4,
+  },
+  field: LINEAR_MODEL,
+  risk: {
+    ...LINEAR_MODEL,
+    minFeatureCount: 3,
+    dropout: 0,
+    learningRate: 0.05,
+    realEpochCount: 40,
+    realShare: 1,
+  },
+};
+
+const createBinarySamples = (features, isPositive) =>
+  features && isPositive !== undefined
+    ? [{ inputs: [features], targets: [isPositive ? 0 : 1] }]
+    : [];
+
+/** Returns one Network without each fold, and last the one that has learned from all folds. */
+function fitNetworks(samples, options, random) {
+  const { learningRate, epochCount, realEpochCount, realShare } = options;
+  const trainer = createTrainer(samples, options, random);
+  const generatedSamples = samples.filter(({ fold }) => fold === undefined);
+  const pickGenerated = () => random.pickItem(generatedSamples);
+  const initialWeights = trainer.train(trainer.createWeights(), pickGenerated, {
+    stepCount: epochCount * generatedSamples.length,
+    learningRate,
+  });
+  return Array.from({ length: FOLD_COUNT + 1 }, (_, excludedFold) => {
+    const realSamples = samples.filter(({ fold }) => fold !== undefined && fold !== excludedFold);
+    const pickSample = () =>
+      random.getBoolean(realShare) ? random.pickItem(realSamples) : pickGenerated();
+    const schedule = {
+      stepCount: (realEpochCount * realSamples.length) / realShare,
+      learningRate: learningRate / 2,
+    };
+    return trainer.toNetwork(trainer.train(initialWeights, pickSample, schedule));
+  });
+}
+
+/** Prints the cross-validated log loss of the stage `name`, by which its options were chosen. */
+function printLoss(name, samples, weightsByFold) {
+  const losses = samples
+    .filter(({ fold }) => fold !== undefined)
+    .map(({ inputs, targets, fold }) => {
+      const outputs = inputs.flatMap((features) => predict(weightsByFold[fold][name], features));
+      const probabilities = applySoftmax(outputs.length === 1 ? [...outputs, 0] : outputs);
+      return -Math.log(targets.reduce((sum, index) => sum + probabilities[index], 0));
+    });
+  const meanLoss = losses.reduce((sum, loss) => sum + loss, 0) / losses.length;
+  console.log(`${name}: log loss ${meanLoss.toFixed(4)} on ${losses.length} samples`);
+}
+
+/**
+ * Fits the stages in order. A real card's input to each stage comes from networks that have not
+ * learned from its fold. Returns the weights without each fold, and last those of all folds.
+ */
+export function fitWeights(examples, seed) {
+  const weightsByFold = Array.from({ length: FOLD_COUNT + 1 }, () => ({}));
+  let items = examples.map((example) => ({
+    example,
+    weights: weightsByFold[example.fold ?? FOLD_COUNT],
+    ...parseLines(example.lines),
+  }));
+  const extendItems = (getProperties) => {
+    items = items.map((item) => ({ ...item, ...getProperties(item) }));
+  };
+  const fitStage = (name, options, listSamples) => {
+    const samples = items.flatMap((item) =>
+      listSamples(item).map((sample) => ({ ...sample, fold: item.example.fold })),
+    );
+    fitNetworks(samples, options, createRandom(`${seed} ${name}`)).forEach((network, fold) => {
+      weightsByFold[fold][name] = network;
+    });
+    printLoss(name, samples, weightsByFold);
+  };
+  const listLabelSamples = ({ example, featuresBySegment }) =>
+    [...featuresBySegment].map(([segment, features]) => ({
+      inputs: [features],
+      targets: [...new Set(listTargetLabels(example, segment))].map((label) =>
+        LABELS.indexOf(label),
+      ),
+    }));
+
+  fitStage('split', STAGES.split, ({ example, segments, context }) =>
+    filterByKind(segments, 'text').flatMap((segment) =>
+      listBoundaries(segment.text, context).flatMap((boundary) =>
+        createBinarySamples(boundary.features, isFieldBoundary(example, segment, boundary)),
+      ),
+    ),
+  );
+  extendItems(({ segments, context, weights }) => {
+    const card = describeCard(splitFields(segments, context, weights.split), context);
+    return { card, featuresBySegment: card.featuresBySegment };
+  });
+
+  fitStage('label', STAGES.label, listLabelSamples);
+  extendItems(({ card, weights }) => ({
+    featuresBySegment: addLabelFeatures(card, predictLabels(card.featuresBySegment, weights.label)),
+  }));
+  fitStage('relabel', STAGES.label, listLabelSamples);
+  extendItems(({ featuresBySegment, weights }) => ({
+    labelling: predictLabels(featuresBySegment, weights.relabel),
+    featuresBySegment: null,
+  }));
+
+  for (const fieldName of Object.keys(TEXT_FIELDS)) {
+    fitStage(fieldName, STAGES.field, ({ example, card, labelling }) => {
+      const candidates = listCandidates(card, labelling, fieldName);
+      const targets = listTargetCandidates(example, fieldName, candidates);
+      const isInformative = candidates.length > 1 && targets.length > 0;
+      return isInformative ? [{ inputs: candidates.map(({ features }) => features), targets }] : [];
+    });
+  }
+
+  // Generated cards are easier than real ones, so their risks would be too low.
+  items = items.filter(({ example }) => example.source !== 'generated');
+  extendItems(({ example, card, labelling, weights }) => {
+    const choices = chooseValues(card, labelling, weights);
+    const risks = describeRisks({ card, labelling, choices });
+    return { risks: risks.map((risk) => ({ ...risk, ...judgeChoice(example, risk, choices) })) };
+  });
+  fitStage('choiceRisk', STAGES.risk, ({ risks }) =>
+    risks.flatMap((risk) => createBinarySamples(risk.choiceFeatures, risk.isWrong)),
+  );
+  fitStage('readingRisk', STAGES.risk, ({ risks }) =>
+    risks.flatMap((risk) => createBinarySamples(risk.readingFeatures, risk.isMisread)),
+  );
+  return weightsByFold;
+}
