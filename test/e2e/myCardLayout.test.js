@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { addLogo, selectTheme, submitProfile, THEME_LABELS } from '../../dev/myCardActions';
+import {
+  addLogo,
+  selectTheme,
+  showFrontSide,
+  showQrSide,
+  submitProfile,
+  THEME_LABELS,
+} from '../../dev/myCardActions';
 import { pressButton, selectTab } from '../../dev/pageActions';
 import { PHONES, startPreviewSession } from '../../dev/previewSession';
 import { LAYOUT_PROFILES } from '../fixtures/cardProfiles';
@@ -122,6 +129,9 @@ describe.each(Object.keys(PHONES))('on a %s phone', (phoneName) => {
       const profile = LAYOUT_PROFILES[profileName];
       // Without motion, neither face is rotated.
       await createCard(profile, { phone: PHONES[phoneName], reducedMotion: 'reduce' });
+      // The first flip mounts the QR side.
+      await showQrSide(page);
+      await showFrontSide(page);
       const faultsWithoutLogo = await listFaultsInEveryTheme(profile);
 
       await pressButton(page, 'Edit profile');

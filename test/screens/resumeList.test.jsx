@@ -22,6 +22,18 @@ test('starts a new resume from the profile', async () => {
   expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('github.com/example');
 });
 
+test('asks which of several cards a new resume starts from', async () => {
+  const additionalProfiles = [
+    buildProfile({ id: 'second', label: 'Advisory', emails: ['am@example.org'] }),
+  ];
+  await renderApp({ records: { profile: buildProfile(), additionalProfiles } });
+  await selectTab('Resumes');
+  await pressButton('New resume');
+  await pressButton('Advisory');
+  await pressButton('Personal info, Alex Morgan');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('am@example.org');
+});
+
 test('duplicates a resume with new entry ids', async () => {
   const services = await renderResumeList({ entryValues: [{ heading: 'Baker' }] });
   await pressButton('Duplicate Design');

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -30,8 +30,10 @@ const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
   const learnGesture = useLearnGesture();
   const { panGesture, horizontalTilt, verticalTilt } = useTilt(!isReduceMotionOn, learnGesture);
   const motion = { progress, horizontalTilt, verticalTilt, isReduceMotionOn };
-  // The code is encoded after the front has been painted and before the first flip.
-  const deferredPayload = useDeferredValue(payload, null);
+  const [hasFlipped, setHasFlipped] = useState(isFlipped);
+  if (isFlipped && !hasFlipped) setHasFlipped(true);
+  // The code is encoded during the first half of the first flip, while the front is still showing.
+  const deferredPayload = useDeferredValue(hasFlipped ? payload : null);
   const canFlip = payload.status === 'ready';
   const { width, height, centerY } = isFlipped ? layout.back : layout.front;
 

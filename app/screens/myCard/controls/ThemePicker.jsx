@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import Surface from '../../../components/Surface';
@@ -42,4 +43,4 @@ const ThemePicker = ({ card, monogram, isCompact }) => {
   );
 };
 
-export default ThemePicker;
+export default memo(ThemePicker);

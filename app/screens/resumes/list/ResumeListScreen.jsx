@@ -15,6 +15,7 @@ import ApplicationList from '../../applications/list/ApplicationList';
 import ResumeCard from './ResumeCard';
 import { useResumeImport } from './useResumeImport';
 import { useResumeListActions } from './useResumeListActions';
+import { useStartingCard } from './useStartingCard';
 
 const LIST_STYLE = { paddingTop: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
@@ -27,7 +28,7 @@ const getId = (resume) => resume.id;
 
 const ResumeListScreen = ({ navigation }) => {
   const resumes = useFocusedStore((state) => state.resumes);
-  const profile = useAppStore((state) => state.profile);
+  const chooseStartingCard = useStartingCard();
   const createResume = useAppStore((state) => state.createResume);
   const [listName, setListName] = useState('resumes');
   const importResume = useResumeImport();
@@ -36,7 +37,9 @@ const ResumeListScreen = ({ navigation }) => {
   const startResume = async () => {
     // The button still receives presses during the transition to the editor.
     if (!navigation.isFocused()) return;
-    const resume = await createResume(getNewResumeValues(profile, resumes));
+    const choice = await chooseStartingCard();
+    if (!choice) return;
+    const resume = await createResume(getNewResumeValues(choice.card, resumes));
     navigation.navigate('ResumeEditor', { resumeId: resume.id });
   };
 
