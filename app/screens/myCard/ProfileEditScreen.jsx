@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -13,7 +13,6 @@ import { ownCardFormSchema, toPersonFormValues } from '../../contacts/formSchema
 import { updateExcludedValues } from '../../contacts/sharedDetails';
 import ContactMethodFields from '../../forms/ContactMethodFields';
 import IdentityFields from '../../forms/IdentityFields';
-import { useUnsavedChangesGuard } from '../../forms/useUnsavedChangesGuard';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -25,6 +24,7 @@ import {
   listOwnCards,
 } from '../../records/ownCards';
 import { quoteText } from '../../records/recordLabel';
+import ChangesGuard from './profile/ChangesGuard';
 import ImageField from './profile/ImageField';
 import LiveCard from './profile/LiveCard';
 import { useImageDraft } from './profile/useImageDraft';
@@ -47,8 +47,8 @@ const ProfileEditScreen = ({ route }) => {
     resolver: zodResolver(ownCardFormSchema),
     defaultValues: { ...toPersonFormValues(storedCard), label: cardId ? baseCard.label : '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty || photo.hasChanges || logo.hasChanges);
+  const { isSubmitting } = form.formState;
+  const guardRef = useRef(null);
 
   const createCard = (values) =>
     createProfile(
@@ -64,7 +64,7 @@ const ProfileEditScreen = ({ route }) => {
       removeLogo: logo.isRemoved,
     });
   const closeForm = () => {
-    allowLeaving();
+    guardRef.current.allowLeaving();
     goBack();
   };
 
@@ -102,6 +102,7 @@ const ProfileEditScreen = ({ route }) => {
         }
       />
       <FormProvider {...form}>
+        <ChangesGuard ref={guardRef} hasImageChanges={photo.hasChanges || logo.hasChanges} />
         <LiveCard baseCard={baseCard} photoUri={photo.uri} logoUri={logo.uri} />
         <ScrollArea>
           <FormSection>
