@@ -68,10 +68,11 @@ const ProfileEditScreen = ({ route }) => {
     goBack();
   };
 
-  const submitForm = form.handleSubmit(async (values) => {
-    await (cardId ? saveCard(values) : createCard(values));
-    closeForm();
-  });
+  const submitForm = () =>
+    form.handleSubmit(async (values) => {
+      await (cardId ? saveCard(values) : createCard(values));
+      closeForm();
+    })();
 
   const deleteCard = async () => {
     const isConfirmed = await confirm({

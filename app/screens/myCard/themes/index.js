@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { arrangeCyber } from './cyberDark/arrangeCyber';
 import CyberBackground from './cyberDark/CyberBackground';
 import CyberFront from './cyberDark/CyberFront';
@@ -38,7 +40,7 @@ export const CARD_THEMES = {
     edgeColor: '#D5C8A9',
     styles: ivoryStyles,
     arrange: arrangeIvory,
-    Background: IvoryBackground,
+    Background: memo(IvoryBackground),
     Front: IvoryFront,
     Swatch: IvorySwatch,
   },
@@ -48,7 +50,7 @@ export const CARD_THEMES = {
     edgeColor: '#B8893A',
     styles: obsidianStyles,
     arrange: arrangeObsidian,
-    Background: ObsidianBackground,
+    Background: memo(ObsidianBackground),
     Front: ObsidianFront,
     NameLine: FoilText,
     Swatch: ObsidianSwatch,
@@ -59,7 +61,7 @@ export const CARD_THEMES = {
     edgeColor: '#34D399',
     styles: emeraldStyles,
     arrange: arrangeEmerald,
-    Background: EmeraldBackground,
+    Background: memo(EmeraldBackground),
     Front: EmeraldFront,
     Swatch: EmeraldSwatch,
   },
@@ -69,7 +71,7 @@ export const CARD_THEMES = {
     edgeColor: '#818CF8',
     styles: cyberStyles,
     arrange: arrangeCyber,
-    Background: CyberBackground,
+    Background: memo(CyberBackground),
     Front: CyberFront,
     Swatch: CyberSwatch,
   },
@@ -79,7 +81,7 @@ export const CARD_THEMES = {
     edgeColor: '#C9AA72',
     styles: marbleStyles,
     arrange: arrangeMarble,
-    Background: MarbleBackground,
+    Background: memo(MarbleBackground),
     Front: MarbleFront,
     Swatch: MarbleSwatch,
   },
