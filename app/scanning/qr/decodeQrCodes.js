@@ -11,6 +11,7 @@ import {
   transformPoints,
 } from '../geometry';
 import { findFinderPatterns } from './findFinderPatterns';
+import { fitToOutline, fitToTimingPatterns } from './fitPerspective';
 
 const UNIT_BOX = { x: 0, y: 0, width: 1, height: 1 };
 /** The outline may follow the border of the code itself. */
@@ -22,14 +23,13 @@ const MAX_SPAN_MODULES = 200;
 const MAX_MODULE_SIZE_RATIO = 1.6;
 const MAX_LAYOUT_ERROR = 0.45;
 const PATTERN_RADIUS_MODULES = 3.5;
-/** From a pattern's center: its own half and the quiet zone, and a share for perspective. */
-const MARGIN_MODULES = 7;
-const PERSPECTIVE_MARGIN = 0.12;
+/** From a pattern's center: its own half, the quiet zone and a tolerance. */
+const MARGIN_MODULES = 10;
 
 /** Pixels per module of each attempt. The decoder's thresholds depend on the scale. */
-const MODULE_SIZES_PX = [4, 6, 3, 5];
+const MODULE_SIZES_PX = [4, 6, 3];
 const MAX_REGION_SIDE_PX = 1000;
-const MAX_REGION_COUNT = 4;
+const MAX_REGION_COUNT = 3;
 const DECODER_OPTIONS = { format: 'RGBA', effort: 4, timeLimit: Infinity };
 
 const toPoint = ({ x, y }) => [x, y];
@@ -64,19 +64,9 @@ function createRegion(topLeft, topRight, bottomLeft) {
   const patterns = [topLeft, topRight, bottomLeft];
   const moduleSizes = patterns.map(({ moduleSize }) => moduleSize);
   const spanModules = (3 * span) / (moduleSizes[0] + moduleSizes[1] + moduleSizes[2]);
-  const margin = MARGIN_MODULES / spanModules + PERSPECTIVE_MARGIN;
-  const matrix = [acrossX, downX, topLeft.x, acrossY, downY, topLeft.y, 0, 0, 1];
   const sizeError = Math.log(Math.max(...moduleSizes) / Math.min(...moduleSizes));
-  return {
-    patterns,
-    corners: transformPoints(matrix, getBoxCorners(expandBox(UNIT_BOX, margin))),
-    codeCorners: transformPoints(
-      matrix,
-      getBoxCorners(expandBox(UNIT_BOX, PATTERN_RADIUS_MODULES / spanModules)),
-    ),
-    moduleCount: spanModules * (1 + 2 * margin),
-    error: Math.hypot(downX + acrossY, downY - acrossX) / span + sizeError / 2,
-  };
+  const error = Math.hypot(downX + acrossY, downY - acrossX) / span + sizeError / 2;
+  return { patterns, spanModules, error };
 }
 
 /** Returns the regions that may hold a code, the most likely first. */
@@ -101,12 +91,23 @@ function decodePixels(pixels) {
   }
 }
 
-async function decodeRegion(image, { corners, moduleCount }, yieldIfDue) {
+/** Resolves to the code in `region`, or null. The decoder tolerates little perspective. */
+async function decodeRegion(image, region, outline, yieldIfDue) {
+  const { spanModules } = region;
+  const matrices = [fitToTimingPatterns(image, region), fitToOutline(outline, region)];
+  const getCorners = (matrix, marginModules) =>
+    transformPoints(matrix, getBoxCorners(expandBox(UNIT_BOX, marginModules / spanModules)));
   for (const moduleSize of MODULE_SIZES_PX) {
-    await yieldIfDue();
-    const side = Math.min(Math.round(moduleCount * moduleSize), MAX_REGION_SIDE_PX);
-    const text = decodePixels(image.readPixels({ corners, width: side, height: side }));
-    if (text !== null) return text;
+    const side = Math.min(
+      Math.round((spanModules + 2 * MARGIN_MODULES) * moduleSize),
+      MAX_REGION_SIDE_PX,
+    );
+    for (const matrix of matrices.filter(Boolean)) {
+      await yieldIfDue();
+      const corners = getCorners(matrix, MARGIN_MODULES);
+      const text = decodePixels(image.readPixels({ corners, width: side, height: side }));
+      if (text !== null) return { text, corners: getCorners(matrix, PATTERN_RADIUS_MODULES) };
+    }
   }
   return null;
 }
@@ -122,12 +123,10 @@ export async function decodeQrCodes(image, corners) {
   const codes = [];
   let regions = listRegions(findPatternsWithin(image, corners));
   for (let count = 0; count < MAX_REGION_COUNT && regions.length > 0; count += 1) {
-    const region = regions.shift();
-    const text = await decodeRegion(image, region, yieldIfDue);
-    if (text === null) continue;
-    if (codes.every((code) => code.text !== text))
-      codes.push({ text, corners: region.codeCorners });
-    const isDecoded = (pattern) => containsPoint(region.corners, toPoint(pattern));
+    const code = await decodeRegion(image, regions.shift(), corners, yieldIfDue);
+    if (!code) continue;
+    if (codes.every(({ text }) => text !== code.text)) codes.push(code);
+    const isDecoded = (pattern) => containsPoint(code.corners, toPoint(pattern));
     regions = regions.filter((other) => !other.patterns.some(isDecoded));
   }
   return codes;

@@ -1,12 +1,13 @@
+import { BYTES_PER_PIXEL } from '../edges/edgeMap';
+import { findEdges } from './findEdges';
+
 // A finder pattern is one of the three nested squares of a QR code. Every line through its center
 // crosses runs of 1, 1, 3, 1 and 1 modules, at any angle and in either polarity.
 
-const BYTES_PER_PIXEL = 4;
 /** Along the longer side. A pattern's center is three modules high, so modules of 0.13 mm are found. */
 const ROW_COUNT = 230;
+const ROW_OFFSETS = [1, 1 / 3, 2 / 3];
 const SAMPLE_COUNT = 1000;
-/** Brightness is red plus green, from 0 to 510. */
-const MIN_CONTRAST = 36;
 const EDGE_COUNT = 6;
 /** The widths of adjacent pairs of runs, in modules. Unlike a run, a pair is unaffected by blur. */
 const PAIR_WIDTHS = [2, 4, 4, 2];
@@ -14,51 +15,10 @@ const MAX_PAIR_ERROR_MODULES = 0.75;
 const MIN_MODULE_SIZE_PX = 1.2;
 const CROSS_CHECK_RADIUS_MODULES = 9;
 const MAX_MODULE_SIZE_RATIO = 1.7;
-const MAX_PATTERN_COUNT = 24;
-
-/** Returns the position between two extremes at which the brightness crosses `level`. */
-function findCrossing(data, start, stride, fromIndex, level) {
-  let offset = start + fromIndex * stride;
-  let previous = data[offset] + data[offset + 1] - level;
-  for (let index = fromIndex; ; index += 1) {
-    offset += stride;
-    const current = data[offset] + data[offset + 1] - level;
-    if (previous * current <= 0) return index + previous / (previous - current);
-    previous = current;
-  }
-}
-
-/** Returns the positions of the edges among `count` pixels from the byte offset `start`. */
-function findEdges(data, start, stride, count) {
-  const edges = [];
-  let isRising = true;
-  let extreme = data[start] + data[start + 1];
-  let extremeIndex = 0;
-  let previousExtreme = extreme;
-  let previousIndex = 0;
-  for (let index = 1, offset = start + stride; index < count; index += 1, offset += stride) {
-    const value = data[offset] + data[offset + 1];
-    const retreat = isRising ? extreme - value : value - extreme;
-    if (retreat > MIN_CONTRAST) {
-      if (Math.abs(extreme - previousExtreme) > MIN_CONTRAST) {
-        edges.push(
-          findCrossing(data, start, stride, previousIndex, (extreme + previousExtreme) / 2),
-        );
-      }
-      previousExtreme = extreme;
-      previousIndex = extremeIndex;
-      isRising = !isRising;
-    } else if (retreat >= 0) {
-      continue;
-    }
-    extreme = value;
-    extremeIndex = index;
-  }
-  if (Math.abs(extreme - previousExtreme) > MIN_CONTRAST) {
-    edges.push(findCrossing(data, start, stride, previousIndex, (extreme + previousExtreme) / 2));
-  }
-  return edges;
-}
+/** Opposite directions cross a square alike, apart from perspective. */
+const MAX_ASYMMETRY = 0.45;
+const MAX_SHIFT_MODULES = 0.6;
+const MAX_PATTERN_COUNT = 40;
 
 /** Returns the module size if the edges from `first` on are a finder pattern's, otherwise 0. */
 function measureModuleSize(edges, first) {
@@ -75,8 +35,12 @@ function measureModuleSize(edges, first) {
 function crossCheck({ data, width, height }, pattern, [stepX, stepY]) {
   const [x, y] = [Math.round(pattern.x), Math.round(pattern.y)];
   const radius = Math.ceil(CROSS_CHECK_RADIUS_MODULES * pattern.moduleSize);
-  const countBefore = Math.min(radius, stepX ? x : radius, stepY ? y : radius);
-  const countAfter = Math.min(radius, stepX ? width - x : radius, stepY ? height - y : radius);
+  const getRoom = (position, step, size) => {
+    if (step === 0) return radius;
+    return step > 0 ? size - 1 - position : position;
+  };
+  const countBefore = Math.min(radius, getRoom(x, -stepX, width), getRoom(y, -stepY, height));
+  const countAfter = Math.min(radius, getRoom(x, stepX, width), getRoom(y, stepY, height));
   const stride = (stepY * width + stepX) * BYTES_PER_PIXEL;
   const start = (y * width + x) * BYTES_PER_PIXEL - countBefore * stride;
   const edges = findEdges(data, start, stride, countBefore + countAfter);
@@ -86,29 +50,36 @@ function crossCheck({ data, width, height }, pattern, [stepX, stepY]) {
   const ratio = moduleSize / pattern.moduleSize;
   if (ratio > MAX_MODULE_SIZE_RATIO || ratio < 1 / MAX_MODULE_SIZE_RATIO) return null;
   const shift = (edges[first + 2] + edges[first + 3]) / 2 - countBefore;
-  return { x: x + shift * stepX, y: y + shift * stepY, moduleSize };
+  return { x: x + shift * stepX, y: y + shift * stepY, moduleSize, shift };
 }
 
 function confirmPattern(pixels, candidate) {
   const inColumn = crossCheck(pixels, candidate, [0, 1]);
   const inRow = inColumn && crossCheck(pixels, inColumn, [1, 0]);
   const inDiagonal = inRow && crossCheck(pixels, inRow, [1, 1]);
-  if (!inDiagonal) return null;
+  const inOtherDiagonal = inDiagonal && crossCheck(pixels, inRow, [-1, 1]);
+  if (!inOtherDiagonal) return null;
   // A line that is oblique to the pattern overstates the module size.
-  const moduleSize = Math.min((inColumn.moduleSize + inRow.moduleSize) / 2, inDiagonal.moduleSize);
-  return { x: inRow.x, y: inColumn.y, moduleSize };
+  const straightSize = (inColumn.moduleSize + inRow.moduleSize) / 2;
+  const diagonalSize = (inDiagonal.moduleSize + inOtherDiagonal.moduleSize) / 2;
+  const isCentered = [inDiagonal, inOtherDiagonal].every(
+    ({ shift }) => Math.abs(shift) <= MAX_SHIFT_MODULES * straightSize,
+  );
+  const asymmetry =
+    Math.abs(Math.log(inColumn.moduleSize / inRow.moduleSize)) +
+    Math.abs(Math.log(inDiagonal.moduleSize / inOtherDiagonal.moduleSize));
+  if (!isCentered || asymmetry > MAX_ASYMMETRY) return null;
+  return { x: inRow.x, y: inColumn.y, moduleSize: Math.min(straightSize, diagonalSize) };
 }
 
 const isWithinPattern = (pattern, { x, y }) =>
   Math.hypot(x - pattern.x, y - pattern.y) < 3 * pattern.moduleSize;
 
-/** Returns the finder patterns of the RGBA `pixels` that pass `isIncluded`, as { x, y, moduleSize }. */
-export function findFinderPatterns(pixels, isIncluded) {
+/** Adds to `patterns` those that the rows from `firstRow` on, `rowSpacing` apart, cross. */
+function searchRows(pixels, patterns, { firstRow, rowSpacing, isIncluded }) {
   const { data, width, height } = pixels;
-  const patterns = [];
-  const rowSpacing = Math.ceil(Math.max(width, height) / ROW_COUNT);
   const step = Math.max(1, Math.round(Math.max(width, height) / SAMPLE_COUNT));
-  for (let y = rowSpacing; y < height; y += rowSpacing) {
+  for (let y = firstRow; y < height && patterns.length < MAX_PATTERN_COUNT; y += rowSpacing) {
     const start = y * width * BYTES_PER_PIXEL;
     const edges = findEdges(data, start, step * BYTES_PER_PIXEL, Math.floor(width / step));
     for (let first = 0; first + EDGE_COUNT <= edges.length; first += 1) {
@@ -118,8 +89,24 @@ export function findFinderPatterns(pixels, isIncluded) {
       if (patterns.some((pattern) => isWithinPattern(pattern, candidate))) continue;
       const pattern = confirmPattern(pixels, candidate);
       if (pattern && isIncluded(pattern)) patterns.push(pattern);
-      if (patterns.length === MAX_PATTERN_COUNT) return patterns;
     }
+  }
+}
+
+/**
+ * Returns the finder patterns of the RGBA `pixels` that pass `isIncluded`, as { x, y, moduleSize }.
+ * Few rows cross the center of a turned pattern, so a first one starts a search of more rows.
+ */
+export function findFinderPatterns(pixels, isIncluded) {
+  const rowSpacing = Math.ceil(Math.max(pixels.width, pixels.height) / ROW_COUNT);
+  const patterns = [];
+  for (const fraction of ROW_OFFSETS) {
+    searchRows(pixels, patterns, {
+      firstRow: Math.round(fraction * rowSpacing),
+      rowSpacing,
+      isIncluded,
+    });
+    if (patterns.length === 0) break;
   }
   return patterns;
 }

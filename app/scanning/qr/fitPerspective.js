@@ -1,0 +1,59 @@
+import { BYTES_PER_PIXEL } from '../edges/edgeMap';
+import { createProjection, invertMatrix, transformPoints } from '../geometry';
+import { findEdges } from './findEdges';
+
+// Each function returns the matrix that maps the unit square's corners onto the centers of a
+// region's finder patterns. Three points leave two unknowns: the depth of the top-right and of the
+// bottom-left pattern, relative to the top-left one.
+
+/** The timing pattern runs three modules from the centers. The strip's rows lie within this range. */
+const STRIP_MODULES = { near: 2.4, far: 3.6 };
+const STRIP_ROW_COUNT = 5;
+const PIXELS_PER_MODULE = 4;
+/** The finder patterns' halves hold no edges. */
+const SOLID_MODULE_COUNT = 6;
+const MIN_EDGE_SHARE = 0.7;
+
+const createMatrix = ([origin, right, bottom], rightDepth, bottomDepth) =>
+  [
+    [rightDepth * right.x - origin.x, bottomDepth * bottom.x - origin.x, origin.x],
+    [rightDepth * right.y - origin.y, bottomDepth * bottom.y - origin.y, origin.y],
+    [rightDepth - 1, bottomDepth - 1, 1],
+  ].flat();
+
+/** Returns the depth of `end` from where the middle of the timing pattern appears, or null. */
+function measureDepth(image, [origin, end, side], spanModules) {
+  const { near, far } = STRIP_MODULES;
+  const strip = [
+    [0, near],
+    [1, near],
+    [1, far],
+    [0, far],
+  ].map(([x, y]) => [x, y / spanModules]);
+  const corners = transformPoints(createMatrix([origin, end, side], 1, 1), strip);
+  const width = Math.round(spanModules * PIXELS_PER_MODULE);
+  const { data } = image.readPixels({ corners, width, height: STRIP_ROW_COUNT });
+  const [edges] = Array.from({ length: STRIP_ROW_COUNT }, (_, row) =>
+    findEdges(data, row * width * BYTES_PER_PIXEL, BYTES_PER_PIXEL, width),
+  ).sort((first, second) => second.length - first.length);
+  if (edges.length < MIN_EDGE_SHARE * (spanModules - SOLID_MODULE_COUNT)) return null;
+  const index = (edges.length - 1) / 2;
+  const middle = (edges[Math.floor(index)] + edges[Math.ceil(index)] + 1) / 2;
+  return middle / (width - middle);
+}
+
+/** Measures the perspective on the code itself. Returns null if it shows no timing patterns. */
+export function fitToTimingPatterns(image, { patterns, spanModules }) {
+  const [topLeft, topRight, bottomLeft] = patterns;
+  const rightDepth = measureDepth(image, patterns, spanModules);
+  const bottomDepth =
+    rightDepth && measureDepth(image, [topLeft, bottomLeft, topRight], spanModules);
+  return bottomDepth && createMatrix(patterns, rightDepth, bottomDepth);
+}
+
+/** Takes the perspective of the card at `outline`. */
+export function fitToOutline(outline, { patterns }) {
+  const [g, h, i] = invertMatrix(createProjection({ width: 1, height: 1 }, outline)).slice(6);
+  const [originScale, rightScale, bottomScale] = patterns.map(({ x, y }) => g * x + h * y + i);
+  return createMatrix(patterns, originScale / rightScale, originScale / bottomScale);
+}
