@@ -4,6 +4,9 @@ import { getDistance } from '../../app/scanning/geometry';
 import { createImageProcessor } from '../../app/scanning/imageProcessor';
 import { loadSkia } from '../node/skia';
 
+/** A card counts as found up to this `getCornerError`. */
+export const MAX_CORNER_ERROR = 0.04;
+
 /** Resolves to the result of `operation(image)` for the encoded image `bytes`. */
 export async function withDecodedImage(bytes, operation) {
   const image = await createImageProcessor({ skia: await loadSkia() }).decodeImage(bytes);

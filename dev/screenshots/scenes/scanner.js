@@ -1,6 +1,9 @@
+import { createQrShapes } from '../../cards/qrScene';
+import { createRandomCard } from '../../cards/randomScene';
 import { renderCard } from '../../cards/renderCard';
 import { renderCardPhoto } from '../../cards/renderCardPhoto';
 import { SAMPLE_CARD, SAMPLE_PHOTO } from '../../cards/sampleCard';
+import { createTableScene } from '../../cards/tableScene';
 import { fillField, pickFiles, pressButton, waitForText } from '../../pageActions';
 
 const toFile = (bytes) => ({
@@ -178,7 +181,32 @@ async function captureCameraFailure(page, capture) {
   await capture('message');
 }
 
+async function captureGroup(page, capture) {
+  const cards = [SAMPLE_CARD, FLAGGED_CARD, ...[1, 2, 3, 4].map(createRandomCard)];
+  const scene = createTableScene(4, { cards, width: 1500, height: 2000, background: 'desk' });
+  await pressButton(page, 'Scan');
+  await pickFiles(page, 'From photos', toFile(await renderCardPhoto(scene)));
+  await page.getByRole('checkbox', { name: 'Card 6' }).click();
+  await pressButton(page, 'Adjust card 4');
+  await capture('crop');
+  await pressButton(page, 'Confirm 5 cards');
+  await waitForText(page, 'Dana Reyes');
+  await capture('batch');
+}
+
+async function captureQrCode(page, capture) {
+  const text = 'MECARD:N:Lindqvist,Mara;ORG:Fieldnote;TITLE:Design Director;TEL:+447700900871;;';
+  const card = { ...FLAGGED_CARD, shapes: createQrShapes({ text, x: 760, y: 230, size: 220 }) };
+  await pressButton(page, 'Scan');
+  await pickFiles(page, 'From photos', toFile(await renderCard(card)));
+  await pressButton(page, 'Confirm');
+  await waitForText(page, 'Full name');
+  await capture('review');
+}
+
 export const SCENES = [
+  { name: 'scanner-group', run: captureGroup },
+  { name: 'scanner-qr', run: captureQrCode },
   { name: 'scanner-single', run: captureSingleScan },
   { name: 'scanner-back', run: captureBack },
   { name: 'scanner-problem', query: 'camera=denied', run: captureProblems },
