@@ -5,9 +5,9 @@ import { createImageView } from './imageView';
 import { writeTemporaryJpeg } from './importPhoto';
 import { layOutCard } from './layOutCard';
 import { applyQrContent } from './qr/applyQrContent';
-import { belongsToCode } from './qr/belongsToCode';
 import { decodeQrCodes } from './qr/decodeQrCodes';
 import { parseQrText } from './qr/parseQrText';
+import { removeCodeLines } from './qr/removeCodeLines';
 
 const CARD_QUALITY_PERCENT = 88;
 
@@ -63,9 +63,9 @@ export async function readCard(services, photo) {
     recognizeLines(services.textRecognizer, photo),
     decodeQrCodes(photo.image, photo.corners),
   ]);
-  const printedLines = recognition.lines
-    .filter((line) => !codes.some((code) => belongsToCode(line, code)))
-    .map((line) => (isCutByOutline(line.corners, photo.corners) ? { ...line, isCut: true } : line));
+  const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
+    isCutByOutline(line.corners, photo.corners) ? { ...line, isCut: true } : line,
+  );
   const { corners, size, lines } = layOutCard(photo.corners, printedLines);
   const contactCodes = codes
     .map(({ text }) => ({ text, content: parseQrText(text) }))

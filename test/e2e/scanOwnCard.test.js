@@ -10,6 +10,11 @@ import { SAMPLE_PROFILE } from '../../dev/sample/sampleContacts';
 import { setUpScanning } from '../unit/scanning/scanSetup';
 
 const PHOTO = { width: 1200, height: 1600, rotation: 9, tilt: 14, scale: 1.15 };
+const { theme, website, ...PROFILE_FIELDS } = SAMPLE_PROFILE;
+const EXPECTED_READING = {
+  fields: { ...PROFILE_FIELDS, website: `https://${website}`, department: '', notes: '' },
+  isReady: true,
+};
 
 const context = setUpScanning();
 let session;
@@ -28,19 +33,34 @@ async function photographScreen(screenshot) {
     const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(new Uint8Array(screenshot)));
     const card = { width: image.width(), height: image.height() };
     drawBackground({ ...PHOTO, painter, random: createRandom(1) }, 'desk');
-    painter.drawTransformed(createProjection(card, getCardCorners({ ...PHOTO, card })), () => painter.drawImage(image));
+    painter.drawTransformed(createProjection(card, getCardCorners({ ...PHOTO, card })), () =>
+      painter.drawImage(image),
+    );
   });
   return encodeJpeg(photo, 80);
 }
 
-test.each(THEME_LABELS)('a photo of the %s theme’s QR side gives the whole profile', async (label) => {
+async function openQrSide(themeLabel) {
   page = await session.openApp({ query: 'sample' });
   await selectTab(page, 'My Card');
-  await selectTheme(page, label);
+  await selectTheme(page, themeLabel);
   await showQrSide(page);
+}
 
-  const { fields } = await context.scanBytes(await photographScreen(await page.screenshot()));
+const scanScreenshot = async (screenshot) => context.scanBytes(await photographScreen(screenshot));
 
-  const { theme, website, ...profile } = SAMPLE_PROFILE;
-  expect(fields).toMatchObject({ ...profile, website: `https://${website}`, department: '', notes: '' });
+describe.each(THEME_LABELS)('the QR side of the %s theme', (themeLabel) => {
+  test('gives the whole profile in a photo of the screen', async () => {
+    await openQrSide(themeLabel);
+
+    expect(await scanScreenshot(await page.screenshot())).toMatchObject(EXPECTED_READING);
+  });
+
+  test('gives the whole profile in a photo of the card alone', async () => {
+    await openQrSide(themeLabel);
+
+    const clip = await page.getByTestId('card-back').boundingBox();
+
+    expect(await scanScreenshot(await page.screenshot({ clip }))).toMatchObject(EXPECTED_READING);
+  });
 });
