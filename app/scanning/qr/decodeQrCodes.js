@@ -6,6 +6,7 @@ import {
   getBoundingBox,
   getBoxCorners,
   getDistance,
+  getFullFrameCorners,
   intersectBoxes,
   roundBox,
   transformPoints,
@@ -82,6 +83,19 @@ function listRegions(patterns) {
     .sort((first, second) => first.error - second.error);
 }
 
+/** An outline that runs through a code leaves some of its patterns outside. */
+function findRegions(image, corners) {
+  const patterns = findPatternsWithin(image, corners);
+  const regions = listRegions(patterns);
+  const frame = getFullFrameCorners(image);
+  if (regions.length > 0 || patterns.length === 0 || String(corners) === String(frame))
+    return regions;
+  const isInside = (pattern) => containsPoint(corners, toPoint(pattern));
+  return listRegions(findPatternsWithin(image, frame)).filter((region) =>
+    region.patterns.some(isInside),
+  );
+}
+
 function decodePixels(pixels) {
   try {
     return decodeQR(pixels, DECODER_OPTIONS);
@@ -121,7 +135,7 @@ export async function decodeQrCodes(image, corners) {
   await yieldToEventLoop();
   const yieldIfDue = createYielder();
   const codes = [];
-  let regions = listRegions(findPatternsWithin(image, corners));
+  let regions = findRegions(image, corners);
   for (let count = 0; count < MAX_REGION_COUNT && regions.length > 0; count += 1) {
     const code = await decodeRegion(image, regions.shift(), corners, yieldIfDue);
     if (!code) continue;

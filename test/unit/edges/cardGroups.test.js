@@ -1,6 +1,10 @@
 import { getBoxCorners } from '../../../app/scanning/geometry';
 import { locateCard } from '../../../app/scanning/locateCard';
-import { getCornerError, MAX_CORNER_ERROR, withDecodedImage } from '../../../dev/cards/measureCorners';
+import {
+  getCornerError,
+  MAX_CORNER_ERROR,
+  withDecodedImage,
+} from '../../../dev/cards/measureCorners';
 import { createPanelCard } from '../../../dev/cards/randomScene';
 import { renderCard } from '../../../dev/cards/renderCard';
 import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';

@@ -1,3 +1,4 @@
+import { getBoxCorners } from '../../../app/scanning/geometry';
 import { decodeQrCodes } from '../../../app/scanning/qr/decodeQrCodes';
 import { withDecodedImage } from '../../../dev/cards/measureCorners';
 import { createQrShapes } from '../../../dev/cards/qrScene';
@@ -46,13 +47,14 @@ test('both of two codes are decoded', async () => {
   expect((await decodeScene(shapes)).sort()).toEqual([LINK, 'tel:+442079460000']);
 });
 
+test('a code that the outline cuts is decoded', async () => {
+  const outline = getBoxCorners({ x: 180, y: 350, width: 830, height: 600 });
+
+  expect(await decodeScene(createCode(), {}, outline)).toEqual([LINK]);
+});
+
 test('a code outside the outline is ignored', async () => {
-  const outline = [
-    [180, 350],
-    [800, 350],
-    [800, 950],
-    [180, 950],
-  ];
+  const outline = getBoxCorners({ x: 180, y: 350, width: 620, height: 600 });
 
   expect(await decodeScene(createCode(), {}, outline)).toEqual([]);
 });

@@ -7,9 +7,13 @@ import PhotoDefectNotice from '../PhotoDefectNotice';
 import CropCanvas from './CropCanvas';
 import { useBusyAction } from './useBusyAction';
 
+const RETAKE_STYLE = { variant: 'primary', icon: 'camera-outline' };
+const CONFIRM_ANYWAY_STYLE = { variant: 'secondary', icon: undefined };
+
 const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirming, confirmCrop] = useBusyAction(() => onConfirm(photo));
+  const suggestsRetake = photo.defect === 'blurred' && cancelLabel === 'Retake';
   const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
 
   // Reading starts at once, so that Confirm is immediate when the corners stay where they are.
@@ -52,10 +56,15 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
             onPress: () => setCorners(getFullFrameCorners(photo)),
           },
         ]}
-        secondaryButton={{ label: cancelLabel, onPress: onCancel }}
+        secondaryButton={{
+          label: cancelLabel,
+          onPress: onCancel,
+          ...(suggestsRetake && RETAKE_STYLE),
+        }}
         primaryButton={{
           label: 'Confirm',
           icon: 'check',
+          ...(suggestsRetake && CONFIRM_ANYWAY_STYLE),
           isBusy: isConfirming,
           onPress: confirmCrop,
         }}
