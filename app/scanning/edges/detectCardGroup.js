@@ -41,6 +41,8 @@ const FINE_LIMITS = {
 /** As a fraction of the frame's perimeter. A card that is photographed alone is usually larger. */
 const MAX_SMALL_CARD_PERIMETER = 0.35;
 const MIN_COVERED_FRACTION = 0.5;
+/** Of the photo's detail. Keys and labels hold less. */
+const MIN_ANCHOR_DETAIL_FRACTION = 0.03;
 
 function mayShowGroup(coarseAnalysis) {
   const { group, detailPoints, pixels } = findGroup(coarseAnalysis, COARSE_LIMITS);
@@ -75,8 +77,11 @@ export function detectCardGroup(image, coarseAnalysis, singleOutline) {
   const { group, candidates, detailPoints, pixels } = findGroup(analysis, FINE_LIMITS);
   const scale = pixels.width / image.width;
   const singleCorners = singleOutline?.map((corner) => corner.map((value) => value * scale));
+  const printedMembers = group.filter(
+    ({ insideCount }) => insideCount >= MIN_ANCHOR_DETAIL_FRACTION * detailPoints.length,
+  );
   const isGroup =
-    countAnchors(group, FINE_LIMITS) >= 2 &&
+    countAnchors(printedMembers, FINE_LIMITS) >= 2 &&
     !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
     !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners });
   return isGroup ? group.map(({ corners }) => analysis.mapToImage(corners)) : [];
