@@ -289,3 +289,24 @@ describe('selection', () => {
     });
   });
 });
+
+test('scrolling reaches the last contact of a long list', async () => {
+  const contacts = [
+    dana,
+    ...Array.from({ length: 100 }, (_, index) => ({ ...jan, id: `${index}` })),
+  ];
+  await renderApp({ records: { contacts } });
+  const [row] = await screen.findAllByText('Jan Müller');
+
+  for (const y of [100, 9800]) {
+    await fireEvent.scroll(row, {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: { width: 400, height: 10_200 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+  }
+
+  expect(await screen.findByText('Dana Reyes')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import AppText from '../../../components/AppText';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { createMatchDescriber } from '../../../contacts/search/describeMatch';
@@ -13,6 +13,9 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CL
 const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
 // The default would keep a newly added contact scrolled out of view above the first row.
 const SCROLL_ANCHORING = { disabled: true };
+// Until the user scrolls, a keystroke lays out one screenful and renders no rows beyond it.
+const UNSCROLLED_ITEM_COUNT = 40;
+const SCROLLED_DRAW_DISTANCE = 250;
 const HEADING_COLORS = { overdue: 'dangerText', today: 'accent' };
 
 // An item is a contact, or a ContactSection for its heading.
@@ -47,6 +50,13 @@ const ContactList = ({
   const today = useToday();
   const listRef = useRef(null);
   const items = useMemo(() => listItems(sections), [sections]);
+  const [scrolledKey, setScrolledKey] = useState(null);
+  const hasScrolled = scrolledKey === filterKey;
+  if (scrolledKey !== null && !hasScrolled) setScrolledKey(null);
+  const listedItems = useMemo(
+    () => (hasScrolled || hasIndex ? items : items.slice(0, UNSCROLLED_ITEM_COUNT)),
+    [hasIndex, hasScrolled, items],
+  );
   const describeMatch = useMemo(() => (query ? createMatchDescriber(query) : null), [query]);
   const lastSection = sections.at(-1);
   const firstSimilarIndex =
@@ -104,7 +114,9 @@ const ContactList = ({
     <>
       <FlashList
         ref={listRef}
-        data={items}
+        data={listedItems}
+        drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : 0}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(filterKey)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -15,6 +15,10 @@ const ContactRowText = ({ title, subtitle, tags, dueText, nextStep, isDue, match
   const isNarrow = useIsNarrow();
   const dueColor = isDue ? 'accent' : 'secondary';
   const highlightStyle = { color: colors.accentStrong, backgroundColor: colors.accentSoft };
+  const tagChips = useMemo(
+    () => <TagChipList tags={tags} maxCount={MAX_TAG_COUNT} className="max-w-full" />,
+    [tags],
+  );
   const renderRuns = (runs) =>
     runs?.map(({ text, isMatch }, index) =>
       isMatch ? (
@@ -57,7 +61,7 @@ const ContactRowText = ({ title, subtitle, tags, dueText, nextStep, isDue, match
             {renderRuns(match?.subtitle) ?? subtitle}
           </AppText>
         )}
-        <TagChipList tags={tags} maxCount={MAX_TAG_COUNT} className="max-w-full" />
+        {tagChips}
       </View>
       {match?.line && (
         <AppText variant="metadata" color="secondary" numberOfLines={1} className="mt-0.5">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { countOverdueChanges } from '../../../backup/backupReminder';
 import AppText from '../../../components/AppText';
@@ -57,4 +58,5 @@ const ListNotices = () => {
   );
 };
 
-export default ListNotices;
+// Memoized so that a search keystroke does not count the changes of all records.
+export default memo(ListNotices);
