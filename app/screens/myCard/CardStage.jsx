@@ -42,6 +42,7 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
     setIsFlipped(!isFlipped);
   };
   const flip = { progress, isFlipped, isFlipping, toggleSide };
+  const { contentHeight } = isFlipped ? layout.back : layout.front;
   useAndroidBack(toggleSide, isFlipped && isFocused);
   useBrightScreen(isFlipped && isFocused);
   const shareButton = payload.status !== 'missingName' && (
@@ -50,7 +51,7 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
 
   return (
     <ScrollView className="flex-1" alwaysBounceVertical={false} onLayout={onViewportLayout}>
-      <View className="overflow-hidden" style={{ height: layout.contentHeight }}>
+      <View className="overflow-hidden" style={{ height: contentHeight }}>
         <InteractiveCard
           face={face}
           payload={payload}

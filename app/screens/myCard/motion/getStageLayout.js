@@ -8,28 +8,24 @@ const MIN_SCALE = 0.72;
 
 /**
  * Fits each face into the part of `viewport` ({ width, height }) above that side's controls.
- * Returns { contentHeight, front, back }; a side is { scale, width, height, centerY }.
- * `contentHeight` exceeds the viewport's height when the screen has to scroll.
+ * Returns { front, back }; a side is { scale, width, height, centerY, contentHeight }.
+ * `contentHeight` exceeds the viewport's height when that side has to scroll.
  */
 export function getStageLayout(viewport, frontControlsHeight, backControlsHeight) {
   const widthScale = Math.min((viewport.width - 2 * HORIZONTAL_MARGIN) / CARD_WIDTH, MAX_SCALE);
-  const sides = [
+  const [front, back] = [
     [FRONT_HEIGHT, frontControlsHeight],
     [BACK_HEIGHT, backControlsHeight],
   ].map(([faceHeight, controlsHeight]) => {
     const heightScale = (viewport.height - controlsHeight - 2 * VERTICAL_MARGIN) / faceHeight;
     const scale = Math.min(widthScale, Math.max(heightScale, MIN_SCALE));
-    return { scale, width: CARD_WIDTH * scale, height: faceHeight * scale, controlsHeight };
-  });
-  const contentHeight = Math.max(
-    viewport.height,
-    ...sides.map(({ height, controlsHeight }) =>
+    const height = faceHeight * scale;
+    const contentHeight = Math.max(
+      viewport.height,
       Math.floor(height + controlsHeight + 2 * VERTICAL_MARGIN),
-    ),
-  );
-  const [front, back] = sides.map(({ controlsHeight, ...size }) => ({
-    ...size,
-    centerY: (contentHeight - controlsHeight) / 2,
-  }));
-  return { contentHeight, front, back };
+    );
+    const centerY = (contentHeight - controlsHeight) / 2;
+    return { scale, width: CARD_WIDTH * scale, height, centerY, contentHeight };
+  });
+  return { front, back };
 }
