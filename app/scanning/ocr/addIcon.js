@@ -32,11 +32,8 @@ function getSearchBox(corners, start, end) {
   ];
 }
 
-async function findIcon(readBoxes, box) {
-  const [{ words }] = await readBoxes([box]);
-  const icon = words
-    .map(({ characters }) => characters[0])
-    .find(({ text }) => PHONE_ICONS.includes(text));
+async function findIcon(readBox, box) {
+  const icon = (await readBox(box)).find(({ text }) => PHONE_ICONS.includes(text));
   if (!icon || icon.probability < MIN_ICON_PROBABILITY) return null;
   return { text: icon.text, probability: icon.probability, alternatives: icon.alternatives };
 }
@@ -44,11 +41,12 @@ async function findIcon(readBoxes, box) {
 /**
  * The detector marks text only, so it leaves most icons out of their line. Resolves to the
  * RecognizedLine `line` with the icon before or after it, if it is an unlabelled number.
+ * `readBox(corners)` resolves to the characters in a box.
  */
-export async function addIcon(readBoxes, line) {
+export async function addIcon(readBox, line) {
   if (!isUnlabelledNumber(line)) return line;
   const { text, characters, corners } = line;
-  const leadingIcon = await findIcon(readBoxes, getSearchBox(corners, -OUTER_LENGTH, INNER_LENGTH));
+  const leadingIcon = await findIcon(readBox, getSearchBox(corners, -OUTER_LENGTH, INNER_LENGTH));
   if (leadingIcon) {
     return {
       ...line,
@@ -58,7 +56,7 @@ export async function addIcon(readBoxes, line) {
   }
   const length = getAspectRatio(corners);
   const trailingIcon = await findIcon(
-    readBoxes,
+    readBox,
     getSearchBox(corners, length - INNER_LENGTH, length + OUTER_LENGTH),
   );
   if (!trailingIcon) return line;

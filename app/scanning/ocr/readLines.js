@@ -1,5 +1,7 @@
+import { interpolatePoint } from '../geometry';
+import { decodeCharacters } from './decodeCharacters';
 import { getAspectRatio } from './lineMetrics';
-import { createPixelInputs, LINE_HEIGHT_PX, STEP_WIDTH_PX } from './modelFormat';
+import { createPixelInputs, LINE_HEIGHT_PX, STEP_WIDTH_PX, TOP_PADDING } from './modelFormat';
 import { decodeLine } from './readScripts';
 
 const MIN_STEP_COUNT = 4;
@@ -9,11 +11,23 @@ function getLineRegion(corners, widthFactor) {
   const stepCount = Math.round(
     (widthFactor * LINE_HEIGHT_PX * getAspectRatio(corners)) / STEP_WIDTH_PX,
   );
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
   return {
-    corners,
+    corners: [
+      interpolatePoint(topLeft, bottomLeft, -TOP_PADDING),
+      interpolatePoint(topRight, bottomRight, -TOP_PADDING),
+      bottomRight,
+      bottomLeft,
+    ],
     width: STEP_WIDTH_PX * Math.min(Math.max(stepCount, MIN_STEP_COUNT), MAX_STEP_COUNT),
     height: LINE_HEIGHT_PX,
   };
+}
+
+/** Resolves to the characters that the Latin head alone reads in the box at `corners`. */
+export async function readLatinCharacters(runModel, image, corners) {
+  const pixels = image.readPixels(getLineRegion(corners, 1));
+  return decodeCharacters(await runModel('recognition', createPixelInputs(pixels)));
 }
 
 /** Reads each of `boxes`. A line is a result of `decodeLine` with its `corners` and `pixels`. */

@@ -1,4 +1,5 @@
 import { decodeCharacters, listCandidates, selectAlternatives } from './decodeCharacters';
+import { getHomoglyph } from './homoglyphs';
 import { sumBy } from './lineMetrics';
 import { CJK } from './modelFormat';
 import { findCardAlphabet, resolveHomoglyphs } from './resolveHomoglyphs';
@@ -10,11 +11,21 @@ const MIN_UNKNOWN_STEPS = 0.7;
 const MIN_UNKNOWN_STEPS_ON_SCRIPT_CARD = 0.05;
 // In letters outside the Latin head's alphabet, weighted by the certainty of both heads.
 const MIN_LINE_EVIDENCE = 0.8;
-const MIN_CARD_EVIDENCE = 4;
+const MIN_CARD_EVIDENCE = 3;
+// Blurred or stylized Latin letters resemble these, so each is weaker evidence.
+const CYRILLIC_OR_GREEK_PATTERN = /[Ά-ӿ]/;
+const CYRILLIC_OR_GREEK_WEIGHT = 0.65;
+// Letters that look Latin in either case are weaker still.
+const HOMOGLYPH_WEIGHT = 0.15;
+const LATIN_DOMAIN_PATTERN = /^(www\.|[!-~]+@).*\.[a-z]{2,}$/;
 // From this share of UNKNOWN steps, the Latin reading is never used.
 const MIN_UNKNOWN_SHARE = 0.6;
 // In expected steps of UNKNOWN from the script head. A line is six steps high.
 const MIN_UNREADABLE_STEPS = 6;
+// Unreadable lines are artwork unless the card has this many such steps, or one of the lines has
+// this share of them or holds a readable word.
+const MIN_CARD_UNREADABLE_STEPS = 15;
+const MIN_UNREADABLE_SHARE = 0.8;
 // The words that an unreadable line keeps.
 const MIN_KEPT_CONFIDENCE = 0.9;
 const MAX_KEPT_UNKNOWN_PROBABILITY = 0.75;
@@ -31,6 +42,11 @@ const countUnknownSteps = ({ unknownProbabilities }) =>
 /** Returns the highest probability of UNKNOWN within one step of `step`. */
 const getUnknownProbability = ({ unknownProbabilities }, step) =>
   Math.max(...unknownProbabilities.data.subarray(Math.max(0, step - 1), step + 2));
+
+function getEvidenceWeight(letter) {
+  if (getHomoglyph(letter.toUpperCase(), 'latin')) return HOMOGLYPH_WEIGHT;
+  return CYRILLIC_OR_GREEK_PATTERN.test(letter) ? CYRILLIC_OR_GREEK_WEIGHT : 1;
+}
 
 async function identifyCjkCharacters(runModel, characters, inputs) {
   const cjkCharacters = characters.filter(({ text }) => text === CJK);
@@ -53,17 +69,17 @@ async function identifyCjkCharacters(runModel, characters, inputs) {
   });
 }
 
-/** The Latin head knows more Latin letters and reads them better, so its surer words are kept. */
+/** The Latin head reads Latin words better, so its addresses and more probable words are kept. */
 function preferLatinWord(word, latinWords) {
   const latinWord = latinWords.find(
     (other) =>
       Math.abs(getStartStep(other) - getStartStep(word)) <= 1 &&
       Math.abs(getEndStep(other) - getEndStep(word)) <= 1,
   );
-  const isBetter =
-    latinWord &&
-    !word.characters.some(isScriptLetter) &&
-    getConfidence([latinWord]) > getConfidence([word]);
+  if (!latinWord) return word;
+  const isBetter = word.characters.some(isScriptLetter)
+    ? LATIN_DOMAIN_PATTERN.test(getText(word.characters))
+    : getConfidence([latinWord]) > getConfidence([word]);
   return isBetter ? { ...word, characters: latinWord.characters } : word;
 }
 
@@ -92,9 +108,24 @@ async function readWithScriptHead(runModel, { outputs: latinOutputs, words: lati
   const words = splitWords(characters).map((word) => preferLatinWord(word, latinWords));
   const evidence = sumBy(
     listScriptLetters(words),
-    ({ probability, step }) => probability ** 2 * getUnknownProbability(latinOutputs, step),
+    ({ text, probability, step }) =>
+      getEvidenceWeight(text) * probability ** 2 * getUnknownProbability(latinOutputs, step),
   );
   return { words, evidence, isUnreadable: false };
+}
+
+const getUnknownShare = ({ outputs }) =>
+  countUnknownSteps(outputs) / outputs.unknownProbabilities.data.length;
+
+function hasUnreadableText(lines) {
+  const unreadableLines = lines.filter(({ isUnreadable }) => isUnreadable);
+  return (
+    sumBy(unreadableLines, ({ outputs }) => countUnknownSteps(outputs)) >=
+      MIN_CARD_UNREADABLE_STEPS ||
+    unreadableLines.some(
+      (line) => line.words.length > 0 || getUnknownShare(line) >= MIN_UNREADABLE_SHARE,
+    )
+  );
 }
 
 const applyScriptReading = (line, { words, isUnreadable }) => ({
@@ -110,13 +141,12 @@ const applyScriptReading = (line, { words, isUnreadable }) => ({
  */
 export async function decodeLine(runModel, line) {
   const latinLine = { ...line, words: splitWords(decodeCharacters(line.outputs)) };
-  const unknownStepCount = countUnknownSteps(line.outputs);
-  if (unknownStepCount < MIN_UNKNOWN_STEPS) return latinLine;
+  if (countUnknownSteps(line.outputs) < MIN_UNKNOWN_STEPS) return latinLine;
   const scriptReading = await readWithScriptHead(runModel, latinLine);
   const isScript =
     scriptReading.isUnreadable ||
     scriptReading.evidence >= MIN_LINE_EVIDENCE ||
-    unknownStepCount >= MIN_UNKNOWN_SHARE * line.outputs.unknownProbabilities.data.length;
+    getUnknownShare(line) >= MIN_UNKNOWN_SHARE;
   return {
     ...(isScript ? applyScriptReading(latinLine, scriptReading) : latinLine),
     scriptReading,
@@ -138,6 +168,7 @@ export async function reviseScripts(runModel, lines) {
   const isScriptCard =
     sumBy(scriptLines, ({ scriptReading }) => scriptReading.evidence) >= MIN_CARD_EVIDENCE;
   const cardAlphabet = findCardAlphabet(scriptLines.flatMap(({ words }) => words));
+  const reportsUnreadableLines = hasUnreadableText(lines);
   const revisedLines = [];
   for (const line of lines) {
     const revisedLine =
@@ -145,7 +176,11 @@ export async function reviseScripts(runModel, lines) {
     const words = revisedLine.isScript
       ? resolveHomoglyphs(revisedLine.words, cardAlphabet)
       : revisedLine.words;
-    revisedLines.push({ ...revisedLine, words });
+    revisedLines.push({
+      ...revisedLine,
+      words,
+      isUnreadable: reportsUnreadableLines && revisedLine.isUnreadable,
+    });
   }
   return revisedLines;
 }

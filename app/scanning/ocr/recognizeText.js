@@ -1,7 +1,8 @@
 import { getAngle, getSize, shiftCorners } from '../geometry';
+import { addIcon } from './addIcon';
 import { detectLines } from './detectLines';
 import { getAspectRatio, sumBy } from './lineMetrics';
-import { readLines } from './readLines';
+import { readLatinCharacters, readLines } from './readLines';
 import { reviseScripts } from './readScripts';
 import { splitLine } from './splitLine';
 import { countCharacters, getCharacterPitch, getConfidence } from './words';
@@ -17,7 +18,7 @@ const RESCALED_PITCH_STEPS = 2.4;
 const MAX_WIDTH_FACTOR = 1.6;
 // The limits of one image, which a page of text exceeds. The length is in line heights.
 const MAX_LINE_COUNT = 60;
-const MAX_TOTAL_LENGTH = 600;
+const MAX_TOTAL_LENGTH = 800;
 
 const flipBox = (box) => shiftCorners(box, 2);
 const listWords = (lines) => lines.flatMap(({ words }) => words);
@@ -94,5 +95,10 @@ export async function recognizeText(runModel, image) {
   const lines = (await reviseScripts(runModel, readings)).filter(
     ({ words, isUnreadable }) => isUnreadable || getConfidence(words) >= MIN_LINE_CONFIDENCE,
   );
-  return { lines: lines.flatMap((line) => splitLine(line, lines)), skippedLineCount };
+  const readIconBox = (corners) => readLatinCharacters(runModel, image, corners);
+  const parts = [];
+  for (const part of lines.flatMap((line) => splitLine(line, lines))) {
+    parts.push(skippedLineCount > 0 ? part : await addIcon(readIconBox, part));
+  }
+  return { lines: parts, skippedLineCount };
 }

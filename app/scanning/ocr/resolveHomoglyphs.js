@@ -66,6 +66,25 @@ function convertLetters(letters, alphabet, bonus) {
   };
 }
 
+/** Most Cyrillic capitals differ from their lowercase form in size only, so a word can mix them up. */
+function unifyCase(letters) {
+  const isUppercase = ({ text }) => text !== text.toLowerCase();
+  const uppercaseCount = letters.filter(isUppercase).length;
+  const isMostlyUppercase = letters.length > 3 && uppercaseCount > letters.length / 2;
+  return letters.map((letter, index) => {
+    const text = isMostlyUppercase ? letter.text.toUpperCase() : letter.text.toLowerCase();
+    const alternative = letter.alternatives.find((reading) => reading.text === text);
+    const isKept = !alternative || (!isMostlyUppercase && (index === 0 || letters.length <= 3));
+    if (isKept) return letter;
+    return {
+      ...letter,
+      text,
+      probability: letter.probability + alternative.probability,
+      alternatives: letter.alternatives.filter((reading) => reading !== alternative),
+    };
+  });
+}
+
 /** Applies `convertRun` to each run of letters in `characters`. */
 function mapLetterRuns(characters, convertRun) {
   const runs = [];
@@ -123,7 +142,9 @@ export function resolveHomoglyphs(words, cardAlphabet) {
     const characters = mapLetterRuns(word.characters, (letters) => {
       const latin = convertLetters(letters, 'latin', 0);
       const other = convertLetters(letters, cardAlphabet, bonus);
-      return (other.score > latin.score ? other : latin).letters;
+      return other.score > latin.score && cardAlphabet !== 'latin'
+        ? unifyCase(other.letters)
+        : latin.letters;
     });
     return { ...word, characters: characters.map(resolveKana) };
   });

@@ -23,7 +23,11 @@ async function readCard(lines) {
   return { readings, modelNames };
 }
 
-const GREEK_LINE = { recognition: 'ZQHEQ', scripts: 'ΖΩΗΣΩΛ', unknown: { recognition: 1 } };
+const GREEK_LINE = {
+  recognition: 'OEOAQPOE AOIZOE',
+  scripts: 'ΘΕΟΔΩΡΟΣ ΛΟΙΖΟΣ',
+  unknown: { recognition: 1 },
+};
 const AMBIGUOUS_LINE = { recognition: 'MAPIA', scripts: 'ΜΑΡΙΑ', unknown: { recognition: 0.05 } };
 
 test('runs only the Latin head on a Latin line', async () => {
@@ -74,4 +78,18 @@ test('keeps a Latin line in which the script head sees an improbable Vietnamese 
     unknown: { recognition: 0.4 },
   };
   expect((await readCard([line])).readings[0].text).toBe('DAY');
+});
+
+test('keeps the Latin reading of a domain', async () => {
+  const line = { recognition: 'a@cop.com', scripts: 'a@сюр.com', unknown: { recognition: 0.9 } };
+  expect((await readCard([line])).readings[0].text).toBe('a@cop.com');
+});
+
+test('takes a short, partly unknown line for artwork', async () => {
+  const line = {
+    recognition: 'w',
+    scripts: '_'.repeat(16),
+    unknown: { recognition: 0.6, scripts: 0.6 },
+  };
+  expect((await readCard([line])).readings).toEqual([{ text: '', isUnreadable: false }]);
 });

@@ -31,15 +31,7 @@ const readRenderedText = async (text, { leadingRuns = [], ...overrides } = {}) =
   const font = renderer.fontLibrary.pickFont(random, 'Inter');
   const runs = [...leadingRuns, { text, font, scale: 1 }];
   const design = { runs, font, letterSpacing: 0, wordSpacing: 0, label: text, ...overrides };
-  return (
-    await readLine(
-      renderer.renderLine(random, design, {
-        ...pickClearConditions(random),
-        margins: { top: 0.35, bottom: 0.2, left: 0.2, right: 0.2 },
-        horizontalScale: 1,
-      }),
-    )
-  ).text;
+  return (await readLine(renderer.renderLine(random, design, pickClearConditions(random)))).text;
 };
 
 /** The images hold scripts that the app's own fonts lack. */

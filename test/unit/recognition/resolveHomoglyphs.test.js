@@ -38,6 +38,10 @@ test('chooses a runner-up in the alphabet of its word', () => {
   expect(resolveText(['Ю', 'л', { u: 0.6, и: 0.4 }, 'я'], 'cyrillic')).toBe('Юлия');
 });
 
+test('gives a letter the case of its word if that is a runner-up', () => {
+  expect(resolveText(['Ж', 'У', { к: 0.6, К: 0.4 }, 'О', 'В'], 'cyrillic')).toBe('ЖУКОВ');
+});
+
 test('adds up the probabilities of letters with one shape', () => {
   const [word] = resolveHomoglyphs(createWords(['Д', { а: 0.5, a: 0.5 }]), 'cyrillic');
   expect(word.characters[1]).toMatchObject({ probability: 1, alternatives: [] });
