@@ -11,12 +11,12 @@ import SocialRow from './SocialRow';
 import ValueListField from './ValueListField';
 
 /** Phones, emails, website, social links and address of the surrounding FormProvider. */
-const ContactMethodFields = () => {
+const ContactMethodFields = ({ isAddressAlwaysShown = false }) => {
   const { getValues } = useFormContext();
   const { fields: socials, append, remove } = useFieldArray({ name: 'socials' });
   const [hadAddress] = useState(() => Boolean(getValues('address')));
   const [isAddressAdded, setIsAddressAdded] = useState(false);
-  const isAddressShown = hadAddress || isAddressAdded;
+  const isAddressShown = isAddressAlwaysShown || hadAddress || isAddressAdded;
   const hasSocials = socials.length > 0;
 
   const addSocial = () =>
