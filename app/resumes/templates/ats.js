@@ -2,9 +2,6 @@ import { createStyle, getFullColumn, scaleMargin } from '../design';
 import { layOutStackedHeader } from './header';
 import { layOutHeading } from './sections';
 
-// Parsers recognize any other name only when it is in bold capitals.
-const PLAIN_NAME_PATTERN = /^[A-Za-z .]*$/;
-
 export function createAts(design) {
   const defineStyle = (face, size, properties) =>
     createStyle(design, { face, size, color: '#000000', ...properties });
@@ -13,6 +10,7 @@ export function createAts(design) {
   const heading = defineStyle('inter700', 14, { isUppercase: true, letterSpacing: 0.03 });
   const headerStyles = {
     name: defineStyle('inter700', 27, { leading: 1.3 }),
+    uppercaseName: defineStyle('inter700', 27, { leading: 1.3, isUppercase: true }),
     headline: defineStyle('inter400', 15),
     contact: body,
   };
@@ -33,12 +31,10 @@ export function createAts(design) {
     },
     // Parsers find the start of a job by the gap above it, and see none at the top of a page.
     breaksInsideEntries: true,
+    // Parsers read each job alone, and find no employer for a role below another.
+    repeatsEmployer: true,
     layOutHeading: (title) => layOutHeading(title, heading, column, { gapBelow: 2 }),
-    layOutHeader: (content) => {
-      const name = { ...headerStyles.name, isUppercase: !PLAIN_NAME_PATTERN.test(content.name) };
-      return layOutStackedHeader(content, { ...headerStyles, name }, column, {
-        top: verticalMargin,
-      });
-    },
+    layOutHeader: (content) =>
+      layOutStackedHeader(content, headerStyles, column, { top: verticalMargin }),
   };
 }

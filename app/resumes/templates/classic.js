@@ -34,6 +34,7 @@ export function createClassic(design) {
     },
     // As in ATS-Friendly, for the sake of parsers.
     breaksInsideEntries: true,
+    repeatsEmployer: true,
     layOutHeading: (title) =>
       layOutHeading(title, heading, column, { ruleColor: INK, gapBelow: 9 }),
     layOutHeader: (content) =>

@@ -29,6 +29,7 @@ export function createClean(design, accent) {
   });
   const headerStyles = {
     name: defineStyle('inter300', 43, '#111827', { leading: 1.2, letterSpacing: -0.03 }),
+    uppercaseName: defineStyle('inter600', 30, '#111827', { leading: 1.3, isUppercase: true }),
     headline: defineStyle('inter400', 16, '#4B5563', { leading: 1.5 }),
     contact: { ...note, color: '#4B5563' },
   };

@@ -15,6 +15,7 @@ function createStyles(design, accent) {
   const note = defineStyle('inter400', 12, '#4B5563', { leading: 1.55 });
   return {
     name: defineStyle('cormorant600', 56, '#FFFFFF', { leading: 1.16 }),
+    uppercaseName: defineStyle('cormorant600', 42, '#FFFFFF', { leading: 1.25, isUppercase: true }),
     headline: defineStyle('inter500', 15, accent.light, { letterSpacing: 0.03 }),
     contact: defineStyle('inter400', 12, '#E5E7EB', { leading: 1.65 }),
     lead: defineStyle('sourceSerif400Italic', 17, accent.dark, { leading: 1.52 }),

@@ -17,20 +17,38 @@ const MIN_NAME_SCALE = 0.68;
 const NAME_GAP_FRACTION = 0.15;
 const PHOTO_GAP = 24;
 const SEPARATOR_SIZE = 3;
+const PLAIN_NAME_PATTERN = /^[A-Za-z.]+(?: [A-Za-z.]+){0,2}$/;
+const ACRONYM_PATTERN = /^[A-Z .]+$/;
 
 function measureLine(sourceText, sourceStyle) {
   const { text, style } = prepareText(sourceText, sourceStyle);
   return measureText(text, style);
 }
 
+/**
+ * Parsers take the headline or the town for the name, unless the name has up to three words of
+ * ASCII letters or is in bold capitals. Above a headline such as "CTO", it must be bold too.
+ */
+function getNameStyle({ name, headline, contactDetails }, styles) {
+  const { uppercaseName = styles.name } = styles;
+  const isBold = styles.name.face === uppercaseName.face;
+  const otherTexts = [headline, ...contactDetails.map(({ text }) => text)];
+  const isRecognized =
+    PLAIN_NAME_PATTERN.test(name) &&
+    (isBold || !otherTexts.some((text) => ACRONYM_PATTERN.test(text)));
+  return isRecognized || !/[A-Za-z]/.test(name) ? styles.name : uppercaseName;
+}
+
 /** Returns the rows of the name and the headline. */
-export function layOutIdentity({ name, headline }, styles, column, align) {
-  const fittingScale = (column.width - 1) / measureLine(name, styles.name);
+export function layOutIdentity(content, styles, column, align) {
+  const { name, headline } = content;
+  const fullSizeStyle = getNameStyle(content, styles);
+  const fittingScale = (column.width - 1) / measureLine(name, fullSizeStyle);
   const scale = Math.max(MIN_NAME_SCALE, Math.min(1, fittingScale));
   const nameStyle = {
-    ...styles.name,
-    size: styles.name.size * scale,
-    lineHeight: Math.round(styles.name.lineHeight * scale),
+    ...fullSizeStyle,
+    size: fullSizeStyle.size * scale,
+    lineHeight: Math.round(fullSizeStyle.lineHeight * scale),
   };
   const nameGap = Math.round((nameStyle.size - styles.headline.size) * NAME_GAP_FRACTION);
   return [
@@ -123,7 +141,8 @@ export function layOutSplitHeader(content, styles, column, options) {
   const contactWidths = contactDetails.map(({ text }) => measureLine(text, styles.contact));
   const contactWidth = Math.max(0, ...contactWidths) + PHOTO_GAP;
   const nameColumn = insetColumn(column, photoSize && photoSize + PHOTO_GAP, contactWidth);
-  const minNameWidth = Math.max(measureLine(name, styles.name) * MIN_NAME_SCALE, column.width / 3);
+  const nameWidth = measureLine(name, getNameStyle(content, styles));
+  const minNameWidth = Math.max(nameWidth * MIN_NAME_SCALE, column.width / 3);
   if (nameColumn.width < minNameWidth) return layOutStackedHeader(content, styles, column, options);
   const rowLists = [
     layOutIdentity(content, styles, nameColumn),

@@ -19,6 +19,7 @@ import { createModern } from './modern';
  * @property {number} [highlightGap]
  * @property {{ dotColor: string, lineColor: string }} [timeline]
  * @property {boolean} [breaksInsideEntries] Prefers a page break inside an entry to one before it.
+ * @property {boolean} [repeatsEmployer] Names the employer above each of its consecutive roles.
  * @property {import('../layout/rows').Item[]} [pageItems] Drawn behind every page.
  * @property {object} [side] The first page's side column: `sectionKinds`, `column`, `styles`,
  *   `itemGap`, `sectionGap` and `layOutHeading(title)`.

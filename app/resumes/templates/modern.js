@@ -83,6 +83,7 @@ function createStyles(design, accent) {
   const note = defineStyle('inter400', 12, '#4B5563');
   return {
     name: defineStyle('inter700', 45, '#111827', { leading: 1.2, letterSpacing: -0.03 }),
+    uppercaseName: defineStyle('inter700', 35, '#111827', { leading: 1.25, isUppercase: true }),
     headline: defineStyle('inter500', 18, accent.text),
     lead: defineStyle('inter400', 13.5, '#1F2937', { leading: 1.52 }),
     heading: defineStyle('inter700', 12, accent.text, { isUppercase: true, letterSpacing: 0.09 }),

@@ -140,6 +140,11 @@ function layOutSectionBody(section, template, column) {
       ),
     );
   }
+  if (kind === 'experience' && template.repeatsEmployer) {
+    return section.entries.flatMap((entry) =>
+      layOutGroup({ label: entry.subheading, entries: [entry] }, kind, template, column),
+    );
+  }
   if (kind !== 'experience' || !template.timeline)
     return groups.flatMap((group) => layOutGroup(group, kind, template, column));
   const entryColumn = insetColumn(column, TIMELINE_INDENT);

@@ -63,22 +63,6 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
     },
   );
 
-  test('names an employer once for consecutive roles', () => {
-    const entries = buildEntries(
-      ['Director', 'Manager'].map((heading) => ({
-        heading,
-        subheading: 'Larkfield',
-        place: 'Leeds',
-      })),
-    );
-    expect(getTexts(layOut({ template }, entries)).slice(-4)).toEqual([
-      'Larkfield',
-      'Leeds',
-      'Director',
-      'Manager',
-    ]);
-  });
-
   test('keeps the place of each role when they differ', () => {
     const entries = buildEntries(
       ['Leeds', 'York'].map((place) => ({ subheading: 'Larkfield', place })),
@@ -158,4 +142,49 @@ test.each(['Prof. Dr. Anna Weiss', 'Anna Weiss, RN, BSN'])('the monogram of %s i
 test('Executive prints education in the main column when there is no experience', () => {
   const pages = layOut({ template: 'executive' }, buildEntries([{ section: 'education' }]));
   expect(findText(pages, 'EDUCATION').x).toBe(getItems(pages, 'text')[0].x);
+});
+
+describe.each(RESUME_TEMPLATE_IDS)('for parsers, the %s template', (template) => {
+  test.each(['Zoë Adler', 'Sam O’Neill', 'Ann Hart-Lee', 'Ana de la Cruz'])(
+    'prints %s in bold capitals',
+    (name) => {
+      const [{ text, style }] = getItems(layOut({ template, personal: { name } }), 'text');
+      expect([text, style.face]).toEqual([name.toUpperCase(), expect.stringMatching(/[67]00$/)]);
+    },
+  );
+
+  test('prints the name in bold above a headline in capitals', () => {
+    const personal = { name: 'Sam Hart', headline: 'CTO' };
+    expect(getItems(layOut({ template, personal }), 'text')[0].style.face).toMatch(/[67]00$/);
+  });
+});
+
+describe('consecutive roles at one employer', () => {
+  const entries = buildEntries(
+    ['Director', 'Manager'].map((heading) => ({
+      heading,
+      subheading: 'Larkfield',
+      place: 'Leeds',
+    })),
+  );
+
+  test.each(['modern', 'clean', 'executive'])('print under one name in %s', (template) => {
+    expect(getTexts(layOut({ template }, entries)).slice(-4)).toEqual([
+      'Larkfield',
+      'Leeds',
+      'Director',
+      'Manager',
+    ]);
+  });
+
+  test.each(['ats', 'classic'])('each name it in %s, for parsers', (template) => {
+    expect(getTexts(layOut({ template }, entries)).slice(-6)).toEqual([
+      'Larkfield',
+      'Leeds',
+      'Director',
+      'Larkfield',
+      'Leeds',
+      'Manager',
+    ]);
+  });
 });
