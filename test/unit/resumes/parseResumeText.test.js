@@ -201,3 +201,60 @@ test('joins a language level that wraps', () => {
     { level: 'Professional proficiency' },
   ]);
 });
+
+test.each(['Seán McAllister', 'Anne-Marie van der Berg', 'Zoë O’Neill III'])(
+  'restores %s from capitals',
+  (name) => {
+    expect(parseResumeText(`${name.toUpperCase()}\nines@example.com`).personal.name).toBe(name);
+  },
+);
+
+test.each([
+  ['Crust Bakers Quillville\nHead Baker 2016 – 2020', 'Crust Bakers', 'Quillville'],
+  ['Crust Bakers Lake Quill\nHead Baker 2016 – 2020', 'Crust Bakers', 'Lake Quill'],
+  ['Crust Bakers\nHead Baker\nQuill\n2016 – 2020', 'Crust Bakers', 'Quill'],
+  ['Crust & Quillville\nHead Baker 2016 – 2020', 'Crust & Quillville', ''],
+])('tells an unknown town from the employer in %j', (text, subheading, place) => {
+  expect(readEntries('Experience', text)).toMatchObject([{ subheading, place }]);
+});
+
+test('reads a grade that precedes its label', () => {
+  const text = 'Aldwick University\nBSc Physics 2010 – 2014\n3.8 GPA';
+  expect(readEntries('Education', text)).toMatchObject([{ level: '3.8 GPA' }]);
+});
+
+describe('columns that alternate between blank lines', () => {
+  const blocks = [
+    'EXPERIENCE',
+    'Crust Ltd\nHead Baker',
+    'SKILLS',
+    'Mar 2021 – Present',
+    'Sourdough',
+    '• Ran the ovens for three shops and a market stall.',
+    'Lamination',
+    'Crumb Inc.',
+    'LANGUAGES',
+    'Pastry Chef',
+    'French',
+    'Fluent',
+    '2016 – 2020',
+    '• Made soup.',
+  ];
+  const readSection = (section) =>
+    readEntries(blocks.join('\n\n')).filter((entry) => entry.section === section);
+
+  test('give the jobs of the main column', () => {
+    expect(readSection('experience').map(describeJob)).toEqual([
+      ['Head Baker', 'Crust Ltd', '', 'Mar 2021 – Present'],
+      ['Pastry Chef', 'Crumb Inc.', '', '2016 – 2020'],
+    ]);
+  });
+
+  test('give the lists of the side column', () => {
+    expect([...readSection('skill'), ...readSection('language')]).toMatchObject([
+      { heading: 'Sourdough' },
+      { heading: 'Lamination' },
+      { heading: 'French', level: 'Fluent' },
+    ]);
+  });
+});

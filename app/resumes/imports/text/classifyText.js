@@ -13,6 +13,10 @@ const REMOTE_WORDS = new Set(['remote', 'hybrid', 'online', 'remoto', 'zdalnie']
 const PLACE_PREFIXES = new Set(
   'north south east west new port lake fort mount san santa saint st greater'.split(' '),
 );
+// The endings and first words that small towns have, and the names of employers seldom do.
+const TOWN_ENDING_PATTERN =
+  /^\p{Lu}\p{Ll}{2,}(?:town|ville|burgh?|boro(?:ugh)?|chester|mouth|haven|shire|furt|stadt?|dorf|hausen|heim)$/u;
+const TOWN_PREFIXES = new Set(['Lake', 'Port', 'Fort', 'Mount', 'San', 'Santa']);
 const MAX_PLACE_WORD_COUNT = 5;
 // "Node.js" and "ASP.NET" have the form of a host name.
 const BARE_HOST_PATTERN = /^[a-z\d.-]+\.(?!js$|py$|ts$|sh$)[a-z]{2,}$/;
@@ -83,6 +87,18 @@ export function isPlaceName(text) {
   );
 }
 
+/** True for "Acme Labs Cartersburg" and "Acme Labs Lake Orla", but not "Smith & Somerville". */
+function hasTownSpelling(words) {
+  const [previousWord, lastWord] = words.slice(-2);
+  if (words.length < 3 || !/^\p{Lu}/u.test(previousWord)) return false;
+  if (TOWN_ENDING_PATTERN.test(lastWord)) return true;
+  return (
+    TOWN_PREFIXES.has(previousWord) &&
+    /^\p{Lu}/u.test(lastWord) &&
+    rateAsTitle(words.slice(-2).join(' ')) === 0
+  );
+}
+
 /** Returns the index of the word at which a place starts that runs to the end of `words`, or -1. */
 function findPlaceIndex(words) {
   const getText = (index) => words.slice(index).join(' ');
@@ -97,9 +113,11 @@ function findPlaceIndex(words) {
   const index =
     indexes.find((wordIndex) => isPlaceTerm(toTerm(getText(wordIndex).split(',')[0]))) ??
     indexes.at(-1);
-  if (index !== undefined)
-    return index > 1 && PLACE_PREFIXES.has(toTerm(words[index - 1])) ? index - 1 : index;
-  // Nor is a small town, but no company's name goes on after its legal form.
+  const includePrefix = (townIndex) =>
+    townIndex > 1 && PLACE_PREFIXES.has(toTerm(words[townIndex - 1])) ? townIndex - 1 : townIndex;
+  if (index !== undefined) return includePrefix(index);
+  if (hasTownSpelling(words)) return includePrefix(words.length - 1);
+  // No company's name goes on after its legal form.
   const legalFormIndex = words.findLastIndex((word) => LEGAL_FORMS.has(toTerm(word)));
   const isFollowedByName =
     legalFormIndex > 0 && /^\p{Lu}\p{Ll}[\p{L} -]+$/u.test(getText(legalFormIndex + 1));

@@ -20,6 +20,8 @@ const POSTAL_ADDRESS_PATTERN =
 const LINK_LABEL_PATTERN =
   /^(?:linked ?in|git ?(?:hub|lab)|portfolio|website|blog|twitter|behance|dribbble|kaggle|leetcode)$/i;
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
+const UPPERCASE_SUFFIX_PATTERN = /^(?:II|III|IV|PHD|MBA|MD|CPA|PMP|RN),?$/;
+const LOWERCASE_PARTICLE_PATTERN = / (?:Van De[nr]?|Von(?: Der)?|De L(?:a|os)|D[ao]s?)(?= )/g;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_WORD_COUNT = 14;
 const MIN_WRAPPED_WORD_COUNT = 7;
@@ -98,11 +100,21 @@ function listOtherTexts(line, personal, isFirstLine) {
   return isWhole ? { text: line.text } : texts.map((text) => ({ text, isBesideContact }));
 }
 
-/** Templates print a name in capitals. */
-const restoreCase = (name) =>
-  isUppercase(name)
-    ? name.replace(/(\p{L})(\p{L}+)/gu, (word, first, rest) => first + rest.toLowerCase())
-    : name;
+/** Templates print some names in capitals. */
+function restoreCase(name) {
+  if (!isUppercase(name)) return name;
+  const restoreWord = (word, index) => {
+    if (index > 0 && UPPERCASE_SUFFIX_PATTERN.test(word)) return word.replace('PHD', 'PhD');
+    return word
+      .replace(/(\p{L})(\p{L}+)/gu, (_, first, rest) => first + rest.toLowerCase())
+      .replace(/\bMc\p{Ll}/gu, (start) => `Mc${start[2].toUpperCase()}`);
+  };
+  return name
+    .split(' ')
+    .map(restoreWord)
+    .join(' ')
+    .replace(LOWERCASE_PARTICLE_PATTERN, (particles) => particles.toLowerCase());
+}
 
 /** A monogram precedes the name, and a long name wraps. Returns the texts that follow the name. */
 function takeName(texts, personal) {

@@ -4,7 +4,7 @@ import { countWords } from './classifyText';
 import { joinWrappedText } from './splitLines';
 
 const LEVEL_SOURCE = String.raw`(?:native|fluent|intermediate|basic|beginner|advanced|expert|proficient|conversational|elementary|professional|bilingual|limited|mother tongue|muttersprache|fließend|courant|nativo|[abc][12])\b.*`;
-const LEVEL_PATTERN = new RegExp(`^${LEVEL_SOURCE}$`, 'i');
+export const LEVEL_PATTERN = new RegExp(`^${LEVEL_SOURCE}$`, 'i');
 const LANGUAGE_LEVEL_PATTERN = new RegExp(`^(.+?)(?:: | [–—-] | (?=${LEVEL_SOURCE}))(.+)$`, 'i');
 const PARENTHESES_PATTERN = /^(.+?) \((.+)\)$/;
 const GROUP_PATTERN = /^([^:,]{1,50}):(?: (.*))?$/;

@@ -1,3 +1,4 @@
+import { separateInterleavedColumns } from './interleavedColumns';
 import { findKnownKind } from './splitSections';
 
 const CELL_PATTERN = /\S+(?: \S+)*/g;
@@ -23,7 +24,7 @@ function findColumnIndex(lines) {
 function separatePageColumns(page) {
   const lines = page.split('\n');
   const columnIndex = findColumnIndex(lines);
-  if (columnIndex === null) return page;
+  if (columnIndex === null) return separateInterleavedColumns(page);
   const [left, right] = [true, false].map((isLeft) => {
     const columnLines = lines.map((line) =>
       listCells(line)
@@ -44,5 +45,5 @@ function separatePageColumns(page) {
   return [main.header, side.header, side.body, main.body].flat().join('\n');
 }
 
-/** Turns two columns that spaces keep side by side into one column after the other. */
+/** Turns two columns, which spaces keep side by side or which alternate, into one column after the other. */
 export const separateColumns = (text) => text.split('\f').map(separatePageColumns).join('\n');

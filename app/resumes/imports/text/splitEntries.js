@@ -25,6 +25,7 @@ const GRADE_PATTERN = new RegExp(
   `(?:^|[ ,(]+)(?:${GRADE_LABELS.join('|')})(?:: | (?=\\d))([^()]+)\\)?$`,
   'i',
 );
+const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)\)?$/;
 const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
 const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
 const MAX_HEAD_WORD_COUNT = 12;
@@ -99,7 +100,8 @@ function tokenizeHead({ cells, dateRange, text }, sectionKind) {
     dateRange && !cells.some((cell) => cell.includes(dateRange.text)) ? [text] : cells;
   for (const cell of wholeCells) {
     let rest = dateRange ? trimSeparators(cell.replace(dateRange.text, '')) : cell;
-    const grade = sectionKind === 'education' && GRADE_PATTERN.exec(rest);
+    const grade =
+      sectionKind === 'education' && (GRADE_PATTERN.exec(rest) ?? TRAILING_GPA_PATTERN.exec(rest));
     if (grade) rest = rest.slice(0, grade.index);
     if (isWebAddress(rest)) tokens.push({ type: 'url', value: rest });
     else if (rest) tokens.push({ type: isPlaceName(rest) ? 'place' : 'head', value: rest });
@@ -116,6 +118,22 @@ function takeUnknownPlace(block, { line, nextLines, sectionKind }) {
   const { text } = block.heads[1];
   if (countWords(text) > 3 || rateAsTitle(text, sectionKind) !== 0) return;
   if (rateAsTitle(line.text, sectionKind) > 0) block.place = block.heads.pop().text;
+}
+
+/** So is a short third name on a line of its own, right above the dates. */
+function isPlaceAboveDates(block, { line, nextLines: [nextLine], sectionKind }) {
+  const { heads, dates, place, paragraphs } = block;
+  if (heads.length !== 2 || dates || place || paragraphs.length > 0 || line.dateRange) return false;
+  const isShortName = /^\p{Lu}/u.test(line.text) && countWords(line.text) <= 3;
+  const isAboveDates = Boolean(nextLine) && nextLine.dateRange?.text === nextLine.text;
+  const hasJobTitle = heads.some(({ text }) => rateAsTitle(text, sectionKind) > 0);
+  return (
+    sectionKind === 'experience' &&
+    hasJobTitle &&
+    isShortName &&
+    isAboveDates &&
+    rateAsTitle(line.text) === 0
+  );
 }
 
 /** A long title wraps, and its dates are then beside its second line. */
@@ -166,6 +184,10 @@ function addHeadLine(blocks, context) {
     head.text = joinWrappedText(head.text, tokens.shift().value);
   }
   if (lastBlock) takeUnknownPlace(lastBlock, context);
+  if (lastBlock && isPlaceAboveDates(lastBlock, context)) {
+    lastBlock.place = line.text;
+    return;
+  }
   if (!lastBlock || startsNewBlock(lastBlock, line, tokens)) {
     blocks.push({ ...createBlock(), heads: lastBlock ? takeMisplacedHeads(lastBlock, line) : [] });
   }

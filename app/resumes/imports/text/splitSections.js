@@ -6,6 +6,7 @@ import {
   isCompany,
   isJobTitle,
   isUppercase,
+  isWebAddress,
   rateAsTitle,
 } from './classifyText';
 
@@ -68,7 +69,8 @@ function isUnknownHeading(lines, index, currentKind) {
     return false;
   }
   if (currentKind === 'skill') return countWords(nextLine.text) > 2 && !/[:,]/.test(nextLine.text);
-  // An issuer stands between its entry's dates and description.
+  // An issuer stands between its entry's dates and its link or description.
+  if (previousLine.dateRange && isWebAddress(nextLine.text)) return false;
   if (
     previousLine.dateRange &&
     !nextLine.dateRange &&
