@@ -1,5 +1,6 @@
 import { EVIDENCE, findMentions } from './findMentions';
-import { getKnownLength, getSynonyms } from './knownTerms';
+import { getSynonyms } from './knownTerms';
+import { findDepartmentRanges, findEmployerKeys } from './organizationNames';
 import { detectLanguage } from './postingLanguages';
 import { splitPosting } from './postingSegments';
 import { joinKeys, tokenizeText } from './tokenize';
@@ -24,30 +25,6 @@ const REPETITION_SCORE = 0.5;
 const MAX_REPETITION_COUNT = 3;
 const TITLE_EVIDENCE = 9;
 
-const NAME = String.raw`\p{Lu}[\p{L}\d]{0,30}(?: (?:& )?\p{Lu}[\p{L}\d]{0,30}){0,3}`;
-const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
-  [
-    String.raw`^(?:At|Join|About|Why|Bei|Chez|Bij) (${NAME})`,
-    String.raw`^(${NAME}) is (?:an? (?!(?:\w+ ){0,2}(?:plus|must|bonus|requirement|advantage|asset))|one of|the|seeking|looking|hiring|committed)`,
-    String.raw`(?:^| )(${NAME})(?:['’]s (?!degree|licen)|,? (?:Inc|Ltd|LLC|GmbH)\b)`,
-    String.raw`\bin (${NAME}, \p{Lu}\p{Lu})(?:\.|$)`,
-    String.raw`\b(?:based|located|offices?|headquartered) in (${NAME})`,
-    String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
-  ].join('|'),
-  'gu',
-);
-
-/** Returns the keys of the employer's name, places and superiors, whole and word by word. */
-function findEmployerKeys(segments) {
-  const names = segments
-    .filter(({ kind }) => kind !== 'preferred')
-    .flatMap(({ text }) => Array.from(text.matchAll(EMPLOYER_OR_PLACE_PATTERN)))
-    .flatMap((match) => match.slice(1).find(Boolean).split(', '))
-    .map(tokenizeText)
-    .filter((tokens) => !getKnownLength(tokens, 0));
-  return new Set(names.flatMap((tokens) => [joinKeys(tokens), ...tokens.map(({ key }) => key)]));
-}
-
 /** Returns the job title that opens `tokens`, without words such as "Senior", or []. */
 function readTitle(tokens, language) {
   // The slash in "Comptable F/H" follows a gender marker.
@@ -70,10 +47,16 @@ function scoreSegment({ text, kind }, language, employerKeys) {
   const otherMentions = mentions.filter(
     ({ tokens, isTool }) => isTool || !title.includes(tokens[0]),
   );
+  const departmentRanges = kind === 'title' ? [] : findDepartmentRanges(text);
+  const isDepartment = ({ start }) =>
+    departmentRanges.some(([rangeStart, rangeEnd]) => rangeStart <= start && start < rangeEnd);
   return [...titleMentions, ...otherMentions].map(({ tokens: termTokens, evidence, isTool }) => {
     const key = joinKeys(termTokens);
     const last = termTokens.at(-1);
-    const isEmployer = evidence < TITLE_EVIDENCE && !isTool && employerKeys.has(key);
+    const isEmployer =
+      evidence < TITLE_EVIDENCE &&
+      !isTool &&
+      (employerKeys.has(key) || isDepartment(termTokens[0]));
     // A heading says what most of its section is about. A clause's own evidence overrides it.
     const isMisplaced = kind === 'aside' && namesSkills && evidence >= EVIDENCE.name;
     const mentionKind = isEmployer ? 'aside' : isMisplaced ? 'role' : kind;
@@ -109,9 +92,15 @@ export function extractKeyTerms(posting) {
   const language = detectLanguage(segments.map(({ text }) => text).join(' '));
   const employerKeys = findEmployerKeys(segments);
   const mentionsByStem = new Map();
+  const stemsByKey = new Map();
+  const getTermStem = (key) => {
+    if (!stemsByKey.has(key))
+      stemsByKey.set(key, getSynonyms(key)[0].split(' ').map(language.getStem).join(' '));
+    return stemsByKey.get(key);
+  };
   for (const segment of segments) {
     for (const mention of scoreSegment(segment, language, employerKeys)) {
-      const stem = getSynonyms(mention.key)[0].split(' ').map(language.getStem).join(' ');
+      const stem = getTermStem(mention.key);
       if (!mentionsByStem.has(stem)) mentionsByStem.set(stem, []);
       mentionsByStem.get(stem).push(mention);
     }

@@ -22,6 +22,7 @@ const LIST_SEPARATORS = new Set([
   ...'and or und oder et ou y o e en i oraz lub'.split(' '),
 ]);
 const SKILL_NOUNS = new Set(['developer', 'engineer', 'experience', 'programming', 'skill']);
+const SENTENCE_STARTS = new Set(['the', 'this', 'we', 'you', 'our']);
 const ACRONYM_PATTERN = /^\p{Lu}[\p{Lu}\d]{1,5}s?$/u;
 const PRODUCT_SPELLING_PATTERN = /^[\p{L}\d]{0,20}(?:\p{Ll}\p{Lu}|\p{L}(?:\d|\.js$))/u;
 // Such a word describes a skill and does not name one.
@@ -89,7 +90,8 @@ function readName({ tokens, language, hasLowercase }, index) {
   if (!isProperNoun && !PRODUCT_SPELLING_PATTERN.test(token.text)) return null;
   const continuesName = (wordIndex) => {
     const word = tokens[wordIndex];
-    if (language.code === 'de' || !isCapitalized(word)) return false;
+    if (language.code === 'de' || !isCapitalized(word) || SENTENCE_STARTS.has(word.key))
+      return false;
     const startsOtherTerm =
       KNOWN_TOOLS.has(word.key) ||
       getKnownLength(tokens, wordIndex) > 1 ||

@@ -109,11 +109,19 @@ const SYNONYM_GROUPS = [
 
 const SYNONYMS_BY_KEY = new Map(SYNONYM_GROUPS.flatMap((keys) => keys.map((key) => [key, keys])));
 
+// The keys that the first token of a known term can have. A hyphenated token has several words.
+const KNOWN_PREFIXES = new Set(
+  [...KNOWN_TOOLS, ...KNOWN_SKILLS, ...SYNONYMS_BY_KEY.keys()].flatMap((key) =>
+    key.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' ')),
+  ),
+);
+
 /** Returns the keys that mean the same as `key`, itself included. The first one is canonical. */
 export const getSynonyms = (key) => SYNONYMS_BY_KEY.get(key) ?? [key];
 
 /** Returns the token count of the longest known term that starts at `index`, or 0. */
 export function getKnownLength(tokens, index) {
+  if (!KNOWN_PREFIXES.has(tokens[index]?.key)) return 0;
   for (let length = Math.min(MAX_KNOWN_LENGTH, tokens.length - index); length > 0; length -= 1) {
     const key = joinKeys(tokens.slice(index, index + length));
     if (KNOWN_TOOLS.has(key) || KNOWN_SKILLS.has(key) || SYNONYMS_BY_KEY.has(key)) return length;

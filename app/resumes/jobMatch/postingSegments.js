@@ -61,7 +61,7 @@ const CONDITIONS_PATTERN = createPattern(`
   ^we offer, ^posted, ^to apply, (?:call|contact|email) \\w+ (?:at|on), base salary,
   (?:salary|pay) range, background checks?, drug (?:test|screen)\\w*, lift\\w* (?:up to )?\\d+,
   visa sponsorship, paid time off, (?:health|dental|vision|life) insurance, 401.?k, parental leave,
-  founded in, headquartered, backed by, our mission, years of age`);
+  founded in, featured in, time ?zones?, utc, headquartered, backed by, our mission, years of age`);
 
 const EMPLOYER_SENTENCE_PATTERN = createPattern(`
   we, wir, nous, somos, siamo, wij, jestesmy, is (?:an? (?:leading|global|fast.growing)|the (?:largest|leading|world)|one of)`);
@@ -73,6 +73,9 @@ const BULLET_PATTERN = /^(?:[^\p{L}\p{N}\s#*.(]|\*(?!\*)|\d{1,2}[.)] )\s?/u;
 const PROSE_PATTERN = /( \p{Ll}+){3}|^[^\p{L}\d]|:/u;
 const HEADER_LOCATION_PATTERN = /[,·|•(–]| - /;
 const CLAUSE_END_PATTERN = /(?<=[^.]{2}[.!?]) (?=\P{Ll})|; /u;
+// Some job boards drop line breaks, which gives "approval.Process" and "RequirementsBachelor".
+const MISSING_BREAK_PATTERN =
+  /(\p{Ll}{3}\)?\.|Purpose|Responsibilities|Requirements|Qualifications|Benefits)(?=\p{Lu}\p{Ll}{2})/gu;
 const LEADING_PREFERENCE_PATTERN =
   / (?=(?:preferably|ideally|idealerweise|vorzugsweise|id[ée]alement|preferi\w+mente|bij voorkeur) )/i;
 
@@ -135,6 +138,7 @@ function splitLines(posting) {
   const lines = [];
   let previousLine = '';
   for (const line of cleanText(posting)
+    .replace(MISSING_BREAK_PATTERN, '$1\n')
     .trim()
     .split(/\r\n|[\r\n]/)
     .map(collapseWhitespace)) {

@@ -26,6 +26,9 @@ const WORD_PATTERN = /[\p{L}\p{N}]/u;
 // "AWS" and "iOS" are not plurals.
 const MIN_PLURAL_LENGTH = 4;
 const MAX_PLURAL_LENGTH = 30;
+const MAX_CACHED_TOKEN_COUNT = 10_000;
+
+const tokensByText = new Map();
 
 function toSingular(word) {
   const canBePlural = word.length >= MIN_PLURAL_LENGTH && word.length <= MAX_PLURAL_LENGTH;
@@ -42,6 +45,16 @@ function getWordKey(word) {
     .join(' ');
 }
 
+function getToken(text, start) {
+  if (!tokensByText.has(text)) {
+    if (tokensByText.size >= MAX_CACHED_TOKEN_COUNT) tokensByText.clear();
+    const isWord = WORD_PATTERN.test(text);
+    tokensByText.set(text, { key: isWord ? getWordKey(text) : text, isWord });
+  }
+  const { key, isWord } = tokensByText.get(text);
+  return { text, key, isWord, start };
+}
+
 /** Returns `text` without invisible characters, and with "|" for each web or email address. */
 export function cleanText(text) {
   return text
@@ -50,12 +63,8 @@ export function cleanText(text) {
 }
 
 /** @returns {Token[]} */
-export function tokenizeText(source) {
-  return Array.from(source.matchAll(TOKEN_PATTERN), ({ 0: text, index: start }) => {
-    const isWord = WORD_PATTERN.test(text);
-    return { text, key: isWord ? getWordKey(text) : text, isWord, start };
-  });
-}
+export const tokenizeText = (source) =>
+  Array.from(source.matchAll(TOKEN_PATTERN), (match) => getToken(match[0], match.index));
 
 export const joinKeys = (tokens) => tokens.map((token) => token.key).join(' ');
 

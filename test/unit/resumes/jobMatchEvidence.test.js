@@ -143,3 +143,25 @@ test('locates the key terms in a highlight', () => {
     [17, 20],
   ]);
 });
+
+describe('names of organizations', () => {
+  test.each([
+    'Collaborate closely with Legal, Sales and Procurement to model prices in Tableau.',
+    'Build Tableau reports for other departments, such as sales and procurement.',
+    'Brief the Sales and Procurement teams with Tableau.',
+    'As an analyst at Zentara, you use Tableau.',
+  ])('are no terms in "%s"', (posting) => {
+    expect(getTerms(posting).join()).not.toMatch(/legal|sales|procurement|zentara/i);
+  });
+
+  test('do not include a tool that the applicant works with', () => {
+    expect(getTerms('Experience working with BrightScript and Zendesk.')).toEqual(
+      expect.arrayContaining(['BrightScript', 'Zendesk']),
+    );
+  });
+});
+
+test('reads a posting that lost its line breaks', () => {
+  const posting = 'You close the books.RequirementsBookkeeping.Preferred: Xero';
+  expect(getTerms(posting)).toContain('Bookkeeping');
+});
