@@ -14,6 +14,11 @@ import {
 export const APPLICATION_STATUSES = ['saved', 'applied', 'interview', 'offer', 'closed'];
 
 const calendarDate = createNullableSchema(z.iso.date());
+// A default would also replace '', which here means that the text is left out.
+const tailoredText = z
+  .string()
+  .nullish()
+  .transform((value) => value ?? null);
 const letterBlockSchema = z.looseObject({
   text,
   isBold: z.boolean().optional(),
@@ -43,8 +48,8 @@ export const applicationSchema = z.looseObject({
   // Entries and highlights that the resume hides and this application shows.
   shownIds: textList,
   sectionIds: createNullableSchema(z.array(id)),
-  headline: createNullableSchema(z.string()),
-  summary: createNullableSchema(z.string()),
+  headline: tailoredText,
+  summary: tailoredText,
 
   coverLetter: z
     .looseObject({

@@ -148,6 +148,16 @@ test('a tailored summary is stored with the application only', async () => {
   });
 });
 
+test('a tailored summary can be reset to the resume’s', async () => {
+  const services = await openApplication({ summary: 'Payments designer' });
+  await pressButton('Tailor');
+  await pressButton('Headline and summary, Edited');
+  await pressButton('Use the resume’s text');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Headline and summary' });
+  expect((await readStoredState(services)).applications[0].summary).toBeNull();
+});
+
 test('Mark applied leads to the sent PDF', async () => {
   await openApplication();
   await pressButton('Mark applied');
@@ -200,12 +210,25 @@ describe('a cover letter', () => {
     expect(await screen.findByDisplayValue('I admire Brightmoor Pay.')).toBeOnTheScreen();
   });
 
-  test('asks before typed text is discarded', async () => {
-    await openApplication();
+  test('shows where it names the company of an earlier letter', async () => {
+    await openApplication({
+      coverLetter: {
+        body: 'For years I have used what Quillon makes.',
+        sourceCompanies: ['Quillon Health'],
+      },
+    });
+    await pressButton(/^Cover letter/);
+    expect(await screen.findByText('…I have used what Quillon makes.')).toBeOnTheScreen();
+  });
+
+  test('is saved by going back', async () => {
+    const services = await openApplication();
     await pressButton(/^Cover letter/);
     await fillField(/^1\. Why/, 'Because');
     await pressButton('Back');
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Mark applied' });
+    const { applications } = await readStoredState(services);
+    expect(applications[0].coverLetter.body.trim()).toBe('Because');
   });
 });
 

@@ -1,41 +1,10 @@
 import { getCompanyKey } from '../../contacts/organizations';
-import { parseDate } from '../../utils/dates';
 import { foldText, joinNonEmpty, splitFoldedWords } from '../../utils/text';
-import { getResumeLocale } from '../languages';
+import { formatLetterDate, getLetterPhrases } from './letterPhrases';
 
 const PARAGRAPH_SEPARATOR = '\n\n';
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const MIN_SHORT_NAME_LENGTH = 4;
-
-// The subject's label, the greeting, the greeting with a name, and the closing.
-const LETTER_PHRASES = {
-  en: ['Application:', 'Dear Hiring Manager,', 'Dear {name},', 'Kind regards,'],
-  de: [
-    'Bewerbung:',
-    'Sehr geehrte Damen und Herren,',
-    'Guten Tag {name},',
-    'Mit freundlichen Grüßen',
-  ],
-  fr: ['Candidature :', 'Madame, Monsieur,', 'Bonjour {name},', 'Cordialement,'],
-  es: ['Candidatura:', 'Estimado equipo de selección:', 'Buenos días, {name}:', 'Atentamente,'],
-  pt: ['Candidatura:', 'Prezados senhores,', 'Bom dia, {name},', 'Atenciosamente,'],
-  it: ['Candidatura:', 'Spettabile azienda,', 'Gentile {name},', 'Cordiali saluti,'],
-  nl: ['Sollicitatie:', 'Geachte heer, mevrouw,', 'Beste {name},', 'Met vriendelijke groet,'],
-  pl: ['Aplikacja:', 'Szanowni Państwo,', 'Dzień dobry,', 'Z poważaniem'],
-  ar: ['طلب توظيف:', 'تحية طيبة وبعد،', 'تحية طيبة وبعد،', 'مع خالص التحية،'],
-  he: ['מועמדות:', 'שלום רב,', 'שלום {name},', 'בברכה,'],
-};
-
-/** Returns { subjectLabel, greeting, closing } in the language of `source`. */
-export function getLetterPhrases({ resume, entries }, recipientName = '') {
-  const [subjectLabel, greeting, namedGreeting, closing] =
-    LETTER_PHRASES[getResumeLocale(resume, entries).languageCode];
-  return {
-    subjectLabel,
-    greeting: recipientName ? namedGreeting.replace('{name}', () => recipientName) : greeting,
-    closing,
-  };
-}
 
 export const hasLetter = ({ coverLetter }) => coverLetter.body.trim() !== '';
 
@@ -47,17 +16,6 @@ export function splitBody(body) {
 }
 
 export const joinBody = (parts) => parts.map((part) => part.trim()).join(PARAGRAPH_SEPARATOR);
-
-function formatLetterDate(date, { resume, entries }) {
-  const { languageCode } = getResumeLocale(resume, entries);
-  const region = resume.paperSize === 'letter' ? 'US' : 'GB';
-  const locale = languageCode === 'en' ? `en-${region}` : `${languageCode}-u-ca-gregory-nu-latn`;
-  return parseDate(date).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
-}
 
 /** Returns the `blocks` of a Letter that is dated `date`, or [] if there is no letter. */
 export function buildLetterBlocks(application, source, date) {
@@ -101,8 +59,8 @@ function findCompanyMentions(text, company) {
   return ranges;
 }
 
-/** A mention that starts within one of the application's own company is not stale. */
-function findStaleMentions(text, otherCompany, company) {
+/** Returns the [start, end] offsets of `otherCompany`, except those within a mention of `company`. */
+export function findStaleMentions(text, otherCompany, company) {
   const ownRanges = findCompanyMentions(text, company);
   return findCompanyMentions(text, otherCompany).filter(
     ([start, end]) => !ownRanges.some(([ownStart, ownEnd]) => ownStart <= start && end <= ownEnd),

@@ -1,5 +1,6 @@
 import { getToday } from '../../utils/dates';
 import { joinNonEmpty } from '../../utils/text';
+import { getPaperSize } from '../paperSizes';
 import { buildLetterBlocks } from './coverLetter';
 import { tailorResume } from './tailoring';
 
@@ -10,12 +11,15 @@ import { tailorResume } from './tailoring';
 
 /**
  * Returns the ApplicationDocuments of `application`, which tailors `source`: `resume`, and with a
- * cover letter also `letter` and `both`.
+ * cover letter also `letter` and `both`. The paper, by default that of `regionCode`, decides the
+ * format of the letter's date.
  */
-export function getDocuments(application, source) {
+export function getDocuments(application, source, regionCode = null) {
   const tailored = tailorResume(application, source);
+  const resume = { ...tailored.resume, paperSize: getPaperSize(source.resume, regionCode) };
   const blocks =
-    application.sent?.letterBlocks ?? buildLetterBlocks(application, tailored, getToday());
+    application.sent?.letterBlocks ??
+    buildLetterBlocks(application, { ...tailored, resume }, getToday());
   const createDocument = (kind, letter) => {
     const names = [tailored.resume.personal.name.trim(), kind, application.company.trim()];
     return {

@@ -92,5 +92,6 @@ export function countDifferences(application, source) {
     (hidden, index) => hidden !== sourceFlags[index],
   );
   const { sectionIds, headline, summary } = application;
-  return changedFlags.length + [sectionIds, headline, summary].filter(Boolean).length;
+  const changedFields = [sectionIds, headline, summary].filter((value) => value !== null);
+  return changedFlags.length + changedFields.length;
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useServices } from '../../hooks/useServices';
 import { getDocuments } from '../../resumes/applications/documents';
 import { getSource } from '../../resumes/applications/tailoring';
 import { useFocusedResume } from '../resumes/useResume';
@@ -14,9 +15,10 @@ export function useApplication(applicationId) {
     state.applications.find(({ id }) => id === applicationId),
   );
   const { resume, entries } = useFocusedResume(application?.resumeId);
+  const regionCode = useServices().device.getRegionCode();
   return useMemo(() => {
     const source = application ? getSource(application, resume ? { resume, entries } : null) : null;
-    const documents = source && getDocuments(application, source);
+    const documents = source && getDocuments(application, source, regionCode);
     return { application, storedResume: resume, source, documents };
-  }, [application, resume, entries]);
+  }, [application, resume, entries, regionCode]);
 }

@@ -6,6 +6,10 @@ import {
   replaceCompany,
   splitBody,
 } from '../../../app/resumes/applications/coverLetter';
+import { getDocuments } from '../../../app/resumes/applications/documents';
+import { formatLetterDate } from '../../../app/resumes/applications/letterPhrases';
+import { LANGUAGES } from '../../../app/resumes/languages';
+import { createMonth } from '../../../app/resumes/months';
 import { buildApplication, buildResume } from '../../fixtures/factories';
 
 const buildBlocks = (coverLetter, resumeValues) =>
@@ -34,6 +38,22 @@ test('prints the address, subject, greeting, paragraphs and signature in order',
 
 test('writes the date in the resume’s language', () => {
   expect(buildBlocks({ body: 'Hallo.' }, { language: 'de' })[0].note).toBe('9. März 2026');
+});
+
+test.each(Object.keys(LANGUAGES))('writes each month in %s as Intl does', (language) => {
+  const locale = language === 'en' ? 'en-GB' : `${language}-u-ca-gregory-nu-latn`;
+  const format = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
+  const dates = Array.from({ length: 12 }, (_, index) => `${createMonth(2026, index)}-09`);
+  const source = { resume: buildResume({ language }), entries: [] };
+  expect(dates.map((date) => formatLetterDate(date, source))).toEqual(
+    dates.map((date) => format.format(new Date(date))),
+  );
+});
+
+test('dates a letter month first on a phone in the United States', () => {
+  const application = buildApplication({ coverLetter: { body: 'Hello.' } });
+  const { letter } = getDocuments(application, { resume: buildResume(), entries: [] }, 'US');
+  expect(letter.letter.blocks[0].note).toMatch(/^[A-Z][a-z]+ \d+, \d{4}$/);
 });
 
 test('has no letter without a paragraph', () => {

@@ -52,6 +52,12 @@ describe('an unsent application', () => {
     expect(readSummary(store)).toBe('Edited');
   });
 
+  test('can leave the summary out', async () => {
+    const { store, id } = await createStoreWithApplication();
+    await store.actions.updateApplication(id, { summary: '' });
+    expect(readSummary(store)).toBe('');
+  });
+
   test('hides a highlight without changing the resume', async () => {
     const { store, id } = await createStoreWithApplication();
     await store.actions.setApplicationItemHidden(id, 'a', true);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import DividedList from '../../../components/DividedList';
@@ -32,11 +33,10 @@ function describeLetter({ recipient }, document) {
 /** The match, the resume and the letter of an unsent application. */
 const DraftDocuments = ({ application, storedResume, source, documents }) => {
   const navigation = useNavigation();
-  const match = useJobMatch(
-    application.jobPosting,
-    documents.resume.resume,
-    documents.resume.entries,
-  );
+  // The posting is read after the screen's first frame.
+  const posting = useDeferredValue(application.jobPosting, '');
+  const isMatchPending = posting === '' && application.jobPosting !== '';
+  const match = useJobMatch(posting, documents.resume.resume, documents.resume.entries);
   const openScreen = (name) => navigation.navigate(name, { applicationId: application.id });
   const differenceCount = countDifferences(application, source);
   const resumeTexts = [
@@ -47,8 +47,9 @@ const DraftDocuments = ({ application, storedResume, source, documents }) => {
   return (
     <Surface>
       <DividedList inset={ROW_TEXT_INSET}>
+        {isMatchPending && <View className="h-16" />}
         {match.termCount > 0 && (
-          <View className="px-3.5 py-2.5">
+          <View className="min-h-16 justify-center px-3.5 py-2.5">
             <MatchSummary match={match} size={40}>
               <Button
                 variant="tonal"

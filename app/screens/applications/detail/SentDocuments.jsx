@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -17,11 +18,9 @@ function describeLaterChange(storedResume, source) {
 
 const SentDocuments = ({ application, storedResume, source, documents, onOpen }) => {
   const { resume, letter } = documents;
-  const { foundTerms, termCount } = useJobMatch(
-    application.jobPosting,
-    resume.resume,
-    resume.entries,
-  );
+  // The posting is read after the screen's first frame.
+  const posting = useDeferredValue(application.jobPosting, '');
+  const { foundTerms, termCount } = useJobMatch(posting, resume.resume, resume.entries);
   const { applied } = application.statusDates;
   const title = applied ? `Sent ${formatDay(applied)}` : 'Sent';
   const details = joinNonEmpty(

@@ -7,17 +7,14 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import StackHeader from '../../../components/StackHeader';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useGoBack } from '../../../hooks/useGoBack';
-import {
-  getLetterPhrases,
-  hasLetter,
-  joinBody,
-  splitBody,
-} from '../../../resumes/applications/coverLetter';
+import { useServices } from '../../../hooks/useServices';
+import { hasLetter, joinBody, splitBody } from '../../../resumes/applications/coverLetter';
 import { getDocuments } from '../../../resumes/applications/documents';
 import { letterFormSchema } from '../../../resumes/applications/formSchemas';
+import { getLetterPhrases } from '../../../resumes/applications/letterPhrases';
 import PagePreview from '../../resumes/preview/PagePreview';
+import { useAutosavedForm } from '../../resumes/useAutosavedForm';
 import { useApplication } from '../useApplication';
-import { useSavedForm } from '../useSavedForm';
 import LetterFields from './LetterFields';
 
 const MODES = [
@@ -40,8 +37,9 @@ function getFormValues(application, source) {
 const getCoverLetter = ({ paragraphs, ...values }) => ({ ...values, body: joinBody(paragraphs) });
 
 const LetterPreview = ({ application, source, values }) => {
+  const regionCode = useServices().device.getRegionCode();
   const [{ letter }] = useState(() =>
-    getDocuments({ ...application, coverLetter: getCoverLetter(values) }, source),
+    getDocuments({ ...application, coverLetter: getCoverLetter(values) }, source, regionCode),
   );
   if (letter) return <PagePreview {...letter} />;
   return <EmptyState title="Nothing to show yet" message="Write a paragraph, then look again." />;
@@ -51,11 +49,12 @@ const CoverLetterScreen = ({ route }) => {
   const { application, source } = useApplication(route.params.applicationId);
   const updateApplication = useAppStore((state) => state.updateApplication);
   const [mode, setMode] = useState('edit');
-  const { form, submitForm } = useSavedForm({
+  const goBack = useGoBack();
+  const { form } = useAutosavedForm({
+    mode: 'onChange',
     schema: letterFormSchema,
     defaultValues: getFormValues(application, source),
     onSave: (values) => updateApplication(application.id, { coverLetter: getCoverLetter(values) }),
-    onSaved: useGoBack(),
   });
 
   const changeMode = (nextMode) => {
@@ -63,8 +62,8 @@ const CoverLetterScreen = ({ route }) => {
     setMode(nextMode);
   };
   const saveLetter = async () => {
-    if (!(await form.trigger())) setMode('edit');
-    await submitForm();
+    if (await form.trigger()) goBack();
+    else setMode('edit');
   };
 
   return (

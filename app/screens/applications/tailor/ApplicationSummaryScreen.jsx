@@ -33,6 +33,7 @@ const ApplicationSummaryScreen = ({ route }) => {
       }),
     onSaved: useGoBack(),
   });
+  const restoreOriginal = () => form.reset(original, { keepDefaultValues: true });
 
   return (
     <Screen>
@@ -42,23 +43,18 @@ const ApplicationSummaryScreen = ({ route }) => {
       />
       <ScrollArea>
         <FormSection>
-          <FormTextField
-            control={form.control}
-            name="headline"
-            label="Headline"
-            placeholder={original.headline}
-          />
-          <FormTextField
-            control={form.control}
-            name="summary"
-            label="Summary"
-            lineCount={7}
-            placeholder={original.summary}
-          />
+          <FormTextField control={form.control} name="headline" label="Headline" />
+          <FormTextField control={form.control} name="summary" label="Summary" lineCount={7} />
         </FormSection>
         <AppText variant="label" weight="regular" color="secondary" className="px-1">
-          Only this application changes. Clear a field to use the resume’s own text again.
+          Only this application changes. An empty field is left out.
         </AppText>
+        <Button
+          variant="quiet"
+          icon="restore"
+          label="Use the resume’s text"
+          onPress={restoreOriginal}
+        />
       </ScrollArea>
     </Screen>
   );

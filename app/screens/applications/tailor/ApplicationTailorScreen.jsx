@@ -81,7 +81,7 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
             <SectionRow
               icon="text-short"
               title="Headline and summary"
-              valueText={(application.headline ?? application.summary) && 'Edited'}
+              valueText={(application.headline ?? application.summary) === null ? null : 'Edited'}
               onPress={() => openScreen('ApplicationSummary')}
             />
             <SectionRow

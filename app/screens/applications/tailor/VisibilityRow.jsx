@@ -47,7 +47,7 @@ const VisibilityRow = ({ id, text, subtitle, isEntry = false, hidden, postingTer
           weight={isEntry ? 'semibold' : 'regular'}
           color={hidden ? 'muted' : 'ink'}
         >
-          {markTerms(text, postingTerms, termStyle)}
+          {postingTerms.keyTerms.length > 0 ? markTerms(text, postingTerms, termStyle) : text}
         </AppText>
         {Boolean(subtitle || hidden) && (
           <AppText variant={isEntry ? 'subtitle' : 'tag'} color={hidden ? 'muted' : 'secondary'}>
