@@ -1,24 +1,15 @@
 import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
-import { launchChromium } from '../../dev/launchChromium';
 import { printWithChromium } from '../../dev/printWithChromium';
 import { LONG_RESUME } from '../fixtures/resumes';
-import { createPdfReader } from '../support/createPdfReader';
+import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
 
-let browser;
-let readPdf;
-
-beforeAll(async () => {
-  browser = await launchChromium();
-  readPdf = await createPdfReader(browser);
-});
-
-afterAll(() => browser.close());
+const pdfBrowser = setUpPdfBrowser();
 
 /** Each print has its own page, so that no font is cached. */
 async function printOnNewPage(resumeDocument, options) {
-  const page = await browser.newPage();
-  const pages = await readPdf(await printWithChromium(page, resumeDocument, options));
+  const page = await pdfBrowser.browser.newPage();
+  const pages = await pdfBrowser.readPdf(await printWithChromium(page, resumeDocument, options));
   await page.close();
   return pages;
 }

@@ -4,8 +4,6 @@ import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { PAPER_SIZES } from '../../app/resumes/paperSizes';
 import { getResumeContent } from '../../app/resumes/resumeContent';
 import { SECTION_TITLES } from '../../app/resumes/sections';
-import { launchChromium } from '../../dev/launchChromium';
-import { printWithChromium } from '../../dev/printWithChromium';
 import { createLongResume } from '../../dev/sample/sampleResumes';
 import { buildApplication } from '../fixtures/factories';
 import {
@@ -17,7 +15,6 @@ import {
   TYPICAL_RESUME,
 } from '../fixtures/resumes';
 import { createSeededResume } from '../fixtures/seededResumes';
-import { createPdfReader } from '../support/createPdfReader';
 import {
   getBrokenParts,
   getEmptyFractions,
@@ -26,6 +23,7 @@ import {
   getTypedWords,
   splitWords,
 } from '../support/pdfWords';
+import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
 
 const SAMPLES = {
   minimal: MINIMAL_RESUME,
@@ -46,17 +44,7 @@ const LIST_UNREADABLE_ELEMENTS_SOURCE = `[...document.body.querySelectorAll('*')
   })
   .map((element) => element.outerHTML)`;
 
-let browser;
-let printPage;
-let readPdf;
-
-beforeAll(async () => {
-  browser = await launchChromium();
-  printPage = await browser.newPage();
-  readPdf = await createPdfReader(browser);
-});
-
-afterAll(() => browser.close());
+const pdfBrowser = setUpPdfBrowser();
 
 const pagesByHtml = new Map();
 
@@ -67,10 +55,7 @@ async function printResume({ resume, entries }, template, options) {
     ...options,
   });
   if (!pagesByHtml.has(resumeDocument.html)) {
-    pagesByHtml.set(
-      resumeDocument.html,
-      await readPdf(await printWithChromium(printPage, resumeDocument)),
-    );
+    pagesByHtml.set(resumeDocument.html, await pdfBrowser.printPages(resumeDocument));
   }
   return pagesByHtml.get(resumeDocument.html);
 }
@@ -234,8 +219,8 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
   test('has no ligatures, and no kerning in spaced text', async () => {
     const { resume, entries } = TYPICAL_RESUME;
     const { html } = buildResumeDocument({ ...resume, template }, entries, { paperSize: 'a4' });
-    await printPage.setContent(html);
-    expect(await printPage.evaluate(LIST_UNREADABLE_ELEMENTS_SOURCE)).toEqual([]);
+    await pdfBrowser.page.setContent(html);
+    expect(await pdfBrowser.page.evaluate(LIST_UNREADABLE_ELEMENTS_SOURCE)).toEqual([]);
   });
 
   test("starts with the person's name", async () => {

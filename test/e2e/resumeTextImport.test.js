@@ -5,12 +5,10 @@ import {
   parseResumeText,
 } from '../../app/resumes/imports/text/parseResumeText';
 import { getResumeContent } from '../../app/resumes/resumeContent';
-import { launchChromium } from '../../dev/launchChromium';
-import { printWithChromium } from '../../dev/printWithChromium';
 import { CAREER_RESUME } from '../fixtures/careerResume';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
 import { TYPICAL_RESUME } from '../fixtures/resumes';
-import { createPdfReader } from '../support/createPdfReader';
+import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
 
 const SAMPLES = {
   typical: TYPICAL_RESUME,
@@ -18,17 +16,7 @@ const SAMPLES = {
   German: { ...CAREER_RESUME, resume: { ...CAREER_RESUME.resume, language: 'de' } },
 };
 
-let browser;
-let printPage;
-let readPdf;
-
-beforeAll(async () => {
-  browser = await launchChromium();
-  printPage = await browser.newPage();
-  readPdf = await createPdfReader(browser);
-});
-
-afterAll(() => browser.close());
+const pdfBrowser = setUpPdfBrowser();
 
 /** Returns the printable content without ids. A side column changes the order of the sections. */
 function getComparableContent(resume, entries) {
@@ -49,7 +37,7 @@ describe.each(RESUME_TEMPLATE_IDS)('the text of a PDF in the %s template', (temp
     const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
       paperSize: 'a4',
     });
-    const pages = await readPdf(await printWithChromium(printPage, resumeDocument));
+    const pages = await pdfBrowser.printPages(resumeDocument);
     const imported = importParsedResume(parseResumeText(pages.map(({ text }) => text).join('\n')));
     const importedEntries = imported.entries.map((entry) => buildResumeEntry(entry));
     expect(getComparableContent(buildResume(imported.resume), importedEntries)).toEqual(
