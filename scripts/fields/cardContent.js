@@ -221,6 +221,7 @@ function writeExtras(writer, isShop) {
   return [
     ...sample(isShop ? 0.5 : 0.1, () => writeList('services', 4, random.getNumber(0.8, 1.3))),
     ...sample(isShop ? 0.3 : 0.1, () => writeList('tagline', 2, random.getNumber(0.7, 1.3))),
+    ...sample(isShop ? 0.4 : 0.06, () => writeList('foreignPhrase', 3, random.getNumber(0.8, 1.4))),
     ...sample(isShop ? 0.3 : 0.02, () => writeList('hours', 2, 1)),
     ...sample(0.04, () => createRows(expand('secondName'), 'name:other', 1.1)),
     ...sample(isShop ? 0.12 : 0.01, () => writeList('stockedBrand', 3, random.getNumber(0.8, 1.8))),

@@ -55,7 +55,10 @@ const createBinarySamples = (features, isPositive) =>
     ? [{ inputs: [features], targets: [isPositive ? 0 : 1] }]
     : [];
 
-/** Returns one Network without each fold, and last the one that has learned from all folds. */
+/**
+ * Returns one Network without each fold, and last their average. They start from the same weights,
+ * so the average is a network too, with less noise than any of them.
+ */
 function fitNetworks(samples, options, random) {
   const { learningRate, epochCount, realEpochCount, realShare } = options;
   const trainer = createTrainer(samples, options, random);
@@ -65,7 +68,7 @@ function fitNetworks(samples, options, random) {
     stepCount: epochCount * generatedSamples.length,
     learningRate,
   });
-  return Array.from({ length: FOLD_COUNT + 1 }, (_, excludedFold) => {
+  const weightsByFold = Array.from({ length: FOLD_COUNT }, (_, excludedFold) => {
     const realSamples = samples.filter(({ fold }) => fold !== undefined && fold !== excludedFold);
     const pickSample = () =>
       random.getBoolean(realShare) ? random.pickItem(realSamples) : pickGenerated();
@@ -73,8 +76,12 @@ function fitNetworks(samples, options, random) {
       stepCount: (realEpochCount * realSamples.length) / realShare,
       learningRate: learningRate / 2,
     };
-    return trainer.toNetwork(trainer.train(initialWeights, pickSample, schedule));
+    return trainer.train(initialWeights, pickSample, schedule);
   });
+  const meanWeights = initialWeights.map(
+    (_, index) => weightsByFold.reduce((sum, weights) => sum + weights[index], 0) / FOLD_COUNT,
+  );
+  return [...weightsByFold, meanWeights].map(trainer.toNetwork);
 }
 
 /** Prints the cross-validated log loss of the stage `name`, by which its options were chosen. */
@@ -92,7 +99,7 @@ function printLoss(name, samples, weightsByFold) {
 
 /**
  * Fits the stages in order. A real card's input to each stage comes from networks that have not
- * learned from its fold. Returns the weights without each fold, and last those of all folds.
+ * learned from its fold. Returns the weights without each fold, and last the weights to ship.
  */
 export function fitWeights(examples, seed) {
   const weightsByFold = Array.from({ length: FOLD_COUNT + 1 }, () => ({}));

@@ -20,6 +20,7 @@ test.each([
 
 test.each([
   'Tan Wei Ming, Alvin',
+  'Ann Goldsmith',
   'Kumaresan a/l Subramaniam',
   "Joost van 't Hof",
   'Pascal et Marie Rigaud',

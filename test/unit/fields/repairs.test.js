@@ -40,6 +40,8 @@ describe('correct text is unchanged', () => {
     ['Krak{o||ó}w', 'Krakow'],
     ['B{2|Z}B Sales', 'B2B Sales'],
     ['{Q|O}orvanta', 'Qorvanta'],
+    ['studi{o|0}2014@example.com', 'studio2014@example.com'],
+    ['8AM T{O|0} 4PM', '8AM TO 4PM'],
   ])('in "%s", whose runner-up is no better', (row, text) => {
     expect(readText(row)).toBe(text);
   });

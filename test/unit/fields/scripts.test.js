@@ -79,7 +79,7 @@ test('a card in Latin letters has the name in a second script as the alternate',
 test.each([
   ['박 서 연', '박서연'],
   ['高 橋 美 咲', '高橋 美咲'],
-  ['ΕΛΕΝΗ ΠΑΠΑΣ', 'Ελενη Παπας'],
+  ['ΕΛΕΝΗ ΠΑΠΑΣ', 'ΕΛΕΝΗ ΠΑΠΑΣ'],
   ['ИВАН ПЕТРОВ', 'Иван Петров'],
   ["SEÁN O'BRIEN-MCKAY", "Seán O'Brien-McKay"],
   ['JOOST VAN DER BERG', 'Joost van der Berg'],

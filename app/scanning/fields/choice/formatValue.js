@@ -2,14 +2,15 @@ import { isCredential, removeNameAffixes, splitPersonName } from '../../../conta
 import { NAME_PARTICLES } from '../../../contacts/vocabulary/names';
 import { foldText } from '../../../utils/text';
 import { getTermTags } from '../vocabulary/lexicon';
-import { isUppercase, splitWords } from '../vocabulary/words';
+import { getScript, isUppercase, splitWords } from '../vocabulary/words';
 
 const HEADING_PATTERN = /^[\p{L} .&/()]{2,30}:[ -]*(?=.{10})/u;
 // A badge number, and titles that look like initials or words but precede a name of three words
 const UNLISTED_AFFIX_PATTERN =
   / ?#\d+$|[®™]|^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.|BS\.) ?(?=\p{L}{2,} \S{2,} \S{2})|^\p{Ll}{2,}\. (?=\p{Lu}\S+ \p{Lu})/gu;
 const ADDRESS_TAGS = ['street', 'ambiguousStreet', 'unit', 'postal'];
-const LETTER_SPACED_NAME_PATTERN = /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$/;
+const LETTER_SPACED_NAME_PATTERN =
+  /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$|^(?:[\uac00-\ud7af] ?){2,3}$|^[\u4e00-\u9fff]{1,2}(?: [\u4e00-\u9fff]{1,2}){2}$/;
 
 const trimPunctuation = (text) =>
   text.replace(/[ ,:;-]+$/, '').replace(/^\(([^()]*)\)$|^\(([^()]*)$/, '$1$2');
@@ -39,6 +40,8 @@ function formatName(texts) {
     const { familyName, givenName } = splitPersonName(name.replace(/ /g, ''));
     return [familyName, givenName].join(familyName.length + givenName.length > 3 ? ' ' : '');
   }
+  // Greek capitals omit the accents that lowercase needs.
+  if (getScript(name) === 'greek') return name;
   return name.split(' ').map(capitalizeWord).join(' ');
 }
 

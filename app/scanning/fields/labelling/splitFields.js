@@ -47,7 +47,9 @@ export function listBoundaries(text, { describeText, linkNames }) {
     ) ||
     !lineFeatures['script:latin'];
   if (!hasSeveralFields) return [];
-  const isShort = text.split(' ').length <= MAX_SPACED_WORD_COUNT;
+  // Two words are a name even if one is also a role, as in "Ann Barber".
+  const wordCount = text.split(' ').length;
+  const isNameAndTitle = hasRole && wordCount > 2 && wordCount <= MAX_SPACED_WORD_COUNT;
   return findSeparators(text).flatMap(({ start, end }) => {
     const [left, separator, right] = [
       text.slice(0, start),
@@ -55,7 +57,7 @@ export function listBoundaries(text, { describeText, linkNames }) {
       text.slice(end),
     ];
     const changesScript = getScript(left) !== getScript(right);
-    const mayEndAtSpace = (hasRole && isShort) || changesScript || CJK_PATTERN.test(text);
+    const mayEndAtSpace = isNameAndTitle || changesScript || CJK_PATTERN.test(text);
     if (separator === ' ' && !mayEndAtSpace && right[0] !== '(') return [];
     const mark =
       separator.trim().replace(/[•·●▪■◆♦★丨*lI]/, '|') || (right[0] === '(' ? '(' : separator);

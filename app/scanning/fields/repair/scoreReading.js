@@ -25,34 +25,39 @@ const REGULAR_SHAPE_PATTERN =
   /^(?:\p{Lu}?\p{Ll}+(?:\p{Lu}\p{Ll}+)*\p{Lu}*|\p{Lu}+|[A-HJ-NP-Z]{0,3}\d+(?:[A-HJ-NP-Za-km-np-z]\p{L}?)?|\p{L}{2,}[^\dOoIl]\d+)$/u;
 // The two halves of British and Canadian postcodes, and a US state code with its postcode
 const POSTCODE_PATTERN =
-  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d|[A-Z]{2} \d{5})\b/;
+  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d|[A-Z]{2} \d{5})\b/;
+const MIXED_SCRIPT_PATTERN = /[a-z][\u0370-\u04ff]|[\u0370-\u04ff][a-z]/i;
 const POSTCODE_HALF_LENGTH = 6;
 
+/** Whether `word` mixes digits, letter cases or scripts as a misread I, l, O or digit does. */
 export const hasIrregularShape = (word) =>
-  !REGULAR_SHAPE_PATTERN.test(word) && /^[\dA-Za-zÀ-ž]+$/.test(word);
+  MIXED_SCRIPT_PATTERN.test(word) ||
+  (!REGULAR_SHAPE_PATTERN.test(word) && /^(?=.*[\dIliOo])[\dA-Za-zÀ-ž]+$/.test(word));
 
 function scoreWord(word, { textBefore, textAfter, cardLetters, isRepeated }, isPart) {
   const term = foldText(word);
   const tags = term.length >= MIN_WORD_LENGTH || isPart ? getTermTags(term) : [];
   const tokenStart = /\S*$/.exec(textBefore)[0];
   const isInLink = /@|www\.|\.com\b/i.test(tokenStart + /^\S*/.exec(textAfter)[0]);
-  const isListedAccented = isAccentedSpelling(word.toLowerCase());
+  const spelling = word.replace(/İ/g, 'i').toLowerCase();
+  const isListedAccented = isAccentedSpelling(spelling);
   const isForeign = !isListedAccented && hasForeignLetter(word, cardLetters);
   const isPostcode = POSTCODE_PATTERN.test(
     textBefore.slice(-POSTCODE_HALF_LENGTH) + word + textAfter.slice(0, POSTCODE_HALF_LENGTH),
   );
   const isHostEnd = /(?:@|www\.).*\.$/i.test(tokenStart) && !/^\.\w/.test(textAfter);
   const evidence = {
-    listedWord: tags.length > 0,
+    listedWord: tags.length > 0 || /^I{2,3}$/.test(word),
     repeatedWord: term.length >= MIN_WORD_LENGTH && isRepeated(term),
     listedAccents: isListedAccented && !hasForeignLetter(word, cardLetters),
-    requiredAccents: ACCENTED_WORDS.has(word.toLowerCase()),
+    requiredAccents: ACCENTED_WORDS.has(spelling),
     initial:
       /^\p{L}$/u.test(word) && textAfter[0] === '.' && (isInLink || /\b[A-Z]\.$/.test(textBefore)),
     foreignLetter: isForeign,
     accentedEnglishWord: isForeign && tags.includes('english'),
     accentedLink: isInLink && hasForeignLetter(word, ''),
-    irregularShape: !isPostcode && hasIrregularShape(word),
+    irregularShape:
+      !isPostcode && !(isInLink && /^[a-z\d]+$/.test(word)) && hasIrregularShape(word),
     topLevelDomain: isHostEnd && isPublicHost(`example.${term}`),
     postcode: isPostcode,
   };

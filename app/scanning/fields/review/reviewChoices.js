@@ -113,11 +113,10 @@ export function describeRisks({ card, labelling, choices }) {
 function judgeChoice(choice, linkNames, weights) {
   const { fieldName, value, segments, remnants, choiceFeatures, readingFeatures } = choice;
   const choiceRisk = choiceFeatures ? predictProbability(weights.choiceRisk, choiceFeatures) : 0;
+  // No context confirms a digit, so its own probability bounds the risk.
+  const minReadingRisk = readingFeatures?.isNumber ? 1 - getMinProbability(choice) : 0;
   const readingRisk = readingFeatures
-    ? Math.max(
-        predictProbability(weights.readingRisk, readingFeatures),
-        1 - getMinProbability(choice),
-      )
+    ? Math.max(predictProbability(weights.readingRisk, readingFeatures), minReadingRisk)
     : 0;
   const risk = 1 - (1 - choiceRisk) * (1 - readingRisk);
   const candidates = choice.alternatives.filter(

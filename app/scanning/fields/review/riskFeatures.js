@@ -17,7 +17,7 @@ const MAX_STEM_DISTANCE = 2;
 const MAX_COMPARED_PHONE_COUNT = 8;
 // What remains of a value that its parser did not accept
 const REMNANT_PATTERNS = {
-  phones: /(?:\d[ ().-]{0,2}){6}/,
+  phones: /(?:\d[ ().-]{0,2}){6}(?![\dA-Z])/,
   emails: /@|e-?mail/i,
   website: /www|https?:|\w\.(?:com|net|org)\b/i,
 };
@@ -148,6 +148,7 @@ export function createRiskDescriber({ card, labelling, choices }, unusedSegments
       logOdds: scaleLogOdds(getMinProbability(choice)),
       confidenceLogOdds: scaleLogOdds(Math.min(...segments.map(({ confidence }) => confidence))),
       isAddress: fieldName === 'address',
+      isLink: isLink(fieldName),
       isNumber: fieldName === 'phones' || fieldName === 'faxes',
       foreignLetter: words.some(
         (word) => hasForeignLetter(word, cardLetters) && !isAccentedSpelling(word.toLowerCase()),

@@ -66,11 +66,13 @@ export const INSTITUTION_TERMS = createTermSet(`
   niederlassung filiale zweigstelle geschaftsstelle oddzial agence subesi centre_national
 `);
 
-export const LANDMARK_PREFIXES = createTermSet('opp opposite near nr behind beside next_to');
+export const LANDMARK_PREFIXES = createTermSet(
+  'opp opposite near nr behind beside next_to proximo_a em_frente frente_a',
+);
 
 /** Words that introduce an address and are not part of it. */
 export const ADDRESS_LABEL_PATTERN =
-  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|adresa|alamat|kantor|địa chỉ|[đd]\/?c|vp|vpgd|văn phòng|trụ sở|адреса?|офис|διεύθυνση|δ\/νση|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:(?:公司)?[地住] ?[址所]|주 ?소|본 ?사|공 ?장|本 ?社)[ .:]*|^(?:總?公司|工廠) ?: ?|^A\. (?=[\d(]|[가-힣]|P\.?O)/iu;
+  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|(?:post|haus)anschrift|adresa|alamat|kantor|địa chỉ|[đd]\/?c|vp|vpgd|văn phòng|trụ sở|адреса?|офис|διεύθυνση|δ\/νση|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:(?:公司)?[地住] ?[址所]|주 ?소|본 ?사|공 ?장|本 ?社)[ .:]*|^(?:總?公司|工廠) ?: ?|^A\. (?=[\d(]|[가-힣]|P\.?O)/iu;
 
 export const CJK_ADDRESS_PATTERN =
   /[省市区區县縣県镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層階番]|丁目|大厦|大廈|ビル|[가-힣\d][시도구군동읍면로길층호](?![가-힣])|빌딩|타워|서울/g;

@@ -9,7 +9,7 @@ export const CONNECTORS = createTermSet(`
 
 /** Endings that derive ordinary words, which lets a word be recognized without a dictionary. */
 export const DERIVED_WORD_PATTERN =
-  /...(?:olog(?:y|ie|ia|ii)|[st]ion(?:s|al)?|ical|tics|nics|ments?|ness|ship|ities|[aiu]tive|ative|ables?|cion|ciones|miento|idad|idades|cao|coes|idade|zion[ei]|ique|iques|..ungen|..[lrt]ung|keit|schaft|isch(?:e[rs]?)?|owe|owych|czn[aey]|nosci?|anie|enie|[cl][iu]l[iu]k|l[iu]g[iu]|leri|lari)$/;
+  /...(?:olog(?:y|ie|ia|ii)|[st]ion(?:s|al)?|ical|tics|nics|ments?|ness|ship|ities|[aiu]tive|ative|ables?|cion|ciones|miento|idad|idades|cao|coes|idade|zion[ei]|ique|iques|..ungen|..[lrt]ung|keit|schaft|isch(?:e[rs]?)?|owe|owych|czn[aey]|nosci?|anie|enie|[cl][iu]l[iu]k|l[iu]g[iu]|leri|lari|.ych|.ow|.ach|acja|acje|acji|cyjn[aey]|agem|[ae]ria|ados|adas|icos|icas|mentos?|istas?|ние|ния|ции|ция|ство|ых|ями)$/;
 
 /** Words that occur in slogans and sentences but rarely in names. */
 export const SLOGAN_WORDS = createTermSet(`
@@ -24,6 +24,6 @@ export const SLOGAN_WORDS = createTermSet(`
   authentic welcome managed_by operated_by affiliate affiliated_with offered_through equal_housing
   equal_opportunity registered_in registered_office recycled stockist stockists exporters_of
   importers_of zapraszamy oferujemy menerima melayani
-  por
+  por bez od do z lub przy sem em ao aos uma nos nas sin una los las sur aux dans ohne bei auf
   chuyen uy_tin chat_luong phuc_vu quy_khach cac_loai мы вас ваш ваша для все любые скидка σας για απο
 `);

@@ -29,7 +29,11 @@ const NO_TAGS = [];
 function createTagIndex() {
   const termsByTag = {
     given: [...createTermSet(GIVEN_NAME_TERMS), ...personalNames.ASIAN_GIVEN_NAMES],
-    surname: [...createTermSet(SURNAME_TERMS), ...personalNames.ASIAN_SURNAMES],
+    surname: [
+      ...createTermSet(SURNAME_TERMS),
+      ...personalNames.ASIAN_SURNAMES,
+      ...personalNames.NOUN_SURNAMES,
+    ],
     place: [...createTermSet(PLACE_TERMS), ...PLACES],
     english: createTermSet(ENGLISH_WORD_TERMS),
     honorific: HONORIFICS,

@@ -25,6 +25,12 @@ export const ASIAN_SURNAMES = createTermSet(`
   bhai
 `);
 
+/** Surnames that are also role or organization nouns. */
+export const NOUN_SURNAMES = createTermSet(`
+  barber church driver foreman goldsmith house judge lodge painter priest ranger reader sheriff
+  singer steel steward warden
+`);
+
 /** Given names of South Asia and the Middle East, which the generated list covers poorly. */
 export const ASIAN_GIVEN_NAMES = createTermSet(`
   abdul abhishek aditya ahmad ajay ajit akash amir amit anand anil anita anjali ankit anup arjun
