@@ -1,5 +1,5 @@
 import { getPhoneQueries } from '../phoneNumbers';
-import { foldSearchText, getSearchEntry } from './searchIndex';
+import { foldSearchText, listSearchEntries } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
 
 // With more exact matches than this, the query was spelled as intended.
@@ -7,44 +7,41 @@ const MAX_MATCH_COUNT_FOR_TYPOS = 10;
 // Beside other words, fewer digits are a house or event number rather than part of a phone.
 const PHONE_TERM_PATTERN = /^\d{4,}$/;
 
-/** Returns a predicate (contact, entry) that is true if `isInText` holds for any searched text. */
-function createContactMatcher(term, isInText, tags) {
+/** Returns a predicate for a SearchEntry that is true if `isInText` holds for any searched text. */
+function createEntryMatcher(term, isInText, tags) {
   const tagIds = tags.filter(({ name }) => isInText(foldSearchText(name))).map(({ id }) => id);
   const isMatchingTag = (tagId) => tagIds.includes(tagId);
   const isPhoneTerm = PHONE_TERM_PATTERN.test(term.text);
-  return (contact, { words, digits }) =>
-    isInText(words) ||
-    (tagIds.length > 0 && contact.tagIds.some(isMatchingTag)) ||
-    (isPhoneTerm && digits.includes(term.text));
+  return (entry) =>
+    isInText(entry.words) ||
+    (tagIds.length > 0 && entry.contact.tagIds.some(isMatchingTag)) ||
+    (isPhoneTerm && entry.digits.includes(term.text));
 }
 
-function selectMatches(contacts, matchers, phoneQueries = []) {
-  return contacts.filter((contact) => {
-    const entry = getSearchEntry(contact);
-    for (let index = 0; index < phoneQueries.length; index += 1) {
-      if (entry.digits.includes(phoneQueries[index])) return true;
-    }
-    for (let index = 0; index < matchers.length; index += 1) {
-      if (!matchers[index](contact, entry)) return false;
-    }
-    return true;
-  });
+function selectMatches(entries, matchers, phoneQueries = []) {
+  const matches = matchers.reduce((remaining, isMatch) => remaining.filter(isMatch), entries);
+  if (phoneQueries.length === 0) return matches;
+  const textMatches = new Set(matches);
+  return entries.filter(
+    (entry) =>
+      textMatches.has(entry) || phoneQueries.some((digits) => entry.digits.includes(digits)),
+  );
 }
 
-function partition(contacts, predicate) {
+/** Returns the contacts of `entries` whose names `hasName` accepts, and then the others. */
+function partitionByName(entries, hasName) {
   const [accepted, rejected] = [[], []];
-  contacts.forEach((contact) => (predicate(contact) ? accepted : rejected).push(contact));
+  entries.forEach((entry) => (hasName(entry.names) ? accepted : rejected).push(entry.contact));
   return [accepted, rejected];
 }
 
-function selectTypoMatches(contacts, terms, tags, exactMatches) {
-  const matchers = terms.map((term) => createContactMatcher(term, term.isNearlyIn, tags));
-  const typoMatches = selectMatches(contacts, matchers).filter(
-    (contact) => !exactMatches.includes(contact),
+function selectTypoMatches(entries, terms, tags, exactMatches) {
+  const matchers = terms.map((term) => createEntryMatcher(term, term.isNearlyIn, tags));
+  const typoMatches = selectMatches(entries, matchers).filter(
+    (entry) => !exactMatches.includes(entry),
   );
-  const [names, others] = partition(typoMatches, (contact) =>
-    terms.some((term) => term.isNearlyIn(getSearchEntry(contact).names)),
-  );
+  const hasName = (names) => terms.some((term) => term.isNearlyIn(names));
+  const [names, others] = partitionByName(typoMatches, hasName);
   return names.concat(others);
 }
 
@@ -55,17 +52,20 @@ function selectTypoMatches(contacts, terms, tags, exactMatches) {
  */
 export function searchContacts(contacts, query, tags = []) {
   const terms = parseSearchTerms(query);
-  const matchers = terms.map((term) => createContactMatcher(term, term.isIn, tags));
-  const matches = selectMatches(contacts, matchers, getPhoneQueries(query));
+  const entries = listSearchEntries(contacts);
+  const matchers = terms.map((term) => createEntryMatcher(term, term.isIn, tags));
+  const matches = selectMatches(entries, matchers, getPhoneQueries(query));
   // Chinese, Japanese and Korean names have no spaces between their parts.
   const nameStarts = terms.map(({ text }) => (text < '\u1100' ? ` ${text}` : text));
-  const [names, others] = partition(matches, (contact) => {
-    const entry = getSearchEntry(contact);
-    return nameStarts.every((start) => entry.names.includes(start));
+  const [names, others] = partitionByName(matches, (text) => {
+    for (let index = 0; index < nameStarts.length; index += 1) {
+      if (!text.includes(nameStarts[index])) return false;
+    }
+    return true;
   });
   const mayHaveTypo =
     matches.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
     terms.some((term) => term.isNearlyIn !== term.isIn);
-  const similar = mayHaveTypo ? selectTypoMatches(contacts, terms, tags, matches) : [];
+  const similar = mayHaveTypo ? selectTypoMatches(entries, terms, tags, matches) : [];
   return { names, others, similar };
 }

@@ -39,6 +39,7 @@ export function listSearchFields(contact) {
 
 /**
  * @typedef {object} SearchEntry
+ * @property {object} contact
  * @property {string} names The folded names, with a space before each word.
  * @property {string} words The distinct folded words of all texts, each between spaces.
  * @property {string} digits The digits of each phone number.
@@ -59,7 +60,7 @@ function createSearchEntry(contact) {
     ...[...contact.phones, ...contact.faxes].map(getSearchDigits),
     ...(contact.rawText.match(PRINTED_NUMBER_PATTERN) ?? []).map(extractDigits),
   ];
-  return { names, words: `${[...words].join(' ')} `, digits: digits.join(' ') };
+  return { contact, names, words: `${[...words].join(' ')} `, digits: digits.join(' ') };
 }
 
 // An edit replaces the contact object, so a cached entry is never stale.
@@ -73,4 +74,12 @@ export function getSearchEntry(contact) {
     entries.set(contact, entry);
   }
   return entry;
+}
+
+const entryLists = new WeakMap();
+
+/** @returns {SearchEntry[]} The entries of `contacts`, a list that must not change afterwards. */
+export function listSearchEntries(contacts) {
+  if (!entryLists.has(contacts)) entryLists.set(contacts, contacts.map(getSearchEntry));
+  return entryLists.get(contacts);
 }

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +10,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useContactImport } from './importing/useContactImport';
 import ContactFilters from './list/ContactFilters';
 import ContactList from './list/ContactList';
+import ListHeader from './list/ListHeader';
 import ListNotices from './list/ListNotices';
 import NoMatches from './list/NoMatches';
 import SelectionActions from './list/SelectionActions';
@@ -16,13 +18,16 @@ import SelectionHeader from './list/SelectionHeader';
 import { useContactFilter } from './list/useContactFilter';
 import { useSelection } from './list/useSelection';
 
+// A search keystroke renders this screen twice, so its parts are memoized.
+const MemoizedFloatingButton = memo(FloatingButton);
+
 const ContactListScreen = ({ navigation }) => {
   const hasContacts = useAppStore((state) => state.contacts.length > 0);
   const filter = useContactFilter();
   const selection = useSelection(filter.sections);
   const startImport = useContactImport();
-  const openScanner = () => navigation.navigate('Scanner');
-  const addContact = () => navigation.navigate('ContactEdit');
+  const openScanner = useCallback(() => navigation.navigate('Scanner'), [navigation]);
+  const addContact = useCallback(() => navigation.navigate('ContactEdit'), [navigation]);
 
   if (!hasContacts) {
     return (
@@ -47,23 +52,17 @@ const ContactListScreen = ({ navigation }) => {
       {selection.isActive ? (
         <SelectionHeader selection={selection} />
       ) : (
-        <TabHeader
-          title="Contacts"
-          hasDivider={false}
-          action={
-            <View className="flex-row">
-              <Button
-                label="Select"
-                variant="text"
-                size="small"
-                onPress={selection.startSelection}
-              />
-              <Button label="Add" icon="plus" variant="tonal" size="small" onPress={addContact} />
-            </View>
-          }
-        />
+        <ListHeader onSelect={selection.startSelection} onAdd={addContact} />
       )}
-      <ContactFilters filter={filter} />
+      <ContactFilters
+        query={filter.query}
+        setQuery={filter.setQuery}
+        tag={filter.tag}
+        isDueOnly={filter.isDueOnly}
+        setChip={filter.setChip}
+        hasNextSteps={filter.hasNextSteps}
+        dueCount={filter.dueCount}
+      />
       <ListNotices />
       <View className="flex-1">
         {filter.sections.length > 0 ? (
@@ -80,7 +79,7 @@ const ContactListScreen = ({ navigation }) => {
           <NoMatches filter={filter} />
         )}
         {!selection.isActive && (
-          <FloatingButton label="Scan" icon="line-scan" onPress={openScanner} />
+          <MemoizedFloatingButton label="Scan" icon="line-scan" onPress={openScanner} />
         )}
       </View>
       {selection.isActive && <SelectionActions selection={selection} />}

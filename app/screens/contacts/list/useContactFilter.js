@@ -42,12 +42,13 @@ export function useContactFilter() {
       : contacts;
     return createSortedSections(taggedContacts, sortOrder, today);
   }, [contacts, dueSections, isDueOnly, sortOrder, tag, today]);
+  const chipContacts = useMemo(() => listSectionContacts(chipSections), [chipSections]);
   const sections = useMemo(() => {
     if (!appliedQuery) return chipSections;
-    const result = searchContacts(listSectionContacts(chipSections), appliedQuery, tags);
+    const result = searchContacts(chipContacts, appliedQuery, tags);
     if (!isDueOnly) return createSearchSections(result);
     return createDueSections([...result.names, ...result.others, ...result.similar], today);
-  }, [appliedQuery, chipSections, isDueOnly, tags, today]);
+  }, [appliedQuery, chipContacts, chipSections, isDueOnly, tags, today]);
 
   return {
     query,

@@ -24,6 +24,8 @@ export function useSelection(visibleSections) {
     });
   }, []);
 
+  const startSelection = useCallback(() => setSelectedIds(new Set()), []);
+
   const isAllSelected =
     contacts.length > 0 &&
     visibleSections.every((section) => section.contacts.every(({ id }) => selectedIds.has(id)));
@@ -40,7 +42,7 @@ export function useSelection(visibleSections) {
     isAllSelected,
     toggleContact,
     toggleAllContacts,
-    startSelection: () => setSelectedIds(new Set()),
+    startSelection,
     exitSelection: () => setSelectedIds(null),
   };
 }
