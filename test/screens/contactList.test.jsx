@@ -62,6 +62,7 @@ test('a search does not outlive the last contact', async () => {
   await pressButton(/^Dana Reyes/);
   await pressButton('Delete contact');
   await pressButton('Delete');
+  await screen.findByText('No contacts yet');
 
   await pressButton('Add');
   await fillField('Full name', 'Jan Müller');
