@@ -1,5 +1,8 @@
 /** Brightness is red plus green, from 0 to 510. */
 const MIN_CONTRAST = 36;
+/** Compression and sharpening leave ripples of up to this share of an edge, this near to it. */
+const MAX_RIPPLE_SHARE = 0.25;
+const RIPPLE_DISTANCE_PX = 32;
 
 /** Returns the position between two extremes at which the brightness crosses `level`. */
 function findCrossing(data, start, stride, fromIndex, level) {
@@ -25,7 +28,9 @@ export function findEdges(data, start, stride, count) {
     const value = data[offset] + data[offset + 1];
     const retreat = isRising ? extreme - value : value - extreme;
     if (retreat > MIN_CONTRAST) {
-      if (Math.abs(extreme - previousExtreme) > MIN_CONTRAST) {
+      const swing = Math.abs(extreme - previousExtreme);
+      if (retreat < MAX_RIPPLE_SHARE * swing && index - extremeIndex < RIPPLE_DISTANCE_PX) continue;
+      if (swing > MIN_CONTRAST) {
         edges.push(
           findCrossing(data, start, stride, previousIndex, (extreme + previousExtreme) / 2),
         );

@@ -1,7 +1,9 @@
-import { getBoxCorners } from '../../../app/scanning/geometry';
+import { getBoxCorners, getFullFrameCorners } from '../../../app/scanning/geometry';
 import { decodeQrCodes } from '../../../app/scanning/qr/decodeQrCodes';
 import { withDecodedImage } from '../../../dev/cards/measureCorners';
+import { encodeJpeg } from '../../../dev/cards/painter';
 import { createQrShapes } from '../../../dev/cards/qrScene';
+import { paintCard } from '../../../dev/cards/renderCard';
 import { getCardCorners, renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
 
@@ -32,6 +34,19 @@ test.each([
   ['that is blurred and in shadow', {}, { blur: 2, shadow: 0.5 }],
 ])('a code %s is decoded', async (_, codeChanges, sceneChanges) => {
   expect(await decodeScene(createCode(codeChanges), sceneChanges)).toEqual([LINK]);
+});
+
+test.each([30, 50, 70])('a sharp scan at JPEG quality %i is decoded', async (quality) => {
+  const bytes = encodeJpeg(
+    await paintCard({ shapes: createCode({ x: 300, y: 100, size: 340 }) }),
+    quality,
+  );
+
+  const codes = await withDecodedImage(bytes, (image) =>
+    decodeQrCodes(image, getFullFrameCorners(image)),
+  );
+
+  expect(codes).toMatchObject([{ text: LINK }]);
 });
 
 test('a code of 1,200 bytes is decoded', async () => {
