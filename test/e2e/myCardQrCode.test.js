@@ -48,7 +48,7 @@ test.each(THEME_LABELS)('the QR code of the %s theme holds the profile', async (
     org: ['Co., Ltd.; R&D'],
     tel: ['+34 910 000 000'],
     email: ['jose@example.com'],
-    adr: [['', '', 'Calle Mayor 1, 2º\n28013 Madrid', '', '', '', '']],
+    adr: [['', '', 'Calle Mayor 1, 2º', 'Madrid', '', '28013', '']],
   });
 });
 
@@ -62,7 +62,7 @@ test('the QR code holds a Japanese name', async () => {
 });
 
 test.each(Object.keys(PHONES))('a code of almost 1,200 bytes scans on a %s phone', async (name) => {
-  const address = 'Avenida de América\n'.repeat(49).trim();
+  const address = `${'Avenida de América\n'.repeat(48)}Paseo del Prado`;
   await createCard({ ...PROFILE_FIELDS, Address: address }, { phone: PHONES[name] });
   await selectTheme(page, 'Obsidian Gold');
 
