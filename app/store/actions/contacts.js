@@ -1,5 +1,5 @@
 import { hasSameAddressBookDetails } from '../../records/recordContent';
-import { forEachInSlices, mapInSlices } from '../../utils/timeSlices';
+import { forEachInSlices } from '../../utils/timeSlices';
 import { buildRecord } from '../transaction';
 import { moveApplicationLinks } from './applicationLinks';
 import { deleteCaptures } from './captures';
@@ -58,11 +58,6 @@ export function putChangedContact(transaction, contact, changes, images = {}) {
 
 export async function createContact(transaction, values, imageOptions = {}) {
   return putNewContact(transaction, values, await takeCardImages(transaction, imageOptions));
-}
-
-export function createContacts(transaction, valuesList) {
-  const putContact = (values) => putNewContact(transaction, values);
-  return mapInSlices(valuesList, putContact, transaction.yieldIfDue);
 }
 
 export async function updateContact(transaction, id, changes, imageOptions = {}) {

@@ -9,7 +9,6 @@ import {
 } from './captures';
 import {
   createContact,
-  createContacts,
   deleteContacts,
   mergeContacts,
   updateContact,
@@ -25,7 +24,6 @@ import { deleteTag, saveTag } from './tags';
 /** The store calls each action with a new transaction, followed by the caller's arguments. */
 export const RECORD_ACTIONS = {
   createContact,
-  createContacts,
   updateContact,
   updateContacts,
   deleteContacts,

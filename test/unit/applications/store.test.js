@@ -160,10 +160,8 @@ describe('a sent application', () => {
 
 test('a merged contact takes over the links of the removed one', async () => {
   const { store, id } = await createStoreWithApplication();
-  const [kept, removed] = await store.actions.createContacts([
-    { fullName: 'Dana' },
-    { fullName: 'Dana' },
-  ]);
+  const kept = await store.actions.createContact({ fullName: 'Dana' });
+  const removed = await store.actions.createContact({ fullName: 'Dana' });
   await store.actions.setApplicationContactLinked(id, removed.id, true);
   await store.actions.mergeContacts(kept, removed.id);
   expect(store.getState().applications[0].linkedContactIds).toContain(kept.id);

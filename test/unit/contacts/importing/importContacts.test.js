@@ -141,3 +141,13 @@ describe.each(['EMAIL:info@example.com', 'TEL:+44 20 7946 0733'])(
     });
   },
 );
+
+test('an import with an invalid row saves nothing', async () => {
+  const store = await createTestStore();
+  const plan = await planContent(FILE_TEXT);
+  plan.newRows[1].values.metOn = 'soon';
+  await expect(store.actions.importContacts(plan, {})).rejects.toMatchObject({
+    code: 'invalidRecord',
+  });
+  expect((await store.restart()).getState().contacts).toEqual([]);
+});
