@@ -13,9 +13,11 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CL
 const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
 // The default would keep a newly added contact scrolled out of view above the first row.
 const SCROLL_ANCHORING = { disabled: true };
-// Until the user scrolls, a keystroke lays out one screenful and renders no rows beyond it.
+// Until the user scrolls, a keystroke lays out one screenful and renders one row beyond it, which
+// a screen reader can move to.
 const UNSCROLLED_ITEM_COUNT = 40;
-const SCROLLED_DRAW_DISTANCE = 250;
+const UNSCROLLED_DRAW_DISTANCE = 30;
+const DRAW_DISTANCE = 250;
 const HEADING_COLORS = { overdue: 'dangerText', today: 'accent' };
 
 // An item is a contact, or a ContactSection for its heading.
@@ -57,6 +59,7 @@ const ContactList = ({
     () => (hasScrolled || hasIndex ? items : items.slice(0, UNSCROLLED_ITEM_COUNT)),
     [hasIndex, hasScrolled, items],
   );
+  const isShortList = !query && items.length <= UNSCROLLED_ITEM_COUNT;
   const describeMatch = useMemo(() => (query ? createMatchDescriber(query) : null), [query]);
   const lastSection = sections.at(-1);
   const firstSimilarIndex =
@@ -115,7 +118,7 @@ const ContactList = ({
       <FlashList
         ref={listRef}
         data={listedItems}
-        drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : 0}
+        drawDistance={hasScrolled || isShortList ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(filterKey)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
