@@ -6,13 +6,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StoreContext } from './hooks/useAppStore';
 import { ServicesContext } from './hooks/useServices';
 import OverlayProvider from './modals/OverlayProvider';
+import AppearanceProvider from './navigation/AppearanceProvider';
 import Startup from './navigation/Startup';
 import CrashScreen from './screens/CrashScreen';
 import { createAppStore } from './store';
-import { LIGHT_PALETTE } from './theme/palettes';
-import ThemeProvider from './theme/ThemeProvider';
 
-const App = ({ services, palette = LIGHT_PALETTE }) => {
+const App = ({ services }) => {
   const [store] = useState(() => createAppStore(services));
   return (
     <GestureHandlerRootView>
@@ -20,13 +19,13 @@ const App = ({ services, palette = LIGHT_PALETTE }) => {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StoreContext value={store}>
-              <ThemeProvider palette={palette}>
+              <AppearanceProvider>
                 <ErrorBoundary FallbackComponent={CrashScreen} onError={services.splashScreen.hide}>
                   <OverlayProvider>
                     <Startup />
                   </OverlayProvider>
                 </ErrorBoundary>
-              </ThemeProvider>
+              </AppearanceProvider>
             </StoreContext>
           </ServicesContext>
         </KeyboardProvider>

@@ -6,7 +6,7 @@ import Spinner from './Spinner';
 import Touchable from './Touchable';
 
 const VARIANTS = {
-  primary: { className: 'bg-primary', color: 'inkStrong', shadow: 'button' },
+  primary: { className: 'bg-primary', color: 'onLight', shadow: 'button' },
   secondary: {
     className: 'border border-outline bg-surface',
     color: 'ink',

@@ -198,6 +198,8 @@ export const settingsSchema = z.looseObject({
   // The gestures on My Card that no longer need a hint: 'tilt' and 'flip'.
   learnedGestures: textList,
   exportFormatId: text,
+  // 'system', 'light' or 'dark'.
+  appearance: z.string().default('system'),
   contactSortOrder: z.string().default('recent'),
   scanEvent: createNullableSchema(z.looseObject({ ...eventShape, setOn: calendarDate })),
   // The last import of contacts, until it is undone or dismissed. The contacts that it created are

@@ -1,4 +1,5 @@
 import { addressBook } from './addressBook';
+import { appearance } from './appearance';
 import { brightness } from './brightness';
 import { calendar } from './calendar';
 import { camera } from './camera';
@@ -27,6 +28,7 @@ import { viewCapture } from './viewCapture';
 
 export const createNativeServices = () => ({
   addressBook,
+  appearance,
   brightness,
   calendar,
   camera,

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { getColorVariableName } from './palettes';
+import { DARK_PALETTE, getColorVariableName, LIGHT_PALETTE } from './palettes';
+import SystemBars from './SystemBars';
 import { ThemeContext } from './useTheme';
 
 const createVariableStyle = (colors) =>
@@ -13,14 +13,15 @@ const createVariableStyle = (colors) =>
   );
 
 /**
- * Supplies `palette` to `useTheme` and, as CSS variables, to the color classes.
- * A new `palette` recolors `children` without remounting them.
+ * Supplies the palette of `scheme` to `useTheme` and, as CSS variables, to the color classes.
+ * A new `scheme` recolors `children` without remounting them.
  */
-const ThemeProvider = ({ palette, children }) => {
+const ThemeProvider = ({ scheme, children }) => {
+  const palette = scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const variableStyle = useMemo(() => createVariableStyle(palette.colors), [palette]);
   return (
     <ThemeContext value={palette}>
-      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars scheme={palette.scheme} />
       <View className="flex-1" style={variableStyle}>
         {children}
       </View>

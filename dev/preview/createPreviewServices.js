@@ -85,6 +85,14 @@ export const createPreviewServices = async ({
     datePicker: { Calendar: DateInput },
     device,
     screenReader: { moveFocus: noop },
+    appearance: {
+      overrideScheme: (scheme) => {
+        document.documentElement.style.colorScheme = scheme ?? 'light dark';
+      },
+      setRootBackground: async (color) => {
+        document.getElementById('root').style.backgroundColor = color;
+      },
+    },
     brightness: { getLevel: async () => 1, setLevel: noop, restoreLevel: noop },
     keepAwake: { activate: noop, deactivate: noop },
     shortcuts: { setItems: noop, subscribe: () => () => {} },

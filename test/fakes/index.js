@@ -52,6 +52,7 @@ export const createFakeServices = (overrides = {}) => {
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },
     screenReader: { moveFocus: jest.fn() },
+    appearance: { overrideScheme: jest.fn(), setRootBackground: jest.fn(async () => {}) },
     brightness: createFakeBrightness(),
     keepAwake: createFakeKeepAwake(),
     shortcuts: createFakeShortcuts(),

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import Photo from '../../components/Photo';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStoredImageSource } from '../../hooks/useStoredImageSource';
+import SystemBars from '../../theme/SystemBars';
 import ZoomableView from './detail/ZoomableView';
 import { useContact } from './useContact';
 
@@ -29,10 +29,10 @@ const CardImageScreen = ({ route }) => {
 
   return (
     <View
-      className="flex-1 bg-ink-strong"
+      className="flex-1 bg-backdrop"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <SystemBars scheme="dark" />}
       <View className="flex-row justify-between p-1.5">
         <IconButton icon="close" size={24} color="onDark" label="Close" onPress={goBack} />
         <IconButton

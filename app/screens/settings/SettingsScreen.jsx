@@ -6,6 +6,7 @@ import UnreadableRecordsNotice from '../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatShortDate } from '../../utils/dates';
 import { useContactImport } from '../contacts/importing/useContactImport';
+import AppearanceSection from './AppearanceSection';
 import AppIdentity from './AppIdentity';
 import UndoRestoreRow from './backup/UndoRestoreRow';
 import { useBackup } from './backup/useBackup';
@@ -30,6 +31,7 @@ const SettingsScreen = ({ navigation }) => {
       <TabHeader title="Settings" />
       <ScrollArea isAboveBar>
         <UnreadableRecordsNotice />
+        <AppearanceSection />
         <SettingsSection title="Contacts">
           <SettingsRow
             icon="tag-outline"

@@ -30,9 +30,11 @@ export const expoModules = {
   ExpoQuickActions: createMock(['setItems', 'addListener'], { initial: { id: 'launch' } }),
   ExpoSharing: createMock(['shareAsync']),
   ExpoSplashScreen: createMock(['preventAutoHideAsync', 'hide']),
+  ExpoSystemUI: createMock(['setBackgroundColorAsync']),
 };
 
 export const turboModules = {
+  Appearance: createMock(['getColorScheme', 'setColorScheme', 'addListener', 'removeListeners']),
   NativePdfUtil: createMock(['getPageCount']),
   Onnxruntime: createMock(['install']),
   RNCAsyncStorage: createMock(['getAllKeys', 'multiGet', 'multiSet', 'multiRemove']),

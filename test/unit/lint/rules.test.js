@@ -96,7 +96,7 @@ describe('colors', () => {
     '<View className="p-2 bg-white" />;',
     '<View className="border-gray-200" />;',
     '<View className="bg-[#123456]" />;',
-    '<View className="bg-ink-strong/80" />;',
+    '<View className="bg-backdrop/80" />;',
     "import { LIGHT_PALETTE } from '../theme/palettes';",
   ])('a screen cannot contain %s', (code) => {
     expect(getViolatedRules('app/screens/Example.jsx', code)).toContain(RULE);

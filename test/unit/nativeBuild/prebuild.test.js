@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -5,6 +6,7 @@ import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { createImageStorage } from '../../../app/store/imageStorage';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../../../app/theme/palettes';
 import { createNativeProjects } from './prebuild';
 
 const PATCH_FILE_NAMES = fs.readdirSync(path.join(__dirname, '../../../patches'));
@@ -141,6 +143,36 @@ describe('Android', () => {
     expect(expoModules.modules.map(({ packageName }) => packageName)).not.toContain('expo-updates');
   });
 
+  test("the app follows the system's color scheme", () => {
+    expect(projects.readFile('android/app/src/main/res/values/strings.xml')).toMatch(
+      /"expo_system_ui_user_interface_style"[^>]*>automatic</,
+    );
+  });
+
+  test('a change of color scheme does not restart the activity', async () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readXml(MAIN_MANIFEST));
+    expect(activity.$['android:configChanges']).toContain('uiMode');
+  });
+
+  test.each([
+    ['values', LIGHT_PALETTE],
+    ['values-night', DARK_PALETTE],
+  ])('%s holds the colors of its palette', async (directoryName, { colors }) => {
+    const resources = await readXml(`android/app/src/main/res/${directoryName}/colors.xml`);
+    expect(AndroidConfig.Colors.getColorsAsObject(resources)).toMatchObject({
+      activityBackground: colors.background,
+      splashscreen_background: colors.background,
+      colorAccent: colors.accent,
+    });
+  });
+
+  test('native dialogs take the scheme and the accent from the app theme', () => {
+    const styles = projects.readFile('android/app/src/main/res/values/styles.xml');
+    expect(styles).toMatch(/name="AppTheme" parent="Theme.AppCompat.DayNight/);
+    expect(styles).toContain('<item name="colorAccent">@color/colorAccent</item>');
+    expect(styles).not.toContain('.Light.');
+  });
+
   test('the launcher icon is adaptive', () => {
     expect(
       projects.readFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'),
@@ -151,11 +183,20 @@ describe('Android', () => {
 describe('iOS', () => {
   const readPlist = (fileName) => plist.parse(projects.readFile(`ios/Deckle/${fileName}`));
 
-  test('the app is named Deckle and has a light interface', () => {
+  test("the app is named Deckle and follows the system's color scheme", () => {
     expect(readPlist('Info.plist')).toMatchObject({
       CFBundleDisplayName: 'Deckle',
-      UIUserInterfaceStyle: 'Light',
+      UIUserInterfaceStyle: 'Automatic',
     });
+  });
+
+  test('the splash screen has a dark background', () => {
+    const { colors } = JSON.parse(
+      projects.readFile('ios/Deckle/Images.xcassets/SplashScreenBackground.colorset/Contents.json'),
+    );
+    const { red, green, blue } = colors.find(({ appearances }) => appearances).color.components;
+    const hexDigits = Buffer.from([red, green, blue].map((value) => Math.round(value * 255)));
+    expect(`#${hexDigits.toString('hex').toUpperCase()}`).toBe(DARK_PALETTE.colors.background);
   });
 
   test('the app opens a copy of a .vcf file', () => {

@@ -68,7 +68,7 @@ const ContactActions = ({ contact }) => {
               isPrimary ? 'bg-primary' : 'bg-accent-soft',
             )}
           >
-            <Icon name={icon} color={isPrimary ? 'inkStrong' : 'accent'} />
+            <Icon name={icon} color={isPrimary ? 'onLight' : 'accent'} />
           </View>
           <AppText variant="metadata" weight="medium" color="secondary" maxFontSizeMultiplier={1.3}>
             {label}

@@ -19,7 +19,7 @@ const QrTile = ({ text, byteCount }) => {
         value={listQrSegments(text)}
         ecl="L"
         size={getQrCodeSize(byteCount)}
-        color={colors.inkStrong}
+        color={colors.onLight}
         backgroundColor={colors.paper}
       />
     </View>

@@ -32,7 +32,7 @@ const ThemeOption = ({ theme, size, monogram, isSelected, onPress }) => (
       </View>
       {isSelected && (
         <View className="absolute -right-1 -top-1.5 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-surface bg-primary">
-          <Icon name="check-bold" size={12} color="inkStrong" />
+          <Icon name="check-bold" size={12} color="onLight" />
         </View>
       )}
     </View>

@@ -13,7 +13,7 @@ import HintPill from '../HintPill';
 import PhotoDefectNotice from '../PhotoDefectNotice';
 
 const BackSwitch = ({ isOn, onChange }) => {
-  const color = isOn ? 'inkStrong' : 'onDark';
+  const color = isOn ? 'onLight' : 'onDark';
   return (
     <Touchable
       role="switch"

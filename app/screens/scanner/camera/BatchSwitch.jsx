@@ -12,7 +12,7 @@ const Segment = ({ label, isSelected, ...touchableProps }) => (
       <AppText
         variant="subtitle"
         weight="semibold"
-        color={isSelected ? 'inkStrong' : 'onDark'}
+        color={isSelected ? 'onLight' : 'onDark'}
         maxFontSizeMultiplier={1.4}
       >
         {label}

@@ -19,7 +19,7 @@ const CameraButton = ({ icon, text, isActive = false, ...touchableProps }) => (
         isActive ? 'bg-primary' : 'bg-inverse',
       )}
     >
-      <Icon name={icon} size={24} color={isActive ? 'inkStrong' : 'onDark'} />
+      <Icon name={icon} size={24} color={isActive ? 'onLight' : 'onDark'} />
     </View>
     {text && (
       <AppText

@@ -40,7 +40,7 @@ const CardGuide = ({ minZoomFactor, hint }) => {
     <View className="absolute inset-0" onLayout={onAreaLayout}>
       {width > 0 && (
         <Svg width={area.width} height={area.height} aria-hidden>
-          <Path d={scrim} fill={colors.inkStrong} fillOpacity={0.45} fillRule="evenodd" />
+          <Path d={scrim} fill={colors.backdrop} fillOpacity={0.45} fillRule="evenodd" />
           <Rect {...frame} rx={RADIUS} fill="none" stroke={colors.onDark} strokeOpacity={0.6} />
           <Path
             d={brackets}

@@ -1,10 +1,10 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../hooks/useServices';
+import SystemBars from '../../../theme/SystemBars';
 import CameraButton from './CameraButton';
 import CardGuide from './CardGuide';
 
@@ -39,8 +39,8 @@ const Viewfinder = ({
 
   return (
     <>
-      {isFocused && <StatusBar style="light" />}
-      <View className="flex-1 overflow-hidden bg-ink-strong">
+      {isFocused && <SystemBars scheme="dark" />}
+      <View className="flex-1 overflow-hidden bg-backdrop">
         {hasPermission && isFocused && (
           <camera.Preview
             ref={cameraRef}
@@ -67,7 +67,7 @@ const Viewfinder = ({
           {bottomOverlay}
         </View>
       </View>
-      <View className="gap-3 bg-ink-strong pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
+      <View className="gap-3 bg-backdrop pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
         {modeSwitch}
         <View className="flex-row items-center justify-around">
           <CameraButton icon="image-outline" text="From photos" onPress={onPickPhotos} />

@@ -77,7 +77,7 @@ const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, 
             <Svg width={width} height={height} aria-hidden style={StyleSheet.absoluteFill}>
               <AnimatedPath
                 animatedProps={scrimProps}
-                fill={colors.inkStrong}
+                fill={colors.backdrop}
                 fillOpacity={0.45}
                 fillRule="evenodd"
               />
@@ -91,7 +91,7 @@ const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, 
               {droppedPath !== '' && (
                 <Path
                   d={droppedPath}
-                  fill={colors.inkStrong}
+                  fill={colors.backdrop}
                   fillOpacity={0.4}
                   stroke={colors.onDark}
                   strokeWidth={1.5}

@@ -23,7 +23,7 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
 
   return (
     <>
-      <View className="flex-1 bg-ink-strong pb-2">
+      <View className="flex-1 bg-backdrop pb-2">
         {photo.defect && (
           <View className="px-4 pt-3">
             <PhotoDefectNotice defect={photo.defect} />

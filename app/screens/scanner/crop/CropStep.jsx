@@ -40,7 +40,7 @@ const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm, onConfir
         />
       )}
       {!photo && !error && (
-        <View className="flex-1 justify-center gap-3 bg-ink-strong">
+        <View className="flex-1 justify-center gap-3 bg-backdrop">
           <Spinner aria-hidden />
           <HintPill text="Finding the card…" />
         </View>

@@ -54,13 +54,13 @@ const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => 
         <View
           className={clsx(
             'h-7 w-7 items-center justify-center rounded-full border',
-            card.isDropped ? 'border-on-dark bg-ink-strong' : 'border-ink-strong bg-on-dark',
+            card.isDropped ? 'border-on-dark bg-backdrop' : 'border-on-light bg-on-dark',
           )}
         >
           <Icon
             name={card.isDropped ? 'plus' : 'check-bold'}
             size={16}
-            color={card.isDropped ? 'onDark' : 'inkStrong'}
+            color={card.isDropped ? 'onDark' : 'onLight'}
           />
         </View>
       </Touchable>

@@ -74,7 +74,7 @@ const GroupEditor = ({
         title={`${formatCount(initialPhoto.groupOutlines.length, 'card')} found`}
         onLeave={onCancel}
       />
-      <View className="flex-1 bg-ink-strong pb-2">
+      <View className="flex-1 bg-backdrop pb-2">
         <CropCanvas
           key={photo.imageUri}
           photo={photo}

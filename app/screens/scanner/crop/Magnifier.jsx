@@ -29,7 +29,7 @@ const Magnifier = ({ source, corners, activeIndex, layout }) => {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.lens, { backgroundColor: colors.inkStrong }, lensStyle]}
+      style={[styles.lens, { backgroundColor: colors.backdrop }, lensStyle]}
     >
       <Animated.View style={[styles.photo, photoStyle]}>
         <Photo source={source} style={{ width: width * ZOOM, height: height * ZOOM }} />

@@ -21,7 +21,7 @@ const NoTextFound = ({ source, errorMessage, onRetry }) => {
     <ScrollView className="flex-1" contentContainerClassName="grow justify-center p-4">
       <CardImage source={source} maxWidth={280} maxHeight={160} />
       <View className="-mt-8 h-16 w-16 items-center justify-center self-center rounded-full border-4 border-background bg-primary">
-        <Icon name="text-search" size={28} color="inkStrong" />
+        <Icon name="text-search" size={28} color="onLight" />
       </View>
       <AppText
         variant="headline"
