@@ -5,6 +5,7 @@ import App from '../app/App';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { loadSampleData } from './sample/loadSampleData';
 import { showScenarioLinks } from './showScenarioLinks';
+import { simulateFontScale } from './simulateFontScale';
 
 async function startPreview() {
   const query = Object.fromEntries(new URLSearchParams(window.location.search));
@@ -19,6 +20,7 @@ async function startPreview() {
       Number(query.extraContacts ?? 0),
       Number(query.extraApplications ?? 0),
     );
+  if (query.fontScale > 1) simulateFontScale(Number(query.fontScale));
   showScenarioLinks();
   registerRootComponent(() => <App services={services} />);
 }

@@ -1,26 +1,50 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import pLimit from 'p-limit';
 import { PHONES, startPreviewSession } from '../previewSession';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
+const STEP_TIMEOUT_MS = 20_000;
+const PARALLEL_SCENE_COUNT = 3;
+
+const SIZES = {
+  regular: { phone: PHONES.regular, fontScale: 1 },
+  small: { phone: PHONES.small, fontScale: 1 },
+  'large-text': { phone: PHONES.regular, fontScale: 2 },
+};
+
+const OPTIONS = {
+  scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+  size: { type: 'string', multiple: true, default: Object.keys(SIZES) },
+};
 
 /** A scene is { name, run(page, capture), ...openApp options }; `capture(name)` saves a picture. */
-async function runScene(session, phoneName, { name: sceneName, run, ...options }) {
-  const reportProblem = (text) => console.error(`${sceneName}: ${text.slice(0, 600)}`);
+async function runScene(session, { name: sceneName, run, ...options }, { scheme, size }) {
+  const { phone, fontScale } = SIZES[size];
+  const pathPrefix = path.join(OUTPUT_DIRECTORY, `${scheme}-${size}`, sceneName);
+  function reportProblem(text) {
+    console.error(`${path.relative(OUTPUT_DIRECTORY, pathPrefix)}: ${text.slice(0, 600)}`);
+    process.exitCode = 1;
+  }
   const page = await session.openApp({
+    phone,
     ...options,
-    phone: PHONES[phoneName],
+    colorScheme: scheme,
+    query: `${options.query ?? ''}&fontScale=${fontScale}`,
     preparePage: (newPage) => {
       newPage.on('pageerror', (error) => reportProblem(error.message));
-      newPage.on('console', (entry) => entry.type() === 'error' && reportProblem(entry.text()));
+      newPage.on('console', (entry) => {
+        if (entry.type() === 'error') reportProblem(`${entry.text()} (${entry.location().url})`);
+      });
       return options.preparePage?.(newPage);
     },
   });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const capture = async (name) => {
-    const filePath = path.join(OUTPUT_DIRECTORY, phoneName, `${sceneName}-${name}.png`);
+    const filePath = `${pathPrefix}-${name}.png`;
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: filePath });
     console.log(path.relative(process.cwd(), filePath));
@@ -29,27 +53,32 @@ async function runScene(session, phoneName, { name: sceneName, run, ...options }
     await run(page, capture);
   } catch (error) {
     reportProblem(error.message);
-    await capture('failure');
-    process.exitCode = 1;
+    await capture('failure').catch((captureError) => reportProblem(captureError.message));
   }
   await page.context().close();
 }
 
 async function captureScreenshots() {
-  const { values, positionals: prefixes } = parseArgs({
-    options: { phone: { type: 'string' } },
-    allowPositionals: true,
-  });
+  const { values, positionals: prefixes } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  for (const [name, { default: validValues }] of Object.entries(OPTIONS)) {
+    if (values[name].some((value) => !validValues.includes(value))) {
+      throw new Error(`--${name} must be one of: ${validValues.join(', ')}`);
+    }
+  }
   const scenes = readdirSync(SCENE_DIRECTORY)
     .flatMap((fileName) => require(path.join(SCENE_DIRECTORY, fileName)).SCENES)
     .filter(
       ({ name }) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
     );
+  const variants = values.scheme.flatMap((scheme) => values.size.map((size) => ({ scheme, size })));
   const session = await startPreviewSession();
+  const limit = pLimit(PARALLEL_SCENE_COUNT);
   try {
-    for (const phoneName of values.phone ? [values.phone] : Object.keys(PHONES)) {
-      for (const scene of scenes) await runScene(session, phoneName, scene);
-    }
+    await Promise.all(
+      variants.flatMap((variant) =>
+        scenes.map((scene) => limit(runScene, session, scene, variant)),
+      ),
+    );
   } finally {
     await session.close();
   }
