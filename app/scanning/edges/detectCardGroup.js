@@ -1,10 +1,11 @@
 import { containsPoint, getCenter, getSize } from '../geometry';
+import { sumBy } from '../ocr/lineMetrics';
 import { analyzeEdges } from './analyzeEdges';
 import { countPoints } from './detailPoints';
 import { countAnchors, findGroup } from './findGroup';
 import { isPanelGroup } from './isPanelGroup';
 import { hasTextOutsideCrop } from './isSafeCrop';
-import { MAX_PERIMETER_RATIO, sumBy } from './selectGroup';
+import { MAX_PERIMETER_RATIO } from './selectGroup';
 
 const FINE_PIXEL_COUNT = 160_000;
 /** Counts and pixel sizes of the two passes. Lines stay short, so that neighbors share none. */
@@ -41,6 +42,8 @@ const FINE_LIMITS = {
 /** As a fraction of the frame's perimeter. A card that is photographed alone is usually larger. */
 const MAX_SMALL_CARD_PERIMETER = 0.35;
 const MIN_COVERED_FRACTION = 0.5;
+/** A panel beside a block of text has no outline this good. */
+const MIN_BEST_QUALITY = -1.5;
 /** Of the photo's detail. Keys and labels hold less. */
 const MIN_ANCHOR_DETAIL_FRACTION = 0.03;
 
@@ -82,6 +85,7 @@ export function detectCardGroup(image, coarseAnalysis, singleOutline) {
   );
   const isGroup =
     countAnchors(printedMembers, FINE_LIMITS) >= 2 &&
+    printedMembers.some(({ quality }) => quality >= MIN_BEST_QUALITY) &&
     !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
     !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners });
   return isGroup ? group.map(({ corners }) => analysis.mapToImage(corners)) : [];

@@ -5,10 +5,11 @@ import {
   invertMatrix,
   transformPoints,
 } from '../geometry';
+import { sumBy } from '../ocr/lineMetrics';
 import { countPoints } from './detailPoints';
 import { MIN_CROPPED_ASPECT_RATIO } from './isSafeCrop';
 import { createSideLines } from './lineGeometry';
-import { getGap, getRatio, sumBy } from './selectGroup';
+import { getGap, getRatio } from './selectGroup';
 
 /** In pixels. */
 const MAX_TOUCHING_GAP = 1;

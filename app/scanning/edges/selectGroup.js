@@ -1,3 +1,4 @@
+import { sumBy } from '../ocr/lineMetrics';
 import { getOffset } from './lineGeometry';
 import { measureSurround } from './measureSurround';
 
@@ -15,7 +16,6 @@ const INNER_SIDE_PENALTY = 0.5;
 /** In pixels. */
 const MAX_OVERLAP = 2.5;
 
-export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 export const getRatio = (first, second) => Math.max(first / second, second / first);
 
 /** Returns how far all of `corners` lie outside one of `sides`. */
