@@ -36,7 +36,9 @@ function getNameStyle({ name, headline, contactDetails }, styles) {
   const isRecognized =
     PLAIN_NAME_PATTERN.test(name) &&
     (isBold || !otherTexts.some((text) => ACRONYM_PATTERN.test(text)));
-  return isRecognized || !/[A-Za-z]/.test(name) ? styles.name : uppercaseName;
+  // No style helps a name in another script, or one with a comma, as in "Sam Hart, PhD".
+  const canBeRecognized = /[A-Za-z]/.test(name) && !name.includes(',');
+  return canBeRecognized && !isRecognized ? uppercaseName : styles.name;
 }
 
 /** Returns the rows of the name and the headline. */

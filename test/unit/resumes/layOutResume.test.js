@@ -188,3 +188,7 @@ describe('consecutive roles at one employer', () => {
     ]);
   });
 });
+
+test.each(['Sam Hart, PhD', 'Иван Петров'])('keeps the case of %s', (name) => {
+  expect(getTexts(layOut({ template: 'modern', personal: { name } }))[0]).toBe(name);
+});

@@ -250,6 +250,11 @@ describe('columns that alternate between blank lines', () => {
     ]);
   });
 
+  test('give the phone number that follows the first heading', () => {
+    const { resume } = importLines('EXPERIENCE\n\nCrust Ltd\n\n+351 21 555 0123\n\nHead Baker');
+    expect(resume.personal.phone).toBe('+351 21 555 0123');
+  });
+
   test('give the lists of the side column', () => {
     expect([...readSection('skill'), ...readSection('language')]).toMatchObject([
       { heading: 'Sourdough' },

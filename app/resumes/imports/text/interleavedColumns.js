@@ -22,7 +22,7 @@ const MAX_SIDE_LINE_LENGTH = 36;
 const MAX_SIDE_HIGHLIGHT_LENGTH = 28;
 // The number of blocks within which the next part of an entry's head follows.
 const MAX_HEAD_DISTANCE = 3;
-const PHONE_PATTERN = /^[+(\d][\d ().-]{8,}$/;
+const PHONE_PATTERN = /^[+(]*(?:\d[ ().-]*){9,15}$/;
 const CUSTOM_HEADING_PATTERN = /^[\p{Lu} &]{7,}$/u;
 const SCHOOL_HOST_PATTERN = /\.(?:edu|ac)\b/;
 
@@ -45,7 +45,7 @@ function splitBlocks(page) {
   let isOpen = false;
   for (const line of page.split('\n').map((text) => text.trim())) {
     const kind = isUppercase(line) ? findKnownKind(line) : null;
-    if (line && isOpen && !kind) blocks.at(-1).lines.push(line);
+    if (line && isOpen && !kind && !isEmailOrPhone(line)) blocks.at(-1).lines.push(line);
     else if (line) blocks.push({ lines: [line], kind });
     isOpen = Boolean(line) && !kind;
   }
@@ -60,7 +60,7 @@ function getSectionLines(blocks, index) {
   return laterBlocks.slice(0, endIndex < 0 ? undefined : endIndex).flatMap(({ lines }) => lines);
 }
 
-/** Returns the kinds of section in a side column, or [] unless a job stands inside one of them. */
+/** Returns the kinds of section in a side column, or [] if no two sections are mixed. */
 function findSideKinds(blocks) {
   const experienceIndex = blocks.findIndex(({ kind }) => kind === 'experience');
   if (experienceIndex < 0) return [];
@@ -73,7 +73,10 @@ function findSideKinds(blocks) {
   );
   const isHighlight = (line) => hasListMarker(line) && line.length > MAX_SIDE_LINE_LENGTH;
   const hasJob = lines.some(isHighlight) && lines.some(hasSideEducation ? isJobTitle : isPeriod);
-  return hasJob ? sideKinds : [];
+  const hasContactInJob = getSectionLines(blocks, experienceIndex)
+    .slice(0, MAX_HEAD_DISTANCE)
+    .some(isEmailOrPhone);
+  return hasJob || hasContactInJob ? sideKinds : [];
 }
 
 /** True for the longest name above a job title that has no employer yet. */
@@ -139,8 +142,9 @@ const SIDE_BLOCK_TESTS = {
 };
 
 /** A sidebar's contact details stand among the summary and the first job. */
-function isContactBlock({ lines: [line] }, contactLines) {
-  if (isEmailOrPhone(line) || isWebAddress(line.replace(/^[\w ]+: /, ''))) return true;
+function isContactBlock({ lines: [line] }, contactLines, mainLines) {
+  if (isEmailOrPhone(line)) return true;
+  if (isWebAddress(line.replace(/^[\w ]+: /, ''))) return !mainLines.some(isPeriod);
   return isEmailOrPhone(contactLines.at(-1) ?? '') && line.includes(',') && isPlaceName(line);
 }
 
@@ -167,7 +171,7 @@ export function separateInterleavedColumns(page) {
       return sideLinesByKind[sideKind];
     }
     if (!sideKind) {
-      if (isContactBlock(block, contactLines)) return contactLines;
+      if (isContactBlock(block, contactLines, mainLines)) return contactLines;
       return mainLines.length === 0 ? headerLines : mainLines;
     }
     // A level is at the right of its language, so it can be copied after the next heading.
