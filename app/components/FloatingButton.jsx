@@ -1,18 +1,14 @@
-import { useContext } from 'react';
 import { View } from 'react-native';
-import { BottomSnackbarContext } from '../hooks/useOverlays';
+import { useSnackbarClearance } from '../hooks/useSnackbarClearance';
 import Button from './Button';
 
 /** Bottom padding that keeps a list's last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
-const BOTTOM_MARGIN = 16;
-const BOTTOM_MARGIN_ABOVE_SNACKBAR = 84;
-
 const FloatingButton = (buttonProps) => {
-  const bottom = useContext(BottomSnackbarContext) ? BOTTOM_MARGIN_ABOVE_SNACKBAR : BOTTOM_MARGIN;
+  const handleLayout = useSnackbarClearance();
   return (
-    <View className="absolute right-4" style={{ bottom }}>
+    <View className="absolute bottom-0 right-4 pb-4" onLayout={handleLayout}>
       <Button size="floating" {...buttonProps} />
     </View>
   );

@@ -6,18 +6,20 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-// The height of the tab bar or of a footer, plus a gap.
-const BAR_CLEARANCE = 76;
-const MIN_BOTTOM_INSET = 12;
+const HEADER_CLEARANCE = 76;
+const BOTTOM_MARGIN = 12;
 
-/** An error shows at the top, where the keyboard cannot cover it. `action` is { label, onPress }. */
-const Snackbar = ({ text, isError, action }) => {
+/**
+ * A result shows above the bottom `clearance` points, and an error at the top, where the keyboard
+ * cannot cover it. `action` is { label, onPress }.
+ */
+const Snackbar = ({ text, isError, action, clearance }) => {
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);
   const position = isError
-    ? { top: insets.top + BAR_CLEARANCE }
-    : { bottom: Math.max(insets.bottom, MIN_BOTTOM_INSET) + BAR_CLEARANCE };
+    ? { top: insets.top + HEADER_CLEARANCE }
+    : { bottom: Math.max(insets.bottom, clearance) + BOTTOM_MARGIN };
   return (
     <View
       accessible={!action}

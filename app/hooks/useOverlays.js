@@ -2,9 +2,6 @@ import { createContext, useContext } from 'react';
 
 export const OverlayContext = createContext(null);
 
-/** True while a snackbar covers the bottom of the screen. */
-export const BottomSnackbarContext = createContext(false);
-
 /**
  * Returns the functions of OverlayProvider:
  * - showSuccess(text, { label, onPress }?) and showError(errorOrText) show a snackbar.

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import Snackbar from '../components/Snackbar';
-import { BottomSnackbarContext, OverlayContext } from '../hooks/useOverlays';
+import { OverlayContext } from '../hooks/useOverlays';
+import { SnackbarClearanceContext } from '../hooks/useSnackbarClearance';
 import { durationsMs } from '../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
 import { DialogLayerContext } from './Dialog';
@@ -18,6 +19,7 @@ let nextDialogKey = 0;
 const OverlayProvider = ({ children }) => {
   const [dialogs, setDialogs] = useState([]);
   const [snackbar, setSnackbar] = useState(null);
+  const [clearance, setClearance] = useState(0);
 
   const overlays = useMemo(() => {
     function openDialog(Component, props) {
@@ -27,6 +29,8 @@ const OverlayProvider = ({ children }) => {
         element: <Component {...props} {...changedProps} />,
       });
       Keyboard.dismiss();
+      // An earlier result would cover the dialog's buttons.
+      setSnackbar((current) => (current?.isError ? current : null));
       setDialogs((current) => [...current, createDialog()]);
       return {
         update: (changedProps) =>
@@ -77,9 +81,7 @@ const OverlayProvider = ({ children }) => {
   return (
     <OverlayContext value={overlays}>
       <View collapsable={false} aria-hidden={dialogs.length > 0} className="flex-1">
-        <BottomSnackbarContext value={snackbar?.isError === false}>
-          {children}
-        </BottomSnackbarContext>
+        <SnackbarClearanceContext value={setClearance}>{children}</SnackbarClearanceContext>
       </View>
       <DialogLayerContext value>
         {dialogs.map(({ key, element }, index) => (
@@ -93,7 +95,7 @@ const OverlayProvider = ({ children }) => {
           </View>
         ))}
       </DialogLayerContext>
-      {snackbar && <Snackbar {...snackbar} />}
+      {snackbar && <Snackbar {...snackbar} clearance={clearance} />}
     </OverlayContext>
   );
 };

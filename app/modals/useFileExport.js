@@ -21,7 +21,7 @@ const DESTINATIONS = [
     value: 'share',
     label: 'Share',
     description: 'Send it with another app.',
-    icon: 'share-variant-outline',
+    icon: 'export-variant',
   },
 ];
 

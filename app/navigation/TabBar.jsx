@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
+import { useSnackbarClearance } from '../hooks/useSnackbarClearance';
 
 const TabBar = ({ tabs, state, navigation, insets }) => {
+  const handleLayout = useSnackbarClearance();
   const selectTab = ({ key, name }) => {
     // Lists scroll to their top on this event.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -15,6 +17,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
     <View
       role="tablist"
       className="flex-row border-t border-divider bg-surface px-2"
+      onLayout={handleLayout}
       style={{ paddingBottom: insets.bottom }}
     >
       {tabs.map(({ label, icon }, index) => {

@@ -9,7 +9,8 @@ function describeOtherEncoding(bytes) {
   const hasUtf16Mark = (first === 0xff && second === 0xfe) || (first === 0xfe && second === 0xff);
   const hasUtf16Letter = (first === 0) !== (second === 0) && bytes[2] * bytes[3] === 0;
   if (hasUtf16Mark || hasUtf16Letter) return `${SAVE_AGAIN_ADVICE} It is now in UTF-16.`;
-  if (bytes.subarray(0, SNIFFED_BYTE_COUNT).includes(0)) return 'The file doesn’t hold text.';
+  if (bytes.subarray(0, SNIFFED_BYTE_COUNT).includes(0))
+    return 'Choose another file. This one doesn’t hold text.';
   return `${SAVE_AGAIN_ADVICE} It is now in an older one, such as Windows-1252, so some letters would be wrong.`;
 }
 

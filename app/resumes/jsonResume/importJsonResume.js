@@ -130,7 +130,7 @@ export function importJsonResume(text) {
   });
   if (isEmptyResume(importedResume)) {
     throw new ResumeImportError(
-      'The file has no personal info or entries in the JSON Resume format.',
+      'Choose a file that holds a resume. This one has no personal info or entries in the JSON Resume format.',
     );
   }
   return { ...importedResume, notices };

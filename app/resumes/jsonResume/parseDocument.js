@@ -19,7 +19,7 @@ function parseJson(text) {
     return JSON.parse(text.trim());
   } catch (cause) {
     throw new ResumeImportError(
-      'The file has a typing mistake, such as a comment or an extra comma, so it isn’t valid JSON.',
+      'Export the resume again, or correct the typing mistake in the file, such as a comment or an extra comma. It isn’t valid JSON.',
       { cause },
     );
   }
@@ -27,7 +27,9 @@ function parseJson(text) {
 
 function rejectOtherFormats(source) {
   if (!isObject(source) || Array.isArray(source)) {
-    throw new ResumeImportError('The file isn’t in the JSON Resume format.');
+    throw new ResumeImportError(
+      'Choose a file that holds a resume. This one isn’t in the JSON Resume format.',
+    );
   }
   if (source.format === BACKUP_FORMAT) {
     throw new ResumeImportError('The file is a Deckle backup. Open it with Restore in Settings.');
@@ -67,5 +69,7 @@ export function parseDocument(text) {
   const fieldName = path
     .map((key) => (typeof key === 'number' ? `item ${key + 1}` : key))
     .join(' › ');
-  throw new ResumeImportError(`In the file, “${fieldName}” must be ${message}.`);
+  throw new ResumeImportError(
+    `Correct the file and choose it again: “${fieldName}” must be ${message}.`,
+  );
 }

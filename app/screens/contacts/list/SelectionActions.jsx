@@ -3,6 +3,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { useSnackbarClearance } from '../../../hooks/useSnackbarClearance';
 import OptionDialog from '../../../modals/OptionDialog';
 import { describeContacts } from '../describeContacts';
 import { useNextStepEditing } from '../nextStep/useNextStepEditing';
@@ -38,6 +39,7 @@ const SelectionActions = ({ selection }) => {
     return choice && actions[choice](contacts);
   };
 
+  const handleLayout = useSnackbarClearance();
   const runAction = async (action) => {
     if (await action(selection.contacts)) selection.exitSelection();
   };
@@ -51,7 +53,7 @@ const SelectionActions = ({ selection }) => {
   ];
 
   return (
-    <View className="flex-row border-t border-divider bg-accent-faint px-2">
+    <View className="flex-row border-t border-divider bg-accent-faint px-2" onLayout={handleLayout}>
       {buttons.map(({ label, icon, action }) => (
         <Touchable
           key={label}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSnackbarClearance } from '../../../hooks/useSnackbarClearance';
 
 /**
  * The controls of one side, which fade with the flip. They ignore touches until the flip has
@@ -8,6 +9,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 const ControlPanel = ({ side, flip: { progress, isFlipped, isFlipping }, onLayout, children }) => {
   const isBack = side === 'back';
   const isActive = isBack === isFlipped;
+  const handleLayout = useSnackbarClearance(isActive);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       progress.get(),
@@ -25,7 +27,9 @@ const ControlPanel = ({ side, flip: { progress, isFlipped, isFlipping }, onLayou
       className="absolute inset-x-0 bottom-0"
       onLayout={onLayout}
     >
-      <Animated.View style={animatedStyle}>{children}</Animated.View>
+      <Animated.View style={animatedStyle} onLayout={handleLayout}>
+        {children}
+      </Animated.View>
     </View>
   );
 };

@@ -36,7 +36,7 @@ const ShareButton = ({ card, face, payload }) => {
     <Button
       label="Share"
       aria-label="Share card"
-      icon="share-variant-outline"
+      icon="export-variant"
       variant="secondary"
       onPress={shareCard}
     />

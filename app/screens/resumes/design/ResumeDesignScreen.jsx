@@ -6,6 +6,7 @@ import StackHeader from '../../../components/StackHeader';
 import SwitchRow from '../../../components/SwitchRow';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useSnackbarClearance } from '../../../hooks/useSnackbarClearance';
 import { TEMPLATES } from '../../../resumes/templates';
 import { useTheme } from '../../../theme/useTheme';
 import PagePreview from '../preview/PagePreview';
@@ -24,6 +25,7 @@ const ResumeDesignScreen = ({ route }) => {
   const { content, paperSize, fittedResume } = useResumeLayout(resume, entries);
   const updateResume = useAppStore((state) => state.updateResume);
   const goBack = useGoBack();
+  const handleLayout = useSnackbarClearance();
   const insets = useSafeAreaInsets();
   const { shadows } = useTheme();
   const { pageTarget } = resume;
@@ -49,6 +51,7 @@ const ResumeDesignScreen = ({ route }) => {
       />
       <View
         className="max-h-[54%] rounded-t-[20px] bg-surface px-4 pt-3"
+        onLayout={handleLayout}
         style={{
           paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
           boxShadow: shadows.floating,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../hooks/useServices';
+import { useSnackbarClearance } from '../../../hooks/useSnackbarClearance';
 import SystemBars from '../../../theme/SystemBars';
 import CameraButton from './CameraButton';
 import CardGuide from './CardGuide';
@@ -22,6 +23,7 @@ const Viewfinder = ({
 }) => {
   const { camera, haptics } = useServices();
   const isFocused = useIsFocused();
+  const handleLayout = useSnackbarClearance();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
@@ -67,7 +69,11 @@ const Viewfinder = ({
           {bottomOverlay}
         </View>
       </View>
-      <View className="gap-3 bg-backdrop pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
+      <View
+        className="gap-3 bg-backdrop pt-3"
+        style={{ paddingBottom: insets.bottom + 12 }}
+        onLayout={handleLayout}
+      >
         {modeSwitch}
         <View className="flex-row items-center justify-around">
           <CameraButton icon="image-outline" text="From photos" onPress={onPickPhotos} />
