@@ -7,7 +7,7 @@ import { foldText, formatNumber } from '../utils/text';
 import { getDisplayName } from './displayName';
 
 const RECENT_DAY_COUNT = 7;
-export const OTHER_INITIAL = '#';
+const OTHER_INITIAL = '#';
 
 /**
  * @typedef {object} ContactSection

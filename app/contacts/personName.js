@@ -53,7 +53,7 @@ const isParticle = (word) => word.length > 1 && NAME_PARTICLES.has(getWordKey(wo
 const isIberianSurname = (word) => /...ez$/i.test(word) || IBERIAN_SURNAMES.has(foldText(word));
 
 /** True for "Dr", "Dipl.-Ing." and "Sri.", but not for "Sri", which is also a given name. */
-export function isHonorific(word) {
+function isHonorific(word) {
   const keys = splitFoldedWords(word);
   if (HONORIFICS.has(keys.join('_')) && keys.length > 1) return !/^\p{Lu}/u.test(word);
   return (
@@ -68,7 +68,7 @@ export function isCredential(word) {
   return POST_NOMINALS.has(getWordKey(word).split('-')[0]);
 }
 
-export const isGeneration = (word) => GENERATION_PATTERN.test(getWordKey(word));
+const isGeneration = (word) => GENERATION_PATTERN.test(getWordKey(word));
 
 /** "Ma" and "Do" are surnames, whereas "MA" and "D.O." after a mixed-case name are degrees. */
 function isTrailingSuffix(words) {

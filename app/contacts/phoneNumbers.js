@@ -1,5 +1,5 @@
 import { AsYouType, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { collapseWhitespace, extractDigits, joinNonEmpty } from '../utils/text';
+import { collapseWhitespace, countDigits, extractDigits, joinNonEmpty } from '../utils/text';
 
 /**
  * @typedef {object} Phone
@@ -50,7 +50,6 @@ export function normalizeDigits(text) {
     .replace(NON_ASCII_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16);
 }
 
-const countDigits = (text) => extractDigits(text).length;
 const removeTrunkZero = (text) => text.replace(/(\d ?)\(0\)/, '$1');
 const isInternational = (number) => number.includes('+');
 

@@ -15,8 +15,8 @@ import {
 export const RESUME_TEMPLATE_IDS = ['modern', 'clean', 'classic', 'ats', 'executive'];
 /** What this release writes to `section` and `sectionOrder`. Another id opens as a custom section. */
 export const RESUME_SECTION_IDS = ['experience', 'education', 'skill', 'language', 'certification'];
-export const RESUME_ACCENT_IDS = ['teal', 'blue', 'violet', 'rose', 'rust', 'bronze', 'slate'];
-export const RESUME_SPACING_IDS = ['tight', 'normal', 'roomy'];
+const RESUME_ACCENT_IDS = ['teal', 'blue', 'violet', 'rose', 'rust', 'bronze', 'slate'];
+const RESUME_SPACING_IDS = ['tight', 'normal', 'roomy'];
 export const RESUME_LANGUAGE_CODES = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl', 'pl', 'ar', 'he'];
 
 const month = createNullableSchema(z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/));

@@ -4,7 +4,7 @@ const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 export const isInFuture = (timestamp, nowMs = Date.now()) =>
   Date.parse(timestamp) > nowMs + MAX_CLOCK_SKEW_MS;
 
-export const addMillisecond = (timestamp) => new Date(Date.parse(timestamp) + 1).toISOString();
+const addMillisecond = (timestamp) => new Date(Date.parse(timestamp) + 1).toISOString();
 
 /**
  * Returns the timestamp fields of an edit of `previous` made at the timestamp `now`.

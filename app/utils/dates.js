@@ -23,11 +23,6 @@ export function formatShortDate(isoText) {
   return format(parseDate(isoText), 'd MMM yyyy');
 }
 
-/** Returns "Tuesday 13 October 2026". */
-export function formatLongDate(isoText) {
-  return format(parseDate(isoText), 'EEEE d MMMM yyyy');
-}
-
 /** Returns "Today", a weekday within the last week, "2 Oct" within this year, or "2 Oct 2025". */
 export function formatRecentDate(isoText, now = new Date()) {
   const date = parseDate(isoText);

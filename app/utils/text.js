@@ -1,4 +1,5 @@
 import pluralize from 'pluralize';
+import { sumBy } from './numbers';
 
 // Letters that Unicode decomposition leaves unchanged.
 const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', þ: 'th' };
@@ -45,6 +46,15 @@ export function joinNonEmpty(values, separator) {
 
 export function extractDigits(text) {
   return text.replace(/\D/g, '');
+}
+
+export function countDigits(text) {
+  return extractDigits(text).length;
+}
+
+/** Returns the sum of the code points of `text`, for a choice that is stable per text. */
+export function hashText(text) {
+  return sumBy([...text], (character) => character.codePointAt(0));
 }
 
 export function collapseWhitespace(text) {

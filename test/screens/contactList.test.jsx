@@ -238,7 +238,7 @@ describe('selection', () => {
     await exportTo('Excel');
     await pressButton('Save to file');
 
-    await screen.findByText('Saved Dana Reyes.xlsx');
+    expect(await screen.findByText('Saved Dana Reyes.xlsx')).toBeOnTheScreen();
   });
 
   test('preselects the last export format', async () => {

@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { sum } from '../../utils/numbers';
 import { extractDigits, joinNonEmpty } from '../../utils/text';
 import { getPhoneLabelTitle, isKnownPhoneLabel, listPhones } from '../person';
 import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneNumbers';
@@ -66,7 +67,7 @@ function createCallingCodeAdder() {
     if (!rulesByRange.has(range)) rulesByRange.set(range, findRule(digits, countryCode));
     const rule = rulesByRange.get(range);
     if (!rule) return cell;
-    let end = digits.length - rule.groupLengths.reduce((sum, length) => sum + length);
+    let end = digits.length - sum(rule.groupLengths);
     const groups = rule.groupLengths.map((length) => digits.slice(end, (end += length)));
     const international = `+${rule.countryCallingCode} ${groups.join(' ')}`;
     return joinNonEmpty([international, extension], EXTENSION_SEPARATOR);

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { sumBy } from '../../utils/numbers';
 import { replaceLoneSurrogates } from '../../utils/text';
 import { forEachInSlices, mapInSlices } from '../../utils/timeSlices';
 
@@ -111,7 +112,7 @@ async function zipParts(parts, yieldIfDue) {
     entry.push(strToU8(pendingText), true);
   }
   zip.end();
-  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { useTheme } from '../../theme/useTheme';
-import { getInitials } from '../../utils/text';
+import { getInitials, hashText } from '../../utils/text';
 
 const COLOR_NAMES = ['teal', 'pink', 'blue', 'green', 'violet', 'amber'];
 
 /** A company's first letter on a tile, or a person's initials on a circle. */
 const Monogram = ({ name, isPerson = false, size = 40 }) => {
   const { tagColors } = useTheme();
-  const hash = [...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0);
-  const { fill, text } = tagColors[COLOR_NAMES[hash % COLOR_NAMES.length]];
+  const { fill, text } = tagColors[COLOR_NAMES[hashText(name) % COLOR_NAMES.length]];
   const initials = getInitials(name);
   return (
     <View

@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from '../../../utils/text';
 const useLastResult = create(() => ({ startedAt: null, updates: [] }));
 
 /** Keeps `result`, from `importContacts`, in memory until the next import. */
-export const rememberImportResult = (result) => useLastResult.setState(result);
+export const cacheImportResult = (result) => useLastResult.setState(result);
 
 /** Returns the `updates` of the setting `contactImport`, which are empty after a restart. */
 export function useImportUpdates(contactImport) {

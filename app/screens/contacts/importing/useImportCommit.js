@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useProgressDialog } from '../../../modals/useProgressDialog';
-import { describeImport, rememberImportResult } from './lastImport';
+import { describeImport, cacheImportResult } from './lastImport';
 
 /** Returns `commitImport(plan, options)`, which saves and leaves for the list's notice. */
 export function useImportCommit() {
@@ -29,7 +29,7 @@ export function useImportCommit() {
       showSuccess('Your contacts were already up to date');
       return;
     }
-    rememberImportResult(result);
+    cacheImportResult(result);
     if (!isAboveTabs) showSuccess(describeImport(result));
   };
 }

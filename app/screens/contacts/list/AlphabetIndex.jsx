@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { useServices } from '../../../hooks/useServices';
+import { clamp } from '../../../utils/numbers';
 
 const LETTER_HEIGHT = 16;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -13,7 +14,7 @@ const AlphabetIndex = ({ letters, onSelect }) => {
   const selectedIndexRef = useRef(-1);
 
   function selectIndex(index) {
-    selectedIndexRef.current = Math.max(0, Math.min(letters.length - 1, index));
+    selectedIndexRef.current = clamp(index, 0, letters.length - 1);
     haptics.signalSelection();
     onSelect(letters[selectedIndexRef.current]);
   }

@@ -6,12 +6,9 @@ import { getDisplayName } from '../../../contacts/displayName';
 import { TAG_COLORS } from '../../../contacts/tagColors';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
 import { useTheme } from '../../../theme/useTheme';
-import { getInitials } from '../../../utils/text';
+import { getInitials, hashText } from '../../../utils/text';
 
-function selectColorName(initials) {
-  const codeSum = [...initials].reduce((sum, letter) => sum + letter.codePointAt(0), 0);
-  return TAG_COLORS[codeSum % TAG_COLORS.length].name;
-}
+const selectColorName = (initials) => TAG_COLORS[hashText(initials) % TAG_COLORS.length].name;
 
 /** The card image, over initials that also show when its file is missing. */
 const ContactThumbnail = ({ contact }) => {

@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '../../../records/collections';
+import { sumBy } from '../../../utils/numbers';
 import { formatCount, formatNumber, joinNonEmpty } from '../../../utils/text';
 
 const MAX_SUMMARY_NAME_COUNT = 3;
@@ -62,7 +63,7 @@ export function listMergeEffects(mergeEffects) {
 
 export function describeMergeResult(mergeEffects) {
   const countEffect = (kind) =>
-    Object.values(mergeEffects).reduce((sum, effects) => sum + effects[kind].length, 0);
+    sumBy(Object.values(mergeEffects), (effects) => effects[kind].length);
   const addedCount = countEffect('added');
   const updatedCount = countEffect('overwritten') + countEffect('repaired');
   if (addedCount + updatedCount === 0) return 'Already up to date';

@@ -1,0 +1,6 @@
+/** Returns `value` limited to the range from `min` to `max`. */
+export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+export const sumBy = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
