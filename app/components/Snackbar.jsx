@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/useTheme';
@@ -11,9 +11,9 @@ const BOTTOM_MARGIN = 12;
 
 /**
  * A result shows above the bottom `clearance` points, and an error at the top, where the keyboard
- * cannot cover it. `action` is { label, onPress }.
+ * cannot cover it. A tap dismisses an error. `action` is { label, onPress }.
  */
-const Snackbar = ({ text, isError, action, clearance }) => {
+const Snackbar = ({ text, isError, action, clearance, onDismiss }) => {
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);
@@ -21,11 +21,12 @@ const Snackbar = ({ text, isError, action, clearance }) => {
     ? { top: insets.top + HEADER_CLEARANCE }
     : { bottom: Math.max(insets.bottom, clearance) + BOTTOM_MARGIN };
   return (
-    <View
+    <Pressable
+      onPress={onDismiss}
       accessible={!action}
       role={isError ? 'alert' : 'status'}
       className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"
-      style={{ ...position, boxShadow: shadows.floating, pointerEvents: action ? 'auto' : 'none' }}
+      style={{ ...position, boxShadow: shadows.floating, pointerEvents: action || isError ? 'auto' : 'none' }}
     >
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}
@@ -42,7 +43,7 @@ const Snackbar = ({ text, isError, action, clearance }) => {
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Pressable>
   );
 };
 

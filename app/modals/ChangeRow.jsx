@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import AppText from '../components/AppText';
-import Icon from '../components/Icon';
+import CheckboxMark from '../components/CheckboxMark';
 import Touchable from '../components/Touchable';
 import { joinNonEmpty } from '../utils/text';
 
@@ -28,11 +28,7 @@ const ChangeRow = ({ change, isAccepted, onToggle }) => {
           </AppText>
         )}
       </View>
-      <Icon
-        name={isAccepted ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={isAccepted ? 'ink' : 'muted'}
-      />
+      <CheckboxMark isChecked={isAccepted} />
     </Touchable>
   );
 };

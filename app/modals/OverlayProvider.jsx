@@ -95,7 +95,7 @@ const OverlayProvider = ({ children }) => {
           </View>
         ))}
       </DialogLayerContext>
-      {snackbar && <Snackbar {...snackbar} clearance={clearance} />}
+      {snackbar && <Snackbar {...snackbar} clearance={clearance} onDismiss={() => setSnackbar(null)} />}
     </OverlayContext>
   );
 };

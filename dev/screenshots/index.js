@@ -7,8 +7,10 @@ import { PHONES, startPreviewSession } from '../previewSession';
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 40_000;
 const PARALLEL_SCENE_COUNT = 3;
+// Scenes abort requests to show their failure states.
+const ABORTED_REQUEST_CODE = 'net::ERR_FAILED';
 
 const SIZES = {
   regular: { phone: PHONES.regular, fontScale: 1 },
@@ -37,7 +39,8 @@ async function runScene(session, { name: sceneName, run, ...options }, { scheme,
     preparePage: (newPage) => {
       newPage.on('pageerror', (error) => reportProblem(error.message));
       newPage.on('console', (entry) => {
-        if (entry.type() === 'error') reportProblem(`${entry.text()} (${entry.location().url})`);
+        if (entry.type() !== 'error' || entry.text().includes(ABORTED_REQUEST_CODE)) return;
+        reportProblem(`${entry.text()} (${entry.location().url})`);
       });
       return options.preparePage?.(newPage);
     },

@@ -44,3 +44,14 @@ test('a dialog dismisses the snackbar of an earlier result', async () => {
 
   expect(screen.queryByText('Details copied')).toBeNull();
 });
+
+test('a tap dismisses an error', async () => {
+  const services = await renderApp({ records: { contacts: [buildContact()] } });
+  services.clipboard.copyText.mockRejectedValue(new Error('Copying failed'));
+  await pressButton(/^Dana Reyes/);
+  await pressButton(/^Copy/);
+
+  await fireEvent.press(await screen.findByRole('alert'));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

@@ -36,7 +36,7 @@ const PickerField = ({
               <Icon
                 name={isInvalid ? 'alert-circle' : icon}
                 size={20}
-                color={isInvalid ? 'danger' : 'muted'}
+                color={isInvalid ? 'dangerOutline' : 'muted'}
               />
             </View>
           )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import DividedList from '../../components/DividedList';
 import TextField from '../../components/form/TextField';
-import Icon from '../../components/Icon';
+import CheckboxMark from '../../components/CheckboxMark';
 import { getDisplayName } from '../../contacts/displayName';
 import { searchContacts } from '../../contacts/search/searchContacts';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -32,10 +32,7 @@ const ContactPickerDialog = ({ suggestedContacts, checkedIds, onSelect, ...dialo
     role: 'checkbox',
     'aria-checked': isChecked,
     trailing: (
-      <Icon
-        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={isChecked ? 'accent' : 'muted'}
-      />
+      <CheckboxMark isChecked={isChecked} />
     ),
   });
 

@@ -11,6 +11,7 @@ import AppIdentity from './AppIdentity';
 import UndoRestoreRow from './backup/UndoRestoreRow';
 import { useBackup } from './backup/useBackup';
 import { useRestore } from './backup/useRestore';
+import ExportContactsRow from './ExportContactsRow';
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 import UnreadableRecordsRow from './UnreadableRecordsRow';
@@ -19,6 +20,7 @@ const MAX_TAG_CHIP_COUNT = 8;
 
 const SettingsScreen = ({ navigation }) => {
   const tags = useAppStore((state) => state.tags);
+  const hasContacts = useAppStore((state) => state.contacts.length > 0);
   const lastBackupAt = useAppStore((state) => state.settings.lastBackupAt);
   const undoCopy = useAppStore((state) => state.undoCopy);
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
@@ -53,6 +55,7 @@ const SettingsScreen = ({ navigation }) => {
             subtitle="From a .vcf or .csv file"
             onPress={startImport}
           />
+          {hasContacts && <ExportContactsRow />}
         </SettingsSection>
         <SettingsSection title="Your data">
           <SettingsRow

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import DividedList from '../../../components/DividedList';
+import CheckboxMark from '../../../components/CheckboxMark';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { isDetailExcluded, listDetails, toggleDetail } from '../../../contacts/sharedDetails';
@@ -57,10 +58,7 @@ const DetailsDialog = ({ card, onAnswer }) => {
                     {detail.handle ?? joinLines(detail.value)}
                   </AppText>
                 </View>
-                <Icon
-                  name={isIncluded ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                  color={isIncluded ? 'ink' : 'secondary'}
-                />
+                <CheckboxMark isChecked={isIncluded} />
               </Touchable>
             );
           })}

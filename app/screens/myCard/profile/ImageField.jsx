@@ -34,7 +34,8 @@ const ImageField = ({ kind, draft: { uri, isLoading, chooseImage, clearImage } }
         <View
           className={clsx(
             'h-12 w-12 items-center justify-center overflow-hidden',
-            uri ? 'bg-divider' : 'bg-accent-soft',
+            // A middle gray shows both a dark and a white logo.
+            uri ? 'bg-outline-strong' : 'bg-accent-soft',
             className,
           )}
         >

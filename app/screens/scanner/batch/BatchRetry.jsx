@@ -12,7 +12,7 @@ const BatchRetry = ({ captures }) => {
   const failedCaptures = captures.filter(canRetryCapture);
   if (failedCaptures.length === 0) return null;
 
-  const summary = `${formatCount(failedCaptures.length, 'card')} couldn’t be read.`;
+  const summary = `${formatCount(failedCaptures.length, 'card')} couldn’t be read. Try again, or retake.`;
   const cause = failedCaptures.find(({ failure }) => failure?.message)?.failure.message;
   return (
     <View className="mx-4 mt-3 gap-2">

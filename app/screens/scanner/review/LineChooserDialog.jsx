@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import DividedList from '../../../components/DividedList';
-import Icon from '../../../components/Icon';
+import CheckboxMark from '../../../components/CheckboxMark';
 import RadioMark from '../../../components/RadioMark';
 import Touchable from '../../../components/Touchable';
 import Dialog from '../../../modals/Dialog';
@@ -66,10 +66,7 @@ const LineChooserDialog = ({ sides, options, label, allowsMultiple, onAnswer }) 
                 )}
               >
                 {allowsMultiple ? (
-                  <Icon
-                    name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    color={isChosen ? 'accent' : 'muted'}
-                  />
+                  <CheckboxMark isChecked={isChosen} />
                 ) : (
                   <RadioMark isSelected={isChosen} />
                 )}
