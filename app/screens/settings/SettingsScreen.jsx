@@ -33,7 +33,6 @@ const SettingsScreen = ({ navigation }) => {
       <TabHeader title="Settings" />
       <ScrollArea isAboveBar>
         <UnreadableRecordsNotice />
-        <AppearanceSection />
         <SettingsSection title="Contacts">
           <SettingsRow
             icon="tag-outline"
@@ -75,6 +74,7 @@ const SettingsScreen = ({ navigation }) => {
           {undoCopy && <UndoRestoreRow undoCopy={undoCopy} />}
           {hasUnreadableRecords && <UnreadableRecordsRow />}
         </SettingsSection>
+        <AppearanceSection />
         <SettingsSection title="Privacy">
           <SettingsRow
             icon="shield-check-outline"
