@@ -26,7 +26,11 @@ const Snackbar = ({ text, isError, action, clearance, onDismiss }) => {
       accessible={!action}
       role={isError ? 'alert' : 'status'}
       className="absolute left-4 right-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"
-      style={{ ...position, boxShadow: shadows.floating, pointerEvents: action || isError ? 'auto' : 'none' }}
+      style={{
+        ...position,
+        boxShadow: shadows.floating,
+        pointerEvents: action || isError ? 'auto' : 'none',
+      }}
     >
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}

@@ -21,7 +21,9 @@ const OptionDialog = ({ options, selectedValue, onAnswer, ...dialogProps }) => (
           >
             <Icon name={icon} color="accent" />
             <View className="flex-1">
-              <AppText weight={description ? 'semibold' : 'regular'} className="text-left">{label}</AppText>
+              <AppText weight={description ? 'semibold' : 'regular'} className="text-left">
+                {label}
+              </AppText>
               {description && (
                 <AppText variant="subtitle" color="secondary">
                   {description}

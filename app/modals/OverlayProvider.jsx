@@ -95,7 +95,9 @@ const OverlayProvider = ({ children }) => {
           </View>
         ))}
       </DialogLayerContext>
-      {snackbar && <Snackbar {...snackbar} clearance={clearance} onDismiss={() => setSnackbar(null)} />}
+      {snackbar && (
+        <Snackbar {...snackbar} clearance={clearance} onDismiss={() => setSnackbar(null)} />
+      )}
     </OverlayContext>
   );
 };

@@ -31,9 +31,7 @@ const ContactPickerDialog = ({ suggestedContacts, checkedIds, onSelect, ...dialo
   const getCheckboxProps = (isChecked) => ({
     role: 'checkbox',
     'aria-checked': isChecked,
-    trailing: (
-      <CheckboxMark isChecked={isChecked} />
-    ),
+    trailing: <CheckboxMark isChecked={isChecked} />,
   });
 
   return (
