@@ -22,4 +22,6 @@ export const loadModel = async (modelName) => {
   return toFilePath(localUri);
 };
 
-export const textRecognizer = createTextRecognizer({ loadRuntime, loadModel });
+const { load, recognize } = createTextRecognizer({ loadRuntime, loadModel });
+
+export const textRecognizer = { load, recognize };

@@ -22,7 +22,7 @@ const getWeightCount = ({ inputSize, outputSize, tapCount }) => outputSize * tap
  * A head is a stack of one-dimensional convolutions over the time steps: an input layer, residual
  * blocks and an output layer. It outputs the parts of the logits, then `embeddingSize` more values.
  */
-export const defineHead = ({ name, classes, hiddenSize, embeddingSize }) => {
+const defineHead = ({ name, classes, hiddenSize, embeddingSize, extraPriorGain }) => {
   const namesByClass = classes.map(getOutputNames);
   const outputNames = [...new Set(namesByClass.flat())];
   const outputSize = outputNames.length + embeddingSize;
@@ -40,6 +40,7 @@ export const defineHead = ({ name, classes, hiddenSize, embeddingSize }) => {
     name,
     classes,
     embeddingSize,
+    extraPriorGain,
     outputNames,
     outputSize,
     layerShapes,
@@ -62,12 +63,16 @@ export const LATIN_HEAD = defineHead({
   classes: LATIN_CLASSES,
   hiddenSize: 192,
   embeddingSize: 0,
+  // Added after training. The stock head has seen photos, and is right more often on them than on
+  // rendered lines.
+  extraPriorGain: 0.15,
 });
 export const SCRIPT_HEAD = defineHead({
   name: 'scriptHead',
   classes: SCRIPT_CLASSES,
   hiddenSize: 256,
   embeddingSize: 224,
+  extraPriorGain: 0,
 });
 
 /** Returns each layer's shape with views into `parameters`; weights are [output, tap, input]. */
@@ -137,7 +142,10 @@ export const addHead = (graph, headInput, head, parameters) => {
     head.baseIndices.map((index) => FEATURE_COUNT + index),
   );
   const prior = addNode(graph, 'Gather', [headInput, priorIndices], { axis: 2 });
-  const weightedPrior = addNode(graph, 'Mul', [prior, addScalar(graph, PRIOR_GAIN)]);
+  const weightedPrior = addNode(graph, 'Mul', [
+    prior,
+    addScalar(graph, PRIOR_GAIN + head.extraPriorGain),
+  ]);
   const logits = addNode(graph, 'Add', [addOutputs(head.outputIndicesByPart), weightedPrior]);
   const embeddingIndices = [...Array(head.outputSize).keys()].slice(head.outputNames.length);
   const addSoftmax = (name) => addNode(graph, 'Softmax', [name], { axis: 2 });

@@ -55,7 +55,7 @@ export const readStockOutputLayer = (graph) => ({
  * Adds [1, stepCount, FEATURE_COUNT] activations of the frozen network. The middle stage is pooled
  * into three horizontal bands, which keeps marks above and below a letter apart.
  */
-export const addFeatures = (graph) => {
+const addFeatures = (graph) => {
   const pooling = { kernel_shape: [4, 2], strides: [4, 2] };
   const bands = addNode(graph, 'AveragePool', [MIDDLE_STAGE_OUTPUT], pooling);
   const shape = addConstant(graph, BigInt64Array.of(0n, 720n, 1n, -1n));

@@ -5,7 +5,7 @@ import { addConstant, createModel, encodeModel, readConstant, readModel } from '
 
 // A weights file holds named typed arrays, as the initializers of an ONNX graph without nodes.
 
-export const WEIGHTS_DIRECTORY = path.join(__dirname, '../../assets/models');
+const WEIGHTS_DIRECTORY = path.join(__dirname, '../../assets/models');
 
 const getPath = (name, directory) => path.join(directory, `${name}.bin`);
 

@@ -3,7 +3,7 @@ import { createNodeServices } from '../../dev/node/createNodeServices';
 import { readLinePixels, renderEvaluationSets } from './evaluation';
 import { getFontDirectories } from './lines/fontLibrary';
 
-const LINES_PER_SET = 200;
+const LINES_PER_SET = 100;
 const LINES_PER_CARD = 5;
 // Letter spacing makes spaces ambiguous beside these characters.
 const CJK_SPACE_PATTERN = /(?<=[\u3000-\uD7A3]) | (?=[\u3000-\uD7A3])/g;

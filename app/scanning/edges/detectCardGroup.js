@@ -1,5 +1,5 @@
+import { sumBy } from '../../utils/numbers';
 import { containsPoint, getCenter, getSize } from '../geometry';
-import { sumBy } from '../ocr/lineMetrics';
 import { analyzeEdges } from './analyzeEdges';
 import { countPoints } from './detailPoints';
 import { countAnchors, findGroup } from './findGroup';

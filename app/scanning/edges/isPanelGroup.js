@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import {
   createProjection,
   getFullFrameCorners,
@@ -5,7 +6,6 @@ import {
   invertMatrix,
   transformPoints,
 } from '../geometry';
-import { sumBy } from '../ocr/lineMetrics';
 import { countPoints } from './detailPoints';
 import { MIN_CROPPED_ASPECT_RATIO } from './isSafeCrop';
 import { createSideLines } from './lineGeometry';

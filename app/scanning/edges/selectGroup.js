@@ -1,4 +1,4 @@
-import { sumBy } from '../ocr/lineMetrics';
+import { sumBy } from '../../utils/numbers';
 import { getOffset } from './lineGeometry';
 import { measureSurround } from './measureSurround';
 

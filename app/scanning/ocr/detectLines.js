@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import {
   createProjection,
   expandBox,
@@ -13,7 +14,7 @@ import {
 import { findComponents } from './findComponents';
 import { fitLineBoxes } from './fitLineBoxes';
 import { joinLineBoxes } from './joinLineBoxes';
-import { getAspectRatio, sumBy } from './lineMetrics';
+import { getAspectRatio } from './lineMetrics';
 import { createPixelInputs } from './modelFormat';
 
 const INPUT_STEP_PX = 32;

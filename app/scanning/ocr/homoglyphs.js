@@ -1,5 +1,5 @@
 /** The scripts that share letter shapes, in the order of the letters in a group. */
-export const ALPHABETIC_SCRIPTS = ['latin', 'cyrillic', 'greek'];
+const ALPHABETIC_SCRIPTS = ['latin', 'cyrillic', 'greek'];
 
 // Groups of letters with one shape. An underscore marks a script that lacks the shape.
 const GROUPS = `AАΑ BВΒ CС_ EЕΕ HНΗ IІΙ JЈ_ KКΚ MМΜ N_Ν OОΟ PРΡ TТΤ XХΧ YУΥ Z_Ζ ËЁ_ ÏЇΪ

@@ -1,7 +1,5 @@
 import { getSize, interpolatePoint } from '../geometry';
 
-export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
-
 export function getAspectRatio(box) {
   const { width, height } = getSize(box);
   return width / height;

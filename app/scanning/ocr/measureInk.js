@@ -1,4 +1,4 @@
-import { TOP_PADDING } from './modelFormat';
+import { BOTTOM_PADDING, TOP_PADDING } from './modelFormat';
 
 const SAMPLE_COLUMN_COUNT = 120;
 const BYTES_PER_PIXEL = 4;
@@ -45,7 +45,7 @@ export function measureTextHeight(pixels) {
   let baseline = top;
   while (isInk(top - 1, ASCENDER_CONTRAST)) top -= 1;
   while (isInk(baseline + 1, BASELINE_CONTRAST)) baseline += 1;
-  const boxHeight = pixels.height / (1 + TOP_PADDING);
+  const boxHeight = pixels.height / (1 + TOP_PADDING + BOTTOM_PADDING);
   const inkShare = Math.max(MIN_INK_SHARE, (baseline + 1 - top) / boxHeight);
   return (inkShare / TYPICAL_INK_SHARE) ** INK_WEIGHT;
 }

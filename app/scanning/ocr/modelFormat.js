@@ -3,10 +3,11 @@
 /** The height of the recognition model's input. */
 export const LINE_HEIGHT_PX = 48;
 /**
- * The input reaches this share of a line's height above its box. The detector's box follows the
- * unaccented letters, so it cuts off the marks above capitals.
+ * The input reaches these shares of a line's height above and below its box. The detector's box
+ * follows the unaccented letters, so it cuts off the marks of capitals.
  */
 export const TOP_PADDING = 0.1;
+export const BOTTOM_PADDING = 0.04;
 /** The input width that one time step of the outputs covers. */
 export const STEP_WIDTH_PX = 8;
 /** The number of most probable classes that the models output for each time step. */

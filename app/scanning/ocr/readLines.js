@@ -1,7 +1,14 @@
+import { clamp } from '../../utils/numbers';
 import { interpolatePoint } from '../geometry';
 import { decodeCharacters } from './decodeCharacters';
 import { getAspectRatio } from './lineMetrics';
-import { createPixelInputs, LINE_HEIGHT_PX, STEP_WIDTH_PX, TOP_PADDING } from './modelFormat';
+import {
+  BOTTOM_PADDING,
+  createPixelInputs,
+  LINE_HEIGHT_PX,
+  STEP_WIDTH_PX,
+  TOP_PADDING,
+} from './modelFormat';
 import { decodeLine } from './readScripts';
 
 const MIN_STEP_COUNT = 4;
@@ -16,10 +23,10 @@ function getLineRegion(corners, widthFactor) {
     corners: [
       interpolatePoint(topLeft, bottomLeft, -TOP_PADDING),
       interpolatePoint(topRight, bottomRight, -TOP_PADDING),
-      bottomRight,
-      bottomLeft,
+      interpolatePoint(bottomRight, topRight, -BOTTOM_PADDING),
+      interpolatePoint(bottomLeft, topLeft, -BOTTOM_PADDING),
     ],
-    width: STEP_WIDTH_PX * Math.min(Math.max(stepCount, MIN_STEP_COUNT), MAX_STEP_COUNT),
+    width: STEP_WIDTH_PX * clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT),
     height: LINE_HEIGHT_PX,
   };
 }

@@ -1,6 +1,6 @@
+import { sumBy } from '../../utils/numbers';
 import { decodeCharacters, listCandidates, selectAlternatives } from './decodeCharacters';
 import { getHomoglyph } from './homoglyphs';
-import { sumBy } from './lineMetrics';
 import { CJK } from './modelFormat';
 import { findCardAlphabet, resolveHomoglyphs } from './resolveHomoglyphs';
 import { getConfidence, getEndStep, getStartStep, getText, splitWords } from './words';
@@ -12,9 +12,9 @@ const MIN_UNKNOWN_STEPS_ON_SCRIPT_CARD = 0.05;
 // In letters outside the Latin head's alphabet, weighted by the certainty of both heads.
 const MIN_LINE_EVIDENCE = 0.8;
 const MIN_CARD_EVIDENCE = 3;
-// Blurred or stylized Latin letters resemble these, so each is weaker evidence.
-const CYRILLIC_OR_GREEK_PATTERN = /[Ά-ӿ]/;
-const CYRILLIC_OR_GREEK_WEIGHT = 0.65;
+// A blurred or cut Latin letter can resemble another script's, so one such letter is not enough.
+const OTHER_SCRIPT_WEIGHT = 0.65;
+const VIETNAMESE_LETTER_PATTERN = /[Ĩ-ưẠ-ỹ]/;
 // Letters that look Latin in either case are weaker still.
 const HOMOGLYPH_WEIGHT = 0.15;
 const LATIN_DOMAIN_PATTERN = /^(www\.|[!-~]+@).*\.[a-z]{2,}$/;
@@ -45,7 +45,7 @@ const getUnknownProbability = ({ unknownProbabilities }, step) =>
 
 function getEvidenceWeight(letter) {
   if (getHomoglyph(letter.toUpperCase(), 'latin')) return HOMOGLYPH_WEIGHT;
-  return CYRILLIC_OR_GREEK_PATTERN.test(letter) ? CYRILLIC_OR_GREEK_WEIGHT : 1;
+  return VIETNAMESE_LETTER_PATTERN.test(letter) ? 1 : OTHER_SCRIPT_WEIGHT;
 }
 
 async function identifyCjkCharacters(runModel, characters, inputs) {

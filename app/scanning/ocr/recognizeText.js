@@ -1,7 +1,8 @@
+import { sumBy } from '../../utils/numbers';
 import { getAngle, getSize, shiftCorners } from '../geometry';
 import { addIcon } from './addIcon';
 import { detectLines } from './detectLines';
-import { getAspectRatio, sumBy } from './lineMetrics';
+import { getAspectRatio } from './lineMetrics';
 import { readLatinCharacters, readLines } from './readLines';
 import { reviseScripts } from './readScripts';
 import { splitLine } from './splitLine';
@@ -64,13 +65,15 @@ async function rescaleNarrowLine(readBoxes, line) {
   return getReadingScore([rescaledLine]) > getReadingScore([line]) ? rescaledLine : line;
 }
 
-/** Returns the tallest of `boxes` that fit the limits of one image. */
+/** Returns all of `boxes` if they fit the limits, and else the tallest that fit half of them. */
 function limitBoxes(boxes) {
+  if (boxes.length <= MAX_LINE_COUNT && sumBy(boxes, getAspectRatio) <= MAX_TOTAL_LENGTH)
+    return boxes;
   let totalLength = 0;
   return [...boxes]
     .sort((first, second) => getSize(second).height - getSize(first).height)
-    .slice(0, MAX_LINE_COUNT)
-    .filter((box) => (totalLength += getAspectRatio(box)) <= MAX_TOTAL_LENGTH);
+    .slice(0, MAX_LINE_COUNT / 2)
+    .filter((box) => (totalLength += getAspectRatio(box)) <= MAX_TOTAL_LENGTH / 2);
 }
 
 /** Detects and reads the lines of `image` in any orientation. */

@@ -1,6 +1,6 @@
+import { sumBy } from '../../utils/numbers';
 import { selectAlternatives } from './decodeCharacters';
 import { getHomoglyph } from './homoglyphs';
-import { sumBy } from './lineMetrics';
 import { getText } from './words';
 
 // Keeps a letter that has no reading in a script from ruling that script out altogether.

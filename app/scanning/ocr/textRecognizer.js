@@ -54,14 +54,14 @@ export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions })
 
   const runModel = async (modelName, inputs) => (await getModel(modelName))(inputs);
 
-  async function load() {
+  async function loadCommonModels() {
     for (const modelName of COMMON_MODEL_NAMES) await getModel(modelName);
   }
 
   async function recognize(image) {
-    await load();
+    await loadCommonModels();
     return recognizeText(runModel, image);
   }
 
-  return { load, runModel, recognize };
+  return { load: loadCommonModels, runModel, recognize };
 }

@@ -1,5 +1,5 @@
+import { sumBy } from '../../utils/numbers';
 import { isIcon } from './icons';
-import { sumBy } from './lineMetrics';
 
 // A word is { characters, space }: results of `decodeCharacters`, and the space after them or null.
 

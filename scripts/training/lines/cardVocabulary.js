@@ -6,7 +6,7 @@ export const LOCALES = [
   ...Object.entries({ hu: 2, hr: 2, ro: 2, lv: 2, tr: 6 }),
 ].map(([locale, weight]) => [weight, locale]);
 
-const splitList = (list) => list.trim().split(/,\s+/);
+export const splitList = (list) => list.trim().split(/,\s+/);
 
 export const PHONE_LABELS = splitList(`Tel, Tel., Tél., Phone, Ph, Fax, Mobile, Mob., Cell, Office,
   Direct, Telefon, Telefax, Mobil, Teléfono, Móvil, Cel., Fone, Tlf., GSM, Faks, Cep, tel., fax,
@@ -57,5 +57,5 @@ export const DOMAIN_SUFFIXES =
   nl, fi, li, cl, pl, it, info, ie, edu, gov, org, net, biz, co.uk, com.au, ac.uk, ru, gr, vn, ai`);
 
 export const ACCENTED_LOCALES = splitList(
-  'de, de, de, tr, tr, sv, fr, es, pt_BR, pl, cs_CZ, hu, fi',
+  'de, de, de, tr, tr, sv, fr, es, pt_BR, pl, pl, ro, ro, da, cs_CZ, hu, fi',
 );

@@ -1,5 +1,10 @@
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import { LINE_HEIGHT_PX, STEP_WIDTH_PX, TOP_PADDING } from '../../../app/scanning/ocr/modelFormat';
+import {
+  BOTTOM_PADDING,
+  LINE_HEIGHT_PX,
+  STEP_WIDTH_PX,
+  TOP_PADDING,
+} from '../../../app/scanning/ocr/modelFormat';
 import { drawSymbol } from './drawSymbol';
 import { createFontLibrary, measureInk } from './fontLibrary';
 import { simulatePhoto } from './simulatePhoto';
@@ -126,14 +131,15 @@ export const createLineRenderer = async (fontDirectories) => {
     const minStepCount = 2 + label.length * MIN_STEPS_PER_CHARACTER;
     const width = STEP_WIDTH_PX * Math.ceil(Math.max(naturalWidth / STEP_WIDTH_PX, minStepCount));
     // The same padding as in `readLines`.
-    const paddingPx = TOP_PADDING * box.height;
+    const top = box.y - TOP_PADDING * box.height;
+    const height = (1 + TOP_PADDING + BOTTOM_PADDING) * box.height;
     return drawPixels(width, LINE_HEIGHT_PX, (canvas) => {
       canvas.clear(canvasKit.Color(...conditions.paperColor));
       canvas.translate(width / 2, LINE_HEIGHT_PX / 2);
       canvas.rotate(isUpsideDown ? 180 : 0, 0, 0);
-      canvas.scale(width / box.width, LINE_HEIGHT_PX / (box.height + paddingPx));
+      canvas.scale(width / box.width, LINE_HEIGHT_PX / height);
       canvas.skew(conditions.shear, (conditions.baselineDrift * conditions.fontSizePx) / box.width);
-      canvas.translate(-box.x - box.width / 2, -box.y - (box.height - paddingPx) / 2);
+      canvas.translate(-box.x - box.width / 2, -top - height / 2);
       canvas.drawImageOptions(image, 0, 0, canvasKit.FilterMode.Linear, canvasKit.MipmapMode.None);
     });
   };

@@ -1,6 +1,7 @@
+import { splitList } from './cardVocabulary';
+
 // Words of business cards that faker lacks, by language. In a pattern, # is a random digit.
 
-const splitList = (list) => list.trim().split(/,\s+/);
 const splitWords = (list) => list.trim().split(/\s+/);
 
 export const JAPANESE = {
