@@ -6,6 +6,7 @@ import { buildContact, buildTag } from '../fixtures/factories';
 import {
   pressButton,
   pressRole,
+  loadStore,
   readStoredState,
   renderApp,
   restartApp,
@@ -26,7 +27,7 @@ async function openSettings(prepare) {
   const services = createFakeServices();
   await services.files.writeBytes(services.files.getDocumentUri(IMAGE_PATH), imageBytes);
   await seedRecords(services, { contacts: [contact], tags: [tag] });
-  const actions = await readStoredState(services);
+  const actions = await loadStore(services);
   await prepare?.(services, actions);
   await renderApp({ services });
   await selectTab('Settings');
@@ -175,7 +176,7 @@ describe('restore', () => {
     const services = await openSettings();
     const backupText = await createBackupText(services);
     await screen.unmount();
-    await (await readStoredState(services)).deleteContacts([contact.id]);
+    await (await loadStore(services)).deleteContacts([contact.id]);
     await renderApp({ services });
     await selectTab('Settings');
     await replaceWithFile(services, backupText);
@@ -285,7 +286,7 @@ describe('Undo restore', () => {
     const services = await openSettings();
     await replaceWithFile(services, otherBackupText);
     await screen.unmount();
-    await changeData?.(await readStoredState(services));
+    await changeData?.(await loadStore(services));
     await renderApp({ services });
     await selectTab('Settings');
     return services;

@@ -3,13 +3,24 @@ import App from '../../app/App';
 import { createAppStore } from '../../app/store';
 import { seedRecords } from '../../dev/seedRecords';
 import { createFakeServices } from '../fakes';
+import { createFakeStorage } from '../fakes/storage';
 
-/** Returns the state that a restart would load from `services`. */
-export async function readStoredState(services) {
+export async function loadStore(services) {
   const store = createAppStore(services);
   await store.getState().load();
   return store.getState();
 }
+
+/**
+ * Returns the state that a restart would load from `services`. It loads a copy, because a load
+ * removes the temporary files and uncommitted writes of the running app.
+ */
+export const readStoredState = (services) =>
+  loadStore({
+    ...services,
+    storage: createFakeStorage({ items: new Map(services.storage.items) }),
+    files: { ...services.files, remove: async () => {} },
+  });
 
 /** Starts the whole app on fake services that hold `records`, and returns the services. */
 export async function renderApp({ records, services = createFakeServices() } = {}) {

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { yieldToEventLoop } from '../../app/utils/timeSlices';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
 import { pressButton, pressRole, renderApp, selectTab } from './renderApp';
+
+// On a busy machine, each step of a save ends its time slice.
+const MAX_YIELD_COUNT_OF_SAVE = 8;
 
 /** Starts the app on the Resumes tab, with one resume that has `values` and `entryValues`. */
 export async function renderResumeList({ values, entryValues = [], services } = {}) {
@@ -43,5 +47,8 @@ export async function sendAppToBackground() {
   const activeCalls = calls.filter(
     ([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0,
   );
-  await act(async () => activeCalls.forEach(([, listener]) => listener('background')));
+  await act(async () => {
+    activeCalls.forEach(([, listener]) => listener('background'));
+    for (let index = 0; index < MAX_YIELD_COUNT_OF_SAVE; index += 1) await yieldToEventLoop();
+  });
 }
