@@ -7,6 +7,9 @@ function renameDoubtfulFields(capture) {
     scan: {
       ...scan,
       flaggedFields: doubtfulFields,
+      fieldEvidence: Object.fromEntries(
+        doubtfulFields.map((path) => [path, { reason: 'unknown' }]),
+      ),
       isReady: scan.lines.length > 0 && doubtfulFields.length === 0,
       lineValues: scan.lines.map(({ text }, index) => [
         { text, kind: 'text', path: lineFields[index] },

@@ -151,6 +151,8 @@ const scanSchema = z.looseObject({
   fields: personSchema.extend({ notes: text, rawText: text }),
   flaggedFields: z.array(z.string()),
   isReady: z.boolean(),
+  omission: createNullableSchema(z.string()),
+  qrCodes: textList,
   fieldEvidence: z
     .record(
       z.string(),

@@ -1,7 +1,9 @@
 import { createPrintedText } from '../contacts/printedText';
 import { compareValues } from './compareValues';
-import { mergeFields } from './mergeReadings';
-import { TEXT_FIELD_NAMES } from './readingItems';
+import { CARD_REASONS, mergeFields, offerAlternative } from './mergeReadings';
+import { applyQrContent, isSamePerson } from './qr/applyQrContent';
+import { parseQrText } from './qr/parseQrText';
+import { listFlaggedPaths, listItems, TEXT_FIELD_NAMES } from './readingItems';
 
 /**
  * @typedef {import('./readCard').CardReading} Side The front or back of a card. A card is a list
@@ -19,6 +21,8 @@ import { TEXT_FIELD_NAMES } from './readingItems';
 const LIST_NAMES = ['phones', 'faxes', 'emails', 'socials'];
 // The reasons for a flag that a sure reading of the other side can settle.
 const SETTLED_REASONS = ['misread', 'ambiguous', 'cutOff'];
+// These need review even if the merged card does not use the value that they flag.
+const LASTING_REASONS = ['unreadableScript', ...CARD_REASONS];
 const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 export const getFieldName = (path) => path.split('.')[0].replace('faxes', 'phones');
@@ -34,13 +38,36 @@ export const createSavedSide = (contact, uri) => ({
   isSaved: true,
 });
 
-/** Returns `sides` with the one that names the person first, since the other is often a logo. */
-function sortByPriority(sides) {
-  const [front, back] = sides;
-  if (!back) return sides;
+/** Returns the Reading of `main` after the contact codes of `other` have settled its print. */
+function applyOtherCodes(main, { qrCodes = [] }) {
+  const contents = qrCodes.map(parseQrText).filter((content) => content?.fields);
+  return main.isSaved ? main : contents.reduce(applyQrContent, main);
+}
+
+/** Flags the name of `reading` if `other` surely has another one: it is then another card. */
+function flagOtherPerson(reading, other) {
+  if (other.flaggedFields.includes('fullName') || isSamePerson(reading, other.fields))
+    return reading;
+  const { evidence } = offerAlternative(listItems(reading).fullName, other.fields.fullName);
+  const fullName = { ...evidence, reason: 'otherPerson' };
+  return { ...reading, fieldEvidence: { ...reading.fieldEvidence, fullName } };
+}
+
+/**
+ * Returns `sides`, each with its `sideIndex`, and the main one first, checked against the other.
+ * The main one names the person, since the other is often a logo.
+ */
+function reconcileSides(sides) {
+  const [front, back] = sides.map((side, sideIndex) => ({ ...side, sideIndex }));
+  if (!back) return [front];
   const isBackMain =
     !front.isSaved && !front.fields.fullName && back.lines.length > front.lines.length;
-  return isBackMain ? [back, front] : sides;
+  const [main, other] = isBackMain ? [back, front] : [front, back];
+  const { fields, fieldEvidence } = flagOtherPerson(applyOtherCodes(main, other), other);
+  return [
+    { ...main, fields, fieldEvidence, flaggedFields: listFlaggedPaths(fieldEvidence) },
+    other,
+  ];
 }
 
 /** True if `other` surely read the text field `name`, which `main` misread or read in part. */
@@ -54,7 +81,7 @@ function isSettledBy(main, other, name) {
 }
 
 export function mergeSideFields(sides) {
-  const [main, other] = sortByPriority(sides);
+  const [main, other] = reconcileSides(sides);
   if (!other) return main.fields;
   const settledNames = TEXT_FIELD_NAMES.filter((name) => isSettledBy(main, other, name));
   const settledFields = Object.fromEntries(settledNames.map((name) => [name, other.fields[name]]));
@@ -72,13 +99,13 @@ const listPathValues = (fields) => [
 
 /** @returns {SideValue[]} Those of the main side first. */
 export function listSideValues(sides) {
-  const [main, other] = sortByPriority(sides);
+  const [main, other] = reconcileSides(sides);
   const listValues = (side) =>
     listPathValues(side.fields).map(([path, value]) => ({
       lineIndexes: [],
       alternatives: [],
       ...side.fieldEvidence[path],
-      sideIndex: sides.indexOf(side),
+      sideIndex: side.sideIndex,
       fieldName: getFieldName(path),
       value,
       isFlagged: side.flaggedFields.includes(path),
@@ -88,15 +115,18 @@ export function listSideValues(sides) {
 
   // What the other side lacks is no reason to check, but what it prints unreadably is.
   const otherValues = listValues(other)
-    .filter(({ value, reason }) => value || reason === 'unreadableScript')
+    .filter(({ value, reason }) => value || LASTING_REASONS.includes(reason))
     .map((item) =>
-      item.fieldName === 'fullName' && !item.value && main.fields.fullName
+      item.fieldName === 'fullName' &&
+      !item.value &&
+      item.reason === 'unreadableScript' &&
+      main.fields.fullName
         ? { ...item, fieldName: 'alternateName' }
         : item,
     );
   const isSupplied = ({ fieldName, value, reason }) =>
     !value &&
-    reason !== 'unreadableScript' &&
+    !LASTING_REASONS.includes(reason) &&
     otherValues.some((item) => item.fieldName === fieldName && item.value);
   return [...mainValues.filter((item) => !isSupplied(item)), ...otherValues];
 }
@@ -108,14 +138,15 @@ export function findSideValue(sideValues, fieldName, value) {
   return sideValues.find((item) => fieldNames.includes(item.fieldName) && item.value === value);
 }
 
-/** @returns {SideValue[]} The flagged values of the merged `sides`, and their unreadable text. */
+/** @returns {SideValue[]} The flagged values of the merged `sides`, and those with a lasting reason. */
 export function listFlaggedValues(sides) {
   const sideValues = listSideValues(sides);
   const usedValues = listPathValues(mergeSideFields(sides)).map(([path, value]) =>
     findSideValue(sideValues, getFieldName(path), value),
   );
   return sideValues.filter(
-    (item) => item.isFlagged && (usedValues.includes(item) || item.reason === 'unreadableScript'),
+    (item) =>
+      item.isFlagged && (usedValues.includes(item) || LASTING_REASONS.includes(item.reason)),
   );
 }
 

@@ -5,7 +5,7 @@ import { LIST_FIELD_NAMES, listItems, TEXT_FIELD_NAMES, toReading } from './read
 /** Best match first. */
 const MATCHING_RELATIONS = ['same', 'longer', 'shorter', 'misread', 'similar'];
 /** These reasons concern the whole card, so no value settles them. */
-const CARD_REASONS = ['multipleCards', 'notACard'];
+export const CARD_REASONS = ['multipleCards', 'notACard'];
 /** A printed value that is wrong with more than this probability does not outrank a code. */
 const MAX_TRUSTED_RISK = 0.5;
 const NON_LATIN_LETTER_PATTERN = /(?![A-Za-z\u00aa-\u02ff\u1e00-\u1eff])\p{L}/u;
@@ -164,8 +164,10 @@ export function mergeReadings(reading, other, { isExact = false } = {}) {
   const listEvidence = {};
   for (const name of LIST_FIELD_NAMES) {
     const evidence = reading.fieldEvidence?.[name];
-    if (evidence && otherItems[name].length === 0) listEvidence[name] = evidence;
-    items[name] = mergeLists(name, items[name], otherItems[name], isExact);
+    const merged = mergeLists(name, items[name], otherItems[name], isExact);
+    // Only a further item can be the one that the list lacked.
+    if (evidence && merged.length === items[name].length) listEvidence[name] = evidence;
+    items[name] = merged;
   }
   const { fields, fieldEvidence } = toReading(items);
   const notes = mergeNotes([reading.fields.notes, other.fields.notes, ...leftovers], items);

@@ -8,6 +8,7 @@ import { applyQrContent } from './qr/applyQrContent';
 import { decodeQrCodes } from './qr/decodeQrCodes';
 import { parseQrText } from './qr/parseQrText';
 import { removeCodeLines } from './qr/removeCodeLines';
+import { listFlaggedPaths } from './readingItems';
 
 const CARD_QUALITY_PERCENT = 88;
 
@@ -18,6 +19,7 @@ const CARD_QUALITY_PERCENT = 88;
  * @property {{ uri: string, width: number, height: number }} cardImage The upright, cropped JPEG.
  * @property {import('./fields/shapes').Line[]} lines With boxes in pixels of `cardImage`.
  * @property {string[]} qrCodes The text of each QR code that holds contact details or a link.
+ * @property {'cutOff' | 'skippedLines' | null} omission Why text of the card may not have been read.
  * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
 
@@ -40,14 +42,22 @@ async function recognizeLines(textRecognizer, { image, corners }) {
 /** Returns the Classification of the printed `lines` together with the `contents` of QR codes. */
 function classifyCard(lines, contents) {
   const classification = classifyLines(lines);
-  // Without print, no field can be missing from what was read.
+  // Without print, only the name can be missing from what was read.
   const isCodeOnly = lines.length === 0 && contents.length > 0;
-  const printed = isCodeOnly ? { ...classification, fieldEvidence: {} } : classification;
+  const { fullName } = classification.fieldEvidence;
+  const printed = isCodeOnly ? { ...classification, fieldEvidence: { fullName } } : classification;
   const { fields, fieldEvidence: evidence } = contents.reduce(applyQrContent, printed);
   const fieldEvidence = flagCutFields(evidence, lines);
-  const flaggedFields = Object.keys(fieldEvidence).filter((path) => fieldEvidence[path].reason);
+  const flaggedFields = listFlaggedPaths(fieldEvidence);
   const isReady = flaggedFields.length === 0 && Boolean(fields.fullName || fields.company);
   return { ...classification, fields, fieldEvidence, flaggedFields, isReady };
+}
+
+function findOmission({ image, corners }, lines, skippedLineCount) {
+  if (skippedLineCount > 0) return 'skippedLines';
+  return lines.some(({ isCut }) => isCut) || hasPrintBeyondOutline(image, corners)
+    ? 'cutOff'
+    : null;
 }
 
 /**
@@ -74,15 +84,12 @@ export async function readCard(services, photo) {
     lines,
     contactCodes.map(({ content }) => content),
   );
-  const isComplete =
-    photo.defect === null &&
-    recognition.skippedLineCount === 0 &&
-    !lines.some(({ isCut }) => isCut) &&
-    !hasPrintBeyondOutline(photo.image, photo.corners);
+  const omission = findOmission(photo, lines, recognition.skippedLineCount);
   const bytes = photo.image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT);
   return {
     ...classification,
-    isReady: classification.isReady && isComplete && !recognition.recognitionError,
+    isReady: classification.isReady && !(photo.defect || omission || recognition.recognitionError),
+    omission,
     lines,
     qrCodes: contactCodes.map(({ text }) => text),
     cardImage: { uri: await writeTemporaryJpeg(services, bytes), ...size },

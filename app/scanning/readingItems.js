@@ -81,3 +81,7 @@ export function toReading(items) {
     ),
   };
 }
+
+/** Returns the form paths whose evidence has a reason. */
+export const listFlaggedPaths = (fieldEvidence) =>
+  Object.keys(fieldEvidence).filter((path) => fieldEvidence[path].reason);

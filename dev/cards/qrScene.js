@@ -1,4 +1,5 @@
 import QRCode from 'qrcode';
+import toShiftJis from 'qrcode/helper/to-sjis';
 import { createRandom } from './random';
 import { createRandomScene } from './randomScene';
 
@@ -21,9 +22,12 @@ const CODE_FORMATS = [
 ];
 const PHOTO_SCALE = 2.8;
 
-/** Returns the `shapes` of a card design that draw `text` as a QR code, `size` pixels wide. */
+/**
+ * Returns the `shapes` of a card design that draw `text` as a QR code, `size` pixels wide. `text`
+ * can also be a list of segments, as the `qrcode` package takes them.
+ */
 export function createQrShapes({ text, x, y, size, level = 'M', colors = COLOR_PAIRS[0] }) {
-  const { modules } = QRCode.create(text, { errorCorrectionLevel: level });
+  const { modules } = QRCode.create(text, { errorCorrectionLevel: level, toSJISFunc: toShiftJis });
   const unit = size / modules.size;
   const squares = [...modules.data].map((isDark, index) => {
     const [column, row] = [index % modules.size, Math.floor(index / modules.size)];

@@ -51,6 +51,20 @@ test('the batch list names what to check', async () => {
   expect(await screen.findByText('Check title, email')).toBeOnTheScreen();
 });
 
+describe('a crop that may have left out text', () => {
+  test('is named in the batch list', async () => {
+    await openList({ omission: 'cutOff' });
+
+    expect(await screen.findByText('Check crop')).toBeOnTheScreen();
+  });
+
+  test('is named in Review', async () => {
+    await openReview({ omission: 'cutOff' });
+
+    expect(screen.getByText(/^The crop may have left out some text/)).toBeOnTheScreen();
+  });
+});
+
 describe('a flagged field', () => {
   beforeEach(() => openReview({ fieldEvidence: MISREAD_EMAIL }));
 

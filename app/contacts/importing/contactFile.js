@@ -1,7 +1,7 @@
 import { decodeText, TextEncodingError } from '../../utils/decodeText';
 import { createRowReader } from './csvRows';
 import { readCsvTable } from './csvTable';
-import { decodeCharset } from './decodeCharset';
+import { decodeDeclaredCharset } from './decodeCharset';
 import { checkContactCount, checkImportSize, createImportError } from './importLimits';
 import { parseVCard } from './parseVCard';
 import { hasVCard, splitVCards } from './vCardProperties';
@@ -12,15 +12,8 @@ import { hasVCard, splitVCards } from './vCardProperties';
  */
 
 const SNIFFED_LENGTH = 4096;
-const DECLARED_CHARSET_PATTERN = /;CHARSET="?(?!utf-?8)([\w-]+)/i;
 
 const isZipFile = (bytes) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 0x09;
-
-/** Outlook writes a vCard in the charset that its properties declare. */
-function decodeDeclaredCharset(bytes) {
-  const charset = DECLARED_CHARSET_PATTERN.exec(new TextDecoder().decode(bytes))?.[1];
-  return charset ? decodeCharset(bytes, charset) : null;
-}
 
 function decodeFile(bytes) {
   try {

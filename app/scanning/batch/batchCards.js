@@ -42,9 +42,9 @@ export const getCardDefect = ({ front, back }) =>
 
 export const hasFailedBack = ({ back }) => Boolean(back?.failure);
 
-/** The other side can settle flags, but not a doubt about the whole photo, such as skipped text. */
-const isReadyOrFlagged = (scan) =>
-  scan.isReady || scan.flaggedFields.length > 0 || !hasContent(scan);
+/** The other side can settle flags, but not text that was never read. */
+export const getCardOmission = (card) =>
+  listCardScans(card).find(({ omission }) => omission)?.omission ?? null;
 
 /** True if `card` can be saved without review. */
 export function isCardReady(card) {
@@ -52,7 +52,7 @@ export function isCardReady(card) {
   const scans = listCardScans(card);
   return (
     scans.some(({ isReady }) => isReady) &&
-    scans.every(isReadyOrFlagged) &&
+    !getCardOmission(card) &&
     !getCardDefect(card) &&
     listFlaggedValues(scans).length === 0
   );

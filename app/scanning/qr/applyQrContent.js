@@ -7,7 +7,7 @@ import { parseSocialUrl } from '../../contacts/socials';
 import { joinLines, joinNonEmpty } from '../../utils/text';
 import { compareValues } from '../compareValues';
 import { haveSameScript, isProbablyWrong, mergeReadings, offerAlternative } from '../mergeReadings';
-import { listItems } from '../readingItems';
+import { listItems, TEXT_FIELD_NAMES } from '../readingItems';
 
 // Shorteners, code generators, messengers, maps and stores, whose links are nobody's website.
 const SERVICE_HOST_PATTERN =
@@ -48,8 +48,8 @@ function toLinkFields(link, { fields: { website }, fieldEvidence }) {
   return { website: site, notes: shortenWebsite(link) === shortenWebsite(site) ? '' : notes };
 }
 
-/** False if the code names somebody other than the person printed on the card. */
-function isSamePerson({ fields, fieldEvidence }, codeFields) {
+/** False if `codeFields` name somebody other than the person printed on the card. */
+export function isSamePerson({ fields, fieldEvidence }, codeFields) {
   const [name, codeName] = [fields.fullName, codeFields.fullName];
   if (!name || !codeName || !haveSameScript(name, codeName)) return true;
   const evidence = fieldEvidence.fullName;
@@ -106,11 +106,21 @@ function applyContact(reading, codeFields) {
   return mergeExactFields(reading, { ...namedFields, website: '', notes });
 }
 
+/** Flags each text field that the code holds in an unknown charset, and the print lacks. */
+function flagGarbledFields({ fields, fieldEvidence }, garbledNames) {
+  const entries = TEXT_FIELD_NAMES.filter(
+    (name) => garbledNames.includes(name) && !fields[name] && !fieldEvidence[name]?.reason,
+  ).map((name) => [name, { lineIndexes: [], alternatives: [], risk: 1, reason: 'missing' }]);
+  return { fields, fieldEvidence: { ...fieldEvidence, ...Object.fromEntries(entries) } };
+}
+
 /**
  * Returns the printed `reading` combined with the `content` of a QR code on the same card.
  * @param {import('../readingItems').Reading} reading
  * @param {import('./parseQrText').QrContent} content
  * @returns {import('../readingItems').Reading}
  */
-export const applyQrContent = (reading, { fields, link }) =>
-  link ? mergeExactFields(reading, toLinkFields(link, reading)) : applyContact(reading, fields);
+export const applyQrContent = (reading, { fields, garbledNames, link }) =>
+  link
+    ? mergeExactFields(reading, toLinkFields(link, reading))
+    : flagGarbledFields(applyContact(reading, fields), garbledNames);

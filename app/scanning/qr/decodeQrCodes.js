@@ -11,6 +11,7 @@ import {
   roundBox,
   transformPoints,
 } from '../geometry';
+import { decodeSegment } from './decodeSegment';
 import { findFinderPatterns } from './findFinderPatterns';
 import { fitToOutline, fitToTimingPatterns } from './fitPerspective';
 
@@ -31,7 +32,12 @@ const MARGIN_MODULES = 10;
 const MODULE_SIZES_PX = [4, 6, 3];
 const MAX_REGION_SIDE_PX = 1000;
 const MAX_REGION_COUNT = 3;
-const DECODER_OPTIONS = { format: 'RGBA', effort: 4, timeLimit: Infinity };
+const DECODER_OPTIONS = {
+  format: 'RGBA',
+  effort: 4,
+  timeLimit: Infinity,
+  textDecoder: decodeSegment,
+};
 
 const toPoint = ({ x, y }) => [x, y];
 

@@ -6,6 +6,7 @@ import { PERSON_FIELD_NAMES } from '../../records/schemas';
 /**
  * @typedef {object} QrContent
  * @property {object} [fields] The person fields and `notes` that a contact code holds.
+ * @property {string[]} [garbledNames] The `fields` that lack a value whose charset is unknown.
  * @property {string} [link] The web address that a link code holds.
  */
 
@@ -16,27 +17,32 @@ const MECARD_FIELDS = {
   URL: ['website', 'Website'],
   ORG: ['company', 'Company'],
   TITLE: ['jobTitle', 'Job title'],
+  TIL: ['jobTitle', 'Job title'],
+  DIV: ['department', 'Department'],
   NOTE: ['notes', 'Note'],
   MEMORY: ['notes', 'Note'],
   NICKNAME: ['nickname', 'Nickname'],
   BDAY: ['birthday', 'Birthday'],
 };
-const MECARD_PROPERTY_PATTERN = /([A-Z-]+):((?:\\.|[^\\;])*)/gis;
-// What the decoder gives for bytes that are not UTF-8.
+// Many generators do not escape semicolons, so a value ends only before a property or the end.
+const MECARD_PROPERTY_PATTERN = /([A-Z-]+):((?:\\.|[^\\;]|;(?!\s*(?:[A-Z-]+:|;|$)))*)/gis;
+// Some generators indent every line, which would otherwise continue the line before it.
+const INDENTED_END_PATTERN = /^[ \t]+END:VCARD/im;
+// What the decoder gives for bytes of an unknown charset.
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 const unescapeValue = (value) => value.replace(/\\(.)/gs, '$1');
 
-const splitAtCommas = (value) =>
-  (value.match(/(?:\\.|[^\\,])+/gs) ?? [])
+const splitComponents = (value) =>
+  (value.match(/(?:\\.|[^\\,;])+/gs) ?? [])
     .map((part) => unescapeValue(part).trim())
     .filter(Boolean);
 
 function listMecardEntries(name, value) {
   if (name === 'ADR')
-    return { field: 'address', title: 'Address', value: splitAtCommas(value).join(', ') };
+    return { field: 'address', title: 'Address', value: splitComponents(value).join(', ') };
   if (name === 'N') {
-    const [first = '', ...others] = splitAtCommas(value);
+    const [first = '', ...others] = splitComponents(value);
     if (others.length === 0) return { field: 'fullName', title: 'Name', value: first };
     return [
       { field: 'familyName', title: 'Name', value: first },
@@ -61,8 +67,11 @@ const decodePercentEscapes = (text) =>
 const parseSingleValue = (field, title, value) =>
   buildImportedContact([{ field, title, value: decodePercentEscapes(value) }]).values;
 
+const removeIndentation = (text) =>
+  INDENTED_END_PATTERN.test(text) ? text.replace(/^[ \t]+/gm, '') : text;
+
 function parseContact(text) {
-  if (/^BEGIN:VCARD/i.test(text)) return parseVCards(text)[0];
+  if (/^BEGIN:VCARD/i.test(text)) return parseVCards(removeIndentation(text))[0];
   if (isEmail(text)) return parseSingleValue('email', 'Email', text);
   const [, scheme = '', body] = /^([a-z]+):(.*)$/is.exec(text) ?? [];
   switch (scheme.toLowerCase()) {
@@ -77,9 +86,10 @@ function parseContact(text) {
   }
 }
 
+const isGarbled = (value) => JSON.stringify(value).includes(REPLACEMENT_CHARACTER);
+
 /** Returns `value`, or an empty one if the code's text encoding garbled it. */
 function omitGarbled(value) {
-  const isGarbled = (item) => JSON.stringify(item).includes(REPLACEMENT_CHARACTER);
   if (Array.isArray(value)) return value.filter((item) => !isGarbled(item));
   if (!isGarbled(value)) return value;
   return typeof value === 'string' ? '' : null;
@@ -93,5 +103,6 @@ export function parseQrText(codeText) {
   const names = [...PERSON_FIELD_NAMES, 'notes'].filter((name) => name in contact);
   const fields = Object.fromEntries(names.map((name) => [name, omitGarbled(contact[name])]));
   const hasDetails = names.some((name) => name !== 'notes' && fields[name]?.length > 0);
-  return hasDetails ? { fields } : null;
+  const garbledNames = names.filter((name) => isGarbled(contact[name]));
+  return hasDetails ? { fields, garbledNames } : null;
 }

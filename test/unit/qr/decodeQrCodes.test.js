@@ -73,3 +73,24 @@ test('a code outside the outline is ignored', async () => {
 
   expect(await decodeScene(createCode(), {}, outline)).toEqual([]);
 });
+
+test('a code in Latin-1 is decoded', async () => {
+  const text = [{ mode: 'byte', data: Buffer.from('MECARD:N:Müller,Jörg;;', 'latin1') }];
+
+  expect(await decodeScene(createCode({ text }))).toEqual(['MECARD:N:Müller,Jörg;;']);
+});
+
+test('a code in Kanji mode is decoded without the Shift JIS decoder of the platform', async () => {
+  const text = [
+    { mode: 'byte', data: 'MECARD:N:' },
+    { mode: 'kanji', data: '鈴木一郎' },
+  ];
+  const decode = jest.spyOn(TextDecoder.prototype, 'decode');
+
+  const texts = await decodeScene(createCode({ text }));
+
+  const encodings = decode.mock.contexts.map(({ encoding }) => encoding);
+  decode.mockRestore();
+  expect(texts).toEqual(['MECARD:N:鈴木一郎']);
+  expect(encodings).not.toContain('shift_jis');
+});

@@ -48,7 +48,20 @@ test.each([
   expect(parseQrText(text)).toBeNull();
 });
 
-test('a value in another encoding than UTF-8 is left out', () => {
+test('a vCard whose lines are all indented is read', () => {
+  const text = 'BEGIN:VCARD\n  VERSION:3.0\n  FN:Jo Doe\n  TEL:030 5550 1234\n  END:VCARD';
+
+  expect(parseQrText(text).fields).toMatchObject({ fullName: 'Jo Doe', phones: ['030 5550 1234'] });
+});
+
+test('an unescaped semicolon does not end a MECARD value', () => {
+  expect(parseQrText('MECARD:N:Doe;Jo;ORG:Hale; Orr;;').fields).toMatchObject({
+    fullName: 'Jo Doe',
+    company: 'Hale; Orr',
+  });
+});
+
+test('a value in an unknown charset is left out', () => {
   expect(parseQrText('MECARD:N:M\ufffdller,Jo;TEL:030 5550 1234;;').fields).toMatchObject({
     fullName: '',
     phones: ['030 5550 1234'],

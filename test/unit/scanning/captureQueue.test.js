@@ -8,6 +8,7 @@ import {
 import { saveReadyCaptures } from '../../../app/scanning/batch/readyCaptures';
 import { createFakeImageManipulator } from '../../fakes/images';
 import { createPeopleScanning, encodePersonPhotos } from '../../fakes/peopleScanning';
+import { buildScan } from '../../fixtures/scans';
 import { createDeferred } from '../../support/createDeferred';
 import { buildBackup, createTestStore } from '../../support/testStore';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
   app = await createTestStore();
   onError = jest.fn();
 });
-afterEach(() => stopQueue());
+afterEach(() => stopQueue?.());
 
 function startQueue(overrides) {
   stopQueue?.();
@@ -173,4 +174,22 @@ test('saving the ready captures skips one that was discarded meanwhile', async (
   const { savedCount } = await saveReadyCaptures(app, captureIds);
 
   expect(savedCount).toBe(1);
+});
+
+test('a scan keeps its flags and readiness after a restart', async () => {
+  const { id } = await addCapture();
+  const fieldEvidence = {
+    jobTitle: { reason: 'misread', lineIndexes: [0], alternatives: ['CEO'] },
+  };
+  const scan = buildScan({ fields: { jobTitle: 'CE0' }, fieldEvidence, omission: 'cutOff' });
+  await app.actions.updateCapture(id, { status: 'recognized', scan });
+
+  const [capture] = (await app.restart()).getState().captures;
+
+  expect(capture.scan).toMatchObject({
+    flaggedFields: ['jobTitle'],
+    isReady: false,
+    omission: 'cutOff',
+    fieldEvidence,
+  });
 });

@@ -66,6 +66,46 @@ test('the back completes a company that was guessed from the front', () => {
   expect(mergeSideFields([guessedFront, back]).company).toBe('Northwind Trading Ltd');
 });
 
-test('a back that is not ready for a reason other than a field needs review', () => {
-  expect(isReady(front, { ...buildScan({ fields: {} }), isReady: false })).toBe(false);
+test('a back with text beyond its outline needs review, even if the front settles its flags', () => {
+  expect(isReady(front, { ...logoSide, omission: 'cutOff' })).toBe(false);
+});
+
+test('a back that is a page of text needs review', () => {
+  const back = buildScan({ fields: {}, fieldEvidence: { fullName: { reason: 'notACard' } } });
+
+  expect(isReady(front, back)).toBe(false);
+});
+
+test('a back that names another person flags the name', () => {
+  const back = buildScan({ fields: { fullName: 'Tomas Achebe', phones: ['+44 20 7946 0999'] } });
+
+  expect(listFlaggedValues([front, back])).toMatchObject([
+    { fieldName: 'fullName', reason: 'otherPerson', alternatives: ['Tomas Achebe'] },
+  ]);
+});
+
+describe('a QR code on the back', () => {
+  const back = {
+    ...buildScan({
+      fields: { fullName: 'Olga Smirnova', jobTitle: 'Buyer', emails: ['olga@northwind.com'] },
+      lineValues: [],
+    }),
+    qrCodes: ['MECARD:N:Smirnova,Olga;TITLE:Buyer;EMAIL:olga@northwind.com;;'],
+  };
+
+  test('settles a misread value of the front', () => {
+    const misreadFront = buildScan({
+      fields: { fullName: 'Olga Smirnova', emails: ['o1ga@northwind.com'] },
+    });
+
+    expect(mergeSideFields([misreadFront, back]).emails).toEqual(['olga@northwind.com']);
+  });
+
+  test('is offered where the front really differs', () => {
+    const otherFront = buildScan({ fields: { fullName: 'Olga Smirnova', jobTitle: 'Director' } });
+
+    expect(listFlaggedValues([otherFront, back])).toMatchObject([
+      { value: 'Director', reason: 'qrDiffers', alternatives: ['Buyer'] },
+    ]);
+  });
 });

@@ -37,6 +37,23 @@ describe('a QR code', () => {
       isReady: true,
     });
   });
+
+  test.each([
+    ['no name', 'MECARD:ORG:Northwind;TEL:+447700900142;;', 'fullName'],
+    [
+      'a company in an unknown charset',
+      'MECARD:N:Oleg Popov;ORG:\xd1\xe5\xe2\xe5\xf0;;',
+      'company',
+    ],
+  ])('alone with %s flags that field', async (_, byteText, fieldName) => {
+    const text = [{ mode: 'byte', data: Buffer.from(byteText, 'latin1') }];
+    const card = { shapes: createQrShapes({ text, x: 400, y: 150, size: 300 }) };
+
+    expect(await context.scanBytes(await renderCard(card))).toMatchObject({
+      flaggedFields: [fieldName],
+      isReady: false,
+    });
+  });
 });
 
 describe('an outline', () => {
@@ -52,7 +69,7 @@ describe('an outline', () => {
   test('that leaves out the last line is not ready', async () => {
     const reading = await readWithin(SAMPLE_CARD, { x: 0, y: 0, width: 1050, height: 478 });
 
-    expect(reading.isReady).toBe(false);
+    expect(reading).toMatchObject({ isReady: false, omission: 'cutOff' });
   });
 });
 

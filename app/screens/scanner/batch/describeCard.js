@@ -1,5 +1,6 @@
 import {
   getCardDefect,
+  getCardOmission,
   hasCardText,
   hasFailedBack,
   isCardQueued,
@@ -22,7 +23,10 @@ const DEFECT_TEXTS = { blurred: 'This looks blurred', truncated: 'Photo is incom
 const PROBLEM_TEXTS = {
   unreadableScript: 'Unreadable script',
   multipleCards: 'More than one person',
+  otherPerson: 'The sides name two people',
   notACard: 'May not be a card',
+  cutOff: 'Text may be cut off',
+  skippedLines: 'Too much text',
 };
 
 const descriptionsByCard = new WeakMap();
@@ -56,9 +60,11 @@ function createDescription(card) {
     return { ...person, subtitle, group: 'check', status: 'Check back' };
   }
   const flaggedValues = listFlaggedValues(scans);
-  const problem = flaggedValues.map(({ reason }) => PROBLEM_TEXTS[reason]).find(Boolean);
-  const subtitle = problem ?? person.subtitle;
-  return { ...person, subtitle, group: 'check', status: describeFlags(flaggedValues) };
+  const omission = getCardOmission(card);
+  const reasons = [...flaggedValues.map(({ reason }) => reason), omission];
+  const subtitle = reasons.map((reason) => PROBLEM_TEXTS[reason]).find(Boolean) ?? person.subtitle;
+  const status = omission ? 'Check crop' : describeFlags(flaggedValues);
+  return { ...person, subtitle, group: 'check', status };
 }
 
 /** @returns {CardDescription} The row of the BatchCard `card` in the batch list. */

@@ -14,6 +14,9 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirming, confirmCrop] = useBusyAction(() => onConfirm(photo));
   const suggestsRetake = photo.defect === 'blurred' && cancelLabel === 'Retake';
+  const hint = photo.hasDetectedEdges
+    ? 'Drag the corners to the card’s edges'
+    : 'No edges found. Drag the corners.';
   const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
 
   // Reading starts at once, so that Confirm is immediate when the corners stay where they are.
@@ -24,24 +27,19 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
   return (
     <>
       <View className="flex-1 bg-backdrop pb-2">
-        {photo.defect && (
-          <View className="px-4 pt-3">
-            <PhotoDefectNotice defect={photo.defect} />
-          </View>
-        )}
         <CropCanvas
           key={photo.imageUri}
           photo={photo}
           corners={photo.corners}
           onChange={setCorners}
         />
-        <HintPill
-          text={
-            photo.hasDetectedEdges
-              ? 'Drag the corners to the card’s edges'
-              : 'No edges found. Drag the corners.'
-          }
-        />
+        {photo.defect ? (
+          <View className="px-4 pb-2">
+            <PhotoDefectNotice defect={photo.defect} />
+          </View>
+        ) : (
+          <HintPill text={hint} />
+        )}
       </View>
       <StepFooter
         textButtons={[

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Screen from '../../../components/Screen';
 import Spinner from '../../../components/Spinner';
 import StackHeader from '../../../components/StackHeader';
 import HintPill from '../HintPill';
@@ -8,6 +7,7 @@ import UnreadablePhoto from '../UnreadablePhoto';
 import { usePromiseResult } from '../usePromiseResult';
 import { useStepBack } from '../useStepBack';
 import CropEditor from './CropEditor';
+import DarkScreen from './DarkScreen';
 import GroupEditor from './GroupEditor';
 
 /**
@@ -23,14 +23,14 @@ const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm, onConfir
 
   if (onConfirmGroup && photo?.groupOutlines.length > 0) {
     return (
-      <Screen>
+      <DarkScreen>
         <GroupEditor {...editorProps} onConfirm={onConfirmGroup} onUseWholePhoto={setWholePhoto} />
-      </Screen>
+      </DarkScreen>
     );
   }
 
   return (
-    <Screen>
+    <DarkScreen>
       <StackHeader title="Adjust crop" onLeave={onCancel} />
       {photo && <CropEditor {...editorProps} onConfirm={onConfirm} />}
       {error && (
@@ -45,7 +45,7 @@ const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm, onConfir
           <HintPill text="Finding the card…" />
         </View>
       )}
-    </Screen>
+    </DarkScreen>
   );
 };
 

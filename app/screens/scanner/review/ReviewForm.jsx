@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import DividedList from '../../../components/DividedList';
 import LinkButton from '../../../components/LinkButton';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScrollArea from '../../../components/ScrollArea';
 import StackHeader from '../../../components/StackHeader';
@@ -15,6 +16,10 @@ import ReviewRow from './ReviewRow';
 import { useValueReplacement } from './useValueReplacement';
 
 const FIELD_NAMES = Object.keys(REVIEW_FIELDS);
+const OMISSION_TEXTS = {
+  cutOff: 'The crop may have left out some text. Compare it with the card',
+  skippedLines: 'There was too much text to read it all. Crop to the card',
+};
 const isFlaggedRow = ({ sideValue }) => Boolean(sideValue?.isFlagged);
 const compareRows = (first, second) =>
   FIELD_NAMES.indexOf(first.fieldName) - FIELD_NAMES.indexOf(second.fieldName);
@@ -44,6 +49,7 @@ const ReviewForm = ({ form, sides, title, headerAction, onBack, cardProps, child
     }),
     [replacement, sides, setValue],
   );
+  const omissionText = sides.map(({ omission }) => OMISSION_TEXTS[omission]).find(Boolean);
   const meetingFields = useMemo(() => <MeetingFields />, []);
 
   const addRow = (fieldName) => {
@@ -67,6 +73,7 @@ const ReviewForm = ({ form, sides, title, headerAction, onBack, cardProps, child
         <PinnedCard sides={sides} focus={focus} onFocus={setFocus} {...cardProps} />
       </StackHeader>
       <ScrollArea isAboveBar>
+        {omissionText && <Notice icon="crop" text={omissionText} />}
         <FormProvider {...form}>
           {rows.filter(isFlaggedRow).map((row) => (
             <Surface key={row.name}>{renderRow(row)}</Surface>

@@ -9,6 +9,7 @@ const EXPLANATIONS = {
   multipleCards: 'The photo seems to show more than one person. Adjust the crop.',
   notACard: 'This doesn’t look like a business card.',
   cutOff: 'The crop may have cut this off.',
+  otherPerson: 'The other side names somebody else. It may belong to another card.',
   qrDiffers: 'The card’s QR code says something else.',
 };
 
