@@ -7,11 +7,11 @@ import Touchable from './Touchable';
 const LinkButton = ({ label, icon = 'plus', className, ...touchableProps }) => (
   <Touchable
     label={label}
-    className={clsx('min-h-11 flex-row items-center gap-1 rounded-input', className)}
+    className={clsx('min-h-11 max-w-full flex-row items-center gap-1 rounded-input', className)}
     {...touchableProps}
   >
     <Icon name={icon} size={16} color="accent" />
-    <AppText variant="label" weight="semibold" color="accent">
+    <AppText variant="label" weight="semibold" color="accent" className="shrink">
       {label}
     </AppText>
   </Touchable>

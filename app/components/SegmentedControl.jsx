@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -8,6 +9,8 @@ import Touchable from './Touchable';
 /** `options` holds { value, label, icon? }. */
 const SegmentedControl = ({ options, value, onChange }) => {
   const { shadows } = useTheme();
+  // Equal widths would truncate the longest label.
+  const isNarrow = useIsNarrow();
   return (
     <View role="tablist" className="flex-row rounded-button bg-background">
       {options.map((option) => {
@@ -19,7 +22,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 rounded-button p-1"
+            className={clsx('min-h-11 shrink grow rounded-button p-1', !isNarrow && 'basis-0')}
           >
             {/* Android recreates a collapsed view without its radius when it gains a background. */}
             <View

@@ -42,7 +42,7 @@ const Snackbar = ({ text, isError, action, clearance, onDismiss }) => {
       </AppText>
       {action && (
         <Touchable {...action} className="-my-3 -mr-3 min-h-12 justify-center px-3">
-          <AppText variant="button" color="primaryPressed">
+          <AppText variant="button" color="primaryPressed" maxFontSizeMultiplier={1.4}>
             {action.label}
           </AppText>
         </Touchable>

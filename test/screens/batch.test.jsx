@@ -55,6 +55,17 @@ test('every card of a batch gets the event and its tags', async () => {
   expect(await readContacts(services)).toMatchObject([event, event]);
 });
 
+test('several photos picked in Single start a batch', async () => {
+  const services = await startBatch();
+  await pressRole('switch', 'Batch');
+  services.imagePicker.queueImages(encodePersonPhotos(2));
+
+  await pressButton('From photos');
+
+  await screen.findByText('All read');
+  expect(screen.getByText('2 cards')).toBeOnTheScreen();
+});
+
 test('60 ready cards are saved with one button', async () => {
   const services = await startBatch();
   services.imagePicker.queueImages(encodePersonPhotos(60));

@@ -15,11 +15,13 @@ const ScannerScreen = ({ navigation }) => {
   const goBack = useGoBack();
   const [isBatch, setIsBatch] = useState(false);
   const [isBackNext, setIsBackNext] = useState(false);
+  const takesBack = isBatch && isBackNext;
 
   const acceptPhotos = async (uris) => {
-    if (isBatch) {
+    if (isBatch || uris.length > 1) {
+      setIsBatch(true);
       // The import is not awaited, so the shutter is free at once.
-      importCaptures(uris, { isBack: isBackNext });
+      importCaptures(uris, { isBack: takesBack });
       setIsBackNext(false);
     } else if (navigation.isFocused()) navigation.navigate('PhotoReview', { sourceUri: uris[0] });
     else await files.remove(uris[0]);
@@ -36,7 +38,7 @@ const ScannerScreen = ({ navigation }) => {
       hint="Fit a card in the frame, or lay out up to 8"
       modeSwitch={<BatchSwitch isOn={isBatch} onChange={setIsBatch} />}
       onClose={goBack}
-      allowsMultiple={isBatch && !isBackNext}
+      allowsMultiple={!takesBack}
       topOverlay={<EventPill event={event} />}
       bottomOverlay={
         isBatch && (

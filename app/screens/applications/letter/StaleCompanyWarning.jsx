@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import {
   findStaleCompany,
   findStaleMentions,
@@ -43,13 +45,14 @@ const StaleCompanyWarning = ({ form, name, company }) => {
   });
   const staleCompany = findStaleCompany(text, sourceCompanies, company);
   const message = staleCompany && `Still names ${staleCompany}`;
+  const isNarrow = useIsNarrow();
   useAnnouncement(message);
   if (!staleCompany) return null;
 
   const replaceName = () =>
     form.setValue(name, replaceCompany(text, staleCompany, company), { shouldDirty: true });
   return (
-    <View className="flex-row items-center gap-2 rounded-button bg-warning-soft pl-3 pr-1">
+    <View className="flex-row flex-wrap items-center gap-x-2 rounded-button bg-warning-soft pl-3 pr-1">
       <Icon name="alert-outline" size={18} color="warningText" />
       <View className="flex-1 gap-0.5 py-2">
         <AppText variant="label" color="warningText">
@@ -61,6 +64,7 @@ const StaleCompanyWarning = ({ form, name, company }) => {
         variant="text"
         size="compact"
         label="Replace"
+        className={clsx(isNarrow && 'w-full')}
         aria-label={`Replace with ${company}`}
         onPress={replaceName}
       />

@@ -12,7 +12,7 @@ const TermRow = ({ label, terms, onAdd }) =>
         variant="label"
         color="secondary"
         maxFontSizeMultiplier={1.3}
-        className="min-w-[72px]"
+        className="min-w-[72px] shrink-0 pr-2"
       >
         {label}
       </AppText>

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import { FIELD_TITLES } from '../../../contacts/importing/csvColumns';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useOverlays } from '../../../hooks/useOverlays';
 import OptionDialog from '../../../modals/OptionDialog';
 import { useTheme } from '../../../theme/useTheme';
@@ -39,6 +41,7 @@ const createOption = ([value, label]) => ({
 const ColumnRow = ({ column, canBeLabel, onChangeField }) => {
   const { colors } = useTheme();
   const { showDialog } = useOverlays();
+  const isNarrow = useIsNarrow();
   const { header, field } = column;
   const sample = joinLines(column.sample.slice(0, MAX_SAMPLE_LENGTH));
 
@@ -56,14 +59,14 @@ const ColumnRow = ({ column, canBeLabel, onChangeField }) => {
   }
 
   return (
-    <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
-      <View className="flex-1">
+    <View className={clsx('py-2 pl-4 pr-3', !isNarrow && 'flex-row items-center gap-2')}>
+      <View className={isNarrow ? undefined : 'flex-1'}>
         <AppText variant="label" color="secondary" numberOfLines={2}>
           {header}
         </AppText>
         <AppText numberOfLines={1}>{sample}</AppText>
       </View>
-      <View className="max-w-[55%]">
+      <View className={isNarrow ? 'items-start' : 'max-w-[55%]'}>
         <Chip
           text={FIELD_TITLES[field]}
           label={`${header}: ${FIELD_TITLES[field]}`}

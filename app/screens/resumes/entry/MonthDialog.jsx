@@ -56,7 +56,7 @@ const MonthDialog = ({ title, value, precision, nearbyValue, onAnswer }) => {
           onPress={() => setIsPickingYear(!isPickingYear)}
           className="min-h-11 flex-row items-center rounded-input pl-4 pr-2"
         >
-          <AppText variant="header" color="accent">
+          <AppText variant="header" color="accent" maxFontSizeMultiplier={1.4}>
             {isPickingYear ? `${years[0]}–${years.at(-1)}` : year}
           </AppText>
           <Icon name={isPickingYear ? 'menu-up' : 'menu-down'} color="accent" />
