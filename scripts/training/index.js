@@ -18,7 +18,7 @@ const PLANS = {
   scripts: {
     head: SCRIPT_HEAD,
     peakLearningRate: 0.01,
-    epochs: [78, 100, 50].map((count) => ({
+    epochs: [80, 100, 100].map((count) => ({
       scripts: count,
       latin: Math.round(count / 10),
     })),
