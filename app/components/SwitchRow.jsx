@@ -4,10 +4,8 @@ import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const COMPACT_LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: 1.2 };
-
 /** A labelled switch whose whole row is the touch target. */
-const SwitchRow = ({ label, isOn, isCompact = false, onChange }) => {
+const SwitchRow = ({ label, isOn, onChange }) => {
   const { shadows } = useTheme();
   return (
     <Touchable
@@ -17,9 +15,7 @@ const SwitchRow = ({ label, isOn, isCompact = false, onChange }) => {
       onPress={() => onChange(!isOn)}
       className="min-h-11 flex-row items-center justify-between gap-2"
     >
-      <AppText {...(isCompact && COMPACT_LABEL_PROPS)} className="shrink">
-        {label}
-      </AppText>
+      <AppText className="shrink">{label}</AppText>
       <View
         className={clsx(
           'h-[30px] w-[50px] justify-center rounded-full px-0.5',

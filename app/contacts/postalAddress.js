@@ -1,4 +1,4 @@
-import { collapseWhitespace, splitFoldedWords } from '../utils/text';
+import { collapseWhitespace, toTerm } from '../utils/text';
 import { COUNTRIES, COUNTRY_CODES_BY_TERM, REGION_CODES, REGION_NAMES } from './vocabulary/places';
 
 /**
@@ -44,12 +44,11 @@ const COUNTRY_PATTERNS = [
   ['JP', /^〒/],
 ];
 
-const getTerm = (text) => splitFoldedWords(text).join('_');
 const isCity = (text = '') => CITY_PATTERN.test(text) && !STREET_PATTERN.test(text);
 const isRegionCode = (text) =>
-  /^[A-Z.]+$/.test(text) && REGION_CODES.has(getTerm(text).replace(/_/g, ''));
+  /^[A-Z.]+$/.test(text) && REGION_CODES.has(toTerm(text).replace(/_/g, ''));
 const isRegion = (text) =>
-  isRegionCode(text) || REGION_NAMES.has(getTerm(text)) || /^[a-z ]+shire$/i.test(text);
+  isRegionCode(text) || REGION_NAMES.has(toTerm(text)) || /^[a-z ]+shire$/i.test(text);
 
 /** Returns { city, region } of "Portland OR", "Milano (MI)", "São Paulo - SP" or "Leeds". */
 function splitCityAndRegion(text) {
@@ -99,7 +98,7 @@ function extractLeadingCode(lines) {
 function parseLines(address) {
   const matches = [...address.matchAll(/[^,\s][^,\n]*/g)];
   const lines = matches.map(([text]) => collapseWhitespace(text));
-  const country = lines.length > 1 && COUNTRIES.has(getTerm(lines.at(-1))) ? lines.pop() : '';
+  const country = lines.length > 1 && COUNTRIES.has(toTerm(lines.at(-1))) ? lines.pop() : '';
   const locality =
     extractTrailingCode(lines, country) ??
     extractLeadingCode(lines) ??
@@ -131,7 +130,7 @@ export function parseAddress(address) {
 /** Returns the ISO 3166 code of the country of `address`, whose parts are given, if it is evident. */
 export function findCountryCode(address, { country, region }) {
   if (/^(?!UK)[A-Z]{2}$/.test(country)) return country;
-  if (country) return COUNTRY_CODES_BY_TERM.get(getTerm(country));
+  if (country) return COUNTRY_CODES_BY_TERM.get(toTerm(country));
   if (address.length > MAX_ADDRESS_LENGTH) return undefined;
   const code = COUNTRY_PATTERNS.find(([, pattern]) => pattern.test(address))?.[0];
   return code === 'US' && !isRegion(region) ? undefined : code;

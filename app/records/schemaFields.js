@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 const isEmpty = (value) => value === null || value === undefined || value === '';
-const isObject = (value) => typeof value === 'object' && value !== null;
+export const isObject = (value) => typeof value === 'object' && value !== null;
 const isKnownField = (objectSchema, name) => Object.hasOwn(objectSchema.shape, name);
 
 const hasDefault = ({ type }) => type === 'default' || type === 'prefault' || type === 'optional';

@@ -21,6 +21,11 @@ export function splitFoldedWords(text) {
   return foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
+/** Returns `text` as a vocabulary lists it: "São Paulo" gives "sao_paulo". */
+export function toTerm(text) {
+  return splitFoldedWords(text).join('_');
+}
+
 /** Returns the first letter of the first and last word of `name`, in uppercase. */
 export function getInitials(name) {
   const letters = name

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { EVIDENCE, findMentions } from './findMentions';
 import { getSynonyms } from './knownTerms';
 import { findDepartmentRanges, findEmployerKeys } from './organizationNames';
@@ -75,7 +76,7 @@ function createTerm(mentions) {
   const best = mentions.reduce((first, second) => (second.score > first.score ? second : first));
   const hasKind = (kind) => mentions.some((mention) => mention.kind === kind);
   const repetitionCount = mentions.filter(({ kind }) => kind !== 'aside').length - 1;
-  const repetition = Math.min(Math.max(0, repetitionCount), MAX_REPETITION_COUNT);
+  const repetition = clamp(repetitionCount, 0, MAX_REPETITION_COUNT);
   return {
     ...best,
     score: best.score + repetition * REPETITION_SCORE,

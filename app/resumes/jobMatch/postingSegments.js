@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { collapseWhitespace, foldText } from '../../utils/text';
 import { cleanText } from './tokenize';
 
@@ -129,7 +130,7 @@ function getClauseKind(clause, sectionKind) {
 /** Job boards put the employer and the city on the lines below the job title, the city last. */
 function countHeaderLines(lines) {
   const bodyIndex = lines.findIndex((line) => PROSE_PATTERN.test(line) || getHeadingKind(line));
-  const headerLines = lines.slice(0, Math.min(Math.max(0, bodyIndex), MAX_HEADER_LINE_COUNT));
+  const headerLines = lines.slice(0, clamp(bodyIndex, 0, MAX_HEADER_LINE_COUNT));
   return headerLines.findLastIndex((line) => HEADER_LOCATION_PATTERN.test(line)) + 1;
 }
 

@@ -1,4 +1,5 @@
 import { getSocialUrl } from '../../contacts/socials';
+import { isObject } from '../../records/schemaFields';
 import { getHighlightFields } from '../highlights';
 import {
   assembleResume,
@@ -16,7 +17,7 @@ import {
   SECTION_FORMATS,
   writeBasics,
 } from './sectionFormats';
-import { compactValue, createSourcePatch, isObject, omitKeys } from './sourcePatch';
+import { compactValue, createSourcePatch, omitKeys } from './sourcePatch';
 
 const DATE_KEYS = ['startDate', 'endDate', 'date', 'releaseDate', 'expiryDate'];
 const ISO_DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;

@@ -1,5 +1,5 @@
+import { isObject } from '../../records/schemaFields';
 import { formatCount } from '../../utils/text';
-import { isObject } from './sourcePatch';
 
 const METADATA_KEYS = ['$schema', 'meta', 'custom'];
 const SECTION_LABELS = new Map([

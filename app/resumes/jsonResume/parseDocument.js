@@ -1,7 +1,7 @@
 import { BACKUP_FORMAT } from '../../backup/format';
+import { isObject } from '../../records/schemaFields';
 import { ResumeImportError } from '../imports/importedResume';
 import { documentSchema } from './documentSchema';
-import { isObject } from './sourcePatch';
 
 /** The keys that had another name before version 1 of JSON Resume, by section. */
 const RENAMED_KEYS = {

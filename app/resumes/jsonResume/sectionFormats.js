@@ -7,7 +7,7 @@ import { createEmptyEntry } from '../sections';
 export const formatLocation = ({ city, region, countryCode }) =>
   joinNonEmpty([city, region, countryCode], ', ');
 
-export const writeUrl = (website) => getWebsiteUrl(website) ?? website;
+const writeUrl = (website) => getWebsiteUrl(website) ?? website;
 
 const joinItems = (items) => joinNonEmpty(items, ', ');
 const formatList = (label, items) => (items.some(Boolean) ? `${label}: ${joinItems(items)}` : '');

@@ -1,10 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import { isObject } from '../../records/schemaFields';
 
 // An imported item often holds more than Deckle's fields: the day of a date, a degree's subject, a
 // list of courses, or keys of another tool. A patch remembers where the file differs from what an
 // export would write, and restores it for as long as the user has not edited those fields.
-
-export const isObject = (value) => typeof value === 'object' && value !== null;
 
 const isEmpty = (value) =>
   isObject(value) ? Object.keys(value).length === 0 : [null, undefined, ''].includes(value);

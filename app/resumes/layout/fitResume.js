@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import { SPACINGS, TEXT_SIZES } from '../design';
 import { createTemplate } from '../templates';
 import { layOutHighlight } from '../templates/sections';
@@ -30,7 +31,7 @@ function listCandidates(design) {
 }
 
 function countExcessLines(pages, design, pageTarget) {
-  const height = pages.slice(pageTarget).reduce((sum, page) => sum + page.contentHeight, 0);
+  const height = sumBy(pages.slice(pageTarget), (page) => page.contentHeight);
   return Math.ceil(height / createTemplate(design).styles.body.lineHeight);
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { measureText } from '../layout/measureText';
 import {
   createBox,
@@ -46,7 +47,7 @@ export function layOutIdentity(content, styles, column, align) {
   const { name, headline } = content;
   const fullSizeStyle = getNameStyle(content, styles);
   const fittingScale = (column.width - 1) / measureLine(name, fullSizeStyle);
-  const scale = Math.max(MIN_NAME_SCALE, Math.min(1, fittingScale));
+  const scale = clamp(fittingScale, MIN_NAME_SCALE, 1);
   const nameStyle = {
     ...fullSizeStyle,
     size: fullSizeStyle.size * scale,
@@ -110,7 +111,7 @@ export const createPhoto = (x, y, size, radii = Array(4).fill(size / 2)) => ({
 });
 
 /** Centers each of `rowLists` on a photo of `photoSize` at `x`. Without a photo, the size is 0. */
-function placeBesidePhoto(rowLists, x, top, photoSize) {
+function alignBesidePhoto(rowLists, x, top, photoSize) {
   const height = Math.max(photoSize, ...rowLists.map(getRowsHeight));
   const getTop = (itemHeight) => top + Math.round((height - itemHeight) / 2);
   const items = rowLists.flatMap((rows) => stackRows(rows, getTop(getRowsHeight(rows))));
@@ -130,7 +131,7 @@ export function layOutStackedHeader(content, styles, column, options) {
     ...layOutIdentity(content, styles, textColumn, align),
     ...layOutContactLines(content.contactDetails, styles.contact, textColumn, options),
   ];
-  return placeBesidePhoto([rows], column.x, top, photoSize);
+  return alignBesidePhoto([rows], column.x, top, photoSize);
 }
 
 /**
@@ -150,5 +151,5 @@ export function layOutSplitHeader(content, styles, column, options) {
     layOutIdentity(content, styles, nameColumn),
     layOutContactList(contactDetails, styles.contact, column, 'right'),
   ];
-  return placeBesidePhoto(rowLists, column.x, top, photoSize);
+  return alignBesidePhoto(rowLists, column.x, top, photoSize);
 }

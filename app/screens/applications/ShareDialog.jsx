@@ -39,17 +39,13 @@ const DocumentOption = ({ label, document, isSelected, onPress }) => {
 const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
   const kinds = Object.keys(DOCUMENT_LABELS).filter((kind) => documents[kind]);
   const [selectedKind, setSelectedKind] = useState(kinds[0]);
-  const { runAction, busyAction } = usePdfActions({
+  const { getActionProps } = usePdfActions({
     ...documents[selectedKind],
     onDone: onAnswer,
     onEditField: (fieldName) => {
       onAnswer();
       onEditField(fieldName);
     },
-  });
-  const getActionProps = (action) => ({
-    isBusy: action === busyAction,
-    onPress: () => runAction(action),
   });
   const letterText =
     documents[selectedKind].letter?.blocks.map(({ text }) => text).join('\n') ?? '';

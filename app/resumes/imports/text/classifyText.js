@@ -3,7 +3,7 @@ import { LEGAL_FORMS } from '../../../contacts/vocabulary/organizations';
 import { COUNTRIES, REGION_CODES, REGION_NAMES } from '../../../contacts/vocabulary/places';
 import { describeText } from '../../../scanning/fields/labelling/textFeatures';
 import { getTermTags } from '../../../scanning/fields/vocabulary/lexicon';
-import { foldText, splitFoldedWords } from '../../../utils/text';
+import { foldText, toTerm } from '../../../utils/text';
 
 const DEGREE_PATTERN =
   /\b(?:[bm]\.? ?(?:sc?|a|eng|tech|ed|fa|ba|com|phil|sn)|ph\.? ?d|ll\.?[bm]|bachelor|master|doctor(?:ate)?|associate|diplom[ae]?|degree|certificate|a[- ]levels?|gcses?|abitur|licen[cs]\w+|laurea|grado|magister|inzynier)\b/;
@@ -23,7 +23,6 @@ const BARE_HOST_PATTERN = /^[a-z\d.-]+\.(?!js$|py$|ts$|sh$)[a-z]{2,}$/;
 // Words after which a place name is part of an organization's name.
 const LINKING_WORDS = new Set('of de di in at for the and van von zu do da del w'.split(' '));
 
-const toTerm = (text) => splitFoldedWords(text).join('_');
 const isRegion = (term) => COUNTRIES.has(term) || REGION_NAMES.has(term);
 const isPlaceTerm = (term) =>
   getTermTags(term).includes('place') || isRegion(term) || REMOTE_WORDS.has(term);

@@ -25,7 +25,7 @@ function cleanText(text) {
     .replace(/^#+ |\*\*/gm, '');
 }
 
-export const splitCells = (text) =>
+const splitCells = (text) =>
   text.split(CELL_SEPARATOR_PATTERN).map(collapseWhitespace).filter(Boolean);
 
 /** @returns {Line[]} */

@@ -46,7 +46,7 @@ function joinIntoLines(texts, { style, width, separator }) {
 
 /**
  * Returns `block` with its text at `scale` as `lines` [{text, textIndex}], and with the final
- * `style`, `width`, `linePitch`, `gap` and `height`. `isCramped` says that a word had to be split
+ * `style`, `width`, `linePitch`, `gap` and `height`. `isOverflowing` says that a word had to be split
  * or that `maxLineCount` is exceeded.
  * @param {Block} block
  */
@@ -72,6 +72,6 @@ export function layOutBlock(block, columnWidth, scale) {
     linePitch,
     gap,
     height: Math.max(minHeight, lines.length * linePitch),
-    isCramped: lines.length > maxLineCount || getFittingScale(words, style, width) < 0.99,
+    isOverflowing: lines.length > maxLineCount || getFittingScale(words, style, width) < 0.99,
   };
 }

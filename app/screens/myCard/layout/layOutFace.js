@@ -1,3 +1,4 @@
+import { sumBy } from '../../../utils/numbers';
 import { layOutBlock } from './layOutBlock';
 
 /**
@@ -16,14 +17,14 @@ const ESSENTIAL_FIELD_NAMES = ['jobTitle', 'company', 'email', 'phone', 'name'];
 /** Returns the laid out arrangement, or null if it is too high. */
 function tryArrangement(arrangement, scale) {
   const blocks = arrangement.blocks.map((block) => layOutBlock(block, arrangement.width, scale));
-  const height = blocks.reduce((sum, block) => sum + block.gap + block.height, 0);
+  const height = sumBy(blocks, (block) => block.gap + block.height);
   return height <= arrangement.height ? { ...arrangement, blocks } : null;
 }
 
 /** Wraps first, then reduces the ornament, then the type. Returns null if nothing fits. */
 function findLayout(arrange, content, scales) {
   const regularLayout = tryArrangement(arrange(content, false), 1);
-  if (regularLayout?.blocks.every(({ isCramped }) => !isCramped)) return regularLayout;
+  if (regularLayout?.blocks.every(({ isOverflowing }) => !isOverflowing)) return regularLayout;
   const compactArrangement = arrange(content, true);
   for (const scale of scales) {
     const layout = tryArrangement(compactArrangement, scale);
@@ -44,8 +45,8 @@ function* listOmissions(content) {
   );
   for (let count = 0; count <= essentialNames.length; count += 1) {
     for (const optionalNames of OPTIONAL_OMISSIONS) {
-      const isLastResort = optionalNames === OPTIONAL_OMISSIONS.at(-1);
-      yield { fieldNames: [...essentialNames.slice(0, count), ...optionalNames], isLastResort };
+      const isFinalAttempt = optionalNames === OPTIONAL_OMISSIONS.at(-1);
+      yield { fieldNames: [...essentialNames.slice(0, count), ...optionalNames], isFinalAttempt };
     }
   }
 }
@@ -56,10 +57,10 @@ function* listOmissions(content) {
  * blocks laid out, the `content` that it shows, and the `omittedFieldNames` that did not fit.
  */
 export function layOutFace(arrange, content) {
-  for (const { fieldNames, isLastResort } of listOmissions(content)) {
+  for (const { fieldNames, isFinalAttempt } of listOmissions(content)) {
     const shownContent = omitFields(content, fieldNames);
     if (Object.values(shownContent).some((value) => value?.length > MAX_TEXT_LENGTH)) continue;
-    const scales = isLastResort ? [...COMPACT_SCALES, LAST_SCALE] : COMPACT_SCALES;
+    const scales = isFinalAttempt ? [...COMPACT_SCALES, LAST_SCALE] : COMPACT_SCALES;
     const layout = findLayout(arrange, shownContent, scales);
     if (layout) {
       const omittedFieldNames = fieldNames.filter((name) => content[name]);

@@ -2,7 +2,7 @@ import { CARD_ONLY_FACES, FONT_FACES, getFontName } from '../../../resumes/layou
 import { measureText } from '../../../resumes/layout/measureText';
 
 /** In points on a card of CARD_WIDTH. */
-export const MIN_FONT_SIZE = 9;
+const MIN_FONT_SIZE = 9;
 
 const FACES_BY_FONT_NAME = Object.fromEntries(
   Object.entries({ ...FONT_FACES, ...CARD_ONLY_FACES }).map(([key, face]) => [

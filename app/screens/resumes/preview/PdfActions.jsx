@@ -26,12 +26,8 @@ const ToolButton = ({ icon, label, isBusy = false, onPress }) => (
 
 /** Print, Share and Export PDF, after Design when `onOpenDesign` is given. See usePdfActions. */
 const PdfActions = ({ onOpenDesign, ...documentOptions }) => {
-  const { runAction, busyAction } = usePdfActions(documentOptions);
+  const { getActionProps, busyAction } = usePdfActions(documentOptions);
   const isNarrow = useIsNarrow();
-  const getActionProps = (action) => ({
-    isBusy: action === busyAction,
-    onPress: () => runAction(action),
-  });
 
   return (
     <View className="-ml-1.5 flex-row items-center gap-0.5">

@@ -16,7 +16,8 @@ const MISSING_FIELD_TEXTS = {
 };
 
 /**
- * Returns { runAction, busyAction }. An action is 'print', 'share' or 'export'; one runs at a time.
+ * Returns { getActionProps, busyAction }, where `getActionProps(action)` gives a button's `isBusy`
+ * and `onPress`. An action is 'print', 'share' or 'export'; one runs at a time.
  * The resume need not be stored. `letter` is optional, as is `onDone`, which follows a finished action.
  */
 export function usePdfActions({ resume, entries, letter, onEditField, onDone }) {
@@ -69,5 +70,10 @@ export function usePdfActions({ resume, entries, letter, onEditField, onDone }) 
     }
   });
 
-  return { runAction, busyAction };
+  const getActionProps = (action) => ({
+    isBusy: action === busyAction,
+    onPress: () => runAction(action),
+  });
+
+  return { getActionProps, busyAction };
 }
