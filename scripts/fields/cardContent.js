@@ -98,8 +98,8 @@ function writePerson(writer, isShop, isFreelancer) {
   let title = sample(isShop ? 0.45 : 0.88, () =>
     writeField(writer, 'jobTitle', 'title', titleScale, 0.15),
   );
-  if (title.length > 0 && random.getBoolean(0.03)) {
-    title = concatenateRows(title, ', ', createRows(expand('registration'), 'other'));
+  if (title.length > 0 && random.getBoolean(0.04)) {
+    title = concatenateRows(title, random.pickItem([', ', ' ']), createRows(expand('registration'), 'other'));
   } else if (title.length === 1 && random.getBoolean(0.06)) {
     title = [...title, ...createRows(expand('jobTitle'), 'title:second', titleScale)];
   }

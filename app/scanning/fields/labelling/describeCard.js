@@ -9,7 +9,7 @@ import {
 } from '../segments/layout';
 import { filterByKind, isSameLine } from '../segments/splitSegments';
 import { getTermTags } from '../vocabulary/lexicon';
-import { getScript, isUppercase, splitWords } from '../vocabulary/words';
+import { VIETNAMESE_PATTERN, getScript, isUppercase, splitWords } from '../vocabulary/words';
 import { describeLinkMatches } from './linkFeatures';
 import { addFeatures, clamp } from './network';
 
@@ -52,6 +52,7 @@ export function describeNeighbor(segment, neighbor, direction, lineGap) {
     aligned: isVertical && isAligned(segment, neighbor),
     sameLine: isSameLine(segment, neighbor),
     sameCase: isUppercase(segment.text) === isUppercase(neighbor.text),
+    otherLanguage: VIETNAMESE_PATTERN.test(segment.text) !== VIETNAMESE_PATTERN.test(neighbor.text),
     otherScript: getScript(segment.text) !== getScript(neighbor.text),
   };
 }

@@ -5,7 +5,7 @@ import { getEndingTags, getTermTags } from '../vocabulary/lexicon';
 import { CJK_ORGANIZATION_PATTERN } from '../vocabulary/organizations';
 import { CJK_SURNAME_PATTERN } from '../vocabulary/personalNames';
 import { CJK_DEPARTMENT_PATTERN, CJK_ROLE_PATTERN } from '../vocabulary/roles';
-import { countMatches, getScript, isUppercase, splitWords } from '../vocabulary/words';
+import { VIETNAMESE_PATTERN, countMatches, getScript, isUppercase, splitWords } from '../vocabulary/words';
 
 const SHAPE_PATTERNS = Object.entries({
   startsWithDigit: /^#?\d/,
@@ -14,6 +14,8 @@ const SHAPE_PATTERNS = Object.entries({
   titleCase: /^(?:\p{Lu}[\p{Ll}.'’-]*,?(?: |$))+$/u,
   lowercaseWord: / \p{Ll}{4}/u,
   uppercaseLastWord: /\p{Ll} \p{Lu}{3,}$/u,
+  vietnamese: VIETNAMESE_PATTERN,
+  diacritics: /[À-ž\u1ea0-\u1ef9]/,
   camelCase: /\p{Ll}\p{Lu}/u,
   acronym: /^[A-Z&.]{2,5}$/,
   initial: /(?:^|[ .])\p{Lu}(?:\.| |$)/u,

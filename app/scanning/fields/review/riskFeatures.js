@@ -9,7 +9,7 @@ import { filterByKind } from '../segments/splitSegments';
 import { getDomainStem } from '../values/domains';
 import { getSwitchboard } from '../values/findValues';
 import { getTermTags, isAccentedSpelling } from '../vocabulary/lexicon';
-import { splitWords } from '../vocabulary/words';
+import { getScript, splitWords } from '../vocabulary/words';
 
 const WEBMAIL_STEMS = ['gmail', 'hotmail', 'yahoo', 'outlook'];
 const MIN_SIMILAR_STEM_LENGTH = 5;
@@ -32,6 +32,19 @@ export function getMinProbability({ fieldName, segments }) {
     [...text.matchAll(pattern)].map(({ index }) => readings[index].probability),
   );
   return Math.min(1, ...probabilities);
+}
+
+/** A logo beside the legal name, or the same value in another script, is no sign of an error. */
+function sumEquivalentProbabilities({ value, segments, alternatives }) {
+  const [words, script] = [splitWords(value), getScript(value)];
+  const isEquivalent = (other) =>
+    !other.segments.some((segment) => segments.includes(segment)) &&
+    (getScript(other.value) !== script ||
+      words.includes(splitWords(other.value)[0]) ||
+      splitWords(other.value).includes(words[0]));
+  return alternatives
+    .filter((other) => value && other.value && isEquivalent(other))
+    .reduce((sum, { probability }) => sum + probability, 0);
 }
 
 /** Returns a domain stem of the card or of a webmail service that `link` nearly has, or undefined. */
@@ -74,6 +87,10 @@ export function createRiskDescriber({ card, labelling, choices }, unusedSegments
     };
   }
 
+  const getLinkCoverage = (text) => {
+    const matches = describeLinkMatches(text, card.linkNames);
+    return Math.max(matches['stem:coverage'] ?? 0, matches['localPart:coverage'] ?? 0);
+  };
   const getSegments = (name) => choices.find(({ path }) => path === name).segments;
   const unusedSet = new Set(unusedSegments);
   const hasUnusedNeighbor = (segments) =>
@@ -132,7 +149,10 @@ export function createRiskDescriber({ card, labelling, choices }, unusedSegments
       unusedNeighbor: hasUnusedNeighbor(segments),
       unusedCount: Math.log2(1 + unusedSegments.length) / 2,
       mixed: fieldName !== 'jobTitle' && hasFeature(segments, 'has:role'),
-      logOdds: scaleLogOdds(probability),
+      logOdds: scaleLogOdds(probability + sumEquivalentProbabilities(choice)),
+      confirmed: getLinkCoverage(value),
+      legalForm: hasFeature(segments, 'has:legal'),
+      postcode: fieldName === 'address' && (hasFeature(segments, 'postcode') || hasFeature(segments, 'letterPostcode')),
       labelLogOdds: scaleLogOdds(Math.min(1, ...labelProbabilities)),
       splitRisk: 2 * Math.max(0, ...segments.map(({ splitRisk = 0 }) => splitRisk)),
       fromDomain: value !== '' && segments.length === 0,
@@ -157,7 +177,7 @@ export function createRiskDescriber({ card, labelling, choices }, unusedSegments
       unknownWord:
         !isLink(fieldName) &&
         splitWords(value).some((word) => /^[a-z]{4}/.test(word) && getTermTags(word).length === 0),
-      confirmed: Math.max(matches['stem:coverage'] ?? 0, matches['localPart:coverage'] ?? 0),
+      confirmed: isLink(fieldName) ? 0 : getLinkCoverage(value),
       nearlyConfirmed:
         (matches['stem:similar'] > 0.75 &&
           !matches['stem:contains'] &&

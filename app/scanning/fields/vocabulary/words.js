@@ -5,6 +5,7 @@ const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 const CASE_BOUNDARY_PATTERN = /(?<=[a-z]{2})(?=[A-Z][A-Za-z])/g;
 
 export const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
+export const VIETNAMESE_PATTERN = /[ơưđ\u1ea0-\u1ef9]|công ty/i;
 
 const SCRIPT_PATTERNS = Object.entries({
   hangul: /[\uac00-\ud7af]/,
