@@ -44,7 +44,9 @@ export function listBoundaries(text, { describeText, linkNames }) {
     hasRole ||
     ['has:legal', 'has:finalLegal', 'has:department', 'has:organization', 'bullet'].some(
       (name) => lineFeatures[name],
-    ) || lineFeatures.vietnamese || !lineFeatures['script:latin'];
+    ) ||
+    lineFeatures.vietnamese ||
+    !lineFeatures['script:latin'];
   if (!hasSeveralFields) return [];
   // Two words are a name even if one is also a role, as in "Ann Barber".
   const wordCount = text.split(' ').length;

@@ -5,7 +5,13 @@ import { getEndingTags, getTermTags } from '../vocabulary/lexicon';
 import { CJK_ORGANIZATION_PATTERN } from '../vocabulary/organizations';
 import { CJK_SURNAME_PATTERN } from '../vocabulary/personalNames';
 import { CJK_DEPARTMENT_PATTERN, CJK_ROLE_PATTERN } from '../vocabulary/roles';
-import { VIETNAMESE_PATTERN, countMatches, getScript, isUppercase, splitWords } from '../vocabulary/words';
+import {
+  VIETNAMESE_PATTERN,
+  countMatches,
+  getScript,
+  isUppercase,
+  splitWords,
+} from '../vocabulary/words';
 
 const SHAPE_PATTERNS = Object.entries({
   startsWithDigit: /^#?\d/,
@@ -27,6 +33,7 @@ const SHAPE_PATTERNS = Object.entries({
   endsWithAmpersand: /&$/,
   startsWithAmpersand: /^&/,
   ampersand: /. ?[&+] ?./,
+  hashtag: /^#\p{L}/u,
   colon: /:/,
   slash: /\//,
   dash: / - /,

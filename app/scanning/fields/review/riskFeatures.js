@@ -152,7 +152,9 @@ export function createRiskDescriber({ card, labelling, choices }, unusedSegments
       logOdds: scaleLogOdds(probability + sumEquivalentProbabilities(choice)),
       confirmed: getLinkCoverage(value),
       legalForm: hasFeature(segments, 'has:legal'),
-      postcode: fieldName === 'address' && (hasFeature(segments, 'postcode') || hasFeature(segments, 'letterPostcode')),
+      postcode:
+        fieldName === 'address' &&
+        (hasFeature(segments, 'postcode') || hasFeature(segments, 'letterPostcode')),
       labelLogOdds: scaleLogOdds(Math.min(1, ...labelProbabilities)),
       splitRisk: 2 * Math.max(0, ...segments.map(({ splitRisk = 0 }) => splitRisk)),
       fromDomain: value !== '' && segments.length === 0,
