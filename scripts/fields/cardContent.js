@@ -7,42 +7,42 @@ const SEPARATORS = [' | ', ' • ', ' ', ', ', ' / ', ' - '];
 const toLetters = (text) => romanize(text).replace(/[^a-z\d]/g, '');
 
 function writePerson(writer, isShop, isFreelancer) {
-  const { random, expand, sample, isCjk } = writer;
+  const { random, expandRule, sampleRows, isCjk } = writer;
   const nameScale =
     random.pickItem([1, 1.15, 1.3, 1.4, 1.5, 1.8, 2.1, 2.4]) * (isCjk || isFreelancer ? 1.3 : 1);
   let name = writeField(writer, 'name', 'name', nameScale, 0.25);
   if (!isCjk && !writer.translation && random.getBoolean(0.13))
-    name = addPrefix(expand('honorific'), name);
-  else if (!isCjk && random.getBoolean(0.03)) name = addPrefix(expand('ownerLabel'), name);
+    name = addPrefix(expandRule('honorific'), name);
+  else if (!isCjk && random.getBoolean(0.03)) name = addPrefix(expandRule('ownerLabel'), name);
   if (!isCjk && !writer.translation && random.getBoolean(0.08)) {
     name = concatenateRows(
       name,
       random.pickItem([', ', ' ']),
-      createRows(expand('credentials'), ''),
+      createRows(expandRule('credentials'), ''),
     );
   }
-  const degrees = sample(0.06, () => createRows(expand('credentials'), 'other', 0.9));
+  const degrees = sampleRows(0.06, () => createRows(expandRule('credentials'), 'other', 0.9));
   const titleScale = random.getNumber(0.85, 1.15);
-  let title = sample(isShop ? 0.45 : 0.88, () =>
+  let title = sampleRows(isShop ? 0.45 : 0.88, () =>
     writeField(writer, 'jobTitle', 'title', titleScale, 0.15),
   );
   if (title.length > 0 && random.getBoolean(0.04)) {
     title = concatenateRows(
       title,
       random.pickItem([', ', ' ']),
-      createRows(expand('registration'), 'other'),
+      createRows(expandRule('registration'), 'other'),
     );
   } else if (title.length === 1 && random.getBoolean(0.06)) {
-    title = [...title, ...createRows(expand('jobTitle'), 'title:second', titleScale)];
+    title = [...title, ...createRows(expandRule('jobTitle'), 'title:second', titleScale)];
   }
   const isJoined = random.getBoolean(0.12);
   // An area on the title's line is part of the title.
   const departmentRule =
     isJoined || isCjk || random.getBoolean(0.7) ? 'department' : 'departmentOrArea';
-  const department = sample(isShop ? 0 : isCjk ? 0.55 : 0.22, () =>
+  const department = sampleRows(isShop ? 0 : isCjk ? 0.55 : 0.22, () =>
     writeField(writer, departmentRule, 'department', titleScale, 0.05),
   );
-  const joiner = random.getBoolean(0.25) ? ' ' : expand('titleJoiner');
+  const joiner = random.getBoolean(0.25) ? ' ' : expandRule('titleJoiner');
   const arrangements = [
     [isCjk ? 2 : 14, () => [...name, ...degrees, ...title, ...department]],
     [isCjk ? 6 : 1, () => [...department, ...title, ...name, ...degrees]],
@@ -71,8 +71,8 @@ function writePerson(writer, isShop, isFreelancer) {
 }
 
 function createLinks(writer, hasPerson, companyText) {
-  const { random, expand, expandLatin, isCjk } = writer;
-  const expandRomanized = isCjk || writer.translation ? expandLatin : expand;
+  const { random, expandRule, expandLatin, isCjk } = writer;
+  const expandRomanized = isCjk || writer.translation ? expandLatin : expandRule;
   const [given, surname, brand] = ['given', 'surname', 'brand'].map((name) =>
     toLetters(expandRomanized(name)),
   );
@@ -83,43 +83,43 @@ function createLinks(writer, hasPerson, companyText) {
     [0.5, words.slice(0, 2).join('-')],
     [0.7, words.join('').slice(0, 24)],
     [1, words.length > 2 ? words.map((word) => word[0]).join('') : brand.slice(0, 4)],
-    [1.3, expand('invented')],
+    [1.3, expandRule('invented')],
   ]);
   const fallbackStem = random.pickItem([given + surname, given + surname, brand]);
-  const domain = `${stem?.length > 1 ? stem : fallbackStem}.${expand('suffix')}`;
+  const domain = `${stem?.length > 1 ? stem : fallbackStem}.${expandRule('suffix')}`;
   const localPart = random.pickWeighted([
     [hasPerson ? 3 : 0, `${given}.${surname}`],
     [hasPerson ? 2 : 0, given[0] + surname],
     [hasPerson ? 2 : 0.2, given],
     [hasPerson ? 1 : 0, random.pickItem([surname, given + surname, given[0] + surname[0]])],
-    [2, expand('mailbox')],
-    [0.7, expand('invented')],
+    [2, expandRule('mailbox')],
+    [0.7, expandRule('invented')],
   ]);
   const webmailName = hasPerson && random.getBoolean(0.7) ? localPart : domain.split('.')[0];
   return {
     email: random.getBoolean(0.2)
-      ? `${webmailName}@${expand('webmail')}`
+      ? `${webmailName}@${expandRule('webmail')}`
       : `${localPart}@${domain}`,
     website: random.pickItem(['www.', 'www.', 'www.', '']) + domain,
   };
 }
 
 function writeContacts(writer, links) {
-  const { random, expand, sample } = writer;
+  const { random, expandRule, sampleRows } = writer;
   const style = random.pickItem(['label', 'label', 'none', 'icon']);
-  const write = (kind, value) => {
+  const writeRows = (kind, value) => {
     const rows = createRows(value, kind);
     if (style === 'icon') return addPrefix(ICONS[kind] ?? ICONS.web, rows);
     const isLabelled = kind === 'fax' || (style === 'label' && random.getBoolean(0.8));
     const labelRule = kind === 'phone' && random.getBoolean(0.1) ? 'unknownLabel' : `${kind}Label`;
-    return isLabelled ? addPrefix(expand(labelRule), rows) : rows;
+    return isLabelled ? addPrefix(expandRule(labelRule), rows) : rows;
   };
   return [
-    ...sample(0.85, () => write('phone', expand('phone'))),
-    ...sample(0.3, () => write('fax', expand('phone'))),
-    ...sample(0.4, () => write('mobile', expand('mobile'))),
-    ...sample(0.75, () => write('email', links.email)),
-    ...sample(0.55, () => write('website', links.website)),
+    ...sampleRows(0.85, () => writeRows('phone', expandRule('phone'))),
+    ...sampleRows(0.3, () => writeRows('fax', expandRule('phone'))),
+    ...sampleRows(0.4, () => writeRows('mobile', expandRule('mobile'))),
+    ...sampleRows(0.75, () => writeRows('email', links.email)),
+    ...sampleRows(0.55, () => writeRows('website', links.website)),
   ].reduce(
     (rows, row) =>
       random.getBoolean(0.12)
@@ -130,13 +130,13 @@ function writeContacts(writer, links) {
 }
 
 function writeAddress(writer) {
-  const { random, expand, sample } = writer;
+  const { random, expandRule, sampleRows } = writer;
   const addLabel = (rows, probability, ruleName = 'addressLabel') =>
-    random.getBoolean(probability) ? addPrefix(expand(ruleName), rows) : rows;
+    random.getBoolean(probability) ? addPrefix(expandRule(ruleName), rows) : rows;
   const rows = addLabel(writeField(writer, 'address', 'address', 1, 0.03), 0.12);
-  const secondOffice = sample(0.1, () =>
+  const secondOffice = sampleRows(0.1, () =>
     addLabel(
-      createRows(expand('address'), 'address:other'),
+      createRows(expandRule('address'), 'address:other'),
       0.6,
       random.pickItem(['addressLabel', 'secondAddressLabel']),
     ),
@@ -145,26 +145,26 @@ function writeAddress(writer) {
 }
 
 function writeExtras(writer, isShop) {
-  const { random, expand, sample } = writer;
+  const { random, expandRule, sampleRows } = writer;
   const writeList = (ruleName, maxCount, scale) =>
     Array.from({ length: random.getInteger(1, maxCount) }, () =>
-      createRows(writer.applyCase(expand(ruleName), 0.15), 'other', scale),
+      createRows(writer.applyCase(expandRule(ruleName), 0.15), 'other', scale),
     ).flat();
   return [
-    ...sample(isShop ? 0.5 : 0.1, () => writeList('services', 4, random.getNumber(0.8, 1.3))),
-    ...sample(isShop ? 0.3 : 0.1, () => writeList('tagline', 2, random.getNumber(0.7, 1.3))),
-    ...sample(isShop ? 0.4 : 0.06, () => writeList('foreignPhrase', 3, random.getNumber(0.8, 1.4))),
-    ...sample(isShop ? 0.3 : 0.02, () => writeList('hours', 2, 1)),
-    ...sample(0.04, () => createRows(expand('secondName'), 'name:other', 1.1)),
-    ...sample(isShop ? 0.12 : 0.01, () => writeList('stockedBrand', 3, random.getNumber(0.8, 1.8))),
+    ...sampleRows(isShop ? 0.5 : 0.1, () => writeList('services', 4, random.getNumber(0.8, 1.3))),
+    ...sampleRows(isShop ? 0.3 : 0.1, () => writeList('tagline', 2, random.getNumber(0.7, 1.3))),
+    ...sampleRows(isShop ? 0.4 : 0.06, () => writeList('foreignPhrase', 3, random.getNumber(0.8, 1.4))),
+    ...sampleRows(isShop ? 0.3 : 0.02, () => writeList('hours', 2, 1)),
+    ...sampleRows(0.04, () => createRows(expandRule('secondName'), 'name:other', 1.1)),
+    ...sampleRows(isShop ? 0.12 : 0.01, () => writeList('stockedBrand', 3, random.getNumber(0.8, 1.8))),
   ];
 }
 
 /** Returns the rows of the heading, and the company's rows if they stand in another block. */
 function writeCompany(writer, isShop) {
-  const { random, expand, expandLatin, sample, applyCase } = writer;
-  const tagline = sample(0.3, () =>
-    createRows(applyCase(expand('tagline'), 0.2), 'other', random.getNumber(0.7, 1.2)),
+  const { random, expandRule, expandLatin, sampleRows, applyCase } = writer;
+  const tagline = sampleRows(0.3, () =>
+    createRows(applyCase(expandRule('tagline'), 0.2), 'other', random.getNumber(0.7, 1.2)),
   );
   if (!isShop && random.getBoolean(0.05)) return { heading: [], smallPrint: [] };
   if (isShop || random.getBoolean(0.5)) {
@@ -174,10 +174,10 @@ function writeCompany(writer, isShop) {
       random.pickItem([rows[0], rows[1], rows[1]]).scale *= random.getNumber(0.4, 0.85);
     }
     if (isShop && rows.length === 1 && random.getBoolean(0.3)) {
-      tagline.unshift(...createRows(expand('shopDescription'), 'other'));
+      tagline.unshift(...createRows(expandRule('shopDescription'), 'other'));
     }
-    const monogram = sample(0.12, () =>
-      createRows(expand('junk'), 'logo', random.getNumber(1.5, 4)),
+    const monogram = sampleRows(0.12, () =>
+      createRows(expandRule('junk'), 'logo', random.getNumber(1.5, 4)),
     );
     const heading = random.getBoolean(0.05)
       ? concatenateRows(rows, random.pickItem([' | ', ' - ']), tagline)
@@ -185,12 +185,12 @@ function writeCompany(writer, isShop) {
     return { heading: [...monogram, ...heading], smallPrint: [] };
   }
   const smallPrint = writeField(writer, 'company', 'company', random.getNumber(1, 1.25), 0.15);
-  if (random.getBoolean(0.06)) smallPrint.push(...createRows(expand('companyRemark'), 'other'));
+  if (random.getBoolean(0.06)) smallPrint.push(...createRows(expandRule('companyRemark'), 'other'));
   const text = smallPrint.flatMap(({ parts }) => parts.map((part) => part.text)).join(' ');
   const initials = text.match(/(?<!\p{L})\p{Lu}/gu)?.join('');
   const logoText =
     initials?.length > 2 && random.getBoolean(0.25) ? initials : expandLatin('brand');
-  const logo = sample(0.55, () =>
+  const logo = sampleRows(0.55, () =>
     createRows(
       applyCase(random.getBoolean(0.2) ? text.split(' ').slice(0, 2).join('//') : logoText, 0.5),
       'logo',
@@ -203,13 +203,13 @@ function writeCompany(writer, isShop) {
 /** Returns { locale, blocks } of an invented card, where each of the named `blocks` is a Row[]. */
 export function createCardContent(random) {
   const writer = createWriter(random);
-  const { expand, sample } = writer;
+  const { expandRule, sampleRows } = writer;
   const isShop = random.getBoolean(0.25);
   const isFreelancer = !isShop && random.getBoolean(0.12);
   const { heading, smallPrint } = isFreelancer
     ? { heading: [], smallPrint: [] }
     : writeCompany(writer, isShop);
-  const person = sample(isShop ? 0.4 : 1, () => writePerson(writer, isShop, isFreelancer));
+  const person = sampleRows(isShop ? 0.4 : 1, () => writePerson(writer, isShop, isFreelancer));
   const companyParts = [...heading, ...smallPrint].flatMap(({ parts }) => parts);
   const companyText = companyParts
     .flatMap(({ text, label }) => (label === 'company' ? text : []))
@@ -217,12 +217,12 @@ export function createCardContent(random) {
   const blocks = {
     heading,
     person,
-    address: sample(0.82, () => writeAddress(writer)),
+    address: sampleRows(0.82, () => writeAddress(writer)),
     contacts: writeContacts(writer, createLinks(writer, person.length > 0, companyText)),
     extras: writeExtras(writer, isShop),
-    junk: sample(0.2, () => createRows(expand('junk'), 'junk', random.getNumber(0.5, 3))),
+    junk: sampleRows(0.2, () => createRows(expandRule('junk'), 'junk', random.getNumber(0.5, 3))),
   };
-  const position = random.pickWeighted([
+  const placeSmallPrint = random.pickWeighted([
     [8, () => blocks.address.unshift(...smallPrint)],
     [7, () => blocks.person.push(...smallPrint)],
     [3, () => blocks.heading.push(...smallPrint)],
@@ -245,7 +245,7 @@ export function createCardContent(random) {
         )),
     ],
   ]);
-  position();
+  placeSmallPrint();
   if (random.getBoolean(0.07)) {
     blocks.address = concatenateRows(
       blocks.address,
@@ -253,7 +253,7 @@ export function createCardContent(random) {
       blocks.contacts.splice(0, 1),
     );
   }
-  const registration = sample(0.13, () => createRows(expand('registration'), 'other', 0.95));
+  const registration = sampleRows(0.13, () => createRows(expandRule('registration'), 'other', 0.95));
   random
     .pickItem([blocks.address, blocks.contacts, blocks.person, blocks.heading])
     .push(...registration);

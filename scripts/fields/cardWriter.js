@@ -35,20 +35,20 @@ export const addPrefix = (prefix, [first, ...rest]) => [
 /** Returns the locale, the grammar and the style of one invented card. */
 export function createWriter(random) {
   const locale = random.pickWeighted(LOCALE_WEIGHTS);
-  const expand = createExpander(locale, random);
+  const expandRule = createExpander(locale, random);
   const translationLocale = getTranslationLocale(locale);
-  const expandLatin = translationLocale ? createExpander(translationLocale, random) : expand;
+  const expandLatin = translationLocale ? createExpander(translationLocale, random) : expandRule;
   const isUppercaseCard = random.getBoolean(0.1);
   return {
     locale,
     random,
-    expand,
+    expandRule,
     expandLatin,
     isCjk: /^(?:ja|ko|zh)/.test(locale),
     // A translated card repeats every field in Latin letters; a romanized one just a few.
     translation: translationLocale && random.pickItem([null, null, 'romanized', 'translated']),
     /** Returns the rows of `createOptionalRows()` with `probability`, otherwise none. */
-    sample: (probability, createOptionalRows) =>
+    sampleRows: (probability, createOptionalRows) =>
       random.getBoolean(probability) ? createOptionalRows() : [],
     applyCase: (text, uppercaseProbability) => {
       if (isUppercaseCard || random.getBoolean(uppercaseProbability)) return text.toUpperCase();
@@ -59,15 +59,15 @@ export function createWriter(random) {
 
 /** Returns the rows of `ruleName`, followed or preceded by its Latin version on a bilingual card. */
 export function writeField(writer, ruleName, label, scale, uppercaseProbability) {
-  const { random, expand, expandLatin, applyCase, translation } = writer;
-  const write = (expandRule, rowLabel, rowScale) =>
-    createRows(applyCase(expandRule(ruleName), uppercaseProbability), rowLabel, rowScale);
+  const { random, expandRule, expandLatin, applyCase, translation } = writer;
+  const writeRows = (expandText, rowLabel, rowScale) =>
+    createRows(applyCase(expandText(ruleName), uppercaseProbability), rowLabel, rowScale);
   const probability = TRANSLATION_PROBABILITIES[translation]?.[label] ?? 0;
-  if (!random.getBoolean(probability)) return write(expand, label, scale);
+  if (!random.getBoolean(probability)) return writeRows(expandRule, label, scale);
   const isLatinExpected = translation === 'translated' && writer.locale !== 'vi';
-  const rows = write(expand, isLatinExpected ? `${label}:second` : label, scale);
+  const rows = writeRows(expandRule, isLatinExpected ? `${label}:second` : label, scale);
   const latinLabel = isLatinExpected ? label : `${label}:second`;
-  const latinRows = write(expandLatin, latinLabel, scale * random.getNumber(0.5, 1));
+  const latinRows = writeRows(expandLatin, latinLabel, scale * random.getNumber(0.5, 1));
   if (label !== 'address' && random.getBoolean(0.3)) {
     return concatenateRows(rows, random.pickItem([' ', ' ', ' / ']), latinRows);
   }

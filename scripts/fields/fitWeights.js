@@ -7,13 +7,13 @@ import {
   addLabelFeatures,
   predictLabels,
 } from '../../app/scanning/fields/labelling/labelSegments';
-import { applySoftmax, predict } from '../../app/scanning/fields/labelling/network';
+import { applySoftmax, computeOutputs } from '../../app/scanning/fields/labelling/network';
 import { listBoundaries, splitFields } from '../../app/scanning/fields/labelling/splitFields';
 import { describeRisks } from '../../app/scanning/fields/review/reviewChoices';
 import { filterByKind } from '../../app/scanning/fields/segments/splitSegments';
 import { createRandom } from '../../dev/cards/random';
 import { FOLD_COUNT } from './examples';
-import { isFieldBoundary, judgeChoice, listTargetCandidates, listTargetLabels } from './targets';
+import { isFieldBoundary, evaluateChoice, listTargetCandidates, listTargetLabels } from './targets';
 import { createTrainer } from './trainNetwork';
 
 // A network first learns from the generated cards, for `epochCount` passes. Each fold's copy then
@@ -89,7 +89,7 @@ function printLoss(name, samples, weightsByFold) {
   const losses = samples
     .filter(({ fold }) => fold !== undefined)
     .map(({ inputs, targets, fold }) => {
-      const outputs = inputs.flatMap((features) => predict(weightsByFold[fold][name], features));
+      const outputs = inputs.flatMap((features) => computeOutputs(weightsByFold[fold][name], features));
       const probabilities = applySoftmax(outputs.length === 1 ? [...outputs, 0] : outputs);
       return -Math.log(targets.reduce((sum, index) => sum + probabilities[index], 0));
     });
@@ -164,7 +164,7 @@ export function fitWeights(examples, seed) {
   extendItems(({ example, card, labelling, weights }) => {
     const choices = chooseValues(card, labelling, weights);
     const risks = describeRisks({ card, labelling, choices });
-    return { risks: risks.map((risk) => ({ ...risk, ...judgeChoice(example, risk, choices) })) };
+    return { risks: risks.map((risk) => ({ ...risk, ...evaluateChoice(example, risk, choices) })) };
   });
   fitStage('choiceRisk', STAGES.risk, ({ risks }) =>
     risks.flatMap((risk) => createBinarySamples(risk.choiceFeatures, risk.isWrong)),

@@ -80,7 +80,7 @@ function createTerminals(faker, random) {
 }
 
 /**
- * Returns `expand(ruleName)` for one card in `locale`. The rules `given`, `surname` and `brand` keep
+ * Returns `expandRule(ruleName)` for one card in `locale`. The rules `given`, `surname` and `brand` keep
  * their first value, so that the card's email and logo can repeat them; <otherSurname> is a new one.
  */
 export function createExpander(locale, random) {
@@ -97,16 +97,16 @@ export function createExpander(locale, random) {
       .replace(/%/g, () => random.getInteger(0, 9))
       .replace(/\^/g, () => String.fromCharCode(random.getInteger(65, 90)))
       .replace(/_/g, ' ')
-      .replace(/<(\w+!?)>/g, (_, innerName) => expand(innerName));
+      .replace(/<(\w+!?)>/g, (_, innerName) => expandRule(innerName));
   }
 
-  function expand(name) {
-    if (name.endsWith('!')) return expand(name.slice(0, -1)).toUpperCase();
+  function expandRule(name) {
+    if (name.endsWith('!')) return expandRule(name.slice(0, -1)).toUpperCase();
     if (/^other[A-Z]/.test(name)) return expandAnew(name.slice('other'.length).toLowerCase());
     if (!(name in constants)) return expandAnew(name);
     constants[name] ??= expandAnew(name);
     return constants[name];
   }
 
-  return expand;
+  return expandRule;
 }

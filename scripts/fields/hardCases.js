@@ -20,8 +20,8 @@ function parseRow(rowText, random) {
 
 /** Returns the same as `createCardContent`. */
 export function createHardCase(random) {
-  const expand = createExpander('hardCases', random);
-  const blockTexts = expand('case').split('////');
+  const expandRule = createExpander('hardCases', random);
+  const blockTexts = expandRule('case').split('////');
   const blocks = Object.fromEntries(
     BLOCK_NAMES.map((name, index) => [
       name,
@@ -29,7 +29,7 @@ export function createHardCase(random) {
     ]),
   );
   const contacts = Array.from({ length: random.getInteger(0, 3) }, () =>
-    parseRow(`{phone:${expand('phone')}}`, random),
+    parseRow(`{phone:${expandRule('phone')}}`, random),
   );
   return { locale: 'hardCases', blocks: { ...blocks, contacts, extras: [], junk: [] } };
 }

@@ -90,7 +90,7 @@ export function isFieldBoundary(example, segment, { start, end }) {
 }
 
 /** Returns 'right', 'misread' or 'wrong' for a nonempty `value` of `fieldName`. */
-export function judgeValue(example, fieldName, value) {
+function evaluateValue(example, fieldName, value) {
   const [key = ''] = getValueKeys(fieldName, value);
   const acceptedKeys = [example.expected, example.alternatives ?? {}].flatMap((values) =>
     getValueKeys(fieldName, values[fieldName]),
@@ -125,13 +125,13 @@ export function listTargetCandidates(example, fieldName, candidates) {
     ) {
       return true;
     }
-    return judgeValue(example, fieldName, formatValue(fieldName, texts)) !== 'wrong';
+    return evaluateValue(example, fieldName, formatValue(fieldName, texts)) !== 'wrong';
   };
   return candidates.flatMap((candidate, index) => (isRight(candidate) ? index : []));
 }
 
 /** Returns { isWrong, isMisread } for a Choice; each is undefined if the labels do not tell. */
-export function judgeChoice(example, { fieldName, value }, choices) {
+export function evaluateChoice(example, { fieldName, value }, choices) {
   if (!(fieldName in example.expected) || ['faxes', 'socials'].includes(fieldName)) return {};
   if (!value) {
     const filledCount = choices.filter(
@@ -139,7 +139,7 @@ export function judgeChoice(example, { fieldName, value }, choices) {
     ).length;
     return { isWrong: getValueKeys(fieldName, example.expected[fieldName]).length > filledCount };
   }
-  const verdict = judgeValue(example, fieldName, value);
+  const verdict = evaluateValue(example, fieldName, value);
   const isReadingKnown = isScanned(example) && verdict !== 'wrong';
   return {
     isWrong: verdict === 'wrong',

@@ -1,4 +1,5 @@
-import { applySoftmax, clamp } from '../../app/scanning/fields/labelling/network';
+import { applySoftmax } from '../../app/scanning/fields/labelling/network';
+import { clamp } from '../../app/utils/numbers';
 
 /**
  * @typedef {object} Sample The outputs of all `inputs` compete in one softmax.
@@ -11,6 +12,8 @@ const INITIAL_WEIGHT_RANGE = 0.15;
 const WEIGHT_DECAY = 1e-3;
 const RARE_FEATURE_SHARE = 0.2;
 const MAX_STEP_SCALE = 4;
+// A dropout mask is a random window of one long mask.
+const DROPOUT_OFFSET_COUNT = 2 ** 16;
 const WEIGHT_PRECISION = 100;
 
 /** Returns a trainer for the Network of one stage, with the features that `samples` use. */
@@ -46,14 +49,14 @@ export function createTrainer(samples, options, random) {
   }
 
   const encodedInputs = new Map(samples.map((sample) => [sample, sample.inputs.map(encodeInput)]));
-  const dropoutScales = Float32Array.from({ length: 2 ** 16 + names.length }, () =>
+  const dropoutScales = Float32Array.from({ length: DROPOUT_OFFSET_COUNT + names.length + hiddenCount }, () =>
     random.getBoolean(dropout) ? 0 : 1 / (1 - dropout),
   );
 
   function trainOnSample(weights, sample, learningRate) {
     // All inputs of a sample lose the same features, so that they stay comparable.
-    const scales = dropoutScales.subarray(random.getInteger(0, 2 ** 16));
-    const hiddenScales = dropoutScales.subarray(random.getInteger(0, 2 ** 16));
+    const scales = dropoutScales.subarray(random.getInteger(0, DROPOUT_OFFSET_COUNT));
+    const hiddenScales = dropoutScales.subarray(random.getInteger(0, DROPOUT_OFFSET_COUNT));
     const getValue = ({ indexes, values }, position) =>
       position === 0 ? 1 : values[position] * scales[indexes[position]];
     const inputs = encodedInputs.get(sample);

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../app/utils/numbers';
 import { extractDigits } from '../../../app/utils/text';
 
 const splitTokens = (text) =>
@@ -47,13 +48,12 @@ export function scoreScan({ expected, alternatives = {}, scan }) {
   });
 }
 
-const sumBy = (scores, key) => scores.reduce((total, score) => total + score[key], 0);
 const isWrong = ({ correctionCount }) => correctionCount > 0;
 const getShare = (items, predicate) => (100 * items.filter(predicate).length) / items.length;
 
 function getAccuracy(scores) {
-  const correctCount = sumBy(scores, 'correctCount');
-  return (100 * correctCount) / (correctCount + sumBy(scores, 'correctionCount'));
+  const correctCount = sumBy(scores, ({ correctCount }) => correctCount);
+  return (100 * correctCount) / (correctCount + sumBy(scores, ({ correctionCount }) => correctionCount));
 }
 
 /** Returns percentages by their description for `results`, each an argument of `scoreScan`. */

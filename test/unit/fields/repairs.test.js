@@ -61,6 +61,10 @@ test.each([
   expect(readText(row)).toBe(text);
 });
 
+test('keeps a digit although another number has its runner-up', () => {
+  expect(readText('206 5{6|5}5 0101', '206 555 0102')).toBe('206 565 0101');
+});
+
 test('chooses the runner-up that the card repeats', () => {
   expect(readText('Zorva{m|n}ta', 'www.zorvanta.com')).toBe('Zorvanta');
 });

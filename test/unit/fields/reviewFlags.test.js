@@ -101,10 +101,14 @@ test('marks an email address whose at sign was restored', () => {
 });
 
 describe('a line in an unreadable script', () => {
-  const { fields, fieldEvidence } = classifyWithLine('Nora', { isUnreadable: true });
+  const { fields, fieldEvidence } = classifyWithLine('Nora', { text: 'Wsnu', isUnreadable: true });
 
   test('gives no value', () => {
-    expect(JSON.stringify(fields)).not.toContain('Lindqvist');
+    expect(fields).toMatchObject({ fullName: '', notes: '' });
+  });
+
+  test('still gives its phone number', () => {
+    expect(classifyWithLine('7946', { isUnreadable: true }).fields.phones).toEqual(['+44 20 7946 0321']);
   });
 
   test('marks the field that it probably holds', () => {

@@ -1,4 +1,4 @@
-import { applySoftmax, predict } from '../labelling/network';
+import { applySoftmax, computeOutputs } from '../labelling/network';
 import { formatValue } from './formatValue';
 import { TEXT_FIELDS, listCandidates } from './listCandidates';
 
@@ -11,7 +11,7 @@ const sortByProbability = (items) =>
 function rankCandidates(card, labelling, fieldName, network) {
   const candidates = listCandidates(card, labelling, fieldName);
   const probabilities = applySoftmax(
-    candidates.map(({ features }) => predict(network, features)[0]),
+    candidates.map(({ features }) => computeOutputs(network, features)[0]),
   );
   const [empty, ...others] = candidates.map(({ segments }, index) => ({
     segments,

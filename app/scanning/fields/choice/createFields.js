@@ -9,7 +9,7 @@ const MIN_NOTE_CONFIDENCE = 0.8;
 const MAX_FRAGMENT_LENGTH = 2;
 
 /** Artwork and icons are read as a few characters, or as unknown words with low confidence. */
-function isJunk({ kind, text, confidence, isUnreadable }) {
+function isNoise({ kind, text, confidence, isUnreadable }) {
   if (kind !== 'text') return false;
   const words = splitWords(text);
   const isShort = CJK_PATTERN.test(text)
@@ -27,7 +27,7 @@ function formatNotes(segments, choices) {
     const text = valueSegments.map((segment) => segment.text).join(' ');
     return splitWords(text).join('').length > splitWords(value).join('').length ? text : [];
   });
-  const leftovers = segments.filter((segment) => !usedSegments.has(segment) && !isJunk(segment));
+  const leftovers = segments.filter((segment) => !usedSegments.has(segment) && !isNoise(segment));
   const rows = groupRuns(leftovers, isSameLine).map((run) =>
     run.map(({ text, value }) => value ?? text).join(' · '),
   );
@@ -50,7 +50,6 @@ export function createFields(choices, segments, lineSegments) {
     socials: getValues('socials'),
     notes: formatNotes(segments, choices),
     rawText: lineSegments
-      .filter(({ isUnreadable }) => !isUnreadable)
       .map(({ text }) => text.replace(ICON_PATTERN, ' ').replace(/ +/g, ' ').trim())
       .filter(Boolean)
       .join('\n'),

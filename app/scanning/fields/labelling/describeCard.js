@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils/numbers';
 import {
   findNeighbors,
   getBodySize,
@@ -11,7 +12,7 @@ import { filterByKind, isSameLine } from '../segments/splitSegments';
 import { getTermTags } from '../vocabulary/lexicon';
 import { VIETNAMESE_PATTERN, getScript, isUppercase, splitWords } from '../vocabulary/words';
 import { describeLinkMatches } from './linkFeatures';
-import { addFeatures, clamp } from './network';
+import { addFeatures } from './network';
 
 /**
  * @typedef {object} Card The segments of a card and what the networks know about them.

@@ -1,5 +1,5 @@
 import { DIRECTIONS } from './describeCard';
-import { addFeatures, applySoftmax, predict } from './network';
+import { addFeatures, applySoftmax, computeOutputs } from './network';
 
 export const LABELS = ['name', 'title', 'department', 'company', 'logo', 'address', 'other'];
 
@@ -9,7 +9,7 @@ export const LABELS = ['name', 'title', 'department', 'company', 'logo', 'addres
 export function predictLabels(featuresBySegment, network) {
   return new Map(
     [...featuresBySegment].map(([segment, features]) => {
-      const probabilities = applySoftmax(predict(network, features));
+      const probabilities = applySoftmax(computeOutputs(network, features));
       return [
         segment,
         Object.fromEntries(LABELS.map((label, index) => [label, probabilities[index]])),

@@ -1,3 +1,5 @@
+import { clamp } from '../../../utils/numbers';
+
 /**
  * @typedef {object} Network One hidden layer of rectified units, beside direct connections.
  * @property {number} hiddenCount 0 gives a linear model.
@@ -7,7 +9,7 @@
  */
 
 /** Returns the outputs of `network` for `features`. Features that it lacks are ignored. */
-export function predict({ hiddenCount, inputWeights, outputWeights }, features) {
+export function computeOutputs({ hiddenCount, inputWeights, outputWeights }, features) {
   const sums = [...inputWeights.bias];
   for (const name in features) {
     const value = Number(features[name]);
@@ -33,9 +35,7 @@ export function applySoftmax(scores) {
 
 /** Returns the probability that a `network` with one output gives `features`. */
 export const predictProbability = (network, features) =>
-  1 / (1 + Math.exp(-predict(network, features)[0]));
-
-export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
+  1 / (1 + Math.exp(-computeOutputs(network, features)[0]));
 
 /** Returns the log odds of `probability`, scaled to about -1.5…1.5 for use as a feature. */
 export function scaleLogOdds(probability) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../utils/numbers';
 import { foldText } from '../../../utils/text';
 import { listCardLetters } from './languages';
 import { scoreReading } from './scoreReading';
@@ -5,14 +6,17 @@ import { scoreReading } from './scoreReading';
 // A repair only chooses among the readings that the recognizer found plausible.
 
 const MAX_READING_COUNT = 12;
+// A word with an uncertain character must not become regular just by losing it.
+const DELETION_ODDS = 0.2;
+const MIN_REPEATED_WORD_PROBABILITY = 0.8;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const WORDS_PATTERN = /^[\p{L}\p{M}\p{N}]+(?: [\p{L}\p{M}\p{N}]+)*$/u;
 const EMAIL_WITHOUT_AT_SIGN_PATTERN =
   /^(?!.*(?:@|www|\/))(?:.*[ :])?[\w.-]{2,}\n[a-z\d-]{2,}(?:\.[a-z]{2,})+$/is;
 
 const joinTexts = (characters) => characters.map(({ text }) => text).join('');
-const sumBy = (items, key) => items.reduce((sum, item) => sum + item[key], 0);
+const getMinProbability = (characters) => Math.min(...characters.map(({ probability }) => probability));
+const isCertain = (characters) => getMinProbability(characters) >= MIN_REPEATED_WORD_PROBABILITY;
 
 function normalizeText(text) {
   return text
@@ -83,16 +87,16 @@ function chooseReading(characters, context) {
   const [best, ...others] = readings
     .map(({ text, probability }) => ({
       text,
-      odds: probability * Math.exp(scoreReading(text, context)),
+      odds: probability * Math.exp(scoreReading(text, context)) * (text.length < characters.length ? DELETION_ODDS : 1),
     }))
     .sort((first, second) => second.odds - first.odds);
   const conflicting = others.filter(({ text }) => text.toLowerCase() !== best.text.toLowerCase());
   // The readings that are not listed count as one without any evidence.
-  const unlistedOdds = Math.max(0, 1 - sumBy(readings, 'probability'));
-  const totalOdds = best.odds + sumBy(others, 'odds') + unlistedOdds;
+  const unlistedOdds = Math.max(0, 1 - sumBy(readings, ({ probability }) => probability));
+  const totalOdds = best.odds + sumBy(others, ({ odds }) => odds) + unlistedOdds;
   return {
     text: best.text,
-    probability: 1 - (sumBy(conflicting, 'odds') + unlistedOdds) / totalOdds,
+    probability: 1 - (sumBy(conflicting, ({ odds }) => odds) + unlistedOdds) / totalOdds,
     alternativeWord: conflicting[0]?.text,
   };
 }
@@ -108,10 +112,11 @@ function repairLine(line, cardContext) {
     const isChoice =
       WORD_CHARACTER_PATTERN.test(word) &&
       group.some(({ alternatives }) => alternatives.length > 0);
-    const isRepeated = (term) => cardContext.countWord(term) > (term === foldText(word) ? 1 : 0);
+    const ownTerm = isCertain(group) && foldText(word);
+    const isRepeated = (term) => cardContext.countWord(term) > (term === ownTerm ? 1 : 0);
     const { text: choice, ...reading } = isChoice
       ? chooseReading(group, { ...cardContext, textBefore: text, textAfter, isRepeated })
-      : { text: word, probability: Math.min(...group.map(({ probability }) => probability)) };
+      : { text: word, probability: getMinProbability(group) };
     const normalizedText = normalizeText(choice);
     if (normalizedText === ' ' && (text === '' || text.endsWith(' '))) continue;
     text += normalizedText;
@@ -128,7 +133,8 @@ function repairLine(line, cardContext) {
 export function repairLines(lines) {
   const cardText = lines.map(({ text }) => text).join('\n');
   const wordCounts = new Map();
-  for (const word of foldText(cardText).match(WORD_PATTERN) ?? []) {
+  for (const characters of lines.map(listCharacters).flatMap(groupIntoWords).filter(isCertain)) {
+    const word = foldText(joinTexts(characters));
     wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
   }
   const cardContext = {

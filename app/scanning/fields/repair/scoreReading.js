@@ -48,7 +48,8 @@ function scoreWord(word, { textBefore, textAfter, cardLetters, isRepeated }, isP
   const isHostEnd = /(?:@|www\.).*\.$/i.test(tokenStart) && !/^\.\w/.test(textAfter);
   const evidence = {
     listedWord: tags.length > 0 || /^I{2,3}$/.test(word),
-    repeatedWord: term.length >= MIN_WORD_LENGTH && isRepeated(term),
+    // Two numbers of one office differ in a digit or two.
+    repeatedWord: term.length >= MIN_WORD_LENGTH && /\D/.test(term) && isRepeated(term),
     listedAccents: isListedAccented && !hasForeignLetter(word, cardLetters),
     requiredAccents: ACCENTED_WORDS.has(spelling),
     initial:

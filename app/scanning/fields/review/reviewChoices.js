@@ -12,7 +12,7 @@ import {
 } from './riskFeatures';
 
 /** A field is flagged if it is wrong with more than this probability. */
-export const MAX_RISK = 0.15;
+const MAX_RISK = 0.15;
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.05;
 const MAX_ALTERNATIVE_COUNT = 3;
@@ -110,7 +110,7 @@ export function describeRisks({ card, labelling, choices }) {
   }));
 }
 
-function judgeChoice(choice, linkNames, weights) {
+function evaluateChoice(choice, linkNames, weights) {
   const { fieldName, value, segments, remnants, choiceFeatures, readingFeatures } = choice;
   const choiceRisk = choiceFeatures ? predictProbability(weights.choiceRisk, choiceFeatures) : 0;
   // No context confirms a digit, so its own probability bounds the risk.
@@ -146,7 +146,7 @@ export function reviewChoices(analysis, weights) {
   const fieldEvidence = Object.fromEntries(
     describeRisks(analysis).map((choice) => [
       choice.path,
-      judgeChoice(choice, analysis.card.linkNames, weights),
+      evaluateChoice(choice, analysis.card.linkNames, weights),
     ]),
   );
   const flagField = (path, properties) => Object.assign(fieldEvidence[path], properties);

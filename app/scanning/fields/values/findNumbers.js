@@ -1,5 +1,5 @@
 import { EXTENSION_LABEL_SOURCE } from '../../../contacts/phoneNumbers';
-import { extractDigits } from '../../../utils/text';
+import { countDigits } from '../../../utils/text';
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
@@ -20,7 +20,6 @@ const OPENING_HOURS_PATTERN = /(?<=[ (])24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|[/
 const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
-const countDigits = (text) => extractDigits(text).length;
 const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\d\d|\(0\)/g, ''));
 
 /** A number has no letters, so O and l among its digits are 0 and 1. The length is unchanged. */

@@ -88,6 +88,14 @@ function isLabel({ text, size }, bodySize) {
   return isLabelText && size < MAX_LABEL_SIZE_RATIO * bodySize;
 }
 
+/** Returns a line in an unreadable script, followed by the links and numbers that it holds. */
+function addReadableValues(segment) {
+  if (!segment.isUnreadable) return segment;
+  const values = findValues([{ ...segment, isUnreadable: false }]).filter(({ value }) => value);
+  // The label of a number, which may say that it is a fax, is among the unreadable words.
+  return [segment, ...values.map((value) => ({ ...value, isGuess: true }))];
+}
+
 /**
  * Splits off the emails, websites, handles and numbers of `lineSegments`, and removes the labels
  * and icons from the text that remains.
@@ -105,5 +113,5 @@ export function findValues(lineSegments) {
   return splitSegments(
     segments.flatMap((segment) => (isPlainText(segment) ? removePrefix(segment) : segment)),
     findIconRanges,
-  ).filter((segment) => !isPlainText(segment) || !isLabel(segment, bodySize));
+  ).filter((segment) => !isPlainText(segment) || !isLabel(segment, bodySize)).flatMap(addReadableValues);
 }

@@ -20,7 +20,7 @@ const BARE_URL_PATTERN = new RegExp(
 // A capital after the at sign suggests a brand name, such as "Coffee@Home".
 const INCOMPLETE_LINK_PATTERN =
   /\b(\w[\w.+-]*\w@(?:[a-z][\w.-]*|$))|\b(?:www|WWW)[. ]?[A-Za-z\d][\w-]{3,}/g;
-const EMAIL_LABEL_PATTERN = /(?:\be-?mail|\ue003)[ .:-]*$/i;
+const EMAIL_LABEL_PATTERN = /\be-?mail[ .:-]*$/i;
 // These top-level domains identify a website in any letter case and without "www".
 const COMMON_SUFFIXES = new Set('com org net edu gov biz info io de fr nl pl uk ch eu'.split(' '));
 const MIN_BARE_STEM_LENGTH = 3;
