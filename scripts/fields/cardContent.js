@@ -153,10 +153,14 @@ function writeExtras(writer, isShop) {
   return [
     ...sampleRows(isShop ? 0.5 : 0.1, () => writeList('services', 4, random.getNumber(0.8, 1.3))),
     ...sampleRows(isShop ? 0.3 : 0.1, () => writeList('tagline', 2, random.getNumber(0.7, 1.3))),
-    ...sampleRows(isShop ? 0.4 : 0.06, () => writeList('foreignPhrase', 3, random.getNumber(0.8, 1.4))),
+    ...sampleRows(isShop ? 0.4 : 0.06, () =>
+      writeList('foreignPhrase', 3, random.getNumber(0.8, 1.4)),
+    ),
     ...sampleRows(isShop ? 0.3 : 0.02, () => writeList('hours', 2, 1)),
     ...sampleRows(0.04, () => createRows(expandRule('secondName'), 'name:other', 1.1)),
-    ...sampleRows(isShop ? 0.12 : 0.01, () => writeList('stockedBrand', 3, random.getNumber(0.8, 1.8))),
+    ...sampleRows(isShop ? 0.12 : 0.01, () =>
+      writeList('stockedBrand', 3, random.getNumber(0.8, 1.8)),
+    ),
   ];
 }
 
@@ -253,7 +257,9 @@ export function createCardContent(random) {
       blocks.contacts.splice(0, 1),
     );
   }
-  const registration = sampleRows(0.13, () => createRows(expandRule('registration'), 'other', 0.95));
+  const registration = sampleRows(0.13, () =>
+    createRows(expandRule('registration'), 'other', 0.95),
+  );
   random
     .pickItem([blocks.address, blocks.contacts, blocks.person, blocks.heading])
     .push(...registration);

@@ -89,7 +89,9 @@ function printLoss(name, samples, weightsByFold) {
   const losses = samples
     .filter(({ fold }) => fold !== undefined)
     .map(({ inputs, targets, fold }) => {
-      const outputs = inputs.flatMap((features) => computeOutputs(weightsByFold[fold][name], features));
+      const outputs = inputs.flatMap((features) =>
+        computeOutputs(weightsByFold[fold][name], features),
+      );
       const probabilities = applySoftmax(outputs.length === 1 ? [...outputs, 0] : outputs);
       return -Math.log(targets.reduce((sum, index) => sum + probabilities[index], 0));
     });

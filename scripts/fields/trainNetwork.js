@@ -49,8 +49,9 @@ export function createTrainer(samples, options, random) {
   }
 
   const encodedInputs = new Map(samples.map((sample) => [sample, sample.inputs.map(encodeInput)]));
-  const dropoutScales = Float32Array.from({ length: DROPOUT_OFFSET_COUNT + names.length + hiddenCount }, () =>
-    random.getBoolean(dropout) ? 0 : 1 / (1 - dropout),
+  const dropoutScales = Float32Array.from(
+    { length: DROPOUT_OFFSET_COUNT + names.length + hiddenCount },
+    () => (random.getBoolean(dropout) ? 0 : 1 / (1 - dropout)),
   );
 
   function trainOnSample(weights, sample, learningRate) {

@@ -53,7 +53,9 @@ const getShare = (items, predicate) => (100 * items.filter(predicate).length) / 
 
 function getAccuracy(scores) {
   const correctCount = sumBy(scores, ({ correctCount }) => correctCount);
-  return (100 * correctCount) / (correctCount + sumBy(scores, ({ correctionCount }) => correctionCount));
+  return (
+    (100 * correctCount) / (correctCount + sumBy(scores, ({ correctionCount }) => correctionCount))
+  );
 }
 
 /** Returns percentages by their description for `results`, each an argument of `scoreScan`. */

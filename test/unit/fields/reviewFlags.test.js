@@ -108,7 +108,9 @@ describe('a line in an unreadable script', () => {
   });
 
   test('still gives its phone number', () => {
-    expect(classifyWithLine('7946', { isUnreadable: true }).fields.phones).toEqual(['+44 20 7946 0321']);
+    expect(classifyWithLine('7946', { isUnreadable: true }).fields.phones).toEqual([
+      '+44 20 7946 0321',
+    ]);
   });
 
   test('marks the field that it probably holds', () => {

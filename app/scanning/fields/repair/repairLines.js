@@ -15,7 +15,8 @@ const EMAIL_WITHOUT_AT_SIGN_PATTERN =
   /^(?!.*(?:@|www|\/))(?:.*[ :])?[\w.-]{2,}\n[a-z\d-]{2,}(?:\.[a-z]{2,})+$/is;
 
 const joinTexts = (characters) => characters.map(({ text }) => text).join('');
-const getMinProbability = (characters) => Math.min(...characters.map(({ probability }) => probability));
+const getMinProbability = (characters) =>
+  Math.min(...characters.map(({ probability }) => probability));
 const isCertain = (characters) => getMinProbability(characters) >= MIN_REPEATED_WORD_PROBABILITY;
 
 function normalizeText(text) {
@@ -87,7 +88,10 @@ function chooseReading(characters, context) {
   const [best, ...others] = readings
     .map(({ text, probability }) => ({
       text,
-      odds: probability * Math.exp(scoreReading(text, context)) * (text.length < characters.length ? DELETION_ODDS : 1),
+      odds:
+        probability *
+        Math.exp(scoreReading(text, context)) *
+        (text.length < characters.length ? DELETION_ODDS : 1),
     }))
     .sort((first, second) => second.odds - first.odds);
   const conflicting = others.filter(({ text }) => text.toLowerCase() !== best.text.toLowerCase());

@@ -113,5 +113,7 @@ export function findValues(lineSegments) {
   return splitSegments(
     segments.flatMap((segment) => (isPlainText(segment) ? removePrefix(segment) : segment)),
     findIconRanges,
-  ).filter((segment) => !isPlainText(segment) || !isLabel(segment, bodySize)).flatMap(addReadableValues);
+  )
+    .filter((segment) => !isPlainText(segment) || !isLabel(segment, bodySize))
+    .flatMap(addReadableValues);
 }
