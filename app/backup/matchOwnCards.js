@@ -48,9 +48,9 @@ function findLocalVersions(localCards, incomingCards) {
   return localVersions;
 }
 
-/** A file without ids cannot have removed a label or made a private detail public. */
+/** A card with another id, or none, cannot have removed a label or made a private detail public. */
 const inheritChoices = (incoming, local) =>
-  incoming.id === undefined
+  incoming.id !== getOwnCardId(local)
     ? {
         label: incoming.label || local.label,
         excludedValues: [...new Set([...local.excludedValues, ...incoming.excludedValues])],

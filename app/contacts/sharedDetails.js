@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { splitFoldedWords } from '../utils/text';
 import { shortenWebsite } from './links';
 import { getPhoneLabelTitle, listPhones, toPhoneFields } from './person';
@@ -22,6 +24,9 @@ const SINGLE_VALUE_TITLES = {
   website: 'Website',
   address: 'Address',
 };
+
+// In letters and digits. It covers a typing error and an added country code.
+const MAX_CORRECTION_DISTANCE = 4;
 
 const getTextKey = (text) => splitFoldedWords(text).join(' ') || text;
 const isSameText = ({ value }, other) => getTextKey(value) === getTextKey(other);
@@ -85,16 +90,33 @@ export function toggleDetail(card, detail) {
     : [...card.excludedValues, detail.value];
 }
 
+const listMissingDetails = (details, otherDetails) =>
+  details.filter(
+    (detail) =>
+      !otherDetails.some(({ kind, value }) => kind === detail.kind && matchesValue(detail, value)),
+  );
+
+/** In a list, only a similar value corrects the `removed` one. Any other is a new detail. */
+const isCorrection = (added, removed) =>
+  added.kind === removed.kind &&
+  (added.kind in SINGLE_VALUE_TITLES ||
+    distance(...[added, removed].map(({ value }) => splitFoldedWords(value).join(''))) <=
+      MAX_CORRECTION_DISTANCE);
+
 /**
- * Returns the `excludedValues` of `card` after `changes`. An excluded single-value field stays
- * excluded when its text is corrected. A removed value stays listed, in case it is typed again.
+ * Returns the `excludedValues` of `card` after `changes`. An excluded detail stays excluded when
+ * its text is corrected. A removed value stays listed, in case it is typed again.
  */
 export function updateExcludedValues(card, changes) {
-  const correctedValues = Object.keys(SINGLE_VALUE_TITLES)
-    .filter((kind) => changes[kind] && card[kind])
-    .filter((kind) => isDetailExcluded(card, toSingleDetail(card, kind)))
-    .filter((kind) => !isDetailExcluded(card, toSingleDetail(changes, kind)))
-    .map((kind) => changes[kind]);
+  if (card.excludedValues.length === 0) return card.excludedValues;
+  const [oldDetails, newDetails] = [card, { ...card, ...changes }].map(listDetails);
+  const removedDetails = listMissingDetails(oldDetails, newDetails).filter((detail) =>
+    isDetailExcluded(card, detail),
+  );
+  const correctedValues = listMissingDetails(newDetails, oldDetails)
+    .filter((added) => removedDetails.some((removed) => isCorrection(added, removed)))
+    .filter((added) => !isDetailExcluded(card, added))
+    .map(({ value }) => value);
   return [...card.excludedValues, ...correctedValues];
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import FormSection from '../components/form/FormSection';
 import ContactMethodFields from './ContactMethodFields';
 import IdentityFields from './IdentityFields';
@@ -22,4 +23,4 @@ const ContactFields = () => (
   </>
 );
 
-export default ContactFields;
+export default memo(ContactFields);

@@ -1,18 +1,51 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { useSnackbarClearance } from '../hooks/useSnackbarClearance';
 
-const TabBar = ({ tabs, state, navigation, insets }) => {
-  const handleLayout = useSnackbarClearance();
-  const selectTab = ({ key, name }) => {
+const TabButton = memo(function TabButton({ tab, routeKey, isSelected, navigation }) {
+  const { name, label, icon } = tab;
+  const color = isSelected ? 'accent' : 'muted';
+  const selectTab = () => {
     // Lists scroll to their top on this event.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   };
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      android_ripple={null}
+      onPress={selectTab}
+      className="flex-1 items-center gap-0.5 pb-1 pt-1.5"
+    >
+      <View
+        className={clsx(
+          'h-[30px] w-14 items-center justify-center overflow-hidden rounded-full',
+          isSelected && 'bg-accent-soft',
+        )}
+      >
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+      </View>
+      <AppText
+        variant="tab"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
 
+const TabBar = ({ tabs, state, navigation, insets }) => {
+  const handleLayout = useSnackbarClearance();
   return (
     <View
       role="tablist"
@@ -20,39 +53,15 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
       onLayout={handleLayout}
       style={{ paddingBottom: insets.bottom }}
     >
-      {tabs.map(({ label, icon }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={label}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            android_ripple={null}
-            onPress={() => selectTab(state.routes[index])}
-            className="flex-1 items-center gap-0.5 pb-1 pt-1.5"
-          >
-            <View
-              className={clsx(
-                'h-[30px] w-14 items-center justify-center overflow-hidden rounded-full',
-                isSelected && 'bg-accent-soft',
-              )}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-            </View>
-            <AppText
-              variant="tab"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          routeKey={state.routes[index].key}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 };

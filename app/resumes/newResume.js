@@ -1,4 +1,5 @@
 import { shortenWebsite } from '../contacts/links';
+import { omitExcludedDetails } from '../contacts/sharedDetails';
 import { getSocialLabel, getSocialUrl } from '../contacts/socials';
 import { joinLines } from '../utils/text';
 
@@ -33,11 +34,11 @@ function getPersonalInfo(profile) {
   };
 }
 
-/** Returns the values of a new resume, prefilled from `profile` unless that is null. */
+/** Returns the values of a new resume, with the shared details of `profile` unless that is null. */
 export function getNewResumeValues(profile, resumes) {
   return {
     title: createUniqueTitle(DEFAULT_TITLE, resumes),
-    personal: profile ? getPersonalInfo(profile) : {},
+    personal: profile ? getPersonalInfo(omitExcludedDetails(profile)) : {},
   };
 }
 

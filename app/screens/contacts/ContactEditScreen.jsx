@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import ContactFields from '../../forms/ContactFields';
 import LinkButton from '../../components/LinkButton';
@@ -12,6 +10,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useContactCreation } from '../../forms/useContactCreation';
 import { useGoBack } from '../../hooks/useGoBack';
 import FormGuard from '../../forms/FormGuard';
+import FormRoot from '../../forms/FormRoot';
+import { useFormControl } from '../../forms/useFormControl';
 import SideScan from '../scanner/SideScan';
 import { useScanDraft } from '../scanner/useScanDraft';
 import CardImageFields from './CardImageFields';
@@ -25,10 +25,7 @@ const ContactEditScreen = ({ navigation, route }) => {
   const createContact = useContactCreation();
   const startImport = useContactImport({ replacesScreen: true });
   const goBack = useGoBack();
-  const form = useForm({
-    resolver: zodResolver(contactFormSchema),
-    defaultValues: toContactFormValues(contact),
-  });
+  const form = useFormControl(contactFormSchema, toContactFormValues(contact));
   const guardRef = useRef(null);
   const draft = useScanDraft();
   const [imageOptions, setImageOptions] = useState({});
@@ -84,20 +81,14 @@ const ContactEditScreen = ({ navigation, route }) => {
             onRemove={(side) => setImage(side, null)}
           />
         )}
-        <FormProvider {...form}>
-          <ContactFields />
-        </FormProvider>
+        <ContactFields />
       </ScrollArea>
     </Screen>
   );
 
   return (
-    <>
-      <FormGuard
-        ref={guardRef}
-        control={form.control}
-        hasOtherChanges={Object.keys(imageOptions).length > 0}
-      />
+    <FormRoot form={form}>
+      <FormGuard ref={guardRef} hasOtherChanges={Object.keys(imageOptions).length > 0} />
       {scannedSide ? (
         <SideScan
           title={`Photo of the ${scannedSide.name}`}
@@ -108,7 +99,7 @@ const ContactEditScreen = ({ navigation, route }) => {
       ) : (
         formScreen
       )}
-    </>
+    </FormRoot>
   );
 };
 

@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { buildQrPayload } from '../../contacts/qrPayload';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useServices } from '../../hooks/useServices';
 import { useCardFace } from './card/useCardFace';
@@ -13,13 +11,12 @@ import FrontControls from './controls/FrontControls';
 import InteractiveCard from './InteractiveCard';
 import { useFlip } from './motion/useFlip';
 import { useStageLayout } from './motion/useStageLayout';
+import QrSideEffects from './QrSideEffects';
 import ShareButton from './share/ShareButton';
-import { useBrightScreen } from './useBrightScreen';
 
 /** The own `card` with the controls of its visible side. A new `qrRequestId` shows the QR side. */
 const CardStage = ({ card, qrRequestId, onEdit }) => {
   const { haptics } = useServices();
-  const isFocused = useIsFocused();
   const isReduceMotionOn = useReduceMotion();
   const { layout, onViewportLayout, onFrontControlsLayout, onBackControlsLayout } =
     useStageLayout();
@@ -35,22 +32,26 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
   }
   // A restore or another chip can replace the card while the QR side is showing.
   if (isFlipped && !canFlip) setIsFlipped(false);
+  // The QR side and its controls mount at the first flip.
+  const [hasFlipped, setHasFlipped] = useState(isFlipped);
+  if (isFlipped && !hasFlipped) setHasFlipped(true);
   const { progress, isFlipping } = useFlip(isFlipped, isReduceMotionOn);
-  const toggleSide = () => {
+  const toggleSide = useCallback(() => {
     if (!canFlip || isFlipping) return;
     haptics.signalImpact();
     setIsFlipped(!isFlipped);
-  };
-  const flip = { progress, isFlipped, isFlipping, toggleSide };
+  }, [canFlip, haptics, isFlipped, isFlipping]);
+  const flip = { progress, isFlipped, isFlipping, hasFlipped, toggleSide };
   const { contentHeight } = isFlipped ? layout.back : layout.front;
-  useAndroidBack(toggleSide, isFlipped && isFocused);
-  useBrightScreen(isFlipped && isFocused);
-  const shareButton = payload.status !== 'missingName' && (
-    <ShareButton card={card} face={face} payload={payload} />
+  const shareButton = useMemo(
+    () =>
+      payload.status !== 'missingName' && <ShareButton card={card} face={face} payload={payload} />,
+    [card, face, payload],
   );
 
   return (
     <ScrollView className="flex-1" alwaysBounceVertical={false} onLayout={onViewportLayout}>
+      {isFlipped && <QrSideEffects onFlipBack={toggleSide} />}
       <View className="overflow-hidden" style={{ height: contentHeight }}>
         <InteractiveCard
           face={face}
@@ -71,15 +72,17 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
             onEdit={onEdit}
           />
         </ControlPanel>
-        <ControlPanel side="back" flip={flip} onLayout={onBackControlsLayout}>
-          <BackControls
-            card={card}
-            shareButton={shareButton}
-            notice={canFlip ? payload.notice : ''}
-            isCompact={layout.isCompact}
-            onFlip={toggleSide}
-          />
-        </ControlPanel>
+        {hasFlipped && (
+          <ControlPanel side="back" flip={flip} onLayout={onBackControlsLayout}>
+            <BackControls
+              card={card}
+              shareButton={shareButton}
+              notice={canFlip ? payload.notice : ''}
+              isCompact={layout.isCompact}
+              onFlip={toggleSide}
+            />
+          </ControlPanel>
+        )}
       </View>
     </ScrollView>
   );

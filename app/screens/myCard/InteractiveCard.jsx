@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -25,13 +25,11 @@ function describeFront({ name, jobTitle, company, phone, email, website }) {
 
 /** Both faces of the card, and one touch target over the visible face. It fills its parent. */
 const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
-  const { progress, isFlipped, toggleSide } = flip;
+  const { progress, isFlipped, hasFlipped, toggleSide } = flip;
   const { theme, content, frontLayout } = face;
   const learnGesture = useLearnGesture();
   const { panGesture, horizontalTilt, verticalTilt } = useTilt(!isReduceMotionOn, learnGesture);
   const motion = { progress, horizontalTilt, verticalTilt, isReduceMotionOn };
-  const [hasFlipped, setHasFlipped] = useState(isFlipped);
-  if (isFlipped && !hasFlipped) setHasFlipped(true);
   // The code is encoded during the first half of the first flip, while the front is still showing.
   const deferredPayload = useDeferredValue(hasFlipped ? payload : null);
   const canFlip = payload.status === 'ready';

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import Button from '../../components/Button';
@@ -12,8 +10,11 @@ import StackHeader from '../../components/StackHeader';
 import { ownCardFormSchema, toPersonFormValues } from '../../contacts/formSchemas';
 import { updateExcludedValues } from '../../contacts/sharedDetails';
 import ContactMethodFields from '../../forms/ContactMethodFields';
+import FormGuard from '../../forms/FormGuard';
+import FormRoot from '../../forms/FormRoot';
 import IdentityFields from '../../forms/IdentityFields';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useFormControl } from '../../forms/useFormControl';
+import { StoreContext, useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlays } from '../../hooks/useOverlays';
 import { DELETE_CONFIRMATION } from '../../modals/confirmations';
@@ -24,7 +25,6 @@ import {
   listOwnCards,
 } from '../../records/ownCards';
 import { quoteText } from '../../records/recordLabel';
-import ChangesGuard from './profile/ChangesGuard';
 import ImageField from './profile/ImageField';
 import LiveCard from './profile/LiveCard';
 import { useImageDraft } from './profile/useImageDraft';
@@ -32,22 +32,21 @@ import { useImageDraft } from './profile/useImageDraft';
 /** Edits the own card `cardId`, or creates one: a copy of `copiedCardId`, or else a blank one. */
 const ProfileEditScreen = ({ route }) => {
   const { cardId, copiedCardId } = route.params;
-  const storedCard = useAppStore((state) => findOwnCard(state, cardId ?? copiedCardId));
-  const cardCount = useAppStore((state) => listOwnCards(state).length);
+  const store = useContext(StoreContext);
+  const [storedCard] = useState(() => findOwnCard(store.getState(), cardId ?? copiedCardId));
   const createProfile = useAppStore((state) => state.createProfile);
   const saveProfile = useAppStore((state) => state.saveProfile);
   const deleteProfile = useAppStore((state) => state.deleteProfile);
   const { confirm } = useOverlays();
   const goBack = useGoBack();
   const [baseCard] = useState(() => storedCard ?? createBlankCard());
-  const [hasOtherCards] = useState(cardCount > (cardId ? 1 : 0));
+  const [hasOtherCards] = useState(() => listOwnCards(store.getState()).length > (cardId ? 1 : 0));
   const photo = useImageDraft(baseCard.photoUri, 'jpeg');
   const logo = useImageDraft(baseCard.logoUri, 'png');
-  const form = useForm({
-    resolver: zodResolver(ownCardFormSchema),
-    defaultValues: { ...toPersonFormValues(storedCard), label: cardId ? baseCard.label : '' },
+  const form = useFormControl(ownCardFormSchema, {
+    ...toPersonFormValues(storedCard),
+    label: cardId ? baseCard.label : '',
   });
-  const { isSubmitting } = form.formState;
   const guardRef = useRef(null);
 
   const createCard = (values) =>
@@ -97,13 +96,12 @@ const ProfileEditScreen = ({ route }) => {
             label="Save"
             size="small"
             isDisabled={photo.isLoading || logo.isLoading}
-            isBusy={isSubmitting}
             onPress={submitForm}
           />
         }
       />
-      <FormProvider {...form}>
-        <ChangesGuard ref={guardRef} hasImageChanges={photo.hasChanges || logo.hasChanges} />
+      <FormRoot form={form}>
+        <FormGuard ref={guardRef} hasOtherChanges={photo.hasChanges || logo.hasChanges} />
         <LiveCard baseCard={baseCard} photoUri={photo.uri} logoUri={logo.uri} />
         <ScrollArea>
           <FormSection>
@@ -130,7 +128,7 @@ const ProfileEditScreen = ({ route }) => {
             />
           )}
         </ScrollArea>
-      </FormProvider>
+      </FormRoot>
     </Screen>
   );
 };

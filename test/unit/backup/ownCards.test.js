@@ -130,6 +130,17 @@ describe('Merge', () => {
     expect(getCompanies(phone)).toEqual(['B', 'Larkfield']);
   });
 
+  test('keeps a private number private under the same card typed on another phone', async () => {
+    const phone = await createPhone();
+    const phones = ['+44 7700 900417'];
+    const profile = buildProfile({ id: 'here', phones, excludedValues: phones });
+    await phone.replaceWithFile(buildBackup({ profile }));
+    await phone.mergeFile(
+      buildBackup({ profile: buildProfile({ id: 'there', phones, updatedAt: LATER }) }),
+    );
+    expect(getCards(phone)).toMatchObject([{ excludedValues: phones }]);
+  });
+
   test('keeps a private number private under a newer released card', async () => {
     const phone = await createPhone();
     const profile = buildProfile({ id: 'profile', excludedValues: ['+44 7700 900417'] });

@@ -58,3 +58,16 @@ test('an excluded address stays excluded when it is corrected', () => {
   const card = buildProfile({ address: '8 Corder Lne', excludedValues: ['8 Corder Lne'] });
   expect(updateExcludedValues(card, { address: '8 Corder Lane' })).toContain('8 Corder Lane');
 });
+
+test.each([
+  ['phones', '+44 7700 900471', PRIVATE_PHONE],
+  ['emails', 'alex@exmaple.com', 'alex@example.com'],
+])('an excluded item of %s stays excluded when it is corrected', (field, oldValue, newValue) => {
+  const card = buildProfile({ [field]: [oldValue], excludedValues: [oldValue] });
+  expect(updateExcludedValues(card, { [field]: [newValue] })).toContain(newValue);
+});
+
+test('another number in place of an excluded one is shared', () => {
+  const card = buildProfile({ phones: [PRIVATE_PHONE], excludedValues: [PRIVATE_PHONE] });
+  expect(updateExcludedValues(card, { phones: [WORK_PHONE] })).toEqual([PRIVATE_PHONE]);
+});

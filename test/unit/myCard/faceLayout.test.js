@@ -31,6 +31,12 @@ describe.each(Object.entries(ARRANGERS))('%s', (_, arrange) => {
     expect(listLines(layOutCard({ emails }))).toContain(domain);
   });
 
+  test('splits no word of the company to make room for a logo and a photo', () => {
+    const company = 'Versicherungsgesellschaft';
+    const layout = layOutCard({ ...LAYOUT_PROFILES.long, company }, { logo: true, photo: true });
+    expect(listLines(layout)).toContainEqual(expect.stringContaining(company));
+  });
+
   test('omits only the detail that no card could hold', () => {
     const fields = { ...LAYOUT_PROFILES.short, company: 'Larkfield '.repeat(110) };
     expect(layOutCard(fields).omittedFieldNames).toEqual(['company']);

@@ -8,6 +8,12 @@ test("prefills links from the profile's socials", () => {
   ]);
 });
 
+test('does not prefill a number that the card leaves off', () => {
+  const phones = ['+44 7700 900417', '+44 20 7946 0123'];
+  const profile = buildProfile({ phones, excludedValues: [phones[0]] });
+  expect(getNewResumeValues(profile, []).personal.phone).toBe(phones[1]);
+});
+
 test('numbers the title of a second new resume', () => {
   expect(getNewResumeValues(null, [buildResume({ title: 'My resume' })]).title).toBe('My resume 2');
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Button from '../../../components/Button';
@@ -16,4 +17,4 @@ const BackControls = ({ card, notice, isCompact, shareButton, onFlip }) => (
   </View>
 );
 
-export default BackControls;
+export default memo(BackControls);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Button from '../../../components/Button';
@@ -45,4 +46,4 @@ const FrontControls = ({
   );
 };
 
-export default FrontControls;
+export default memo(FrontControls);

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 
@@ -56,4 +56,4 @@ const Gloss = ({ horizontalTilt, verticalTilt }) => {
   );
 };
 
-export default Gloss;
+export default memo(Gloss);

@@ -20,7 +20,7 @@ export function useStageLayout() {
   return {
     layout: {
       ...getStageLayout(viewportSize, frontControls?.height ?? 0, backControls?.height ?? 0),
-      isMeasured: Boolean(viewport && frontControls && backControls),
+      isMeasured: Boolean(viewport && frontControls),
       isCompact: viewportSize.height < MIN_REGULAR_HEIGHT,
     },
     onViewportLayout: createLayoutHandler('viewport'),

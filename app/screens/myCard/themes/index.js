@@ -42,7 +42,7 @@ export const CARD_THEMES = {
     arrange: arrangeIvory,
     Background: memo(IvoryBackground),
     Front: IvoryFront,
-    Swatch: IvorySwatch,
+    Swatch: memo(IvorySwatch),
   },
   obsidianGold: {
     label: 'Obsidian Gold',
@@ -53,7 +53,7 @@ export const CARD_THEMES = {
     Background: memo(ObsidianBackground),
     Front: ObsidianFront,
     NameLine: FoilText,
-    Swatch: ObsidianSwatch,
+    Swatch: memo(ObsidianSwatch),
   },
   emerald: {
     label: 'Modern Emerald',
@@ -63,7 +63,7 @@ export const CARD_THEMES = {
     arrange: arrangeEmerald,
     Background: memo(EmeraldBackground),
     Front: EmeraldFront,
-    Swatch: EmeraldSwatch,
+    Swatch: memo(EmeraldSwatch),
   },
   cyberDark: {
     label: 'Cyber Dark',
@@ -73,7 +73,7 @@ export const CARD_THEMES = {
     arrange: arrangeCyber,
     Background: memo(CyberBackground),
     Front: CyberFront,
-    Swatch: CyberSwatch,
+    Swatch: memo(CyberSwatch),
   },
   marble: {
     label: 'Executive Marble',
@@ -83,6 +83,6 @@ export const CARD_THEMES = {
     arrange: arrangeMarble,
     Background: memo(MarbleBackground),
     Front: MarbleFront,
-    Swatch: MarbleSwatch,
+    Swatch: memo(MarbleSwatch),
   },
 };

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import DividedList from '../../../components/DividedList';
 import LinkButton from '../../../components/LinkButton';
@@ -74,26 +73,24 @@ const ReviewForm = ({ form, sides, title, headerAction, onBack, cardProps, child
       </StackHeader>
       <ScrollArea isAboveBar>
         {omissionText && <Notice icon="crop" text={omissionText} />}
-        <FormProvider {...form}>
-          {rows.filter(isFlaggedRow).map((row) => (
-            <Surface key={row.name}>{renderRow(row)}</Surface>
-          ))}
-          <Surface>
-            <DividedList inset={16}>
-              {rows.filter((row) => !isFlaggedRow(row)).map(renderRow)}
-              <View className="flex-row flex-wrap gap-x-4 px-4">
-                {addableNames.map((name) => (
-                  <LinkButton
-                    key={name}
-                    label={`Add ${REVIEW_FIELDS[name].noun}`}
-                    onPress={() => addRow(name)}
-                  />
-                ))}
-              </View>
-            </DividedList>
-          </Surface>
-          {meetingFields}
-        </FormProvider>
+        {rows.filter(isFlaggedRow).map((row) => (
+          <Surface key={row.name}>{renderRow(row)}</Surface>
+        ))}
+        <Surface>
+          <DividedList inset={16}>
+            {rows.filter((row) => !isFlaggedRow(row)).map(renderRow)}
+            <View className="flex-row flex-wrap gap-x-4 px-4">
+              {addableNames.map((name) => (
+                <LinkButton
+                  key={name}
+                  label={`Add ${REVIEW_FIELDS[name].noun}`}
+                  onPress={() => addRow(name)}
+                />
+              ))}
+            </View>
+          </DividedList>
+        </Surface>
+        {meetingFields}
       </ScrollArea>
       {children}
     </Screen>

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import IconButton from '../../../components/IconButton';
 import { contactFormSchema } from '../../../contacts/formSchemas';
 import FormGuard from '../../../forms/FormGuard';
+import FormRoot from '../../../forms/FormRoot';
+import { useFormControl } from '../../../forms/useFormControl';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { DISCARD_CONFIRMATION } from '../../../modals/confirmations';
 import { mergeSideFields } from '../../../scanning/cardSides';
@@ -47,10 +47,7 @@ const ReviewStep = ({
   );
   const [isScanningBack, setIsScanningBack] = useState(false);
   const sides = useMemo(() => (back ? [front, back] : [front]), [front, back]);
-  const form = useForm({
-    resolver: zodResolver(contactFormSchema),
-    defaultValues: backChange.after,
-  });
+  const form = useFormControl(contactFormSchema, backChange.after);
 
   const addBack = async (reading, photo) => {
     await onBackChange?.(reading, photo);
@@ -81,12 +78,8 @@ const ReviewStep = ({
     )();
 
   return (
-    <>
-      <FormGuard
-        ref={guardRef}
-        control={form.control}
-        hasOtherChanges={Boolean(back) && !onBackChange}
-      />
+    <FormRoot form={form}>
+      <FormGuard ref={guardRef} hasOtherChanges={Boolean(back) && !onBackChange} />
       {isScanningBack ? (
         <SideScan
           title="Back of the card"
@@ -125,7 +118,7 @@ const ReviewStep = ({
           />
         </ReviewForm>
       )}
-    </>
+    </FormRoot>
   );
 };
 

@@ -17,6 +17,7 @@ export function arrangeIvory({ name, jobTitle, company, phone, email, website, l
         minScale: 0.75,
         leading: 1.1,
         maxLineCount: 2,
+        gap: logo ? 3 : 0,
       },
       {
         key: 'role',
