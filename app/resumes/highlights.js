@@ -5,7 +5,8 @@
  */
 
 const LIST_MARKER_PATTERN = /^\s*(?:[•●▪■◦○‣·➢➤►✓\uf0b7\uf0a7]|[-–*](?=\s))/;
-const WRAPPED_LINE_PATTERN = /[ \t]*\r?\n[ \t]*(?=\p{Ll})/gu;
+// The lookbehind lets a run of spaces be tried once, which keeps the time linear.
+const WRAPPED_LINE_PATTERN = /(?<![ \t])[ \t]*\r?\n[ \t]*(?=\p{Ll})/gu;
 
 export const hasListMarker = (text) => LIST_MARKER_PATTERN.test(text);
 export const removeListMarker = (text) => text.replace(LIST_MARKER_PATTERN, '').trim();

@@ -7,7 +7,8 @@ import { assembleResume, MAX_IMPORT_BYTE_COUNT, ResumeImportError } from './impo
 import { readDates } from './readDates';
 
 // LinkedIn replaces line breaks with spaces, so a marker inside a line also starts a highlight.
-const INLINE_MARKER_PATTERN = /\s+(?=[•●▪➢➤►✓])|\s{2,}(?=[-–*]\s)/g;
+// The lookbehind lets a run of spaces be tried once, which keeps the time linear.
+const INLINE_MARKER_PATTERN = /(?<!\s)(?:\s+(?=[•●▪➢➤►✓])|\s{2,}(?=[-–*]\s))/g;
 
 function readDescription(text = '') {
   const lines = text.replace(INLINE_MARKER_PATTERN, '\n').split(/[\r\n]+/);
