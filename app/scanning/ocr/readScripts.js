@@ -15,8 +15,9 @@ const MIN_CARD_EVIDENCE = 3;
 // A blurred or cut Latin letter can resemble another script's, so one such letter is not enough.
 const OTHER_SCRIPT_WEIGHT = 0.65;
 const VIETNAMESE_LETTER_PATTERN = /[Ĩ-ưẠ-ỹ]/;
-// Letters that look Latin in either case are weaker still.
+// Letters that look like a digit, or Latin in either case, are weaker still.
 const HOMOGLYPH_WEIGHT = 0.15;
+const DIGIT_LIKE_LETTERS = 'ЗзбЧΘθ';
 const LATIN_DOMAIN_PATTERN = /^(www\.|[!-~]+@).*\.[a-z]{2,}$/;
 // From this share of UNKNOWN steps, the Latin reading is never used.
 const MIN_UNKNOWN_SHARE = 0.6;
@@ -44,7 +45,9 @@ const getUnknownProbability = ({ unknownProbabilities }, step) =>
   Math.max(...unknownProbabilities.data.subarray(Math.max(0, step - 1), step + 2));
 
 function getEvidenceWeight(letter) {
-  if (getHomoglyph(letter.toUpperCase(), 'latin')) return HOMOGLYPH_WEIGHT;
+  const isHomoglyph =
+    DIGIT_LIKE_LETTERS.includes(letter) || getHomoglyph(letter.toUpperCase(), 'latin');
+  if (isHomoglyph) return HOMOGLYPH_WEIGHT;
   return VIETNAMESE_LETTER_PATTERN.test(letter) ? 1 : OTHER_SCRIPT_WEIGHT;
 }
 

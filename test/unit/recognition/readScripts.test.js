@@ -93,3 +93,8 @@ test('takes a short, partly unknown line for artwork', async () => {
   };
   expect((await readCard([line])).readings).toEqual([{ text: '', isUnreadable: false }]);
 });
+
+test('keeps a number whose digits resemble Cyrillic letters', async () => {
+  const line = { recognition: 'N 36304', scripts: 'N ЗбЗОЧ', unknown: { recognition: 0.55 } };
+  expect((await readCard([line])).readings[0].text).toBe('N 36304');
+});
