@@ -25,3 +25,10 @@ export async function pickFiles(page, buttonName, files) {
   ]);
   await chooser.setFiles(files);
 }
+
+/** Restarts the app on its stored data, with the same options but without loading the sample. */
+export function restartApp(page) {
+  const url = new URL(page.url());
+  url.searchParams.delete('sample');
+  return page.goto(url.href);
+}

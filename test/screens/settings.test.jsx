@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { TAG_COLORS } from '../../app/contacts/tagColors';
 import { version } from '../../package.json';
 import { buildContact, buildTag } from '../fixtures/factories';
@@ -36,6 +36,15 @@ async function openTags(records) {
 test('shows the version of the package', async () => {
   await openSettings();
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+test('exports all contacts', async () => {
+  const { sharing } = await openSettings(taggedRecords);
+
+  for (const name of [/^Export contacts/, 'Export', 'Share']) await pressButton(name);
+
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  expect(sharing.sharedFiles[0].text.match(/^BEGIN:VCARD/gm)).toHaveLength(3);
 });
 
 test('shows the privacy statement', async () => {

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { createManyContacts } from '../../sample/createManyContacts';
-import { pickFiles, pressButton, selectTab, waitForText } from '../../pageActions';
+import { pickFiles, pressButton, restartApp, selectTab, waitForText } from '../../pageActions';
 
 const LONG_TEXT = 'Wolfeschlegelsteinhausenbergerdorff International Holdings';
 const BACKUP = JSON.parse(
@@ -30,7 +30,7 @@ async function damageStoredValue(page, keyText, storedValue = '{') {
     },
     [keyText, storedValue],
   );
-  await page.goto(page.url().split('?')[0]);
+  await restartApp(page);
 }
 
 export const SCENES = [
@@ -48,6 +48,9 @@ export const SCENES = [
       await capture('backup-question');
       await pressButton(page, 'Yes');
       await capture('backup-saved');
+      await selectTab(page, 'Dark');
+      await capture('dark-chosen');
+      await selectTab(page, 'System');
       await pressButton(page, 'Licenses');
       await capture('licenses');
       await pressButton(page, /^PP-OCRv4/);

@@ -1,4 +1,4 @@
-import { pressButton, selectTab, waitForText } from '../../pageActions';
+import { pressButton, restartApp, selectTab, waitForText } from '../../pageActions';
 
 /** Empties the storage service but not the files, then restarts the app. */
 async function resetStorage(page) {
@@ -12,7 +12,7 @@ async function resetStorage(page) {
         };
       }),
   );
-  await page.goto(page.url().split('?')[0]);
+  await restartApp(page);
 }
 
 export const SCENES = [

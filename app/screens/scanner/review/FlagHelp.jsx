@@ -16,9 +16,9 @@ const FlagHelp = ({ row, onTakeAlternative }) => {
         <Touchable
           label={`Use ${alternative}`}
           onPress={onTakeAlternative}
-          className="min-h-11 flex-row items-center gap-3 rounded-input bg-accent-soft px-3 py-2"
+          className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 rounded-input bg-accent-soft px-3 py-2"
         >
-          <AppText weight="semibold" color="accentStrong" className="flex-1">
+          <AppText weight="semibold" color="accentStrong" className="max-w-full grow">
             {alternative}
           </AppText>
           <AppText variant="button" color="accentStrong" maxFontSizeMultiplier={1.2}>

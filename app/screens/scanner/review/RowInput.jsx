@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import InputBox from '../../../components/form/InputBox';
 import PlainInput from '../../../components/form/PlainInput';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { REVIEW_FIELDS } from './reviewFields';
+
+// At the default text size, a borderless input has this much empty space above and below its text.
+const SPARE_HEIGHT = 10;
 
 function getBoxState({ error, isFocused, isFlagged, isCompact }) {
   if (error) return 'invalid';
@@ -29,6 +32,8 @@ const RowInput = ({ row, isCompact, isFlagged, onFocus, children, ...inputProps 
   });
   const boxState = getBoxState({ error, isFocused, isFlagged, isCompact });
   const isBorderless = boxState === 'borderless';
+  const { fontScale } = useWindowDimensions();
+  const spareHeight = Math.max(0, SPARE_HEIGHT * (2 - fontScale));
   useAnnouncement(error?.message);
 
   const handleFocus = () => {
@@ -38,7 +43,11 @@ const RowInput = ({ row, isCompact, isFlagged, onFocus, children, ...inputProps 
 
   return (
     <>
-      <View collapsable={false} className={isBorderless ? '-my-2.5 -ml-0.5 -mr-2' : 'mb-1.5 mt-1'}>
+      <View
+        collapsable={false}
+        className={isBorderless ? '-ml-0.5 -mr-2' : 'mb-1.5 mt-1'}
+        style={isBorderless && { marginVertical: -spareHeight }}
+      >
         <InputBox state={boxState}>
           <PlainInput
             ref={ref}
