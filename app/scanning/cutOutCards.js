@@ -1,3 +1,4 @@
+import { clamp } from '../utils/numbers';
 import {
   expandBox,
   fitSize,
@@ -47,8 +48,8 @@ function cutOutCard(image, corners) {
   return {
     bytes: image.encodeJpeg({ corners: getBoxCorners(box), ...size }, 100 * PHOTO_FORMAT.quality),
     corners: corners.map(([x, y]) => [
-      Math.min(Math.max((x - box.x) * scale, 0), size.width),
-      Math.min(Math.max((y - box.y) * scale, 0), size.height),
+      clamp((x - box.x) * scale, 0, size.width),
+      clamp((y - box.y) * scale, 0, size.height),
     ]),
   };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../utils/numbers';
 import {
   createProjection,
   fitSize,
@@ -17,8 +18,7 @@ const QUARTER_TURN_RADIANS = Math.PI / 2;
 /** Returns the reading direction of the median character, in radians; 0 without text. */
 function getTextAngle(lines) {
   const angles = lines.flatMap(({ text, corners }) => Array(text.length).fill(getAngle(corners)));
-  const sumAngles = (operation) => angles.reduce((sum, angle) => sum + operation(angle), 0);
-  const meanAngle = Math.atan2(sumAngles(Math.sin), sumAngles(Math.cos));
+  const meanAngle = Math.atan2(sumBy(angles, Math.sin), sumBy(angles, Math.cos));
   const offsets = angles
     .map((angle) => Math.atan2(Math.sin(angle - meanAngle), Math.cos(angle - meanAngle)))
     .sort((first, second) => first - second);

@@ -25,7 +25,7 @@ export const haveSameScript = (text, otherText) =>
   NON_LATIN_LETTER_PATTERN.test(text) === NON_LATIN_LETTER_PATTERN.test(otherText);
 
 /** Returns the printed `item` with the value of `chosen`, which a code confirms. */
-function settleItem(item, chosen, label = item.label) {
+function resolveItem(item, chosen, label = item.label) {
   const reason = CARD_REASONS.find((cardReason) => cardReason === item.evidence?.reason);
   const evidence = createEvidence({ lineIndexes: item.evidence?.lineIndexes ?? [], source: 'qr' });
   return { ...chosen, label, evidence: reason ? { ...evidence, reason } : evidence };
@@ -55,11 +55,11 @@ function reconcileItems(fieldName, item, exactItem, relation) {
   // A longer title, such as "Assistant Manager" beside "Manager", is another one.
   const isCompleted = relation === 'longer' && (fieldName !== 'jobTitle' || isFlagged(item));
   if (relation === 'same' && isPrintBetter(fieldName, item, exactItem))
-    return settleItem(item, item, label);
-  if (relation === 'same' || isMisread || isCompleted) return settleItem(item, exactItem, label);
+    return resolveItem(item, item, label);
+  if (relation === 'same' || isMisread || isCompleted) return resolveItem(item, exactItem, label);
   if (relation === 'shorter') {
     const isConfirmed = fieldName === 'phones' || fieldName === 'website';
-    if (isConfirmed) return settleItem(item, item, label);
+    if (isConfirmed) return resolveItem(item, item, label);
     if (!isFlagged(item) && fieldName !== 'jobTitle') return item;
   }
   return offerAlternative(item, exactItem.value.handle ?? exactItem.value);
@@ -105,7 +105,7 @@ function mergeTextField(name, items, otherItems, { isExact, printedText }) {
       compareValues(name, item.value, other.value) === 'different',
   );
   if (!item.value || isMisassigned) {
-    if (isExact && (other.value || item.value)) items[name] = settleItem(item, other);
+    if (isExact && (other.value || item.value)) items[name] = resolveItem(item, other);
     else if (other.value) items[name] = other;
     return [];
   }
@@ -118,7 +118,9 @@ function mergeTextField(name, items, otherItems, { isExact, printedText }) {
     relation === 'different' &&
     (isProbablyWrong(item.evidence) ||
       (isFlagged(item) && printedText.hasSimilarText(other.value)));
-  items[name] = isWrongLine ? settleItem(item, other) : reconcileItems(name, item, other, relation);
+  items[name] = isWrongLine
+    ? resolveItem(item, other)
+    : reconcileItems(name, item, other, relation);
   return isWrongLine ? [item.value] : [];
 }
 

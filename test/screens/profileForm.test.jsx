@@ -4,6 +4,7 @@ import { encodeFakeImage } from '../fakes/images';
 import { buildProfile } from '../fixtures/factories';
 import {
   fillField,
+  listImages,
   pressButton,
   readStoredState,
   renderApp,
@@ -38,8 +39,6 @@ async function openFormWithPhoto() {
   await pressButton('Edit profile');
   return services;
 }
-
-const listImages = ({ files }) => files.list(files.getDocumentUri('images'));
 
 test('shows the card after the first profile is saved', async () => {
   const services = await renderApp();

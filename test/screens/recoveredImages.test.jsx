@@ -1,7 +1,7 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../app/App';
 import { createFakeServices } from '../fakes';
-import { pressButton, readStoredState, restartApp } from '../support/renderApp';
+import { listImages, pressButton, readStoredState, restartApp } from '../support/renderApp';
 import { createJpegBytes } from '../support/testStore';
 
 const TITLE = 'Deckle found 2 images without details';
@@ -17,8 +17,6 @@ async function startAfterStorageReset() {
   await screen.findByText(TITLE);
   return services;
 }
-
-const listImages = ({ files }) => files.list(files.getDocumentUri('images'));
 
 test('Scan again adds the images to the pending scans', async () => {
   const services = await startAfterStorageReset();

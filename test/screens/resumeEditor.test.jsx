@@ -4,13 +4,12 @@ import {
   renderResumeEditor,
   renderResumePreview,
   sendAppToBackground,
+  waitForEditor,
 } from '../support/resumeActions';
 
 const TWO_JOBS = [{ heading: 'Baker' }, { heading: 'Chef' }];
 
 const readResume = async (services) => (await readStoredState(services)).resumes[0];
-
-const waitForEditor = () => screen.findByRole('heading', { name: 'Design' });
 
 async function chooseFromMenu(label) {
   await pressButton('More');

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getHighlights } from '../../app/resumes/highlights';
 import { fillField, pressButton, pressRole, readStoredState } from '../support/renderApp';
-import { pickMonth, renderResumeEditor, sendAppToBackground } from '../support/resumeActions';
+import {
+  pickMonth,
+  renderResumeEditor,
+  sendAppToBackground,
+  waitForEditor,
+} from '../support/resumeActions';
 
 const JOB = {
   heading: 'Baker',
@@ -12,7 +17,6 @@ const JOB = {
 const DATE_ERROR = 'The end date can’t be before the start date';
 
 const readEntries = async (services) => (await readStoredState(services)).resumeEntries;
-const waitForEditor = () => screen.findByRole('heading', { name: 'Design' });
 
 async function openJob() {
   const services = await renderResumeEditor({ entryValues: [JOB] });

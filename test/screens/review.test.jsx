@@ -72,7 +72,7 @@ describe('a flagged field', () => {
     expect(screen.getAllByDisplayValue(/./)[0]).toHaveProp('aria-label', 'Email');
   });
 
-  test('says which characters are in doubt', () => {
+  test('says which characters have low confidence', () => {
     expect(screen.getByText('“rn” could also be “m”.')).toBeOnTheScreen();
   });
 

@@ -46,3 +46,5 @@ export const selectTab = (name) => pressRole('tab', name);
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export const listImages = ({ files }) => files.list(files.getDocumentUri('images'));

@@ -52,3 +52,5 @@ export async function sendAppToBackground() {
     for (let index = 0; index < MAX_YIELD_COUNT_OF_SAVE; index += 1) await yieldToEventLoop();
   });
 }
+
+export const waitForEditor = () => screen.findByRole('heading', { name: 'Design' });

@@ -8,7 +8,7 @@ import {
 } from '../geometry';
 import { countPoints } from './detailPoints';
 import { MIN_CROPPED_ASPECT_RATIO } from './isSafeCrop';
-import { createSideLines } from './lineGeometry';
+import { createSideLines, getAxisSine } from './lineGeometry';
 import { getGap, getRatio } from './selectGroup';
 
 /** In pixels. */
@@ -23,7 +23,6 @@ const MIN_OUTSIDE_TEXT_FRACTION = 0.05;
 function areParallelTo(enclosure, group) {
   const matrix = invertMatrix(createProjection(getSize(enclosure), enclosure));
   const sides = group.flatMap(({ corners }) => createSideLines(transformPoints(matrix, corners)));
-  const getAxisSine = (side) => Math.min(Math.abs(side.directionX), Math.abs(side.directionY));
   return sumBy(sides, getAxisSine) / sides.length <= MAX_PANEL_SINE;
 }
 

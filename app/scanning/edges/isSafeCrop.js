@@ -1,5 +1,6 @@
 import { getBoxCorners, getDistance, getFullFrameCorners } from '../geometry';
 import { countPoints } from './detailPoints';
+import { getAxisSine } from './lineGeometry';
 
 const MIN_DETAIL_COUNT = 4;
 /** As a fraction of the frame's diagonal. */
@@ -42,7 +43,6 @@ function isPartOfCroppedCard({ lines, quality }, { width, height }) {
   if (Math.max(width / height, height / width) < MIN_CROPPED_ASPECT_RATIO) return false;
   const { maxPanelSine, minCardQuality } =
     CROPPED_FRAME_LIMITS[width > height ? 'landscape' : 'portrait'];
-  const getAxisSine = (line) => Math.min(Math.abs(line.directionX), Math.abs(line.directionY));
   return quality < minCardQuality || lines.every((line) => getAxisSine(line) <= maxPanelSine);
 }
 

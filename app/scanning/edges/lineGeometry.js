@@ -62,3 +62,6 @@ export function fitLine(indices, width) {
   const halfLength = Math.sqrt(3 * Math.hypot(cosine, sine));
   return { x, y, directionX: Math.cos(angle), directionY: Math.sin(angle), halfLength };
 }
+
+/** Returns the sine of the angle between `line` and the nearest image axis. */
+export const getAxisSine = (line) => Math.min(Math.abs(line.directionX), Math.abs(line.directionY));

@@ -8,7 +8,7 @@ const MAX_CANDIDATE_COUNT = 30;
 const MIN_PERIMETER = 0.22;
 
 const SIZE_WEIGHT = 0.7;
-/** Keeps a few stray points from deciding the score of a sparse card. */
+/** Keeps a few outliers from deciding the score of a sparse card. */
 const DETAIL_COUNT_PRIOR = 7;
 
 /** An enclosing outline replaces the best one if its quality is fair and it adds text. */

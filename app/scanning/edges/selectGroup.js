@@ -7,7 +7,7 @@ const MAX_REFERENCE_COUNT = 16;
 /** Cards differ in size only by format and perspective. */
 export const MAX_PERIMETER_RATIO = 1.3;
 const MIN_REFERENCE_PERIMETER_RATIO = 1.08;
-/** Keeps a few stray points from deciding between two outlines of a sparse card. */
+/** Keeps a few outliers from deciding between two outlines of a sparse card. */
 const DETAIL_COUNT_PRIOR = 7;
 const SIZE_WEIGHT = 0.7;
 /** For a side that has the table inside it, and for one that has something else outside it. */

@@ -46,7 +46,7 @@ const getShape = (codePoint) => {
   return SHAPE_BY_CHARACTER[base] ?? base;
 };
 
-/** Two readings of one glyph, such as í and ı, can each win one of the glyph's steps. */
+/** Two readings of one glyph, such as í and ı, can each be most probable at one of the glyph's steps. */
 const isSameGlyph = (run, codePoint, probability) =>
   run.codePoint === codePoint ||
   (Math.min(run.probability, probability) < MAX_SPLIT_PROBABILITY &&

@@ -35,12 +35,20 @@ function measureModuleSize(edges, first) {
 function crossCheck({ data, width, height }, pattern, [stepX, stepY]) {
   const [x, y] = [Math.round(pattern.x), Math.round(pattern.y)];
   const radius = Math.ceil(CROSS_CHECK_RADIUS_MODULES * pattern.moduleSize);
-  const getRoom = (position, step, size) => {
+  const countStepsToBorder = (position, step, size) => {
     if (step === 0) return radius;
     return step > 0 ? size - 1 - position : position;
   };
-  const countBefore = Math.min(radius, getRoom(x, -stepX, width), getRoom(y, -stepY, height));
-  const countAfter = Math.min(radius, getRoom(x, stepX, width), getRoom(y, stepY, height));
+  const countBefore = Math.min(
+    radius,
+    countStepsToBorder(x, -stepX, width),
+    countStepsToBorder(y, -stepY, height),
+  );
+  const countAfter = Math.min(
+    radius,
+    countStepsToBorder(x, stepX, width),
+    countStepsToBorder(y, stepY, height),
+  );
   const stride = (stepY * width + stepX) * BYTES_PER_PIXEL;
   const start = (y * width + x) * BYTES_PER_PIXEL - countBefore * stride;
   const edges = findEdges(data, start, stride, countBefore + countAfter);

@@ -23,7 +23,7 @@ const SideScan = ({ title, draft, onDone, onCancel }) => {
     setSourceUri(uri);
   };
 
-  const retake = () => {
+  const retakePhoto = () => {
     retakeCountRef.current += 1;
     setSourceUri(null);
   };
@@ -44,7 +44,7 @@ const SideScan = ({ title, draft, onDone, onCancel }) => {
       draft={draft}
       loadPhoto={() => draft.openPhoto(sourceUri)}
       cancelLabel="Retake"
-      onCancel={retake}
+      onCancel={retakePhoto}
       onConfirm={readSide}
     />
   );

@@ -73,13 +73,13 @@ const CaptureReview = ({ card, title, onSkip }) => {
 
   // Until its card is located, the photo is the original, which may be too large to decode.
   const source = capture.corners && files.getImageSource(imageUri);
-  const retry = () => retryCaptures(store, [capture]);
+  const retryCapture = () => retryCaptures(store, [capture]);
   return (
     <Screen>
       <StackHeader title={title} />
       {isQueued && <ReadingCard source={source} />}
       {!isQueued && scan && (
-        <NoTextFound source={source} errorMessage={failure?.message} onRetry={retry} />
+        <NoTextFound source={source} errorMessage={failure?.message} onRetry={retryCapture} />
       )}
       {!isQueued && !scan && (
         <UnreadablePhoto
@@ -91,7 +91,7 @@ const CaptureReview = ({ card, title, onSkip }) => {
           button={{
             label: 'Try again',
             icon: 'refresh',
-            onPress: retry,
+            onPress: retryCapture,
           }}
         />
       )}

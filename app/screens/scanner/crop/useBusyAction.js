@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-/** Returns [isBusy, run], where `isBusy` holds while `run` awaits `action`. */
+/** Returns [isBusy, runAction], where `isBusy` holds while `runAction` awaits `action`. */
 export function useBusyAction(action) {
   const [isBusy, setIsBusy] = useState(false);
 
-  const run = async () => {
+  const runAction = async () => {
     setIsBusy(true);
     try {
       await action();
@@ -13,5 +13,5 @@ export function useBusyAction(action) {
     }
   };
 
-  return [isBusy, run];
+  return [isBusy, runAction];
 }
