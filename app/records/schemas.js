@@ -178,6 +178,7 @@ export const captureSchema = z.looseObject({
   // Set on the photo of a card's back: the capture of its front.
   frontId: createNullableSchema(id),
   corners: createNullableSchema(z.array(z.tuple([z.number(), z.number()])).length(4)),
+  hasWeakOutline: flag,
   cardImageUri: imagePath,
   scan: createNullableSchema(scanSchema),
   photoDefect: createNullableSchema(z.enum(['blurred', 'truncated'])),

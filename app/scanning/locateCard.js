@@ -1,5 +1,5 @@
 import { analyzeEdges } from './edges/analyzeEdges';
-import { detectCardCorners } from './edges/detectCardCorners';
+import { detectCardOutline } from './edges/detectCardOutline';
 import { detectCardGroup } from './edges/detectCardGroup';
 import { MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
 import {
@@ -28,11 +28,12 @@ function isDistant(corners, image) {
 }
 
 function detectInImage(image, analysis = analyzeEdges(image)) {
-  const corners = detectCardCorners(analysis)?.map(([x, y]) => [
+  const outline = detectCardOutline(analysis);
+  const corners = outline?.corners.map(([x, y]) => [
     clampValue(x, image.width),
     clampValue(y, image.height),
   ]);
-  return corners && isConvex(corners) ? corners : null;
+  return corners && isConvex(corners) ? { ...outline, corners } : null;
 }
 
 /** Without zoom, a card in the camera's guide is too small to detect in the whole photo. */
@@ -42,11 +43,11 @@ function detectDistantCard(image) {
   const frame = { x: 0, y: 0, width, height };
   const box = expandBox(frame, -CENTER_MARGIN * width, -CENTER_MARGIN * height);
   const view = createImageView(image, { ...box, corners: getBoxCorners(box) });
-  const viewCorners = detectInImage(view);
-  if (!viewCorners) return null;
-  const corners = view.mapToSource(viewCorners);
+  const outline = detectInImage(view);
+  if (!outline) return null;
+  const corners = view.mapToSource(outline.corners);
   const isCentered = containsPoint(corners, [width / 2, height / 2]);
-  return isCentered && isDistant(corners, image) ? corners : null;
+  return isCentered && isDistant(corners, image) ? { ...outline, corners } : null;
 }
 
 /** Returns `outlines` in rows from the top, and from left to right in a row. */
@@ -72,21 +73,25 @@ function findCentralOutline(outlines, { width, height }) {
 /**
  * Returns the card's `corners` inside `image`: the full frame unless `hasDetectedEdges`. If the
  * image shows several cards, `groupOutlines` holds the corners of each and `corners` are those of
- * the most central one. Otherwise `groupOutlines` is empty.
+ * the most central one. Otherwise `groupOutlines` is empty. With `hasWeakOutline`, the corners may
+ * leave out text.
  */
 export function locateCard(image) {
   const analysis = analyzeEdges(image);
-  const coarseCorners = detectInImage(image, analysis);
-  const groupOutlines = sortInReadingOrder(detectCardGroup(image, analysis, coarseCorners));
+  const coarseOutline = detectInImage(image, analysis);
+  const groupOutlines = sortInReadingOrder(
+    detectCardGroup(image, analysis, coarseOutline?.corners),
+  );
   if (groupOutlines.length > 0) {
     const corners = findCentralOutline(groupOutlines, image);
-    return { corners, hasDetectedEdges: true, groupOutlines };
+    return { corners, hasDetectedEdges: true, hasWeakOutline: false, groupOutlines };
   }
-  const isReliable = coarseCorners !== null && !isDistant(coarseCorners, image);
-  const corners = isReliable ? coarseCorners : (detectDistantCard(image) ?? coarseCorners);
+  const isReliable = coarseOutline !== null && !isDistant(coarseOutline.corners, image);
+  const outline = isReliable ? coarseOutline : (detectDistantCard(image) ?? coarseOutline);
   return {
-    corners: corners ?? getFullFrameCorners(image),
-    hasDetectedEdges: corners !== null,
+    corners: outline?.corners ?? getFullFrameCorners(image),
+    hasDetectedEdges: outline !== null,
+    hasWeakOutline: outline?.isWeak ?? false,
     groupOutlines,
   };
 }

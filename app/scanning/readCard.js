@@ -53,11 +53,11 @@ function classifyCard(lines, contents) {
   return { ...classification, fields, fieldEvidence, flaggedFields, isReady };
 }
 
-function findOmission({ image, corners }, lines, skippedLineCount) {
+function findOmission({ image, corners, hasWeakOutline }, lines, skippedLineCount) {
   if (skippedLineCount > 0) return 'skippedLines';
-  return lines.some(({ isCut }) => isCut) || hasPrintBeyondOutline(image, corners)
-    ? 'cutOff'
-    : null;
+  const mayBeCut =
+    hasWeakOutline || lines.some(({ isCut }) => isCut) || hasPrintBeyondOutline(image, corners);
+  return mayBeCut ? 'cutOff' : null;
 }
 
 /**

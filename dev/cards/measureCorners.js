@@ -1,5 +1,5 @@
 import { analyzeEdges } from '../../app/scanning/edges/analyzeEdges';
-import { detectCardCorners } from '../../app/scanning/edges/detectCardCorners';
+import { detectCardOutline } from '../../app/scanning/edges/detectCardOutline';
 import { getDistance } from '../../app/scanning/geometry';
 import { createImageProcessor } from '../../app/scanning/imageProcessor';
 import { loadSkia } from '../node/skia';
@@ -26,7 +26,7 @@ export const detectCornersInImage = (bytes) =>
       startTime = performance.now();
       return pixels;
     }
-    const corners = detectCardCorners(analyzeEdges({ ...image, readPixels }));
+    const corners = detectCardOutline(analyzeEdges({ ...image, readPixels }))?.corners ?? null;
     return { corners, durationMs: performance.now() - startTime };
   });
 

@@ -28,13 +28,18 @@ async function locateCapture(draft, capture, { files }) {
   const isGroup = photo.groupOutlines.length > 0 && !capture.frontId;
   if (isGroup) return { cutouts: await draft.cutOutCards(photo) };
   return {
-    changes: { corners: photo.corners, photoDefect: photo.defect },
+    changes: {
+      corners: photo.corners,
+      hasWeakOutline: photo.hasWeakOutline,
+      photoDefect: photo.defect,
+    },
     imageUris: { photoUri: photo.imageUri },
   };
 }
 
 async function readCapture(draft, capture) {
-  const reading = await draft.readCard(await draft.openCapture(capture));
+  const photo = await draft.openCapture(capture);
+  const reading = await draft.readCard({ ...photo, hasWeakOutline: capture.hasWeakOutline });
   return { changes: toCaptureChanges(reading), imageUris: { cardImageUri: reading.cardImage.uri } };
 }
 

@@ -72,7 +72,7 @@ function isOutweighed(group, singleCorners, detailPoints) {
 /**
  * Returns the corners of each whole card in `image` if it shows several, otherwise an empty list.
  * The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group.
- * `singleOutline` is the outline that the image has as a single card, or null.
+ * `singleOutline` is the outline that the image has as a single card, if any.
  */
 export function detectCardGroup(image, coarseAnalysis, singleOutline) {
   if (!mayShowGroup(coarseAnalysis)) return [];

@@ -1,44 +1,61 @@
-import { pressButton, waitForText } from '../../pageActions';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { encodeJpeg, paintImage } from '../../cards/painter';
+import { createQrShapes } from '../../cards/qrScene';
+import { paintCard, renderCard } from '../../cards/renderCard';
+import { SAMPLE_CARD } from '../../cards/sampleCard';
+import { loadSkia } from '../../node/skia';
+import { pickFiles, pressButton, waitForText } from '../../pageActions';
+import { toFile } from '../photoFile';
 
-// Evidence that the fixed recognizer cannot produce, for the lines of its card.
-const FIELD_EVIDENCE = {
-  fullName: { reason: 'unreadableScript', lineIndexes: [0] },
-  jobTitle: { reason: 'qrDiffers', lineIndexes: [1], alternatives: ['Head of Product'] },
-  'emails.0': { reason: 'misread', lineIndexes: [4], alternatives: ['user@exarnple.com'] },
-  'phones.0': { source: 'qr', lineIndexes: [3] },
+// The card fonts have no Arabic.
+const ARABIC_LINE_PATH = path.join(__dirname, '../../../test/unit/recognition/lines/arabic.png');
+const ARABIC_LINE_MATRIX = [2, 0, 80, 0, 2, 70, 0, 0, 1];
+const CODE_TEXT = 'MECARD:N:Reyes,Dana;TITLE:Head of Design;TEL:+447700900142;;';
+const CODE_CARD = {
+  ...SAMPLE_CARD,
+  shapes: [
+    ...SAMPLE_CARD.shapes,
+    ...createQrShapes({ text: CODE_TEXT, x: 720, y: 270, size: 240 }),
+  ],
+};
+const CUT_CARD = {
+  lines: [
+    { text: 'Tomas Achebe', x: 80, y: 200, size: 76, font: 'serifBold' },
+    { text: 'Managing Partner', x: 80, y: 270, size: 38 },
+    { text: 'tomas@kestrelcapital.com', x: 640, y: 480, size: 38 },
+  ],
 };
 
-/** Runs in the page, and gives its stored capture `fieldEvidence`. */
-async function storeEvidence(fieldEvidence) {
-  const getResult = (request) =>
-    new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-  const database = await getResult(globalThis.indexedDB.open('deckle-storage'));
-  const items = database.transaction('items', 'readwrite').objectStore('items');
-  const key = (await getResult(items.getAllKeys())).find((name) => name.includes('captures'));
-  const capture = JSON.parse(await getResult(items.get(key)));
-  const flaggedFields = Object.keys(fieldEvidence).filter((path) => fieldEvidence[path].reason);
-  Object.assign(capture.scan, { fieldEvidence, flaggedFields, isReady: false });
-  capture.scan.fields.fullName = '';
-  await getResult(items.put(JSON.stringify(capture), key));
+async function renderArabicCard() {
+  const skia = await loadSkia();
+  const line = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(readFileSync(ARABIC_LINE_PATH)));
+  const card = await paintCard({ color: '#ffffff', lines: SAMPLE_CARD.lines.slice(1) });
+  const image = await paintImage({ width: card.width(), height: card.height() }, (painter) => {
+    painter.drawImage(card);
+    painter.drawTransformed(ARABIC_LINE_MATRIX, () => painter.drawImage(line));
+  });
+  return encodeJpeg(image);
 }
 
 async function captureMarks(page, capture) {
+  const cards = [await renderArabicCard(), await renderCard(CODE_CARD), await renderCard(CUT_CARD)];
   await pressButton(page, 'Scan');
   await page.getByRole('switch', { name: 'Batch' }).click();
-  await pressButton(page, 'Take photo');
+  await pickFiles(page, 'From photos', cards.map(toFile));
+  await waitForText(page, '3 cards');
   await waitForText(page, 'All read');
-  await page.evaluate(storeEvidence, FIELD_EVIDENCE);
   await page.reload();
-  await pressButton(page, '1 card waiting for review');
+  await pressButton(page, '3 cards waiting for review');
   await capture('list');
-  await pressButton(page, 'Review 1 card');
+  await pressButton(page, /^Review \d/);
   await capture('unreadable');
-  await page.getByRole('textbox', { name: 'Email' }).focus();
-  await page.getByText('From QR').scrollIntoViewIfNeeded();
-  await capture('alternatives');
-  await page.getByRole('textbox', { name: 'Phone' }).focus();
-  await page.getByRole('textbox', { name: 'Met at' }).scrollIntoViewIfNeeded();
-  await capture('phone');
+  await pressButton(page, 'Skip');
+  await waitForText(page, 'From QR');
+  await capture('qr-code');
+  await pressButton(page, 'Skip');
+  await waitForText(page, 'The crop may have left out');
+  await capture('cut-off');
 }
 
-export const SCENES = [{ name: 'review-marks', query: 'recognizer=fixed', run: captureMarks }];
+export const SCENES = [{ name: 'review-marks', run: captureMarks }];

@@ -5,12 +5,8 @@ import { renderCardPhoto } from '../../cards/renderCardPhoto';
 import { SAMPLE_CARD, SAMPLE_PHOTO } from '../../cards/sampleCard';
 import { createTableScene } from '../../cards/tableScene';
 import { fillField, pickFiles, pressButton, waitForText } from '../../pageActions';
+import { toFile } from '../photoFile';
 
-const toFile = (bytes) => ({
-  name: 'photo.jpg',
-  mimeType: 'image/jpeg',
-  buffer: Buffer.from(bytes),
-});
 const CORRUPT_FILE = toFile('not an image');
 const renderBlankPhoto = async () =>
   toFile(await renderCardPhoto({ background: '#57534E', width: 800, height: 600 }));

@@ -1,5 +1,6 @@
 import { getBoxCorners } from '../../../app/scanning/geometry';
 import { createQrShapes } from '../../../dev/cards/qrScene';
+import { createRandomScene } from '../../../dev/cards/randomScene';
 import { renderCard } from '../../../dev/cards/renderCard';
 import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
@@ -64,6 +65,14 @@ describe('an outline', () => {
       isReady: false,
       flaggedFields: expect.arrayContaining(['fullName']),
     });
+  });
+
+  test('that is weak and leaves out a band on a keyboard is not ready', async () => {
+    const { photo, omission } = await context.scanBytes(
+      await renderCardPhoto(createRandomScene(1084)),
+    );
+
+    expect([photo.hasWeakOutline, omission]).toEqual([true, 'cutOff']);
   });
 
   test('that leaves out the last line is not ready', async () => {

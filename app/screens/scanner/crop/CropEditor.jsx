@@ -17,7 +17,8 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
   const hint = photo.hasDetectedEdges
     ? 'Drag the corners to the card’s edges'
     : 'No edges found. Drag the corners.';
-  const setCorners = (corners) => setPhoto((current) => ({ ...current, corners }));
+  const setCorners = (corners) =>
+    setPhoto((current) => ({ ...current, corners, hasWeakOutline: false }));
 
   // Reading starts at once, so that Confirm is immediate when the corners stay where they are.
   useEffect(() => {

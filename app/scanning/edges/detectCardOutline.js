@@ -26,8 +26,10 @@ const THOROUGH_LIMITS = {
   getReach: getLocalReach,
   maxQuadrilateralCount: 200,
 };
-/** A weaker outline is searched for again. If it stays as weak, it may have left out text. */
+/** A weaker outline with detail outside it is searched for again. */
 const MIN_TRUSTED_QUALITY = -1.2;
+/** If it stays weaker than this, it often follows a panel of the card or the background. */
+const MIN_UNCHECKED_QUALITY = -1.5;
 
 function findOutlines({ pixels, segments, supportMap }, limits) {
   const visibleLines = findLines(segments, pixels.width, limits);
@@ -55,15 +57,15 @@ function findCard(analysis) {
 }
 
 /**
- * Returns the card's corners in pixels of the image, clockwise from top-left, or null if no card
- * stands out from a background. A corner can be outside the frame.
+ * Returns { corners, isWeak }, or null if no card stands out from a background. The corners are in
+ * pixels of the image, clockwise from top-left, and can be outside the frame.
  * @param {import('./analyzeEdges').EdgeAnalysis} analysis
  */
-export function detectCardCorners(analysis) {
+export function detectCardOutline(analysis) {
   const card = findCard(analysis);
   if (!card) return null;
   const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
-  return analysis.mapToImage(
-    isCertain ? card.corners : widenOutline(card.corners, analysis.pixels),
-  );
+  const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
+  const isWeak = card.leavesOutDetail && card.quality < MIN_UNCHECKED_QUALITY;
+  return { corners: analysis.mapToImage(corners), isWeak };
 }

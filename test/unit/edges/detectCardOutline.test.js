@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { analyzeEdges } from '../../../app/scanning/edges/analyzeEdges';
-import { detectCardCorners } from '../../../app/scanning/edges/detectCardCorners';
+import { detectCardOutline } from '../../../app/scanning/edges/detectCardOutline';
 import { getDistance, isConvex } from '../../../app/scanning/geometry';
 import { detectCornersInImage, getCornerError } from '../../../dev/cards/measureCorners';
 import { createPanelCard } from '../../../dev/cards/randomScene';
@@ -154,10 +154,10 @@ test('arbitrary pixels of any size give null or convex corners', () => {
         { length: width * height * 4 },
         (_, index) => values[index % values.length],
       );
-      const corners = detectCardCorners(
+      const outline = detectCardOutline(
         analyzeEdges({ width, height, readPixels: () => ({ data, width, height }) }),
       );
-      expect(corners === null || isConvex(corners)).toBe(true);
+      expect(outline === null || isConvex(outline.corners)).toBe(true);
     }),
     { seed: 1, numRuns: 60 },
   );
