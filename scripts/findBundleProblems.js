@@ -1,3 +1,6 @@
+import libraries from '../assets/licenses/libraries.json';
+import { findPackages } from './bundledPackages';
+
 const DEVELOPMENT_PATH_PATTERN = /^\/?(dev|scripts|test)\//;
 const FONT_TYPES = ['otf', 'ttf'];
 const MODEL_NAMES = ['detection', 'recognition', 'scripts', 'cjk'];
@@ -18,6 +21,7 @@ export const findBundleProblems = ({ output, modules, assets }) => {
     return modules.some(({ code }) => pattern.test(code));
   };
   const modelNames = assets.filter(isModel).map(({ name }) => name);
+  const packageNames = [...findPackages(modules.map(({ path }) => path)).keys()];
 
   return [
     ...[...modules, ...assets]
@@ -29,6 +33,9 @@ export const findBundleProblems = ({ output, modules, assets }) => {
     ...MODEL_NAMES.filter((name) => !modelNames.includes(name)).map(
       (name) => `lacks the ${name} model`,
     ),
+    ...packageNames
+      .filter((name) => !libraries.some((library) => library.packageNames.includes(name)))
+      .map((name) => `includes ${name} without its license: run "npm run build:notices"`),
     ...(output.includes(COMPILED_STYLE_MARKER) ? [] : ['lacks the compiled styles']),
   ];
 };

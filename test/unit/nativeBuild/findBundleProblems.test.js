@@ -7,7 +7,7 @@ const MODELS = ['detection', 'recognition', 'scripts', 'cjk'].map((name) =>
 const FONT = createAsset('Inter_700Bold', 'ttf');
 const OUTPUT = '{"bg-primary":{backgroundColor:["var","--color-primary"]}}';
 
-test('accepts a bundle with both models and a used font', () => {
+test('accepts a bundle with every model and a used font', () => {
   const modules = [{ path: '/app/a.js', code: "({ fontFamily: 'Inter_700Bold' })" }];
   expect(findBundleProblems({ output: OUTPUT, modules, assets: [...MODELS, FONT] })).toEqual([]);
 });
@@ -19,8 +19,15 @@ test.each(['/dev/sample.js', '/test/fakes/files.js'])('reports the module %s', (
 });
 
 test("accepts a library's own dev directory", () => {
-  const modules = [{ path: '/node_modules/library/dev/index.js', code: '' }];
+  const modules = [{ path: '/node_modules/react/dev/index.js', code: '' }];
   expect(findBundleProblems({ output: OUTPUT, modules, assets: MODELS })).toEqual([]);
+});
+
+test('reports a package that is not on the licenses screen', () => {
+  const modules = [{ path: '/node_modules/react/node_modules/@acme/tool/index.js', code: '' }];
+  expect(findBundleProblems({ output: OUTPUT, modules, assets: MODELS })).toEqual([
+    'includes @acme/tool without its license: run "npm run build:notices"',
+  ]);
 });
 
 test('reports a font that is only imported', () => {

@@ -1,3 +1,4 @@
+import libraries from '../../../../assets/licenses/libraries.json';
 import texts from '../../../../assets/licenses/texts.json';
 
 const APACHE = { name: 'Apache License 2.0', paragraphs: texts.apache };
@@ -11,6 +12,16 @@ const MPL = {
 };
 const OFL = { name: 'SIL Open Font License 1.1', paragraphs: texts.ofl };
 const SCOWL = { name: 'SCOWL License', paragraphs: texts.scowl };
+
+function describeLibrary({ packageNames, license }) {
+  const [firstName, ...otherNames] = packageNames;
+  return {
+    id: `package:${firstName}`,
+    name: otherNames.length > 0 ? `${firstName} and ${otherNames.length} more` : firstName,
+    license,
+    notice: `Applies to ${packageNames.join(', ')}.`,
+  };
+}
 
 export const BUNDLED_WORK_SECTIONS = [
   {
@@ -30,46 +41,10 @@ export const BUNDLED_WORK_SECTIONS = [
         notice: 'Copyright (c) Microsoft Corporation',
       },
       {
-        id: 'qr',
-        name: 'qr',
-        license: MIT,
-        notice: 'Copyright (c) 2023 Paul Miller (https://paulmillr.com)',
-      },
-      {
         id: 'skia',
         name: 'Skia',
         license: BSD,
         notice: 'Copyright (c) 2011 Google Inc. All rights reserved.',
-      },
-    ],
-  },
-  {
-    title: 'Files',
-    works: [
-      {
-        id: 'document-picker',
-        name: 'React Native Document Picker',
-        license: MIT,
-        notice: 'Copyright (c) 2025 Vojtech Novak',
-      },
-      {
-        id: 'view-shot',
-        name: 'React Native View Shot',
-        license: MIT,
-        notice: 'Copyright (c) 2016 Gaëtan Renaudeau',
-      },
-      {
-        id: 'quick-actions',
-        name: 'Expo Quick Actions',
-        license: MIT,
-        notice: 'Copyright (c) 2023 Evan Bacon',
-      },
-      { id: 'fflate', name: 'fflate', license: MIT, notice: 'Copyright (c) 2023 Arjun Barrett' },
-      {
-        id: 'exodus-bytes',
-        name: '@exodus/bytes',
-        license: MIT,
-        notice: 'Copyright (c) 2024-2025 Exodus Movement',
       },
     ],
   },
@@ -89,12 +64,6 @@ export const BUNDLED_WORK_SECTIONS = [
         license: SCOWL,
         notice:
           'Copyright 2000-2016 by Kevin Atkinson\nDeckle’s list of English words is a modified selection from SCOWL.',
-      },
-      {
-        id: 'stopword',
-        name: 'stopword',
-        license: MIT,
-        notice: 'Copyright (c) 2015 - 2022 Fergus McDowall',
       },
       {
         id: 'orama-stemmers',
@@ -161,6 +130,7 @@ export const BUNDLED_WORK_SECTIONS = [
       },
     ],
   },
+  { title: 'Libraries', works: libraries.map(describeLibrary) },
 ];
 
 export const findBundledWork = (id) =>
