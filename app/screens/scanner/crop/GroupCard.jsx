@@ -27,7 +27,7 @@ const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => 
         {card.isDropped && (
           <View className="rounded-full bg-scrim-strong px-2.5 py-1">
             <AppText
-              variant="caption"
+              variant="tag"
               weight="medium"
               color="onDark"
               numberOfLines={1}
