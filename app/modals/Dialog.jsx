@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useServices } from '../hooks/useServices';
 import { durationsMs } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import DialogBody from './DialogBody';
 
 /** True inside the layer in which OverlayProvider renders dialogs. */
 export const DialogLayerContext = createContext(false);
@@ -71,11 +72,7 @@ const Dialog = ({
             marginBottom: insets.bottom + 12,
           }}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName="gap-4 px-5 pb-1 pt-6"
-          >
+          <DialogBody>
             <View className="items-center gap-1.5">
               {icon && (
                 <View className="mb-1.5">
@@ -98,7 +95,7 @@ const Dialog = ({
               )}
             </View>
             {children}
-          </ScrollView>
+          </DialogBody>
           <View className="p-5 pt-4">
             {actions ?? (
               <ButtonRow>

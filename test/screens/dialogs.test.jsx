@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -83,4 +83,28 @@ test('the progress dialog closes when the task fails', async () => {
 
   await screen.findByRole('alert');
   expect(screen.queryByText('Working')).toBeNull();
+});
+
+describe('a dialog whose content overflows', () => {
+  async function openDialog() {
+    await renderInProviders(<RenameButton />);
+    await pressButton('Open');
+    const field = await screen.findByLabelText('Name');
+    await fireEvent(field, 'layout', { nativeEvent: { layout: { height: 300 } } });
+    await fireEvent(field, 'contentSizeChange', 326, 500);
+    return field;
+  }
+
+  test('marks that more lies below', async () => {
+    await openDialog();
+    expect(screen.getByTestId('more-below')).toBeOnTheScreen();
+  });
+
+  test('drops the marker at the end', async () => {
+    const field = await openDialog();
+
+    await fireEvent.scroll(field, { nativeEvent: { contentOffset: { y: 200 } } });
+
+    expect(screen.queryByTestId('more-below')).toBeNull();
+  });
 });
