@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
 const CARD_THEME_IDS = ['ivory', 'obsidianGold', 'emerald', 'cyberDark', 'marble'];
-export const PHONE_LABELS = ['mobile', 'work', 'home'];
-/** `nextStep` records a completed follow-up. */
-export const ACTIVITY_TYPES = ['meeting', 'call', 'email', 'note', 'nextStep'];
 
 // These schemas check types and fill in defaults. Rules about content belong to each form, so
 // that a restored contact with an unusual email address still loads. Objects keep unknown keys, so
@@ -18,7 +15,7 @@ export const textList = createListSchema(z.string());
 const calendarDate = createNullableSchema(z.iso.date());
 export const imagePath = createNullableSchema(z.string());
 
-export const namePartsSchema = z.looseObject({
+const namePartsSchema = z.looseObject({
   prefix: text,
   givenName: text,
   middleName: text,
@@ -26,7 +23,7 @@ export const namePartsSchema = z.looseObject({
   suffix: text,
 });
 
-export const addressPartsSchema = z.looseObject({
+const addressPartsSchema = z.looseObject({
   street: text,
   city: text,
   region: text,
@@ -48,7 +45,7 @@ export const personSchema = z.looseObject({
   department: text,
   company: text,
   phones: textList,
-  // Maps a number in `phones` to one of PHONE_LABELS, or to a label of a later release.
+  // Maps a number in `phones` to 'mobile', 'work', 'home' or a label of a later release.
   phoneLabels: z.record(z.string(), z.string()).default(() => ({})),
   faxes: textList,
   emails: textList,
@@ -60,9 +57,10 @@ export const personSchema = z.looseObject({
 
 export const PERSON_FIELD_NAMES = Object.keys(personSchema.shape);
 
-export const activitySchema = z.looseObject({
+const activitySchema = z.looseObject({
   id,
-  // One of ACTIVITY_TYPES, or a type of a later release.
+  // 'meeting', 'call', 'email', 'note', 'nextStep' (a completed follow-up), or a type of a later
+  // release.
   type: z.string().default('note'),
   date: z.iso.date(),
   text,

@@ -40,10 +40,10 @@ export function getHighlightFields(highlights) {
   };
 }
 
-/** Returns a copy of `entry` in which the highlights with one of `highlightIds` are hidden too. */
-export function hideHighlights(entry, highlightIds) {
+/** Returns a copy of `entry` in which the highlights with one of `highlightIds` have `hidden`. */
+export function withHighlightsHidden(entry, highlightIds, hidden) {
   const highlights = getHighlights(entry).map((highlight) =>
-    highlightIds.includes(highlight.id) ? { ...highlight, hidden: true } : highlight,
+    highlightIds.includes(highlight.id) ? { ...highlight, hidden } : highlight,
   );
   return { ...entry, ...getHighlightFields(highlights) };
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../utils/numbers';
 import { analyzeEdges } from './edges/analyzeEdges';
 import { detectCardOutline } from './edges/detectCardOutline';
 import { detectCardGroup } from './edges/detectCardGroup';
@@ -20,8 +21,6 @@ const CENTER_MARGIN = 0.2;
 // As a fraction of the photo's short side. The first pass is reliable for a larger card.
 const MAX_DISTANT_CARD_LENGTH = 0.45;
 
-const clampValue = (value, maximum) => Math.min(Math.max(value, 0), maximum);
-
 function isDistant(corners, image) {
   const { width, height } = getSize(corners);
   return Math.max(width, height) <= MAX_DISTANT_CARD_LENGTH * Math.min(image.width, image.height);
@@ -30,8 +29,8 @@ function isDistant(corners, image) {
 function detectInImage(image, analysis = analyzeEdges(image)) {
   const outline = detectCardOutline(analysis);
   const corners = outline?.corners.map(([x, y]) => [
-    clampValue(x, image.width),
-    clampValue(y, image.height),
+    clamp(x, 0, image.width),
+    clamp(y, 0, image.height),
   ]);
   return corners && isConvex(corners) ? { ...outline, corners } : null;
 }

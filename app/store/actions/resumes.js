@@ -1,5 +1,5 @@
 import { hasSameContent } from '../../records/recordContent';
-import { getHighlightFields, getHighlights } from '../../resumes/highlights';
+import { getHighlightFields, getHighlights, withHighlightsHidden } from '../../resumes/highlights';
 import { getEntrySectionFields, getEntrySectionId, groupSkills } from '../../resumes/sections';
 import { moveItem } from '../../utils/moveItem';
 import { buildRecord } from '../transaction';
@@ -49,13 +49,8 @@ export async function setResumePhoto(transaction, id, imageUri) {
 export function setHighlightsHidden(transaction, resumeId, highlightIds, hidden) {
   for (const entry of transaction.records.resumeEntries) {
     if (entry.resumeId !== resumeId) continue;
-    const highlights = getHighlights(entry);
-    const selected = highlights.filter(({ id }) => highlightIds.includes(id));
-    if (selected.length === 0) continue;
-    const changed = highlights.map((item) =>
-      selected.includes(item) ? { ...item, hidden } : item,
-    );
-    transaction.putRecord('resumeEntries', { ...entry, ...getHighlightFields(changed) });
+    if (!getHighlights(entry).some(({ id }) => highlightIds.includes(id))) continue;
+    transaction.putRecord('resumeEntries', withHighlightsHidden(entry, highlightIds, hidden));
   }
   advanceResumeVersion(transaction, resumeId);
 }

@@ -33,7 +33,7 @@ export function getValueKeys(fieldName, value) {
  * printed, filled in or flagged. A correction is a value that the user has to add, retype or delete.
  * `alternatives` lists other acceptable values by field name.
  */
-export function scoreScan({ expected, alternatives = {}, scan }) {
+function scoreScan({ expected, alternatives = {}, scan }) {
   return SCORED_FIELD_NAMES.filter((name) => name in expected).flatMap((fieldName) => {
     const [expectedKeys, alternativeKeys, actualKeys] = [expected, alternatives, scan.fields].map(
       (values) => getValueKeys(fieldName, values[fieldName]),

@@ -1,5 +1,5 @@
 import { getDesign } from '../../../app/resumes/design';
-import { hideHighlights } from '../../../app/resumes/highlights';
+import { withHighlightsHidden } from '../../../app/resumes/highlights';
 import { fitResume, suggestHighlightsToHide } from '../../../app/resumes/layout/fitResume';
 import { getResumeContent } from '../../../app/resumes/resumeContent';
 import { buildResume, buildResumeEntry } from '../../fixtures/factories';
@@ -47,7 +47,7 @@ test('meets a target of two pages', () => {
 test('fits once the suggested highlights are hidden', () => {
   const job = buildJob(70);
   const highlightIds = fitEntries([job], 1).suggestions.map(({ id }) => id);
-  expect(fitEntries([hideHighlights(job, highlightIds)], 1).pages).toHaveLength(1);
+  expect(fitEntries([withHighlightsHidden(job, highlightIds, true)], 1).pages).toHaveLength(1);
 });
 
 test('never suggests the first highlight of an entry', () => {

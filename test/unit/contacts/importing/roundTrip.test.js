@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { getExportFormat } from '../../../../app/contacts/exporting/exportFormats';
 import { parseVCards } from '../../../../app/contacts/importing/parseVCard';
 import { toPhoneFields } from '../../../../app/contacts/person';
-import { ACTIVITY_TYPES } from '../../../../app/records/schemas';
 import { collapseWhitespace } from '../../../../app/utils/text';
 import { buildContact, buildTag } from '../../../fixtures/factories';
 import { planContent } from '../../../support/importContacts';
@@ -77,7 +76,11 @@ const privateDetails = fc.record({
   followUpOn: date,
   followUpNote: line,
   activities: fc.array(
-    fc.record({ type: fc.constantFrom(...ACTIVITY_TYPES), date, text: paragraph }),
+    fc.record({
+      type: fc.constantFrom('meeting', 'call', 'email', 'note', 'nextStep'),
+      date,
+      text: paragraph,
+    }),
     { maxLength: 3 },
   ),
   tagNames: fc.uniqueArray(line, { maxLength: 3 }),
