@@ -77,7 +77,9 @@ test('an invalid field is scrolled into view on Save', async () => {
   const website = page.getByRole('textbox', { name: 'Website' });
   await website.fill('not a site');
   await page.getByRole('textbox', { name: 'Full name' }).click();
-  await page.getByRole('img', { name: 'Business card' }).first().scrollIntoViewIfNeeded();
+  await page
+    .getByText('Full name', { exact: true })
+    .evaluate((label) => label.scrollIntoView({ block: 'end' }));
 
   await pressButton(page, 'Save');
 
