@@ -1,5 +1,5 @@
 /** The first release stored `doubtfulFields`, and for each line only the name of its field. */
-function renameDoubtfulFields(capture) {
+function migrateReviewFlags(capture) {
   if (!capture.scan?.doubtfulFields) return capture;
   const { doubtfulFields, lineFields, ...scan } = capture.scan;
   return {
@@ -23,7 +23,7 @@ function renameDoubtfulFields(capture) {
  * backup format stays at version 1, so a step recognizes old `values` by their shape and returns
  * all other values unchanged.
  */
-const MIGRATIONS = { captures: [renameDoubtfulFields] };
+const MIGRATIONS = { captures: [migrateReviewFlags] };
 
 /** Returns `values`, read from storage or a backup and not yet validated, in today's shape. */
 export function migrateRecord(collection, values) {
