@@ -7,7 +7,7 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('onnx');
-  // A module is evaluated at its first use, so that launch skips the scanner and resume code.
+  // A named import is evaluated at its first use, so launch skips the scanner and resume logic.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
