@@ -23,8 +23,8 @@ const OPTIONS = {
   size: { type: 'string', multiple: true, default: Object.keys(SIZES) },
 };
 
-/** A scene is { name, run(page, capture), ...openApp options }; `capture(name)` saves a picture. */
-async function runScene(session, { name: sceneName, run, ...options }, { scheme, size }) {
+/** A scene is { name, runSteps(page, saveScreenshot), ...openApp options }. */
+async function runScene(session, { name: sceneName, runSteps, ...options }, { scheme, size }) {
   const { phone, fontScale } = SIZES[size];
   const pathPrefix = path.join(OUTPUT_DIRECTORY, `${scheme}-${size}`, sceneName);
   function reportProblem(text) {
@@ -46,17 +46,17 @@ async function runScene(session, { name: sceneName, run, ...options }, { scheme,
     },
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  const capture = async (name) => {
+  const saveScreenshot = async (name) => {
     const filePath = `${pathPrefix}-${name}.png`;
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: filePath });
     console.log(path.relative(process.cwd(), filePath));
   };
   try {
-    await run(page, capture);
+    await runSteps(page, saveScreenshot);
   } catch (error) {
     reportProblem(error.message);
-    await capture('failure').catch((captureError) => reportProblem(captureError.message));
+    await saveScreenshot('failure').catch((captureError) => reportProblem(captureError.message));
   }
   await page.context().close();
 }

@@ -22,27 +22,27 @@ export const SCENES = [
   {
     name: 'import-contacts',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await pickText(page, /^Import contacts/, 'Name,Email');
       await waitForText(page, 'This file can’t be imported');
-      await capture('refused');
+      await saveScreenshot('refused');
       await pickText(page, 'Choose another file', CSV_LINES.join('\n'));
       await waitForText(page, 'Match columns');
-      await capture('ambiguous-date');
+      await saveScreenshot('ambiguous-date');
       await pressButton(page, '3 Apr 2026');
-      await capture('columns');
+      await saveScreenshot('columns');
       await pressButton(page, 'Continue');
       await waitForText(page, 'Tag them');
-      await capture('preview');
+      await saveScreenshot('preview');
       await pressButton(page, /^Import \d/);
       await waitForText(page, /^Imported \d/);
-      await capture('done');
+      await saveScreenshot('done');
       await pressButton(page, 'Undo');
-      await capture('undo');
+      await saveScreenshot('undo');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Add');
-      await capture('new-contact');
+      await saveScreenshot('new-contact');
     },
   },
 ];

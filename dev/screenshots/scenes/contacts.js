@@ -6,113 +6,113 @@ const scrollToEnd = (page, text) =>
     .last()
     .evaluate((element) => element.scrollIntoView());
 
-async function captureEmpty(page, capture) {
-  await capture('list');
+async function captureEmpty(page, saveScreenshot) {
+  await saveScreenshot('list');
   await pressButton(page, 'Add');
   await pressButton(page, 'Save');
-  await capture('name-missing');
+  await saveScreenshot('name-missing');
 }
 
-async function captureList(page, capture) {
-  await capture('all');
+async function captureList(page, saveScreenshot) {
+  await saveScreenshot('all');
   await pressButton(page, 'Client');
-  await capture('filtered');
+  await saveScreenshot('filtered');
   await pressButton(page, 'All');
   await fillField(page, 'Search contacts', 'zurich');
-  await capture('no-results');
+  await saveScreenshot('no-results');
   await pressButton(page, 'Clear search');
   await page.getByRole('button', { name: /^Mara/ }).click({ delay: 900 });
   await page.getByRole('checkbox', { name: /^Dana/ }).click();
-  await capture('selection');
+  await saveScreenshot('selection');
   await pressButton(page, 'Export');
-  await capture('export');
+  await saveScreenshot('export');
   await pressButton(page, 'Export');
-  await capture('export-destination');
+  await saveScreenshot('export-destination');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Tags');
   await pressButton(page, 'Add tag');
-  await capture('tag-picker');
+  await saveScreenshot('tag-picker');
   await pressButton(page, 'New tag');
   await fillField(page, 'Name', 'Mentor');
-  await capture('new-tag');
+  await saveScreenshot('new-tag');
 }
 
-async function captureDetail(page, capture) {
+async function captureDetail(page, saveScreenshot) {
   await pressButton(page, /^Dana/);
-  await capture('contact');
+  await saveScreenshot('contact');
   await pressButton(page, 'View the card full screen');
-  await capture('card');
+  await saveScreenshot('card');
   await pressButton(page, 'Close');
   await pressButton(page, 'Add to phone contacts');
-  await capture('added');
+  await saveScreenshot('added');
   await pressButton(page, 'In phone contacts');
-  await capture('add-again');
+  await saveScreenshot('add-again');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Delete contact');
-  await capture('delete');
+  await saveScreenshot('delete');
 }
 
-async function captureFind(page, capture) {
+async function captureFind(page, saveScreenshot) {
   await fillField(page, 'Search contacts', 'jonas');
-  await capture('search');
+  await saveScreenshot('search');
   await fillField(page, 'Search contacts', 'harbuor');
-  await capture('typo');
+  await saveScreenshot('typo');
   await pressButton(page, 'Clear search text');
   await pressButton(page, /^Sort by/);
-  await capture('sort');
+  await saveScreenshot('sort');
   await pressButton(page, 'Name');
   await page.getByLabel('Jump to a letter').click();
-  await capture('by-name');
+  await saveScreenshot('by-name');
 }
 
-async function captureFollowUps(page, capture) {
+async function captureFollowUps(page, saveScreenshot) {
   await pressButton(page, /^Due/);
-  await capture('due');
+  await saveScreenshot('due');
   await pressButton(page, /^Dana/);
   await pressButton(page, /^Next step/);
-  await capture('next-step');
+  await saveScreenshot('next-step');
   await pressButton(page, /^Pick a date/);
-  await capture('date-picker');
+  await saveScreenshot('date-picker');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Done');
-  await capture('done');
+  await saveScreenshot('done');
   await pressButton(page, 'Add to timeline');
   await fillField(
     page,
     'What happened',
     'Showed the payouts demo. Her finance lead joins next time.',
   );
-  await capture('activity');
+  await saveScreenshot('activity');
   await pressButton(page, 'Add');
   await scrollToEnd(page, 'Scanned the card');
-  await capture('timeline');
+  await saveScreenshot('timeline');
 }
 
-async function captureSelectionActions(page, capture) {
+async function captureSelectionActions(page, saveScreenshot) {
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /^Mara/ }).click();
   await page.getByRole('checkbox', { name: /^Dana/ }).click();
   await pressButton(page, 'Email');
-  await capture('sent');
+  await saveScreenshot('sent');
   await pressButton(page, 'Stop');
   await pressButton(page, 'More');
   await pressButton(page, 'Merge');
-  await capture('merge');
+  await saveScreenshot('merge');
   await pressButton(page, 'Cancel');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, /^Follow-up email/);
-  await capture('template');
+  await saveScreenshot('template');
 }
 
-async function captureEdit(page, capture) {
+async function captureEdit(page, saveScreenshot) {
   await pressButton(page, /^Dana/);
   await pressButton(page, 'Edit');
   await fillField(page, 'Email', 'dana@example');
   await pressButton(page, 'Save');
-  await capture('invalid-email');
+  await saveScreenshot('invalid-email');
   await pressButton(page, 'Close');
-  await capture('discard');
+  await saveScreenshot('discard');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Back');
   await pressButton(page, 'Add');
@@ -121,66 +121,66 @@ async function captureEdit(page, capture) {
   await fillField(page, 'Phone', '+44 7700 900123');
   await fillField(page, 'Email', 'dana@example.com');
   await pressButton(page, 'Save');
-  await capture('duplicate');
+  await saveScreenshot('duplicate');
 }
 
-async function capturePersonFields(page, capture) {
+async function capturePersonFields(page, saveScreenshot) {
   await pressButton(page, /^Dana/);
   await pressButton(page, 'Edit');
-  await capture('closed');
+  await saveScreenshot('closed');
   await pressButton(page, /^Correct the name parts/);
   await pressButton(page, 'Add name in other script');
   await fillField(page, 'Name in another script', 'Дана Рейес');
   await pressButton(page, 'Add department');
   await fillField(page, 'Department', 'Platform');
-  await capture('names');
+  await saveScreenshot('names');
   await pressButton(page, /^Label of phone,/);
   await page.getByRole('radio', { name: 'Work' }).click();
   await pressButton(page, 'Add phone');
   await pressButton(page, /^Label of phone,/);
   await scrollToEnd(page, 'Company');
-  await capture('phone-labels');
+  await saveScreenshot('phone-labels');
   await pressButton(page, 'Save');
-  await capture('detail');
+  await saveScreenshot('detail');
 }
 
-async function captureRescan(page, capture) {
+async function captureRescan(page, saveScreenshot) {
   await pressButton(page, 'Scan');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Confirm');
   await fillField(page, 'Job title', 'Head of Product');
   await pressButton(page, 'Add phone');
   await fillField(page, 'Phone 2', '+44 7700 900142');
-  await capture('review');
+  await saveScreenshot('review');
   await pressButton(page, 'Save');
-  await capture('duplicate');
+  await saveScreenshot('duplicate');
 }
 
-async function captureLongValues(page, capture) {
+async function captureLongValues(page, saveScreenshot) {
   await fillField(page, 'Search contacts', 'muller');
-  await capture('row');
+  await saveScreenshot('row');
   await pressButton(page, /^Maximiliane/);
-  await capture('detail');
+  await saveScreenshot('detail');
   await scrollToEnd(page, 'Timeline');
-  await capture('detail-end');
+  await saveScreenshot('detail-end');
   await pressButton(page, 'Add to phone contacts');
-  await capture('permission-denied');
+  await saveScreenshot('permission-denied');
   await pressButton(page, 'Not now');
   await pressButton(page, 'Edit');
-  await capture('edit');
+  await saveScreenshot('edit');
   await scrollToEnd(page, 'Address');
-  await capture('edit-end');
+  await saveScreenshot('edit-end');
 }
 
 export const SCENES = [
-  { name: 'contacts-empty', run: captureEmpty },
-  { name: 'contacts-list', query: 'sample', run: captureList },
-  { name: 'contacts-detail', query: 'sample', run: captureDetail },
-  { name: 'contacts-follow-up', query: 'sample', run: captureFollowUps },
-  { name: 'contacts-find', query: 'sample&extraContacts=200', run: captureFind },
-  { name: 'contacts-selection', query: 'sample', run: captureSelectionActions },
-  { name: 'contacts-edit', query: 'sample', run: captureEdit },
-  { name: 'contacts-person', query: 'sample', run: capturePersonFields },
-  { name: 'contacts-rescan', query: 'sample', run: captureRescan },
-  { name: 'contacts-long', query: 'sample&contacts=denied', run: captureLongValues },
+  { name: 'contacts-empty', runSteps: captureEmpty },
+  { name: 'contacts-list', query: 'sample', runSteps: captureList },
+  { name: 'contacts-detail', query: 'sample', runSteps: captureDetail },
+  { name: 'contacts-follow-up', query: 'sample', runSteps: captureFollowUps },
+  { name: 'contacts-find', query: 'sample&extraContacts=200', runSteps: captureFind },
+  { name: 'contacts-selection', query: 'sample', runSteps: captureSelectionActions },
+  { name: 'contacts-edit', query: 'sample', runSteps: captureEdit },
+  { name: 'contacts-person', query: 'sample', runSteps: capturePersonFields },
+  { name: 'contacts-rescan', query: 'sample', runSteps: captureRescan },
+  { name: 'contacts-long', query: 'sample&contacts=denied', runSteps: captureLongValues },
 ];

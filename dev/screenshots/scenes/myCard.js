@@ -12,29 +12,29 @@ import { fillField, pickFiles, pressButton, selectTab } from '../../pageActions'
 
 const PHOTO_PATH = path.join(__dirname, '../../public/sample-photo.jpg');
 
-async function captureThemes(page, capture) {
+async function captureThemes(page, saveScreenshot) {
   for (const [index, label] of THEME_LABELS.entries()) {
     await selectTheme(page, label);
-    await capture(`front-${index + 1}`);
+    await saveScreenshot(`front-${index + 1}`);
     await showQrSide(page);
-    await capture(`qr-${index + 1}`);
+    await saveScreenshot(`qr-${index + 1}`);
     await showFrontSide(page);
   }
 }
 
 const createThemeScene = (name, textsByLabel, { hasPhoto = false, hasLogo = false } = {}) => ({
   name: `card-${name}`,
-  run: async (page, capture) => {
+  runSteps: async (page, saveScreenshot) => {
     await selectTab(page, 'My Card');
     await pressButton(page, 'Get started');
     if (hasLogo) await addLogo(page);
     if (hasPhoto) {
       await pickFiles(page, 'Add photo', PHOTO_PATH);
       await page.getByRole('button', { name: 'Remove photo' }).waitFor();
-      await capture('form');
+      await saveScreenshot('form');
     }
     await submitProfile(page, textsByLabel);
-    await captureThemes(page, capture);
+    await captureThemes(page, saveScreenshot);
   },
 });
 
@@ -42,66 +42,66 @@ export const SCENES = [
   {
     name: 'card-themes',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'My Card');
       await dragCard(page, 90, -50);
-      await capture('tilted');
+      await saveScreenshot('tilted');
       await page.mouse.up();
-      await captureThemes(page, capture);
+      await captureThemes(page, saveScreenshot);
     },
   },
   {
     name: 'card-states',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'My Card');
-      await capture('1-empty');
+      await saveScreenshot('1-empty');
       await pressButton(page, 'Get started');
-      await capture('2-form');
+      await saveScreenshot('2-form');
       await fillField(page, 'Email', 'nadia@example');
       await pressButton(page, 'Save');
-      await capture('3-form-error');
+      await saveScreenshot('3-form-error');
       await submitProfile(page, { Email: 'nadia@example.com' });
-      await capture('4-no-name');
+      await saveScreenshot('4-no-name');
       await pressButton(page, 'Add your name');
       await submitProfile(page, { 'Full name': 'Nadia Whitlock', Address: 'Lane '.repeat(250) });
       await showQrSide(page);
-      await capture('5-omitted');
+      await saveScreenshot('5-omitted');
       await showFrontSide(page);
       await pressButton(page, 'Edit profile');
       await submitProfile(page, { Company: 'Larkfield '.repeat(300) });
-      await capture('6-too-long');
+      await saveScreenshot('6-too-long');
     },
   },
   {
     name: 'card-reduced-motion',
     query: 'sample',
     reducedMotion: 'reduce',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'My Card');
-      await capture('front');
+      await saveScreenshot('front');
     },
   },
   {
     name: 'card-several',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'My Card');
       await pressButton(page, 'New card');
-      await capture('1-new');
+      await saveScreenshot('1-new');
       await page.getByRole('button', { name: /^Copy/ }).click();
       await addLogo(page);
-      await capture('2-form');
+      await saveScreenshot('2-form');
       await submitProfile(page, { 'Card label (only you see this)': 'Advisory' });
       await selectTheme(page, 'Obsidian Gold');
-      await capture('3-chips');
+      await saveScreenshot('3-chips');
       await pressButton(page, 'Share card');
-      await capture('4-share');
+      await saveScreenshot('4-share');
       await pressButton(page, 'Cancel');
       await showQrSide(page);
-      await capture('5-qr');
+      await saveScreenshot('5-qr');
       await page.getByRole('button', { name: /^Details on this code/ }).click();
       await page.getByRole('checkbox').last().click();
-      await capture('6-details');
+      await saveScreenshot('6-details');
     },
   },
   createThemeScene('name-only', { 'Full name': 'Nadia Whitlock' }),

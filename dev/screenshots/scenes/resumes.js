@@ -42,59 +42,59 @@ async function chooseTemplate(page, name) {
 export const SCENES = [
   {
     name: 'resumes-new',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Resumes');
-      await capture('empty');
+      await saveScreenshot('empty');
       await pressButton(page, 'New resume');
-      await capture('editor');
+      await saveScreenshot('editor');
       await pressButton(page, /^Personal info/);
       await fillField(page, 'Email', 'nadia@');
       await fillField(page, 'Phone', '+44 20 7946 0123');
-      await capture('personal');
+      await saveScreenshot('personal');
       await pressButton(page, 'Done');
       await selectTab(page, 'Preview');
       await waitForPreview(page);
       await pressButton(page, 'Export PDF');
-      await capture('export-blocked');
+      await saveScreenshot('export-blocked');
     },
   },
   {
     name: 'resumes-editor',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Resumes');
-      await capture('list');
+      await saveScreenshot('list');
       await pressButton(page, 'Delete Product leadership');
-      await capture('delete');
+      await saveScreenshot('delete');
       await pressButton(page, 'Cancel');
       await openSampleResume(page);
-      await capture('sections');
+      await saveScreenshot('sections');
       await pressButton(page, /^Product Analyst/);
       await pressButton(page, 'Hide entry');
-      await capture('hidden-entry');
+      await saveScreenshot('hidden-entry');
       await pressButton(page, 'More');
       await pressButton(page, 'Rename resume');
-      await capture('rename');
+      await saveScreenshot('rename');
       await pressButton(page, 'Cancel');
       await pressButton(page, /^Summary/);
-      await capture('summary');
+      await saveScreenshot('summary');
       await pressButton(page, 'Done');
       await pressButton(page, 'Reorder');
       await pressButton(page, 'Move Group Product Manager up');
-      await capture('reorder');
+      await saveScreenshot('reorder');
       await pressButton(page, 'Done');
       await pressButton(page, 'Add section');
-      await capture('add-section');
+      await saveScreenshot('add-section');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'More');
       await pressButton(page, 'Export JSON Resume');
-      await capture('export-hidden');
+      await saveScreenshot('export-hidden');
     },
   },
   {
     name: 'resumes-skills',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await openSampleResume(page);
       await pressButton(page, /^Skills/);
       await pressButton(page, 'Payments');
@@ -103,58 +103,58 @@ export const SCENES = [
       await fillField(page, 'Name', 'Tools');
       await pressButton(page, 'Save');
       await fillField(page, 'New skills', 'Wireframes, APIs, OKRs');
-      await capture('groups');
+      await saveScreenshot('groups');
     },
   },
   {
     name: 'resumes-paste',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Resumes');
       await pressButton(page, 'Import a resume');
-      await capture('sources');
+      await saveScreenshot('sources');
       await pickFiles(page, 'Another file', createFile('%PDF-1.7'));
       await waitForText(page, 'Copy its text instead');
-      await capture('pdf');
+      await saveScreenshot('pdf');
       await pressButton(page, 'Paste text');
-      await capture('empty');
+      await saveScreenshot('empty');
       await fillField(page, 'Resume text', PASTED_TEXT);
       await pressButton(page, 'Next');
-      await capture('review');
+      await saveScreenshot('review');
     },
   },
   {
     name: 'resumes-entry',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await openSampleResume(page);
       await pressButton(page, /^Group Product Manager,/);
       await pressButton(page, 'Hide highlight 3');
-      await capture('highlights');
+      await saveScreenshot('highlights');
       await pressButton(page, 'Reorder');
-      await capture('reorder');
+      await saveScreenshot('reorder');
       await pressButton(page, /^End,/);
-      await capture('month');
+      await saveScreenshot('month');
       await pressButton(page, /^Year,/);
-      await capture('year');
+      await saveScreenshot('year');
       await pressButton(page, '2017');
       await pressButton(page, 'Feb');
-      await capture('invalid-dates');
+      await saveScreenshot('invalid-dates');
       await pressButton(page, 'Back');
-      await capture('discard');
+      await saveScreenshot('discard');
       await pressButton(page, 'Discard');
       await pressButton(page, /^Languages/);
       await pressButton(page, 'Add language');
       await pressButton(page, 'Fluent');
-      await capture('language');
+      await saveScreenshot('language');
     },
   },
   {
     name: 'resumes-design',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       const captureRendered = async (name) => {
         await page.getByText('Updating…').waitFor({ state: 'detached' });
-        await capture(name);
+        await saveScreenshot(name);
       };
       await openSampleResume(page);
       await selectTab(page, 'Preview');
@@ -164,7 +164,7 @@ export const SCENES = [
       await page.getByRole('radio', { name: 'Blue', checked: true }).waitFor();
       await captureRendered('panel');
       await pressButton(page, /^Language,/);
-      await capture('language');
+      await saveScreenshot('language');
       await pressButton(page, 'Cancel');
       await pressButton(page, /^Text size,/);
       await selectTab(page, '12');
@@ -176,40 +176,40 @@ export const SCENES = [
   {
     name: 'resumes-preview',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await openSampleResume(page);
       await selectTab(page, 'Preview');
       await waitForPreview(page);
-      await capture('modern');
+      await saveScreenshot('modern');
       await chooseTemplate(page, 'Executive');
-      await capture('executive');
+      await saveScreenshot('executive');
       await pressButton(page, /^Zoom in/);
-      await capture('zoomed');
+      await saveScreenshot('zoomed');
       await pressButton(page, /^Zoom out/);
       // The preview's printer cannot write its file after this.
       await page.evaluate('delete Blob.prototype.arrayBuffer');
       await page.getByRole('radio', { name: 'Clean' }).click();
       await waitForText(page, 'Try again');
-      await capture('failed');
+      await saveScreenshot('failed');
     },
   },
   {
     name: 'resumes-match',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await openSampleResume(page);
       await pressButton(page, 'More');
       await pressButton(page, 'Job match');
-      await capture('empty');
+      await saveScreenshot('empty');
       await fillField(page, 'Job posting', SAMPLE_JOB_POSTING);
       await pressButton(page, 'Match');
       await waitForText(page, 'Not in your resume');
-      await capture('result');
+      await saveScreenshot('result');
     },
   },
   {
     name: 'resumes-import',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       const { resume, entries } = createLongResume(30);
       const jsonResume = JSON.parse(exportJsonResume(resume, entries));
       jsonResume.basics.name = 'Maximiliana Featherstonehaugh-Cholmondeley';
@@ -221,24 +221,24 @@ export const SCENES = [
       await pressButton(page, 'Import a resume');
       await pickFiles(page, 'Another file', createFile('{"basics": {},}'));
       await waitForText(page, 'can’t be imported');
-      await capture('invalid');
+      await saveScreenshot('invalid');
       await pickFiles(page, 'Choose file', createFile(JSON.stringify(jsonResume)));
       await waitForText(page, 'Resume imported');
-      await capture('report');
+      await saveScreenshot('report');
       await pressButton(page, 'Open resume');
-      await capture('long-text');
+      await saveScreenshot('long-text');
       await selectTab(page, 'Preview');
       await waitForPreview(page);
       await page.getByRole('img', { name: /^Page 2 of/ }).scrollIntoViewIfNeeded();
-      await capture('second-page');
+      await saveScreenshot('second-page');
       await pressButton(page, 'Design');
       await page.getByRole('switch', { name: 'Fit to one page' }).click();
       await waitForText(page, /lines over$/);
       await page.getByText('Updating…').waitFor({ state: 'detached' });
-      await capture('past-page-target');
+      await saveScreenshot('past-page-target');
       await pressButton(page, 'Done');
       await pressButton(page, 'Back');
-      await capture('long-title');
+      await saveScreenshot('long-title');
     },
   },
 ];

@@ -38,7 +38,7 @@ async function renderArabicCard() {
   return encodeJpeg(image);
 }
 
-async function captureMarks(page, capture) {
+async function captureMarks(page, saveScreenshot) {
   const cards = [await renderArabicCard(), await renderCard(CODE_CARD), await renderCard(CUT_CARD)];
   await pressButton(page, 'Scan');
   await page.getByRole('switch', { name: 'Batch' }).click();
@@ -47,15 +47,15 @@ async function captureMarks(page, capture) {
   await waitForText(page, 'All read');
   await page.reload();
   await pressButton(page, '3 cards waiting for review');
-  await capture('list');
+  await saveScreenshot('list');
   await pressButton(page, /^Review \d/);
-  await capture('unreadable');
+  await saveScreenshot('unreadable');
   await pressButton(page, 'Skip');
   await waitForText(page, 'From QR');
-  await capture('qr-code');
+  await saveScreenshot('qr-code');
   await pressButton(page, 'Skip');
   await waitForText(page, 'The crop may have left out');
-  await capture('cut-off');
+  await saveScreenshot('cut-off');
 }
 
-export const SCENES = [{ name: 'review-marks', run: captureMarks }];
+export const SCENES = [{ name: 'review-marks', runSteps: captureMarks }];

@@ -32,68 +32,68 @@ const BACK_CARD = {
   ],
 };
 
-async function captureSingleScan(page, capture) {
+async function captureSingleScan(page, saveScreenshot) {
   await pressButton(page, 'Scan');
-  await capture('camera');
+  await saveScreenshot('camera');
   await pressButton(page, 'Add an event');
   await fillField(page, 'Event or place', 'Harbour Summit');
-  await capture('event');
+  await saveScreenshot('event');
   await pressButton(page, 'Set');
   await page.getByRole('switch', { name: 'Torch' }).click();
-  await capture('camera-with-event');
+  await saveScreenshot('camera-with-event');
   await pressButton(page, 'Take photo');
   await page.getByRole('slider', { name: 'Top right corner' }).hover();
   await page.mouse.down();
-  await capture('crop');
+  await saveScreenshot('crop');
   await page.mouse.up();
   await pressButton(page, 'Confirm');
   await waitForText(page, 'Full name');
-  await capture('review');
+  await saveScreenshot('review');
   await pressButton(page, 'Choose a line for company');
   await page.getByRole('radio', { name: 'Northwind Ltd' }).click();
-  await capture('line-chooser');
+  await saveScreenshot('line-chooser');
 }
 
-async function captureBack(page, capture) {
+async function captureBack(page, saveScreenshot) {
   await pressButton(page, 'Scan');
   await pickFiles(page, 'From photos', toFile(await renderCard(FLAGGED_CARD)));
   await pressButton(page, 'Confirm');
   await waitForText(page, 'Full name');
-  await capture('flagged');
+  await saveScreenshot('flagged');
   await page.getByRole('textbox', { name: 'Full name' }).focus();
-  await capture('focused');
+  await saveScreenshot('focused');
   await pressButton(page, 'Add back');
-  await capture('camera');
+  await saveScreenshot('camera');
   await pickFiles(page, 'From photos', toFile(await renderCard(BACK_CARD)));
   await pressButton(page, 'Confirm');
   await pressButton(page, /^Label of phone,/);
-  await capture('both-sides');
+  await saveScreenshot('both-sides');
   await page.getByRole('textbox', { name: 'Website' }).focus();
-  await capture('value-on-back');
+  await saveScreenshot('value-on-back');
   await pressButton(page, 'Save');
   await waitForText(page, 'Mara Lindqvist');
   await page.getByRole('button', { name: 'Delete contact' }).waitFor();
-  await capture('contact');
+  await saveScreenshot('contact');
   await pressButton(page, 'Edit');
-  await capture('edit');
+  await saveScreenshot('edit');
 }
 
-async function captureProblems(page, capture) {
+async function captureProblems(page, saveScreenshot) {
   await pressButton(page, 'Scan');
-  await capture('camera-denied');
+  await saveScreenshot('camera-denied');
   await pickFiles(page, 'From photos', CORRUPT_FILE);
   await waitForText(page, 'Can’t open this photo');
-  await capture('corrupt');
+  await saveScreenshot('corrupt');
   await pressButton(page, 'Retake');
   await pickFiles(page, 'From photos', await renderBlankPhoto());
   await waitForText(page, 'No edges found');
-  await capture('no-edges');
+  await saveScreenshot('no-edges');
   await pressButton(page, 'Confirm');
   await waitForText(page, 'No text found');
-  await capture('no-text');
+  await saveScreenshot('no-text');
 }
 
-async function captureBatch(page, capture) {
+async function captureBatch(page, saveScreenshot) {
   const cards = await Promise.all([FLAGGED_CARD, SAMPLE_CARD].map(renderCard));
   await pressButton(page, 'Scan');
   await page.getByRole('switch', { name: 'Batch' }).click();
@@ -103,125 +103,125 @@ async function captureBatch(page, capture) {
     await renderBlankPhoto(),
   ]);
   await waitForText(page, '4 cards');
-  await capture('camera');
+  await saveScreenshot('camera');
   await waitForText(page, 'All read');
   await pressButton(page, 'Review');
-  await capture('list');
+  await saveScreenshot('list');
   await pressButton(page, 'Add event');
   await fillField(page, 'Event or place', 'Harbour Summit');
   await pressButton(page, 'Set');
-  await capture('list-with-event');
+  await saveScreenshot('list-with-event');
   await pressButton(page, /^Review \d/);
-  await capture('review');
+  await saveScreenshot('review');
   await pressButton(page, 'Back');
   await pressButton(page, /^Card 3/);
-  await capture('corrupt');
+  await saveScreenshot('corrupt');
   await pressButton(page, 'Skip');
-  await capture('no-text');
+  await saveScreenshot('no-text');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Close');
-  await capture('waiting');
+  await saveScreenshot('waiting');
 }
 
-async function captureReading(page, capture) {
+async function captureReading(page, saveScreenshot) {
   await pressButton(page, 'Scan');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Confirm');
   await waitForText(page, 'Reading the card…');
-  await capture('single');
+  await saveScreenshot('single');
   await pressButton(page, 'Back');
   await pressButton(page, 'Retake');
   await page.getByRole('switch', { name: 'Batch' }).click();
-  await capture('batch-empty');
+  await saveScreenshot('batch-empty');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Review');
-  await capture('batch-list');
+  await saveScreenshot('batch-list');
   await pressButton(page, /^Review \d/);
-  await capture('batch-card');
+  await saveScreenshot('batch-card');
   await pressButton(page, 'Discard');
-  await capture('batch-discard');
+  await saveScreenshot('batch-discard');
 }
 
-async function captureBlur(page, capture) {
+async function captureBlur(page, saveScreenshot) {
   const file = toFile(await renderCardPhoto({ ...SAMPLE_PHOTO, blur: 3 }));
   await pressButton(page, 'Scan');
   await pickFiles(page, 'From photos', file);
   await waitForText(page, 'This looks blurred');
-  await capture('crop');
+  await saveScreenshot('crop');
   await pressButton(page, 'Retake');
   await page.getByRole('switch', { name: 'Batch' }).click();
   await pickFiles(page, 'From photos', file);
   await waitForText(page, 'All read');
-  await capture('batch');
+  await saveScreenshot('batch');
 }
 
-async function captureModelFailure(page, capture) {
+async function captureModelFailure(page, saveScreenshot) {
   const file = toFile(await renderCard(SAMPLE_CARD));
   await pressButton(page, 'Scan');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Confirm');
   await waitForText(page, 'No text found');
-  await capture('single');
+  await saveScreenshot('single');
   await pressButton(page, 'Retake');
   await page.getByRole('switch', { name: 'Batch' }).click();
   await pickFiles(page, 'From photos', [file, file]);
   await waitForText(page, 'All read');
   await pressButton(page, 'Review');
-  await capture('batch');
+  await saveScreenshot('batch');
 }
 
-async function captureCameraFailure(page, capture) {
+async function captureCameraFailure(page, saveScreenshot) {
   await pressButton(page, 'Scan');
   await waitForText(page, 'The camera didn’t start');
-  await capture('message');
+  await saveScreenshot('message');
 }
 
-async function captureGroup(page, capture) {
+async function captureGroup(page, saveScreenshot) {
   const cards = [SAMPLE_CARD, FLAGGED_CARD, ...[1, 2, 3, 4].map(createRandomCard)];
   const scene = createTableScene(4, { cards, width: 1500, height: 2000, background: 'desk' });
   await pressButton(page, 'Scan');
   await pickFiles(page, 'From photos', toFile(await renderCardPhoto(scene)));
   await page.getByRole('checkbox', { name: 'Card 6' }).click();
   await pressButton(page, 'Adjust card 4');
-  await capture('crop');
+  await saveScreenshot('crop');
   await pressButton(page, 'Confirm 5 cards');
   await waitForText(page, 'Dana Reyes');
-  await capture('batch');
+  await saveScreenshot('batch');
 }
 
-async function captureQrCode(page, capture) {
+async function captureQrCode(page, saveScreenshot) {
   const text = 'MECARD:N:Lindqvist,Mara;ORG:Fieldnote;TITLE:Design Director;TEL:+447700900871;;';
   const card = { ...FLAGGED_CARD, shapes: createQrShapes({ text, x: 760, y: 230, size: 220 }) };
   await pressButton(page, 'Scan');
   await pickFiles(page, 'From photos', toFile(await renderCard(card)));
   await pressButton(page, 'Confirm');
   await waitForText(page, 'Full name');
-  await capture('review');
+  await saveScreenshot('review');
 }
 
 export const SCENES = [
-  { name: 'scanner-group', run: captureGroup },
-  { name: 'scanner-qr', run: captureQrCode },
-  { name: 'scanner-single', run: captureSingleScan },
-  { name: 'scanner-back', run: captureBack },
-  { name: 'scanner-problem', query: 'camera=denied', run: captureProblems },
-  { name: 'scanner-batch', query: 'sample', run: captureBatch },
+  { name: 'scanner-group', runSteps: captureGroup },
+  { name: 'scanner-qr', runSteps: captureQrCode },
+  { name: 'scanner-single', runSteps: captureSingleScan },
+  { name: 'scanner-back', runSteps: captureBack },
+  { name: 'scanner-problem', query: 'camera=denied', runSteps: captureProblems },
+  { name: 'scanner-batch', query: 'sample', runSteps: captureBatch },
   {
     name: 'scanner-reading',
     // The model requests never resolve, so recognition stays pending.
     preparePage: (page) => page.route(/\.onnx/, () => {}),
-    run: captureReading,
+    runSteps: captureReading,
   },
-  { name: 'scanner-blur', run: captureBlur },
+  { name: 'scanner-blur', runSteps: captureBlur },
   {
     name: 'scanner-model-failure',
     preparePage: (page) => page.route(/\.onnx/, (route) => route.abort()),
-    run: captureModelFailure,
+    runSteps: captureModelFailure,
   },
   {
     name: 'scanner-camera-failure',
     preparePage: (page) => page.route('**/sample-photo.jpg', (route) => route.abort()),
-    run: captureCameraFailure,
+    runSteps: captureCameraFailure,
   },
 ];

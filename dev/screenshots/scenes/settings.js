@@ -37,72 +37,72 @@ export const SCENES = [
   {
     name: 'settings-main',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
-      await capture('top');
+      await saveScreenshot('top');
       await pressButton(page, /^Back up/);
       await waitForText(page, 'Save your backup');
-      await capture('backup-destination');
+      await saveScreenshot('backup-destination');
       await pressButton(page, /^Share/);
       await waitForText(page, 'Did you save');
-      await capture('backup-question');
+      await saveScreenshot('backup-question');
       await pressButton(page, 'Yes');
-      await capture('backup-saved');
+      await saveScreenshot('backup-saved');
       await selectTab(page, 'Dark');
-      await capture('dark-chosen');
+      await saveScreenshot('dark-chosen');
       await selectTab(page, 'System');
       await pressButton(page, 'Licenses');
-      await capture('licenses');
+      await saveScreenshot('licenses');
       await pressButton(page, /^PP-OCRv4/);
-      await capture('license');
+      await saveScreenshot('license');
     },
   },
   {
     name: 'settings-tags',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await pressButton(page, /^Manage tags/);
-      await capture('list');
+      await saveScreenshot('list');
       await pressButton(page, /^Edit Investor/);
-      await capture('edit');
+      await saveScreenshot('edit');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Delete Investor');
-      await capture('delete');
+      await saveScreenshot('delete');
     },
   },
   {
     name: 'settings-restore',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await pickBackup(page, /^Restore/, { name: 'other' });
-      await capture('not-backup');
+      await saveScreenshot('not-backup');
       const contacts = [{ ...BACKUP.contacts[0], fullName: LONG_TEXT, metOn: LONG_TEXT }];
       await pickBackup(page, 'Choose file', { ...BACKUP, contacts });
-      await capture('damaged');
+      await saveScreenshot('damaged');
       const addedContacts = createManyContacts(12);
       await pickBackup(page, 'Choose file', { ...BACKUP, contacts: addedContacts });
-      await capture('choice');
+      await saveScreenshot('choice');
       await pressButton(page, 'See all names');
-      await capture('names');
+      await saveScreenshot('names');
       await pressButton(page, 'Back');
       await page.getByRole('radio', { name: /^Replace/ }).click();
-      await capture('replace');
+      await saveScreenshot('replace');
       await pressButton(page, 'Replace');
-      await capture('confirm');
+      await saveScreenshot('confirm');
       await pressButton(page, 'Cancel');
       await page.getByRole('radio', { name: /^Merge/ }).click();
       await pressButton(page, 'Merge');
       await waitForText(page, 'Undo restore');
-      await capture('merged');
+      await saveScreenshot('merged');
       await pressButton(page, 'Undo restore');
-      await capture('undo');
+      await saveScreenshot('undo');
     },
   },
   {
     name: 'settings-reminder',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await pickBackup(page, /^Restore/, {
         ...BACKUP,
@@ -113,15 +113,15 @@ export const SCENES = [
       await waitForText(page, 'Undo restore');
       await selectTab(page, 'Contacts');
       await waitForText(page, 'not backed up');
-      await capture('contacts');
+      await saveScreenshot('contacts');
     },
   },
   {
     name: 'settings-large',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await pressButton(page, /^Manage tags/);
-      await capture('no-tags');
+      await saveScreenshot('no-tags');
       await pressButton(page, 'Back');
       const tags = Array.from({ length: 12 }, (_, index) => ({
         id: `tag-${index}`,
@@ -132,33 +132,33 @@ export const SCENES = [
       contacts[0].cardImageUri = 'file:///old/card.jpg';
       await pickBackup(page, /^Restore/, { ...BACKUP, tags, contacts });
       await page.getByRole('progressbar').waitFor();
-      await capture('checking');
+      await saveScreenshot('checking');
       await waitForText(page, 'Restore this backup?');
-      await capture('choice');
+      await saveScreenshot('choice');
       await pressButton(page, 'Merge');
-      await capture('restoring');
+      await saveScreenshot('restoring');
       await page.getByText('Restored:').waitFor({ timeout: 120_000 });
-      await capture('long-tags');
+      await saveScreenshot('long-tags');
       await pressButton(page, /^Manage tags/);
-      await capture('long-tag-list');
+      await saveScreenshot('long-tag-list');
     },
   },
   {
     name: 'settings-damage',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await damageStoredValue(page, '/contacts/');
       await selectTab(page, 'Settings');
-      await capture('notice');
+      await saveScreenshot('notice');
       await pressButton(page, /^Back up/);
       await waitForText(page, 'incomplete');
-      await capture('incomplete-backup');
+      await saveScreenshot('incomplete-backup');
       await damageStoredValue(page, 'pointer', '{"schemaVersion":2,"generation":"next"}');
       await waitForText(page, 'couldn’t be loaded');
-      await capture('load-error');
+      await saveScreenshot('load-error');
       await pickBackup(page, 'Restore', BACKUP);
-      await capture('load-error-restore');
+      await saveScreenshot('load-error-restore');
     },
   },
 ];

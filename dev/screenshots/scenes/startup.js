@@ -19,16 +19,16 @@ export const SCENES = [
   {
     name: 'startup-recovered',
     query: 'sample',
-    run: async (page, capture) => {
+    runSteps: async (page, saveScreenshot) => {
       await selectTab(page, 'Settings');
       await resetStorage(page);
       await waitForText(page, 'without details');
-      await capture('images');
+      await saveScreenshot('images');
       await pressButton(page, 'Discard');
-      await capture('discard');
+      await saveScreenshot('discard');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Scan again');
-      await capture('scanning');
+      await saveScreenshot('scanning');
     },
   },
 ];
