@@ -8,12 +8,19 @@ import { getResumeContent } from '../../app/resumes/resumeContent';
 import { CAREER_RESUME } from '../fixtures/careerResume';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
 import { TYPICAL_RESUME } from '../fixtures/resumes';
+import { createSeededResume, SEEDED_LANGUAGE_CODES } from '../fixtures/seededResumes';
 import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
 
 const SAMPLES = {
   typical: TYPICAL_RESUME,
   career: CAREER_RESUME,
   German: { ...CAREER_RESUME, resume: { ...CAREER_RESUME.resume, language: 'de' } },
+  ...Object.fromEntries(
+    SEEDED_LANGUAGE_CODES.map((languageCode, index) => [
+      `seeded ${languageCode}`,
+      createSeededResume(index, index + 1, languageCode),
+    ]),
+  ),
 };
 
 const pdfBrowser = setUpPdfBrowser();

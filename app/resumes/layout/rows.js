@@ -1,3 +1,5 @@
+import { NOTE_SEPARATOR } from '../printedMarks';
+import { measureText } from './measureText';
 import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
 
 /**
@@ -38,6 +40,16 @@ export const RUN_GAP = 18;
 const MAX_NOTE_FRACTION = 0.45;
 const MIN_LINES_AT_BREAK = 2;
 const LABEL_GAP_EM = 0.35;
+// Wide enough for separate runs in pdf.js, and narrow enough for one line in Poppler.
+const SEPARATOR_GAP_EM = 0.66;
+// Poppler copies lines of one size as one block if their baselines are under 1.5 em apart.
+const MAX_BLOCK_LEADING = 1.49;
+
+/** Returns `style` with lines so close that no other column's text is copied between them. */
+export const limitLeading = (style) => ({
+  ...style,
+  lineHeight: Math.min(style.lineHeight, Math.floor(style.size * MAX_BLOCK_LEADING)),
+});
 
 const getBaseline = ({ lineHeight, size }) => Math.round(lineHeight / 2 + size * BASELINE_OFFSET);
 
@@ -94,12 +106,13 @@ export function layOutText(text, style, column, { align = 'left', url = null, in
   });
 }
 
-/** Returns `rows` with `otherRows` beside them, on the same first baseline and later in the text. */
+/** Returns `rows` with `otherRows` beside the last of them, and later in the text. */
 function joinRows(rows, otherRows) {
   if (rows.length === 0 || otherRows.length === 0) return [...rows, ...otherRows];
-  const offset = rows[0].items[0].y - otherRows[0].items[0].y;
+  const offset =
+    getRowsHeight(rows.slice(0, -1)) + rows.at(-1).items[0].y - otherRows[0].items[0].y;
   const items = [...stackRows(rows, 0), ...stackRows(otherRows, offset)];
-  const otherHeight = otherRows.length > 1 ? getRowsHeight(otherRows) : 0;
+  const otherHeight = otherRows.length > 1 ? offset + getRowsHeight(otherRows) : 0;
   return [{ items, height: Math.max(getRowsHeight(rows), otherHeight), gap: 0 }];
 }
 
@@ -117,6 +130,31 @@ export function layOutTextWithNote(text, style, note, noteStyle, column) {
   if (measureLongestWord(text, style) > textColumn.width)
     return [...layOutText(text, style, column), ...layOutText(note, noteStyle, column)];
   return joinRows(layOutText(text, style, textColumn), noteRows);
+}
+
+/** Sets `note` after a separator on the last line of `name`, or below a name that leaves no room. */
+export function layOutNameWithNote(name, style, note, noteStyle, column) {
+  const nameRows = layOutText(name, style, column);
+  const noteRows = layOutText(note, noteStyle, column);
+  if (nameRows.length === 0 || noteRows.length !== 1) return [...nameRows, ...noteRows];
+  const [noteItem] = noteRows[0].items;
+  const gap = hasRightToLeftText(name + note) ? RUN_GAP : noteStyle.size * SEPARATOR_GAP_EM;
+  const noteOffset = 2 * gap + measureText(NOTE_SEPARATOR, noteStyle);
+  const nameColumn = insetColumn(column, 0, noteOffset + noteItem.width);
+  const isFitting = nameRows.at(-1).items[0].width <= nameColumn.width;
+  if (!isFitting && measureLongestWord(name, style) > nameColumn.width)
+    return [...nameRows, ...noteRows];
+
+  const rows = isFitting ? nameRows : layOutText(name, style, nameColumn);
+  const [{ x, y, width }] = rows.at(-1).items;
+  const [separatorItem] = layOutText(NOTE_SEPARATOR, noteStyle, column)[0].items;
+  rows
+    .at(-1)
+    .items.push(
+      { ...separatorItem, x: x + width + gap, y },
+      { ...noteItem, x: x + width + noteOffset, y },
+    );
+  return rows.map((row) => ({ ...row, breakKind: undefined }));
 }
 
 /** Sets `text` as a paragraph that starts on the last line of `label`. */

@@ -1,5 +1,12 @@
 import { createStyle, getFullColumn, scaleMargin } from '../design';
-import { createBox, getRowsHeight, insetColumn, stackRows, updateFirstRow } from '../layout/rows';
+import {
+  createBox,
+  getRowsHeight,
+  insetColumn,
+  limitLeading,
+  stackRows,
+  updateFirstRow,
+} from '../layout/rows';
 import { layOutSplitHeader } from './header';
 import { layOutHeading, layOutParagraphs } from './sections';
 
@@ -11,7 +18,7 @@ const PHOTO_SIZE = 92;
 function createStyles(design, accent) {
   const defineStyle = (face, size, color, properties) =>
     createStyle(design, { face, size, color, ...properties });
-  const body = defineStyle('sourceSerif400', 14, '#1F2937', { leading: 1.4 });
+  const body = defineStyle('sourceSerif400', 14.1, '#1F2937', { leading: 1.4 });
   const note = defineStyle('inter400', 12, '#4B5563', { leading: 1.55 });
   return {
     name: defineStyle('cormorant600', 56, '#FFFFFF', { leading: 1.16 }),
@@ -26,8 +33,21 @@ function createStyles(design, accent) {
     label: { ...body, face: 'sourceSerif600', color: accent.dark },
     link: { ...note, color: accent.text },
     place: note,
+    // Poppler parts a note from a title whose type is a fifth larger.
+    titleNote: defineStyle('cormorant600', 18, note.color),
     dates: note,
     markerColor: accent.text,
+  };
+}
+
+function createSideStyles({ body, label, link, place, markerColor }) {
+  const sideBody = limitLeading(body);
+  return {
+    body: sideBody,
+    title: limitLeading(label),
+    note: { ...sideBody, color: place.color },
+    link: { ...sideBody, color: link.color },
+    markerColor,
   };
 }
 
@@ -61,13 +81,15 @@ export function createExecutive(design, accent) {
     column,
     columnBesideSide: insetColumn(column, 0, RAIL_WIDTH + RAIL_GAP),
     styles,
+    // Poppler takes dates between the two columns for a table, and then changes the order of lines.
+    hasInlineDates: true,
     gapScale: 1.35,
-    highlightGap: design.spacingId === 'tight' ? 1 : 4,
+    // With a wider gap, Poppler copies each highlight as a block, which it can move.
+    highlightGap: 1,
     side: {
       sectionKinds: ['education', 'skill', 'language', 'certification'],
       column: railColumn,
-      styles: { body: styles.body, title: styles.label, note: styles.place, link: styles.link },
-      itemGap: 2,
+      styles: createSideStyles(styles),
       layOutHeading: (title) => layOutRuledHeading(title, railColumn),
     },
     layOutHeading: layOutRuledHeading,

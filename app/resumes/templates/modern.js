@@ -3,7 +3,7 @@ import { getInitials } from '../../utils/text';
 import { createStyle, scaleMargin } from '../design';
 import { UNITS_PER_EM } from '../layout/fontFaces';
 import { getCapitalOutline } from '../layout/measureText';
-import { createBox, getRowsHeight, stackRows, updateFirstRow } from '../layout/rows';
+import { createBox, getRowsHeight, limitLeading, stackRows, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
 import { createPhoto, layOutContactLines, layOutContactList, layOutIdentity } from './header';
 import { layOutHeading, layOutParagraphs } from './sections';
@@ -55,24 +55,22 @@ function layOutBadge(name, design, accent, { x }) {
 /** All details share one size, at which the longest address stays on one line. */
 function layOutContactSection(title, contactDetails, side) {
   if (contactDetails.length === 0) return [];
-  const { column, styles, itemGap, sectionGap } = side;
+  const { column, styles, sectionGap } = side;
   const longestWidth = measureLongestWord(
     contactDetails.map(({ text }) => text).join(' '),
     styles.body,
   );
-  const style = {
+  const style = limitLeading({
     ...styles.body,
     size: styles.body.size * Math.min(1, (column.width - 1) / longestWidth),
-  };
+  });
   const { lineHeight } = styles.heading;
   const label = createOutline(title, column.x, styles.heading);
   const labelRow = { items: label ? [{ ...label, y: label.y + lineHeight / 2 }] : [] };
   return [
     { ...labelRow, height: label ? lineHeight : 0, gap: sectionGap },
     ...side.layOutHeading(''),
-    ...contactDetails.flatMap((detail, index) =>
-      updateFirstRow(layOutContactList([detail], style, column), { gap: index && itemGap }),
-    ),
+    ...layOutContactList(contactDetails, style, column),
   ];
 }
 
@@ -85,7 +83,7 @@ function createStyles(design, accent) {
     name: defineStyle('inter700', 45, '#111827', { leading: 1.2, letterSpacing: -0.03 }),
     uppercaseName: defineStyle('inter700', 35, '#111827', { leading: 1.25, isUppercase: true }),
     headline: defineStyle('inter500', 18, accent.text),
-    lead: defineStyle('inter400', 13.5, '#1F2937', { leading: 1.52 }),
+    lead: limitLeading(defineStyle('inter400', 13.5, '#1F2937', { leading: 1.52 })),
     heading: defineStyle('inter700', 12, accent.text, { isUppercase: true, letterSpacing: 0.09 }),
     body,
     title: defineStyle('inter700', 14.5, '#111827', { leading: 1.4 }),
@@ -99,21 +97,22 @@ function createStyles(design, accent) {
   };
 }
 
-function createSide(design, accent, { body, heading, place }) {
+function createSide(design, accent, { body: mainBody, heading }) {
+  const body = limitLeading(mainBody);
   const column = { x: scaleMargin(design, 34), width: SIDEBAR_TEXT_WIDTH };
   const isTight = design.spacingId === 'tight';
   const styles = {
     heading: { ...heading, color: accent.light },
     body: { ...body, color: '#FFFFFF' },
     title: { ...body, face: 'inter600', color: '#FFFFFF' },
-    note: { ...place, color: accent.light },
+    note: { ...body, color: accent.light },
+    markerColor: accent.light,
   };
   const ruleOptions = { ruleColor: `${accent.light}55`, gapBelow: 13 };
   return {
     sectionKinds: ['skill', 'language', 'certification'],
     column,
     styles,
-    itemGap: isTight ? 2 : 5,
     sectionGap: isTight ? 22 : 34,
     layOutHeading: (title) => layOutHeading(title, styles.heading, column, ruleOptions),
   };

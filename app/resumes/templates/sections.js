@@ -1,8 +1,10 @@
 import { joinNonEmpty } from '../../utils/text';
+import { measureText } from '../layout/measureText';
 import {
   createBox,
   insetColumn,
   layOutLabelledText,
+  layOutNameWithNote,
   layOutText,
   layOutTextWithNote,
   updateFirstRow,
@@ -11,7 +13,8 @@ import {
 export const LIST_SECTION_KINDS = ['skill', 'language'];
 // These sections name the organization first. The others start with the entry's own name.
 const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
-const MARKER_INDENT_EM = 1.1;
+// Poppler copies markers that are further from their text as a column of their own.
+const MARKER_GAP_EM = 0.55;
 const TIMELINE_INDENT = 22;
 const TIMELINE_DOT_SIZE = 10;
 
@@ -28,13 +31,21 @@ export function layOutParagraphs(text, style, column) {
   });
 }
 
-export function layOutHighlight(text, { styles, highlightGap = 0 }, column) {
-  const textColumn = insetColumn(column, styles.body.size * MARKER_INDENT_EM);
-  const rows = layOutText(text, styles.body, textColumn);
+export const insetBesideMarker = (column, marker, style) =>
+  insetColumn(column, measureText(marker, style) + style.size * MARKER_GAP_EM);
+
+/** Returns `rows` with `marker` at the start of `column` on the first of them. */
+export function addMarker(rows, marker, styles, column) {
   if (rows.length === 0) return [];
   const markerStyle = { ...styles.body, color: styles.markerColor ?? styles.body.color };
-  const [{ items: markerItems }] = layOutText('•', markerStyle, column);
-  return updateFirstRow(rows, { gap: highlightGap, items: [...markerItems, ...rows[0].items] });
+  const [{ items: markerItems }] = layOutText(marker, markerStyle, column);
+  return updateFirstRow(rows, { items: [...markerItems, ...rows[0].items] });
+}
+
+export function layOutHighlight(text, { styles, highlightGap = 0 }, column) {
+  const textColumn = insetBesideMarker(column, '•', styles.body);
+  const rows = addMarker(layOutText(text, styles.body, textColumn), '•', styles, column);
+  return updateFirstRow(rows, { gap: highlightGap });
 }
 
 /** Returns the blocks that follow an entry's head. */
@@ -55,28 +66,37 @@ export function layOutEntryBody({ level, grade, link, description, bullets }, te
 }
 
 /** Parsers take bold capitals alone on a line, such as "IBM", for a section heading. */
-function layOutTitle(title, note, { styles }, column, noteStyle) {
+function getTitleStyle(title, note, styles) {
   const resemblesHeading = !note && title === title.toUpperCase() && /[A-Z]/.test(title);
-  const face = (resemblesHeading && styles.mediumFace) || styles.title.face;
-  return layOutTextWithNote(title, { ...styles.title, face }, note, noteStyle, column);
+  return { ...styles.title, face: (resemblesHeading && styles.mediumFace) || styles.title.face };
 }
 
 /** Returns the heads of the group's entries; the first includes the group's label. */
-function layOutHeads({ label, entries }, kind, template, column) {
-  const { subtitle, place: placeStyle, dates: datesStyle } = template.styles;
+function layOutHeads({ label, entries }, kind, { styles, hasInlineDates }, column) {
+  const { subtitle, place: placeStyle, dates: datesStyle, titleNote } = styles;
+  const layOutWithDates = hasInlineDates ? layOutNameWithNote : layOutTextWithNote;
   if (!label || !ORGANIZATION_SECTION_KINDS.includes(kind)) {
     return entries.map(({ heading, subheading, place, dates }) => [
-      ...layOutTitle(heading, dates, template, column, datesStyle),
-      ...layOutTextWithNote(subheading, subtitle, place, placeStyle, column),
+      ...layOutWithDates(
+        heading,
+        getTitleStyle(heading, dates, styles),
+        dates,
+        titleNote ?? datesStyle,
+        column,
+      ),
+      ...layOutNameWithNote(subheading, subtitle, place, placeStyle, column),
     ]);
   }
   const sharedPlace = entries.every(({ place }) => place === entries[0].place)
     ? entries[0].place
     : '';
+  const labelStyle = getTitleStyle(label, sharedPlace, styles);
   return entries.map(({ heading, place, dates }, index) => [
-    ...(index === 0 ? layOutTitle(label, sharedPlace, template, column, placeStyle) : []),
-    ...layOutTextWithNote(heading, subtitle, dates, datesStyle, column),
-    ...layOutText(sharedPlace ? '' : place, placeStyle, column),
+    ...(index === 0
+      ? layOutNameWithNote(label, labelStyle, sharedPlace, titleNote ?? placeStyle, column)
+      : []),
+    ...layOutWithDates(heading, subtitle, dates, datesStyle, column),
+    ...layOutText(place && !sharedPlace ? `(${place})` : '', placeStyle, column),
   ]);
 }
 

@@ -1,39 +1,61 @@
-import { getRowsHeight, layOutText, layOutTextWithNote, updateFirstRow } from '../layout/rows';
+import { joinNonEmpty } from '../../utils/text';
+import { getRowsHeight, layOutLabelledText, layOutText, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
+import { SIDE_ITEM_MARKER } from '../printedMarks';
 import {
+  addMarker,
   getListGroups,
+  insetBesideMarker,
   joinItemDetails,
   joinItems,
   layOutEntryBody,
   LIST_SECTION_KINDS,
 } from './sections';
 
-// A section with a word that would shrink below this fraction goes to the main column.
-const MIN_WORD_SCALE = 0.85;
+// Some PDF readers mix the two columns. Each item therefore starts with a marker, and its lines
+// have one size and no gaps, so that they are copied together.
 
-function layOutListGroup({ label, entries }, { styles, column, itemGap }, isCompact) {
-  const layOutItem = (entry) =>
-    updateFirstRow(
-      layOutTextWithNote(entry.heading, styles.body, joinItemDetails(entry), styles.note, column),
-      { gap: itemGap },
-    );
+const getItemColumn = ({ column, styles }) =>
+  insetBesideMarker(column, SIDE_ITEM_MARKER, styles.body);
+const markItem = (rows, { styles, column }) => addMarker(rows, SIDE_ITEM_MARKER, styles, column);
+
+function layOutListGroup({ label, entries }, side, isCompact) {
+  const { styles } = side;
+  const column = getItemColumn(side);
+  const layOutItem = (entry) => {
+    const details = joinItemDetails(entry);
+    const note = details && `(${details})`;
+    return layOutLabelledText(entry.heading, styles.body, note, styles.note, column);
+  };
+  const items = isCompact
+    ? [layOutText(joinItems(entries), styles.body, column)]
+    : entries.map(layOutItem);
   return [
-    ...layOutText(label && `${label}:`, styles.title, column),
-    ...(isCompact
-      ? layOutText(joinItems(entries), styles.body, column)
-      : entries.flatMap(layOutItem)),
+    ...layOutText(label && `${label}:`, styles.title, side.column),
+    ...items.flatMap((rows) => markItem(rows, side)),
   ];
 }
 
+function layOutDatesAndPlace(dates, place, style, column) {
+  const rows = layOutText(joinNonEmpty([dates, place], ', '), style, column);
+  if (rows.length < 2 || !dates || !place) return rows;
+  return [`${dates},`, place].flatMap((text) => layOutText(text, style, column));
+}
+
+/** The dates stand between the two names, which shows where a wrapped first name ends. */
 function layOutEntry(entry, kind, side) {
   const { heading, subheading, place, dates } = entry;
-  const texts = kind === 'education' ? [subheading, heading] : [heading, subheading];
-  const [title, ...notes] = [...texts, place, dates].filter(Boolean);
-  return [
-    ...layOutText(title ?? '', side.styles.title, side.column),
-    ...notes.flatMap((note) => layOutText(note, side.styles.note, side.column)),
-    ...layOutEntryBody(entry, side, side.column).flat(),
+  const { title, note } = side.styles;
+  const column = getItemColumn(side);
+  const names = kind === 'education' ? [subheading, heading] : [heading, subheading];
+  const [firstName = '', secondName = ''] = names.filter(Boolean);
+  const rows = [
+    ...layOutText(firstName, title, column),
+    ...layOutDatesAndPlace(dates, place, note, column),
+    ...layOutText(secondName, note, column),
+    ...layOutEntryBody(entry, side, column).flat(),
   ];
+  return markItem(rows, side);
 }
 
 function layOutSideSection(section, { side, gaps }, isCompact) {
@@ -48,13 +70,16 @@ function layOutSideSection(section, { side, gaps }, isCompact) {
   ];
 }
 
-function hasRoomForWords({ title, groups, entries }, { styles, column }) {
+/** A description, or a word that would have to shrink, needs the main column. */
+function isNarrowSection({ title, groups, entries }, side) {
   const texts = [
     title,
     ...groups.map(({ label }) => label),
     ...entries.flatMap((entry) => [entry.heading, joinItemDetails(entry)]),
   ];
-  return measureLongestWord(texts.join(' '), styles.title) * MIN_WORD_SCALE <= column.width;
+  const hasRoomForWords =
+    measureLongestWord(texts.join(' '), side.styles.title) <= getItemColumn(side).width;
+  return hasRoomForWords && entries.every(({ description }) => !description);
 }
 
 /**
@@ -64,7 +89,7 @@ function hasRoomForWords({ title, groups, entries }, { styles, column }) {
 export function chooseSideSections(sections, template, maxHeight) {
   const { side } = template;
   const candidates = sections.filter(
-    (section) => side?.sectionKinds.includes(section.kind) && hasRoomForWords(section, side),
+    (section) => side?.sectionKinds.includes(section.kind) && isNarrowSection(section, side),
   );
   // The main column is never left empty beside a side column.
   if (candidates.length === sections.length) candidates.shift();

@@ -263,3 +263,82 @@ describe('columns that alternate between blank lines', () => {
     ]);
   });
 });
+
+describe('the marked side column of our templates, copied between the jobs', () => {
+  const text = [
+    'Ana Reis\nEXPERIENCE',
+    'EDUCATION',
+    'Crust Ltd | Arlobury\nHead Baker | Mar 2021 – Present',
+    '› Arlo College\n2014',
+    'SKILLS',
+    '› Instituto de\nPanificação\n2010 – 2013,\nNova Arlo\nDiploma in Baking and\nPastry',
+    'Bread and\nPastry:\n› Sourdough\n› Cold Fermentation and\nProofing',
+    'Oakmere\nPastry Chef | 2016 – 2020',
+  ].join('\n\n');
+  const readEntries = (sectionId) =>
+    parseResumeText(text).sections.find(({ id }) => id === sectionId).entries;
+
+  test('leaves the jobs whole', () => {
+    expect(readEntries('experience')).toMatchObject([
+      { heading: 'Head Baker', subheading: 'Crust Ltd', place: 'Arlobury', current: true },
+      { heading: 'Pastry Chef', subheading: 'Oakmere', place: '', startDate: '2016-01' },
+    ]);
+  });
+
+  test('joins wrapped skills and labels', () => {
+    expect(readEntries('skill')).toMatchObject([
+      { heading: 'Sourdough', group: 'Bread and Pastry' },
+      { heading: 'Cold Fermentation and Proofing', group: 'Bread and Pastry' },
+    ]);
+  });
+
+  test('returns an entry that follows the next heading to its section', () => {
+    expect(readEntries('education')).toMatchObject([
+      { subheading: 'Arlo College' },
+      {
+        heading: 'Diploma in Baking and Pastry',
+        subheading: 'Instituto de Panificação',
+        place: 'Nova Arlo',
+      },
+    ]);
+  });
+});
+
+test('a date copied two sections late goes to the nearest entry without one', () => {
+  const { sections } = parseResumeText(
+    'PROJECTS\nBread Atlas\nAWARDS\nGolden Loaf\nSKILLS\nSourdough, Rye\n\nAug 2020',
+  );
+  expect(sections.map(({ entries: [entry] }) => entry.startDate ?? null)).toEqual([
+    null,
+    '2020-08',
+    null,
+  ]);
+});
+
+describe('contact details that are copied after the first heading', () => {
+  const details = { email: 'ana@example.com', phone: '415-555-0142', location: 'Oakland, CA' };
+
+  test.each([
+    [
+      'between blank lines',
+      'Ana Reis\nana@example.com\nSKILLS\nRye\n\n415-555-0142\n\nOakland, CA\n',
+    ],
+    [
+      'beside the text',
+      [
+        '                   Ana Reis',
+        '                   SKILLS',
+        'ana@example.com    Rye',
+        '415-555-0142',
+        'Oakland, CA',
+      ].join('\n'),
+    ],
+  ])('are found %s', (_, text) => {
+    expect(parseResumeText(text).personal).toMatchObject(details);
+  });
+
+  test("do not include a referee's", () => {
+    const text = 'Ana Reis\nSKILLS\nRye\nREFERENCES\nRui Melo\nrui@example.com\n';
+    expect(parseResumeText(text).personal.email).toBe('');
+  });
+});

@@ -40,19 +40,17 @@ function moveFirstDates(fromLines, toLines) {
   }
 }
 
-/** Moves a section's surplus dates to the sections above it, if those lack exactly as many. */
+/** Moves a section's surplus dates to the nearest entries above it that have none. */
 export function returnDetachedDates(allSections) {
   const sections = allSections.map((section) => ({ ...section, lines: [...section.lines] }));
   // The lines of a section, once for each date that it lacks.
   let vacancies = [];
   for (const section of sections) {
     const missingCount = countMissingDates(section);
-    if (missingCount >= 0) vacancies.push(...Array(missingCount).fill(section.lines));
-    else {
-      if (vacancies.length === -missingCount)
-        vacancies.forEach((lines) => moveFirstDates(section.lines, lines));
+    if (missingCount < 0) {
+      vacancies.slice(missingCount).forEach((lines) => moveFirstDates(section.lines, lines));
       vacancies = [];
-    }
+    } else vacancies.push(...Array(missingCount).fill(section.lines));
   }
   return sections;
 }

@@ -70,3 +70,5 @@ export function findDateRange(line) {
   }
   return null;
 }
+
+export const isDates = (text = '') => findDateRange(text)?.text === text;

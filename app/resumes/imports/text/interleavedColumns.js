@@ -8,12 +8,13 @@ import {
   isWebAddress,
   rateAsTitle,
 } from './classifyText';
-import { findDateRange } from './findDateRange';
+import { findDateRange, isDates } from './findDateRange';
 import { LEVEL_PATTERN } from './parseLists';
 import { findKnownKind } from './splitSections';
 
 // Poppler's readers copy a page with a side column from top to bottom, as blocks of either column
 // between blank lines. Each column's own order holds, so a block's content decides its column.
+// Our own templates mark their side column, which `gatherSideColumn` reads without such guesses.
 
 /** @typedef {{ lines: string[], kind: ?string }} Block Only a heading has a `kind`. */
 
@@ -26,10 +27,9 @@ const PHONE_PATTERN = /^[+(]*(?:\d[ ().-]*){9,15}$/;
 const CUSTOM_HEADING_PATTERN = /^[\p{Lu} &]{7,}$/u;
 const SCHOOL_HOST_PATTERN = /\.(?:edu|ac)\b/;
 
-const isEmailOrPhone = (line) => isEmail(line) || PHONE_PATTERN.test(line);
+export const isEmailOrPhone = (line) => isEmail(line) || PHONE_PATTERN.test(line);
 const isName = (line) => getLowercaseShare(line) < 0.5 && !hasListMarker(line);
 const isJobTitle = (line) => isName(line) && rateAsTitle(line) > 0;
-const isDates = (line) => findDateRange(line)?.text === line;
 const isLevel = (block) => LEVEL_PATTERN.test(block?.lines[0] ?? '');
 const isNarrow = ({ lines }, maxLength = MAX_SIDE_LINE_LENGTH) =>
   lines.every((line) => line.length <= maxLength);

@@ -19,15 +19,23 @@ function rateAsContinuation(previousText, text, sectionKind) {
   );
 }
 
-function joinLines(lines, sectionKind) {
-  if (lines.length <= MAX_HEAD_COUNT) return lines;
-  const ratings = lines
+/** Returns at most two names, of which `texts` are the wrapped lines. */
+export function joinIntoTwoNames(texts, sectionKind) {
+  if (texts.length <= MAX_HEAD_COUNT) return texts;
+  const ratings = texts
     .slice(1)
-    .map(({ text }, index) => rateAsContinuation(lines[index].text, text, sectionKind));
+    .map((text, index) => rateAsContinuation(texts[index], text, sectionKind));
   const index = ratings.indexOf(Math.max(...ratings));
-  const text = joinWrappedText(lines[index].text, lines[index + 1].text);
-  const joinedLine = { ...lines[index], text, cells: [text] };
-  return joinLines([...lines.slice(0, index), joinedLine, ...lines.slice(index + 2)], sectionKind);
+  const joinedText = joinWrappedText(texts[index], texts[index + 1]);
+  return joinIntoTwoNames(
+    [...texts.slice(0, index), joinedText, ...texts.slice(index + 2)],
+    sectionKind,
+  );
+}
+
+function joinLines(lines, sectionKind) {
+  const texts = lines.map(({ text }) => text);
+  return joinIntoTwoNames(texts, sectionKind).map((text) => ({ ...lines[0], text, cells: [text] }));
 }
 
 /**

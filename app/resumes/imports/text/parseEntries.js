@@ -1,10 +1,8 @@
-import { joinNonEmpty } from '../../../utils/text';
 import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
 import { isDatesOnly, splitWithDetachedDates } from './detachedDates';
 import { joinWrappedHeads } from './joinWrappedHeads';
-import { splitEntries } from './splitEntries';
+import { ORGANIZATION_KINDS, splitEntries } from './splitEntries';
 
-const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
 const HEAD_SEPARATOR_PATTERN = / (?:at|@|bei|chez|[–—-]) |, /g;
 
 /** Splits "Analyst, Tern Logistics" where one side reads as a title and the other does not. */
@@ -56,8 +54,7 @@ function isOrganizationFirst(blocks, sectionKind) {
   return votes.reduce((sum, vote) => sum + vote, 0) > 0;
 }
 
-function nameRoles(allBlocks, sectionKind) {
-  const blocks = allBlocks.map((block) => takePlace(block, sectionKind));
+function nameRoles(blocks, sectionKind) {
   const startsWithOrganization = isOrganizationFirst(blocks, sectionKind);
   let previous = null;
   return blocks.map((block) => {
@@ -102,15 +99,17 @@ function splitBlocks(lines, sectionKind) {
   );
 }
 
-/** Text above the first marked line is the description. Without markers, several lines are a list. */
-function readParagraphs(paragraphs) {
+/** Text above the first marked line is the description. Several lines are a list in a resume without markers. */
+function readParagraphs(paragraphs, hasMarkers) {
   const markedIndex = paragraphs.findIndex(({ isMarked }) => isMarked);
-  const descriptionCount = markedIndex >= 0 ? markedIndex : Number(paragraphs.length === 1);
-  const texts = paragraphs.map(({ text }) => text);
-  return {
-    description: joinNonEmpty(texts.slice(0, descriptionCount), '\n'),
-    bullets: texts.slice(descriptionCount),
-  };
+  const unmarkedCount = hasMarkers || paragraphs.length === 1 ? paragraphs.length : 0;
+  const descriptionCount = markedIndex >= 0 ? markedIndex : unmarkedCount;
+  const description = paragraphs
+    .slice(0, descriptionCount)
+    .map(({ text, mayBeWrapped }) => `${mayBeWrapped ? ' ' : '\n'}${text}`)
+    .join('')
+    .trim();
+  return { description, bullets: paragraphs.slice(descriptionCount).map(({ text }) => text) };
 }
 
 /** In a section that is one marked list, such as awards, each item is an entry. */
@@ -129,11 +128,17 @@ function splitListItems(lines, sectionKind) {
   });
 }
 
-/** Returns { entries, unassignedLines } for a section whose entries have names and dates. */
-export function parseEntries(lines, sectionKind) {
+/**
+ * Returns { entries, unassignedLines } for a section whose entries have names and dates. The options
+ * say whether the resume has list markers, and a separator before its places.
+ */
+export function parseEntries(lines, sectionKind, { hasMarkers, hasSeparators }) {
   const blocks = splitBlocks(lines, sectionKind);
   const namedBlocks = ORGANIZATION_KINDS.includes(sectionKind)
-    ? nameRoles(blocks, sectionKind)
+    ? nameRoles(
+        hasSeparators ? blocks : blocks.map((block) => takePlace(block, sectionKind)),
+        sectionKind,
+      )
     : blocks.map((block) => ({
         ...block,
         heading: block.heads[0]?.text ?? '',
@@ -147,7 +152,7 @@ export function parseEntries(lines, sectionKind) {
       url,
       level,
       ...dates,
-      ...readParagraphs(paragraphs),
+      ...readParagraphs(paragraphs, hasMarkers),
     }),
   );
   return { entries, unassignedLines: [] };

@@ -17,6 +17,7 @@ const FIELD_LABEL_PATTERN =
   /(?:^| )(?:e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name):(?= |$)/gi;
 const POSTAL_ADDRESS_PATTERN =
   /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
+const TOWN_AND_REGION_PATTERN = /^\p{Lu}[^,]+, \p{Lu}\p{L}{1,2}$/u;
 const LINK_LABEL_PATTERN =
   /^(?:linked ?in|git ?(?:hub|lab)|portfolio|website|blog|twitter|behance|dribbble|kaggle|leetcode)$/i;
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
@@ -28,10 +29,16 @@ const MIN_WRAPPED_WORD_COUNT = 7;
 
 const trimPunctuation = (text) => text.replace(/^[\s,;|<(–—-]+|[\s,;|>–—-]+$/g, '');
 
+/** Templates print a label that the address lacks, so only one that it contains is added. */
+function getLabelInAddress(social, url) {
+  const label = social ? getSocialLabel(social.network) : '';
+  return url.toLowerCase().includes(label.toLowerCase()) ? label : '';
+}
+
 function addLink(personal, url, label) {
   const social = parseSocialUrl(url);
   if (!social && !label && !personal.website) personal.website = url;
-  else personal.links.push({ label: label || (social ? getSocialLabel(social.network) : ''), url });
+  else personal.links.push({ label: label || getLabelInAddress(social, url), url });
 }
 
 /** Moves the email, phone and web addresses of `cell` into `personal`. Returns the other texts. */
@@ -74,20 +81,35 @@ function takeSummary(lines) {
   let isUnfinished = false;
   lines.forEach((line, index) => {
     const { text } = line;
+    const nextText = isText(lines[index + 1]) ? lines[index + 1].text : '';
+    const isLong = countWords(text) >= MIN_WRAPPED_WORD_COUNT;
     const isWrapped =
-      isText(lines[index + 1]) &&
-      countWords(text) >= MIN_WRAPPED_WORD_COUNT &&
-      (isProse(lines[index + 1].text) || /^\p{Ll}/u.test(lines[index + 1].text));
+      isLong &&
+      (isProse(nextText) || /^\p{Ll}/u.test(nextText) || / (?:of|and|in|the|with|for)$/.test(text));
+    const continuesProse = isWrapped || (isLong && (summary || /\p{Ll}{3}\. \p{Lu}/u.test(text)));
     const isParagraph =
       isProse(text) ||
-      (isWrapped && getLowercaseShare(text) >= 0.3) ||
-      (isUnfinished && /^\p{Ll}|\.$/u.test(text));
+      (continuesProse && getLowercaseShare(text) >= 0.3) ||
+      (isUnfinished && (isLong || /^\p{Ll}|\.$/u.test(text)));
     const isSummaryLine = index > 0 && isText(line) && isParagraph;
     if (isSummaryLine) summary = joinWrappedText(summary, text);
     else otherLines.push(line);
     isUnfinished = isSummaryLine && !/[.!?]$/.test(text);
   });
   return { summary, otherLines };
+}
+
+/** A place that is wider than a sidebar wraps, often after its comma. */
+function joinAfterCommas(lines) {
+  const joinedLines = [];
+  for (const line of lines) {
+    const previousText = joinedLines.at(-1)?.text ?? '';
+    const text = `${previousText} ${line.text}`;
+    if (previousText.endsWith(',') && isLocation({ text }) && joinedLines.length > 1)
+      joinedLines.splice(-1, 1, { ...line, text, cells: [text] });
+    else joinedLines.push(line);
+  }
+  return joinedLines;
 }
 
 /** Returns { text, isBesideContact } for each part of `line` that is no contact detail. */
@@ -137,14 +159,19 @@ function takeName(texts, personal) {
   return otherTexts.slice(isWrapped ? 2 : 1);
 }
 
+const isLocation = ({ text }) =>
+  !/[:@]/.test(text) &&
+  (isPlaceName(text) ||
+    POSTAL_ADDRESS_PATTERN.test(text) ||
+    (TOWN_AND_REGION_PATTERN.test(text) && !isJobTitle(text)));
+
 /** Returns 'location', 'headline' or null for the text at `index` among those after the name. */
 function findField({ text, isBesideContact }, index, personal) {
   // A link that was copied as its label has lost its address.
   if (LINK_LABEL_PATTERN.test(text) || (/[:@]/.test(text) && !isJobTitle(text))) return null;
-  if (!personal.location && (isPlaceName(text) || POSTAL_ADDRESS_PATTERN.test(text)))
-    return 'location';
-  if (!personal.headline && (isJobTitle(text) || (index === 0 && !isBesideContact)))
-    return 'headline';
+  // A header of two columns is copied with the headline beside a contact detail.
+  const isBelowName = index === 0 && (!isBesideContact || Boolean(personal.location));
+  if (!personal.headline && (isJobTitle(text) || isBelowName)) return 'headline';
   const isAddress =
     (isBesideContact || text.includes(',')) && countWords(text) <= MAX_NAME_WORD_COUNT;
   return !personal.location && isAddress ? 'location' : null;
@@ -165,12 +192,19 @@ export function parseHeader(lines) {
     links: [],
   };
   const { summary, otherLines } = takeSummary(lines);
-  const texts = otherLines.flatMap((line, index) => listOtherTexts(line, personal, index === 0));
+  const texts = joinAfterCommas(otherLines).flatMap((line, index) =>
+    listOtherTexts(line, personal, index === 0),
+  );
   const unassignedLines = [];
-  takeName(texts, personal).forEach((item, index) => {
-    const field = findField(item, index, personal);
-    if (field) personal[field] = item.text;
-    else unassignedLines.push(item.text);
-  });
+  const otherTexts = takeName(texts, personal);
+  const location = otherTexts.find(isLocation);
+  personal.location = location?.text ?? '';
+  otherTexts
+    .filter((item) => item !== location)
+    .forEach((item, index) => {
+      const field = findField(item, index, personal);
+      if (field) personal[field] = item.text;
+      else unassignedLines.push(item.text);
+    });
   return { personal, summary, unassignedLines };
 }

@@ -31,13 +31,14 @@ function joinWrappedLists(lines) {
   return lists.map(collapseWhitespace);
 }
 
-/** "Excel (Expert)" has a level, and "Cloud (AWS, Azure)" has none. */
-function splitSkillLevel(text) {
+/** Returns [name, level]. Among skills, "Excel (Expert)" has a level and "Cloud (AWS)" has none. */
+export function splitLevel(text, sectionKind) {
   const [, name, level] = PARENTHESES_PATTERN.exec(text) ?? [];
-  return name && (LEVEL_PATTERN.test(level) || /^master$/i.test(level))
-    ? [name, level]
-    : [text, ''];
+  const isLevel = sectionKind !== 'skill' || LEVEL_PATTERN.test(level) || /^master$/i.test(level);
+  return name && isLevel ? [name, level] : [text, ''];
 }
+
+const splitSkillLevel = (text) => splitLevel(text, 'skill');
 
 /** Returns [{ label, lists }]. A label on a line of its own covers the lists below it. */
 function splitSkillGroups(lines) {

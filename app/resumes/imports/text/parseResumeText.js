@@ -1,9 +1,12 @@
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { assembleResume, ResumeImportError } from '../importedResume';
+import { hasNoteSeparator } from './classifyLines';
 import { returnDetachedDates } from './detachedDates';
+import { gatherSideColumn } from './gatherSideColumn';
 import { parseEntries } from './parseEntries';
 import { parseHeader } from './parseHeader';
 import { parseLanguages, parseSkills } from './parseLists';
+import { parseSideSection } from './parseSideSection';
 import { separateColumns } from './separateColumns';
 import { joinWrappedText, splitLines } from './splitLines';
 import { splitSections } from './splitSections';
@@ -41,6 +44,7 @@ function mergeSections(sections) {
       const isRenamed = continued.title !== section.title && section.kind === 'skill';
       const label = isRenamed && `${section.title || 'Skills'}:`;
       continued.lines.push(...(label ? [{ text: label, cells: [label] }] : []), ...section.lines);
+      continued.sideBlocks.push(...section.sideBlocks);
       continue;
     }
     const isCustom = section.kind === 'custom' || sameKind.length > 0;
@@ -60,7 +64,8 @@ export function parseResumeText(text) {
       'The text is over 100,000 characters, which is the limit for a resume.',
     );
   }
-  const { headerLines, sections, languageCode } = splitSections(splitLines(separateColumns(text)));
+  const { mainText, sideSections } = gatherSideColumn(separateColumns(text));
+  const { headerLines, sections, languageCode } = splitSections(splitLines(mainText), sideSections);
   const contactLines = sections
     .filter(({ kind }) => kind === 'contact')
     .flatMap(({ lines }) => lines);
@@ -71,17 +76,22 @@ export function parseResumeText(text) {
     );
   }
 
+  const sectionLines = sections.flatMap(({ lines }) => lines);
+  const format = {
+    hasMarkers: sectionLines.some(({ isMarked }) => isMarked),
+    hasSeparators: sectionLines.some((line) => hasNoteSeparator(line) && !line.isMarked),
+  };
   const summaries = [summary];
   const parsedSections = returnDetachedDates(
     mergeSections(sections.filter(({ kind }) => kind !== 'contact')),
-  ).map(({ id, kind, title, lines }) => {
+  ).map(({ id, kind, title, lines, sideBlocks }) => {
     if (kind === 'summary') {
       summaries.push(joinParagraphs(lines));
       return { id, title, entries: [] };
     }
-    const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind);
+    const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind, format);
     unassignedLines.push(...result.unassignedLines);
-    return { id, title, entries: result.entries };
+    return { id, title, entries: [...result.entries, ...parseSideSection(sideBlocks, kind)] };
   });
   return {
     personal,

@@ -1,12 +1,14 @@
-import { LANGUAGES } from '../../languages';
 import {
-  countWords,
-  getLowercaseShare,
-  isCompany,
-  isPlaceName,
-  isWebAddress,
-  rateAsTitle,
-} from './classifyText';
+  findGrade,
+  getFullLength,
+  hasEntryDates,
+  hasNoteSeparator,
+  isAfterFullLine,
+  isContinuation,
+  startsParagraph,
+} from './classifyLines';
+import { countWords, isCompany, isPlaceName, isWebAddress, rateAsTitle } from './classifyText';
+import { isDates } from './findDateRange';
 import { joinWrappedText } from './splitLines';
 
 /**
@@ -17,23 +19,14 @@ import { joinWrappedText } from './splitLines';
  * @property {string} place
  * @property {string} url
  * @property {string} level
- * @property {{ text: string, isMarked: boolean }[]} paragraphs
+ * @property {{ text: string, isMarked: boolean, mayBeWrapped?: boolean }[]} paragraphs
  */
 
-const GRADE_LABELS = ['c?gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
-const GRADE_PATTERN = new RegExp(
-  `(?:^|[ ,(]+)(?:${GRADE_LABELS.join('|')})(?:: | (?=\\d))([^()]+)\\)?$`,
-  'i',
-);
-const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)\)?$/;
-const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
-const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
-const MAX_HEAD_WORD_COUNT = 12;
+export const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
+const ROLE_PLACE_PATTERN = /^\((\p{Lu}[^()|]+)\)$/u;
 const MIN_WRAPPED_TITLE_LENGTH = 35;
+const MIN_WRAPPED_ORGANIZATION_LENGTH = 25;
 const MAX_HEAD_LINE_COUNT = 4;
-// A line that reaches this share of the section's longest one may have wrapped.
-const FULL_LINE_SHARE = 0.8;
-const MIN_FULL_LINE_LENGTH = 50;
 
 const createBlock = () => ({
   heads: [],
@@ -44,55 +37,6 @@ const createBlock = () => ({
   paragraphs: [],
 });
 const trimSeparators = (text) => text.replace(/^[\s,|·:–—-]+|[\s,|·:–—-]+$/g, '');
-const endsSentence = (text) =>
-  SENTENCE_END_PATTERN.test(text) && !isCompany(text) && !/\b\p{Lu}\p{L}?\.$/u.test(text);
-
-function isProse({ text, cells, dateRange }) {
-  if (dateRange || cells.length > 1 || GRADE_PATTERN.test(text)) return false;
-  const wordCount = countWords(text);
-  if (endsSentence(text) && wordCount > 1) return true;
-  return wordCount > MAX_HEAD_WORD_COUNT || (wordCount > 6 && getLowercaseShare(text) > 0.5);
-}
-
-/** A year or a month can end a sentence. A range, or a date after a name, starts an entry. */
-function hasEntryDates({ text, dateRange }) {
-  if (!dateRange) return false;
-  const { endDate, current } = dateRange.fields;
-  const hasMonthAfterName = dateRange.text.includes(' ') && !/^\p{Ll}/u.test(text);
-  return Boolean(endDate) || current || dateRange.text === text || hasMonthAfterName;
-}
-
-/** True if `line` is the rest of the paragraph that `previousLine` belongs to. */
-function isContinuation({ line, previousLine, nextLines, fullLength, isDated, sectionKind }) {
-  const { text } = line;
-  const [nextLine] = nextLines;
-  if (line.isMarked || hasEntryDates(line)) return false;
-  if (UNFINISHED_PATTERN.test(previousLine.text)) return true;
-  const isPreviousFull = previousLine.text.length + text.split(' ')[0].length >= fullLength;
-  const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
-  if (/^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) && !isWebAddress(text)) {
-    return isPreviousFull || !isPreviousFinished;
-  }
-  if (!isPreviousFull) return false;
-  if (isProse(line) || endsSentence(text)) return !isPreviousFinished || previousLine.isMarked;
-  if (isPreviousFinished || line.dateRange || isPlaceName(text) || isWebAddress(text)) return false;
-  if (!nextLine || (isDated && (nextLine.isMarked || !nextLines.some(hasEntryDates)))) return true;
-  return rateAsTitle(text, sectionKind) === 0 && getLowercaseShare(text) > 0.5;
-}
-
-/** A phrase or a labelled value below an entry's name describes it, unless dates follow it. */
-function isShortDescription(block, { line, nextLines: [nextLine], sectionKind }) {
-  const { text, dateRange } = line;
-  if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
-  if (dateRange || nextLine?.dateRange || GRADE_PATTERN.test(text)) return false;
-  const isWrapped =
-    countWords(text) > 6 && /^\p{Ll}/u.test(nextLine?.text ?? '') && !isWebAddress(nextLine.text);
-  const isLowercase = countWords(text) > 2 && getLowercaseShare(text) >= 0.5;
-  const canBeName = block.heads.length === 1 && rateAsTitle(text, sectionKind) !== 0;
-  const isComplete = block.dates || sectionKind === 'project';
-  return isComplete && (isWrapped || (isLowercase && !canBeName) || /^[\p{L} ]+: /u.test(text));
-}
-
 /** Returns the parts of an entry's head line: { type, value } in reading order. */
 function tokenizeHead({ cells, dateRange, text }, sectionKind) {
   const tokens = [];
@@ -100,14 +44,29 @@ function tokenizeHead({ cells, dateRange, text }, sectionKind) {
     dateRange && !cells.some((cell) => cell.includes(dateRange.text)) ? [text] : cells;
   for (const cell of wholeCells) {
     let rest = dateRange ? trimSeparators(cell.replace(dateRange.text, '')) : cell;
-    const grade =
-      sectionKind === 'education' && (GRADE_PATTERN.exec(rest) ?? TRAILING_GPA_PATTERN.exec(rest));
+    const grade = sectionKind === 'education' && findGrade(rest);
     if (grade) rest = rest.slice(0, grade.index);
-    if (isWebAddress(rest)) tokens.push({ type: 'url', value: rest });
+    const [, ownPlace] = ROLE_PLACE_PATTERN.exec(text) ?? [];
+    if (ownPlace && !dateRange && !grade) tokens.push({ type: 'place', value: ownPlace });
+    else if (isWebAddress(rest)) tokens.push({ type: 'url', value: rest });
     else if (rest) tokens.push({ type: isPlaceName(rest) ? 'place' : 'head', value: rest });
     if (grade) tokens.push({ type: 'level', value: grade[1] });
   }
   return tokens;
+}
+
+/** "Acme | Arlo" names a town if the entry has another name, on the line above or below. */
+function isNameWithPlace(block, { line, nextLines: [nextLine], sectionKind }) {
+  if (line.dateRange || !hasNoteSeparator(line)) return false;
+  const [name, place] = line.cells;
+  if (isWebAddress(place) || isCompany(place)) return false;
+  if (isPlaceName(place)) return true;
+  if (!ORGANIZATION_KINDS.includes(sectionKind))
+    return block?.heads.length === 1 && block.paragraphs.length === 0;
+  const isAboveName = nextLine && !nextLine.isMarked && nextLine.dateRange?.text !== nextLine.text;
+  if (!isAboveName) return false;
+  const rateText = (text) => rateAsTitle(text, sectionKind);
+  return rateText(nextLine.text) > 0 || (rateText(name) <= 0 && rateText(place) <= 0);
 }
 
 /** Of three names above one date range, a short one in the middle is a town that no list has. */
@@ -137,11 +96,32 @@ function isPlaceAboveDates(block, { line, nextLines: [nextLine], sectionKind }) 
 }
 
 /** A long title wraps, and its dates are then beside its second line. */
-function isRestOfTitle(block, [token], { line, sectionKind }) {
-  const title = block.heads[1]?.text ?? '';
-  const isOpen = !block.dates && block.paragraphs.length === 0 && line.dateRange;
-  if (!isOpen || token?.type !== 'head' || title.length < MIN_WRAPPED_TITLE_LENGTH) return false;
-  return rateAsTitle(title, sectionKind) > 0 && rateAsTitle(token.value, sectionKind) >= 0;
+function isRestOfTitle(block, token, { line, nextLines: [nextLine], sectionKind }) {
+  const hasOrganization = ORGANIZATION_KINDS.includes(sectionKind);
+  const title = block.heads.length === (hasOrganization ? 2 : 1) ? block.heads.at(-1).text : '';
+  const isAboveDates = hasOrganization && Boolean(nextLine) && isDates(nextLine.text);
+  const isOpen =
+    !block.dates && !block.url && block.paragraphs.length === 0 && (line.dateRange || isAboveDates);
+  if (!isOpen || title.length < MIN_WRAPPED_TITLE_LENGTH) return false;
+  const isTitle = !hasOrganization || rateAsTitle(title, sectionKind) > 0;
+  return isTitle && rateAsTitle(token.value, sectionKind) >= 0;
+}
+
+/** So does a long name of an organization, above the line with the title and dates. */
+function isRestOfOrganization(block, { line, nextLines, sectionKind }) {
+  const isOpen =
+    block.heads.length === 1 && !block.dates && !block.place && block.paragraphs.length === 0;
+  if (!isOpen || line.dateRange || !ORGANIZATION_KINDS.includes(sectionKind)) return false;
+  const [nextLine, lineAfterNext] = nextLines;
+  const hasDates = nextLine?.dateRange || isDates(lineAfterNext?.text);
+  const [{ text }] = block.heads;
+  return (
+    Boolean(hasDates) &&
+    !isDates(nextLine.text) &&
+    text.length >= MIN_WRAPPED_ORGANIZATION_LENGTH &&
+    !isPlaceName(line.cells[0]) &&
+    [text, line.cells[0]].every((name) => rateAsTitle(name, sectionKind) <= 0)
+  );
 }
 
 /** A third name, or a second place or date range, belongs to a new entry. */
@@ -177,12 +157,19 @@ function addToken(block, { type, value }, line) {
 
 function addHeadLine(blocks, context) {
   const { line, sectionKind } = context;
-  const tokens = tokenizeHead(line, sectionKind);
   const lastBlock = blocks.at(-1);
-  if (lastBlock && isRestOfTitle(lastBlock, tokens, context)) {
+  const tokens = isNameWithPlace(lastBlock, context)
+    ? ['head', 'place'].map((type, index) => ({ type, value: line.cells[index] }))
+    : tokenizeHead(line, sectionKind);
+  const isRestOfName =
+    lastBlock &&
+    tokens[0]?.type === 'head' &&
+    (isRestOfTitle(lastBlock, tokens[0], context) || isRestOfOrganization(lastBlock, context));
+  if (isRestOfName) {
     const head = lastBlock.heads.at(-1);
     head.text = joinWrappedText(head.text, tokens.shift().value);
   }
+  if (tokens.length === 0 && !line.dateRange) return;
   if (lastBlock) takeUnknownPlace(lastBlock, context);
   if (lastBlock && isPlaceAboveDates(lastBlock, context)) {
     lastBlock.place = line.text;
@@ -194,18 +181,6 @@ function addHeadLine(blocks, context) {
   const block = blocks.at(-1);
   tokens.forEach((token) => addToken(block, token, line));
   if (line.dateRange) block.dates = line.dateRange.fields;
-}
-
-/** Returns the length from which a line may have wrapped. Only a side column stacks every date. */
-function getFullLength(lines) {
-  const longestLength = lines.reduce(
-    (length, line) => Math.max(length, line.dateRange ? 0 : line.text.length),
-    0,
-  );
-  const dateLines = lines.filter(({ dateRange }) => dateRange);
-  const isSideColumn =
-    dateLines.length > 0 && dateLines.every(({ text, dateRange }) => dateRange.text === text);
-  return Math.max(MIN_FULL_LINE_LENGTH / (isSideColumn ? 2 : 1), longestLength * FULL_LINE_SHARE);
 }
 
 /** @returns {EntryBlock[]} */
@@ -222,9 +197,10 @@ export function splitEntries(lines, sectionKind) {
     const context = { ...section, line, previousLine: lines[index - 1], nextLines };
     if (paragraph && isContinuation(context)) {
       paragraph.text = joinWrappedText(paragraph.text, line.text);
-    } else if (line.isMarked || isProse(line) || isShortDescription(blocks.at(-1), context)) {
+    } else if (startsParagraph(blocks.at(-1), context)) {
       if (blocks.length === 0) blocks.push(createBlock());
-      paragraph = { text: line.text, isMarked: line.isMarked };
+      const mayBeWrapped = Boolean(paragraph) && isAfterFullLine(context);
+      paragraph = { text: line.text, isMarked: line.isMarked, mayBeWrapped };
       blocks.at(-1).paragraphs.push(paragraph);
     } else {
       paragraph = null;

@@ -103,11 +103,15 @@ function detectLanguageCode(sections) {
 }
 
 /**
- * Returns { headerLines, sections, languageCode }. A section is { kind, title, lines }, where
- * `kind` may be 'contact' and `title` is '' for the language's own heading.
+ * Returns { headerLines, sections, languageCode }. A section is { kind, title, lines, sideBlocks },
+ * where `kind` may be 'contact' and `title` is '' for the language's own heading. `sideSections`,
+ * from `gatherSideColumn`, come last.
  */
-export function splitSections(lines) {
-  const knownHeadings = lines.filter((line) => !line.isMarked && findKnownKind(line.text));
+export function splitSections(lines, sideSections) {
+  const knownHeadings = [
+    ...lines.filter((line) => !line.isMarked && findKnownKind(line.text)),
+    ...sideSections.map(({ title }) => ({ text: title })),
+  ];
   const uppercaseCount = knownHeadings.filter(({ text }) => isUppercase(text)).length;
   const usesCapitals = uppercaseCount > 1 && uppercaseCount * 2 >= knownHeadings.length;
   const headerLines = [];
@@ -117,7 +121,12 @@ export function splitSections(lines) {
     const currentKind = sections.at(-1)?.kind;
     const hasHeadingStyle = (text) => !line.isMarked && (!usesCapitals || isUppercase(text));
     const startSection = (kind, title, sectionLines = []) =>
-      sections.push({ kind, title: toSentenceCase(title.replace(/:$/, '')), lines: sectionLines });
+      sections.push({
+        kind,
+        title: toSentenceCase(title.replace(/:$/, '')),
+        lines: sectionLines,
+        sideBlocks: [],
+      });
     const inline = splitInlineHeading(line);
     const inlineKind = inline && hasHeadingStyle(inline.label) && findKnownKind(inline.label);
     // "Languages: Python" is a group of skills, and "Technologies: Go" a detail of a job.
@@ -138,6 +147,11 @@ export function splitSections(lines) {
       startSection('custom', line.text);
     } else (sections.at(-1)?.lines ?? headerLines).push(line);
   });
+
+  for (const { title, blocks } of sideSections) {
+    const kind = findKnownKind(title) ?? 'custom';
+    sections.push({ kind, title: toSentenceCase(title), lines: [], sideBlocks: blocks });
+  }
 
   const languageCode = detectLanguageCode(sections);
   const isDefaultTitle = ({ kind, title }) =>
