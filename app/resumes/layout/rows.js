@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import { NOTE_SEPARATOR } from '../printedMarks';
 import { measureText } from './measureText';
 import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
@@ -68,13 +69,13 @@ export const createBox = (x, y, width, height, color, radius = 0) => ({
   radii: Array(4).fill(radius),
 });
 
-export const moveItems = (items, offset) => items.map((item) => ({ ...item, y: item.y + offset }));
+const moveItems = (items, offset) => items.map((item) => ({ ...item, y: item.y + offset }));
 
 /** Returns `rows` with `properties` assigned to the first. */
 export const updateFirstRow = ([firstRow, ...otherRows], properties) =>
   firstRow ? [{ ...firstRow, ...properties }, ...otherRows] : [];
 
-export const getRowsHeight = (rows) => rows.reduce((sum, row) => sum + row.gap + row.height, 0);
+export const getRowsHeight = (rows) => sumBy(rows, (row) => row.gap + row.height);
 
 /** Returns the items of `rows`, placed one below another from `top`. */
 export function stackRows(rows, top) {

@@ -342,3 +342,8 @@ describe('contact details that are copied after the first heading', () => {
     expect(parseResumeText(text).personal.email).toBe('');
   });
 });
+
+test("a side heading that is joined to the main column's last line starts its section", () => {
+  const { sections } = parseResumeText('Ana Reis\nSUMMARY\nI bake rye bread.SKILLS\n› Sourdough');
+  expect(sections.at(-1)).toMatchObject({ id: 'skill', entries: [{ heading: 'Sourdough' }] });
+});

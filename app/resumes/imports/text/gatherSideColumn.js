@@ -14,7 +14,7 @@ const LIST_KINDS = ['skill', 'language'];
 // Education is in the side column of one template only.
 const SIDE_KINDS = [...LIST_KINDS, 'certification'];
 const MAX_SIDE_LINE_LENGTH = 45;
-const TRAILING_HEADING_PATTERN = /^(.*[\p{Ll}\d).]) (\p{Lu}{5,}(?: \p{Lu}+)?)$/u;
+const TRAILING_HEADING_PATTERN = /^(.*[\p{Ll}\d).]) ?(\p{Lu}{5,}(?: \p{Lu}+)?)$/u;
 const LABEL_REST_PATTERN = /^[(&\p{Ll}]/u;
 const CUSTOM_HEADING_PATTERN = /^[\p{Lu} &’'-]{5,}$/u;
 

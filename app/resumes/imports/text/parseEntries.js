@@ -1,3 +1,4 @@
+import { sum } from '../../../utils/numbers';
 import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
 import { isDatesOnly, splitWithDetachedDates } from './detachedDates';
 import { joinWrappedHeads } from './joinWrappedHeads';
@@ -51,7 +52,7 @@ function isOrganizationFirst(blocks, sectionKind) {
         rateAsTitle(second.text, sectionKind) - rateAsTitle(first.text, sectionKind) + datesVote
       );
     });
-  return votes.reduce((sum, vote) => sum + vote, 0) > 0;
+  return sum(votes) > 0;
 }
 
 function nameRoles(blocks, sectionKind) {

@@ -1,4 +1,4 @@
-import { splitFoldedWords } from '../../../utils/text';
+import { getTextKey } from '../../../contacts/printedText';
 import { LANGUAGES } from '../../languages';
 import {
   countWords,
@@ -36,15 +36,13 @@ const QUALIFIER_PATTERN =
 const MAX_HEADING_WORD_COUNT = 5;
 const MIN_UNKNOWN_HEADING_LENGTH = 5;
 
-/** Ignores spaces, since a letter-spaced heading is copied as "S K I L L S". */
-const toKey = (text) => splitFoldedWords(text).join('');
-
+// A key has no spaces, since a letter-spaced heading is copied as "S K I L L S".
 const KINDS_BY_KEY = new Map([
   ...Object.entries(OTHER_HEADINGS).flatMap(([kind, headings]) =>
-    headings.split(/\s+/).map((heading) => [toKey(heading), kind]),
+    headings.split(/\s+/).map((heading) => [getTextKey(heading), kind]),
   ),
   ...Object.values(LANGUAGES).flatMap(({ headings }) =>
-    Object.entries(headings).map(([kind, heading]) => [toKey(heading), kind]),
+    Object.entries(headings).map(([kind, heading]) => [getTextKey(heading), kind]),
   ),
 ]);
 
@@ -54,7 +52,7 @@ export function findKnownKind(text) {
   const [firstTopic, ...otherTopics] = text.toLowerCase().split(/ (?:&|and|\/) /);
   const topic = firstTopic.replace(QUALIFIER_PATTERN, '');
   const isShort = countWords(otherTopics.join(' ')) <= 2;
-  const keys = isShort ? [text, firstTopic, topic].map(toKey) : [];
+  const keys = isShort ? [text, firstTopic, topic].map(getTextKey) : [];
   return keys.map((key) => KINDS_BY_KEY.get(key)).find(Boolean) ?? null;
 }
 
@@ -96,7 +94,8 @@ function splitInlineHeading(line) {
 
 function detectLanguageCode(sections) {
   const countMatches = ({ headings }) =>
-    sections.filter(({ kind, title }) => toKey(headings[kind] ?? '') === toKey(title)).length;
+    sections.filter(({ kind, title }) => getTextKey(headings[kind] ?? '') === getTextKey(title))
+      .length;
   return Object.keys(LANGUAGES).reduce((best, code) =>
     countMatches(LANGUAGES[code]) > countMatches(LANGUAGES[best]) ? code : best,
   );
@@ -155,7 +154,7 @@ export function splitSections(lines, sideSections) {
 
   const languageCode = detectLanguageCode(sections);
   const isDefaultTitle = ({ kind, title }) =>
-    toKey(LANGUAGES[languageCode].headings[kind] ?? '') === toKey(title);
+    getTextKey(LANGUAGES[languageCode].headings[kind] ?? '') === getTextKey(title);
   return {
     headerLines,
     sections: sections.map((section) =>
