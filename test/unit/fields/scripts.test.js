@@ -47,6 +47,7 @@ test.each([
 
 test.each([
   ['営業部 部長', '営業部', '部長'],
+  ['開発部 マネージャー', '開発部', 'マネージャー'],
   ['마케팅팀 / 과장', '마케팅팀', '과장'],
 ])('separates the department from the title in "%s"', (row, department, jobTitle) => {
   expect(classifyRows([row, '# 高橋 美咲', ...DETAIL_ROWS])).toMatchObject({

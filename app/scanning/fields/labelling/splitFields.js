@@ -71,6 +71,13 @@ export function listBoundaries(text, { describeText, linkNames }) {
   });
 }
 
+/** A CJK title follows its department, as in "営業部 課長", and never includes it across a space. */
+const followsCjkDepartment = (features) =>
+  features['separator: '] &&
+  features['left:last:department'] &&
+  features['right:last:role'] &&
+  (features['left:script:cjk'] || features['left:script:hangul']);
+
 /** Splits each text segment at its most likely boundary, and the parts again. */
 export function splitFields(segments, context, network) {
   return segments.flatMap((segment) => {
@@ -78,7 +85,7 @@ export function splitFields(segments, context, network) {
     const [boundary] = listBoundaries(segment.text, context)
       .map(({ features, ...range }) => ({
         range,
-        probability: predictProbability(network, features),
+        probability: followsCjkDepartment(features) ? 1 : predictProbability(network, features),
       }))
       .sort((first, second) => second.probability - first.probability);
     if (!boundary) return segment;
