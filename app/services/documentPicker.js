@@ -36,13 +36,13 @@ export const documentPicker = {
   pickFile: async ({ checkSize } = {}) => {
     // In 'open' mode the system makes no copy of its own. Every type is offered, because Android
     // may label a JSON file as application/octet-stream.
-    const document = await awaitDocument(pick({ mode: 'open' }));
-    if (!document) return null;
+    const pickedFile = await awaitDocument(pick({ mode: 'open' }));
+    if (!pickedFile) return null;
     try {
-      if (typeof document.size === 'number') checkSize?.(document.size);
-      return { uri: await copyToTemporaryDirectory(document.uri), name: document.name };
+      if (typeof pickedFile.size === 'number') checkSize?.(pickedFile.size);
+      return { uri: await copyToTemporaryDirectory(pickedFile.uri), name: pickedFile.name };
     } finally {
-      await releaseSecureAccess([document.uri]);
+      await releaseSecureAccess([pickedFile.uri]);
     }
   },
 };

@@ -17,11 +17,11 @@ export const fileSaver = {
    */
   saveFile: async (uri, { mimeType }) => {
     const fileName = getFileName(uri);
-    const document = await awaitDocument(
+    const savedFile = await awaitDocument(
       saveDocuments({ sourceUris: [uri], fileName, mimeType, copy: true }),
     );
-    if (!document) return { status: 'cancelled', fileName };
+    if (!savedFile) return { status: 'cancelled', fileName };
     // Android sets `error` both for a skipped write and for unreadable metadata after a full one.
-    return { status: document.error ? 'unknown' : 'saved', fileName: document.name ?? fileName };
+    return { status: savedFile.error ? 'unknown' : 'saved', fileName: savedFile.name ?? fileName };
   },
 };
