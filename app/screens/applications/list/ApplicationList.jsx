@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import Button from '../../../components/Button';
+import { DRAW_DISTANCE, UNSCROLLED_DRAW_DISTANCE } from '../../../components/drawDistances';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import Illustration from '../../../components/Illustration';
@@ -26,6 +27,7 @@ const ApplicationList = ({ onStartResume }) => {
   const hasResume = useAppStore((state) => state.resumes.length > 0);
   const today = useToday();
   const [isClosedExpanded, setIsClosedExpanded] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const items = useMemo(
     () =>
       groupByStatus(applications).flatMap((group) =>
@@ -79,6 +81,8 @@ const ApplicationList = ({ onStartResume }) => {
     <>
       <FlashList
         data={items}
+        drawDistance={hasScrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setHasScrolled(true)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

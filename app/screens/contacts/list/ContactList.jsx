@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import AppText from '../../../components/AppText';
+import { DRAW_DISTANCE, UNSCROLLED_DRAW_DISTANCE } from '../../../components/drawDistances';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { createMatchDescriber } from '../../../contacts/search/describeMatch';
 import { useServices } from '../../../hooks/useServices';
@@ -16,8 +17,6 @@ const SCROLL_ANCHORING = { disabled: true };
 // Until the user scrolls, a keystroke lays out one screenful and renders one row beyond it, which
 // a screen reader can move to.
 const UNSCROLLED_ITEM_COUNT = 40;
-const UNSCROLLED_DRAW_DISTANCE = 30;
-const DRAW_DISTANCE = 250;
 const HEADING_COLORS = { overdue: 'dangerText', today: 'accent' };
 
 // An item is a contact, or a ContactSection for its heading.
