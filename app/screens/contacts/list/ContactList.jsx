@@ -14,8 +14,7 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CL
 const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
 // The default would keep a newly added contact scrolled out of view above the first row.
 const SCROLL_ANCHORING = { disabled: true };
-// Until the user scrolls, a keystroke lays out one screenful and renders one row beyond it, which
-// a screen reader can move to.
+// Until the user scrolls, a keystroke lays out about one screenful of items.
 const UNSCROLLED_ITEM_COUNT = 40;
 const HEADING_COLORS = { overdue: 'dangerText', today: 'accent' };
 
