@@ -1,8 +1,7 @@
-import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Divider from '../../../components/Divider';
+import GroupedRow from '../../../components/GroupedRow';
 import { getDaysUntilDue } from '../../../resumes/applications/statuses';
 import { formatDueDate } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
@@ -29,14 +28,7 @@ const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
   const dueDate = describeDueDate(application, today);
   const progress = describeProgress(application);
   return (
-    <View
-      className={clsx(
-        'overflow-hidden bg-surface',
-        isFirst && 'rounded-t-surface',
-        isLast && 'rounded-b-surface',
-      )}
-    >
-      {!isFirst && <Divider inset={ROW_TEXT_INSET} />}
+    <GroupedRow isFirst={isFirst} isLast={isLast} dividerInset={ROW_TEXT_INSET}>
       <ListRow
         leading={<Monogram name={company} />}
         title={company}
@@ -58,7 +50,7 @@ const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
           </View>
         }
       />
-    </View>
+    </GroupedRow>
   );
 };
 

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import Divider from '../../../components/Divider';
+import GroupedRow from '../../../components/GroupedRow';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { getDisplayName } from '../../../contacts/displayName';
@@ -49,19 +49,11 @@ const ContactRow = ({
     : { title: name, subtitle, dueText: nextStep && dateText, nextStep: contact.followUpNote };
 
   return (
-    <View
-      className={clsx(
-        'overflow-hidden bg-surface',
-        isFirst && 'rounded-t-surface',
-        isLast && 'rounded-b-surface',
-      )}
+    <GroupedRow
+      isFirst={isFirst}
+      isLast={isLast}
+      dividerInset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET}
     >
-      {/* The divider adds no height, because FlashList ignores a change of one point. */}
-      {!isFirst && (
-        <View className="absolute left-0 right-0 top-0">
-          <Divider inset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET} />
-        </View>
-      )}
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
@@ -97,7 +89,7 @@ const ContactRow = ({
           <NextStepDoneButton contact={contact} label={`Done: ${nextStep}, ${name}`} />
         </View>
       )}
-    </View>
+    </GroupedRow>
   );
 };
 

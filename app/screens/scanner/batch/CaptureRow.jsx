@@ -1,9 +1,8 @@
-import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Divider from '../../../components/Divider';
+import GroupedRow from '../../../components/GroupedRow';
 import Icon from '../../../components/Icon';
 import Photo from '../../../components/Photo';
 import Touchable from '../../../components/Touchable';
@@ -47,15 +46,13 @@ const CaptureRow = ({
   );
 
   return (
-    <View
+    <GroupedRow
+      isFirst={isFirst}
+      isLast={isLast}
+      dividerInset={TEXT_INSET}
       collapsable={false}
-      className={clsx(
-        'mx-4 overflow-hidden bg-surface',
-        isFirst && 'rounded-t-surface',
-        isLast && 'rounded-b-surface',
-      )}
+      className="mx-4"
     >
-      {!isFirst && <Divider inset={TEXT_INSET} />}
       <View className="flex-row items-center">
         <Touchable
           label={`${name}, ${status}`}
@@ -101,7 +98,7 @@ const CaptureRow = ({
           />
         )}
       </View>
-    </View>
+    </GroupedRow>
   );
 };
 

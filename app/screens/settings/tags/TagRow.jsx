@@ -1,7 +1,6 @@
-import { clsx } from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Divider from '../../../components/Divider';
+import GroupedRow from '../../../components/GroupedRow';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { useTagPalette } from '../../../hooks/useTagPalette';
@@ -11,14 +10,7 @@ const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
   const getTagPalette = useTagPalette();
   const countText = formatCount(contactCount, 'contact');
   return (
-    <View
-      className={clsx(
-        'overflow-hidden bg-surface',
-        isFirst && 'rounded-t-surface',
-        isLast && 'rounded-b-surface',
-      )}
-    >
-      {!isFirst && <Divider inset={44} />}
+    <GroupedRow isFirst={isFirst} isLast={isLast} dividerInset={44}>
       <View className="flex-row items-center pr-1.5">
         <Touchable
           label={`Edit ${tag.name}, ${countText}`}
@@ -40,7 +32,7 @@ const TagRow = ({ tag, contactCount, isFirst, isLast, onEdit, onDelete }) => {
         </Touchable>
         <IconButton icon="trash-can-outline" label={`Delete ${tag.name}`} onPress={onDelete} />
       </View>
-    </View>
+    </GroupedRow>
   );
 };
 
