@@ -1,4 +1,4 @@
-import { ENGLISH_WORD_TERMS } from '../../scanning/fields/vocabulary/generated/englishWords';
+import { isCommonWord } from './commonWords';
 import { AMBIGUOUS_TERMS, getKnownLength, KNOWN_TOOLS } from './knownTerms';
 import { joinKeys } from './tokenize';
 import { DEPENDENT_WORDS, PHRASE_HEADS, TASK_WORDS } from './vocabulary';
@@ -16,7 +16,6 @@ const MAX_ACRONYM_LENGTH = 5;
 const MAX_ITEM_LENGTH = 2;
 const MIN_COMPOUND_LENGTH = 11;
 
-const COMMON_WORDS = new Set(ENGLISH_WORD_TERMS.trim().split(/\s+/));
 const LIST_SEPARATORS = new Set([
   ...',/()&:',
   ...'and or und oder et ou y o e en i oraz lub'.split(' '),
@@ -74,20 +73,22 @@ function readName({ tokens, language, hasLowercase }, index) {
   const token = tokens[index];
   if (ACRONYM_PATTERN.test(token.text)) {
     const isName =
-      hasLowercase || (!COMMON_WORDS.has(token.key) && token.key.length <= MAX_ACRONYM_LENGTH);
+      hasLowercase || (!isCommonWord(token.key) && token.key.length <= MAX_ACRONYM_LENGTH);
     return isName ? { length: 1, evidence: EVIDENCE.name } : null;
   }
+  const hasProductSpelling = PRODUCT_SPELLING_PATTERN.test(token.text);
+  if (!hasProductSpelling && !isCapitalized(token)) return null;
   const previous = tokens[index - 1];
   const isInsideSentence =
     isLowercase(previous) || isSeparator(previous) || TASK_WORDS.has(previous?.key);
-  const isRare = language.code === 'en' && !COMMON_WORDS.has(token.key.split(' ')[0]);
+  const isRare = language.code === 'en' && !isCommonWord(token.key.split(' ')[0]);
   // At the start of a clause, a rare word is a name unless lowercase words follow it.
   const nextWord = tokens[index + (isSeparator(tokens[index + 1]) ? 2 : 1)];
   const isSubject = isRare && /\p{Ll}/u.test(token.text) && !isLowercase(nextWord);
   // German capitalizes every noun.
   const isProperNoun =
     language.code !== 'de' && isCapitalized(token) && (isInsideSentence || isSubject);
-  if (!isProperNoun && !PRODUCT_SPELLING_PATTERN.test(token.text)) return null;
+  if (!isProperNoun && !hasProductSpelling) return null;
   const continuesName = (wordIndex) => {
     const word = tokens[wordIndex];
     if (language.code === 'de' || !isCapitalized(word) || SENTENCE_STARTS.has(word.key))

@@ -1,4 +1,4 @@
-import { createKeySet, getTextKey, joinKeys } from './tokenize';
+import { createKeySet, joinKeys, listKeys } from './tokenize';
 
 const MAX_KNOWN_LENGTH = 3;
 
@@ -105,7 +105,7 @@ const SYNONYM_GROUPS = [
   'preventive maintenance, preventative maintenance',
   'microsoft office, ms office, office 365, microsoft 365',
   'microsoft word, ms word',
-].map((group) => group.split(',').map(getTextKey));
+].map(listKeys);
 
 const SYNONYMS_BY_KEY = new Map(SYNONYM_GROUPS.flatMap((keys) => keys.map((key) => [key, keys])));
 

@@ -1,7 +1,9 @@
 import { getKnownLength } from './knownTerms';
 import { joinKeys, tokenizeText } from './tokenize';
 
-const NAME = String.raw`\p{Lu}[\p{L}\d]{0,30}(?: (?:& )?\p{Lu}[\p{L}\d]{0,30}){0,3}`;
+// Latin ranges, since each repetition of a Unicode property adds a millisecond to the compilation.
+const CAPITALIZED_WORD = String.raw`[A-ZÀ-ÖØ-ÞĆČŁŚŠŹŻŽ][A-Za-zÀ-ÖØ-öø-ɏ\d]{0,30}`;
+const NAME = `${CAPITALIZED_WORD}(?: (?:& )?${CAPITALIZED_WORD}){0,3}`;
 const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
   [
     String.raw`^(?:At|Join|About|Why|Bei|Chez|Bij) (${NAME})`,
@@ -9,11 +11,11 @@ const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
     String.raw`(?:^| )(${NAME})(?:['’]s (?!degree|licen)|,? (?:Inc|Ltd|LLC|GmbH)\b)`,
     String.raw`(?:^As an? [^,]{3,60}|\b(?:role|position|job|career|team|here)) at (${NAME})`,
     String.raw`\b(?:[Ff]eatured (?:in|on|by)|[Tt]rusted by|[Oo]wned by|subsidiary of) (${NAME})`,
-    String.raw`\bin (${NAME}, \p{Lu}\p{Lu})(?:\.|$)`,
+    String.raw`\bin (${NAME}, [A-Z]{2})(?:\.|$)`,
     String.raw`\b(?:based|located|offices?|headquartered) in (${NAME})`,
     String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
   ].join('|'),
-  'gu',
+  'g',
 );
 
 const NAME_LIST = String.raw`${NAME}(?:(?:,? (?:and|or|&) |, |/)${NAME}){0,8}`;
@@ -24,7 +26,7 @@ const DEPARTMENT_PATTERN = new RegExp(
     String.raw`\b${UNIT},? (?:\(|such as |including |like )((?:[\w ]{2,25}, ){0,8}[\w ]{2,40}?)(?=[,.)]| to | on |$)`,
     String.raw`(?:the|our|with|across) (${NAME_LIST}) ${UNIT}\b`,
   ].join('|'),
-  'gu',
+  'g',
 );
 
 /** Returns the [start, end] offsets of the teams and departments that `clause` lists. */

@@ -84,16 +84,18 @@ const LANGUAGE_SOURCES = {
   },
 };
 
+const listFillerWords = (code) => FILLER_WORD_LISTS[code]?.match(/\S+/g) ?? [];
+
 const STOP_WORD_SETS = Object.entries(LANGUAGE_SOURCES).map(([code, { stopWords }]) => [
   code,
-  new Set([...stopWords, ...(FILLER_WORD_LISTS[code] ?? '').trim().split(/\s+/)]),
+  new Set([...stopWords, ...listFillerWords(code)]),
 ]);
 const languagesByCode = new Map();
 
 function createLanguage(code) {
   const { stemWord, stopWords, cues, connectors = '' } = LANGUAGE_SOURCES[code];
   const getStem = (key) => (key.length > MAX_STEMMED_LENGTH ? key : stemWord(key));
-  const postingWords = FILLER_WORD_LISTS[code]?.trim().split(/\s+/).map(getTextKey) ?? [];
+  const postingWords = listFillerWords(code).map(getTextKey);
   const skillCues = createKeySet(cues);
   // Postings in any language borrow English words such as "team" and "senior".
   const fillerKeys = new Set([...ENGLISH_FILLER_WORDS, ...postingWords]);

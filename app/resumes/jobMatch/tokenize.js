@@ -16,13 +16,14 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?:ci\/cd|a\/b|tcp\/ip|pl\/sql|\.net|[bm]\.(?:sc|eng|tech|[as])|ph\.d)\b`,
     // The elided articles of French and Italian.
-    String.raw`(?:[dl]|qu|un|[dn]ell|all|sull)['’](?=\p{L})`,
+    String.raw`(?:[dl]|qu|un|[dn]ell|all|sull)['’](?=[a-zà-öø-œ])`,
     String.raw`${LETTER}+(?:[-‐‑&'’](?!${DETACHED_SUFFIX})${LETTER}+)*(?:\.(?:js|net)\b|\+\+|#)?`,
     String.raw`\S`,
   ].join('|'),
   'giu',
 );
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
+const UNINFLECTED_WORD_PATTERN = /^[a-z]*[a-rt-z]$/;
 // "AWS" and "iOS" are not plurals.
 const MIN_PLURAL_LENGTH = 4;
 const MAX_PLURAL_LENGTH = 30;
@@ -36,6 +37,7 @@ function toSingular(word) {
 }
 
 function getWordKey(word) {
+  if (UNINFLECTED_WORD_PATTERN.test(word)) return word;
   return foldText(word)
     .replace(/'s?$/, '')
     .replace(/^([bm]|ph)\./, '$1')
@@ -70,5 +72,8 @@ export const joinKeys = (tokens) => tokens.map((token) => token.key).join(' ');
 
 export const getTextKey = (text) => joinKeys(tokenizeText(text));
 
-/** Returns the keys of a comma-separated list of terms. */
-export const createKeySet = (list) => new Set(list.split(',').map(getTextKey));
+/** Returns the keys of a comma-separated list of terms, whose tokens are separated by spaces. */
+export const listKeys = (list) =>
+  list.split(',').map((term) => term.trim().split(' ').map(getWordKey).join(' '));
+
+export const createKeySet = (list) => new Set(listKeys(list));

@@ -36,7 +36,7 @@ const POSTING_WORDS = `
   area, asset, assigned, background, based, beneficial, benefit, best, bonus, business, candidate,
   capable, career, ceo, cfo, closely, colleague, comfortable, company, competitive, complex,
   concept, coo, cto, culture, cv, daily, day, day-to-day, deep, degree, demonstrate, demonstrated,
-  department, description, desirable, desired, duty, dynamic, e.g, effective, effectively,
+  department, description, desirable, desired, duty, dynamic, effective, effectively,
   efficient, eligible, employee, employer, end-to-end, environment, equipment, equivalent,
   essential, etc, eu, excellent, exceptional, exciting, experience, experienced, expert,
   expertise, extensive, external, familiar, familiarity, fast, fast-paced, field, flexible,
