@@ -166,17 +166,22 @@ const scanSchema = z.looseObject({
   ),
 });
 
-/** A photo of a batch. It has `corners` once its card is located, and a `scan` once it is read. */
+/**
+ * A photo of a batch. It has `corners` once its card is located, and a `scan` once it is read. A
+ * photo of several cards stays 'outlined', with its original pixels, until the user confirms them.
+ */
 export const captureSchema = z.looseObject({
   id,
   createdAt: timestamp,
   photoUri: z.string(),
-  status: z.enum(['queued', 'recognized', 'failed']).default('queued'),
+  status: z.enum(['queued', 'outlined', 'recognized', 'failed']).default('queued'),
   event: z.looseObject(eventShape).prefault({}),
   // Set on the photo of a card's back: the capture of its front.
   frontId: createNullableSchema(id),
   corners: createNullableSchema(z.array(z.tuple([z.number(), z.number()])).length(4)),
   hasWeakOutline: flag,
+  // The number of cards that were found in the photo.
+  cardCount: z.int().default(1),
   cardImageUri: imagePath,
   scan: createNullableSchema(scanSchema),
   photoDefect: createNullableSchema(z.enum(['blurred', 'truncated'])),

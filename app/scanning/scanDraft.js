@@ -1,11 +1,14 @@
 import pLimit from 'p-limit';
 
 import { cutOutCards } from './cutOutCards';
-import { shiftCorners } from './geometry';
-import { importPhoto, PHOTO_FORMAT } from './importPhoto';
+import { fitSize, getFullFrameCorners, shiftCorners } from './geometry';
+import { importPhoto, PHOTO_FORMAT, writeTemporaryJpeg } from './importPhoto';
 import { locateCard } from './locateCard';
 import { readCard } from './readCard';
 import { isBlurred } from './sharpness';
+
+const THUMBNAIL_SIDE_PX = 240;
+const THUMBNAIL_QUALITY_PERCENT = 80;
 
 /**
  * @typedef {object} Photo A photo and the outline of one card in it.
@@ -17,7 +20,7 @@ import { isBlurred } from './sharpness';
  * @property {boolean} hasDetectedEdges
  * @property {boolean} [hasWeakOutline] The detected `corners` may leave out text.
  * @property {number[][][]} groupOutlines The corners of each card if there are several, else empty.
- * @property {string} [sourceUri] The file that was imported, which can have more pixels.
+ * @property {string} sourceUri The file that was imported, which can have more pixels.
  * @property {number} rotation Clockwise degrees from `sourceUri` to `imageUri`.
  * @property {'blurred' | 'truncated' | null} defect A card with a defect always needs review.
  */
@@ -64,11 +67,23 @@ export function createScanDraft(services) {
   /** Resolves to the Photo of a file whose card has been located, such as a Cutout. */
   async function openCutout({ imageUri, corners, defect }) {
     const decodedPhoto = await decodePhoto(imageUri);
-    return { ...decodedPhoto, corners, hasDetectedEdges: true, groupOutlines: [], defect };
+    const outline = { corners, hasDetectedEdges: true, groupOutlines: [] };
+    return { ...decodedPhoto, ...outline, sourceUri: imageUri, defect };
   }
 
-  const openCapture = ({ photoUri, corners, photoDefect }) =>
-    openCutout({ imageUri: files.getDocumentUri(photoUri), corners, defect: photoDefect });
+  function openCapture({ photoUri, corners, photoDefect }) {
+    const imageUri = files.getDocumentUri(photoUri);
+    return corners ? openCutout({ imageUri, corners, defect: photoDefect }) : openPhoto(imageUri);
+  }
+
+  /** Resolves to the URI of a small copy of the whole `photo`. */
+  async function writeThumbnail({ image }) {
+    const region = { corners: getFullFrameCorners(image), ...fitSize(image, THUMBNAIL_SIDE_PX) };
+    const bytes = image.encodeJpeg(region, THUMBNAIL_QUALITY_PERCENT);
+    const uri = await writeTemporaryJpeg(services, bytes);
+    registerTemporaryFile(uri);
+    return uri;
+  }
 
   /** Resolves to a copy of `photo` that is turned 90° clockwise. */
   async function rotatePhoto(photo) {
@@ -119,6 +134,7 @@ export function createScanDraft(services) {
     openCapture: (capture) => registerStep(openCapture(capture)),
     cutOutCards: (photo) => registerStep(cutOutCards(services, photo, registerTemporaryFile)),
     openCutout: (cutout) => registerStep(openCutout(cutout)),
+    writeThumbnail: (photo) => registerStep(writeThumbnail(photo)),
     rotatePhoto: (photo) => registerStep(rotatePhoto(photo)),
     readCard: (photo) => registerStep(readCachedCard(photo)),
     dispose,

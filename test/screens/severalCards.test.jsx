@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeFakeImage } from '../fakes/images';
-import { pressButton, pressRole, readStoredState, renderApp } from '../support/renderApp';
+import {
+  pressButton,
+  pressRole,
+  readStoredState,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 async function pickGroupPhoto({ isBatch = false } = {}) {
   const services = await renderApp();
@@ -11,12 +17,16 @@ async function pickGroupPhoto({ isBatch = false } = {}) {
   return services;
 }
 
-async function openGroupCrop() {
-  const services = await pickGroupPhoto();
+async function layOutCanvas() {
   await screen.findByText('3 cards found');
   await fireEvent(screen.getByTestId('crop-canvas'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 500 } },
   });
+}
+
+async function openGroupCrop() {
+  const services = await pickGroupPhoto();
+  await layOutCanvas();
   return services;
 }
 
@@ -73,6 +83,106 @@ test('Whole photo treats the photo as one card', async () => {
   expect(await screen.findByText('Adjust crop')).toBeOnTheScreen();
 });
 
-test('a batch photo of several cards becomes one capture for each', async () => {
-  await waitForCardImages(await pickGroupPhoto({ isBatch: true }), 3);
+test('cards can be outlined in a photo in which none was found', async () => {
+  const services = await renderApp();
+  services.imagePicker.queueImages([encodeFakeImage()]);
+  for (const name of ['Scan', 'From photos']) await pressButton(name);
+
+  for (const name of ['Add card', 'Add card', 'Confirm 2 cards']) await pressButton(name);
+
+  await waitForCardImages(services, 2);
+});
+
+describe('in a batch', () => {
+  const ROW_LABEL = '3 cards found, Check that none is missing';
+
+  async function queueGroupPhoto() {
+    const services = await pickGroupPhoto({ isBatch: true });
+    await screen.findByText('3 cards found. Check now or later');
+    return services;
+  }
+
+  async function queueGroupPhotoAsBack() {
+    const services = await renderApp();
+    await pressButton('Scan');
+    await pressRole('switch', 'Batch');
+    await pressButton('Take photo');
+    await screen.findByText('All read');
+    await pressRole('switch', 'Back of previous card');
+    services.imagePicker.queueImages([encodeFakeImage({ isGroup: true })]);
+    await pressButton('From photos');
+    await screen.findByText('3 cards found. Check now or later');
+    return services;
+  }
+
+  test('the original photo is kept until its outlines are confirmed', async () => {
+    const services = await queueGroupPhoto();
+
+    const [capture] = (await readStoredState(services)).captures;
+
+    expect(await services.files.readBytes(services.files.getDocumentUri(capture.photoUri))).toEqual(
+      encodeFakeImage({ isGroup: true }),
+    );
+  });
+
+  test('each confirmed outline becomes a capture', async () => {
+    const services = await queueGroupPhoto();
+
+    for (const name of ['Check', 'Confirm 3 cards']) await pressButton(name);
+
+    await waitForCardImages(services, 3);
+  });
+
+  test('a missed card can be added after a restart', async () => {
+    const services = await queueGroupPhoto();
+    await restartApp(services);
+
+    for (const name of ['3 cards waiting for review', ROW_LABEL, 'Add card', 'Confirm 4 cards']) {
+      await pressButton(name);
+    }
+
+    await waitForCardImages(services, 4);
+  });
+
+  test('Cancel leaves the photo waiting', async () => {
+    await queueGroupPhoto();
+    for (const name of ['Review', ROW_LABEL]) await pressButton(name);
+    await screen.findByText('Confirm 3 cards');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByLabelText(ROW_LABEL)).toBeOnTheScreen();
+  });
+
+  test('the photo can be discarded', async () => {
+    const services = await queueGroupPhoto();
+    await pressButton('Check');
+    await screen.findByText('Confirm 3 cards');
+
+    for (const name of ['Discard photo', 'Discard']) await pressButton(name);
+
+    await waitForCardImages(services, 0);
+  });
+
+  test('a back that shows several cards keeps its front from being saved unseen', async () => {
+    await queueGroupPhotoAsBack();
+
+    await pressButton('Review');
+
+    await screen.findByLabelText(ROW_LABEL);
+    expect(screen.queryByLabelText('Save 1 ready card')).toBeNull();
+  });
+
+  test('the one card that is kept of such a back stays the back', async () => {
+    const services = await queueGroupPhotoAsBack();
+    await pressButton('Check');
+    await layOutCanvas();
+
+    for (const name of ['Card 1', 'Card 3']) await pressRole('checkbox', name);
+    await pressButton('Confirm 1 card');
+
+    await screen.findByLabelText('Full name');
+    const [front, back] = (await readStoredState(services)).captures;
+    expect(back).toMatchObject({ frontId: front.id, status: 'recognized' });
+  });
 });

@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import { listFlaggedValues } from '../cardSides';
 import { hasContent } from '../readCard';
 
@@ -30,6 +31,13 @@ export const listCardCaptures = ({ front, back }) => (back ? [front, back] : [fr
 export const isCardQueued = (card) =>
   listCardCaptures(card).some(({ status }) => status === 'queued');
 
+/** Returns the side of `card` that shows several cards and waits for the user to confirm them. */
+export const findOutlinedCapture = (card) =>
+  listCardCaptures(card).find(({ status }) => status === 'outlined');
+
+/** Counts `cards`, with every card of a photo that has not been split yet. */
+export const countCards = (cards) => sumBy(cards, ({ front }) => front.cardCount);
+
 /** Returns the scans of the sides of `card` that have been read, or none without the front's. */
 export const listCardScans = (card) =>
   card.front.scan ? listCardCaptures(card).flatMap(({ scan }) => scan ?? []) : [];
@@ -48,7 +56,8 @@ export const getCardOmission = (card) =>
 
 /** True if `card` can be saved without review. */
 export function isCardReady(card) {
-  if (isCardQueued(card) || card.front.failure || hasFailedBack(card)) return false;
+  if (isCardQueued(card) || findOutlinedCapture(card)) return false;
+  if (card.front.failure || hasFailedBack(card)) return false;
   const scans = listCardScans(card);
   return (
     scans.some(({ isReady }) => isReady) &&

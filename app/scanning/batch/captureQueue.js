@@ -8,6 +8,7 @@ const MAX_ATTEMPT_COUNT = 2;
 export function toCaptureChanges({ cardImage, recognitionError, ...reading }) {
   return {
     status: hasContent(reading) ? 'recognized' : 'failed',
+    cardCount: 1,
     failure: recognitionError ? { reason: 'recognizer', message: recognitionError } : null,
     scan: { ...reading, cardSize: { width: cardImage.width, height: cardImage.height } },
   };
@@ -23,10 +24,14 @@ export async function retryCaptures(store, captures) {
   }
 }
 
-async function locateCapture(draft, capture, { files }) {
-  const photo = await draft.openPhoto(files.getDocumentUri(capture.photoUri));
-  const isGroup = photo.groupOutlines.length > 0 && !capture.frontId;
-  if (isGroup) return { cutouts: await draft.cutOutCards(photo) };
+async function locateCapture(draft, capture) {
+  const photo = await draft.openCapture(capture);
+  if (photo.groupOutlines.length > 0) {
+    return {
+      changes: { status: 'outlined', cardCount: photo.groupOutlines.length },
+      imageUris: { cardImageUri: await draft.writeThumbnail(photo) },
+    };
+  }
   return {
     changes: {
       corners: photo.corners,
@@ -56,10 +61,11 @@ function selectNextCapture(captures) {
 
 /**
  * Takes the store's queued captures through two steps, locating the card and reading it, one step
- * at a time. A photo of several cards becomes one capture for each. A failed write goes to `onError` and is retried. Returns `stop`.
+ * at a time. A photo of several cards is left for the user to confirm. A failed write goes to
+ * `onError` and is retried. Returns `stop`.
  */
 export function startCaptureQueue({ store, services, onError }) {
-  const { splitCapture, updateCapture } = store.getState();
+  const { updateCapture } = store.getState();
   // Attempts of this process that did not end it, although their result could not be stored.
   const survivedAttemptIds = new Set();
   let isBusy = false;
@@ -70,14 +76,11 @@ export function startCaptureQueue({ store, services, onError }) {
     const draft = createScanDraft(services);
     const runStep = capture.corners === null ? locateCapture : readCapture;
     try {
-      const { changes, imageUris, cutouts } = await runStep(draft, capture, services).catch(
-        (error) => ({
-          changes: createFailure('photo', error.message),
-        }),
-      );
+      const { changes, imageUris } = await runStep(draft, capture).catch((error) => ({
+        changes: createFailure('photo', error.message),
+      }));
       if (isStopped) return;
-      if (cutouts) await splitCapture(capture.id, cutouts);
-      else await updateCapture(capture.id, { ...changes, attemptCount: 0 }, imageUris);
+      await updateCapture(capture.id, { ...changes, attemptCount: 0 }, imageUris);
     } finally {
       await draft.dispose();
     }

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { StoreContext } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { countCards } from '../../scanning/batch/batchCards';
 import { getReadyValues, saveReadyCaptures } from '../../scanning/batch/readyCaptures';
 import { formatCount, joinNonEmpty } from '../../utils/text';
 import BatchList from './batch/BatchList';
@@ -81,7 +82,7 @@ const BatchScreen = ({ navigation }) => {
   return (
     <Screen>
       <StackHeader
-        title={formatCount(cards.length, 'scanned card')}
+        title={formatCount(countCards(cards), 'scanned card')}
         hasDivider={false}
         actions={
           <IconButton

@@ -32,6 +32,9 @@ const ScannerScreen = ({ navigation }) => {
     navigation.navigate('Batch');
   };
 
+  const openOutlines = (captureId) =>
+    navigation.navigate('BatchReview', { captureId, captureIds: [captureId] });
+
   return (
     <CameraStep
       title="Scan a card"
@@ -46,6 +49,7 @@ const ScannerScreen = ({ navigation }) => {
             isBackNext={isBackNext}
             onChangeIsBackNext={setIsBackNext}
             onReview={openBatch}
+            onConfirmOutlines={openOutlines}
           />
         )
       }

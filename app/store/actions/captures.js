@@ -1,6 +1,14 @@
 import { isSameEvent } from '../../contacts/scanEvent';
 import { updateSettings } from './settings';
 
+const UNREAD_CAPTURE = {
+  status: 'queued',
+  scan: null,
+  failure: null,
+  cardCount: 1,
+  hasWeakOutline: false,
+};
+
 function deleteBacks(transaction, frontIds) {
   for (const { id, frontId } of transaction.records.captures) {
     if (frontIds.includes(frontId)) transaction.deleteRecord('captures', id);
@@ -79,8 +87,17 @@ export async function addCutouts(
   }
 }
 
-/** Replaces a capture of several cards with their `cutouts`. Its back becomes a card of its own. */
+/**
+ * Replaces a capture with the `cutouts` that the user confirmed. A single one stays the same side
+ * of the same card. With several, the other side becomes a card of its own.
+ */
 export async function splitCapture(transaction, id, cutouts) {
+  if (cutouts.length === 1) {
+    const [{ imageUri, corners, defect }] = cutouts;
+    const changes = { ...UNREAD_CAPTURE, corners, photoDefect: defect };
+    await updateCapture(transaction, id, changes, { photoUri: imageUri });
+    return;
+  }
   await addCutouts(transaction, cutouts, transaction.getRecord('captures', id));
   for (const back of transaction.records.captures.filter(({ frontId }) => frontId === id)) {
     transaction.putRecord('captures', { ...back, frontId: null });

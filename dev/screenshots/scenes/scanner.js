@@ -177,11 +177,30 @@ async function captureCameraFailure(page, saveScreenshot) {
   await saveScreenshot('message');
 }
 
-async function captureGroup(page, saveScreenshot) {
+async function renderGroupPhoto() {
   const cards = [SAMPLE_CARD, FLAGGED_CARD, ...[1, 2, 3, 4].map(createRandomCard)];
   const scene = createTableScene(4, { cards, width: 1500, height: 2000, background: 'desk' });
+  return toFile(await renderCardPhoto(scene));
+}
+
+async function captureBatchGroup(page, saveScreenshot) {
   await pressButton(page, 'Scan');
-  await pickFiles(page, 'From photos', toFile(await renderCardPhoto(scene)));
+  await pickFiles(page, 'From photos', [
+    toFile(await renderCard(SAMPLE_CARD)),
+    await renderGroupPhoto(),
+  ]);
+  await waitForText(page, '1 read');
+  await saveScreenshot('camera');
+  await pressButton(page, 'Review');
+  await saveScreenshot('list');
+  await pressButton(page, /^6 cards found/);
+  await pressButton(page, 'Add card');
+  await saveScreenshot('added-card');
+}
+
+async function captureGroup(page, saveScreenshot) {
+  await pressButton(page, 'Scan');
+  await pickFiles(page, 'From photos', await renderGroupPhoto());
   await page.getByRole('checkbox', { name: 'Card 6' }).click();
   await pressButton(page, 'Adjust card 4');
   await saveScreenshot('crop');
@@ -202,6 +221,7 @@ async function captureQrCode(page, saveScreenshot) {
 
 export const SCENES = [
   { name: 'scanner-group', runSteps: captureGroup },
+  { name: 'scanner-group-in-batch', runSteps: captureBatchGroup },
   { name: 'scanner-qr', runSteps: captureQrCode },
   { name: 'scanner-single', runSteps: captureSingleScan },
   { name: 'scanner-back', runSteps: captureBack },

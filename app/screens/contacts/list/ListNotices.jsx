@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { listBatchCards } from '../../../scanning/batch/batchCards';
+import { countCards, listBatchCards } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
 import InterruptedImportNotice from '../../scanner/batch/InterruptedImportNotice';
 import BackupReminder from '../../settings/backup/BackupReminder';
@@ -16,7 +16,7 @@ import ImportUndoNotice from '../importing/ImportUndoNotice';
 /** The notices above the list: unreadable records, imports, unreviewed scans and backups. */
 const ListNotices = () => {
   const navigation = useNavigation();
-  const cardCount = useAppStore((state) => listBatchCards(state.captures).length);
+  const cardCount = useAppStore((state) => countCards(listBatchCards(state.captures)));
   const hasImportNotice = useAppStore((state) =>
     Boolean(state.settings.captureImport?.isInterrupted),
   );

@@ -12,6 +12,7 @@ import InterruptedImportNotice from './InterruptedImportNotice';
 const CONTENT_STYLE = { paddingBottom: 16 };
 const INITIAL_ROW_COUNT = 14;
 const GROUP_TITLES = {
+  outlined: 'Photos to confirm',
   check: 'To check',
   retake: 'To retake',
   ready: 'Ready to save',

@@ -2,15 +2,17 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import ProgressBar from '../../../components/ProgressBar';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { isCardQueued } from '../../../scanning/batch/batchCards';
+import { countCards, findOutlinedCapture, isCardQueued } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
 
 const BatchProgress = ({ cards }) => {
   const captureImport = useAppStore((state) => state.settings.captureImport);
   const isImporting = captureImport?.isInterrupted === false;
   const pendingCount = isImporting ? captureImport.totalCount - captureImport.addedCount : 0;
-  const readCount = cards.filter((card) => !isCardQueued(card)).length;
-  const totalCount = cards.length + pendingCount;
+  const readCount = cards.filter(
+    (card) => !isCardQueued(card) && !findOutlinedCapture(card),
+  ).length;
+  const totalCount = countCards(cards) + pendingCount;
   const title = isImporting
     ? `Added ${captureImport.addedCount} of ${captureImport.totalCount}`
     : formatCount(totalCount, 'card');

@@ -1,12 +1,14 @@
 import { useRef } from 'react';
+import IconButton from '../../../components/IconButton';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { toCaptureChanges } from '../../../scanning/batch/captureQueue';
 import CropStep from '../crop/CropStep';
 import { useScanDraft } from '../useScanDraft';
 
-/** Lets the user move a capture's corners, then reads it again. */
-const CaptureCrop = ({ capture, onClose }) => {
+/** Lets the user adjust a capture's outline and reads it again, or splits it into several cards. */
+const CaptureCrop = ({ capture, onCancel, onSaved, onDiscard }) => {
   const updateCapture = useAppStore((state) => state.updateCapture);
+  const splitCapture = useAppStore((state) => state.splitCapture);
   const draft = useScanDraft();
   const isCancelledRef = useRef(false);
 
@@ -15,15 +17,22 @@ const CaptureCrop = ({ capture, onClose }) => {
     if (isCancelledRef.current) return;
     await updateCapture(
       capture.id,
-      { ...toCaptureChanges(reading), corners: photo.corners },
+      { ...toCaptureChanges(reading), corners: photo.corners, photoDefect: photo.defect },
       { photoUri: photo.imageUri, cardImageUri: reading.cardImage.uri },
     );
-    onClose();
+    onSaved?.();
+  };
+
+  const saveGroup = async (photo) => {
+    const cutouts = await draft.cutOutCards(photo);
+    if (isCancelledRef.current) return;
+    await splitCapture(capture.id, cutouts);
+    onSaved?.();
   };
 
   const cancelCrop = () => {
     isCancelledRef.current = true;
-    onClose();
+    onCancel();
   };
 
   return (
@@ -33,6 +42,17 @@ const CaptureCrop = ({ capture, onClose }) => {
       cancelLabel="Cancel"
       onCancel={cancelCrop}
       onConfirm={saveCrop}
+      onConfirmGroup={saveGroup}
+      headerActions={
+        onDiscard && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Discard photo"
+            onPress={onDiscard}
+            className="-mr-2.5"
+          />
+        )
+      }
     />
   );
 };

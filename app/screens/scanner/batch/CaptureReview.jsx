@@ -5,7 +5,12 @@ import { StoreContext } from '../../../hooks/useAppStore';
 import { useContactCreation } from '../../../forms/useContactCreation';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
-import { hasCardText, isCardQueued, listCardCaptures } from '../../../scanning/batch/batchCards';
+import {
+  findOutlinedCapture,
+  hasCardText,
+  isCardQueued,
+  listCardCaptures,
+} from '../../../scanning/batch/batchCards';
 import { retryCaptures } from '../../../scanning/batch/captureQueue';
 import NoTextFound from '../review/NoTextFound';
 import ReadingCard from '../review/ReadingCard';
@@ -36,11 +41,26 @@ const CaptureReview = ({ card, title, onSkip }) => {
   const discardButton = {
     label: 'Discard',
     icon: 'trash-can-outline',
-    onPress: () => discardCaptures([capture]),
+    onPress: () => discardCaptures([card]),
   };
   const cropButton = { label: 'Adjust crop', icon: 'crop', onPress: () => setIsCropping(true) };
 
-  if (isCropping) return <CaptureCrop capture={capture} onClose={() => setIsCropping(false)} />;
+  const outlinedCapture = findOutlinedCapture(card);
+  if (outlinedCapture) {
+    return (
+      <CaptureCrop
+        key={outlinedCapture.id}
+        capture={outlinedCapture}
+        onCancel={goBack}
+        onDiscard={() => discardCaptures([{ id: outlinedCapture.id, front: outlinedCapture }])}
+      />
+    );
+  }
+
+  if (isCropping) {
+    const closeCrop = () => setIsCropping(false);
+    return <CaptureCrop capture={capture} onCancel={closeCrop} onSaved={closeCrop} />;
+  }
 
   const toSide = ({ scan: sideScan, cardImageUri }) => ({
     ...sideScan,

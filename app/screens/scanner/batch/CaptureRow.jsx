@@ -30,7 +30,7 @@ const CaptureRow = ({
   const isNarrow = useIsNarrow();
   const { group, status, ...person } = describeCard(card, isDuplicate);
   const name = person.name || `Card ${number}`;
-  const hasStatusText = group === 'retake' || group === 'queued';
+  const hasStatusText = group !== 'check' && group !== 'ready';
   const subtitle = joinNonEmpty(
     [hasStatusText ? status : person.subtitle, card.back && '2 sides'],
     ' · ',
@@ -84,6 +84,7 @@ const CaptureRow = ({
           </View>
           {!isBadgeBelow && badge && <View>{badge}</View>}
           {group === 'ready' && <Icon name="check-circle" color="success" />}
+          {group === 'outlined' && <Icon name="chevron-right" color="muted" />}
           {group === 'queued' && <Icon name="timer-sand" color="muted" />}
         </Touchable>
         {group === 'retake' && (

@@ -1,4 +1,5 @@
 import {
+  findOutlinedCapture,
   getCardDefect,
   getCardOmission,
   hasCardText,
@@ -8,11 +9,12 @@ import {
 } from '../../../scanning/batch/batchCards';
 import { getReadyValues } from '../../../scanning/batch/readyCaptures';
 import { listFlaggedValues, mergeSideFields } from '../../../scanning/cardSides';
+import { formatCount } from '../../../utils/text';
 import { REVIEW_FIELDS } from '../review/reviewFields';
 
 /**
  * @typedef {object} CardDescription
- * @property {'check' | 'retake' | 'queued' | 'ready'} group
+ * @property {'outlined' | 'check' | 'retake' | 'queued' | 'ready'} group
  * @property {string} status What to do with the card, or why it cannot be saved.
  * @property {string} [name]
  * @property {string} [subtitle]
@@ -46,6 +48,11 @@ function describeFlags(flaggedValues) {
 }
 
 function createDescription(card) {
+  const outlinedCapture = findOutlinedCapture(card);
+  if (outlinedCapture) {
+    const name = `${formatCount(outlinedCapture.cardCount, 'card')} found`;
+    return { group: 'outlined', name, status: 'Check that none is missing' };
+  }
   if (isCardQueued(card)) return { group: 'queued', status: 'Waiting to be read' };
   if (!hasCardText(card)) return { group: 'retake', status: describeFailure(card.front) };
   const scans = listCardScans(card);

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
+import Notice from '../../../components/Notice';
 import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { formatCount } from '../../../utils/text';
 import BatchProgress from '../batch/BatchProgress';
 import { useBatchCards } from '../batch/useBatchCards';
 import HintPill from '../HintPill';
@@ -33,15 +35,15 @@ const BackSwitch = ({ isOn, onChange }) => {
   );
 };
 
-/** The batch's progress, below a warning if the photo just taken has a defect. */
-const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview }) => {
+/** The batch's progress, below a notice if the latest photo has a defect or several cards. */
+const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview, onConfirmOutlines }) => {
   const captures = useAppStore((state) => state.captures);
   const deleteCaptures = useAppStore((state) => state.deleteCaptures);
   const cards = useBatchCards();
   const [earlierIds] = useState(() => captures.map(({ id }) => id));
   if (captures.length === 0) return <HintPill text="Scan them all, then review" />;
 
-  const { id, frontId, photoDefect } = captures.at(-1);
+  const { id, frontId, photoDefect, status, cardCount } = captures.at(-1);
   const hasNewDefect = Boolean(photoDefect) && !earlierIds.includes(id);
   const { back } = cards.at(-1);
   const retakePhoto = async () => {
@@ -55,6 +57,21 @@ const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview }) => {
           key={id}
           defect={photoDefect}
           action={<Button label="Retake" variant="text" size="compact" onPress={retakePhoto} />}
+        />
+      )}
+      {status === 'outlined' && (
+        <Notice
+          key={id}
+          icon="card-multiple-outline"
+          text={`${formatCount(cardCount, 'card')} found. Check now or later`}
+          action={
+            <Button
+              label="Check"
+              variant="text"
+              size="compact"
+              onPress={() => onConfirmOutlines(frontId ?? id)}
+            />
+          }
         />
       )}
       {back ? (

@@ -10,7 +10,7 @@ import { useBusyAction } from './useBusyAction';
 const RETAKE_STYLE = { variant: 'primary', icon: 'camera-outline' };
 const CONFIRM_ANYWAY_STYLE = { variant: 'secondary', icon: undefined };
 
-const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) => {
+const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm, onAddCard }) => {
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirming, confirmCrop] = useBusyAction(() => onConfirm(photo));
   const suggestsRetake = photo.defect === 'blurred' && cancelLabel === 'Retake';
@@ -49,6 +49,9 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm }) =
             icon: 'rotate-right',
             onPress: async () => setPhoto(await draft.rotatePhoto(photo)),
           },
+          ...(onAddCard
+            ? [{ label: 'Add card', icon: 'plus', onPress: () => onAddCard(photo) }]
+            : []),
           {
             label: 'Whole photo',
             icon: 'fit-to-screen-outline',

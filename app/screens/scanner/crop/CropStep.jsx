@@ -9,30 +9,55 @@ import { useStepBack } from '../useStepBack';
 import CropEditor from './CropEditor';
 import DarkScreen from './DarkScreen';
 import GroupEditor from './GroupEditor';
+import { listInitialOutlines } from './newOutline';
 
 /**
  * Loads a photo with `loadPhoto` and lets the user adjust its corners. With `onConfirmGroup`, a
- * photo of several cards shows them all; without it, only the central one.
+ * photo of several cards shows them all and a missed one can be added; without it, only the
+ * central one shows.
  */
-const CropStep = ({ draft, loadPhoto, cancelLabel, onCancel, onConfirm, onConfirmGroup }) => {
+const CropStep = ({
+  draft,
+  loadPhoto,
+  cancelLabel,
+  onCancel,
+  onConfirm,
+  onConfirmGroup,
+  headerActions,
+}) => {
   const { value: loadedPhoto, error } = usePromiseResult(loadPhoto);
-  const [wholePhoto, setWholePhoto] = useState(null);
-  const photo = wholePhoto ?? loadedPhoto;
+  const [editedPhoto, setEditedPhoto] = useState(null);
+  const photo = editedPhoto ?? loadedPhoto;
   const editorProps = { draft, initialPhoto: photo, cancelLabel, onCancel };
   useStepBack(onCancel);
+
+  const startGroup = (singlePhoto) =>
+    setEditedPhoto({ ...singlePhoto, groupOutlines: listInitialOutlines(singlePhoto) });
 
   if (onConfirmGroup && photo?.groupOutlines.length > 0) {
     return (
       <DarkScreen>
-        <GroupEditor {...editorProps} onConfirm={onConfirmGroup} onUseWholePhoto={setWholePhoto} />
+        <GroupEditor
+          {...editorProps}
+          selectsLast={editedPhoto !== null}
+          onConfirm={onConfirmGroup}
+          headerActions={headerActions}
+          onUseWholePhoto={setEditedPhoto}
+        />
       </DarkScreen>
     );
   }
 
   return (
     <DarkScreen>
-      <StackHeader title="Adjust crop" onLeave={onCancel} />
-      {photo && <CropEditor {...editorProps} onConfirm={onConfirm} />}
+      <StackHeader title="Adjust crop" onLeave={onCancel} actions={headerActions} />
+      {photo && (
+        <CropEditor
+          {...editorProps}
+          onConfirm={onConfirm}
+          onAddCard={onConfirmGroup && startGroup}
+        />
+      )}
       {error && (
         <UnreadablePhoto
           message={error.message}

@@ -1,30 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import StackHeader from '../../../components/StackHeader';
-import { getBoxCorners, getFullFrameCorners, getSize } from '../../../scanning/geometry';
+import { getFullFrameCorners } from '../../../scanning/geometry';
 import { formatCount } from '../../../utils/text';
 import HintPill from '../HintPill';
 import StepFooter from '../StepFooter';
 import CropCanvas from './CropCanvas';
 import GroupCard from './GroupCard';
+import { createNewOutline } from './newOutline';
 import { useBusyAction } from './useBusyAction';
 
-/** Returns an outline of the size of `corners` in the center of `photo`. */
-function createCenteredOutline(photo, corners) {
-  const size = getSize(corners);
-  const [width, height] = [Math.min(size.width, photo.width), Math.min(size.height, photo.height)];
-  return getBoxCorners({
-    x: (photo.width - width) / 2,
-    y: (photo.height - height) / 2,
-    width,
-    height,
-  });
-}
-
-/** Lets the user drop, adjust and add the outlines of a photo with several cards. */
+/** Lets the user drop, adjust and add the outlines of a photo with several cards. With `selectsLast`, the user has just added the last one. */
 const GroupEditor = ({
   draft,
   initialPhoto,
+  selectsLast,
+  headerActions,
   cancelLabel,
   onCancel,
   onConfirm,
@@ -32,7 +23,9 @@ const GroupEditor = ({
 }) => {
   const [photo, setPhoto] = useState(initialPhoto);
   const [droppedIndexes, setDroppedIndexes] = useState([]);
-  const [selectedIndex, setSelectedIndex] = useState(null);
+  const [selectedIndex, setSelectedIndex] = useState(
+    selectsLast ? initialPhoto.groupOutlines.length - 1 : null,
+  );
   const cards = photo.groupOutlines.map((corners, index) => ({
     corners,
     isDropped: droppedIndexes.includes(index),
@@ -63,7 +56,7 @@ const GroupEditor = ({
     }));
 
   const addCard = () => {
-    const outline = createCenteredOutline(photo, photo.groupOutlines[0]);
+    const outline = createNewOutline(photo, photo.groupOutlines);
     setPhoto({ ...photo, groupOutlines: [...photo.groupOutlines, outline] });
     setSelectedIndex(cards.length);
   };
@@ -71,7 +64,12 @@ const GroupEditor = ({
   return (
     <>
       <StackHeader
-        title={`${formatCount(initialPhoto.groupOutlines.length, 'card')} found`}
+        title={
+          selectsLast
+            ? 'Outline each card'
+            : `${formatCount(initialPhoto.groupOutlines.length, 'card')} found`
+        }
+        actions={headerActions}
         onLeave={onCancel}
       />
       <View className="flex-1 bg-backdrop pb-2">
@@ -95,7 +93,13 @@ const GroupEditor = ({
             ))
           }
         />
-        <HintPill text="Tap a card to adjust it, or uncheck to drop it" />
+        <HintPill
+          text={
+            selectedIndex === null
+              ? 'Tap a card to adjust it, or uncheck to drop it'
+              : 'Drag the corners to the card’s edges'
+          }
+        />
       </View>
       <StepFooter
         textButtons={[
