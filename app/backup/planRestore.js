@@ -27,14 +27,26 @@ const applyDeviceState = (contact, local) => ({
   exportedToDevice: Boolean(local?.exportedToDevice) && hasSameAddressBookDetails(contact, local),
 });
 
-function shouldOverwrite(collection, local, incoming) {
+/** True if a wrong clock dated `record` in the future and the version before it is unknown. */
+const isUndated = (record) => isInFuture(record.updatedAt) && !getEarliestEditTimestamp(record);
+
+/**
+ * True if `incoming` cannot be an earlier version of `local` from this phone, because it was edited
+ * after the record's creation and after every backup that this phone made or restored.
+ */
+function isEditedElsewhere(incoming, local, { lastBackupAt, restoredBackupAt }) {
+  const timestamps = [local.createdAt, lastBackupAt, restoredBackupAt].filter(Boolean);
+  return timestamps.every((timestamp) => isInFuture(timestamp) || incoming.updatedAt > timestamp);
+}
+
+function shouldOverwrite(collection, local, incoming, settings) {
   if (isOwnCard(collection) && isBlankCard(local) !== isBlankCard(incoming)) {
     return isBlankCard(local);
   }
-  // The true time of an edit that is dated in the future is unknown.
-  const isUndated = isInFuture(incoming.updatedAt) && !getEarliestEditTimestamp(incoming);
-  if (isUndated && !isInFuture(local.updatedAt)) return false;
-  return isNewerRecord(incoming, local);
+  if (isUndated(incoming) && !isInFuture(local.updatedAt)) return false;
+  if (isNewerRecord(incoming, local)) return true;
+  const isIncomingDated = Boolean(incoming.updatedAt) && !isInFuture(incoming.updatedAt);
+  return isUndated(local) && isIncomingDated && isEditedElsewhere(incoming, local, settings);
 }
 
 /** Returns `mergeContact({local, incoming, isOverwritten, record})`, which completes `record`. */
@@ -129,7 +141,8 @@ export async function planMerge({ local, incoming, createId, isImageDamaged, yie
     const localById = indexById(listRecords(local, collection));
     for (const incomingRecord of listRecords(matchedIncoming, collection)) {
       const localRecord = localById.get(incomingRecord.id);
-      const isOverwritten = localRecord && shouldOverwrite(collection, localRecord, incomingRecord);
+      const isOverwritten =
+        localRecord && shouldOverwrite(collection, localRecord, incomingRecord, local.settings);
       const versions = { collection, local: localRecord, incoming: incomingRecord, isOverwritten };
       let record = localRecord
         ? await mergeImages({ ...versions, isImageDamaged })

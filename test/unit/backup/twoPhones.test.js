@@ -163,6 +163,37 @@ describe('an incoming record that is dated in the future', () => {
   });
 });
 
+describe('a local record that release 1.0 dated in the future', () => {
+  const getTimestamp = (dayCount) => new Date(Date.now() + dayCount * DAY_MS).toISOString();
+  const buildVersion = (notes, dayCount) =>
+    buildBackup({
+      exportedAt: getTimestamp(dayCount),
+      contacts: [
+        buildContact({
+          id: contactId,
+          notes,
+          createdAt: getTimestamp(-30),
+          updatedAt: getTimestamp(dayCount),
+        }),
+      ],
+    });
+
+  beforeEach(async () => {
+    await phoneB.replaceWithFile(buildVersion('Dated next year', 365));
+    await phoneB.actions.updateSettings({ lastBackupAt: getTimestamp(-10) });
+  });
+
+  test('loses to an edit from another phone', async () => {
+    await phoneB.mergeFile(buildVersion('Latest', -1));
+    expect(getContact(phoneB).notes).toBe('Latest');
+  });
+
+  test("wins over its earlier version in this phone's last backup", async () => {
+    await phoneB.mergeFile(buildVersion('Earlier', -20));
+    expect(getContact(phoneB).notes).toBe('Dated next year');
+  });
+});
+
 test('a tag that release 1.0 renamed stays apart from a new tag of its old name', async () => {
   const oldTag = { id: 'old', name: 'Lead', color: COLOR };
   const contact = buildContact({ id: contactId, tagIds: ['old'] });
