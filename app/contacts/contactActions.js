@@ -1,7 +1,8 @@
 import { joinNonEmpty } from '../utils/text';
 import { getPhoneUrl } from './links';
 import { getPhoneLabelTitle, listPhones } from './person';
-import { getDialNumber, parsePhones } from './phoneNumbers';
+import { getDialNumber } from './phoneDialling';
+import { parsePhones } from './phoneNumbers';
 import { getSocialUrl } from './socials';
 
 // A message is most likely to arrive at the first of these labels.

@@ -4,7 +4,8 @@ import { shortenWebsite } from './links';
 import { listMeetingChanges } from './meetingUpdate';
 import { getNameParts, getPhoneLabelTitle, listPhoneFields, toPhoneFields } from './person';
 import { formatNameParts } from './personName';
-import { containsPhone, parsePhones } from './phoneNumbers';
+import { containsPhone } from './phoneComparison';
+import { parsePhones } from './phoneNumbers';
 import { createPrintedText, getTextKey, isMisreading } from './printedText';
 import { getSocialLabel } from './socials';
 

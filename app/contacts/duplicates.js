@@ -2,7 +2,8 @@ import { memoize } from '../utils/memoize';
 import { extractDigits, foldText } from '../utils/text';
 import { areNamesCompatible, isSameName, parseComparableName } from './nameComparison';
 import { getCompanyKey, isSharedMailbox } from './organizations';
-import { isSamePhone, parsePhones } from './phoneNumbers';
+import { isSamePhone } from './phoneComparison';
+import { parsePhones } from './phoneNumbers';
 import { createPrintedText, isMisreading } from './printedText';
 
 const COMPARED_DIGIT_COUNT = 4;

@@ -1,4 +1,5 @@
-import { getDialNumber, parsePhones } from './phoneNumbers';
+import { getDialNumber } from './phoneDialling';
+import { parsePhones } from './phoneNumbers';
 
 // Every URL that the app opens is built here, so user text never chooses the scheme.
 

@@ -1,5 +1,6 @@
 import { splitPersonName } from './personName';
-import { formatForDialler, splitPhoneField } from './phoneNumbers';
+import { formatForDialler } from './phoneDialling';
+import { splitPhoneField } from './phoneNumbers';
 import { parseAddress } from './postalAddress';
 
 // Forms and exporters read a contact, an own card or a scan's fields through this module.

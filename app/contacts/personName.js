@@ -1,11 +1,16 @@
 import { collapseWhitespace, foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
-import { CJK_WORD_PATTERN, isEastAsianSurname, splitFamilyFirstName } from './familyFirstNames';
+import { CJK_WORD_PATTERN, splitFamilyFirstName } from './familyFirstNames';
+import {
+  getWordKey,
+  isIberianSurname,
+  isParticle,
+  joinNameWords,
+  splitNameWords,
+} from './nameWords';
 import {
   AMBIGUOUS_HONORIFICS,
   GENERATION_PATTERN,
   HONORIFICS,
-  IBERIAN_SURNAMES,
-  NAME_PARTICLES,
   OCCUPATIONS,
   POST_NOMINALS,
 } from './vocabulary/names';
@@ -41,16 +46,10 @@ const UNPRONOUNCEABLE_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{3,}$/;
 const INITIALS_PATTERN = /^(?:\p{Lu}\.)+$|^\p{Lu}$/u;
 const OCCUPATION_ENDING_PATTERN =
   /^(?!alexander|christopher|jennifer|heather|esther|oliver|walter|[jx]avier|victor|hector|vincent|laurent)\S{4,}(?:er|or|ist|ant|ent|ician|ect|ive|ate|ing|walt|waltin)$/;
-const PATRONYMIC_MARKER_PATTERN = /^[asd]\/[lpo]$/i;
 const PLAIN_NAME_PATTERN = /^[A-Z][a-zß-öø-ÿ]+ [A-Z][a-zß-öø-ÿ]+$/;
-const CONJUNCTIONS = new Set(['y', 'e', 'i']);
 
-const getWordKey = (word) => foldText(word).replace(/[.®™]/g, '');
 const splitAtSpaces = (text) => text.match(/\S+/g) ?? [];
 const hasLowercase = (text) => text !== text.toUpperCase();
-const isSyllable = (word) => /^[a-z]{0,2}[aeiou]{1,3}(?:ng?|k)?$/i.test(word);
-const isParticle = (word) => word.length > 1 && NAME_PARTICLES.has(getWordKey(word));
-const isIberianSurname = (word) => /...ez$/i.test(word) || IBERIAN_SURNAMES.has(foldText(word));
 
 /** True for "Dr", "Dipl.-Ing." and "Sri.", but not for "Sri", which is also a given name. */
 function isHonorific(word) {
@@ -135,50 +134,6 @@ function extractTranslation(words) {
   return words.splice(0, words.length, ...otherWords).filter((word) => CJK_WORD_PATTERN.test(word));
 }
 
-function joinNameWords(givenWords, familyWords) {
-  const familyName = familyWords.join(' ');
-  const isOneGivenName = givenWords.length === 2 && isEastAsianSurname(familyName);
-  const givenWordCount = isOneGivenName && givenWords.every(isSyllable) ? 2 : 1;
-  return {
-    givenName: givenWords.slice(0, givenWordCount).join(' '),
-    middleName: givenWords.slice(givenWordCount).join(' '),
-    familyName,
-  };
-}
-
-/** Splits "YAMADA Taro" and "Jean DE LA FONTAINE", but not "AJ Smith". */
-function splitAtUppercaseSurname(words) {
-  const isUppercase = (word) => /^[\p{Lu}\p{M}'’-]{2,}$/u.test(word);
-  const familyWords = words.filter(isUppercase);
-  const givenWords = words.filter((word) => !isUppercase(word));
-  const isSurname = (word) =>
-    isEastAsianSurname(word) || /^(?=.*[aeiouy]).{3}/.test(foldText(word));
-  if (!familyWords.some(isSurname) || !givenWords.some((word) => /\p{Ll}$/u.test(word)))
-    return null;
-  while (givenWords.length > 1 && isParticle(givenWords.at(-1))) {
-    familyWords.unshift(givenWords.pop());
-  }
-  return joinNameWords(givenWords, familyWords);
-}
-
-function findFamilyNameIndex(words, hasPrefix) {
-  if (words.length === 1) return hasPrefix ? 0 : 1;
-  // "Dr. van der Berg" has no given name, unlike "Van Morrison".
-  if (hasPrefix && NAME_PARTICLES.has(words[0])) return 0;
-  for (let index = 1; index < words.length - 1; index += 1) {
-    const word = words[index];
-    if (isParticle(word) || PATRONYMIC_MARKER_PATTERN.test(word)) return index;
-    if (index > 1 && CONJUNCTIONS.has(word)) return index - 1;
-    if (index === words.length - 2 && isIberianSurname(word)) return index;
-  }
-  return words.length - 1;
-}
-
-function splitGivenFirstName(words, hasPrefix) {
-  const familyNameIndex = findFamilyNameIndex(words, hasPrefix);
-  return joinNameWords(words.slice(0, familyNameIndex), words.slice(familyNameIndex));
-}
-
 function parseSegments([nameWords, ...laterSegments]) {
   const prefixes = extractPrefixes(nameWords);
   const suffixes = extractSuffixes(nameWords);
@@ -191,9 +146,7 @@ function parseSegments([nameWords, ...laterSegments]) {
   suffixes.push(...extractSuffixes(givenWords), ...laterSegments.map((words) => words.join(' ')));
   const names = isInverted
     ? joinNameWords(givenWords, nameWords)
-    : (splitAtUppercaseSurname(nameWords) ??
-      splitFamilyFirstName(nameWords) ??
-      splitGivenFirstName(nameWords, prefixes.length > 0));
+    : splitNameWords(nameWords, prefixes.length > 0);
   return { ...names, prefix: prefixes.join(' '), suffix: suffixes.join(', ') };
 }
 

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { splitFoldedWords } from '../utils/text';
 import { shortenWebsite } from './links';
 import { getPhoneLabelTitle, listPhones, toPhoneFields } from './person';
-import { isSamePhone } from './phoneNumbers';
+import { isSamePhone } from './phoneComparison';
 import { getSocialLabel, getSocialUrl } from './socials';
 
 // An own card's `excludedValues` are the details that stay off its QR code, face, images and .vcf.

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { shortenWebsite } from '../contacts/links';
 import { getCompanyKey } from '../contacts/organizations';
 import { removeNameAffixes } from '../contacts/personName';
-import { containsPhone } from '../contacts/phoneNumbers';
+import { containsPhone } from '../contacts/phoneComparison';
 import { getTextKey, isMisreading, normalizeHomoglyphs } from '../contacts/printedText';
 import { extractDigits, splitFoldedWords } from '../utils/text';
 

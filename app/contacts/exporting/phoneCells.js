@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { sum } from '../../utils/numbers';
 import { extractDigits, joinNonEmpty } from '../../utils/text';
 import { getPhoneLabelTitle, isKnownPhoneLabel, listPhones } from '../person';
-import { EXTENSION_LABEL_SOURCE, formatForDialler, parsePhones } from '../phoneNumbers';
+import { formatForDialler } from '../phoneDialling';
+import { EXTENSION_LABEL_SOURCE, parsePhones } from '../phoneNumbers';
 import { findCountryCode } from '../postalAddress';
 
 // The calling code, and any trunk prefix after it, are within these first digits.

@@ -1,5 +1,5 @@
 import { joinNonEmpty } from '../../utils/text';
-import { formatForDialler } from '../phoneNumbers';
+import { formatForDialler } from '../phoneDialling';
 import { parseWebsite } from '../links';
 import { SOCIAL_NETWORKS } from '../socials';
 import { buildImportedContact, getPhoneField } from './importedContact';

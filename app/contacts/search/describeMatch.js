@@ -1,5 +1,5 @@
 import { getPhoneLabelTitle, listPhones } from '../person';
-import { getPhoneQueries, getSearchDigits } from '../phoneNumbers';
+import { getPhoneQueries, getSearchDigits } from './phoneQueries';
 import { foldSearchText, listSearchFields } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
 

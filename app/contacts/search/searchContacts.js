@@ -1,4 +1,4 @@
-import { getPhoneQueries } from '../phoneNumbers';
+import { getPhoneQueries } from './phoneQueries';
 import { foldSearchText, listSearchEntries } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
 

@@ -2,7 +2,7 @@ import { formatDayAndMonth } from '../../utils/dates';
 import { extractDigits, foldText } from '../../utils/text';
 import { getActivityTitle } from '../activities';
 import { getDisplayName } from '../displayName';
-import { getSearchDigits } from '../phoneNumbers';
+import { getSearchDigits } from './phoneQueries';
 
 // The digits of a printed number are searched as a phone, never as words.
 const PRINTED_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){7,}/g;

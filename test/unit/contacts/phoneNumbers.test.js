@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { listPhoneFields, listPhones, toPhoneFields } from '../../../app/contacts/person';
+import { isSamePhone } from '../../../app/contacts/phoneComparison';
 import {
   formatForDialler,
   getDialNumber,
   isPossiblePhone,
-  isSamePhone,
-  parsePhones,
-} from '../../../app/contacts/phoneNumbers';
+} from '../../../app/contacts/phoneDialling';
+import { parsePhones } from '../../../app/contacts/phoneNumbers';
 
 test.each([
   ['020 7946 0111', '+44 20 7946 0111'],
@@ -70,6 +70,12 @@ test.each([
   ['020 7946 0111-3', '02079460111'],
   ['(212) 555-0147-49', '2125550147'],
   ['03-5555-0141–0145', '0355550141'],
+  ['011-23456781-84', '01123456781'],
+  ['022 24567890-95', '02224567890'],
+  ['0124-4567891-3', '01244567891'],
+  ['2555 0141-3', '25550141'],
+  ['06221 555012-15', '0622155501215'],
+  ['030 5550141-0', '03055501410'],
   ['089 123456-12', '08912345612'],
   ['0711 1234-35', '0711123435'],
   ['089 555 0147-0', '08955501470'],
@@ -80,3 +86,20 @@ test.each([
 test("another app's dialler gets the start of a national range", () => {
   expect(formatForDialler('020 7946 0111-3')).toBe('020 7946 0111');
 });
+
+test.each([
+  ['212 555 0147 9-17', '212 555 0147'],
+  ['2125550147 9-17', '2125550147'],
+  ['01 55 50 01 47 09–18', '01 55 50 01 47'],
+  ['020 7946 0111 8.30 - 5.30', '020 7946 0111'],
+  ['+1 212 555 0147 10-18', '+1 212 555 0147'],
+])('%s is dialled without its opening hours', (text, expectedNumber) => {
+  expect(formatForDialler(text)).toBe(expectedNumber);
+});
+
+test.each(['8 495 555 09-17', '+380 44 555 10-18', '0049 6221 5550 9-17'])(
+  'the ending of %s is not taken for opening hours',
+  (text) => {
+    expect(formatForDialler(text)).toBe(text);
+  },
+);

@@ -1,5 +1,5 @@
 import { isEmail, parseWebsite } from '../../../contacts/links';
-import { isPossiblePhone } from '../../../contacts/phoneNumbers';
+import { isPossiblePhone } from '../../../contacts/phoneDialling';
 import { TEXT_FIELDS } from '../choice/listCandidates';
 import { predictProbability } from '../labelling/network';
 import { getDomainStem, isPublicHost } from '../values/domains';
