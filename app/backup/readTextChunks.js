@@ -1,4 +1,4 @@
-import { countUtf8Bytes } from '../utils/text';
+import { isExactDecoding } from '../utils/decodeText';
 import { createNotBackupError } from './errors';
 
 // Below this size, writing a scratch file costs more than decoding in JavaScript.
@@ -32,16 +32,10 @@ function decodeStrictly(bytes) {
   }
 }
 
-/**
- * On a phone TextDecoder is a JavaScript polyfill that visits each byte, and the only native
- * decoder reads whole files. That one may replace invalid bytes, guess another encoding or drop a
- * byte order mark, so its result counts only if it accounts for every byte.
- */
 async function decodeThroughFile(files, scratchUri, bytes) {
   await files.writeBytes(scratchUri, bytes);
   const text = await files.readText(scratchUri).catch(() => '');
-  const isExact = countUtf8Bytes(text) === bytes.length && !text.includes('\ufffd');
-  return isExact ? text : decodeStrictly(bytes);
+  return isExactDecoding(text, bytes) ? text : decodeStrictly(bytes);
 }
 
 /**

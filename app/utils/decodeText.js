@@ -1,3 +1,5 @@
+import { countUtf8Bytes } from './text';
+
 /** `message` is user-facing text. */
 export class TextEncodingError extends Error {}
 
@@ -15,16 +17,31 @@ function describeOtherEncoding(bytes) {
 }
 
 /**
- * Returns the UTF-8 text of `bytes`, without a byte order mark. Throws a TextEncodingError that
- * names the encoding of any other file.
+ * On a phone TextDecoder is a JavaScript polyfill that visits each byte, and the only native
+ * decoder reads whole files. That one may replace invalid bytes, guess another encoding or drop a
+ * byte order mark, so its `nativeText` counts only if it accounts for every one of `bytes`.
  */
-export function decodeText(bytes) {
-  let text;
+export const isExactDecoding = (nativeText, bytes) =>
+  countUtf8Bytes(nativeText) === bytes.length && !nativeText.includes('\ufffd');
+
+function decodeUtf8(bytes, nativeText) {
+  const hasByteOrderMark = bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf;
+  const text = nativeText.replace(/^\ufeff/, '');
+  if (isExactDecoding(text, bytes.subarray(hasByteOrderMark ? 3 : 0))) return text;
   try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
     throw new TextEncodingError(describeOtherEncoding(bytes), { cause });
   }
+}
+
+/**
+ * Returns the UTF-8 text of `bytes`, without a byte order mark. Throws a TextEncodingError that
+ * names the encoding of any other file. `nativeText`, the result of `files.readText` for the same
+ * file, spares the decoding of a large one.
+ */
+export function decodeText(bytes, nativeText = '') {
+  const text = decodeUtf8(bytes, nativeText);
   // UTF-16 without a byte order mark is valid UTF-8 as long as its letters are ASCII.
   if (text.includes('\0')) throw new TextEncodingError(describeOtherEncoding(bytes));
   return text;

@@ -22,7 +22,7 @@ async function importResume(store, filePath) {
 async function importContacts(store, filePath) {
   checkImportSize((await stat(filePath)).size);
   const plan = await planImport(
-    openContactFile(await readFile(filePath)),
+    await openContactFile(await readFile(filePath)),
     store.getState().contacts,
   );
   const { newRows, duplicateRows, problems, warnings } = plan;

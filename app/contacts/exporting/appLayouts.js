@@ -38,9 +38,10 @@ const createPhoneColumn = (header, ...labels) => ({
   },
 });
 
-const createEmailColumn = (header) => ({
+const createEmailColumn = (header, { maxLength = Infinity } = {}) => ({
   header,
-  takeCell: (rest) => takeItem(rest.emails, isEmail) ?? '',
+  takeCell: (rest) =>
+    takeItem(rest.emails, (email) => email.length <= maxLength && isEmail(email)) ?? '',
 });
 
 const createTagColumn = (header, joinNames) => ({
@@ -148,7 +149,9 @@ export const createOutlookLayout = () =>
       createTextColumn('Title', 'prefix'),
       createTextColumn('Suffix', 'suffix'),
       createTextColumn('Nickname', 'alternateName'),
-      ...['E-mail Address', 'E-mail 2 Address', 'E-mail 3 Address'].map(createEmailColumn),
+      ...['E-mail Address', 'E-mail 2 Address', 'E-mail 3 Address'].map((header) =>
+        createEmailColumn(header),
+      ),
       createPhoneColumn('Home Phone', 'home'),
       createPhoneColumn('Home Phone 2', 'home'),
       createPhoneColumn('Business Phone', 'work', ''),
@@ -203,7 +206,7 @@ export const createSalesforceLayout = () =>
       createTextColumn('Last Name', 'familyName', { maxLength: 80, fallback: NOT_PROVIDED }),
       createTextColumn('Company', 'company', { maxLength: 255, fallback: NOT_PROVIDED }),
       createTextColumn('Title', 'jobTitle', { maxLength: 128 }),
-      createEmailColumn('Email'),
+      createEmailColumn('Email', { maxLength: 80 }),
       createPhoneColumn('Phone', 'work', '', 'home'),
       createPhoneColumn('Mobile Phone', 'mobile'),
       createPhoneColumn('Fax', 'fax'),

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { sumBy } from '../../utils/numbers';
 import { replaceLoneSurrogates } from '../../utils/text';
 import { forEachInSlices, mapInSlices } from '../../utils/timeSlices';
@@ -15,10 +15,13 @@ const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
 const MAX_CELL_LENGTH = 32_767;
 const CELL_PART_PATTERN = /[^]{1,16000}/gu;
 const CHUNK_LENGTH = 32_000;
+const DEFLATE_METHOD = 8;
+const MAX_BLOCK_BYTE_COUNT = 0xffff;
 const COLUMN_WIDTH = 22;
 // Indexes into cellXfs. Both have the number format 49, which is text.
 const TEXT_STYLE = 1;
 const HEADER_STYLE = 2;
+const PLAIN_TEXT_PATTERN = /^[A-Za-z\d .,:/@+-]*$/;
 // XML cannot hold these characters, so the format writes them as _x000B_.
 const UNWRITABLE_PATTERN =
   /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]|_(?=x[\dA-Fa-f]{4})/g;
@@ -68,13 +71,16 @@ const FIXED_PARTS = {
   ],
 };
 
-function formatSharedString(text) {
+function escapeText(text) {
+  if (PLAIN_TEXT_PATTERN.test(text)) return text;
   const writableText = replaceLoneSurrogates(text).replace(
     UNWRITABLE_PATTERN,
     (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
-  return `<si><t xml:space="preserve">${escapeHtml(writableText).replace(/\r/g, '&#13;')}</t></si>`;
+  return escapeHtml(writableText).replace(/\r/g, '&#13;');
 }
+
+const formatSharedString = (text) => `<si><t xml:space="preserve">${escapeText(text)}</t></si>`;
 
 /** Returns "A" for 0 and "AA" for 26. */
 const getColumnName = (index) =>
@@ -90,6 +96,24 @@ function splitLongCells(cells) {
   return [...parts.map(([first]) => first), ...parts.flatMap((cellParts) => cellParts.slice(1))];
 }
 
+/**
+ * A ZIP entry in uncompressed DEFLATE blocks (RFC 1951, 3.2.4). Without a JIT, compression would
+ * triple the time of the export, and some readers refuse a streamed entry without a method.
+ */
+class StoredBlockEntry extends ZipPassThrough {
+  compression = DEFLATE_METHOD;
+
+  process(bytes, isLastChunk) {
+    for (let start = 0; start === 0 || start < bytes.length; start += MAX_BLOCK_BYTE_COUNT) {
+      const block = bytes.subarray(start, start + MAX_BLOCK_BYTE_COUNT);
+      const isLast = isLastChunk && start + block.length === bytes.length;
+      const [low, high] = [block.length & 0xff, block.length >> 8];
+      this.ondata(null, Uint8Array.of(isLast ? 1 : 0, low, high, ~low, ~high), false);
+      this.ondata(null, block, isLast);
+    }
+  }
+}
+
 /** Resolves to a ZIP file. `parts` maps each path to the pieces of its XML text. */
 async function zipParts(parts, yieldIfDue) {
   const chunks = [];
@@ -98,8 +122,7 @@ async function zipParts(parts, yieldIfDue) {
     chunks.push(chunk);
   });
   for (const [path, pieces] of Object.entries(parts)) {
-    // Without a JIT, compression would triple the time of the export.
-    const entry = new ZipDeflate(path, { level: 0 });
+    const entry = new StoredBlockEntry(path);
     zip.add(entry);
     let pendingText = XML_DECLARATION;
     const addPiece = (piece) => {
@@ -131,9 +154,10 @@ export async function buildXlsx(records, { columns, getCells }, yieldIfDue) {
   function formatRow(cells, rowNumber, style) {
     const formatCell = (text, index) => {
       if (text === '') return '';
-      if (!stringIndexes.has(text)) stringIndexes.set(text, stringIndexes.size);
+      const stringIndex = stringIndexes.get(text) ?? stringIndexes.size;
+      if (stringIndex === stringIndexes.size) stringIndexes.set(text, stringIndex);
       columnNames[index] ??= getColumnName(index);
-      return `<c r="${columnNames[index]}${rowNumber}" s="${style}" t="s"><v>${stringIndexes.get(text)}</v></c>`;
+      return `<c r="${columnNames[index]}${rowNumber}" s="${style}" t="s"><v>${stringIndex}</v></c>`;
     };
     return `<row r="${rowNumber}">${splitLongCells(cells).map(formatCell).join('')}</row>`;
   }

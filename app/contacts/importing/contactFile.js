@@ -15,9 +15,9 @@ const SNIFFED_LENGTH = 4096;
 
 const isZipFile = (bytes) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 0x09;
 
-function decodeFile(bytes) {
+function decodeFile(bytes, nativeText) {
   try {
-    return decodeText(bytes);
+    return decodeText(bytes, nativeText);
   } catch (error) {
     if (!(error instanceof TextEncodingError)) throw error;
     const text = decodeDeclaredCharset(bytes);
@@ -27,17 +27,18 @@ function decodeFile(bytes) {
 }
 
 /**
- * Recognizes a .vcf or CSV file by its content. Throws a DataError for any other file.
- * @returns {ContactFile}
+ * Recognizes a .vcf or CSV file by its content. Rejects with a DataError for any other file.
+ * `nativeText` is that of `decodeText`.
+ * @returns {Promise<ContactFile>}
  */
-export function openContactFile(bytes) {
+export async function openContactFile(bytes, nativeText) {
   checkImportSize(bytes.length);
   if (isZipFile(bytes)) {
     throw createImportError(
       'This is a workbook or an archive. Save the sheet as “CSV UTF-8”, or unzip the archive, and choose that file.',
     );
   }
-  const text = decodeFile(bytes);
+  const text = decodeFile(bytes, nativeText);
   const start = text.slice(0, SNIFFED_LENGTH);
   if (/^\s*(?:\{|<|%PDF)/.test(start)) {
     throw createImportError(

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { createYielder } from '../../utils/timeSlices';
 import { removeFormulaEscape } from '../formulaEscape';
 import { isEmail } from '../links';
 import { inferColumns, recognizeHeader } from './csvColumns';
@@ -14,12 +15,15 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 50_000;
 const MAX_COLUMN_COUNT = 500;
+const CHUNK_LENGTH = 128_000;
 // A spreadsheet keeps leading zeros in a cell that is written as ="0123".
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
 function cleanCell(cell) {
   if (cell === '') return cell;
-  return removeFormulaEscape(cell.trim().replace(TEXT_FORMULA_PATTERN, '$1')).trim();
+  const text = cell.trim();
+  if (text[0] !== '=' && text[0] !== "'") return text;
+  return removeFormulaEscape(text.replace(TEXT_FORMULA_PATTERN, '$1')).trim();
 }
 
 /** Finds the row, and its delimiter, that names the most fields, or else the first widest row. */
@@ -43,29 +47,55 @@ function findHeader(text) {
   return findBest(getScore) ?? findBest(getWidth);
 }
 
-/** Returns the non-empty rows from `firstRowIndex` on, without repetitions of `headers`. */
-function readRows(text, { delimiter, firstRowIndex, headers }) {
+/**
+ * Passes each of Papa's results for a chunk of `text` to `readChunk`, which returns false to stop,
+ * and yields between time slices.
+ */
+function parseInChunks(text, delimiter, readChunk) {
+  const yieldIfDue = createYielder();
+  return new Promise((resolve, reject) => {
+    async function handleChunk(results, parser) {
+      parser.pause();
+      if (!readChunk(results)) return parser.abort();
+      await yieldIfDue();
+      return parser.resume();
+    }
+    Papa.parse(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: (results, parser) => handleChunk(results, parser).catch(reject),
+      complete: resolve,
+    });
+  });
+}
+
+/** Resolves to the non-empty rows from `firstRowIndex` on, without repetitions of `headers`. */
+async function readRows(text, { delimiter, firstRowIndex, headers }) {
   const rows = [];
   let rowNumber = 0;
-  function readRow({ data, errors }, parser) {
+  function readRow(rawCells, hasError) {
     rowNumber += 1;
     if (rowNumber <= firstRowIndex) return;
-    if (errors.length > 0) {
+    if (hasError) {
       throw createImportError(
         `A quotation mark in row ${rowNumber} isn’t closed properly. Fix that row, or export the file again.`,
       );
     }
-    const cells = data.map(cleanCell);
+    const cells = rawCells.map(cleanCell);
     const isHeader = headers.every((header, index) => header === cells[index]);
     if (!isHeader && cells.some(Boolean)) rows.push({ rowNumber, cells });
-    if (rows.length > MAX_CONTACT_COUNT) parser.abort();
   }
-  Papa.parse(text, { delimiter, newline: '\n', step: readRow });
+  await parseInChunks(text, delimiter, ({ data, errors }) => {
+    const errorIndexes = new Set(errors.map(({ row }) => row));
+    data.forEach((rawCells, index) => readRow(rawCells, errorIndexes.has(index)));
+    return rows.length <= MAX_CONTACT_COUNT;
+  });
   return rows;
 }
 
-/** @returns {CsvTable} Text above the header is ignored. */
-export function readCsvTable(fileText) {
+/** @returns {Promise<CsvTable>} Text above the header is ignored. */
+export async function readCsvTable(fileText) {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   if (!header) checkContactCount(0);
@@ -75,7 +105,11 @@ export function readCsvTable(fileText) {
   }
   const isData = cells.some((cell) => isEmail(cell) || /^\+?[\d ()-]{7,}$/.test(cell));
   const headers = isData ? cells.map(() => '') : cells;
-  const rows = readRows(text, { delimiter, headers, firstRowIndex: rowIndex + (isData ? 0 : 1) });
+  const rows = await readRows(text, {
+    delimiter,
+    headers,
+    firstRowIndex: rowIndex + (isData ? 0 : 1),
+  });
   checkContactCount(rows.length);
   return { columns: inferColumns(headers, rows), rows };
 }

@@ -12,8 +12,9 @@ async function readContactFile(files, uri) {
   try {
     checkImportSize(await files.getSize(uri));
     const bytes = await files.readBytes(uri);
+    const nativeText = await files.readText(uri).catch(() => undefined);
     await yieldToEventLoop();
-    return openContactFile(bytes);
+    return await openContactFile(bytes, nativeText);
   } finally {
     await Promise.allSettled([files.remove(uri)]);
   }

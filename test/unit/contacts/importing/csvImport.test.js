@@ -205,3 +205,17 @@ test('notes a custom Android label without its prefix', async () => {
   const [contact] = await readLines('BEGIN:VCARD', 'FN:Ida', 'TEL;X-Boat:555 0100', 'END:VCARD');
   expect(contact.notes).toBe('Boat: 555 0100');
 });
+
+describe('a file of several chunks', () => {
+  const notes = Array.from({ length: 400 }, (_, index) => `${index} ${'"a",\n'.repeat(150)}end`);
+  const lines = notes.map((text, index) => `Ida ${index},"${text.replace(/"/g, '""')}"`);
+
+  test('keeps the cells that span two chunks', async () => {
+    const contacts = await readLines('Name,Notes', ...lines);
+    expect(contacts.map((contact) => contact.notes)).toEqual(notes);
+  });
+
+  test('names the row of an open quotation mark in the last chunk', async () => {
+    await expect(readLines('Name,Notes', ...lines, 'Bo,"tea')).rejects.toThrow(/mark in row 402/);
+  });
+});
