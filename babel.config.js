@@ -1,6 +1,15 @@
+const isLibraryFile = (filename = '') => filename.includes('node_modules');
+
 module.exports = (api) => {
   api.cache(true);
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    overrides: [
+      // NativeWind wraps each View and Text that it compiles, and no library passes a className.
+      { test: isLibraryFile, presets: ['babel-preset-expo'] },
+      {
+        exclude: isLibraryFile,
+        presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+      },
+    ],
   };
 };

@@ -53,6 +53,11 @@ const restrictedSyntax = [
     selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
     message: 'Browser behavior belongs in a stand-in under dev/.',
   },
+  {
+    selector:
+      'JSXOpeningElement:matches([name.name=/^(FlatList|FlashList|Keyboard.+View)$/], [name.object.name="Animated"]) > JSXAttribute[name.name=/^className$|ClassName$/]',
+    message: 'On a phone this component ignores class names. Use a style or an inner View.',
+  },
 ];
 
 /** An ESLint configuration that keeps app/ offline and within what a phone's runtime has. */
