@@ -1,4 +1,5 @@
-import { Text } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { interFamilies, textStyles } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
@@ -6,24 +7,28 @@ const MAX_FONT_SCALE = 2;
 // Titles grow less than body text, as in the system's own text styles.
 const MAX_SCALED_FONT_SIZE = 33;
 
+const variantStyles = StyleSheet.create(textStyles);
+const weightStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(interFamilies).map(([weight, fontFamily]) => [weight, { fontFamily }]),
+  ),
+);
+
 /** `variant` is a key of textStyles, `color` of the theme's colors and `weight` of interFamilies. */
 const AppText = ({ variant = 'body', color = 'ink', weight, style, ...textProps }) => {
   const { colors } = useTheme();
   return (
     <Text
+      // `false` omits NativeWind's wrapper component, which only a className needs.
+      cssInterop={textProps.className ? undefined : false}
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
         MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize,
       )}
-      style={[
-        textStyles[variant],
-        { color: colors[color] },
-        weight && { fontFamily: interFamilies[weight] },
-        style,
-      ]}
+      style={[variantStyles[variant], { color: colors[color] }, weightStyles[weight], style]}
       {...textProps}
     />
   );
 };
 
-export default AppText;
+export default memo(AppText);

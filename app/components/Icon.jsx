@@ -1,4 +1,5 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useTheme } from '../theme/useTheme';
 
 /** A decorative icon. `color` is a color token or a hex value. */
@@ -7,4 +8,4 @@ const Icon = ({ name, size = 22, color = 'secondary' }) => {
   return <MaterialDesignIcons name={name} size={size} color={colors[color] ?? color} aria-hidden />;
 };
 
-export default Icon;
+export default memo(Icon);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Icon from '../Icon';
 import FieldFrame from './FieldFrame';
@@ -58,4 +58,4 @@ const TextField = ({
   );
 };
 
-export default TextField;
+export default memo(TextField);
