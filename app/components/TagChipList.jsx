@@ -7,8 +7,9 @@ import TagChip from './TagChip';
 const TagChipList = ({ tags, maxCount = Infinity, className }) =>
   tags.length > 0 && (
     <View className={clsx('flex-row flex-wrap items-center gap-1.5', className)}>
-      {tags.slice(0, maxCount).map((tag) => (
-        <TagChip key={tag.id} tag={tag} />
+      {/* With the index as its key, a recycled row keeps its chips for another contact's tags. */}
+      {tags.slice(0, maxCount).map((tag, index) => (
+        <TagChip key={index} tag={tag} />
       ))}
       {tags.length > maxCount && (
         <AppText variant="tag" color="secondary">{`+${tags.length - maxCount}`}</AppText>

@@ -2,29 +2,26 @@ import { joinNonEmpty } from '../utils/text';
 import { getPhoneUrl } from './links';
 import { getPhoneLabelTitle, listPhones } from './person';
 import { getDialNumber } from './phoneDialling';
-import { parsePhones } from './phoneNumbers';
+import { hasPhone, parsePhones } from './phoneNumbers';
 import { getSocialUrl } from './socials';
 
 // A message is most likely to arrive at the first of these labels.
 const MESSAGE_LABELS = ['mobile', ''];
 
-const listVoicePhones = (person) =>
-  listPhones(person).filter(({ number, label }) => label !== 'fax' && getPhoneUrl(number));
+export const listVoicePhones = (person) =>
+  listPhones(person).filter(({ number, label }) => label !== 'fax' && hasPhone(number));
 
-/** Returns the URL that dials the first number of `person`, or null. */
-export function getCallUrl(person) {
-  const [phone] = listVoicePhones(person);
-  return phone ? getPhoneUrl(phone.number) : null;
-}
+/** Returns the URL that dials the first number of `person`, who must have a voice phone. */
+export const getCallUrl = (person) => getPhoneUrl(listVoicePhones(person)[0].number);
 
-/** Returns the URL of a text message to the mobile of `person`, or else another number, or null. */
+/** Returns the URL of a text message to the mobile of `person`, or else to another voice phone. */
 export function getMessageUrl(person) {
   const phones = listVoicePhones(person);
   const preferredPhones = MESSAGE_LABELS.flatMap((label) =>
     phones.filter((phone) => phone.label === label),
   );
   const phone = preferredPhones[0] ?? phones[0];
-  return phone ? `sms:${getDialNumber(parsePhones(phone.number)[0])}` : null;
+  return `sms:${getDialNumber(parsePhones(phone.number)[0])}`;
 }
 
 /** Returns the details of `person` for the clipboard, without private notes. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { collapseWhitespace } from '../utils/text';
 import { isEmail, parseWebsite } from './links';
 import { listPhoneFields, toPhoneFields } from './person';
-import { normalizeDigits, parsePhones, splitPhoneField } from './phoneNumbers';
+import { hasPhone, normalizeDigits, splitPhoneField } from './phoneNumbers';
 import { isValidSocial, resolveSocial } from './socials';
 
 // Zero-width and direction marks, which come along when text is copied from other apps.
@@ -47,9 +47,7 @@ const phoneRowSchema = z
   .object({ value: z.string(), label: z.string(), storedValue: z.string() })
   .refine(
     ({ value, storedValue }) =>
-      value === storedValue ||
-      cleanText(value) === '' ||
-      parsePhones(normalizePhone(value)).length > 0,
+      value === storedValue || cleanText(value) === '' || hasPhone(normalizePhone(value)),
     { path: ['value'], message: 'Enter a phone number, like +44 20 7946 0000' },
   );
 const socialRowSchema = z

@@ -3,13 +3,14 @@ import { parsePhones } from './phoneNumbers';
 
 // Every URL that the app opens is built here, so user text never chooses the scheme.
 
-const HOST = String.raw`(?:[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?\.)+(?:\p{L}[\p{L}\p{M}]+|xn--[a-z\d-]+)`;
+// These patterns have no `i` flag, with which their Unicode classes are slow to compile.
+const HOST = String.raw`(?:[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?\.)+(?:\p{L}[\p{L}\p{M}]+|[Xx][Nn]--[A-Za-z\d-]+)`;
 const WEBSITE_PATTERN = new RegExp(
-  String.raw`^(https?:\/\/)?(${HOST})((?::\d{1,5})?(?:[/?#][^\s<>"\\\p{Cc}\p{Cs}]*)?)$`,
-  'iu',
+  String.raw`^([Hh][Tt][Tt][Pp][Ss]?:\/\/)?(${HOST})((?::\d{1,5})?(?:[/?#][^\s<>"\\\p{Cc}\p{Cs}]*)?)$`,
+  'u',
 );
 const EMAIL_ATOM = String.raw`[\p{L}\p{M}\p{N}!#$%&'*+/=?^_{|}~-]+`;
-const EMAIL_PATTERN = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST}$`, 'iu');
+const EMAIL_PATTERN = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST}$`, 'u');
 const MAX_EMAIL_LENGTH = 254;
 const MAX_WEBSITE_LENGTH = 2048;
 

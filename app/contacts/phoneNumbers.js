@@ -132,6 +132,8 @@ export function parsePhones(fieldText) {
   return phones.includes(null) ? [] : phones;
 }
 
+export const hasPhone = (fieldText) => parsePhones(fieldText).length > 0;
+
 /** Returns each number of `fieldText` as written, or `fieldText` itself unless it has several. */
 export function splitPhoneField(fieldText) {
   const phones = parsePhones(fieldText);

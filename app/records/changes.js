@@ -9,16 +9,26 @@ export const createPut = (collection, record) => ({
 });
 export const createDeletion = (collection, id) => ({ collection, id, record: null });
 
+/** Returns the number of items of `sortedItems` that do not sort after `item`. */
+function findInsertionIndex(sortedItems, item, compare) {
+  let [start, end] = [0, sortedItems.length];
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    if (compare(item, sortedItems[middle]) < 0) end = middle;
+    else start = middle + 1;
+  }
+  return start;
+}
+
 function mergeSortedLists(left, right, compare) {
   const merged = [];
-  let rightIndex = 0;
-  for (const item of left) {
-    while (rightIndex < right.length && compare(right[rightIndex], item) < 0) {
-      merged.push(right[rightIndex++]);
-    }
+  let leftIndex = 0;
+  for (const item of right) {
+    const endIndex = findInsertionIndex(left, item, compare);
+    while (leftIndex < endIndex) merged.push(left[leftIndex++]);
     merged.push(item);
   }
-  return merged.concat(right.slice(rightIndex));
+  return merged.concat(left.slice(leftIndex));
 }
 
 /** Returns the collections of `records` that `changes` affect, updated and still sorted. */

@@ -1,14 +1,17 @@
 import { COLLECTIONS, collectImagePaths, isSingleton, listRecords } from '../records/collections';
 
-/** Returns the image paths of the `records` that `changes` overwrite or delete. */
+/** Returns the image paths that `changes` take from `records`. */
 export function listPreviousImagePaths(records, changes) {
-  const changedIds = new Set(changes.map(({ id }) => id));
   const paths = [];
   for (const name of new Set(changes.map(({ collection }) => collection))) {
-    for (const record of listRecords(records, name)) {
-      if (!isSingleton(name) && !changedIds.has(record.id)) continue;
+    const ownChanges = changes.filter(({ collection }) => collection === name);
+    const nextRecords = new Map(ownChanges.map(({ id, record }) => [id, record]));
+    const getChangeId = (record) => (isSingleton(name) ? undefined : record.id);
+    const isChanged = isSingleton(name) ? () => true : ({ id }) => nextRecords.has(id);
+    for (const record of listRecords(records, name).filter(isChanged)) {
+      const nextRecord = nextRecords.get(getChangeId(record));
       for (const field of COLLECTIONS[name].imageFields) {
-        if (record[field]) paths.push(record[field]);
+        if (record[field] && record[field] !== nextRecord?.[field]) paths.push(record[field]);
       }
     }
   }

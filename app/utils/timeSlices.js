@@ -46,7 +46,7 @@ export async function forEachInSlices(items, visitItem, yieldIfDue = createYield
 /** Runs `forEachInSlices` from a later task on, for an effect. Returns a function that stops it. */
 export function startInSlices(items, visitItem) {
   let isStopped = false;
-  const visitUnlessStopped = (item) => isStopped || visitItem(item);
+  const visitUnlessStopped = (item, index) => isStopped || visitItem(item, index);
   const timer = setTimeout(() => forEachInSlices(items, visitUnlessStopped));
   return () => {
     isStopped = true;

@@ -3,7 +3,7 @@ import { emailSchema, websiteSchema } from '../formSchemas';
 import { parseWebsite } from '../links';
 import { toPhoneFields } from '../person';
 import { EMPTY_NAME_PARTS } from '../personName';
-import { normalizeDigits, parsePhones, splitPhoneField } from '../phoneNumbers';
+import { hasPhone, normalizeDigits, splitPhoneField } from '../phoneNumbers';
 import { EMPTY_ADDRESS_PARTS } from '../postalAddress';
 import { getSocialNetwork, parseSocialUrl } from '../socials';
 import { parseTimeline } from '../timelineText';
@@ -66,7 +66,7 @@ function readAddressPart(draft, { field, value, addressGroup = { id: '', label: 
 
 function readPhone(draft, { field, value, label = '' }) {
   const text = collapseWhitespace(normalizeDigits(value));
-  if (ROUNDED_NUMBER_PATTERN.test(text) || parsePhones(text).length === 0) return false;
+  if (ROUNDED_NUMBER_PATTERN.test(text) || !hasPhone(text)) return false;
   for (const number of splitPhoneField(text)) {
     draft.phones.push({ number, label: field === 'phone' ? '' : field });
   }

@@ -1,5 +1,6 @@
 import { formatDayAndMonth } from '../../utils/dates';
 import { extractDigits, foldText } from '../../utils/text';
+import { startInSlices } from '../../utils/timeSlices';
 import { getActivityTitle } from '../activities';
 import { getDisplayName } from '../displayName';
 import { getSearchDigits } from './phoneQueries';
@@ -66,7 +67,7 @@ function createSearchEntry(contact) {
 // An edit replaces the contact object, so a cached entry is never stale.
 const entries = new WeakMap();
 
-/** @returns {SearchEntry} Calling it ahead makes the first keystroke as fast as the later ones. */
+/** @returns {SearchEntry} */
 export function getSearchEntry(contact) {
   let entry = entries.get(contact);
   if (!entry) {
@@ -82,4 +83,16 @@ const entryLists = new WeakMap();
 export function listSearchEntries(contacts) {
   if (!entryLists.has(contacts)) entryLists.set(contacts, contacts.map(getSearchEntry));
   return entryLists.get(contacts);
+}
+
+/**
+ * Builds the entries of `contacts` in time slices, which makes the first keystroke as fast as the
+ * later ones. Returns a function that stops it.
+ */
+export function startIndexing(contacts) {
+  const newContacts = contacts.filter((contact) => !entries.has(contact));
+  return startInSlices(newContacts, (contact, index) => {
+    getSearchEntry(contact);
+    if (index === newContacts.length - 1) listSearchEntries(contacts);
+  });
 }

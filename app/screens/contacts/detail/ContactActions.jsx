@@ -3,7 +3,12 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import { formatContactText, getCallUrl, getMessageUrl } from '../../../contacts/contactActions';
+import {
+  formatContactText,
+  getCallUrl,
+  getMessageUrl,
+  listVoicePhones,
+} from '../../../contacts/contactActions';
 import { findEmailUrl } from '../../../contacts/followUpEmail';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
@@ -32,9 +37,11 @@ const ContactActions = ({ contact }) => {
   const { showDialog, showSuccess } = useOverlays();
   const openUrl = useOpenUrl();
   const sendFollowUps = useFollowUpEmails();
-  const [callUrl, messageUrl, emailUrl] = [getCallUrl, getMessageUrl, findEmailUrl].map((getUrl) =>
-    getUrl(contact),
-  );
+  const emailUrl = findEmailUrl(contact);
+  // A phone URL needs the numbering plans, which load only after a tap.
+  const hasVoicePhone = listVoicePhones(contact).length > 0;
+  const startCall = () => openUrl(getCallUrl(contact));
+  const writeMessage = () => openUrl(getMessageUrl(contact));
 
   const writeEmail = async () => {
     const choice = await showDialog(OptionDialog, { title: 'Email', options: EMAIL_OPTIONS });
@@ -46,8 +53,8 @@ const ContactActions = ({ contact }) => {
     showSuccess('Details copied');
   };
   const actions = [
-    callUrl && { label: 'Call', icon: 'phone', isPrimary: true, onPress: () => openUrl(callUrl) },
-    messageUrl && { label: 'Message', icon: 'message-text', onPress: () => openUrl(messageUrl) },
+    hasVoicePhone && { label: 'Call', icon: 'phone', isPrimary: true, onPress: startCall },
+    hasVoicePhone && { label: 'Message', icon: 'message-text', onPress: writeMessage },
     emailUrl && { label: 'Email', icon: 'email', onPress: writeEmail },
     { label: 'Copy', icon: 'content-copy', onPress: copyDetails },
   ].filter(Boolean);

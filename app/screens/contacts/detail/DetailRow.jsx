@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -16,4 +17,4 @@ const DetailRow = ({ icon, label, text, isSelectable = false }) => (
   </View>
 );
 
-export default DetailRow;
+export default memo(DetailRow);

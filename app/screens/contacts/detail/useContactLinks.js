@@ -1,5 +1,6 @@
 import { getEmailUrl, getPhoneUrl, getWebsiteUrl } from '../../../contacts/links';
 import { getPhoneLabelTitle, listPhones } from '../../../contacts/person';
+import { hasPhone } from '../../../contacts/phoneNumbers';
 import { getSocialNetwork, getSocialUrl, resolveSocial } from '../../../contacts/socials';
 import { useServices } from '../../../hooks/useServices';
 import { joinLines, replaceLoneSurrogates } from '../../../utils/text';
@@ -24,13 +25,13 @@ export function useContactLinks(contact) {
     text,
     open: url && (() => openUrl(url)),
   });
-  const createPhoneLink = ({ number, label }) =>
-    createLink(
-      getPhoneLabelTitle(label),
-      PHONE_ICONS.get(label) ?? 'phone-outline',
-      number,
-      getPhoneUrl(number),
-    );
+  // A phone URL needs the numbering plans, which load only after a tap.
+  const createPhoneLink = ({ number, label }) => ({
+    label: getPhoneLabelTitle(label),
+    icon: PHONE_ICONS.get(label) ?? 'phone-outline',
+    text: number,
+    open: hasPhone(number) ? () => openUrl(getPhoneUrl(number)) : null,
+  });
   const createSocialLink = (social) => {
     const { label, icon, profileUrlPrefix } = getSocialNetwork(social.network);
     return createLink(

@@ -7,6 +7,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { createMatchDescriber } from '../../../contacts/search/describeMatch';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { sumBy } from '../../../utils/numbers';
 import AlphabetIndex from './AlphabetIndex';
 import ContactRow from './ContactRow';
 
@@ -23,13 +24,14 @@ const isContact = (item) => Boolean(item?.id);
 const getItemType = (item) => (isContact(item) ? 'contact' : 'heading');
 const getItemKey = (item, index) => (isContact(item) ? item.id : `heading ${index}`);
 
-function listItems(sections) {
+function listItems(sections, maxCount) {
   const items = [];
-  sections.forEach((section) => {
+  for (const section of sections) {
+    if (items.length >= maxCount) break;
     items.push(section);
-    section.contacts.forEach((contact) => items.push(contact));
-  });
-  return items;
+    section.contacts.slice(0, maxCount).forEach((contact) => items.push(contact));
+  }
+  return items.slice(0, maxCount);
 }
 
 /**
@@ -49,19 +51,17 @@ const ContactList = ({
   const { haptics } = useServices();
   const today = useToday();
   const listRef = useRef(null);
-  const items = useMemo(() => listItems(sections), [sections]);
   const [scrolledKey, setScrolledKey] = useState(null);
   const hasScrolled = scrolledKey === filterKey;
   if (scrolledKey !== null && !hasScrolled) setScrolledKey(null);
-  const listedItems = useMemo(
-    () => (hasScrolled || hasIndex ? items : items.slice(0, UNSCROLLED_ITEM_COUNT)),
-    [hasIndex, hasScrolled, items],
-  );
-  const isShortList = !query && items.length <= UNSCROLLED_ITEM_COUNT;
+  const maxCount = hasScrolled || hasIndex ? Infinity : UNSCROLLED_ITEM_COUNT;
+  const items = useMemo(() => listItems(sections, maxCount), [maxCount, sections]);
+  const totalCount = sumBy(sections, ({ contacts }) => contacts.length + 1);
+  const isShortList = !query && totalCount <= UNSCROLLED_ITEM_COUNT;
   const describeMatch = useMemo(() => (query ? createMatchDescriber(query) : null), [query]);
   const lastSection = sections.at(-1);
   const firstSimilarIndex =
-    items.length - (lastSection.kind === 'similar' ? lastSection.contacts.length : 0);
+    totalCount - (lastSection.kind === 'similar' ? lastSection.contacts.length : 0);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -115,7 +115,7 @@ const ContactList = ({
     <>
       <FlashList
         ref={listRef}
-        data={listedItems}
+        data={items}
         drawDistance={hasScrolled || isShortList ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(filterKey)}
         renderItem={renderItem}

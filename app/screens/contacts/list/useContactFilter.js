@@ -6,10 +6,9 @@ import {
   listSectionContacts,
 } from '../../../contacts/contactSections';
 import { searchContacts } from '../../../contacts/search/searchContacts';
-import { getSearchEntry } from '../../../contacts/search/searchIndex';
+import { startIndexing } from '../../../contacts/search/searchIndex';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
-import { startInSlices } from '../../../utils/timeSlices';
 
 const NO_CHIP = {};
 
@@ -22,7 +21,6 @@ export function useContactFilter() {
   const [query, setQuery] = useState('');
   const [chip, setChip] = useState(NO_CHIP);
   const appliedQuery = useDeferredValue(query).trim();
-  useEffect(() => startInSlices(contacts, getSearchEntry), [contacts]);
 
   // The empty list has no filter controls, and an old filter would hide the next contact.
   if (contacts.length === 0 && (query !== '' || chip !== NO_CHIP)) {
@@ -43,6 +41,7 @@ export function useContactFilter() {
     return createSortedSections(taggedContacts, sortOrder, today);
   }, [contacts, dueSections, isDueOnly, sortOrder, tag, today]);
   const chipContacts = useMemo(() => listSectionContacts(chipSections), [chipSections]);
+  useEffect(() => startIndexing(chipContacts), [chipContacts]);
   const sections = useMemo(() => {
     if (!appliedQuery) return chipSections;
     const result = searchContacts(chipContacts, appliedQuery, tags);
