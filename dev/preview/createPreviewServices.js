@@ -80,7 +80,10 @@ export const createPreviewServices = async ({
       getMapsUrl: (address) => `geo:0,0?q=${encodeURIComponent(address)}`,
     },
     calendar: { openEventEditor: noop },
-    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    clipboard: {
+      copyText: (text) => navigator.clipboard.writeText(text),
+      readText: () => navigator.clipboard.readText(),
+    },
     haptics: { signalSelection: noop, signalSuccess: noop, signalImpact: noop },
     datePicker: { Calendar: DateInput },
     device,

@@ -47,7 +47,7 @@ export const createFakeServices = (overrides = {}) => {
     sharing: createFakeSharing(dependencies),
     linking: createFakeLinking(),
     calendar: { openEventEditor: jest.fn(async () => {}) },
-    clipboard: { copyText: jest.fn(async () => {}) },
+    clipboard: { copyText: jest.fn(async () => {}), readText: jest.fn(async () => '') },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalImpact: jest.fn() },
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },

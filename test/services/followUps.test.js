@@ -38,6 +38,11 @@ test.each(
   expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('readText resolves to the text of the native clipboard', async () => {
+  jest.spyOn(nativeClipboard, 'getStringAsync').mockResolvedValue('Head of Product');
+  expect(await clipboard.readText()).toBe('Head of Product');
+});
+
 test('copyText passes the text to the native clipboard', async () => {
   const setStringAsync = jest.spyOn(nativeClipboard, 'setStringAsync');
   await clipboard.copyText('Dana Reyes');

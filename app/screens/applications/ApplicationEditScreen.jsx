@@ -8,6 +8,7 @@ import StackHeader from '../../components/StackHeader';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { applicationFormSchema } from '../../resumes/applications/formSchemas';
+import PostingField from '../resumes/jobMatch/PostingField';
 import ColleagueHint from './ColleagueHint';
 import ResumeField from './ResumeField';
 import { useApplication } from './useApplication';
@@ -45,15 +46,7 @@ const ApplicationEditScreen = ({ navigation, route }) => {
           <ColleagueHint control={control} />
           <FormTextField control={control} name="role" label="Role" kind="name" />
           <FormTextField control={control} name="link" label="Link (optional)" kind="url" />
-          <FormTextField
-            control={control}
-            name="jobPosting"
-            label="Job posting"
-            lineCount={7}
-            scrollEnabled
-            numberOfLines={7}
-            placeholder="Paste the posting here"
-          />
+          <PostingField form={form} lineCount={7} />
           {application && (
             <FormTextField control={control} name="notes" label="Notes" lineCount={4} />
           )}

@@ -1,4 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -12,8 +14,8 @@ import { hasLetter, joinBody, splitBody } from '../../../resumes/applications/co
 import { getDocuments } from '../../../resumes/applications/documents';
 import { letterFormSchema } from '../../../resumes/applications/formSchemas';
 import { getLetterPhrases } from '../../../resumes/applications/letterPhrases';
+import Autosave from '../../resumes/Autosave';
 import PagePreview from '../../resumes/preview/PagePreview';
-import { useAutosavedForm } from '../../resumes/useAutosavedForm';
 import { useApplication } from '../useApplication';
 import LetterFields from './LetterFields';
 
@@ -50,12 +52,13 @@ const CoverLetterScreen = ({ route }) => {
   const updateApplication = useAppStore((state) => state.updateApplication);
   const [mode, setMode] = useState('edit');
   const goBack = useGoBack();
-  const { form } = useAutosavedForm({
+  const form = useForm({
     mode: 'onChange',
-    schema: letterFormSchema,
+    resolver: zodResolver(letterFormSchema),
     defaultValues: getFormValues(application, source),
-    onSave: (values) => updateApplication(application.id, { coverLetter: getCoverLetter(values) }),
   });
+  const storeLetter = (values) =>
+    updateApplication(application.id, { coverLetter: getCoverLetter(values) });
 
   const changeMode = (nextMode) => {
     Keyboard.dismiss();
@@ -81,6 +84,7 @@ const CoverLetterScreen = ({ route }) => {
       ) : (
         <LetterPreview application={application} source={source} values={form.getValues()} />
       )}
+      <Autosave form={form} schema={letterFormSchema} onSave={storeLetter} />
     </Screen>
   );
 };

@@ -1,21 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 import Button from '../../../components/Button';
 import ScrollArea from '../../../components/ScrollArea';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { personalDraftSchema, personalFormSchema } from '../../../resumes/formSchemas';
+import ResumeAutosave from '../ResumeAutosave';
 import { useResume } from '../useResume';
-import { useResumeForm } from '../useResumeForm';
 import PersonalFields from './PersonalFields';
 
 const ResumePersonalScreen = ({ route }) => {
   const { resume } = useResume(route.params.resumeId);
   const goBack = useGoBack();
-  const { form } = useResumeForm(resume, {
+  const form = useForm({
     defaultValues: { personal: resume.personal },
-    schema: personalFormSchema,
-    draftSchema: personalDraftSchema,
+    resolver: zodResolver(personalFormSchema),
     mode: 'onTouched',
   });
 
@@ -33,6 +34,7 @@ const ResumePersonalScreen = ({ route }) => {
       <ScrollArea>
         <PersonalFields control={form.control} />
       </ScrollArea>
+      <ResumeAutosave resumeId={resume.id} form={form} schema={personalDraftSchema} />
     </Screen>
   );
 };

@@ -1,3 +1,5 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import FormSection from '../../../components/form/FormSection';
@@ -7,18 +9,18 @@ import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { summaryFormSchema } from '../../../resumes/formSchemas';
+import ResumeAutosave from '../ResumeAutosave';
 import { describeSummary } from '../sectionForms';
 import { useResume } from '../useResume';
-import { useResumeForm } from '../useResumeForm';
 import { useSections } from '../useSections';
 
 const ResumeSummaryScreen = ({ route }) => {
   const { resume, entries } = useResume(route.params.resumeId);
   const { items, renameSection } = useSections(resume, entries);
   const goBack = useGoBack();
-  const { form } = useResumeForm(resume, {
+  const form = useForm({
     defaultValues: { summary: resume.summary },
-    schema: summaryFormSchema,
+    resolver: zodResolver(summaryFormSchema),
   });
 
   return (
@@ -51,6 +53,7 @@ const ResumeSummaryScreen = ({ route }) => {
           onPress={() => renameSection('summary')}
         />
       </ScrollArea>
+      <ResumeAutosave resumeId={resume.id} form={form} schema={summaryFormSchema} />
     </Screen>
   );
 };

@@ -1,22 +1,25 @@
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import FormSection from '../../../components/form/FormSection';
-import FormTextField from '../../../components/form/FormTextField';
 import ScrollArea from '../../../components/ScrollArea';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { postingFormSchema } from '../../../resumes/formSchemas';
+import ResumeAutosave from '../ResumeAutosave';
 import { useResume } from '../useResume';
-import { useResumeForm } from '../useResumeForm';
 import MatchResult from './MatchResult';
+import PostingField from './PostingField';
 
 const JobMatchScreen = ({ route }) => {
   const { resume, entries } = useResume(route.params.resumeId);
-  const { form, saveForm } = useResumeForm(resume, {
+  const autosaveRef = useRef(null);
+  const form = useForm({
     defaultValues: { jobPosting: resume.jobPosting },
-    schema: postingFormSchema,
+    resolver: zodResolver(postingFormSchema),
     mode: 'onChange',
   });
   // A posting from a backup may be empty or over the limit; neither has a result.
@@ -27,7 +30,7 @@ const JobMatchScreen = ({ route }) => {
   const showResult = async () => {
     if (!form.getValues('jobPosting').trim()) {
       form.setError('jobPosting', { message: 'Paste the text of a job posting' });
-    } else if ((await form.trigger()) && (await saveForm())) {
+    } else if ((await form.trigger()) && (await autosaveRef.current.saveForm())) {
       Keyboard.dismiss();
       setIsEditing(false);
     }
@@ -46,20 +49,18 @@ const JobMatchScreen = ({ route }) => {
               See which of a posting’s key terms your resume has and lacks. The comparison runs on
               this phone.
             </AppText>
-            <FormTextField
-              control={form.control}
-              name="jobPosting"
-              label="Job posting"
-              lineCount={10}
-              scrollEnabled
-              numberOfLines={10}
-              placeholder="Paste the posting here"
-            />
+            <PostingField form={form} lineCount={10} />
           </FormSection>
         ) : (
           <MatchResult resume={resume} entries={entries} onEditPosting={() => setIsEditing(true)} />
         )}
       </ScrollArea>
+      <ResumeAutosave
+        ref={autosaveRef}
+        resumeId={resume.id}
+        form={form}
+        schema={postingFormSchema}
+      />
     </Screen>
   );
 };

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import pLimit from 'p-limit';
-import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useSaveOnExit } from './useSaveOnExit';
@@ -9,20 +7,20 @@ import { useSaveOnExit } from './useSaveOnExit';
 const AUTOSAVE_DELAY_MS = 600;
 
 /**
- * A form that saves itself. `schema` decides which errors show, and `draftSchema` which values go
- * to `onSave`. Returns { form, saveForm }; `saveForm` resolves to its success.
+ * Passes the values of `form` that satisfy `schema` to `onSave`, after each change and before the
+ * screen is left. `ref` gets { saveForm }, which resolves to its success. As a component of its
+ * own, it spares the screen a render at each change of the pending state.
  */
-export function useAutosavedForm({ defaultValues, schema, draftSchema = schema, mode, onSave }) {
+const Autosave = ({ ref, form, schema, onSave }) => {
   const { showError } = useOverlays();
-  const form = useForm({ defaultValues, mode, resolver: zodResolver(schema) });
   const [hasChanges, setHasChanges] = useState(false);
-  const savedTextRef = useRef(JSON.stringify(defaultValues));
   const getValuesText = () => JSON.stringify(form.getValues());
+  const savedTextRef = useRef(getValuesText());
 
   const writeChanges = async () => {
     const valuesText = getValuesText();
     if (valuesText !== savedTextRef.current) {
-      const { data: changes } = draftSchema.safeParse(form.getValues());
+      const { data: changes } = schema.safeParse(form.getValues());
       if (!changes) return false;
       try {
         await onSave(changes);
@@ -55,6 +53,9 @@ export function useAutosavedForm({ defaultValues, schema, draftSchema = schema, 
     };
   }, [form, scheduleSave]);
   useSaveOnExit({ hasChanges, saveForm });
+  useImperativeHandle(ref, () => ({ saveForm }));
 
-  return { form, saveForm };
-}
+  return null;
+};
+
+export default Autosave;
