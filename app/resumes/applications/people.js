@@ -14,23 +14,28 @@ function getDomainKey(host) {
   return splitFoldedWords(getDomainWithoutSuffix(host)).join('');
 }
 
-/** An edit replaces the contact object, so a cached result is never stale. */
-function cacheByContact(compute) {
+/** An edit replaces the record object, so a cached result is never stale. */
+function cacheByRecord(compute) {
   const results = new WeakMap();
-  return (contact) => {
-    if (!results.has(contact)) results.set(contact, compute(contact));
-    return results.get(contact);
+  return (record) => {
+    if (!results.has(record)) results.set(record, compute(record));
+    return results.get(record);
   };
 }
 
-const getEmployerText = cacheByContact(({ company, emails }) =>
+const getEmployerText = cacheByRecord(({ company, emails }) =>
   foldText(`${removeConjunction(company)} ${emails}`),
 );
 
-const getContactKeys = cacheByContact(({ company, emails }) => {
+const getContactKeys = cacheByRecord(({ company, emails }) => {
   const domainKeys = emails.map((email) => getDomainKey(email.trim().split('@').at(-1)));
   return [getEmployerKey(company), ...domainKeys].filter(Boolean);
 });
+
+/** Every key of an application starts with these letters, and testing them needs no domain list. */
+const getKeyPrefix = cacheByRecord(({ company }) =>
+  [...getEmployerKey(company)].slice(0, MIN_DOMAIN_STEM_LENGTH).join(''),
+);
 
 /** The link's domain counts only if it resembles the company, since most links go to job boards. */
 function getApplicationKeys({ company, link }) {
@@ -45,15 +50,13 @@ function getApplicationKeys({ company, link }) {
 
 /** Returns the contacts whose company or email domain is that of `application`. */
 export function findColleagues(application, contacts) {
+  const prefix = getKeyPrefix(application);
+  if (!prefix) return [];
+  const prefixPattern = new RegExp([...prefix].join('\\W*'));
+  const candidates = contacts.filter((contact) => prefixPattern.test(getEmployerText(contact)));
+  if (candidates.length === 0) return [];
   const keys = getApplicationKeys(application);
-  if (keys.length === 0) return [];
-  // Every key starts with these letters. Testing them first spares the keys of most contacts.
-  const prefixPattern = new RegExp([...keys[0]].slice(0, MIN_DOMAIN_STEM_LENGTH).join('\\W*'));
-  return contacts.filter(
-    (contact) =>
-      prefixPattern.test(getEmployerText(contact)) &&
-      getContactKeys(contact).some((key) => keys.includes(key)),
-  );
+  return candidates.filter((contact) => getContactKeys(contact).some((key) => keys.includes(key)));
 }
 
 /** Returns the colleagues that the user has not unlinked, and the contacts that the user linked. */
@@ -65,10 +68,7 @@ export function findLinkedContacts(application, contacts) {
   return contacts.filter(({ id }) => ids.has(id));
 }
 
-/** Returns the applications that are linked to at least one of `contacts`. */
-export function findLinkedApplications(applications, contacts) {
-  if (applications.length === 0) return [];
-  const contactIds = new Set(contacts.map(({ id }) => id));
+function indexIdsByKey(contacts) {
   const idsByKey = new Map();
   for (const contact of contacts) {
     for (const key of getContactKeys(contact)) {
@@ -76,12 +76,21 @@ export function findLinkedApplications(applications, contacts) {
       idsByKey.get(key).push(contact.id);
     }
   }
+  return idsByKey;
+}
+
+/** Returns the applications that are linked to at least one of `contacts`. */
+export function findLinkedApplications(applications, contacts) {
+  if (applications.length === 0) return [];
+  const contactIds = new Set(contacts.map(({ id }) => id));
+  const employerText = splitFoldedWords(contacts.map(getEmployerText).join(' ')).join('');
+  let idsByKey;
   return applications.filter((application) => {
     const isLinked = (id) => contactIds.has(id) && !application.unlinkedContactIds.includes(id);
-    return (
-      application.linkedContactIds.some(isLinked) ||
-      getApplicationKeys(application).some((key) => idsByKey.get(key)?.some(isLinked))
-    );
+    if (application.linkedContactIds.some(isLinked)) return true;
+    if (!employerText.includes(getKeyPrefix(application))) return false;
+    idsByKey ??= indexIdsByKey(contacts);
+    return getApplicationKeys(application).some((key) => idsByKey.get(key)?.some(isLinked));
   });
 }
 

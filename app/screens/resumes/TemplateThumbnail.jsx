@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/useTheme';
 import { useResumeLayout } from './useResumeLayout';
 
 // In points on the screen. Smaller text is drawn as strokes, which take far fewer native views.
-const MIN_TEXT_SIZE = 1.2;
+const MIN_TEXT_SIZE = 2.2;
 const STROKE_HEIGHT_EM = 0.5;
 const STROKE_OPACITY = 0.55;
 const ANCHORS = { left: ['start', 0], center: ['middle', 0.5], right: ['end', 1] };
@@ -50,12 +50,23 @@ function renderOutline({ x, y, height, glyphs, color }) {
   ));
 }
 
+/** Returns the path data of one stroke for each word, as if all characters had one width. */
+function getWordStrokes({ x, y, width, text, style }) {
+  const characterWidth = width / text.length;
+  const height = (style.size * STROKE_HEIGHT_EM).toFixed(1);
+  const strokes = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+    const left = Math.round(x + index * characterWidth);
+    return `M${left} ${Math.round(y)}h${Math.round(word.length * characterWidth)}v-${height}H${left}z`;
+  });
+  return strokes.join('');
+}
+
 /** Returns one path for each color. */
 function renderStrokes(textItems) {
   const pathsByColor = {};
-  for (const { x, y, width, style } of textItems) {
-    const stroke = `M${x} ${y}h${width}v${-style.size * STROKE_HEIGHT_EM}H${x}z`;
-    pathsByColor[style.color] = (pathsByColor[style.color] ?? '') + stroke;
+  for (const item of textItems) {
+    const { color } = item.style;
+    pathsByColor[color] = (pathsByColor[color] ?? '') + getWordStrokes(item);
   }
   return Object.entries(pathsByColor).map(([color, path]) => (
     <Path key={color} d={path} fill={color} opacity={STROKE_OPACITY} />
@@ -67,8 +78,7 @@ const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
   const { shadows } = useTheme();
   const areFontsReady = useDisplayFonts();
   const photoSource = useStoredImageSource(resume.photoUri);
-  const { pages, fittedResume } = useResumeLayout(resume, entries, templateId, letter);
-  const { design } = fittedResume;
+  const { pages, design } = useResumeLayout(resume, entries, templateId, letter);
   const scale = width / design.width;
   const getItems = (type) => pages[0].items.filter((item) => item.type === type);
   const isLegible = ({ style }) => style.size * scale >= MIN_TEXT_SIZE;

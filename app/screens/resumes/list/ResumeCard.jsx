@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -56,18 +57,18 @@ const ResumeCard = ({ resume, onDuplicate, onDelete }) => {
           icon="content-copy"
           label="Duplicate"
           aria-label={`Duplicate ${title}`}
-          onPress={onDuplicate}
+          onPress={() => onDuplicate(resume)}
           className="-ml-2 shrink"
         />
         <IconButton
           icon="trash-can-outline"
           color="muted"
           label={`Delete ${title}`}
-          onPress={onDelete}
+          onPress={() => onDelete(resume)}
         />
       </View>
     </Surface>
   );
 };
 
-export default ResumeCard;
+export default memo(ResumeCard);

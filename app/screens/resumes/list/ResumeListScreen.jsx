@@ -44,11 +44,7 @@ const ResumeListScreen = ({ navigation }) => {
   };
 
   const renderResume = ({ item }) => (
-    <ResumeCard
-      resume={item}
-      onDuplicate={() => duplicateResume(item)}
-      onDelete={() => confirmDeletion(item)}
-    />
+    <ResumeCard resume={item} onDuplicate={duplicateResume} onDelete={confirmDeletion} />
   );
 
   const renderResumes = () =>

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useCallback, useContext } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { StoreContext } from '../../../hooks/useAppStore';
 import { useOverlays } from '../../../hooks/useOverlays';
@@ -29,18 +29,21 @@ export function useResumeListActions() {
     { leading: true, trailing: false },
   );
 
-  const confirmDeletion = async (resume) => {
-    const dependents = describeResumeDependents(store.getState().applications, resume.id);
-    const isConfirmed = await confirm({
-      ...DELETE_CONFIRMATION,
-      title: `Delete ${getDisplayTitle(resume)}?`,
-      message: joinNonEmpty(
-        ['All of its entries go too.', dependents, 'This can’t be undone.'],
-        ' ',
-      ),
-    });
-    if (isConfirmed) await store.getState().deleteResume(resume.id);
-  };
+  const confirmDeletion = useCallback(
+    async (resume) => {
+      const dependents = describeResumeDependents(store.getState().applications, resume.id);
+      const isConfirmed = await confirm({
+        ...DELETE_CONFIRMATION,
+        title: `Delete ${getDisplayTitle(resume)}?`,
+        message: joinNonEmpty(
+          ['All of its entries go too.', dependents, 'This can’t be undone.'],
+          ' ',
+        ),
+      });
+      if (isConfirmed) await store.getState().deleteResume(resume.id);
+    },
+    [confirm, store],
+  );
 
   return { duplicateResume, confirmDeletion };
 }
