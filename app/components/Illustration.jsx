@@ -1,11 +1,17 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
+import ApplicationArtwork from './illustrations/ApplicationArtwork';
 import CameraArtwork from './illustrations/CameraArtwork';
 import ContactsArtwork from './illustrations/ContactsArtwork';
 import ResumeArtwork from './illustrations/ResumeArtwork';
 
-const ARTWORKS = { camera: CameraArtwork, contacts: ContactsArtwork, resume: ResumeArtwork };
+const ARTWORKS = {
+  application: ApplicationArtwork,
+  camera: CameraArtwork,
+  contacts: ContactsArtwork,
+  resume: ResumeArtwork,
+};
 const FULL_WIDTH = 280;
 const FULL_HEIGHT = 220;
 const MAX_WINDOW_FRACTION = 0.27;

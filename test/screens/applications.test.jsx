@@ -135,6 +135,85 @@ test('a missing term becomes a skill', async () => {
   expect(await screen.findByText('2 of 2 terms match')).toBeOnTheScreen();
 });
 
+test('a missing term becomes a skill of the copy of a deleted resume', async () => {
+  const resumeCopy = { resume, entries: resumeEntries };
+  const services = await openApplication({ resumeId: 'deleted', resumeCopy });
+  await pressButton('Tailor');
+  await pressButton('Add SQL to Skills');
+  await pressButton('Add skill');
+  await screen.findByText('2 of 2 terms match');
+  expect(await readStoredState(services)).toMatchObject({
+    applications: [{ resumeCopy: { entries: [{}, { section: 'skill', heading: 'SQL' }] } }],
+    resumeEntries: [{ id: resumeEntries[0].id }],
+  });
+});
+
+describe('Paste', () => {
+  async function openForm(clipboardText) {
+    const { clipboard } = await openList();
+    clipboard.readText.mockResolvedValue(clipboardText);
+    await pressButton('New application');
+  }
+
+  test('fills the posting', async () => {
+    await openForm('You know SQL.\n');
+    await pressButton('Paste');
+    expect(await screen.findByDisplayValue('You know SQL.')).toBeOnTheScreen();
+  });
+
+  test('keeps a typed posting unless the user confirms', async () => {
+    await openForm('You know SQL.');
+    await fillField('Job posting', 'You know Figma.');
+    await pressButton('Paste');
+    await pressButton('Cancel');
+    expect(screen.getByDisplayValue('You know Figma.')).toBeOnTheScreen();
+  });
+
+  test('says what to do when the clipboard is empty', async () => {
+    await openForm('');
+    await pressButton('Paste');
+    expect(await screen.findByText(/^Copy the posting first/)).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  test('from the tailoring screen offers to mark the application as applied', async () => {
+    const services = await openApplication();
+    await pressButton('Tailor');
+    await shareDocuments(services);
+    await screen.findByText('Mark as applied?');
+    await pressButton('Confirm');
+    expect(await screen.findByRole('button', { name: 'Open sent PDF' })).toBeOnTheScreen();
+  });
+
+  test('leaves the application saved after Not yet', async () => {
+    const services = await openApplication();
+    await shareDocuments(services);
+    await pressButton('Not yet');
+    expect((await readStoredState(services)).applications[0].status).toBe('saved');
+  });
+
+  test('a sent application asks nothing', async () => {
+    const services = await openApplication();
+    await pressButton('Mark applied');
+    await pressButton('Confirm');
+    await screen.findByRole('button', { name: 'Open sent PDF' });
+    await shareDocuments(services);
+    await waitFor(() => expect(screen.queryByText('What are you sending?')).toBeNull());
+    expect(screen.queryByText('Mark as applied?')).toBeNull();
+  });
+
+  test('stays open after a cancelled export', async () => {
+    const { fileSaver } = await openApplication();
+    const saveFile = jest.spyOn(fileSaver, 'saveFile').mockResolvedValue({ status: 'cancelled' });
+    await pressButton('Share');
+    await pressButton('Export PDF');
+    await waitFor(() => expect(saveFile).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Export PDF', busy: false });
+    expect(screen.getByText('What are you sending?')).toBeOnTheScreen();
+  });
+});
+
 test('a tailored summary is stored with the application only', async () => {
   const services = await openApplication();
   await pressButton('Tailor');

@@ -10,7 +10,7 @@ import { useDocumentActions } from './useDocumentActions';
 const ApplicationPreviewScreen = ({ route }) => {
   const { applicationId, documentKind } = route.params;
   const state = useApplication(applicationId);
-  const { editMissingField } = useDocumentActions(state);
+  const { editMissingField, offerToMarkApplied } = useDocumentActions(state);
   const document = state.documents?.[documentKind];
   if (!document) return <Screen />;
 
@@ -19,7 +19,7 @@ const ApplicationPreviewScreen = ({ route }) => {
       <StackHeader title={getCompanyName(state.application)} />
       <PagePreview {...document} />
       <Footer>
-        <PdfActions {...document} onEditField={editMissingField} />
+        <PdfActions {...document} onEditField={editMissingField} onDone={offerToMarkApplied} />
       </Footer>
     </Screen>
   );

@@ -36,14 +36,15 @@ const DocumentOption = ({ label, document, isSelected, onPress }) => {
   );
 };
 
+/** Answers true once a document is shared, exported or printed. */
 const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
   const kinds = Object.keys(DOCUMENT_LABELS).filter((kind) => documents[kind]);
   const [selectedKind, setSelectedKind] = useState(kinds[0]);
   const { getActionProps } = usePdfActions({
     ...documents[selectedKind],
-    onDone: onAnswer,
+    onDone: () => onAnswer(true),
     onEditField: (fieldName) => {
-      onAnswer();
+      onAnswer(false);
       onEditField(fieldName);
     },
   });
@@ -56,7 +57,7 @@ const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
     <Dialog
       title="What are you sending?"
       message={getCompanyName(application)}
-      onClose={onAnswer}
+      onClose={() => onAnswer(false)}
       actions={
         <View className="gap-2.5">
           <Button icon="export-variant" label="Share" {...getActionProps('share')} />
@@ -64,7 +65,7 @@ const ShareDialog = ({ application, documents, onEditField, onAnswer }) => {
             <Button variant="secondary" label="Export PDF" {...getActionProps('export')} />
             <Button variant="secondary" label="Print" {...getActionProps('print')} />
           </ButtonRow>
-          <Button variant="quiet" size="compact" label="Cancel" onPress={onAnswer} />
+          <Button variant="quiet" size="compact" label="Cancel" onPress={() => onAnswer(false)} />
         </View>
       }
     >

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOverlays } from '../../hooks/useOverlays';
+import StatusDialog from './detail/StatusDialog';
 import ShareDialog from './ShareDialog';
 
-/** Returns { openPreview, openShareDialog, editMissingField } for a result of useApplication. */
+/**
+ * Returns { openPreview, openShareDialog, editMissingField, offerToMarkApplied } for a result of
+ * useApplication.
+ */
 export function useDocumentActions({ application, storedResume, documents }) {
   const navigation = useNavigation();
   const { showDialog } = useOverlays();
@@ -14,12 +18,25 @@ export function useDocumentActions({ application, storedResume, documents }) {
       ? navigation.navigate('ResumePersonal', { resumeId: storedResume.id })
       : navigation.navigate('ApplicationEdit', { applicationId });
 
+  const offerToMarkApplied = async () => {
+    if (application.status !== 'saved') return;
+    const dialogProps = { application, status: 'applied', cancelLabel: 'Not yet' };
+    const isApplied = await showDialog(StatusDialog, dialogProps);
+    // The documents are frozen now, so the screens that edit them close.
+    if (isApplied) navigation.popTo('Application', { applicationId });
+  };
+
+  const openShareDialog = async () => {
+    const dialogProps = { application, documents, onEditField: editMissingField };
+    if (await showDialog(ShareDialog, dialogProps)) await offerToMarkApplied();
+  };
+
   return {
     editMissingField,
+    offerToMarkApplied,
+    openShareDialog,
     /** `documentKind` is a key of `documents`. */
     openPreview: (documentKind) =>
       navigation.navigate('ApplicationPreview', { applicationId, documentKind }),
-    openShareDialog: () =>
-      showDialog(ShareDialog, { application, documents, onEditField: editMissingField }),
   };
 }

@@ -10,7 +10,7 @@ import {
 import { getToday } from '../../utils/dates';
 import { buildRecord } from '../transaction';
 
-const FROZEN_FIELD_NAMES = [...Object.keys(NO_DIFFERENCES), 'coverLetter'];
+const FROZEN_FIELD_NAMES = [...Object.keys(NO_DIFFERENCES), 'coverLetter', 'resumeCopy'];
 
 function putChanges(transaction, application, changes) {
   const edited = buildRecord('applications', application, { ...changes, id: application.id });
@@ -54,6 +54,20 @@ export function setApplicationItemHidden(transaction, id, itemId, hidden) {
   );
   const changes = getVisibilityChanges(application, source, itemId, hidden);
   return updateApplication(transaction, id, changes);
+}
+
+/** Like `saveResumeEntry`, in the copy that the application `id` holds of its deleted resume. */
+export function saveApplicationEntry(transaction, id, values) {
+  const { resumeCopy } = transaction.getRecord('applications', id);
+  const otherEntries = resumeCopy.entries.filter((entry) => entry.id !== values.id);
+  const entry = buildRecord('resumeEntries', null, {
+    id: transaction.createId(),
+    order: Math.max(-1, ...otherEntries.map(({ order }) => order)) + 1,
+    ...values,
+  });
+  const entries = [...otherEntries, entry].sort((first, second) => first.order - second.order);
+  updateApplication(transaction, id, { resumeCopy: { ...resumeCopy, entries } });
+  return entry;
 }
 
 export function setApplicationContactLinked(transaction, id, contactId, isLinked) {

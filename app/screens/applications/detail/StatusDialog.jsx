@@ -26,7 +26,8 @@ function describeEffect(application, status) {
     : 'Deckle keeps the resume exactly as it is now.';
 }
 
-const StatusDialog = ({ application, status, onAnswer }) => {
+/** Answers true once `status` is stored. */
+const StatusDialog = ({ application, status, cancelLabel, onAnswer }) => {
   const setApplicationStatus = useAppStore((state) => state.setApplicationStatus);
   const { device } = useServices();
   const [date, setDate] = useState(application.statusDates[status] ?? getToday);
@@ -34,14 +35,15 @@ const StatusDialog = ({ application, status, onAnswer }) => {
   const saveStatus = async () => {
     const paperSize = getPaperSize({}, device.getRegionCode());
     await setApplicationStatus(application.id, { status, date, paperSize });
-    onAnswer();
+    onAnswer(true);
   };
 
   return (
     <Dialog
       title={status === application.status ? 'Change the date' : TITLES[status]}
       message={describeEffect(application, status)}
-      onClose={onAnswer}
+      cancelLabel={cancelLabel}
+      onClose={() => onAnswer(false)}
       confirmButton={{
         label: 'Confirm',
         variant: application.sent && status === 'saved' ? 'destructive' : 'primary',

@@ -44,7 +44,7 @@ const ApplicationList = ({ onStartResume }) => {
   if (applications.length === 0) {
     return (
       <EmptyState
-        illustration={<Illustration name="resume" />}
+        illustration={<Illustration name="application" />}
         title="No applications yet"
         message="Tailor a resume to each job, keep what you sent, and see who you know there."
       >

@@ -10,7 +10,6 @@ import StackHeader from '../../../components/StackHeader';
 import Surface from '../../../components/Surface';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useGoBack } from '../../../hooks/useGoBack';
-import { useOverlays } from '../../../hooks/useOverlays';
 import { getSectionEntries, getSections } from '../../../resumes/sections';
 import { getDisplayTitle } from '../../resumes/getDisplayTitle';
 import { useJobMatch } from '../../resumes/jobMatch/useJobMatch';
@@ -22,8 +21,11 @@ import { useDocumentActions } from '../useDocumentActions';
 import MatchPanel from './MatchPanel';
 import TailorSection from './TailorSection';
 
-const DELETED_RESUME_MESSAGE =
-  'Choose another resume in “Posting and notes” to add skills. This one was deleted.';
+function describeSkillAddition(storedResume) {
+  return storedResume
+    ? `It goes into ${getDisplayTitle(storedResume)} and every unsent application that uses it.`
+    : 'It goes into this application’s copy of the resume.';
+}
 
 const ApplicationTailorScreen = ({ navigation, route }) => {
   const { applicationId } = route.params;
@@ -32,9 +34,13 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
   const { resume, entries } = documents.resume;
   const setItemHidden = useAppStore((store) => store.setApplicationItemHidden);
   const match = useJobMatch(application.jobPosting, resume, entries);
-  const addResumeSkill = useSkillAddition(source.resume, source.entries);
+  const saveApplicationEntry = useAppStore((store) => store.saveApplicationEntry);
+  const addResumeSkill = useSkillAddition(
+    source.resume,
+    source.entries,
+    storedResume ? undefined : (values) => saveApplicationEntry(applicationId, values),
+  );
   const { openPreview, openShareDialog } = useDocumentActions(state);
-  const { showError } = useOverlays();
   const goBack = useGoBack();
 
   const openScreen = (name) => navigation.navigate(name, { applicationId });
@@ -43,9 +49,7 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
     [applicationId, setItemHidden],
   );
   const addSkill = async (term) => {
-    if (!storedResume) return showError(DELETED_RESUME_MESSAGE);
-    const message = `It goes into ${getDisplayTitle(storedResume)} and every unsent application that uses it.`;
-    const skill = await addResumeSkill(term, message);
+    const skill = await addResumeSkill(term, describeSkillAddition(storedResume));
     return skill && changeVisibility(skill.id, false);
   };
 

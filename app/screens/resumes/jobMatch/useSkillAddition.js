@@ -4,9 +4,10 @@ import { foldText } from '../../../utils/text';
 
 /**
  * Returns `addSkill(term, message)`, which asks and then adds `term` to the resume, or shows a
- * hidden skill of that name. It resolves to the entry, or to null when cancelled.
+ * hidden skill of that name. It resolves to the entry, or to null when cancelled. `saveEntry`
+ * replaces the store's action for a resume that is not stored.
  */
-export function useSkillAddition(resume, entries) {
+export function useSkillAddition(resume, entries, saveEntry) {
   const saveResumeEntry = useAppStore((state) => state.saveResumeEntry);
   const { confirm } = useOverlays();
 
@@ -22,7 +23,7 @@ export function useSkillAddition(resume, entries) {
       ({ section, heading }) => section === 'skill' && foldText(heading) === foldText(term),
     );
     const heading = term.replace(/^\p{Ll}(?!.*\p{Lu})/u, (letter) => letter.toUpperCase());
-    return saveResumeEntry({
+    return (saveEntry ?? saveResumeEntry)({
       resumeId: resume.id,
       section: 'skill',
       heading,

@@ -63,8 +63,8 @@ export function usePdfActions({ resume, entries, letter, onEditField, onDone }) 
     if (!(await confirmAddresses(resume, () => onEditField('email')))) return null;
     setBusyAction(action);
     try {
-      await actions[action](await writeNamedPdf());
-      return onDone?.();
+      const result = await actions[action](await writeNamedPdf());
+      return result?.status === 'cancelled' ? null : onDone?.();
     } finally {
       setBusyAction(null);
     }
