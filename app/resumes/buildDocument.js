@@ -13,12 +13,13 @@ const PAGE_HEIGHT_TOLERANCE = 2;
 const formatPixels = (length) => `${Number(length.toFixed(2))}px`;
 
 // WebKit prints 7% too large unless the body's own width makes it shrink the page to fit.
+// Each embedded face has its own weight, so only a fallback font is ever made bold.
 // Ligatures extract as the wrong text, and so does a kerned pair of spaced capitals.
 const getBaseStyles = ({ width, height }) => `
 @page { margin: 0; }
 * { margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { width: ${width}px; font-synthesis: none; font-variant-ligatures: none; text-rendering: geometricPrecision; }
+body { width: ${width}px; font-synthesis: weight; font-variant-ligatures: none; text-rendering: geometricPrecision; }
 .page { position: relative; height: ${height - PAGE_HEIGHT_TOLERANCE}px; overflow: hidden; break-inside: avoid; }
 .page + .page { break-before: page; }
 .page > * { position: absolute; }
@@ -44,6 +45,13 @@ function getTextPosition({ x, width, align }, pageWidth) {
   return `left:${formatPixels(x)};width:${formatPixels(width)};display:flex;justify-content:center;align-items:baseline`;
 }
 
+function renderSuffix({ suffix, direction }) {
+  if (!suffix) return '';
+  const { face, size, color } = suffix.style;
+  const style = `font-size:${formatPixels(size)};color:${color}`;
+  return ` <span class="${face}" dir="${direction}" style="${style}">${escapeHtml(suffix.text)}</span>`;
+}
+
 function renderText(item, { design }) {
   const { face, size, color, letterSpacing } = item.style;
   const declarations = [
@@ -56,7 +64,7 @@ function renderText(item, { design }) {
   ];
   const text = escapeHtml(item.text);
   const content = item.url ? `<a href="${escapeHtml(item.url)}">${text}</a>` : text;
-  return `<p class="${face}" dir="${item.direction}" style="${declarations.join(';')}">${content}</p>`;
+  return `<p class="${face}" dir="${item.direction}" style="${declarations.join(';')}">${content}${renderSuffix(item)}</p>`;
 }
 
 function getFrameStyle({ x, y, width, height, radii = [0] }) {
@@ -91,7 +99,10 @@ const ITEM_RENDERERS = {
 export function buildDocument(pages, options) {
   const { title, languageCode, paperSize, design } = options;
   const faces = new Set(
-    pages.flatMap(({ items }) => items.flatMap(({ style }) => style?.face ?? [])),
+    pages
+      .flatMap(({ items }) => items)
+      .flatMap(({ style, suffix }) => [style?.face, suffix?.style.face])
+      .filter(Boolean),
   );
   const renderItem = (item) => ITEM_RENDERERS[item.type](item, options);
   const body = pages.map(

@@ -11,6 +11,9 @@ const writeUrl = (website) => getWebsiteUrl(website) ?? website;
 
 const joinItems = (items) => joinNonEmpty(items, ', ');
 const formatList = (label, items) => (items.some(Boolean) ? `${label}: ${joinItems(items)}` : '');
+/** Some files describe each course in a sentence. */
+const formatCourses = (courses) =>
+  courses.every((course) => course.endsWith('.')) ? courses : [formatList('Courses', courses)];
 const writeDate = (month, precision) => (precision === 'year' ? month?.slice(0, 4) : month);
 const writeStart = (entry) => writeDate(entry.startDate, entry.startPrecision);
 const writeEnd = (entry) => writeDate(entry.endDate, entry.endPrecision);
@@ -92,7 +95,7 @@ export const SECTION_FORMATS = {
       heading: joinItems([item.studyType, item.area]),
       subheading: item.institution,
       level: item.score,
-      bullets: [...item.highlights, formatList('Courses', item.courses)],
+      bullets: [...item.highlights, ...formatCourses(item.courses)],
     }),
     write: (entry) => ({
       studyType: entry.heading,

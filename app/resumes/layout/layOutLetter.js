@@ -2,7 +2,8 @@ import { createStyle } from '../design';
 import { createTemplate } from '../templates';
 import { layOutParagraphs } from '../templates/sections';
 import { layOutPages } from './layOutPages';
-import { layOutTextWithNote, updateFirstRow } from './rows';
+import { layOutTextWithNote } from './notes';
+import { updateFirstRow } from './rows';
 
 const TEXT_SIZE = 14;
 const LEADING = 1.64;

@@ -16,7 +16,7 @@ function splitLead(sections, template) {
  * @returns {import('./layOutPages').Page[]}
  */
 export function layOutResume(content, design) {
-  const template = createTemplate(design);
+  const template = createTemplate(design, content.direction);
   const { lead, otherSections } = splitLead(content.sections, template);
   const leadHeader = lead && template.layOutHeader(content, lead.text);
   // Only flowing text can continue on the next page, so a long summary stays a section.

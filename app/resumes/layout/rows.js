@@ -1,7 +1,5 @@
 import { sumBy } from '../../utils/numbers';
-import { NOTE_SEPARATOR } from '../printedMarks';
-import { measureText } from './measureText';
-import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
+import { wrapText } from './wrapText';
 
 /**
  * One thing to draw, in pixels. Layout runs left to right; a right-to-left page is mirrored last.
@@ -17,6 +15,8 @@ import { hasRightToLeftText, measureLongestWord, wrapText } from './wrapText';
  *   printed width differs from `width`.
  * @property {string} [paragraph] The text that the line is part of, which decides its direction.
  * @property {?string} [url]
+ * @property {{ text: string, style: object }} [suffix] Follows `text` at its printed width, and is
+ *   part of `width`.
  * @property {string} [color] Of a box or outline.
  * @property {number[]} [radii] Of a box or photo, clockwise from the top left.
  * @property {{ path: string, x: number }[]} [glyphs] Of an outline, in font units.
@@ -38,11 +38,7 @@ const BASELINE_OFFSET = 0.36;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 // Text extraction joins two runs that are closer than about one character.
 export const RUN_GAP = 18;
-const MAX_NOTE_FRACTION = 0.45;
 const MIN_LINES_AT_BREAK = 2;
-const LABEL_GAP_EM = 0.35;
-// Wide enough for separate runs in pdf.js, and narrow enough for one line in Poppler.
-const SEPARATOR_GAP_EM = 0.66;
 // Poppler copies lines of one size as one block if their baselines are under 1.5 em apart.
 const MAX_BLOCK_LEADING = 1.49;
 
@@ -52,7 +48,8 @@ export const limitLeading = (style) => ({
   lineHeight: Math.min(style.lineHeight, Math.floor(style.size * MAX_BLOCK_LEADING)),
 });
 
-const getBaseline = ({ lineHeight, size }) => Math.round(lineHeight / 2 + size * BASELINE_OFFSET);
+export const getBaseline = ({ lineHeight, size }) =>
+  Math.round(lineHeight / 2 + size * BASELINE_OFFSET);
 
 export const insetColumn = ({ x, width }, left, right = 0) => ({
   x: x + left,
@@ -105,67 +102,4 @@ export function layOutText(text, style, column, { align = 'left', url = null, in
       breakKind: getLineBreakKind(index, lines.length),
     };
   });
-}
-
-/** Returns `rows` with `otherRows` beside the last of them, and later in the text. */
-function joinRows(rows, otherRows) {
-  if (rows.length === 0 || otherRows.length === 0) return [...rows, ...otherRows];
-  const offset =
-    getRowsHeight(rows.slice(0, -1)) + rows.at(-1).items[0].y - otherRows[0].items[0].y;
-  const items = [...stackRows(rows, 0), ...stackRows(otherRows, offset)];
-  const otherHeight = otherRows.length > 1 ? offset + getRowsHeight(otherRows) : 0;
-  return [{ items, height: Math.max(getRowsHeight(rows), otherHeight), gap: 0 }];
-}
-
-/** Sets `note` at the right of `text`, or below it when a word of either would not fit. */
-export function layOutTextWithNote(text, style, note, noteStyle, column) {
-  const maxNoteWidth = Math.max(
-    column.width * MAX_NOTE_FRACTION,
-    measureLongestWord(note, noteStyle),
-  );
-  const noteColumn = insetColumn(column, column.width - maxNoteWidth);
-  const noteRows = layOutText(note, noteStyle, noteColumn, { align: 'right' });
-  if (noteRows.length === 0) return layOutText(text, style, column);
-  const noteWidth = Math.max(...noteRows.map(({ items }) => items[0].width));
-  const textColumn = insetColumn(column, 0, noteWidth + RUN_GAP);
-  if (measureLongestWord(text, style) > textColumn.width)
-    return [...layOutText(text, style, column), ...layOutText(note, noteStyle, column)];
-  return joinRows(layOutText(text, style, textColumn), noteRows);
-}
-
-/** Sets `note` after a separator on the last line of `name`, or below a name that leaves no room. */
-export function layOutNameWithNote(name, style, note, noteStyle, column) {
-  const nameRows = layOutText(name, style, column);
-  const noteRows = layOutText(note, noteStyle, column);
-  if (nameRows.length === 0 || noteRows.length !== 1) return [...nameRows, ...noteRows];
-  const [noteItem] = noteRows[0].items;
-  const gap = hasRightToLeftText(name + note) ? RUN_GAP : noteStyle.size * SEPARATOR_GAP_EM;
-  const noteOffset = 2 * gap + measureText(NOTE_SEPARATOR, noteStyle);
-  const nameColumn = insetColumn(column, 0, noteOffset + noteItem.width);
-  const isFitting = nameRows.at(-1).items[0].width <= nameColumn.width;
-  if (!isFitting && measureLongestWord(name, style) > nameColumn.width)
-    return [...nameRows, ...noteRows];
-
-  const rows = isFitting ? nameRows : layOutText(name, style, nameColumn);
-  const [{ x, y, width }] = rows.at(-1).items;
-  const [separatorItem] = layOutText(NOTE_SEPARATOR, noteStyle, column)[0].items;
-  rows
-    .at(-1)
-    .items.push(
-      { ...separatorItem, x: x + width + gap, y },
-      { ...noteItem, x: x + width + noteOffset, y },
-    );
-  return rows.map((row) => ({ ...row, breakKind: undefined }));
-}
-
-/** Sets `text` as a paragraph that starts on the last line of `label`. */
-export function layOutLabelledText(label, labelStyle, text, style, column) {
-  const labelRows = layOutText(label, labelStyle, column);
-  if (labelRows.length === 0) return layOutText(text, style, column);
-  const [labelItem] = labelRows.pop().items;
-  // The width of text in a fallback font is an estimate, so it is safe only with a wider gap.
-  const gap = hasRightToLeftText(label) ? RUN_GAP : style.size * LABEL_GAP_EM;
-  const textRows = layOutText(text, style, column, { indent: labelItem.width + gap });
-  const items = [{ ...labelItem, y: getBaseline(style) }, ...(textRows[0]?.items ?? [])];
-  return [...labelRows, { items, height: style.lineHeight, gap: 0 }, ...textRows.slice(1)];
 }

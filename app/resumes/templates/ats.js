@@ -1,6 +1,7 @@
-import { createStyle, getFullColumn, scaleMargin } from '../design';
+import { createStyle } from '../design';
 import { layOutStackedHeader } from './header';
 import { layOutHeading } from './sections';
+import { createSingleColumn } from './singleColumn';
 
 export function createAts(design) {
   const defineStyle = (face, size, properties) =>
@@ -14,25 +15,17 @@ export function createAts(design) {
     headline: defineStyle('inter400', 15),
     contact: body,
   };
-  const verticalMargin = scaleMargin(design, 54);
-  const column = getFullColumn(design, 68);
+  const template = createSingleColumn(design, 54, {
+    body,
+    bold,
+    subtitle: { ...body, face: 'inter500' },
+    dates: body,
+    mediumFace: 'inter500',
+  });
+  const { verticalMargin, column } = template;
 
   return {
-    verticalMargin,
-    column,
-    styles: {
-      body,
-      title: bold,
-      subtitle: { ...body, face: 'inter500' },
-      label: bold,
-      place: body,
-      dates: body,
-      mediumFace: 'inter500',
-    },
-    // Parsers find the start of a job by the gap above it, and see none at the top of a page.
-    breaksInsideEntries: true,
-    // Parsers read each job alone, and find no employer for a role below another.
-    repeatsEmployer: true,
+    ...template,
     layOutHeading: (title) => layOutHeading(title, heading, column, { gapBelow: 2 }),
     layOutHeader: (content) =>
       layOutStackedHeader(content, headerStyles, column, { top: verticalMargin }),

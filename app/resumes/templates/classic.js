@@ -1,6 +1,7 @@
-import { createStyle, getFullColumn, scaleMargin } from '../design';
+import { createStyle } from '../design';
 import { layOutStackedHeader } from './header';
 import { layOutHeading } from './sections';
+import { createSingleColumn } from './singleColumn';
 
 const INK = '#111111';
 const PHOTO_SIZE = 84;
@@ -17,24 +18,17 @@ export function createClassic(design) {
     headline: defineStyle('sourceSerif400Italic', 16, { leading: 1.5 }),
     contact: defineStyle('sourceSerif400', 13, { leading: 1.45 }),
   };
-  const verticalMargin = scaleMargin(design, 52);
-  const column = getFullColumn(design, 68);
+  const template = createSingleColumn(design, 52, {
+    body,
+    bold,
+    subtitle: italic,
+    dates: italic,
+    mediumFace: 'sourceSerif500',
+  });
+  const { verticalMargin, column } = template;
 
   return {
-    verticalMargin,
-    column,
-    styles: {
-      body,
-      title: bold,
-      subtitle: italic,
-      label: bold,
-      place: body,
-      dates: italic,
-      mediumFace: 'sourceSerif500',
-    },
-    // As in ATS-Friendly, for the sake of parsers.
-    breaksInsideEntries: true,
-    repeatsEmployer: true,
+    ...template,
     layOutHeading: (title) =>
       layOutHeading(title, heading, column, { ruleColor: INK, gapBelow: 9 }),
     layOutHeader: (content) =>

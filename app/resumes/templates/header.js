@@ -84,7 +84,10 @@ function groupIntoLines(contactDetails, style, width) {
  * Returns as many details to a line as fit. With `hasSeparators`, a dot stands between two details
  * of a line. It is drawn, so that it is no part of the text.
  */
-export function layOutContactLines(contactDetails, style, column, { align, hasSeparators } = {}) {
+export function layOutContactLines(contactDetails, style, column, options) {
+  const { direction, align, hasSeparators } = options;
+  // PDF readers copy the details of a right-to-left line with nothing between them.
+  if (direction === 'rtl') return layOutContactList(contactDetails, style, column, align);
   const dotTop = Math.round(style.lineHeight / 2);
   const createDot = (x) => createBox(x, dotTop, SEPARATOR_SIZE, SEPARATOR_SIZE, style.color, 2);
   const rows = groupIntoLines(contactDetails, style, column.width).flatMap(({ details, width }) => {
@@ -129,7 +132,10 @@ export function layOutStackedHeader(content, styles, column, options) {
   const textColumn = insetColumn(column, inset, align === 'center' ? inset : 0);
   const rows = [
     ...layOutIdentity(content, styles, textColumn, align),
-    ...layOutContactLines(content.contactDetails, styles.contact, textColumn, options),
+    ...layOutContactLines(content.contactDetails, styles.contact, textColumn, {
+      ...options,
+      direction: content.direction,
+    }),
   ];
   return alignBesidePhoto([rows], column.x, top, photoSize);
 }

@@ -13,13 +13,14 @@ import { createModern } from './modern';
  * @property {import('../layout/rows').Column} [columnBesideSide] Replaces `column` beside `side`.
  * @property {number} [gutterWidth] Indents everything but headings.
  * @property {object} styles The text styles `body`, `title`, `subtitle`, `place`, `dates`, `label`,
- *   and optionally `link` and `lead`; and optionally `markerColor` and `mediumFace`.
+ *   and optionally `link`, `lead`, `titleNote` and `employerNote`, which names the employer beside
+ *   each further role; and optionally `markerColor` and `mediumFace`.
  * @property {{ role: number, entry: number, section: number }} gaps
  * @property {number} [gapScale] Multiplies the entry and section gaps.
  * @property {number} [highlightGap]
  * @property {{ dotColor: string, lineColor: string }} [timeline]
  * @property {boolean} [breaksInsideEntries] Prefers a page break inside an entry to one before it.
- * @property {boolean} [repeatsEmployer] Names the employer above each of its consecutive roles.
+ * @property {boolean} [hasInlineDates] Dates follow their title instead of the far margin.
  * @property {import('../layout/rows').Item[]} [pageItems] Drawn behind every page.
  * @property {object} [side] The first page's side column: `sectionKinds`, `column`, `styles`,
  *   `itemGap`, `sectionGap` and `layOutHeading(title)`.
@@ -47,7 +48,7 @@ export const TEMPLATES = {
 };
 
 /** @returns {Template} */
-export function createTemplate(design) {
+export function createTemplate(design, direction = 'ltr') {
   const { create, defaultAccentId } = TEMPLATES[design.templateId];
   const template = create(design, ACCENTS[design.accentId ?? defaultAccentId]);
   const { gapScale = 1, styles } = template;
@@ -58,5 +59,6 @@ export function createTemplate(design) {
     entry: toPixels(entryGap * gapScale),
     section: toPixels(sectionGap * gapScale),
   };
-  return { ...template, gaps };
+  // PDF readers copy right-to-left text and its dates at the far margin with nothing between them.
+  return { ...template, gaps, hasInlineDates: template.hasInlineDates || direction === 'rtl' };
 }

@@ -66,9 +66,8 @@ function layOutContactSection(title, contactDetails, side) {
   });
   const { lineHeight } = styles.heading;
   const label = createOutline(title, column.x, styles.heading);
-  const labelRow = { items: label ? [{ ...label, y: label.y + lineHeight / 2 }] : [] };
   return [
-    { ...labelRow, height: label ? lineHeight : 0, gap: sectionGap },
+    { items: [{ ...label, y: label.y + lineHeight / 2 }], height: lineHeight, gap: sectionGap },
     ...side.layOutHeading(''),
     ...layOutContactList(contactDetails, style, column),
   ];
@@ -129,9 +128,12 @@ export function createModern(design, accent) {
   const fitsSidebar = ({ text }) => measureLongestWord(text, smallestStyle) < side.column.width;
 
   const layOutHeader = (content, leadText) => {
-    const { name, contactTitle, contactDetails } = content;
+    const { name, contactTitle, contactDetails, direction } = content;
     // The details keep their order, so all that follow a wide one go below the name with it.
-    const wideIndex = contactDetails.findIndex((detail) => !fitsSidebar(detail));
+    // Readers would copy a right-to-left sidebar before the name.
+    const wideIndex = contactDetails.findIndex(
+      (detail) => direction === 'rtl' || !fitsSidebar(detail),
+    );
     const sideCount = wideIndex < 0 ? contactDetails.length : wideIndex;
     const identityRows = layOutIdentity(content, styles, column);
     const sideRows = [
@@ -139,7 +141,7 @@ export function createModern(design, accent) {
       ...layOutContactSection(contactTitle, contactDetails.slice(0, sideCount), side),
     ];
     const leadRows = [
-      ...layOutContactLines(contactDetails.slice(sideCount), styles.place, column),
+      ...layOutContactLines(contactDetails.slice(sideCount), styles.place, column, { direction }),
       ...updateFirstRow(layOutParagraphs(leadText, styles.lead, column), { gap: 14 }),
     ];
     const leadTop = verticalMargin + getRowsHeight(identityRows);

@@ -1,18 +1,10 @@
 import { joinNonEmpty } from '../../utils/text';
 import { measureText } from '../layout/measureText';
-import {
-  createBox,
-  insetColumn,
-  layOutLabelledText,
-  layOutNameWithNote,
-  layOutText,
-  layOutTextWithNote,
-  updateFirstRow,
-} from '../layout/rows';
+import { layOutLabelledText } from '../layout/notes';
+import { createBox, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
+import { layOutHeads } from './entryHeads';
 
 export const LIST_SECTION_KINDS = ['skill', 'language'];
-// These sections name the organization first. The others start with the entry's own name.
-const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
 // Poppler copies markers that are further from their text as a column of their own.
 const MARKER_GAP_EM = 0.55;
 const TIMELINE_INDENT = 22;
@@ -65,47 +57,14 @@ export function layOutEntryBody({ level, grade, link, description, bullets }, te
   return [details, ...highlights];
 }
 
-/** Parsers take bold capitals alone on a line, such as "IBM", for a section heading. */
-function getTitleStyle(title, note, styles) {
-  const resemblesHeading = !note && title === title.toUpperCase() && /[A-Z]/.test(title);
-  return { ...styles.title, face: (resemblesHeading && styles.mediumFace) || styles.title.face };
-}
-
-/** Returns the heads of the group's entries; the first includes the group's label. */
-function layOutHeads({ label, entries }, kind, { styles, hasInlineDates }, column) {
-  const { subtitle, place: placeStyle, dates: datesStyle, titleNote } = styles;
-  const layOutWithDates = hasInlineDates ? layOutNameWithNote : layOutTextWithNote;
-  if (!label || !ORGANIZATION_SECTION_KINDS.includes(kind)) {
-    return entries.map(({ heading, subheading, place, dates }) => [
-      ...layOutWithDates(
-        heading,
-        getTitleStyle(heading, dates, styles),
-        dates,
-        titleNote ?? datesStyle,
-        column,
-      ),
-      ...layOutNameWithNote(subheading, subtitle, place, placeStyle, column),
-    ]);
-  }
-  const sharedPlace = entries.every(({ place }) => place === entries[0].place)
-    ? entries[0].place
-    : '';
-  const labelStyle = getTitleStyle(label, sharedPlace, styles);
-  return entries.map(({ heading, place, dates }, index) => [
-    ...(index === 0
-      ? layOutNameWithNote(label, labelStyle, sharedPlace, titleNote ?? placeStyle, column)
-      : []),
-    ...layOutWithDates(heading, subtitle, dates, datesStyle, column),
-    ...layOutText(place && !sharedPlace ? `(${place})` : '', placeStyle, column),
-  ]);
-}
-
 function layOutGroup(group, kind, template, column) {
   const heads = layOutHeads(group, kind, template, column);
   return group.entries.flatMap((entry, index) => {
-    const [details, ...highlights] = layOutEntryBody(entry, template, column);
+    const { rows, hasLink } = heads[index];
+    const body = hasLink ? { ...entry, link: null } : entry;
+    const [details, ...highlights] = layOutEntryBody(body, template, column);
     const gap = index === 0 ? template.gaps.entry : template.gaps.role;
-    const firstBlock = [...heads[index], ...details];
+    const firstBlock = [...rows, ...details];
     return [
       updateFirstRow(firstBlock, { gap, breakKind: kind === 'experience' ? 'job' : 'entry' }),
       ...highlights,
@@ -148,6 +107,12 @@ export function joinItems(entries) {
 export const getListGroups = ({ kind, groups, entries }) =>
   kind === 'skill' ? groups : [{ label: '', entries }];
 
+/** Entries with nothing but a name, such as interests, print as a list. */
+const isNameList = ({ kind, entries }) =>
+  !['experience', 'education'].includes(kind) &&
+  entries.length > 1 &&
+  entries.every((entry) => !joinItemDetails(entry));
+
 function layOutSectionBody(section, template, column) {
   const { kind, text, groups } = section;
   const { body, label: labelStyle } = template.styles;
@@ -160,9 +125,9 @@ function layOutSectionBody(section, template, column) {
       ),
     );
   }
-  if (kind === 'experience' && template.repeatsEmployer) {
-    return section.entries.flatMap((entry) =>
-      layOutGroup({ label: entry.subheading, entries: [entry] }, kind, template, column),
+  if (isNameList(section)) {
+    return section.entries.map(({ heading }) =>
+      updateFirstRow(layOutHighlight(heading, template, column), { breakKind: 'paragraph' }),
     );
   }
   if (kind !== 'experience' || !template.timeline)

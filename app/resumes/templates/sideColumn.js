@@ -1,5 +1,6 @@
 import { joinNonEmpty } from '../../utils/text';
-import { getRowsHeight, layOutLabelledText, layOutText, updateFirstRow } from '../layout/rows';
+import { layOutLabelledText } from '../layout/notes';
+import { getRowsHeight, layOutText, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
 import { SIDE_ITEM_MARKER } from '../printedMarks';
 import {

@@ -176,18 +176,53 @@ describe('consecutive roles at one employer', () => {
     ]);
   });
 
-  test.each(['ats', 'classic'])('each name it in %s, for parsers', (template) => {
-    expect(getTexts(layOut({ template }, entries)).slice(-8)).toEqual([
-      'Larkfield',
-      '|',
-      'Leeds',
-      'Director',
-      'Larkfield',
-      '|',
-      'Leeds',
-      'Manager',
-    ]);
+  test.each(['ats', 'classic'])('name it again beside the title in %s, for parsers', (template) => {
+    expect(getTexts(layOut({ template }, entries)).slice(-7).join(' ')).toBe(
+      'Larkfield | Leeds Director Manager | Larkfield',
+    );
   });
+
+  test('repeat it above a title that leaves no room', () => {
+    const heading =
+      'Regional Manager of Warehousing, Distribution and Returns for Northern England and Wales';
+    const pages = layOut({ template: 'ats' }, [entries[0], { ...entries[1], heading }]);
+    expect(getTexts(pages).slice(-4)).toEqual(['Larkfield', '|', 'Leeds', heading]);
+  });
+
+  test('print a link that they share once, beside the name', () => {
+    const linkedEntries = entries.map((entry) => ({ ...entry, url: 'https://larkfield.example' }));
+    expect(
+      getTexts(layOut({ template: 'modern' }, linkedEntries))
+        .slice(-7)
+        .join(' '),
+    ).toBe('Larkfield | Leeds | larkfield.example Director Manager');
+  });
+});
+
+test('a long place does not wrap the name of its employer', () => {
+  const subheading = 'Larkfield Telecommunications Group';
+  const entries = buildEntries([
+    { subheading, place: '5120 Harbour Street West, Toronto, Ontario, Canada' },
+  ]);
+  expect(getTexts(layOut({ template: 'modern' }, entries))).toContain(subheading);
+});
+
+test('entries with nothing but a name print as a list', () => {
+  const entries = buildEntries(
+    ['Chess', 'Rowing'].map((heading) => ({
+      section: 'certification',
+      extraSectionId: 'hobbies',
+      heading,
+      subheading: '',
+      place: '',
+    })),
+  );
+  expect(getTexts(layOut({ template: 'ats' }, entries)).slice(-4)).toEqual([
+    '•',
+    'Chess',
+    '•',
+    'Rowing',
+  ]);
 });
 
 test.each(['Sam Hart, PhD', 'Иван Петров'])('keeps the case of %s', (name) => {

@@ -347,3 +347,49 @@ test("a side heading that is joined to the main column's last line starts its se
   const { sections } = parseResumeText('Ana Reis\nSUMMARY\nI bake rye bread.SKILLS\n› Sourdough');
   expect(sections.at(-1)).toMatchObject({ id: 'skill', entries: [{ heading: 'Sourdough' }] });
 });
+
+describe('an employer with two roles and a link', () => {
+  const readJobs = () =>
+    readEntries(
+      'Experience',
+      'Crust Ltd | Porto | crust.example.com',
+      'Head Baker 2021 – 2023',
+      '• Ran the ovens',
+      'Baker | Crust Ltd 2019 – 2021',
+    );
+
+  test('gives each role its title, employer and place', () => {
+    expect(readJobs().map(describeJob)).toEqual([
+      ['Head Baker', 'Crust Ltd', 'Porto', '2021 – 2023'],
+      ['Baker', 'Crust Ltd', 'Porto', '2019 – 2021'],
+    ]);
+  });
+
+  test('gives each role the link', () => {
+    expect(readJobs().map(({ url }) => url)).toEqual(['crust.example.com', 'crust.example.com']);
+  });
+});
+
+test('reads a description in title case as no further job', () => {
+  const description = 'Wholesale Bread and Pastry, including Sourdough, Brioche and Rye';
+  const jobs = readEntries(
+    'Experience',
+    'Crust Ltd',
+    'Head Baker 2021 – 2023',
+    description,
+    '• Ran the ovens',
+  );
+  expect(jobs).toMatchObject([{ heading: 'Head Baker', description }]);
+});
+
+test('keeps a link’s label of two words', () => {
+  const { resume } = importLines('ines.example.com Recipe Archive: recipes.example.com/ines');
+  expect(resume.personal.links).toEqual([
+    { label: 'Recipe Archive', url: 'recipes.example.com/ines' },
+  ]);
+});
+
+test('does not take a town above the name for the name', () => {
+  const { personal } = parseResumeText('ines@example.com\nPorto, Portugal\nInes Carvalho');
+  expect(personal).toMatchObject({ name: 'Ines Carvalho', location: 'Porto, Portugal' });
+});

@@ -10,7 +10,7 @@ import {
 } from './classifyText';
 
 // Tells the paragraphs of a section from the heads of its entries. A `context` is
-// { line, previousLine, nextLines, sectionKind, fullLength, isDated }.
+// { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasDatesInHeads, isBelowDates }.
 
 const GRADE_LABELS = ['c?gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
 const GRADE_PATTERN = new RegExp(
@@ -21,11 +21,19 @@ const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)
 const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
 const ABBREVIATION_PATTERN = /(?:\b\p{Lu}\p{L}?|\. ?\p{L})\.$/u;
 const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
+const OPEN_PARENTHESIS_PATTERN = /\([^()]*$/;
+const LABEL_PATTERN = /^[\p{L} ]+: /u;
 const MAX_HEAD_WORD_COUNT = 12;
+const MAX_UNDATED_HEAD_WORD_COUNT = 6;
+// The dates are at most this many lines below the first line of a head.
+const MAX_DATES_DISTANCE = 3;
+// Pages of one resume can differ in width, so a line of this share of a full one may have wrapped.
+const NARROW_LINE_SHARE = 0.7;
 const MAX_LINKED_NAME_WORD_COUNT = 5;
 // A line that reaches this share of the section's longest one may have wrapped.
 const FULL_LINE_SHARE = 0.8;
 const MIN_FULL_LINE_LENGTH = 50;
+const MIN_FULL_LINE_WORD_COUNT = 7;
 
 /** Returns the match of a grade at the end of `text`, with its value in the first group, or null. */
 export const findGrade = (text) => GRADE_PATTERN.exec(text) ?? TRAILING_GPA_PATTERN.exec(text);
@@ -51,6 +59,32 @@ export function hasEntryDates({ text, dateRange }) {
   return Boolean(endDate) || current || dateRange.text === text || hasMonthAfterName;
 }
 
+/** True if every date range shares its line with a name, as in our templates. */
+export function hasDatesInHeads(lines) {
+  const dateLines = lines.filter((line) => !line.isMarked && hasEntryDates(line));
+  return dateLines.length > 0 && dateLines.every(({ text, dateRange }) => dateRange.text !== text);
+}
+
+const isOrganizationLine = (line) => hasNoteSeparator(line) || Boolean(line.organizationUrl);
+
+/** True for a line below a job's dates that is too far above the next dates to be part of a head. */
+function isInsideJob({ line, nextLines, hasDatesInHeads: isReliable, isBelowDates }) {
+  if (!isReliable || !isBelowDates || hasEntryDates(line) || line.cells.length > 1) return false;
+  if (line.organizationUrl || isWebAddress(line.text)) return false;
+  if (nextLines[0] && isOrganizationLine(nextLines[0]) && !nextLines[0].dateRange) return true;
+  const endIndex = nextLines.findIndex((next) => next.isMarked || endsSentence(next.text));
+  const headLines = nextLines.slice(
+    0,
+    endIndex < 0 ? MAX_DATES_DISTANCE : Math.min(endIndex, MAX_DATES_DISTANCE),
+  );
+  if (headLines.some(hasEntryDates)) return false;
+  // A job can lack dates.
+  const isShort = ({ text }) => countWords(text) <= MAX_UNDATED_HEAD_WORD_COUNT;
+  const [nextLine] = headLines;
+  const isTitle = (other) => Boolean(other) && isShort(other) && rateAsTitle(other.text) > 0;
+  return !(isShort(line) && (isTitle(line) || isTitle(nextLine) || isCompany(line.text)));
+}
+
 /** A short phrase above a link of its own names an entry, even in lowercase. */
 const isNameAboveLink = ({ line: { text }, nextLines: [nextLine], sectionKind }) =>
   sectionKind === 'project' &&
@@ -64,23 +98,35 @@ const isNameAboveLink = ({ line: { text }, nextLines: [nextLine], sectionKind })
 export const isAfterFullLine = ({ line, previousLine, fullLength }) =>
   previousLine.text.length + line.text.split(' ')[0].length >= fullLength;
 
-/** True if `line` is the rest of the paragraph that `previousLine` belongs to. */
-export function isContinuation(context) {
+/** True if `line` is the rest of `paragraph`, which `previousLine` belongs to. */
+export function isContinuation(paragraph, context) {
   const { line, previousLine, nextLines, isDated, sectionKind } = context;
   const { text } = line;
   const [nextLine] = nextLines;
-  if (line.isMarked || hasEntryDates(line) || hasNoteSeparator(line)) return false;
+  if (line.isMarked || hasEntryDates(line) || isOrganizationLine(line)) return false;
   if (UNFINISHED_PATTERN.test(previousLine.text)) return true;
+  if (OPEN_PARENTHESIS_PATTERN.test(previousLine.text) && text.includes(')')) return true;
+  const isAfterLongLine = isAfterFullLine({
+    ...context,
+    fullLength: context.fullLength * NARROW_LINE_SHARE,
+  });
+  const isInHighlight = paragraph.isMarked && !LABEL_PATTERN.test(text);
+  const canContinue = isInHighlight || !SENTENCE_END_PATTERN.test(previousLine.text);
+  if (canContinue && isAfterLongLine && (text.startsWith('(') || isInsideJob(context))) return true;
   if (isNameAboveLink(context)) return false;
   const isPreviousFull = isAfterFullLine(context);
   const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
-  if (/^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) && !isWebAddress(text)) {
+  if (
+    /^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) &&
+    !isWebAddress(text) &&
+    !(isCompany(text) && nextLine && hasEntryDates(nextLine))
+  ) {
     return isPreviousFull || !isPreviousFinished;
   }
   if (!isPreviousFull) return false;
   if (isProse(line) || endsSentence(text))
     return (
-      !isPreviousFinished || previousLine.isMarked || ABBREVIATION_PATTERN.test(previousLine.text)
+      !isPreviousFinished || paragraph.isMarked || ABBREVIATION_PATTERN.test(previousLine.text)
     );
   if (isPreviousFinished || line.dateRange || isPlaceName(text) || isWebAddress(text)) return false;
   if (!nextLine || (isDated && (nextLine.isMarked || !nextLines.some(hasEntryDates)))) return true;
@@ -88,11 +134,26 @@ export function isContinuation(context) {
 }
 
 /** A phrase or a labelled value below an entry's name describes it, unless dates follow it. */
-function isShortDescription(block, { line, nextLines: [nextLine], sectionKind, isDated }) {
+function isShortDescription(
+  block,
+  { line, nextLines: [nextLine], sectionKind, isDated, fullLength },
+) {
   const { text, dateRange } = line;
   if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
-  if (dateRange || nextLine?.dateRange || GRADE_PATTERN.test(text)) return false;
-  if (hasNoteSeparator(line)) return false;
+  const isComplete = block.dates || block.heads.length === 2 || sectionKind === 'project';
+  const isFullLine = text.length >= fullLength && countWords(text) > MIN_FULL_LINE_WORD_COUNT;
+  if (
+    sectionKind === 'experience' &&
+    isComplete &&
+    isFullLine &&
+    !dateRange &&
+    line.cells.length === 1 &&
+    !line.organizationUrl
+  )
+    return true;
+  const isAboveDates = nextLine?.dateRange && !nextLine.isMarked;
+  if (dateRange || isAboveDates || GRADE_PATTERN.test(text)) return false;
+  if (isOrganizationLine(line)) return false;
   // A list below the name of an interest.
   if (sectionKind === 'custom' && !isDated && text.includes(', ') && !isCompany(text))
     return (
@@ -104,16 +165,18 @@ function isShortDescription(block, { line, nextLines: [nextLine], sectionKind, i
   const isAboveProse = Boolean(nextLine) && isProse(nextLine) && getLowercaseShare(text) <= 0.5;
   const canBeName =
     block.heads.length === 1 && (isAboveProse || rateAsTitle(text, sectionKind) !== 0);
-  const isComplete = block.dates || block.heads.length === 2 || sectionKind === 'project';
-  return isComplete && (isWrapped || (isLowercase && !canBeName) || /^[\p{L} ]+: /u.test(text));
+  return isComplete && (isWrapped || (isLowercase && !canBeName) || LABEL_PATTERN.test(text));
 }
 
 /** True if `line` starts a paragraph of `block`, and false if it is part of an entry's head. */
 export function startsParagraph(block, context) {
   const { line } = context;
+  const isPhrase =
+    countWords(line.text) > MAX_UNDATED_HEAD_WORD_COUNT || getLowercaseShare(line.text) > 0.5;
   return (
     line.isMarked ||
-    isProse(line) ||
+    (isProse(line) && !line.organizationUrl) ||
+    (isPhrase && isInsideJob(context)) ||
     (isShortDescription(block, context) && !isNameAboveLink(context))
   );
 }

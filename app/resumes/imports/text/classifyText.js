@@ -31,6 +31,8 @@ const isRegionText = (text) =>
 
 export const countWords = (text) => text.split(' ').length;
 export const isUppercase = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
+/** True for capitals, and for a script without case. */
+export const hasNoLowercase = (text) => !/\p{Ll}/u.test(text);
 export const isJobTitle = (text) => Boolean(describeText(text)['has:role']);
 
 export function isCompany(text) {

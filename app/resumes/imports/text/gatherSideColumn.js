@@ -1,6 +1,6 @@
 import { collapseWhitespace } from '../../../utils/text';
 import { SIDE_ITEM_MARKER } from '../../printedMarks';
-import { isUppercase, rateAsTitle } from './classifyText';
+import { hasNoLowercase, rateAsTitle } from './classifyText';
 import { isDates } from './findDateRange';
 import { readSideEntry } from './parseSideSection';
 import { findKnownKind } from './splitSections';
@@ -30,13 +30,14 @@ export function hasSideItems(text) {
 function takeLabelStart(blocks, line) {
   const { type, lines } = blocks.at(-1) ?? {};
   if (type === 'text' && lines[0].trim()) return blocks.pop().lines;
-  const isWrapped = LABEL_REST_PATTERN.test(line) || /(?:&| and)$/.test(lines?.at(-1));
+  const isWrapped =
+    LABEL_REST_PATTERN.test(line) || /(?:[&/]| (?:and|of|for|in))$/.test(lines?.at(-1));
   return type === 'item' && lines.length > 1 && isWrapped ? [lines.pop()] : [];
 }
 
 function getLineType(line, previousLine, nextLine) {
   if (isItemStart(line)) return 'item';
-  if (isUppercase(line) && findKnownKind(line)) return 'heading';
+  if (hasNoLowercase(line) && findKnownKind(line)) return 'heading';
   if (CUSTOM_HEADING_PATTERN.test(line) && !isDates(previousLine)) return 'heading';
   return line.endsWith(':') && isItemStart(nextLine) ? 'label' : 'text';
 }
@@ -79,7 +80,10 @@ function isSideHeading(heading, laterBlocks, hasSideHeading) {
   const isDegree = Boolean(school) && rateAsTitle(degree, 'education') > 0;
   const isAdjacent = laterBlocks[0] === nextBlock;
   if (kind === 'education') return isAdjacent || !hasSideHeading || isSchool || isDegree;
-  return SIDE_KINDS.includes(kind) && (isAdjacent || !isSchool || !isDegree);
+  const blockAbove = laterBlocks[laterBlocks.indexOf(nextBlock) - 1];
+  const isEducation =
+    !isAdjacent && isSchool && (isDegree || getHeadingKind(blockAbove) === 'education');
+  return SIDE_KINDS.includes(kind) && !isEducation;
 }
 
 /** An entry with dates can be copied after the heading of the list below it. */

@@ -73,6 +73,7 @@ function nameRoles(blocks, sectionKind) {
         heading: texts[0],
         subheading: previous.subheading,
         place: block.place || previous.place,
+        organizationUrl: previous.organizationUrl,
       };
     }
     const [first = '', second = ''] = texts.length === 1 ? splitHead(texts[0], sectionKind) : texts;
@@ -146,11 +147,11 @@ export function parseEntries(lines, sectionKind, { hasMarkers, hasSeparators }) 
         subheading: block.heads[1]?.text ?? '',
       }));
   const entries = namedBlocks.map(
-    ({ heading, subheading, place, url, level, dates, paragraphs }) => ({
+    ({ heading, subheading, place, url, organizationUrl = '', level, dates, paragraphs }) => ({
       heading,
       subheading,
       place,
-      url,
+      url: url || organizationUrl,
       level,
       ...dates,
       ...readParagraphs(paragraphs, hasMarkers),

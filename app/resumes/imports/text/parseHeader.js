@@ -23,7 +23,9 @@ const LINK_LABEL_PATTERN =
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
 const UPPERCASE_SUFFIX_PATTERN = /^(?:II|III|IV|PHD|MBA|MD|CPA|PMP|RN),?$/;
 const LOWERCASE_PARTICLE_PATTERN = / (?:Van De[nr]?|Von(?: Der)?|De L(?:a|os)|D[ao]s?)(?= )/g;
+const CASELESS_LETTER_PATTERN = /\p{Lo}/u;
 const MAX_NAME_WORD_COUNT = 6;
+const MAX_LINK_LABEL_WORD_COUNT = 3;
 const MAX_HEADLINE_WORD_COUNT = 14;
 const MIN_WRAPPED_WORD_COUNT = 7;
 
@@ -41,6 +43,19 @@ function addLink(personal, url, label) {
   else personal.links.push({ label: label || getLabelInAddress(social, url), url });
 }
 
+/** Removes and returns the label at the end of `words`. A town can precede only the first link. */
+function takeLinkLabel(words, personal) {
+  if (!words.at(-1)?.endsWith(':')) return '';
+  const followsLink = Boolean(personal.website) || personal.links.length > 0;
+  const wordCount = words.length - 1 - words.lastIndexOf('\t');
+  const isWholeLabel =
+    followsLink && wordCount <= MAX_LINK_LABEL_WORD_COUNT && !words.at(-2)?.endsWith(',');
+  return words
+    .splice(isWholeLabel ? -wordCount : -1)
+    .join(' ')
+    .slice(0, -1);
+}
+
 /** Moves the email, phone and web addresses of `cell` into `personal`. Returns the other texts. */
 function takeContactDetails(cell, personal) {
   let text = cell.replace(FIELD_LABEL_PATTERN, ' \t');
@@ -53,13 +68,8 @@ function takeContactDetails(cell, personal) {
   for (const word of text.split(' ').filter(Boolean)) {
     const value = trimPunctuation(word);
     if (!personal.email && isEmail(value)) personal.email = value;
-    else if (isWebAddress(value)) {
-      addLink(
-        personal,
-        value,
-        otherWords.at(-1)?.endsWith(':') ? otherWords.pop().slice(0, -1) : '',
-      );
-    } else {
+    else if (isWebAddress(value)) addLink(personal, value, takeLinkLabel(otherWords, personal));
+    else {
       otherWords.push(word);
       continue;
     }
@@ -85,12 +95,15 @@ function takeSummary(lines) {
     const isLong = countWords(text) >= MIN_WRAPPED_WORD_COUNT;
     const isWrapped =
       isLong &&
-      (isProse(nextText) || /^\p{Ll}/u.test(nextText) || / (?:of|and|in|the|with|for)$/.test(text));
+      (isProse(nextText) ||
+        countWords(nextText) >= MIN_WRAPPED_WORD_COUNT ||
+        /^\p{Ll}/u.test(nextText) ||
+        / (?:of|and|in|the|with|for)$/.test(text));
     const continuesProse = isWrapped || (isLong && (summary || /\p{Ll}{3}\. \p{Lu}/u.test(text)));
     const isParagraph =
       isProse(text) ||
-      (continuesProse && getLowercaseShare(text) >= 0.3) ||
-      (isUnfinished && (isLong || /^\p{Ll}|\.$/u.test(text)));
+      (continuesProse && (getLowercaseShare(text) >= 0.3 || CASELESS_LETTER_PATTERN.test(text))) ||
+      (isUnfinished && (isLong || summary.endsWith(',') || /^\p{Ll}|\.$/u.test(text)));
     const isSummaryLine = index > 0 && isText(line) && isParagraph;
     if (isSummaryLine) summary = joinWrappedText(summary, text);
     else otherLines.push(line);
@@ -99,13 +112,16 @@ function takeSummary(lines) {
   return { summary, otherLines };
 }
 
-/** A place that is wider than a sidebar wraps, often after its comma. */
-function joinAfterCommas(lines) {
+/** In a sidebar, a place wraps after its comma, and a link after its label. */
+function joinWrappedDetails(lines) {
   const joinedLines = [];
   for (const line of lines) {
     const previousText = joinedLines.at(-1)?.text ?? '';
     const text = `${previousText} ${line.text}`;
-    if (previousText.endsWith(',') && isLocation({ text }) && joinedLines.length > 1)
+    const isWrapped =
+      (previousText.endsWith(',') && isLocation({ text })) ||
+      (previousText.endsWith(':') && isWebAddress(line.text));
+    if (isWrapped && joinedLines.length > 1)
       joinedLines.splice(-1, 1, { ...line, text, cells: [text] });
     else joinedLines.push(line);
   }
@@ -119,7 +135,7 @@ function listOtherTexts(line, personal, isFirstLine) {
   // A headline such as "Designer | Illustrator" stays whole.
   const isWhole =
     !isBesideContact && !isFirstLine && / [|·•] /.test(line.text) && !texts.some(isPlaceName);
-  return isWhole ? { text: line.text } : texts.map((text) => ({ text, isBesideContact }));
+  return isWhole ? [{ text: line.text }] : texts.map((text) => ({ text, isBesideContact }));
 }
 
 /** Templates print some names in capitals. */
@@ -166,14 +182,16 @@ const isLocation = ({ text }) =>
     (TOWN_AND_REGION_PATTERN.test(text) && !isJobTitle(text)));
 
 /** Returns 'location', 'headline' or null for the text at `index` among those after the name. */
-function findField({ text, isBesideContact }, index, personal) {
+function findField({ text, isBesideContact, isBelowContact }, index, personal) {
   // A link that was copied as its label has lost its address.
   if (LINK_LABEL_PATTERN.test(text) || (/[:@]/.test(text) && !isJobTitle(text))) return null;
   // A header of two columns is copied with the headline beside a contact detail.
-  const isBelowName = index === 0 && (!isBesideContact || Boolean(personal.location));
+  const isBelowName =
+    index === 0 && (!(isBesideContact || isBelowContact) || Boolean(personal.location));
   if (!personal.headline && (isJobTitle(text) || isBelowName)) return 'headline';
   const isAddress =
-    (isBesideContact || text.includes(',')) && countWords(text) <= MAX_NAME_WORD_COUNT;
+    (isBesideContact || isBelowContact || text.includes(',')) &&
+    countWords(text) <= MAX_NAME_WORD_COUNT;
   return !personal.location && isAddress ? 'location' : null;
 }
 
@@ -192,12 +210,20 @@ export function parseHeader(lines) {
     links: [],
   };
   const { summary, otherLines } = takeSummary(lines);
-  const texts = joinAfterCommas(otherLines).flatMap((line, index) =>
+  const lineTexts = joinWrappedDetails(otherLines).map((line, index) =>
     listOtherTexts(line, personal, index === 0),
   );
+  const texts = lineTexts.flatMap((items, index) =>
+    items.map((item) => ({ ...item, isBelowContact: lineTexts[index - 1]?.length === 0 })),
+  );
   const unassignedLines = [];
+  // A column of contact details can start above the name.
+  const leadingLocation =
+    texts[0]?.isBelowContact && texts[0].text.includes(',') && isLocation(texts[0])
+      ? texts.shift()
+      : null;
   const otherTexts = takeName(texts, personal);
-  const location = otherTexts.find(isLocation);
+  const location = leadingLocation ?? otherTexts.find(isLocation);
   personal.location = location?.text ?? '';
   otherTexts
     .filter((item) => item !== location)

@@ -7,7 +7,7 @@ const LEVEL_SOURCE = String.raw`(?:native|fluent|intermediate|basic|beginner|adv
 export const LEVEL_PATTERN = new RegExp(`^${LEVEL_SOURCE}$`, 'i');
 const LANGUAGE_LEVEL_PATTERN = new RegExp(`^(.+?)(?:: | [–—-] | (?=${LEVEL_SOURCE}))(.+)$`, 'i');
 const PARENTHESES_PATTERN = /^(.+?) \((.+)\)$/;
-const GROUP_PATTERN = /^([^:,]{1,50}):(?: (.*))?$/;
+const GROUP_PATTERN = /^([^:,]{1,70}):(?: (.*))?$/;
 const MAX_SKILL_WORD_COUNT = 8;
 // A shorter line of a comma-separated list was not wrapped, unless it ends in a comma.
 const MIN_WRAPPED_LENGTH = 60;

@@ -7,7 +7,10 @@ import { parseEntries } from './parseEntries';
 import { parseHeader } from './parseHeader';
 import { parseLanguages, parseSkills } from './parseLists';
 import { parseSideSection } from './parseSideSection';
+import { readOrganizationLines } from './readOrganizationLines';
+import { restoreReadingOrder } from './restoreReadingOrder';
 import { separateColumns } from './separateColumns';
+import { ORGANIZATION_KINDS } from './splitEntries';
 import { joinWrappedText, splitLines } from './splitLines';
 import { splitSections } from './splitSections';
 
@@ -64,7 +67,7 @@ export function parseResumeText(text) {
       'The text is over 100,000 characters, which is the limit for a resume.',
     );
   }
-  const { mainText, sideSections } = gatherSideColumn(separateColumns(text));
+  const { mainText, sideSections } = gatherSideColumn(separateColumns(restoreReadingOrder(text)));
   const { headerLines, sections, languageCode } = splitSections(splitLines(mainText), sideSections);
   const contactLines = sections
     .filter(({ kind }) => kind === 'contact')
@@ -76,23 +79,31 @@ export function parseResumeText(text) {
     );
   }
 
-  const sectionLines = sections.flatMap(({ lines }) => lines);
+  const bodySections = mergeSections(sections.filter(({ kind }) => kind !== 'contact')).map(
+    (section) =>
+      ORGANIZATION_KINDS.includes(section.kind)
+        ? { ...section, lines: readOrganizationLines(section.lines) }
+        : section,
+  );
+  const sectionLines = bodySections.flatMap(({ lines }) => lines);
   const format = {
     hasMarkers: sectionLines.some(({ isMarked }) => isMarked),
-    hasSeparators: sectionLines.some((line) => hasNoteSeparator(line) && !line.isMarked),
+    hasSeparators: sectionLines.some(
+      (line) => (hasNoteSeparator(line) || line.organizationUrl) && !line.isMarked,
+    ),
   };
   const summaries = [summary];
-  const parsedSections = returnDetachedDates(
-    mergeSections(sections.filter(({ kind }) => kind !== 'contact')),
-  ).map(({ id, kind, title, lines, sideBlocks }) => {
-    if (kind === 'summary') {
-      summaries.push(joinParagraphs(lines));
-      return { id, title, entries: [] };
-    }
-    const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind, format);
-    unassignedLines.push(...result.unassignedLines);
-    return { id, title, entries: [...result.entries, ...parseSideSection(sideBlocks, kind)] };
-  });
+  const parsedSections = returnDetachedDates(bodySections).map(
+    ({ id, kind, title, lines, sideBlocks }) => {
+      if (kind === 'summary') {
+        summaries.push(joinParagraphs(lines));
+        return { id, title, entries: [] };
+      }
+      const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind, format);
+      unassignedLines.push(...result.unassignedLines);
+      return { id, title, entries: [...result.entries, ...parseSideSection(sideBlocks, kind)] };
+    },
+  );
   return {
     personal,
     summary: joinNonEmpty(summaries, '\n'),

@@ -1,12 +1,12 @@
 import { isEmail } from '../../../contacts/links';
-import { isPlaceName, isUppercase } from './classifyText';
+import { hasNoLowercase, isPlaceName } from './classifyText';
 import { isEmailOrPhone } from './interleavedColumns';
 import { findKnownKind } from './splitSections';
 
 const MAX_CONTACT_LINE_COUNT = 12;
 const PHONE_PATTERN = /(?:\d[ ().-]*){9}/;
 
-const getHeadingKind = (line) => (isUppercase(line) ? findKnownKind(line) : null);
+const getHeadingKind = (line) => (hasNoLowercase(line) ? findKnownKind(line) : null);
 
 /** Returns the indexes of the lines from `startIndex` up to a blank line, or [] if none is near. */
 function listBlockIndexes(lines, startIndex) {

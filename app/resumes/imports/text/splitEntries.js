@@ -1,6 +1,7 @@
 import {
   findGrade,
   getFullLength,
+  hasDatesInHeads,
   hasEntryDates,
   hasNoteSeparator,
   isAfterFullLine,
@@ -18,12 +19,13 @@ import { joinWrappedText } from './splitLines';
  * @property {?object} dates Date fields.
  * @property {string} place
  * @property {string} url
+ * @property {string} [organizationUrl] The link of this role and of further ones.
  * @property {string} level
  * @property {{ text: string, isMarked: boolean, mayBeWrapped?: boolean }[]} paragraphs
  */
 
 export const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
-const ROLE_PLACE_PATTERN = /^\((\p{Lu}[^()|]+)\)$/u;
+const ROLE_PLACE_PATTERN = /^\(([\p{Lu}\p{Lo}\d][^()|]+)\)$/u;
 const MIN_WRAPPED_TITLE_LENGTH = 35;
 const MIN_WRAPPED_ORGANIZATION_LENGTH = 25;
 const MAX_HEAD_LINE_COUNT = 4;
@@ -60,7 +62,7 @@ function isNameWithPlace(block, { line, nextLines: [nextLine], sectionKind }) {
   if (line.dateRange || !hasNoteSeparator(line)) return false;
   const [name, place] = line.cells;
   if (isWebAddress(place) || isCompany(place)) return false;
-  if (isPlaceName(place)) return true;
+  if (line.organizationUrl || isPlaceName(place)) return true;
   if (!ORGANIZATION_KINDS.includes(sectionKind))
     return block?.heads.length === 1 && block.paragraphs.length === 0;
   const isAboveName = nextLine && !nextLine.isMarked && nextLine.dateRange?.text !== nextLine.text;
@@ -119,6 +121,7 @@ function isRestOfOrganization(block, { line, nextLines, sectionKind }) {
     Boolean(hasDates) &&
     !isDates(nextLine.text) &&
     text.length >= MIN_WRAPPED_ORGANIZATION_LENGTH &&
+    !block.organizationUrl &&
     !isPlaceName(line.cells[0]) &&
     [text, line.cells[0]].every((name) => rateAsTitle(name, sectionKind) <= 0)
   );
@@ -180,6 +183,7 @@ function addHeadLine(blocks, context) {
   }
   const block = blocks.at(-1);
   tokens.forEach((token) => addToken(block, token, line));
+  if (line.organizationUrl) block.organizationUrl = line.organizationUrl;
   if (line.dateRange) block.dates = line.dateRange.fields;
 }
 
@@ -189,13 +193,15 @@ export function splitEntries(lines, sectionKind) {
     sectionKind,
     fullLength: getFullLength(lines),
     isDated: lines.some(hasEntryDates),
+    hasDatesInHeads: sectionKind === 'experience' && hasDatesInHeads(lines),
   };
   const blocks = [];
   let paragraph = null;
   lines.forEach((line, index) => {
     const nextLines = lines.slice(index + 1, index + 1 + MAX_HEAD_LINE_COUNT);
-    const context = { ...section, line, previousLine: lines[index - 1], nextLines };
-    if (paragraph && isContinuation(context)) {
+    const isBelowDates = Boolean(blocks.at(-1)?.dates);
+    const context = { ...section, line, previousLine: lines[index - 1], nextLines, isBelowDates };
+    if (paragraph && isContinuation(paragraph, context)) {
       paragraph.text = joinWrappedText(paragraph.text, line.text);
     } else if (startsParagraph(blocks.at(-1), context)) {
       if (blocks.length === 0) blocks.push(createBlock());

@@ -9,11 +9,12 @@ import { findDateRange } from './findDateRange';
  * @property {string[]} cells The parts between tabs, wide gaps and separators such as " | ".
  * @property {boolean} isMarked True if it had a list marker.
  * @property {?object} dateRange A result of `findDateRange`.
+ * @property {string} [organizationUrl] See `readOrganizationLines`.
  */
 
 const CELL_SEPARATOR_PATTERN = /\t+| {2,}|\s[|·•◆❖]\s|\s[|·•]$/;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const LIGATURE_PATTERN = /[\ufb00-\ufb06\ufb1d-\ufdff\ufe70-\ufefc]/g;
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
 const RULE_PATTERN = /^[\s=_~*#|–—-]*$/;
 const PAGE_NUMBER_PATTERN = /^(?:page \d+(?: of \d+)?|\d ?\/ ?\d)$/i;
 

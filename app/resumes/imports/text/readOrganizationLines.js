@@ -1,0 +1,42 @@
+import { joinNonEmpty } from '../../../utils/text';
+import { NOTE_SEPARATOR } from '../../printedMarks';
+import { isPlaceName, isWebAddress } from './classifyText';
+
+const SEPARATOR = ` ${NOTE_SEPARATOR} `;
+
+/** Moves the address of "Acme | Leeds | acme.example" into the line's `organizationUrl`. */
+function takeLink(line) {
+  const url = line.cells.at(-1);
+  if (line.dateRange || !line.text.endsWith(SEPARATOR + url) || !isWebAddress(url)) return line;
+  const text = line.text.slice(0, -(SEPARATOR + url).length);
+  return { ...line, text, cells: line.cells.slice(0, -1), organizationUrl: url };
+}
+
+/** Removes the employer from "Manager | Acme", if it is among `earlierNames`. */
+function omitRepeatedEmployer(line, earlierNames) {
+  const [title, rest = ''] = line.text.split(SEPARATOR);
+  const datesText = line.dateRange?.text ?? '';
+  const employer = rest.replace(datesText, '').trim();
+  const isRepeated =
+    earlierNames.has(employer) &&
+    line.text === joinNonEmpty([title + SEPARATOR + employer, datesText], ' ') &&
+    !isPlaceName(employer);
+  if (!isRepeated) return line;
+  const cells = [title, datesText].filter(Boolean);
+  return { ...line, text: cells.join(' '), cells };
+}
+
+/**
+ * Returns the lines of a section of jobs or schools without what our templates add to a head line:
+ * the organization's link, and the employer beside a further role.
+ * @param {import('./splitLines').Line[]} lines
+ */
+export function readOrganizationLines(lines) {
+  const earlierNames = new Set();
+  return lines.map((line) => {
+    if (line.isMarked) return line;
+    const shortenedLine = takeLink(omitRepeatedEmployer(line, earlierNames));
+    if (!line.dateRange) earlierNames.add(line.cells[0]);
+    return shortenedLine;
+  });
+}
