@@ -27,16 +27,31 @@ const CARD_QUALITY_PERCENT = 88;
 export const hasContent = ({ lines, qrCodes = [] }) => lines.length > 0 || qrCodes.length > 0;
 
 /** Resolves to the recognizer's result within `corners`, in pixels of `image`, or its error. */
-async function recognizeLines(textRecognizer, { image, corners }) {
+async function recognizeLines(textRecognizer, { image, corners }, onFirstLines) {
   const view = createImageView(image, { corners, ...getSize(corners) });
+  const mapToImage = (lines) =>
+    lines.map((line) => ({ ...line, corners: view.mapToSource(line.corners) }));
   try {
-    const { lines: viewLines, skippedLineCount } = await textRecognizer.recognize(view);
-    const lines = viewLines.map((line) => ({ ...line, corners: view.mapToSource(line.corners) }));
-    return { lines, skippedLineCount, recognitionError: null };
+    const { lines, skippedLineCount } = await textRecognizer.recognize(view, (firstLines) =>
+      onFirstLines(mapToImage(firstLines)),
+    );
+    return { lines: mapToImage(lines), skippedLineCount, recognitionError: null };
   } catch (error) {
     // ONNX Runtime rejects with strings on a phone.
     return { lines: [], skippedLineCount: 0, recognitionError: error.message ?? String(error) };
   }
+}
+
+/** Returns a function from a result of `layOutCard` to its JPEG bytes, which caches the latest. */
+function createCardEncoder(image) {
+  let cached = null;
+  return ({ corners, size }) => {
+    const key = String(corners);
+    if (cached?.key !== key) {
+      cached = { key, bytes: image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT) };
+    }
+    return cached.bytes;
+  };
 }
 
 /** Returns the Classification of the printed `lines` together with the `contents` of QR codes. */
@@ -69,8 +84,12 @@ export async function readCard(services, photo) {
   if (!isConvex(photo.corners)) {
     throw new RangeError(`corners must be convex and clockwise: ${JSON.stringify(photo.corners)}`);
   }
+  const encodeCard = createCardEncoder(photo.image);
   const [recognition, codes] = await Promise.all([
-    recognizeLines(services.textRecognizer, photo),
+    // The first lines nearly always settle the card's rotation, so it is encoded during inference.
+    recognizeLines(services.textRecognizer, photo, (firstLines) =>
+      encodeCard(layOutCard(photo.corners, firstLines)),
+    ),
     decodeQrCodes(photo.image, photo.corners),
   ]);
   const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
@@ -85,7 +104,7 @@ export async function readCard(services, photo) {
     contactCodes.map(({ content }) => content),
   );
   const omission = findOmission(photo, lines, recognition.skippedLineCount);
-  const bytes = photo.image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT);
+  const bytes = encodeCard({ corners, size });
   return {
     ...classification,
     isReady: classification.isReady && !(photo.defect || omission || recognition.recognitionError),

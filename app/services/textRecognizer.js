@@ -1,9 +1,14 @@
 import { Asset } from 'expo-asset';
+import pLimit from 'p-limit';
 import { NativeModules } from 'react-native';
 
 import { createTextRecognizer } from '../scanning/ocr/textRecognizer';
 import { toFilePath } from './fileUris';
 import { MODEL_ASSETS } from './modelAssets';
+
+// The library starts a thread for each run. A second run covers the first one's serial operators
+// and its round trip through JavaScript; more would only take memory.
+const MAX_CONCURRENT_RUN_COUNT = 2;
 
 /**
  * The library throws on import when its native part fails to install, and Metro reports an error
@@ -22,6 +27,10 @@ export const loadModel = async (modelName) => {
   return toFilePath(localUri);
 };
 
-const { load, recognize } = createTextRecognizer({ loadRuntime, loadModel });
+const { load, recognize } = createTextRecognizer({
+  loadRuntime,
+  loadModel,
+  scheduleRun: pLimit(MAX_CONCURRENT_RUN_COUNT),
+});
 
 export const textRecognizer = { load, recognize };

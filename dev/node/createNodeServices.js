@@ -8,25 +8,28 @@ import { createTextRecognizer } from '../../app/scanning/ocr/textRecognizer';
 import { createSkiaImageManipulator } from '../skiaImageManipulator';
 import { createNodeFiles } from './nodeFiles';
 import { loadSkia } from './skia';
+import { createWorkerRuntime } from './workerRuntime';
 
 const MODEL_DIRECTORY = path.resolve(__dirname, '../../assets/generated');
+const DEFAULT_THREAD_COUNT = 2;
 
-/** The services of the scan pipeline under Node. `dispose` removes their temporary directory. */
+export const getThreadCount = () => Number(process.env.OCR_THREAD_COUNT || DEFAULT_THREAD_COUNT);
+
+/** The services of the scan pipeline under Node. `dispose` removes their threads and files. */
 export const createNodeServices = async () => {
   const rootDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'deckle-'));
   const files = createNodeFiles(rootDirectory);
-  const threadCount = process.env.OCR_THREAD_COUNT;
+  const runtime = createWorkerRuntime(getThreadCount());
 
   return {
     files,
     imageManipulator: createSkiaImageManipulator({ loadSkia, files, createUuid: randomUUID }),
     imageProcessor: createImageProcessor({ skia: await loadSkia() }),
     textRecognizer: createTextRecognizer({
-      loadRuntime: async () => require('onnxruntime-node'),
+      loadRuntime: async () => runtime,
       loadModel: async (modelName) => path.join(MODEL_DIRECTORY, `${modelName}.onnx`),
-      sessionOptions: threadCount ? { intraOpNumThreads: Number(threadCount) } : {},
     }),
     device: { createUuid: () => randomUUID(), getRegionCode: () => null },
-    dispose: () => files.remove(rootDirectory),
+    dispose: () => Promise.all([runtime.dispose(), files.remove(rootDirectory)]),
   };
 };

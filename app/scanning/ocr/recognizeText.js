@@ -3,10 +3,10 @@ import { getAngle, getSize, shiftCorners } from '../geometry';
 import { addIcon } from './addIcon';
 import { detectLines } from './detectLines';
 import { getAspectRatio } from './lineMetrics';
-import { readLatinCharacters, readLines } from './readLines';
+import { readLatinCharacters, readLine } from './readLine';
 import { reviseScripts } from './readScripts';
 import { splitLine } from './splitLine';
-import { countCharacters, getCharacterPitch, getConfidence } from './words';
+import { countCharacters, getCharacterPitch, getConfidence, getText, joinWords } from './words';
 
 const MIN_LINE_CONFIDENCE = 0.5;
 const PROBE_LINE_COUNT = 3;
@@ -33,36 +33,50 @@ const isUprightReading = (lines) =>
     MIN_UPRIGHT_CHARACTERS_PER_HEIGHT * sumBy(lines, ({ corners }) => getAspectRatio(corners));
 
 /**
- * Reads parallel `boxes` in the one of their two directions in which the longest read better.
- * Unreadable lines show no direction, so further lines are compared in their place.
+ * Reads the longest of parallel `boxes` in the one of their two directions in which they read
+ * better. Resolves to those `lines` and the `remainingBoxes`, turned in that direction. Unreadable
+ * lines show no direction, so further lines are compared in their place.
  */
-async function readParallelLines(readBoxes, boxes) {
-  const pendingBoxes = [...boxes].sort(
+async function probeDirection(readBox, boxes) {
+  const readBoxes = (lineBoxes) => Promise.all(lineBoxes.map((box) => readBox(box)));
+  const remainingBoxes = [...boxes].sort(
     (first, second) => getAspectRatio(second) - getAspectRatio(first),
   );
   const lines = [];
   const getProbeLines = () => lines.filter(({ isUnreadable }) => !isUnreadable);
-  while (pendingBoxes.length > 0 && getProbeLines().length < PROBE_LINE_COUNT) {
+  while (remainingBoxes.length > 0 && getProbeLines().length < PROBE_LINE_COUNT) {
     lines.push(
-      ...(await readBoxes(pendingBoxes.splice(0, PROBE_LINE_COUNT - getProbeLines().length))),
+      ...(await readBoxes(remainingBoxes.splice(0, PROBE_LINE_COUNT - getProbeLines().length))),
     );
   }
   if (!isUprightReading(getProbeLines())) {
     const flippedLines = await readBoxes(lines.map(({ corners }) => flipBox(corners)));
     if (getReadingScore(flippedLines) > getReadingScore(lines)) {
-      return [...flippedLines, ...(await readBoxes(pendingBoxes.map(flipBox)))];
+      return { lines: flippedLines, remainingBoxes: remainingBoxes.map(flipBox) };
     }
   }
-  return [...lines, ...(await readBoxes(pendingBoxes))];
+  return { lines, remainingBoxes };
 }
 
 /** Reads a line of narrow characters again, stretched horizontally, and keeps the better result. */
-async function rescaleNarrowLine(readBoxes, line) {
+async function rescaleNarrowLine(readBox, line) {
   const pitch = getCharacterPitch(line.words);
   if (line.isUnreadable || Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
   const widthFactor = Math.min(RESCALED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
-  const [rescaledLine] = await readBoxes([line.corners], widthFactor);
+  const rescaledLine = await readBox(line.corners, widthFactor);
   return getReadingScore([rescaledLine]) > getReadingScore([line]) ? rescaledLine : line;
+}
+
+/** Reads parallel `boxes`. `onFirstLines` runs while most of them are in the model. */
+async function readParallelLines(readBox, boxes, onFirstLines) {
+  const { lines, remainingBoxes } = await probeDirection(readBox, boxes);
+  const rescaleLine = (line) => rescaleNarrowLine(readBox, line);
+  const readings = Promise.all([
+    ...lines.map(rescaleLine),
+    ...remainingBoxes.map((box) => readBox(box).then(rescaleLine)),
+  ]);
+  onFirstLines?.(lines.map(({ words, corners }) => ({ text: getText(joinWords(words)), corners })));
+  return readings;
 }
 
 /** Returns all of `boxes` if they fit the limits, and else the tallest that fit half of them. */
@@ -77,31 +91,27 @@ function limitBoxes(boxes) {
 }
 
 /** Detects and reads the lines of `image` in any orientation. */
-export async function recognizeText(runModel, image) {
+export async function recognizeText(runModel, image, onFirstLines) {
   const { boxes: detectedBoxes, angle } = await detectLines(runModel, image);
   const boxes = limitBoxes(detectedBoxes);
   const skippedLineCount = detectedBoxes.length - boxes.length;
-  const readBoxes = (lineBoxes, widthFactor) => readLines(runModel, image, lineBoxes, widthFactor);
+  const readBox = (box, widthFactor) => readLine(runModel, image, box, widthFactor);
 
   // Text along a side of the card can run in either direction, whichever way the rest runs.
   const isCrosswise = (box) => Math.abs(Math.sin(getAngle(box) - angle)) > Math.SQRT1_2;
-  const groups = [
-    boxes.filter((box) => !isCrosswise(box)),
-    ...boxes.filter(isCrosswise).map((box) => [box]),
-  ];
-  const readings = [];
-  for (const group of groups) {
-    for (const line of await readParallelLines(readBoxes, group)) {
-      readings.push(await rescaleNarrowLine(readBoxes, line));
-    }
-  }
-  const lines = (await reviseScripts(runModel, readings)).filter(
+  const mainBoxes = boxes.filter((box) => !isCrosswise(box));
+  const readings = await Promise.all([
+    readParallelLines(readBox, mainBoxes, onFirstLines),
+    ...boxes.filter(isCrosswise).map((box) => readParallelLines(readBox, [box])),
+  ]);
+  const lines = (await reviseScripts(runModel, readings.flat())).filter(
     ({ words, isUnreadable }) => isUnreadable || getConfidence(words) >= MIN_LINE_CONFIDENCE,
   );
   const readIconBox = (corners) => readLatinCharacters(runModel, image, corners);
-  const parts = [];
-  for (const part of lines.flatMap((line) => splitLine(line, lines))) {
-    parts.push(skippedLineCount > 0 ? part : await addIcon(readIconBox, part));
-  }
-  return { lines: parts, skippedLineCount };
+  const parts = lines.flatMap((line) => splitLine(line, lines));
+  if (skippedLineCount > 0) return { lines: parts, skippedLineCount };
+  return {
+    lines: await Promise.all(parts.map((part) => addIcon(readIconBox, part))),
+    skippedLineCount,
+  };
 }

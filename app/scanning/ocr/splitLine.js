@@ -61,7 +61,7 @@ function createPart(line, words, stepRange) {
 }
 
 /**
- * Splits `line`, one of `lines` from `readLines`, where it bridges two columns. Returns its parts
+ * Splits `line`, one of `lines` from `readLine`, where it bridges two columns. Returns its parts
  * as RecognizedLine objects, each as tall as the text.
  */
 export function splitLine(line, lines) {

@@ -25,25 +25,29 @@ const COMMON_MODEL_NAMES = ['detection', 'recognition'];
 
 /**
  * `loadRuntime()` resolves to an onnxruntime module, and `loadModel(name)` to a model's path or URL.
+ * All lines of a card are run at once; `scheduleRun(run)` can queue them for a runtime that does not.
  *
- * `recognize(image)` resolves to `{ lines, skippedLineCount }`. Lines are skipped only if the image
- * holds far more text than a card does.
+ * `recognize(image, onFirstLines)` resolves to `{ lines, skippedLineCount }`. Lines are skipped only
+ * if the image holds far more text than a card does. The optional `onFirstLines(lines)` gets the
+ * `text` and `corners` of the longest lines while the others are in the model.
  */
-export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions }) {
+export function createTextRecognizer({ loadRuntime, loadModel, scheduleRun = (run) => run() }) {
+  const models = new Map();
   const modelPromises = new Map();
 
-  /** Resolves to a function from inputs, each `{ type, data, dims }`, to the output tensors. */
-  async function createModel(modelName) {
+  /** Adds a function from inputs, each `{ type, data, dims }`, to the output tensors. */
+  async function addModel(modelName) {
     const { InferenceSession, Tensor } = await loadRuntime();
-    const session = await InferenceSession.create(await loadModel(modelName), sessionOptions);
+    const session = await InferenceSession.create(await loadModel(modelName));
     // These tensors are JavaScript typed arrays, so the garbage collector frees them.
     const createEntry = ([name, { type, data, dims }]) => [name, new Tensor(type, data, dims)];
-    return (inputs) => session.run(Object.fromEntries(Object.entries(inputs).map(createEntry)));
+    const createFeeds = (inputs) => Object.fromEntries(Object.entries(inputs).map(createEntry));
+    models.set(modelName, (inputs) => scheduleRun(() => session.run(createFeeds(inputs))));
   }
 
-  function getModel(modelName) {
+  function loadModelOnce(modelName) {
     if (!modelPromises.has(modelName)) {
-      const modelPromise = createModel(modelName).catch((cause) => {
+      const modelPromise = addModel(modelName).catch((cause) => {
         modelPromises.delete(modelName);
         throw new Error(`Cannot load the ${modelName} model: ${cause.message ?? cause}`, { cause });
       });
@@ -52,15 +56,19 @@ export function createTextRecognizer({ loadRuntime, loadModel, sessionOptions })
     return modelPromises.get(modelName);
   }
 
-  const runModel = async (modelName, inputs) => (await getModel(modelName))(inputs);
-
-  async function loadCommonModels() {
-    for (const modelName of COMMON_MODEL_NAMES) await getModel(modelName);
+  /** A loaded model starts at once, so it runs while the caller prepares the next inputs. */
+  async function runModel(modelName, inputs) {
+    if (!models.has(modelName)) await loadModelOnce(modelName);
+    return models.get(modelName)(inputs);
   }
 
-  async function recognize(image) {
+  async function loadCommonModels() {
+    for (const modelName of COMMON_MODEL_NAMES) await loadModelOnce(modelName);
+  }
+
+  async function recognize(image, onFirstLines) {
     await loadCommonModels();
-    return recognizeText(runModel, image);
+    return recognizeText(runModel, image, onFirstLines);
   }
 
   return { load: loadCommonModels, runModel, recognize };

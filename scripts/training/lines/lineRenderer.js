@@ -130,7 +130,7 @@ export const createLineRenderer = async (fontDirectories) => {
     const naturalWidth = (conditions.horizontalScale * box.width * LINE_HEIGHT_PX) / box.height;
     const minStepCount = 2 + label.length * MIN_STEPS_PER_CHARACTER;
     const width = STEP_WIDTH_PX * Math.ceil(Math.max(naturalWidth / STEP_WIDTH_PX, minStepCount));
-    // The same padding as in `readLines`.
+    // The same padding as in `readLine`.
     const top = box.y - TOP_PADDING * box.height;
     const height = (1 + TOP_PADDING + BOTTOM_PADDING) * box.height;
     return drawPixels(width, LINE_HEIGHT_PX, (canvas) => {

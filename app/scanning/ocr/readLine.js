@@ -37,20 +37,9 @@ export async function readLatinCharacters(runModel, image, corners) {
   return decodeCharacters(await runModel('recognition', createPixelInputs(pixels)));
 }
 
-/** Reads each of `boxes`. A line is a result of `decodeLine` with its `corners` and `pixels`. */
-export async function readLines(runModel, image, boxes, widthFactor = 1) {
-  const samplePixels = (corners) =>
-    corners && image.readPixels(getLineRegion(corners, widthFactor));
-  const lines = [];
-  let pixels = samplePixels(boxes[0]);
-  for (const [index, corners] of boxes.entries()) {
-    // The next line is sampled while this one is in the model, which runs on another thread.
-    const [outputs, nextPixels] = await Promise.all([
-      runModel('recognition', createPixelInputs(pixels)),
-      Promise.resolve(boxes[index + 1]).then(samplePixels),
-    ]);
-    lines.push(await decodeLine(runModel, { corners, pixels, outputs }));
-    pixels = nextPixels;
-  }
-  return lines;
+/** Resolves to a result of `decodeLine` with the line's `corners` and `pixels`. */
+export async function readLine(runModel, image, corners, widthFactor = 1) {
+  const pixels = image.readPixels(getLineRegion(corners, widthFactor));
+  const outputs = await runModel('recognition', createPixelInputs(pixels));
+  return decodeLine(runModel, { corners, pixels, outputs });
 }
