@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
@@ -11,12 +11,17 @@ const SCHEMES = ['light', 'dark'];
 const NativeAppearance = ({ chosenScheme }) => {
   const { appearance } = useServices();
   const { background } = useTheme().colors;
+  const isLoaded = useAppStore((state) => state.status === 'ready');
   useLayoutEffect(() => {
     appearance.overrideScheme(chosenScheme);
   }, [appearance, chosenScheme]);
   useLayoutEffect(() => {
     appearance.setRootBackground(background);
   }, [appearance, background]);
+  useEffect(() => {
+    // A refusal affects only the color of the splash screen.
+    if (isLoaded) Promise.allSettled([appearance.setLaunchScheme(chosenScheme)]);
+  }, [appearance, chosenScheme, isLoaded]);
   return null;
 };
 

@@ -92,6 +92,7 @@ export const createPreviewServices = async ({
       overrideScheme: (scheme) => {
         document.documentElement.style.colorScheme = scheme ?? 'light dark';
       },
+      setLaunchScheme: noop,
       setRootBackground: async (color) => {
         document.getElementById('root').style.backgroundColor = color;
       },

@@ -52,7 +52,11 @@ export const createFakeServices = (overrides = {}) => {
     datePicker: fakeDatePicker,
     device: { createUuid: () => randomUUID(), getRegionCode: () => 'GB' },
     screenReader: { moveFocus: jest.fn() },
-    appearance: { overrideScheme: jest.fn(), setRootBackground: jest.fn(async () => {}) },
+    appearance: {
+      overrideScheme: jest.fn(),
+      setLaunchScheme: jest.fn(async () => {}),
+      setRootBackground: jest.fn(async () => {}),
+    },
     brightness: createFakeBrightness(),
     keepAwake: createFakeKeepAwake(),
     shortcuts: createFakeShortcuts(),

@@ -86,6 +86,16 @@ test('System removes the override of the native views', async () => {
   expect(appearance.overrideScheme.mock.calls).toEqual([[null], ['dark'], [null]]);
 });
 
+test('a restart keeps Dark as the scheme of the splash screen throughout', async () => {
+  const services = await renderApp();
+  await chooseAppearance('Dark');
+  services.appearance.setLaunchScheme.mockClear();
+
+  await restartApp(services);
+
+  expect(services.appearance.setLaunchScheme.mock.calls).toEqual([['dark']]);
+});
+
 test('after a restart, Dark applies before the splash screen hides', async () => {
   const services = await renderApp();
   await chooseAppearance('Dark');

@@ -31,6 +31,7 @@ export const expoModules = {
   ExpoSharing: createMock(['shareAsync']),
   ExpoSplashScreen: createMock(['preventAutoHideAsync', 'hide']),
   ExpoSystemUI: createMock(['setBackgroundColorAsync']),
+  NightMode: createMock(['setSchemeAsync']),
 };
 
 export const turboModules = {

@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'plugins', 'assets/icons'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'modules', 'plugins', 'assets/icons'];
 
 /** Generates both native projects in a temporary directory, without a network or an SDK. */
 export const createNativeProjects = () => {

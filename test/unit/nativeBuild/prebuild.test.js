@@ -139,6 +139,15 @@ describe('Android', () => {
     );
   });
 
+  test('the night mode module is autolinked', () => {
+    const { projects: gradleProjects } = expoModules.modules.find(
+      ({ packageName }) => packageName === 'night-mode',
+    );
+    expect(gradleProjects[0].modules).toMatchObject([
+      { classifier: 'app.deckle.nightmode.NightModeModule' },
+    ]);
+  });
+
   test('no update client is linked', () => {
     expect(expoModules.modules.map(({ packageName }) => packageName)).not.toContain('expo-updates');
   });
