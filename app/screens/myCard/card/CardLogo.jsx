@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import Photo from '../../../components/Photo';
+import Graphic from './Graphic';
 import { choosePlateColor, getLogoSize } from './logoPlacement';
 
 /** The whole `logo` of `useLogo`, on a plate if it has too little contrast on `backgroundColor`. */
@@ -11,7 +12,16 @@ const CardLogo = ({ logo: { source, ink }, slotHeight, backgroundColor }) => {
   const { size, padding } = getLogoSize(ink.aspectRatio, slotHeight, Boolean(plateColor));
   return (
     <View testID="card-logo" style={[padding, { borderRadius: 6, backgroundColor: plateColor }]}>
-      <Photo source={source} contentFit="contain" style={size} />
+      <Graphic
+        {...size}
+        render={(factor) => (
+          <Photo
+            source={source}
+            contentFit="contain"
+            style={{ width: size.width * factor, height: size.height * factor }}
+          />
+        )}
+      />
     </View>
   );
 };

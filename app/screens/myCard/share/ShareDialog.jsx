@@ -9,8 +9,9 @@ import { useServices } from '../../../hooks/useServices';
 import Dialog from '../../../modals/Dialog';
 import { getOwnCardLabel } from '../../../records/ownCards';
 import BackFace from '../card/BackFace';
-import { BACK_HEIGHT } from '../card/dimensions';
+import { BACK_HEIGHT, CARD_WIDTH } from '../card/dimensions';
 import FrontFace from '../card/FrontFace';
+import { OversamplingContext } from '../card/Oversampled';
 import ScaledFace from '../card/ScaledFace';
 
 const MIN_IMAGE_WIDTH_PIXELS = 1400;
@@ -57,14 +58,16 @@ const ShareDialog = ({ card, face, payload, onAnswer }) => {
     <>
       {/* A capture has the pixels of its view, so these copies are large and off the screen. */}
       <View className="absolute top-0" style={{ left: -2 * imageWidth, pointerEvents: 'none' }}>
-        <ScaledFace ref={frontRef} width={imageWidth}>
-          {front}
-        </ScaledFace>
-        {hasCode && (
-          <ScaledFace ref={backRef} width={imageWidth} faceHeight={BACK_HEIGHT}>
-            <BackFace theme={face.theme} content={face.content} payload={payload} />
+        <OversamplingContext value={imageWidth / CARD_WIDTH}>
+          <ScaledFace ref={frontRef} width={imageWidth}>
+            {front}
           </ScaledFace>
-        )}
+          {hasCode && (
+            <ScaledFace ref={backRef} width={imageWidth} faceHeight={BACK_HEIGHT}>
+              <BackFace theme={face.theme} content={face.content} payload={payload} />
+            </ScaledFace>
+          )}
+        </OversamplingContext>
       </View>
       <Dialog
         title="Share your card"

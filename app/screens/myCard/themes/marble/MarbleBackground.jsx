@@ -7,6 +7,8 @@ const MarbleBackground = ({ width, height }) => (
   <Image
     source={MARBLE_IMAGE}
     contentFit="fill"
+    // A shared image needs all pixels of the file.
+    allowDownscaling={false}
     style={{ position: 'absolute', left: 0, top: 0, width, height }}
   />
 );

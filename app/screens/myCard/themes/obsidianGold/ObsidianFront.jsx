@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import BlockColumn from '../../card/BlockColumn';
 import CardLogo from '../../card/CardLogo';
 import CardPhoto from '../../card/CardPhoto';
+import CardSvg from '../../card/CardSvg';
 import FoilText from './FoilText';
 import { DARK_GOLD, GOLD, OBSIDIAN } from './styles';
 
@@ -16,16 +17,16 @@ const SUNBURST_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
 }).join('');
 
 const SUNBURST = (
-  <Svg width={52} height={27}>
+  <CardSvg width={52} height={27}>
     <Path d={SUNBURST_PATH} stroke={DARK_GOLD} strokeWidth={0.7} />
     <Path d="M21 26a5 5 0 0 1 10 0Z" fill={GOLD} />
-  </Svg>
+  </CardSvg>
 );
 const DIVIDER = (
-  <Svg width={106} height={6}>
+  <CardSvg width={106} height={6}>
     <Path d="M0 3h45M61 3h45" stroke={DARK_GOLD} strokeWidth={0.5} />
     <Path d="m53 0 3 3-3 3-3-3Z" fill={GOLD} />
-  </Svg>
+  </CardSvg>
 );
 
 const ObsidianFront = ({ layout: { content, blocks } }) => {
