@@ -68,8 +68,8 @@ export const SCENES = [
       await pressButton(page, 'Save');
       await pressButton(page, 'Share');
       await saveScreenshot('share');
-      await pressButton(page, 'Cancel');
-      await pressButton(page, 'Mark applied');
+      await pressButton(page, 'Export PDF');
+      await waitForText(page, 'Mark as applied?');
       await saveScreenshot('mark-applied');
     },
   },
