@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,13 +7,15 @@ const KEYBOARD_CLEARANCE = 56;
 
 /**
  * A screen's scrolling content with the standard margins. It keeps the focused field above the
- * keyboard. `isAboveBar` is true when a footer or the tab bar already covers the home indicator.
+ * keyboard; `hasInputs={false}` saves the cost of mounting that behavior. `isAboveBar` is true when
+ * a footer or the tab bar already covers the home indicator.
  */
-const ScrollArea = ({ isAboveBar = false, children, ...scrollViewProps }) => {
+const ScrollArea = ({ hasInputs = true, isAboveBar = false, children, ...scrollViewProps }) => {
   const insets = useSafeAreaInsets();
+  const Scroller = hasInputs ? KeyboardAwareScrollView : ScrollView;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+    <Scroller
+      {...(hasInputs && { bottomOffset: KEYBOARD_CLEARANCE })}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
@@ -21,7 +23,7 @@ const ScrollArea = ({ isAboveBar = false, children, ...scrollViewProps }) => {
       {...scrollViewProps}
     >
       <View className="grow gap-3 px-4 pb-4 pt-3">{children}</View>
-    </KeyboardAwareScrollView>
+    </Scroller>
   );
 };
 

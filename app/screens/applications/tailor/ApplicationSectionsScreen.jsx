@@ -19,7 +19,7 @@ const ApplicationSectionsScreen = ({ route }) => {
   return (
     <Screen>
       <StackHeader title="Section order" />
-      <ScrollArea>
+      <ScrollArea hasInputs={false}>
         <ReorderList
           items={getSectionItems(sections)}
           onMove={({ id }, offset) =>

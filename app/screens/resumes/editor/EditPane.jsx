@@ -100,7 +100,7 @@ const EditPane = ({ resume, entries, openSectionId, onOpenSection }) => {
 
   return (
     <>
-      <ScrollArea isAboveBar>
+      <ScrollArea hasInputs={false} isAboveBar>
         <TailorBanner resumeId={resume.id} />
         <Surface>
           <DividedList inset={50}>

@@ -47,7 +47,7 @@ const ResumeReorderScreen = ({ route }) => {
         title="Reorder"
         actions={<Button size="small" label="Done" onPress={goBack} />}
       />
-      <ScrollArea>
+      <ScrollArea hasInputs={false}>
         {lists
           .filter((list) => list.items.length > 1)
           .map(({ label, ...listProps }) => (

@@ -11,7 +11,7 @@ const LicenseScreen = ({ route }) => {
   return (
     <Screen>
       <StackHeader title="License" />
-      <ScrollArea>
+      <ScrollArea hasInputs={false}>
         <Surface className="gap-3 p-4">
           <AppText variant="rowTitle" role="heading">
             {name}

@@ -8,7 +8,7 @@ import { BUNDLED_WORK_SECTIONS } from './bundledWorks';
 const LicensesScreen = ({ navigation }) => (
   <Screen>
     <StackHeader title="Licenses" />
-    <ScrollArea>
+    <ScrollArea hasInputs={false}>
       {BUNDLED_WORK_SECTIONS.map(({ title, works }) => (
         <SettingsSection key={title} title={title} dividerInset={16}>
           {works.map(({ id, name, license }) => (
