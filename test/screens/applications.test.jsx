@@ -156,7 +156,7 @@ describe('Paste', () => {
   }
 
   test('fills the posting', async () => {
-    await openForm('You know SQL.\n');
+    await openForm('You know SQL.');
     await pressButton('Paste');
     expect(await screen.findByDisplayValue('You know SQL.')).toBeOnTheScreen();
   });
@@ -172,7 +172,7 @@ describe('Paste', () => {
   test('says what to do when the clipboard is empty', async () => {
     await openForm('');
     await pressButton('Paste');
-    expect(await screen.findByText(/^Copy the posting first/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Copy the text first/)).toBeOnTheScreen();
   });
 });
 
@@ -253,12 +253,28 @@ test('a next step can be added', async () => {
   expect(await screen.findByRole('button', { name: 'Call Imogen, Next step' })).toBeOnTheScreen();
 });
 
+test('after applying, the next step starts as a follow-up', async () => {
+  await openApplication({ status: 'applied' });
+  await pressButton('Add a next step');
+  await pressButton('Save');
+  expect(await screen.findByRole('button', { name: /^Follow up, Next step · / })).toBeOnTheScreen();
+});
+
 test('an application whose resume was not restored asks for one', async () => {
   await openApplication({ resumeId: 'missing' });
   expect(await screen.findByRole('button', { name: /^Choose a resume/ })).toBeOnTheScreen();
 });
 
 describe('a cover letter', () => {
+  test('can be written while tailoring', async () => {
+    await openApplication();
+    await pressButton('Tailor');
+    await pressButton('Cover letter, Optional');
+    await fillField('1. Why this job, and why them?', 'I like payments.');
+    await pressButton('Save');
+    expect(await screen.findByRole('button', { name: 'Cover letter, Written' })).toBeOnTheScreen();
+  });
+
   test('prints without its prompts', async () => {
     const services = await openApplication();
     await pressButton(/^Cover letter/);

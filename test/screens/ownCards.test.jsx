@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { seedRecords } from '../../dev/seedRecords';
 import { createFakeServices } from '../fakes';
@@ -132,6 +133,17 @@ describe('sharing', () => {
 
     expect(screen.queryByText(PRIVATE_PHONE, { includeHiddenElements: true })).toBeNull();
     expect(parseVCard((await shareAs(services, 'Contact file')).text).tel).toEqual([WORK_PHONE]);
+  });
+
+  test('the text of an image is laid out at the size of the image', async () => {
+    await openCards();
+    await pressButton('Share card');
+
+    const fontSizes = screen
+      .getAllByText('Scan to save my contact', { includeHiddenElements: true })
+      .map(({ props }) => StyleSheet.flatten(props.style).fontSize);
+    // 12 points of a 350-point face are 48 pixels of a 1,400-pixel image.
+    expect(Math.max(...fontSizes) * PixelRatio.get()).toBe(48);
   });
 
   test.each([

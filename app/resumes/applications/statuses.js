@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { APPLICATION_STATUSES } from '../../records/applicationSchemas';
 import { parseDate, toCalendarDate } from '../../utils/dates';
@@ -15,6 +16,7 @@ export const STATUSES = {
 
 const SENT_STATUSES = ['applied', 'interview', 'offer'];
 const GROUP_ORDER = ['offer', 'interview', 'applied', 'saved', 'closed'];
+const FOLLOW_UP_DELAY_DAYS = 7;
 const LATEST_DATE = '9999-12-31';
 
 export const impliesSent = (status) => SENT_STATUSES.includes(status);
@@ -57,6 +59,18 @@ export function freezeSentApplications(records) {
       application.statusDates.applied ?? toCalendarDate(parseDate(application.updatedAt));
     return source ? { ...application, ...getSentFields(application, source, date) } : application;
   });
+}
+
+/** Returns the { nextStep, nextStepOn } to start from. After applying, that is a follow-up. */
+export function suggestNextStep({ status, statusDates, nextStepOn }, today) {
+  if (status !== 'applied') return { nextStep: '', nextStepOn };
+  const followUpOn = toCalendarDate(
+    addDays(parseDate(statusDates.applied ?? today), FOLLOW_UP_DELAY_DAYS),
+  );
+  return {
+    nextStep: 'Follow up',
+    nextStepOn: nextStepOn ?? (followUpOn > today ? followUpOn : today),
+  };
 }
 
 /** Returns the days until the next step, negative when late, or null if none is pending. */

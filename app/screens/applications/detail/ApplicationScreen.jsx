@@ -109,7 +109,7 @@ const ApplicationScreen = ({ navigation, route }) => {
         </View>
         <StatusSteps application={application} onSelect={changeStatus} />
       </StackHeader>
-      <ScrollArea isAboveBar={Boolean(documents)}>
+      <ScrollArea hasInputs={false} isAboveBar={Boolean(documents)}>
         <NextStepCard application={application} />
         {!documents && (
           <Surface>
@@ -128,7 +128,7 @@ const ApplicationScreen = ({ navigation, route }) => {
           <ListRow
             leading={<IconBadge icon="text-box-outline" />}
             title="Posting and notes"
-            subtitle={application.notes}
+            subtitle={application.notes || 'Also the company, role and link'}
             onPress={editDetails}
           />
         </Surface>

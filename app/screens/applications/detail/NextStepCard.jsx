@@ -11,6 +11,7 @@ import { useOverlays } from '../../../hooks/useOverlays';
 import { useToday } from '../../../hooks/useToday';
 import Dialog from '../../../modals/Dialog';
 import { nextStepFormSchema } from '../../../resumes/applications/formSchemas';
+import { suggestNextStep } from '../../../resumes/applications/statuses';
 import { formatDueDate } from '../../../utils/dates';
 import { joinNonEmpty } from '../../../utils/text';
 import ListRow from '../ListRow';
@@ -37,7 +38,8 @@ const NextStepDialog = ({ defaultValues, onSave, onAnswer }) => {
   );
 };
 
-const NextStepCard = ({ application: { id, nextStep, nextStepOn } }) => {
+const NextStepCard = ({ application }) => {
+  const { id, nextStep, nextStepOn } = application;
   const updateApplication = useAppStore((state) => state.updateApplication);
   const { showDialog, showSuccess } = useOverlays();
   const today = useToday();
@@ -58,7 +60,12 @@ const NextStepCard = ({ application: { id, nextStep, nextStepOn } }) => {
           title={nextStep || 'Add a next step'}
           subtitle={joinNonEmpty([nextStep && 'Next step', dateText], ' · ')}
           trailing={nextStep ? false : undefined}
-          onPress={() => showDialog(NextStepDialog, { defaultValues: step, onSave: saveStep })}
+          onPress={() =>
+            showDialog(NextStepDialog, {
+              defaultValues: nextStep ? step : suggestNextStep(application, today),
+              onSave: saveStep,
+            })
+          }
         />
       </View>
       {Boolean(nextStep) && (

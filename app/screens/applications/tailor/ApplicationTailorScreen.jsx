@@ -69,7 +69,7 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
       >
         {match.termCount > 0 && <MatchPanel match={match} onAddSkill={addSkill} />}
       </StackHeader>
-      <ScrollArea isAboveBar>
+      <ScrollArea hasInputs={false} isAboveBar>
         <AppText variant="label" weight="regular" color="secondary" className="px-1">
           What you hide or edit changes only this application.
         </AppText>
@@ -93,6 +93,12 @@ const ApplicationTailorScreen = ({ navigation, route }) => {
               title="Section order"
               valueText={application.sectionIds && 'Edited'}
               onPress={() => openScreen('ApplicationSections')}
+            />
+            <SectionRow
+              icon="email-outline"
+              title="Cover letter"
+              valueText={documents.letter ? 'Written' : 'Optional'}
+              onPress={() => openScreen('CoverLetter')}
             />
           </DividedList>
         </Surface>

@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
 import FormSection from '../../../components/form/FormSection';
+import PasteButton from '../../../components/form/PasteButton';
 import TextField from '../../../components/form/TextField';
 import ScrollArea from '../../../components/ScrollArea';
 import Screen from '../../../components/Screen';
@@ -79,6 +80,7 @@ const ResumeTextScreen = ({ navigation, route }) => {
           </AppText>
           <TextField
             label="Resume text"
+            labelAccessory={<PasteButton getCurrentText={() => text} onPaste={changeText} />}
             value={text}
             onChangeText={changeText}
             errorText={errorText}
