@@ -1,5 +1,11 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
+
+// It adds no height, because FlashList ignores a change of one point.
+const TopDivider = memo(function TopDivider({ inset }) {
+  return <View className="absolute right-0 top-0 h-px bg-divider" style={{ left: inset }} />;
+});
 
 /** One row of a virtualized list's rounded group, with a divider above all but the first. */
 const GroupedRow = ({ isFirst, isLast, dividerInset, className, children, ...viewProps }) => (
@@ -12,10 +18,7 @@ const GroupedRow = ({ isFirst, isLast, dividerInset, className, children, ...vie
     )}
     {...viewProps}
   >
-    {/* The divider adds no height, because FlashList ignores a change of one point. */}
-    {!isFirst && (
-      <View className="absolute right-0 top-0 h-px bg-divider" style={{ left: dividerInset }} />
-    )}
+    {!isFirst && <TopDivider inset={dividerInset} />}
     {children}
   </View>
 );

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Screen from '../../components/Screen';
 import ScrollArea from '../../components/ScrollArea';
 import TabHeader from '../../components/TabHeader';
@@ -40,7 +41,11 @@ const SettingsScreen = ({ navigation }) => {
             subtitle="Add, rename or delete"
             onPress={() => navigation.navigate('Tags')}
           >
-            <TagChipList tags={tags} maxCount={MAX_TAG_CHIP_COUNT} className="pb-0.5" />
+            {tags.length > 0 && (
+              <View className="flex-row flex-wrap items-center gap-1.5 pb-0.5">
+                <TagChipList tags={tags} maxCount={MAX_TAG_CHIP_COUNT} />
+              </View>
+            )}
           </SettingsRow>
           <SettingsRow
             icon="email-fast-outline"

@@ -22,7 +22,7 @@ const ContactSummary = ({ contact }) => {
           <AppText variant="headline" role="heading" selectable className="max-w-full">
             {name}
           </AppText>
-          <TagChipList tags={tags} className="max-w-full" />
+          <TagChipList tags={tags} />
         </View>
         {Boolean(contact.alternateName) && (
           <AppText color="secondary" selectable>

@@ -10,6 +10,7 @@ import { useToday } from '../../../hooks/useToday';
 import { sumBy } from '../../../utils/numbers';
 import AlphabetIndex from './AlphabetIndex';
 import ContactRow from './ContactRow';
+import { MatchDescriberContext } from './ContactRowText';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
 const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
@@ -90,7 +91,6 @@ const ContactList = ({
       <ContactRow
         contact={item}
         today={today}
-        describeMatch={describeMatch}
         isSimilar={index >= firstSimilarIndex}
         showsNextStep={showsNextSteps}
         isFirst={!isContact(items[index - 1])}
@@ -112,7 +112,7 @@ const ContactList = ({
     );
 
   return (
-    <>
+    <MatchDescriberContext value={describeMatch}>
       <FlashList
         ref={listRef}
         data={items}
@@ -130,7 +130,7 @@ const ContactList = ({
       {hasIndex && (
         <AlphabetIndex letters={sections.map(({ title }) => title)} onSelect={scrollToSection} />
       )}
-    </>
+    </MatchDescriberContext>
   );
 };
 

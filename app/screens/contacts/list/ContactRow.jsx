@@ -17,14 +17,10 @@ const TEXT_INSET = 86;
 const NEXT_STEP_TEXT_INSET = 48;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
-/**
- * `isSelected` is undefined outside the selection mode. With `showsNextStep` the next step leads.
- * `describeMatch` is null without a search.
- */
+/** `isSelected` is undefined outside the selection mode. With `showsNextStep` the next step leads. */
 const ContactRow = ({
   contact,
   today,
-  describeMatch,
   isSimilar,
   showsNextStep,
   isFirst,
@@ -79,9 +75,10 @@ const ContactRow = ({
         {!showsNextStep && <ContactThumbnail contact={contact} />}
         <ContactRowText
           {...texts}
+          contact={contact}
           tags={tags}
           isDue={isFollowUpDue(contact, today)}
-          match={describeMatch?.(contact, { ...texts, tags, isSimilar })}
+          isSimilar={isSimilar}
         />
       </Touchable>
       {hasDoneButton && (

@@ -1,5 +1,7 @@
-import { memo, useMemo } from 'react';
-import { Text, View } from 'react-native';
+/** @jsxImportSource react */
+// Every keystroke of a search renders this for each row, so it skips NativeWind's wrappers.
+import { createContext, memo, useContext } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import TagChipList from '../../../components/TagChipList';
@@ -7,18 +9,48 @@ import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useTheme } from '../../../theme/useTheme';
 import { joinNonEmpty } from '../../../utils/text';
 
+/**
+ * Holds the `describeMatch` of the search, or null. As a context, it spares the rest of a row a
+ * render when only the query changes.
+ */
+export const MatchDescriberContext = createContext(null);
+
 const MAX_TAG_COUNT = 3;
 
-/** `match` is a result of `describeMatch`. `nextStep` shortens before `title` does. */
-const ContactRowText = ({ title, subtitle, tags, dueText, nextStep, isDue, match }) => {
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  titleBesideDate: { maxWidth: '64%', flexShrink: 0 },
+  dueRow: { minWidth: 0, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  dueText: { flexShrink: 1 },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  subtitle: { maxWidth: '100%', paddingRight: 2 },
+  matchedLine: { marginTop: 2 },
+});
+
+/** `nextStep` shortens before `title` does. */
+const ContactRowText = ({
+  contact,
+  title,
+  subtitle,
+  tags,
+  dueText,
+  nextStep,
+  isDue,
+  isSimilar,
+}) => {
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
+  const describeMatch = useContext(MatchDescriberContext);
+  const match = describeMatch?.(contact, { title, subtitle, tags, isSimilar });
   const dueColor = isDue ? 'accent' : 'secondary';
   const highlightStyle = { color: colors.accentStrong, backgroundColor: colors.accentSoft };
-  const tagChips = useMemo(
-    () => <TagChipList tags={tags} maxCount={MAX_TAG_COUNT} className="max-w-full" />,
-    [tags],
-  );
   const renderRuns = (runs) =>
     runs?.map(({ text, isMatch }, index) =>
       isMatch ? (
@@ -29,42 +61,47 @@ const ContactRowText = ({ title, subtitle, tags, dueText, nextStep, isDue, match
         text
       ),
     );
+  const titleText = (
+    <AppText
+      variant="rowTitle"
+      numberOfLines={1}
+      style={dueText && !isNarrow ? styles.titleBesideDate : null}
+    >
+      {renderRuns(match?.title) ?? title}
+    </AppText>
+  );
 
   return (
-    <View className="flex-1">
-      <View className={isNarrow ? undefined : 'flex-row items-center justify-between gap-2'}>
-        <AppText
-          variant="rowTitle"
-          numberOfLines={1}
-          className={dueText && !isNarrow ? 'max-w-[64%] shrink-0' : 'shrink'}
-        >
-          {renderRuns(match?.title) ?? title}
-        </AppText>
-        {Boolean(dueText) && (
-          <View className="min-w-0 shrink flex-row items-center gap-1">
+    <View style={styles.column}>
+      {dueText ? (
+        <View style={isNarrow ? null : styles.titleRow}>
+          {titleText}
+          <View style={styles.dueRow}>
             <Icon name="flag" size={13} color={dueColor} />
             <AppText
               variant="metadata"
               weight="medium"
               color={dueColor}
               numberOfLines={1}
-              className="shrink"
+              style={styles.dueText}
             >
               {joinNonEmpty([dueText, nextStep], ' · ')}
             </AppText>
           </View>
-        )}
-      </View>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        </View>
+      ) : (
+        titleText
+      )}
+      <View style={styles.subtitleRow}>
         {Boolean(subtitle) && (
-          <AppText variant="subtitle" color="secondary" numberOfLines={1} className="max-w-full">
+          <AppText variant="subtitle" color="secondary" numberOfLines={1} style={styles.subtitle}>
             {renderRuns(match?.subtitle) ?? subtitle}
           </AppText>
         )}
-        {tagChips}
+        <TagChipList tags={tags} maxCount={MAX_TAG_COUNT} />
       </View>
       {match?.line && (
-        <AppText variant="metadata" color="secondary" numberOfLines={1} className="mt-0.5">
+        <AppText variant="metadata" color="secondary" numberOfLines={1} style={styles.matchedLine}>
           {`${match.line.label}: `}
           {renderRuns(match.line.runs)}
         </AppText>
