@@ -31,7 +31,10 @@ function selectMatches(entries, matchers, phoneQueries = []) {
 /** Returns the contacts of `entries` whose names `hasName` accepts, and then the others. */
 function partitionByName(entries, hasName) {
   const [accepted, rejected] = [[], []];
-  entries.forEach((entry) => (hasName(entry.names) ? accepted : rejected).push(entry.contact));
+  for (let index = 0; index < entries.length; index += 1) {
+    const { names, contact } = entries[index];
+    (hasName(names) ? accepted : rejected).push(contact);
+  }
   return [accepted, rejected];
 }
 
@@ -57,12 +60,11 @@ export function searchContacts(contacts, query, tags = []) {
   const matches = selectMatches(entries, matchers, getPhoneQueries(query));
   // Chinese, Japanese and Korean names have no spaces between their parts.
   const nameStarts = terms.map(({ text }) => (text < '\u1100' ? ` ${text}` : text));
-  const [names, others] = partitionByName(matches, (text) => {
-    for (let index = 0; index < nameStarts.length; index += 1) {
-      if (!text.includes(nameStarts[index])) return false;
-    }
-    return true;
-  });
+  const hasName =
+    nameStarts.length === 1
+      ? (text) => text.includes(nameStarts[0])
+      : (text) => nameStarts.every((nameStart) => text.includes(nameStart));
+  const [names, others] = partitionByName(matches, hasName);
   const mayHaveTypo =
     matches.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
     terms.some((term) => term.isNearlyIn !== term.isIn);

@@ -68,10 +68,10 @@ export function findLinkedContacts(application, contacts) {
   return contacts.filter(({ id }) => ids.has(id));
 }
 
-function indexIdsByKey(contacts) {
+function indexIdsByKey(contacts, getKeys) {
   const idsByKey = new Map();
   for (const contact of contacts) {
-    for (const key of getContactKeys(contact)) {
+    for (const key of getKeys(contact)) {
       if (!idsByKey.has(key)) idsByKey.set(key, []);
       idsByKey.get(key).push(contact.id);
     }
@@ -84,12 +84,17 @@ export function findLinkedApplications(applications, contacts) {
   if (applications.length === 0) return [];
   const contactIds = new Set(contacts.map(({ id }) => id));
   const employerText = splitFoldedWords(contacts.map(getEmployerText).join(' ')).join('');
+  let idsByCompanyKey;
   let idsByKey;
   return applications.filter((application) => {
     const isLinked = (id) => contactIds.has(id) && !application.unlinkedContactIds.includes(id);
     if (application.linkedContactIds.some(isLinked)) return true;
     if (!employerText.includes(getKeyPrefix(application))) return false;
-    idsByKey ??= indexIdsByKey(contacts);
+    // An equal company needs no domain list either.
+    idsByCompanyKey ??= indexIdsByKey(contacts, ({ company }) => [getEmployerKey(company)]);
+    const companyKey = getEmployerKey(application.company);
+    if (companyKey && idsByCompanyKey.get(companyKey)?.some(isLinked)) return true;
+    idsByKey ??= indexIdsByKey(contacts, getContactKeys);
     return getApplicationKeys(application).some((key) => idsByKey.get(key)?.some(isLinked));
   });
 }
