@@ -23,6 +23,17 @@ export function normalizeBullets(bullets) {
     .filter(Boolean);
 }
 
+/** Returns { description, bullets }. The bullets start at the first line with a list marker. */
+export function splitDescription(text) {
+  const lines = text.split(/\r\n|[\r\n]/);
+  const markedIndex = lines.findIndex(hasListMarker);
+  if (markedIndex === -1) return { description: text.trim(), bullets: [] };
+  return {
+    description: lines.slice(0, markedIndex).join('\n').trim(),
+    bullets: normalizeBullets(lines.slice(markedIndex)),
+  };
+}
+
 /** @returns {Highlight[]} */
 export function getHighlights(entry) {
   return entry.bullets.map((text, index) => {

@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { decodeText } from '../../utils/decodeText';
 import { joinNonEmpty } from '../../utils/text';
-import { hasListMarker, normalizeBullets } from '../highlights';
+import { splitDescription } from '../highlights';
 import { assembleResume, MAX_IMPORT_BYTE_COUNT, ResumeImportError } from './importedResume';
 import { readDates } from './readDates';
 
@@ -10,20 +10,21 @@ import { readDates } from './readDates';
 // The lookbehind lets a run of spaces be tried once, which keeps the time linear.
 const INLINE_MARKER_PATTERN = /(?<!\s)(?:\s+(?=[•●▪➢➤►✓])|\s{2,}(?=[-–*]\s))/g;
 
-function readDescription(text = '') {
-  const lines = text.replace(INLINE_MARKER_PATTERN, '\n').split(/[\r\n]+/);
-  const markedIndex = lines.findIndex(hasListMarker);
-  const splitIndex = markedIndex === -1 ? lines.length : markedIndex;
-  return {
-    description: lines.slice(0, splitIndex).join('\n').trim(),
-    bullets: normalizeBullets(lines.slice(splitIndex)),
-  };
-}
+const readDescription = (text = '') => splitDescription(text.replace(INLINE_MARKER_PATTERN, '\n'));
 
+/** Education has the second pair of columns, and so have other tables of older archives. */
 const getPeriod = (row) => ({
-  startText: row['Started On'],
-  endText: row['Finished On'],
+  startText: row['Started On'] ?? row['Start Date'],
+  endText: row['Finished On'] ?? row['End Date'],
   isOpenEnded: true,
+});
+
+const readIssuedRow = (row) => ({
+  heading: row.Title,
+  subheading: row.Issuer,
+  url: row.Url,
+  dates: { startText: row['Issued On'] },
+  ...readDescription(row.Description),
 });
 
 /** The archive's tables that become sections, in print order. `table` is a file name's key. */
@@ -55,7 +56,7 @@ const SECTION_TABLES = [
     readRow: (row) => ({
       heading: row['Degree Name'],
       subheading: row['School Name'],
-      dates: { startText: row['Start Date'], endText: row['End Date'] },
+      dates: { ...getPeriod(row), isOpenEnded: false },
       ...readDescription(joinNonEmpty([row.Activities, row.Notes], '\n')),
     }),
   },
@@ -89,11 +90,7 @@ const SECTION_TABLES = [
   {
     id: 'award',
     table: 'honors',
-    readRow: (row) => ({
-      heading: row.Title,
-      dates: { startText: row['Issued On'] },
-      ...readDescription(row.Description),
-    }),
+    readRow: readIssuedRow,
   },
   {
     id: 'publication',
@@ -114,6 +111,18 @@ const SECTION_TABLES = [
       heading: row.Name,
       subheading: row.Position,
       dates: getPeriod(row),
+      ...readDescription(row.Description),
+    }),
+  },
+  { id: 'patents', title: 'Patents', table: 'patents', readRow: readIssuedRow },
+  {
+    id: 'testScores',
+    title: 'Test scores',
+    table: 'testscores',
+    readRow: (row) => ({
+      heading: row.Name,
+      subheading: row.Score,
+      dates: { startText: row['Tested On'] },
       ...readDescription(row.Description),
     }),
   },

@@ -65,7 +65,7 @@ const KNOWN_SKILLS = createKeySet(`
   tutoring, typography, ui, underwriting, unit testing, upselling, usability testing,
   user experience, user interface, user research, ux, variance analysis, vat, vendor management,
   version control, video editing, vital signs, welding, wireframing, wiring, wound care,
-  year-end close`);
+  year-end close, cooking, electrical system, menu planning, petty cash, sanitation, spreadsheet`);
 
 /** Skills whose names are also ordinary words. */
 export const AMBIGUOUS_TERMS = createKeySet('c, excel, go, r, react, rust, spark, swift');

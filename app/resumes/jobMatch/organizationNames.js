@@ -7,12 +7,12 @@ const NAME = `${CAPITALIZED_WORD}(?: (?:& )?${CAPITALIZED_WORD}){0,3}`;
 const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
   [
     String.raw`^(?:At|Join|About|Why|Bei|Chez|Bij) (${NAME})`,
-    String.raw`^(${NAME}) is (?:an? (?!(?:\w+ ){0,2}(?:plus|must|bonus|requirement|advantage|asset))|one of|the|seeking|looking|hiring|committed)`,
+    String.raw`^(${NAME}(?: of ${NAME})?) is (?:currently |now )?(?:an? (?!(?:\w+ ){0,2}(?:plus|must|bonus|requirement|advantage|asset))|one of|the|seeking|looking|hiring|committed)`,
     String.raw`(?:^| )(${NAME})(?:['’]s (?!degree|licen)|,? (?:Inc|Ltd|LLC|GmbH)\b)`,
     String.raw`(?:^As an? [^,]{3,60}|\b(?:role|position|job|career|team|here)) at (${NAME})`,
     String.raw`\b(?:[Ff]eatured (?:in|on|by)|[Tt]rusted by|[Oo]wned by|subsidiary of) (${NAME})`,
     String.raw`\bin (${NAME}, [A-Z]{2})(?:\.|$)`,
-    String.raw`\b(?:based|located|offices?|headquartered) in (${NAME})`,
+    String.raw`\b(?:(?:based|located|offices?|headquartered) in|State of) (${NAME})`,
     String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
   ].join('|'),
   'g',

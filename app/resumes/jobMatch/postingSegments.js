@@ -35,7 +35,7 @@ const HEADING_PATTERNS = Object.entries({
     (?:benefits|perks|compensation|salary|rewards)(?=\\W*$| and | & | package| include| range),
     we(?:.ll)? offer, in it for you, you(?:.ll| will)? (?:get|love), ^why, to apply, who we are,
     ^about (?!you|th(?:e|is) (?:job|role|position|opportunity))\\w+, equal opportunity, life at,
-    our (?:story|mission|company|values|culture), company (?:overview|description),
+    ^(?:job |work )?location(?: of \\w+)?$, our (?:story|mission|company|values|culture), company (?:overview|description),
     (?:hiring|interview|application|recruitment) (?:process|steps?|stages), next steps,
     physical (?:\\w+ )?(?:demands|requirements|qualifications), working conditions, wir bieten,
     bieten wir, uber uns, vorteile, unser angebot, nous offrons, avantages, qui sommes,
@@ -45,13 +45,13 @@ const HEADING_PATTERNS = Object.entries({
     benefity, o nas`),
   required: createPattern(`
     requirements?, qualifications?, ^required, must.haves?, skills(?=\\W*$| and | & |.{0,2}\\w+),
-    about you, who you are, look(?:ing)? for, ideal candidate, you(?:.ll| will)? (?:bring|need|have),
+    essential(?=\\W*$), ^licen[cs]es, ^certifications, about you, who you are, look(?:ing)? for, ideal candidate, you(?:.ll| will)? (?:bring|need|have),
     tech(?:nology)? stack, person specification, profile?, anforderungen, qualifikationen?,
     bringen sie mit, bringst du mit, competences, requisitos, perfil, qualificacoes, requisiti,
     profilo, competenze, (?:functie.?)?eisen, profiel, (?:wij|we) vragen, vragen (?:wij|we),
     wie ben jij, wymagania, oczekujemy, oczekiwania`),
   role: createPattern(`
-    responsibilities, duties, summary, description, overview, the (?:role|job|position),
+    performance areas, job functions, purpose, responsibilities, duties, summary, description, overview, the (?:role|job|position),
     you(?:.ll| will)(?: do| be doing|\\W*$), aufgaben, missions?, funciones, responsabilidades,
     atividades, responsabilita, mansioni, taken, wat ga je doen, obowiazk\\w+, zadania`),
 });
@@ -62,6 +62,7 @@ const CONDITIONS_PATTERN = createPattern(`
   ^we offer, ^posted, ^to apply, (?:call|contact|email) \\w+ (?:at|on), base salary,
   (?:salary|pay) range, background checks?, drug (?:test|screen)\\w*, lift\\w* (?:up to )?\\d+,
   visa sponsorship, paid time off, (?:health|dental|vision|life) insurance, 401.?k, parental leave,
+  core values, mission statement, vaccination polic\\w+, flsa, date approved,
   founded in, featured in, time ?zones?, utc, headquartered, backed by, our mission, years of age`);
 
 const EMPLOYER_SENTENCE_PATTERN = createPattern(`
@@ -77,6 +78,9 @@ const CLAUSE_END_PATTERN = /(?<=[^.]{2}[.!?]) (?=\P{Ll})|; /u;
 // Some job boards drop line breaks, which gives "approval.Process" and "RequirementsBachelor".
 const MISSING_BREAK_PATTERN =
   /(\p{Ll}{3}\)?\.|Purpose|Responsibilities|Requirements|Qualifications|Benefits)(?=\p{Lu}\p{Ll}{2})/gu;
+// "payrollsProficiency" and "PURPOSETo". A few such words can be product names.
+const JOINED_WORDS_PATTERN = /(?:\b(?!use)[a-z]{3,}|\))(?=[A-Z][A-Za-z])|[A-Z]{6}(?=[A-Z][a-z])/g;
+const MIN_JOINED_WORD_COUNT = 4;
 const LEADING_PREFERENCE_PATTERN =
   / (?=(?:preferably|ideally|idealerweise|vorzugsweise|id[ée]alement|preferi\w+mente|bij voorkeur) )/i;
 
@@ -134,12 +138,19 @@ function countHeaderLines(lines) {
   return headerLines.findLastIndex((line) => HEADER_LOCATION_PATTERN.test(line)) + 1;
 }
 
+function restoreLineBreaks(posting) {
+  const text = posting.replace(MISSING_BREAK_PATTERN, '$1\n');
+  const joinedWordCount = text.match(JOINED_WORDS_PATTERN)?.length ?? 0;
+  return joinedWordCount >= MIN_JOINED_WORD_COUNT
+    ? text.replace(JOINED_WORDS_PATTERN, '$&\n')
+    : text;
+}
+
 /** Returns the lines of `posting`. A line that starts in lowercase continues a long line above. */
 function splitLines(posting) {
   const lines = [];
   let previousLine = '';
-  for (const line of cleanText(posting)
-    .replace(MISSING_BREAK_PATTERN, '$1\n')
+  for (const line of restoreLineBreaks(cleanText(posting))
     .trim()
     .split(/\r\n|[\r\n]/)
     .map(collapseWhitespace)) {

@@ -8,7 +8,7 @@ export const PHRASE_HEADS = createKeySet(`
   licence, license, maintenance, management, marketing, migration, modeling, modelling,
   monitoring, operations, optimisation, optimization, planning, processing, programming,
   recognition, repair, reporting, research, safety, security, strategy, testing, therapy,
-  training, writing`);
+  ordering, permit, preparation, production, sanitation, training, writing`);
 
 /** Words after which a clause names skills, as in "experience with Zendesk". */
 export const ENGLISH_SKILL_CUES = `
@@ -31,7 +31,7 @@ const FUNCTION_WORDS = `
   nine, ten, first`;
 
 const POSTING_WORDS = `
-  constant, continuous, major, minor, ongoing, operating, stack, tech, typical,
+  federal, hourly, local, state, constant, continuous, major, minor, ongoing, operating, stack, tech, typical,
   ability, able, activity, additional, advantage, am, applicant, application, apply, appropriate,
   area, asset, assigned, background, based, beneficial, benefit, best, bonus, business, candidate,
   capable, career, ceo, cfo, closely, colleague, comfortable, company, competitive, complex,
@@ -66,7 +66,7 @@ const TASK_VERBS = `
   participate, partner, pass, perform, pick, plan, prepare, present, process, promote, provide,
   providing, read, receive, repair, report, resolve, respond, review, run, running, seek, seeking,
   serve, set, shape, ship, supervise, support, take, teach, thrive, train, travel, troubleshoot,
-  understand, unload, update, use, used, using, validate, want, work, worked, working, write`;
+  obtain, possess, understand, unload, update, use, used, using, validate, want, work, worked, working, write`;
 
 const PERSONAL_QUALITIES = `
   accountability, accuracy, accurate, advanced, ambitious, attitude, basic, bilingual, busy, calm,

@@ -1,6 +1,6 @@
 import { getWebsiteUrl } from '../../contacts/links';
 import { joinNonEmpty } from '../../utils/text';
-import { normalizeBullets } from '../highlights';
+import { normalizeBullets, splitDescription } from '../highlights';
 import { readDates } from '../imports/readDates';
 import { createEmptyEntry } from '../sections';
 
@@ -178,12 +178,18 @@ export const getSectionFormat = (sectionId) =>
 /** Returns the entry that the standard fields of `item` describe. */
 export function readItem(sectionId, item, addNotice) {
   const { dates = {}, bullets = [], ...values } = getSectionFormat(sectionId).read(item);
+  // Files made from a LinkedIn profile have a job's list in its summary.
+  const summary =
+    bullets.some(Boolean) || !values.description
+      ? { bullets }
+      : splitDescription(values.description);
   const entryName = values.heading || values.subheading || 'An entry';
   return {
     ...createEmptyEntry(sectionId),
     ...values,
     ...readDates(dates, (text) => addNotice?.(`${entryName}: ${text}`)),
-    bullets: normalizeBullets(bullets),
+    ...summary,
+    bullets: normalizeBullets(summary.bullets),
   };
 }
 

@@ -98,3 +98,23 @@ describe('a LinkedIn archive', () => {
     expect(importArchive(files).resume.summary).toBe('Bakes at dawn.');
   });
 });
+
+test('reads the date columns of an older LinkedIn archive', () => {
+  const { entries } = importArchive({
+    'Profile.csv': PROFILE,
+    'Projects.csv': 'Title,Description,Url,Start Date,End Date\nRye Map,,,Aug 2016,Jan 2017',
+  });
+  expect(entries.map((entry) => formatEntryDates(entry))).toEqual(['Aug 2016 – Jan 2017']);
+});
+
+test('reads the patents and test scores of a LinkedIn archive', () => {
+  const { entries } = importArchive({
+    'Profile.csv': PROFILE,
+    'Patents.csv': 'Title,Description,Issued On\nSteam oven door,,May 2020',
+    'TestScores.csv': 'Tested On,Name,Description,Score\nJan 2015,IELTS,,8.0',
+  });
+  expect(entries).toMatchObject([
+    { heading: 'Steam oven door' },
+    { heading: 'IELTS', subheading: '8.0' },
+  ]);
+});

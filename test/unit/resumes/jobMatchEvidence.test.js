@@ -165,3 +165,25 @@ test('reads a posting that lost its line breaks', () => {
   const posting = 'You close the books.RequirementsBookkeeping.Preferred: Xero';
   expect(getTerms(posting)).toContain('Bookkeeping');
 });
+
+describe('a posting that has lost its line breaks', () => {
+  test('has no joined words as terms', () => {
+    const posting =
+      'REQUIREMENTSTwo years of bookkeepingProficiency in Xero for several clientsHandling payrollStrong spreadsheets';
+    expect(getTerms(posting).sort()).toEqual(['Xero', 'bookkeeping', 'payroll', 'spreadsheets']);
+  });
+
+  test('is not assumed from one product name', () => {
+    expect(getTerms('You have experience with macOS and tvOS.')).toContain('macOS');
+  });
+});
+
+test('an essential heading ends a desirable section', () => {
+  const posting = 'Desirable:\nBookkeeping\nKnowledge (essential) :\nPayroll';
+  expect(getPreferredTerms(posting)).toEqual(['Bookkeeping']);
+});
+
+test('the employer’s values are no terms', () => {
+  const posting = 'Requirements:\n- Food safety\n- Promote our Core Values and Guiding Principles';
+  expect(getTerms(posting)).toEqual(['Food safety']);
+});

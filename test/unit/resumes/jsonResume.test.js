@@ -315,3 +315,25 @@ describe('import', () => {
     fc.assert(fc.property(sections, isHandled), { seed: 1, numRuns: 200 });
   });
 });
+
+describe('a list in a job’s summary', () => {
+  const summary = 'My duties:\n- Ran the ovens\n- Hired four';
+
+  test('becomes its highlights', () => {
+    expect(importJob({ summary }).entries).toMatchObject([
+      { description: 'My duties:', bullets: ['Ran the ovens', 'Hired four'] },
+    ]);
+  });
+
+  test('is exported as it was written', () => {
+    expect(exportDocument(...toRecords(importJob({ summary }))).work).toEqual([
+      { position: 'Baker', summary },
+    ]);
+  });
+});
+
+test('courses that are sentences become one highlight each', () => {
+  const courses = ['Studied doughs.', 'Baked with rye.'];
+  const { entries } = importDocument({ education: [{ institution: 'Aldwick', courses }] });
+  expect(entries[0].bullets).toEqual(courses);
+});

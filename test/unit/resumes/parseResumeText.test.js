@@ -393,3 +393,44 @@ test('does not take a town above the name for the name', () => {
   const { personal } = parseResumeText('ines@example.com\nPorto, Portugal\nInes Carvalho');
   expect(personal).toMatchObject({ name: 'Ines Carvalho', location: 'Porto, Portugal' });
 });
+
+test('does not take a date of birth for the phone number', () => {
+  const { resume } = importLines('Born: 14-04-1995', 'M: +351 22 555 0100');
+  expect(resume.personal.phone).toBe('+351 22 555 0100');
+});
+
+test('reads a label above a job’s highlights as no further job', () => {
+  const jobs = readEntries(
+    'Experience',
+    'Crust Ltd',
+    'Head Baker',
+    '2021 – 2023',
+    'Key Achievements:',
+    '- Cut waste',
+  );
+  expect(jobs).toMatchObject([{ heading: 'Head Baker', bullets: ['Cut waste'] }]);
+});
+
+test('keeps a title with a bar whole', () => {
+  const jobs = readEntries('Experience', 'Crust Ltd | Porto', 'Head Baker | Team Lead 2021 – 2023');
+  expect(jobs.map(describeJob)).toEqual([
+    ['Head Baker | Team Lead', 'Crust Ltd', 'Porto', '2021 – 2023'],
+  ]);
+});
+
+test('reads dates in brackets before a dash', () => {
+  const projects = readEntries('Projects', 'Rye Map (Jul – Aug 2024) – Leaflet');
+  expect(projects.map(describeJob)).toEqual([['Rye Map – Leaflet', '', '', 'Jul 2024 – Aug 2024']]);
+});
+
+test('reads each line of a name, a dash and an issuer as one entry', () => {
+  expect(
+    readEntries('Certifications', 'Food Hygiene – Aldwick', 'Allergens – Eastmere'),
+  ).toHaveLength(2);
+});
+
+test('reads a group’s name between two long lists of skills', () => {
+  const list = 'Sourdough, Brioche, Croissants, Focaccia, Bagels, Pretzels, Baguettes';
+  const skills = readEntries('Skills', 'Bread', '', list, '', 'Office', '', 'Rotas, Ordering');
+  expect(skills.at(-1)).toMatchObject({ group: 'Office', heading: 'Ordering' });
+});

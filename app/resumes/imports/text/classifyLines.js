@@ -22,6 +22,7 @@ const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
 const ABBREVIATION_PATTERN = /(?:\b\p{Lu}\p{L}?|\. ?\p{L})\.$/u;
 const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
 const OPEN_PARENTHESIS_PATTERN = /\([^()]*$/;
+const ENDING_ADDRESS_PATTERN = /https?:\S+$/;
 const LABEL_PATTERN = /^[\p{L} ]+: /u;
 const MAX_HEAD_WORD_COUNT = 12;
 const MAX_UNDATED_HEAD_WORD_COUNT = 6;
@@ -104,7 +105,8 @@ export function isContinuation(paragraph, context) {
   const { text } = line;
   const [nextLine] = nextLines;
   if (line.isMarked || hasEntryDates(line) || isOrganizationLine(line)) return false;
-  if (UNFINISHED_PATTERN.test(previousLine.text)) return true;
+  if (UNFINISHED_PATTERN.test(previousLine.text) && !ENDING_ADDRESS_PATTERN.test(previousLine.text))
+    return true;
   if (OPEN_PARENTHESIS_PATTERN.test(previousLine.text) && text.includes(')')) return true;
   const isAfterLongLine = isAfterFullLine({
     ...context,
@@ -113,6 +115,8 @@ export function isContinuation(paragraph, context) {
   const isInHighlight = paragraph.isMarked && !LABEL_PATTERN.test(text);
   const canContinue = isInHighlight || !SENTENCE_END_PATTERN.test(previousLine.text);
   if (canContinue && isAfterLongLine && (text.startsWith('(') || isInsideJob(context))) return true;
+  const isUnfinishedHighlight = paragraph.isMarked && !SENTENCE_END_PATTERN.test(previousLine.text);
+  if (isUnfinishedHighlight && text.startsWith('http') && isAfterLongLine) return true;
   if (isNameAboveLink(context)) return false;
   const isPreviousFull = isAfterFullLine(context);
   const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
@@ -175,6 +179,8 @@ export function startsParagraph(block, context) {
     countWords(line.text) > MAX_UNDATED_HEAD_WORD_COUNT || getLowercaseShare(line.text) > 0.5;
   return (
     line.isMarked ||
+    // "Key achievements:"
+    (line.text.endsWith(':') && Boolean(block?.dates) && context.nextLines[0]?.isMarked) ||
     (isProse(line) && !line.organizationUrl) ||
     (isPhrase && isInsideJob(context)) ||
     (isShortDescription(block, context) && !isNameAboveLink(context))

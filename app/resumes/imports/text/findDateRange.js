@@ -11,8 +11,10 @@ const EXPIRY_PATTERN = new RegExp(
   'i',
 );
 const SINCE_PATTERN = /^(?:since|seit|depuis|desde|sinds|od) /i;
-const EXPECTED_PATTERN = /^(?:expected|graduated|class of):? /i;
+const EXPECTED_PATTERN = /^(?:expected(?: grad\w*)?|graduat(?:ed|ion)|class of)(?: date)?:? /i;
 const DURATION_PATTERN = / (?:\(\d+ (?:years?|months?)[^()]*\)|· \d+ (?:yrs?|mos?).*)$/;
+// "Tide Table (Aug 2025) – Python"
+const ENCLOSED_DATES_PATTERN = /(\([^()]{8,30}\)) [–—|-] /;
 const MAX_WORD_COUNT = 9;
 
 function parseEnd(text, start) {
@@ -48,7 +50,8 @@ function parseRange(text) {
 const LEAD_IN_PATTERN = /\b(?:in|of|since|from|by|during|until|for|the)$/;
 
 /**
- * Finds the longest date or date range at the end or the start of `line`. Returns { text, fields },
+ * Finds the longest date or date range at the end or the start of `line`, or else in brackets
+ * before a dash. Returns { text, fields },
  * with the entry's date fields, or null. A year that ends a sentence is no date of an entry.
  */
 export function findDateRange(line) {
@@ -68,7 +71,9 @@ export function findDateRange(line) {
       return { text: words.slice(0, count).join(' '), fields: firstFields };
     }
   }
-  return null;
+  const [, enclosedText] = ENCLOSED_DATES_PATTERN.exec(line) ?? [];
+  const enclosedFields = enclosedText && parseWords([enclosedText]);
+  return enclosedFields ? { text: enclosedText, fields: enclosedFields } : null;
 }
 
 export const isDates = (text = '') => findDateRange(text)?.text === text;

@@ -1,6 +1,7 @@
 import { isEmail } from '../../../contacts/links';
 import { parseSocialUrl, getSocialLabel } from '../../../contacts/socials';
 import { extractDigits, getInitials } from '../../../utils/text';
+import { parseDate } from '../readDates';
 import {
   countWords,
   getLowercaseShare,
@@ -14,7 +15,7 @@ import { joinWrappedText } from './splitLines';
 const PHONE_PATTERN = /(?<![\w/.@-])[+(]{0,2}\d[\d ().–/-]{5,}\d(?![\w@])/;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const FIELD_LABEL_PATTERN =
-  /(?:^| )(?:e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name):(?= |$)/gi;
+  /(?:^|[ |]+)(?:[cemptw]|e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name|profiles?):(?= |$)/gi;
 const POSTAL_ADDRESS_PATTERN =
   /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
 const TOWN_AND_REGION_PATTERN = /^\p{Lu}[^,]+, \p{Lu}\p{L}{1,2}$/u;
@@ -28,6 +29,7 @@ const MAX_NAME_WORD_COUNT = 6;
 const MAX_LINK_LABEL_WORD_COUNT = 3;
 const MAX_HEADLINE_WORD_COUNT = 14;
 const MIN_WRAPPED_WORD_COUNT = 7;
+const MIN_LOWERCASE_WORD_COUNT = 4;
 
 const trimPunctuation = (text) => text.replace(/^[\s,;|<(–—-]+|[\s,;|>–—-]+$/g, '');
 
@@ -60,7 +62,11 @@ function takeLinkLabel(words, personal) {
 function takeContactDetails(cell, personal) {
   let text = cell.replace(FIELD_LABEL_PATTERN, ' \t');
   const [phone] = PHONE_PATTERN.exec(text) ?? [''];
-  if (!personal.phone && extractDigits(phone).length >= MIN_PHONE_DIGIT_COUNT) {
+  if (
+    !personal.phone &&
+    extractDigits(phone).length >= MIN_PHONE_DIGIT_COUNT &&
+    !parseDate(phone)
+  ) {
     personal.phone = phone;
     text = text.replace(phone, ' \t ');
   }
@@ -80,6 +86,7 @@ function takeContactDetails(cell, personal) {
 
 const isProse = (text) =>
   countWords(text) > MAX_HEADLINE_WORD_COUNT || / \p{L}*\p{Ll}{3}[.!]$/u.test(text);
+const countLowercaseWords = (text) => text.match(/ \p{Ll}/gu)?.length ?? 0;
 const isName = (text) => countWords(text) <= MAX_NAME_WORD_COUNT && !/[\d@:]/.test(text);
 
 /** Returns { summary, otherLines }. A paragraph ends at a full stop, or else is no short headline. */
@@ -102,8 +109,15 @@ function takeSummary(lines) {
     const continuesProse = isWrapped || (isLong && (summary || /\p{Ll}{3}\. \p{Lu}/u.test(text)));
     const isParagraph =
       isProse(text) ||
-      (continuesProse && (getLowercaseShare(text) >= 0.3 || CASELESS_LETTER_PATTERN.test(text))) ||
-      (isUnfinished && (isLong || summary.endsWith(',') || /^\p{Ll}|\.$/u.test(text)));
+      (continuesProse &&
+        (getLowercaseShare(text) >= 0.3 ||
+          countLowercaseWords(text) >= MIN_LOWERCASE_WORD_COUNT ||
+          CASELESS_LETTER_PATTERN.test(text))) ||
+      (isUnfinished &&
+        (isLong ||
+          summary.endsWith(',') ||
+          /^\p{Ll}+ /u.test(nextText) ||
+          /^\p{Ll}|\.$/u.test(text)));
     const isSummaryLine = index > 0 && isText(line) && isParagraph;
     if (isSummaryLine) summary = joinWrappedText(summary, text);
     else otherLines.push(line);
@@ -119,7 +133,9 @@ function joinWrappedDetails(lines) {
     const previousText = joinedLines.at(-1)?.text ?? '';
     const text = `${previousText} ${line.text}`;
     const isWrapped =
-      (previousText.endsWith(',') && isLocation({ text })) ||
+      (previousText.endsWith(',') &&
+        countWords(text) <= MAX_NAME_WORD_COUNT &&
+        !/[@:/]/.test(text)) ||
       (previousText.endsWith(':') && isWebAddress(line.text));
     if (isWrapped && joinedLines.length > 1)
       joinedLines.splice(-1, 1, { ...line, text, cells: [text] });
@@ -192,7 +208,7 @@ function findField({ text, isBesideContact, isBelowContact }, index, personal) {
   const isAddress =
     (isBesideContact || isBelowContact || text.includes(',')) &&
     countWords(text) <= MAX_NAME_WORD_COUNT;
-  return !personal.location && isAddress ? 'location' : null;
+  return !personal.location && isAddress && /\p{L}/u.test(text) ? 'location' : null;
 }
 
 /**

@@ -18,11 +18,14 @@ function joinWrappedLists(lines) {
   lines.forEach((line, index) => {
     const text = line.cells.join(', ');
     const previousText = lines[index - 1]?.text ?? '';
+    const isLabelOfNextLine =
+      line.isAfterBlankLine && !text.includes(',') && lines[index + 1]?.text.includes(',');
     const isUnfinished =
       /,$|\([^)]*$/.test(previousText) ||
       /^[(&]|^\p{Ll}.*:$/u.test(text) ||
       (previousText.includes(',') &&
-        (previousText.length >= MIN_WRAPPED_LENGTH || /^\p{Ll}/u.test(text)));
+        ((previousText.length >= MIN_WRAPPED_LENGTH && !isLabelOfNextLine) ||
+          /^\p{Ll}/u.test(text)));
     const startsGroup = GROUP_PATTERN.test(text) && !/^[(&\p{Ll}].*:$/u.test(text);
     if (index > 0 && isUnfinished && !line.isMarked && !startsGroup) {
       lists.push(joinWrappedText(lists.pop(), text));
@@ -45,7 +48,9 @@ function splitSkillGroups(lines) {
   const groups = [{ label: '', lists: [] }];
   joinWrappedLists(lines).forEach((list, index, lists) => {
     const [, label, inlineList] = GROUP_PATTERN.exec(list) ?? [];
-    const isAboveList = !lines[0].isMarked && /^[^:]*,[^:]*$/.test(lists[index + 1] ?? '');
+    const nextList = lists[index + 1] ?? '';
+    const isAboveList =
+      !lines[0].isMarked && !nextList.includes(':') && splitList(nextList).length > 1;
     if (inlineList) groups.push({ label, lists: [inlineList] }, { label: '', lists: [] });
     else if (label || (isAboveList && splitList(list).length === 1))
       groups.push({ label: label ?? list, lists: [] });

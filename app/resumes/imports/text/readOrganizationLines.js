@@ -1,13 +1,17 @@
+import { parseWebsite } from '../../../contacts/links';
 import { joinNonEmpty } from '../../../utils/text';
 import { NOTE_SEPARATOR } from '../../printedMarks';
-import { isPlaceName, isWebAddress } from './classifyText';
+import { isPlaceName } from './classifyText';
 
 const SEPARATOR = ` ${NOTE_SEPARATOR} `;
+
+/** "ASP.NET" and "Node.js" have the form of an address. */
+const isLink = (text) => Boolean(parseWebsite(text)) && !/\.(?:js|NET)$/.test(text);
 
 /** Moves the address of "Acme | Leeds | acme.example" into the line's `organizationUrl`. */
 function takeLink(line) {
   const url = line.cells.at(-1);
-  if (line.dateRange || !line.text.endsWith(SEPARATOR + url) || !isWebAddress(url)) return line;
+  if (line.dateRange || !line.text.endsWith(SEPARATOR + url) || !isLink(url)) return line;
   const text = line.text.slice(0, -(SEPARATOR + url).length);
   return { ...line, text, cells: line.cells.slice(0, -1), organizationUrl: url };
 }

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../../../utils/text';
+import { NOTE_SEPARATOR } from '../../printedMarks';
 import {
   findGrade,
   getFullLength,
@@ -45,9 +47,11 @@ function tokenizeHead({ cells, dateRange, text }, sectionKind) {
   const wholeCells =
     dateRange && !cells.some((cell) => cell.includes(dateRange.text)) ? [text] : cells;
   for (const cell of wholeCells) {
-    let rest = dateRange ? trimSeparators(cell.replace(dateRange.text, '')) : cell;
+    let rest = dateRange
+      ? trimSeparators(collapseWhitespace(cell.replace(dateRange.text, '')))
+      : cell;
     const grade = sectionKind === 'education' && findGrade(rest);
-    if (grade) rest = rest.slice(0, grade.index);
+    if (grade) rest = trimSeparators(rest.slice(0, grade.index));
     const [, ownPlace] = ROLE_PLACE_PATTERN.exec(text) ?? [];
     if (ownPlace && !dateRange && !grade) tokens.push({ type: 'place', value: ownPlace });
     else if (isWebAddress(rest)) tokens.push({ type: 'url', value: rest });
@@ -127,12 +131,25 @@ function isRestOfOrganization(block, { line, nextLines, sectionKind }) {
   );
 }
 
+/** Below an employer with its place or link, "Engineer | Team Lead" is one title. */
+const isTitleWithSeparator = ({ heads, dates, place, organizationUrl, paragraphs }, line, tokens) =>
+  heads.length === 1 &&
+  !dates &&
+  paragraphs.length === 0 &&
+  Boolean(place || organizationUrl) &&
+  Boolean(line.dateRange) &&
+  tokens.length === 2 &&
+  tokens.every(({ type }) => type === 'head');
+
 /** A third name, or a second place or date range, belongs to a new entry. */
 function startsNewBlock(block, line, tokens) {
   const headCount = tokens.filter(({ type }) => type === 'head').length;
   const isSecondPlace = tokens[0]?.type === 'place' && block.place && block.heads.length === 2;
   if (isSecondPlace || (line.dateRange && block.dates)) return true;
   if (headCount === 0) return false;
+  // Each line of "First Aid – Red Cross" has both names.
+  const isPair = (text = '') => text.includes(' – ');
+  if (!line.dateRange && isPair(line.text) && isPair(block.heads[0]?.text)) return true;
   return block.paragraphs.length > 0 || Boolean(block.url) || block.heads.length + headCount > 2;
 }
 
@@ -172,6 +189,11 @@ function addHeadLine(blocks, context) {
     const head = lastBlock.heads.at(-1);
     head.text = joinWrappedText(head.text, tokens.shift().value);
   }
+  if (lastBlock && isTitleWithSeparator(lastBlock, line, tokens))
+    tokens.splice(0, 2, {
+      type: 'head',
+      value: `${tokens[0].value} ${NOTE_SEPARATOR} ${tokens[1].value}`,
+    });
   if (tokens.length === 0 && !line.dateRange) return;
   if (lastBlock) takeUnknownPlace(lastBlock, context);
   if (lastBlock && isPlaceAboveDates(lastBlock, context)) {

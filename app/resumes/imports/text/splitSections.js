@@ -13,13 +13,14 @@ import {
 // Headings that people use besides those of LANGUAGES, folded and with underscores for spaces.
 const OTHER_HEADINGS = {
   summary: 'profile objective about about_me overview statement uber_mich kurzprofil sobre_mi',
-  experience: `employment work history experiences berufliche_erfahrung erfahrung werdegang
+  experience: `internships employment work history experiences berufliche_erfahrung erfahrung werdegang
     beruflicher_werdegang experiences_professionnelles experiencia_laboral experiencia_profesional
     experiencia_profissional esperienza_lavorativa esperienze_lavorative esperienze_professionali
     esperienza_professionale ervaring doswiadczenie_zawodowe`,
   education: `academic_background bildung bildungsweg studium formations educacion estudios educacao
     formacion_academica formacao_academica formazione opleidingen edukacja`,
-  skill: 'competencies expertise technologies strengths fahigkeiten kompetenzen competencias',
+  skill: `competencies expertise technologies strengths knowledge_skills_and_abilities fahigkeiten
+    kompetenzen competencias`,
   language: 'language_skills sprachkenntnisse jezyki_obce',
   certification: 'certificates certification licenses licences',
   project: 'portfolio',
@@ -29,10 +30,11 @@ const OTHER_HEADINGS = {
   contact: 'contact_details contact_information personal_details personal_information links',
   custom: `interests hobbies references speaking talks patents memberships affiliations courses
     coursework training teaching leadership activities extracurriculars conferences organizations
-    additional_information interessen hobbys centres_d_interet intereses interessi zainteresowania`,
+    extracurricular_activities test_scores additional_information interessen hobbys centres_d_interet intereses interessi zainteresowania`,
 };
 const QUALIFIER_PATTERN =
   /^(?:professional|work|relevant|technical|key|core|selected|personal|career|employment|executive|top|other|additional|recent|academic|areas of|my) /;
+const JOB_LABEL_PATTERN = /(?:[Aa]chievements|[Tt]echnologies):$/;
 const MAX_HEADING_WORD_COUNT = 5;
 const MIN_UNKNOWN_HEADING_LENGTH = 5;
 
@@ -113,6 +115,7 @@ export function splitSections(lines, sideSections) {
   ];
   const uppercaseCount = knownHeadings.filter(({ text }) => isUppercase(text)).length;
   const usesCapitals = uppercaseCount > 1 && uppercaseCount * 2 >= knownHeadings.length;
+  const usesColons = knownHeadings[0]?.text.endsWith(':');
   const headerLines = [];
   const sections = [];
 
@@ -134,7 +137,11 @@ export function splitSections(lines, sideSections) {
       (isUppercase(inline.label) || knownHeadings.length < 2) &&
       inlineKind !== 'contact';
 
-    if (hasHeadingStyle(line.text) && findKnownKind(line.text)) {
+    // So is "Key achievements:", unless the headings end in colons.
+    const isJobLabel =
+      currentKind === 'experience' && !usesColons && JOB_LABEL_PATTERN.test(line.text);
+
+    if (hasHeadingStyle(line.text) && !isJobLabel && findKnownKind(line.text)) {
       startSection(findKnownKind(line.text), line.text);
     } else if (isInlineHeading) {
       startSection(inlineKind, inline.label, [inline.restLine]);
