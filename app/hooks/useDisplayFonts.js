@@ -2,9 +2,13 @@ import { useFonts } from 'expo-font';
 
 import { DISPLAY_FONT_SOURCES } from '../theme/fonts';
 
-/** Loads the fonts of cards and resume thumbnails. Returns true once text in them may be drawn. */
-export function useDisplayFonts() {
-  const [areLoaded, error] = useFonts(DISPLAY_FONT_SOURCES);
+/**
+ * Loads the fonts of cards and resume thumbnails, or those among the first render's `fontNames`.
+ * Returns true once text in them may be drawn.
+ */
+export function useDisplayFonts(fontNames = Object.keys(DISPLAY_FONT_SOURCES)) {
+  const sources = Object.entries(DISPLAY_FONT_SOURCES).filter(([name]) => fontNames.includes(name));
+  const [areLoaded, error] = useFonts(Object.fromEntries(sources));
   // After an error the text appears in the system font.
   return areLoaded || Boolean(error);
 }

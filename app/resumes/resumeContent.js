@@ -58,13 +58,14 @@ function formatLink({ label, url }) {
   return isLabelUseful ? `${label.trim()}: ${address}` : address;
 }
 
-function getContactDetails({ email, phone, location, website, links }) {
+function getContactDetails({ email, phone, location, website, links }, hasLinks) {
+  const createDetail = (text, getUrl, value) => ({ text, url: hasLinks ? getUrl(value) : null });
   return [
-    { text: email.trim(), url: getEmailUrl(email) },
-    { text: phone.trim(), url: getPhoneUrl(phone) },
+    createDetail(email.trim(), getEmailUrl, email),
+    createDetail(phone.trim(), getPhoneUrl, phone),
     { text: location.trim(), url: null },
-    { text: shortenWebsite(website), url: getWebsiteUrl(website) },
-    ...links.map((link) => ({ text: formatLink(link), url: getWebsiteUrl(link.url) })),
+    createDetail(shortenWebsite(website), getWebsiteUrl, website),
+    ...links.map((link) => createDetail(formatLink(link), getWebsiteUrl, link.url)),
   ].filter(({ text }) => text);
 }
 
@@ -129,9 +130,10 @@ function groupEntries(kind, entries, languageCode) {
 
 /**
  * Returns the printable content: no hidden entry or highlight, blank value or empty section.
+ * Links do not affect the layout, and omitting them spares loading the phone and domain data.
  * @returns {ResumeContent}
  */
-export function getResumeContent(resume, entries) {
+export function getResumeContent(resume, entries, { hasContactLinks = true } = {}) {
   const visibleEntries = entries.filter((entry) => !entry.hidden);
   const { languageCode, direction } = getResumeLocale(resume, visibleEntries);
   const sections = getSections(resume, entries).map((section) => {
@@ -152,7 +154,7 @@ export function getResumeContent(resume, entries) {
     name: resume.personal.name.trim(),
     headline: resume.personal.headline.trim(),
     contactTitle: LANGUAGES[languageCode].headings.contact,
-    contactDetails: getContactDetails(resume.personal),
+    contactDetails: getContactDetails(resume.personal, hasContactLinks),
     sections: sections.filter((section) => section.text || section.entries.length > 0),
   };
 }

@@ -16,15 +16,18 @@ const ANCHORS = { left: ['start', 0], center: ['middle', 0.5], right: ['end', 1]
 // The app loads no file for this face.
 const SCREEN_FACES = { sourceSerif500: 'sourceSerif400' };
 
-function renderText({ x, y, width, text, align, style }, key) {
+const getFontFamily = ({ face }) => getFontName(FONT_FACES[SCREEN_FACES[face] ?? face]);
+
+const TextLine = ({ x, y, width, text, align, style }) => {
+  const isFontReady = useDisplayFonts([getFontFamily(style)]);
+  if (!isFontReady) return null;
   const [textAnchor, fraction] = ANCHORS[align];
   return (
     <Text
-      key={key}
       x={x + width * fraction}
       y={y}
       textAnchor={textAnchor}
-      fontFamily={getFontName(FONT_FACES[SCREEN_FACES[style.face] ?? style.face])}
+      fontFamily={getFontFamily(style)}
       fontSize={style.size}
       letterSpacing={style.letterSpacing * style.size}
       fill={style.color}
@@ -32,7 +35,10 @@ function renderText({ x, y, width, text, align, style }, key) {
       {text}
     </Text>
   );
-}
+};
+
+// A line loads its font when it mounts, so another face needs another key.
+const renderText = (item, index) => <TextLine key={`${item.style.face} ${index}`} {...item} />;
 
 const renderBox = ({ x, y, width, height, radii, color }, key) => (
   <Rect key={key} x={x} y={y} width={width} height={height} rx={Math.max(...radii)} fill={color} />
@@ -76,7 +82,6 @@ function renderStrokes(textItems) {
 /** The first page of a resume or of its `letter`, in its own template or in `templateId`. */
 const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
   const { shadows } = useTheme();
-  const areFontsReady = useDisplayFonts();
   const photoSource = useStoredImageSource(resume.photoUri);
   const { pages, design } = useResumeLayout(resume, entries, templateId, letter);
   const scale = width / design.width;
@@ -97,7 +102,7 @@ const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
       >
         {getItems('box').map(renderBox)}
         {getItems('outline').map(renderOutline)}
-        {areFontsReady && getItems('text').filter(isLegible).map(renderText)}
+        {getItems('text').filter(isLegible).map(renderText)}
         {renderStrokes(getItems('text').filter((item) => !isLegible(item)))}
       </Svg>
       {photo && (

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 
-const selectResume = (state, resumeId) => state.resumes.find(({ id }) => id === resumeId);
+export const selectResume = (state, resumeId) => state.resumes.find(({ id }) => id === resumeId);
 
 export const selectEntries = (state, resumeId) =>
   state.resumeEntries.filter((entry) => entry.resumeId === resumeId);

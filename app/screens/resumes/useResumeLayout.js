@@ -14,7 +14,7 @@ import { getResumeContent } from '../../resumes/resumeContent';
 export function useResumeLayout(resume, entries, templateId = resume.template, letter = null) {
   const paperSize = getPaperSize(resume, useServices().device.getRegionCode());
   return useMemo(() => {
-    const content = getResumeContent(resume, entries);
+    const content = getResumeContent(resume, entries, { hasContactLinks: false });
     const design = { ...getDesign(resume, paperSize), templateId };
     const fittedResume =
       letter?.includesResume === false ? null : fitResume(content, design, resume.pageTarget);

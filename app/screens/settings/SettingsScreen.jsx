@@ -32,7 +32,7 @@ const SettingsScreen = ({ navigation }) => {
   return (
     <Screen>
       <TabHeader title="Settings" />
-      <ScrollArea isAboveBar>
+      <ScrollArea hasInputs={false} isAboveBar>
         <UnreadableRecordsNotice />
         <SettingsSection title="Contacts">
           <SettingsRow

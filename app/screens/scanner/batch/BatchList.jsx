@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import SectionLabel from '../../../components/SectionLabel';
 import Surface from '../../../components/Surface';
@@ -70,4 +71,4 @@ const BatchList = ({ cards, duplicateIds, ...rowProps }) => (
   />
 );
 
-export default BatchList;
+export default memo(BatchList);

@@ -37,22 +37,25 @@ const ReviewField = ({ row, isActive, review, accessory, children }) => {
   const isUnreadable = sideValue?.reason === 'unreadableScript';
   const isCompact = !isActive && !sideValue?.isFlagged;
   const flagText = isUnreadable ? 'Deckle can’t read this script' : 'Check this';
+  const isFromQrCode = isAsRead && sideValue.source === 'qr';
+  const labelText = (
+    <AppText variant={isCompact ? 'metadata' : 'label'} color={isCompact ? 'muted' : 'secondary'}>
+      {label}
+    </AppText>
+  );
 
   return (
     <View className={clsx('px-4', isCompact ? 'py-[7px]' : 'pb-1.5 pt-3')}>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <AppText
-          variant={isCompact ? 'metadata' : 'label'}
-          color={isCompact ? 'muted' : 'secondary'}
-        >
-          {label}
-        </AppText>
-        {isAsRead && sideValue.source === 'qr' && (
-          <Mark icon="qrcode" color="success" variant="metadata" text="From QR" />
-        )}
-        <View className="grow" />
-        {isFlagged && <Mark icon="alert" color="warningText" variant="label" text={flagText} />}
-      </View>
+      {isFromQrCode || isFlagged ? (
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {labelText}
+          {isFromQrCode && <Mark icon="qrcode" color="success" variant="metadata" text="From QR" />}
+          <View className="grow" />
+          {isFlagged && <Mark icon="alert" color="warningText" variant="label" text={flagText} />}
+        </View>
+      ) : (
+        labelText
+      )}
       {isUnreadable && (
         <View className="mb-1 mt-1.5">
           <CardZoom
