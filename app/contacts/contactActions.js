@@ -1,12 +1,10 @@
 import { joinNonEmpty } from '../utils/text';
 import { getPhoneUrl } from './links';
+import { createMobileDetector } from './numberingPlans';
 import { getPhoneLabelTitle, listPhones } from './person';
 import { getDialNumber } from './phoneDialling';
 import { hasPhone, parsePhones } from './phoneNumbers';
 import { getSocialUrl } from './socials';
-
-// A message is most likely to arrive at the first of these labels.
-const MESSAGE_LABELS = ['mobile', ''];
 
 export const listVoicePhones = (person) =>
   listPhones(person).filter(({ number, label }) => label !== 'fax' && hasPhone(number));
@@ -16,12 +14,17 @@ export const getCallUrl = (person) => getPhoneUrl(listVoicePhones(person)[0].num
 
 /** Returns the URL of a text message to the mobile of `person`, or else to another voice phone. */
 export function getMessageUrl(person) {
-  const phones = listVoicePhones(person);
-  const preferredPhones = MESSAGE_LABELS.flatMap((label) =>
-    phones.filter((phone) => phone.label === label),
-  );
-  const phone = preferredPhones[0] ?? phones[0];
-  return `sms:${getDialNumber(parsePhones(phone.number)[0])}`;
+  const isMobileNumber = createMobileDetector();
+  const phones = listVoicePhones(person).map(({ number, label }) => ({
+    label,
+    number: getDialNumber(parsePhones(number)[0]),
+  }));
+  const phone =
+    phones.find(({ label }) => label === 'mobile') ??
+    phones.find(({ number }) => number[0] === '+' && isMobileNumber(number)) ??
+    phones.find(({ label }) => label === '') ??
+    phones[0];
+  return `sms:${phone.number}`;
 }
 
 /** Returns the details of `person` for the clipboard, without private notes. */

@@ -4,6 +4,8 @@ import { isInternational, parsePhones, removeTrunkZero } from './phoneNumbers';
 
 const MAX_RANGE_SPAN = 9;
 const NATIONAL_RANGE_PATTERN = /^([^+]*\d) ?[‐-―-] ?(\d{1,4})$/;
+// Under the excluded calling codes, a direct-dial extension lengthens a number.
+const FIXED_LENGTH_CODE_PATTERN = /^\+(?!39|43|49|352|358)\d{1,3}[ .-]/;
 // The ways to write a whole number that the root of a direct-dial number, "089 123456", lacks.
 const RANGE_START_PATTERNS = [
   { pattern: /\d\)?[ .-]?\d{3,4}[ .-]\d{4}$/, minDigitCount: 9 }, // 020 7946 0111
@@ -21,7 +23,7 @@ export function parseDigits(number, defaultCallingCode) {
 /** Returns libphonenumber's reading of an international `number`, without the "-3" of a range. */
 export function parseInternationalNumber(number) {
   if (!isInternational(number)) return undefined;
-  const parsedNumber = parseDigits(number);
+  const parsedNumber = parseDigits(removeRange(number));
   if (parsedNumber?.isPossible()) return parsedNumber;
   const rangeStart = parseDigits(number.replace(/(?: \d{1,2})?[ ‐-―-]+\d{1,4}$/, ''));
   const shortRangeStart = parseDigits(number.replace(/[ ‐-―-]+\d{1,4}$/, ''));
@@ -39,6 +41,13 @@ function removeNationalRange(number) {
   if (!start || !RANGE_START_PATTERNS.some(isWholeNumber)) return number;
   const span = Number(end) - Number(start.slice(-end.length));
   return span > 0 && span <= MAX_RANGE_SPAN ? start : number;
+}
+
+/** Like `removeNationalRange`, also after a calling code, whose plan may allow the whole length. */
+function removeRange(number) {
+  const [callingCode] = FIXED_LENGTH_CODE_PATTERN.exec(number) ?? [];
+  if (!callingCode) return removeNationalRange(number);
+  return callingCode + removeNationalRange(`0${number.slice(callingCode.length)}`).slice(1);
 }
 
 /** Returns the "+" and digits that reach `phone`, without its extension. */
@@ -61,10 +70,7 @@ export function formatForDialler(text) {
   const rangeStart = mayBeRange && parseInternationalNumber(phone.number);
   const isRange = rangeStart && !parseDigits(phone.number)?.isPossible();
   return joinNonEmpty(
-    [
-      isRange ? rangeStart.formatInternational() : removeNationalRange(phone.number),
-      phone.extension,
-    ],
+    [isRange ? rangeStart.formatInternational() : removeRange(phone.number), phone.extension],
     ',',
   );
 }

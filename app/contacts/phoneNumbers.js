@@ -27,6 +27,10 @@ const EXTENSION_PATTERN = new RegExp(
   String.raw`^[ ,;(/-]*(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*(\d{1,6})(?!\d)|^[,;]+ ?(\d{1,6})#?$`,
   'i',
 );
+const FINAL_EXTENSION_PATTERN = new RegExp(
+  String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`,
+  'i',
+);
 // What follows a whole number without being part of it: other endings, or opening hours.
 const TRAILER_PATTERN =
   /\/|\(| [7-9]-[4-7]$| \d{1,2}(?:[.:]\d\d)?(?: ?[-–] ?\d{1,2})?(?: ?(?:[ap]m|h|uhr)\b|:\d|\/7)/gi;
@@ -138,4 +142,13 @@ export const hasPhone = (fieldText) => parsePhones(fieldText).length > 0;
 export function splitPhoneField(fieldText) {
   const phones = parsePhones(fieldText);
   return phones.length > 1 ? phones.map(({ text }) => text) : [fieldText];
+}
+
+/** True if `text` has words or digits, such as opening hours, that its `exportedNumber` lacks. */
+export function hasPhoneRemark(text, exportedNumber) {
+  if (text === exportedNumber) return false;
+  const hasWords =
+    /[^\d +().-]/.test(text) && /\p{L}/u.test(text.replace(FINAL_EXTENSION_PATTERN, ''));
+  const getDigits = (number) => extractDigits(number.replace(/^00|\(0\)/g, ''));
+  return hasWords || getDigits(text) !== getDigits(exportedNumber);
 }

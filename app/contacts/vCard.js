@@ -1,7 +1,8 @@
-import { extractDigits, joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
+import { joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
 import { mapInSlices } from '../utils/timeSlices';
 import { getWebsiteUrl } from './links';
 import { getAddressParts, getNameParts, listExportedPhones } from './person';
+import { hasPhoneRemark } from './phoneNumbers';
 import { getSocialLabel, getSocialUrl } from './socials';
 
 export const VCARD_MIME_TYPE = 'text/vcard';
@@ -30,10 +31,8 @@ function formatSocial(social) {
   return `${getSocialLabel(social.network)}: ${getSocialUrl(social) ?? social.handle}`;
 }
 
-/** Keeps "2555 0123 / 24" and "option 2" in the note, because the dialled number lacks them. */
-function formatPhoneNote({ number, text }) {
-  return number !== text && extractDigits(number) !== extractDigits(text) && `Phone: ${text}`;
-}
+/** Keeps "2555 0123 / 24" and "(reception)" in the note, because the dialled number lacks them. */
+const formatPhoneNote = ({ number, text }) => hasPhoneRemark(text, number) && `Phone: ${text}`;
 
 function buildAddressLine(person) {
   const { street, city, region, postalCode, country } = getAddressParts(person);

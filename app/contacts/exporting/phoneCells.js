@@ -1,29 +1,16 @@
-import { extractDigits, joinNonEmpty } from '../../utils/text';
+import { joinNonEmpty } from '../../utils/text';
 import { getPhoneLabelTitle, isKnownPhoneLabel, listPhones } from '../person';
 import { formatForDialler } from '../phoneDialling';
-import { EXTENSION_LABEL_SOURCE, parsePhones } from '../phoneNumbers';
+import { hasPhoneRemark, parsePhones } from '../phoneNumbers';
 import { findCountryCode } from '../postalAddress';
 import {
   createCallingCodeAdder,
   createInternationalFormatter,
   createMobileDetector,
-} from './numberingPlans';
+} from '../numberingPlans';
 
 const EXTENSION_SEPARATOR = ' ext. ';
 const SPACED_NUMBER_PATTERN = /^\+\d[\d ]{5,20}\d$/;
-const PLAIN_NUMBER_PATTERN = /^\+?[\d ().-]+$/;
-const EXTENSION_PATTERN = new RegExp(String.raw`(?:${EXTENSION_LABEL_SOURCE})[ .:=#-]*\d+$`, 'i');
-
-/** True if `text` has words or digits, such as opening hours, that its cell lacks. */
-function hasRemark(text, cell) {
-  if (text === cell) return false;
-  const hasWords =
-    !PLAIN_NUMBER_PATTERN.test(text) && /\p{L}/u.test(text.replace(EXTENSION_PATTERN, ''));
-  return (
-    hasWords ||
-    extractDigits(text.replace(/^00|\(0\)/g, '')) !== extractDigits(cell.replace(/^00|\(0\)/g, ''))
-  );
-}
 
 /**
  * Returns `listPhoneCells(person, addressParts)`, which gives { phones, remarks }. Each of `phones` is
@@ -66,7 +53,8 @@ export function createPhoneCellLister() {
           label: isKnownPhoneLabel(label) ? label : '',
         });
       }
-      if (!cell || hasRemark(text, cell)) remarks.push(`${getPhoneLabelTitle(label)}: ${text}`);
+      if (!cell || hasPhoneRemark(text, cell))
+        remarks.push(`${getPhoneLabelTitle(label)}: ${text}`);
     }
     return { phones, remarks };
   };

@@ -93,7 +93,8 @@ function readSocial(draft, { title, value }) {
   if (social) draft.socials.push(social);
   else if (parseWebsite(handle)) draft.socials.push({ network: 'other', handle });
   else if (handle !== value) {
-    draft.socials.push({ network: network.id === 'other' ? name : network.id, handle });
+    const isUnlisted = network.id === 'other' && name !== network.label;
+    draft.socials.push({ network: isUnlisted ? name : network.id, handle });
   } else return false;
   return true;
 }

@@ -1,5 +1,5 @@
 import { joinLines, joinNonEmpty } from '../../utils/text';
-import { EMPTY_NAME_PARTS } from '../personName';
+import { EMPTY_NAME_PARTS, isCredential } from '../personName';
 import { EMPTY_ADDRESS_PARTS } from '../postalAddress';
 
 // Builds the full name and the address text from the parts that a file supplied.
@@ -16,11 +16,26 @@ function joinNameParts({ prefix, givenName, middleName, familyName, suffix }) {
   return joinNonEmpty([prefix, ...names, suffix], ' ');
 }
 
+/** LinkedIn has no field for credentials, so its members write "Moss, MBA" as their last name. */
+function separateCredentials(nameParts) {
+  if (!nameParts.familyName.includes(',')) return nameParts;
+  const [familyName, ...credentials] = nameParts.familyName.split(',').map((text) => text.trim());
+  if (!familyName || !isCredential(credentials[0])) return nameParts;
+  return {
+    ...nameParts,
+    familyName,
+    suffix: joinNonEmpty([...credentials, nameParts.suffix], ', '),
+  };
+}
+
 export function buildName({ fields, nameParts: suppliedParts, emails, phones }) {
   const nameParts = { ...EMPTY_NAME_PARTS, ...suppliedParts };
   const { fullName = '', company } = fields;
   if (nameParts.givenName || nameParts.familyName) {
-    return { fullName: fullName || joinNameParts(nameParts), nameParts };
+    return {
+      fullName: fullName || joinNameParts(nameParts),
+      nameParts: separateCredentials(nameParts),
+    };
   }
   // A vCard must have FN, so one without a person repeats its company, email or phone.
   const otherValues = [company, ...emails, ...phones.map(({ number }) => number)];

@@ -121,6 +121,10 @@ function readProperty({ name, types, value }, { label, index, unescape }) {
         createEntry(kind === 'nickname' ? 'alternateName' : 'other', content, capitalize(kind)),
       ];
     }
+    case 'BDAY':
+    case 'ANNIVERSARY':
+    case 'X-MS-ANNIVERSARY':
+      return [createEntry('other', text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'))];
     default:
       return [createEntry(TEXT_FIELDS[name] ?? 'other')];
   }

@@ -7,6 +7,8 @@ import { getSearchDigits } from './phoneQueries';
 
 // The digits of a printed number are searched as a phone, never as words.
 const PRINTED_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){7,}/g;
+// "J.P." is also found as "jp".
+const ABBREVIATION_PATTERN = / (?:[a-z]\.){2,}/g;
 
 /** The searchable texts other than names, phones and tags, as [label, field name]. */
 const TEXT_FIELDS = [
@@ -48,7 +50,9 @@ export function listSearchFields(contact) {
 
 /** @returns {SearchEntry} */
 function createSearchEntry(contact) {
-  const names = foldSearchText(` ${getDisplayName(contact)} ${contact.alternateName}`);
+  const nameText = foldSearchText(` ${getDisplayName(contact)} ${contact.alternateName}`);
+  // Each part of "Smith-Jones" starts a word of the name.
+  const names = nameText.includes('-') ? nameText + nameText.replace(/-/g, ' ') : nameText;
   const texts = [
     ...TEXT_FIELDS.map(([, name]) => contact[name]),
     ...contact.emails,
@@ -56,7 +60,11 @@ function createSearchEntry(contact) {
     ...contact.activities.map(({ text }) => text),
     contact.rawText.replace(PRINTED_NUMBER_PATTERN, ' '),
   ];
-  const words = new Set(`${names} ${foldSearchText(texts.join(' '))}`.split(/\s+/));
+  const text = `${names} ${foldSearchText(texts.join(' '))}`.replace(
+    ABBREVIATION_PATTERN,
+    (abbreviation) => abbreviation.replace(/\./g, '') + abbreviation,
+  );
+  const words = new Set(text.split(/\s+/));
   const digits = [
     ...[...contact.phones, ...contact.faxes].map(getSearchDigits),
     ...(contact.rawText.match(PRINTED_NUMBER_PATTERN) ?? []).map(extractDigits),

@@ -103,3 +103,11 @@ test.each(['8 495 555 09-17', '+380 44 555 10-18', '0049 6221 5550 9-17'])(
     expect(formatForDialler(text)).toBe(text);
   },
 );
+
+test.each([
+  ['+91-22-24567890-95', '+912224567890'],
+  ['+62 812-5550-5551', '+6281255505551'],
+  ['+49 30 5550 1234-5', '+4930555012345'],
+])('the international number %s dials %s', (text, expectedNumber) => {
+  expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
+});

@@ -14,6 +14,7 @@ function listExactMatches(contacts, query, tags) {
 
 test.each([
   ['an address', { address: 'Wijnhaven 3\nRotterdam' }, 'Rotterdam'],
+  ['an abbreviation without its dots', { company: 'K.L. Tern' }, 'kl tern'],
   ['an activity', { activities: [CALL] }, 'depot'],
   ['the next step', { followUpNote: 'Send the quote' }, 'quote'],
   ['the text of the card', { rawText: 'Offices in Perth' }, 'perth'],
@@ -163,4 +164,9 @@ test.each(['anna', 'marek', 'hannah'])('finds %s after any one typo', (name) => 
   });
   const isMissed = (query) => Object.values(searchContacts([contact], query)).flat().length === 0;
   expect(queries.filter((query) => query.length >= 4 && isMissed(query))).toEqual([]);
+});
+
+test('the second part of a double name ranks as a name', () => {
+  const contact = buildContact({ fullName: 'Ida Moss-Okafor' });
+  expect(searchContacts([contact], 'okafor').names).toEqual([contact]);
 });

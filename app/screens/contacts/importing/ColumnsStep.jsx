@@ -38,7 +38,7 @@ const ColumnsStep = ({ fileName, table, onChangeColumn, onContinue }) => {
 
   return (
     <>
-      <ScrollArea isAboveBar>
+      <ScrollArea isAboveBar hasInputs={false}>
         <Surface>
           <SettingsRow
             icon="file-delimited-outline"

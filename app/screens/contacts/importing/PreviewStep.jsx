@@ -71,7 +71,7 @@ const PreviewStep = ({ plan }) => {
           </View>
         ))}
       </View>
-      <ScrollArea isAboveBar>
+      <ScrollArea isAboveBar hasInputs={false}>
         {newRows.length > 0 && (
           <SettingsSection title="New" dividerInset={ROW_INSET}>
             <NamesRow title="New" rows={newRows} />

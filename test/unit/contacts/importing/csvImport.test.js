@@ -219,3 +219,11 @@ describe('a file of several chunks', () => {
     await expect(readLines('Name,Notes', ...lines, 'Bo,"tea')).rejects.toThrow(/mark in row 402/);
   });
 });
+
+test('takes credentials out of a last name', async () => {
+  const [contact] = await readLines('First Name,Last Name', 'Ida,"Moss, PhD, PMP"');
+  expect(contact).toMatchObject({
+    fullName: 'Ida Moss, PhD, PMP',
+    nameParts: { familyName: 'Moss', suffix: 'PhD, PMP' },
+  });
+});

@@ -107,3 +107,7 @@ test('reads lowercase names and bare line feeds', () => {
 test('returns no contacts for other text', () => {
   expect(parseVCards('https://example.com')).toEqual([]);
 });
+
+test('separates the digits of a birthday', () => {
+  expect(parseLines('2.1', 'BDAY:19900402').notes).toBe('Birthday: 1990-04-02');
+});

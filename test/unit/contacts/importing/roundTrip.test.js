@@ -111,6 +111,11 @@ const contact = fc.tuple(person, privateDetails).map((parts) => Object.assign({}
 
 test('a .vcf file gives back every detail of the person', () => assertRoundTrip('vcf', person));
 
+test("a .vcf file gives back a number's remark", async () => {
+  const phones = ['020 7946 0000 (reception)'];
+  expect(await exportAndImport('vcf', { phones })).toMatchObject({ phones, notes: '' });
+});
+
 test('the general CSV gives back the whole contact', () => assertRoundTrip('csv', contact));
 
 test.each(['google', 'outlook', 'hubspot', 'salesforce'])(

@@ -5,8 +5,8 @@ import {
   parsePhoneNumberFromString,
   PhoneNumber,
 } from 'libphonenumber-js/min';
-import { sum } from '../../utils/numbers';
-import { extractDigits } from '../../utils/text';
+import { sum } from '../utils/numbers';
+import { extractDigits } from '../utils/text';
 
 // Without a JIT, libphonenumber's parser is most of the time of an export, above all where it has
 // to find the country among those of one calling code. These functions call it only where needed.

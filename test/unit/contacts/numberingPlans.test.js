@@ -4,7 +4,7 @@ import mobileExamples from 'libphonenumber-js/mobile/examples';
 import {
   createInternationalFormatter,
   createMobileDetector,
-} from '../../../../app/contacts/exporting/numberingPlans';
+} from '../../../app/contacts/numberingPlans';
 
 const EXAMPLES = getCountries().flatMap(
   (country) => getExampleNumber(country, mobileExamples)?.number ?? [],
