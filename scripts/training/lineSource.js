@@ -64,7 +64,10 @@ export const createTrainingRenderer = async () => {
   };
   return (random, poolName) => {
     const design = random.pickWeighted(designersByPool[poolName])(random);
-    const conditions = poolName === 'smallPrint' ? pickSmallPrintConditions(random) : pickTrainingConditions(random, poolName === 'confusable' ? 0.65 : 0.35);
+    const conditions =
+      poolName === 'smallPrint'
+        ? pickSmallPrintConditions(random)
+        : pickTrainingConditions(random, poolName === 'confusable' ? 0.65 : 0.35);
     return { label: design.label, pixels: renderLine(random, design, conditions) };
   };
 };

@@ -1,3 +1,5 @@
+import { sumBy } from '../../utils/numbers';
+import { isIcon } from './icons';
 import { BLANK, CANDIDATE_COUNT, CJK } from './modelFormat';
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.002;
@@ -5,6 +7,7 @@ const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_SPLIT_PROBABILITY = 0.9;
 const SHAPE_BY_CHARACTER = { ı: 'i', ł: 'l', Ł: 'L', ø: 'o', Ø: 'O', đ: 'd', Đ: 'D', 0: 'O' };
 const BLANK_CODE_POINT = BLANK.codePointAt(0);
+const SPACE_CODE_POINT = ' '.codePointAt(0);
 
 /**
  * @typedef {object} Candidates A model's outputs: for each row, which is a time step or a CJK
@@ -80,33 +83,68 @@ function getAbsenceProbability(outputs, { codePoint, start, end }) {
   return probability;
 }
 
-/** Lists the characters that greedy decoding may have dropped within and after `run`. */
-function listDroppedCharacters(outputs, run, nextRun) {
-  const text = String.fromCodePoint(run.codePoint);
-  const dropped = [];
-  // A blank within the run would have doubled the character.
-  for (let step = run.start + 1; step < run.end - 1; step += 1) {
-    dropped.push({ text, probability: getProbability(outputs, step, BLANK_CODE_POINT) });
-  }
+/**
+ * Returns `{ codePoint, probability }` for each character that the blank steps between two runs may
+ * hold, with the probability that any of those steps outputs it.
+ */
+function listDroppedCharacters(outputs, previousRun, nextRun) {
+  const start = previousRun?.end ?? 0;
   const end = nextRun?.start ?? outputs.codePoints.data.length / CANDIDATE_COUNT;
-  for (let step = run.end; step < end; step += 1) {
-    const index = step * CANDIDATE_COUNT + 1;
-    const probability = outputs.probabilities.data[index];
-    if (probability < MIN_ALTERNATIVE_PROBABILITY) continue;
-    const codePoint = outputs.codePoints.data[index];
-    const extendsRun =
-      (step === run.end && codePoint === run.codePoint) ||
-      (step === end - 1 && codePoint === nextRun?.codePoint);
-    if (!extendsRun) dropped.push({ text: String.fromCodePoint(codePoint), probability });
+  const characters = [];
+  for (let step = start; step < end; step += 1) {
+    for (let index = step * CANDIDATE_COUNT + 1; index < (step + 1) * CANDIDATE_COUNT; index += 1) {
+      const probability = outputs.probabilities.data[index];
+      if (probability < MIN_ALTERNATIVE_PROBABILITY) break;
+      const codePoint = outputs.codePoints.data[index];
+      const extendsRun =
+        (step === start && codePoint === previousRun?.codePoint) ||
+        (step === end - 1 && codePoint === nextRun?.codePoint);
+      if (extendsRun) continue;
+      const character = characters.find((other) => other.codePoint === codePoint);
+      if (character) character.probability += (1 - character.probability) * probability;
+      else characters.push({ codePoint, probability });
+    }
   }
-  return dropped;
+  return characters;
 }
 
-function createCharacter(outputs, run, nextRun) {
+const isWordBreak = (run) => !run || run.codePoint === SPACE_CODE_POINT;
+
+/**
+ * Returns the readings of `run` with one more character, which greedy decoding may have dropped.
+ * One that starts a word counts for the word's first character, and a second space for none.
+ */
+function listInsertions(outputs, previousRun, run, nextRun) {
+  if (isWordBreak(run)) return [];
   const text = String.fromCodePoint(run.codePoint);
-  const dropped = listDroppedCharacters(outputs, run, nextRun);
+  const insertions = [];
+  // A blank within the run would have doubled the character.
+  for (let step = run.start + 1; step < run.end - 1; step += 1) {
+    insertions.push({
+      text: text + text,
+      probability: getProbability(outputs, step, BLANK_CODE_POINT),
+    });
+  }
+  for (const dropped of listDroppedCharacters(outputs, run, nextRun)) {
+    if (isWordBreak(dropped) && isWordBreak(nextRun)) continue;
+    const { codePoint, probability } = dropped;
+    insertions.push({ text: text + String.fromCodePoint(codePoint), probability });
+  }
+  const leading = isWordBreak(previousRun) ? listDroppedCharacters(outputs, previousRun, run) : [];
+  for (const dropped of leading) {
+    if (isWordBreak(dropped)) continue;
+    const { codePoint, probability } = dropped;
+    insertions.push({ text: String.fromCodePoint(codePoint) + text, probability });
+  }
+  return insertions.filter((insertion) => ![...insertion.text].some(isIcon));
+}
+
+/** The probabilities of a character and its alternatives exclude each other. */
+function createCharacter(outputs, run, insertions) {
+  const text = String.fromCodePoint(run.codePoint);
   const character = { text, probability: run.probability, alternatives: [], step: run.peak };
-  if (run.probability > 1 - MIN_ALTERNATIVE_PROBABILITY && dropped.length === 0) return character;
+  if (run.probability > 1 - MIN_ALTERNATIVE_PROBABILITY && insertions.length === 0)
+    return character;
 
   const absenceProbability = getAbsenceProbability(outputs, run);
   const scale =
@@ -114,13 +152,18 @@ function createCharacter(outputs, run, nextRun) {
   const substitutes = listCandidates(outputs, run.peak)
     .filter((candidate) => candidate.text !== text && candidate.text !== BLANK)
     .map((candidate) => ({ ...candidate, probability: scale * candidate.probability }));
+  const getOdds = ({ probability }) => probability / (1 - probability);
+  const probability = Math.min(1, scale * run.probability) / (1 + sumBy(insertions, getOdds));
   return {
     ...character,
-    probability: Math.min(1, scale * run.probability),
+    probability,
     alternatives: selectAlternatives([
       { text: '', probability: absenceProbability },
       ...substitutes,
-      ...dropped.map((candidate) => ({ ...candidate, text: text + candidate.text })),
+      ...insertions.map((insertion) => ({
+        ...insertion,
+        probability: probability * getOdds(insertion),
+      })),
     ]),
   };
 }
@@ -130,4 +173,6 @@ function createCharacter(outputs, run, nextRun) {
  * which it is most probable.
  */
 export const decodeCharacters = (outputs) =>
-  findRuns(outputs).map((run, index, runs) => createCharacter(outputs, run, runs[index + 1]));
+  findRuns(outputs).map((run, index, runs) =>
+    createCharacter(outputs, run, listInsertions(outputs, runs[index - 1], run, runs[index + 1])),
+  );

@@ -18,7 +18,7 @@ import { getAspectRatio } from './lineMetrics';
 import { createPixelInputs } from './modelFormat';
 
 const INPUT_STEP_PX = 32;
-const OVERVIEW_SIDE_PX = 640;
+const OVERVIEW_SIDE_PX = 544;
 const MAX_DETAIL_AREA_PX = 600_000;
 // Box heights in the model's input. Below the minimum, the model loses and merges lines.
 const MIN_LINE_HEIGHT_PX = 13;

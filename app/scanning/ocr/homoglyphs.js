@@ -14,3 +14,6 @@ const GROUP_BY_LETTER = new Map(
 /** Returns the letter of `script` that has the shape of `letter`, or undefined. */
 export const getHomoglyph = (letter, script) =>
   GROUP_BY_LETTER.get(letter)?.[ALPHABETIC_SCRIPTS.indexOf(script)];
+
+/** True for the letters that Vietnamese shares with no European language. */
+export const isVietnameseLetter = (letter) => /[ĨĩŨũƠơƯưẠ-ỹ]/.test(letter);

@@ -1,6 +1,6 @@
 import { sumBy } from '../../utils/numbers';
 import { decodeCharacters, listCandidates, selectAlternatives } from './decodeCharacters';
-import { getHomoglyph } from './homoglyphs';
+import { getHomoglyph, isVietnameseLetter } from './homoglyphs';
 import { CJK } from './modelFormat';
 import { findCardAlphabet, resolveHomoglyphs } from './resolveHomoglyphs';
 import { getConfidence, getEndStep, getStartStep, getText, splitWords } from './words';
@@ -14,7 +14,6 @@ const MIN_LINE_EVIDENCE = 0.8;
 const MIN_CARD_EVIDENCE = 3;
 // A blurred or cut Latin letter can resemble another script's, so one such letter is not enough.
 const OTHER_SCRIPT_WEIGHT = 0.65;
-const VIETNAMESE_LETTER_PATTERN = /[Ĩ-ưẠ-ỹ]/;
 // Letters that look like a digit, or Latin in either case, are weaker still.
 const HOMOGLYPH_WEIGHT = 0.15;
 const DIGIT_LIKE_LETTERS = 'ЗзбЧΘθ';
@@ -48,7 +47,7 @@ function getEvidenceWeight(letter) {
   const isHomoglyph =
     DIGIT_LIKE_LETTERS.includes(letter) || getHomoglyph(letter.toUpperCase(), 'latin');
   if (isHomoglyph) return HOMOGLYPH_WEIGHT;
-  return VIETNAMESE_LETTER_PATTERN.test(letter) ? 1 : OTHER_SCRIPT_WEIGHT;
+  return isVietnameseLetter(letter) ? 1 : OTHER_SCRIPT_WEIGHT;
 }
 
 async function identifyCjkCharacters(runModel, characters, inputs) {

@@ -15,6 +15,9 @@ const MIN_UPRIGHT_CONFIDENCE = 0.9;
 const MIN_UPRIGHT_CHARACTERS_PER_HEIGHT = 0.7;
 // In steps per character. CTC needs a blank step between equal characters, or "555" reads as "5".
 const MIN_PITCH_STEPS = 2.05;
+// Down to this pitch, a dropped character shows in the probabilities.
+const MIN_CERTAIN_PITCH_STEPS = 1.8;
+const MIN_CERTAIN_PROBABILITY = 0.97;
 const RESCALED_PITCH_STEPS = 2.4;
 const MAX_WIDTH_FACTOR = 1.6;
 // The limits of one image, which a page of text exceeds. The length is in line heights.
@@ -61,7 +64,11 @@ async function probeDirection(readBox, boxes) {
 /** Reads a line of narrow characters again, stretched horizontally, and keeps the better result. */
 async function rescaleNarrowLine(readBox, line) {
   const pitch = getCharacterPitch(line.words);
-  if (line.isUnreadable || Number.isNaN(pitch) || pitch >= MIN_PITCH_STEPS) return line;
+  const isCertain = joinWords(line.words).every(
+    ({ probability }) => probability >= MIN_CERTAIN_PROBABILITY,
+  );
+  const minPitch = isCertain ? MIN_CERTAIN_PITCH_STEPS : MIN_PITCH_STEPS;
+  if (line.isUnreadable || Number.isNaN(pitch) || pitch >= minPitch) return line;
   const widthFactor = Math.min(RESCALED_PITCH_STEPS / pitch, MAX_WIDTH_FACTOR);
   const rescaledLine = await readBox(line.corners, widthFactor);
   return getReadingScore([rescaledLine]) > getReadingScore([line]) ? rescaledLine : line;

@@ -1,6 +1,6 @@
 import { sumBy } from '../../utils/numbers';
 import { selectAlternatives } from './decodeCharacters';
-import { getHomoglyph } from './homoglyphs';
+import { getHomoglyph, isVietnameseLetter } from './homoglyphs';
 import { getText } from './words';
 
 // Keeps a letter that has no reading in a script from ruling that script out altogether.
@@ -16,7 +16,7 @@ const RARE_LETTER_WEIGHT = -0.3;
 const INTERNET_ADDRESS_PATTERN = /@|:\/\/|www\./;
 
 // Katakana, each followed by the Han character of the same shape.
-const KATAKANA_PAIRS = ['カ力', 'エ工', 'ロ口', 'タ夕', 'ニ二', 'ト卜', 'ハ八', 'ー一'];
+const KATAKANA_PAIRS = ['カ力', 'エ工', 'ロ口', 'タ夕', 'ニ二', 'ト卜', 'ハ八', 'ナ十', 'ー一'];
 // Standard spelling has no use for these. Each precedes its full-size form in Unicode.
 const SMALL_HIRAGANA = 'ぁぃぅぇぉゎ';
 const KATAKANA_PATTERN = /[ァ-ー]/;
@@ -114,17 +114,20 @@ function resolveKana(character, index, characters) {
   if (!han) return character;
   if (KATAKANA_PATTERN.test(before) && KATAKANA_PATTERN.test(after))
     return { ...character, text: katakana };
-  const isAmongHan = HAN_PATTERN.test(before + after) && !KANA_PATTERN.test(before + after);
+  // One katakana is no word, but ー also lengthens a hiragana.
+  const excludedPattern = katakana === 'ー' ? KANA_PATTERN : KATAKANA_PATTERN;
+  const isAmongHan = HAN_PATTERN.test(before + after) && !excludedPattern.test(before + after);
   return isAmongHan ? { ...character, text: han } : character;
 }
 
-/** Returns 'cyrillic' or 'greek', whichever has more letters of its own in `words`, or 'latin'. */
+/** Returns the alphabet with the most letters of its own in `words`; Vietnamese ones are 'latin'. */
 export function findCardAlphabet(words) {
   const characters = words.flatMap((word) => word.characters);
   const [cyrillicCount, greekCount] = ['cyrillic', 'greek'].map(
     (alphabet) => characters.filter((character) => isDistinctLetter(character, alphabet)).length,
   );
-  if (cyrillicCount + greekCount === 0) return 'latin';
+  const vietnameseCount = characters.filter(({ text }) => isVietnameseLetter(text)).length;
+  if (Math.max(cyrillicCount, greekCount) <= vietnameseCount) return 'latin';
   return cyrillicCount >= greekCount ? 'cyrillic' : 'greek';
 }
 

@@ -6,7 +6,8 @@ import { recognizeText } from './recognizeText';
  * @property {number} probability
  * @property {{ text: string, probability: number }[]} alternatives Up to three other plausible
  *   readings, the most probable first. '' means that the character may be absent. Two code points
- *   are the character and one that may have been dropped after it, which can be a space.
+ *   are the character and one that may have been dropped after it, which can be a space, or before
+ *   it at the start of a word. With `probability`, the readings sum to at most 1.
  */
 
 /**

@@ -70,6 +70,16 @@ test('counts a character as present if either of two steps outputs it', () => {
   expect(character.probability).toBe(1 - 0.25 * 0.75);
 });
 
+test('lowers the probability of a character by that of a dropped one at any later step', () => {
+  const [character] = decodeSteps(['l', { _: 0.75, t: 0.25 }, { _: 0.75, t: 0.25 }, 'o']);
+  expect(character.probability).toBeCloseTo(0.75 * 0.75);
+});
+
+test('counts a character that is dropped after a space for the next word', () => {
+  const characters = decodeSteps(['4', ' ', { _: 0.75, 1: 0.25 }, '7']);
+  expect(characters.map(({ probability }) => probability)).toEqual([1, 1, 0.75]);
+});
+
 test('reports the first and last step of each word', () => {
   const ranges = decodeWords('_a_b __c').map((word) => [getStartStep(word), getEndStep(word)]);
   expect(ranges).toEqual([
@@ -84,6 +94,8 @@ test.each([
   ['the absence of a character', [{ '.': 0.75, _: 0.25 }], ['']],
   ['a dropped character', ['a', '_', { _: 0.75, '.': 0.25 }, '_', 'b'], ['a.']],
   ['a dropped space', ['a', { _: 0.75, ' ': 0.25 }, 'b'], ['a ']],
+  ['a dropped first character', [{ _: 0.75, 1: 0.25 }, '_', '7'], ['17']],
+  ['nothing for a second space', ['a', { _: 0.75, ' ': 0.25 }, '_', ' ', 'b'], []],
   ['a doubled letter', ['l', { l: 0.75, _: 0.25 }, 'l'], ['ll']],
   ['nothing for the start of the next character', ['a', { _: 0.75, b: 0.25 }, 'b'], []],
   ['no class of text', [{ o: 0.75, [CJK]: 0.25 }], []],

@@ -50,3 +50,16 @@ test('adds up the probabilities of letters with one shape', () => {
 test('finds the alphabet of a card by the letters that Latin lacks', () => {
   expect(findCardAlphabet(createWords('\u0420\u041E\u0421\u0422 Ωμέγα'))).toBe('greek');
 });
+
+test('keeps a Vietnamese card Latin despite one Cyrillic letter', () => {
+  expect(findCardAlphabet(createWords('Quận Phường \u0416'))).toBe('latin');
+});
+
+test.each([
+  ['みどり\u30A8房', 'みどり工房'],
+  ['三\u30CA五', '三十五'],
+  ['らー麺', 'らー麺'],
+  ['東京\u30BFワー', '東京タワー'],
+])('resolves the katakana in %s as %s', (text, expectedText) => {
+  expect(resolveText(text, 'latin')).toBe(expectedText);
+});
