@@ -50,7 +50,7 @@ test('gives a row of blanks a confidence of 0', () => {
 });
 
 test('excludes blanks and spaces from the confidence', () => {
-  const steps = ['a', { _: 0.6, x: 0.4 }, { ' ': 0.6, _: 0.4 }, { b: 0.75, h: 0.25 }];
+  const steps = ['a', { _: 0.6, ' ': 0.4 }, { ' ': 0.6, _: 0.4 }, { b: 0.75, h: 0.25 }];
   expect(getConfidence(decodeWords(steps))).toBe(0.875);
 });
 
