@@ -20,7 +20,8 @@ const BOUNDARY_ROWS = { first: 20, last: 28 };
 /** Color distances, summed over the channels. */
 const MAX_PAPER_DISTANCE = 20;
 const MIN_INK_DISTANCE = 120;
-const MIN_CONTINUOUS_SHARE = 0.15;
+/** More than a thumb across the side. */
+const MIN_CONTINUOUS_SHARE = 0.3;
 const MIN_INK_SHARE = 0.015;
 
 /** True if the paper runs across a part of the side without an edge, and there is ink beyond. */

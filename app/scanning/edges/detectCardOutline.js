@@ -30,6 +30,8 @@ const THOROUGH_LIMITS = {
 const MIN_TRUSTED_QUALITY = -1.2;
 /** If it stays weaker than this, it often follows a panel of the card or the background. */
 const MIN_UNCHECKED_QUALITY = -1.5;
+/** The sides of such an outline run past its corners. Those of a faint or hand-held card end there. */
+const MAX_UNCHECKED_OVERSHOOT = 0.15;
 
 function findOutlines({ pixels, segments, supportMap }, limits) {
   const visibleLines = findLines(segments, pixels.width, limits);
@@ -66,6 +68,6 @@ export function detectCardOutline(analysis) {
   if (!card) return null;
   const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
   const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
-  const isWeak = card.leavesOutDetail && card.quality < MIN_UNCHECKED_QUALITY;
+  const isWeak = card.leavesOutDetail && card.quality < MIN_UNCHECKED_QUALITY && card.overshootPenalty > MAX_UNCHECKED_OVERSHOOT;
   return { corners: analysis.mapToImage(corners), isWeak };
 }

@@ -63,7 +63,7 @@ export function rateQuadrilateral({ lines, support, perimeter }, frameSize) {
   }));
   const points = sides.map(({ line, from }) => getPointAt(line, from));
   const corners = isConvex(points) ? points : points.reverse();
-  const quality =
-    Math.log(support) - getShapePenalty(corners, frameSize) - getOvershootPenalty(sides);
-  return { lines, perimeter, corners, quality };
+  const overshootPenalty = getOvershootPenalty(sides);
+  const quality = Math.log(support) - getShapePenalty(corners, frameSize) - overshootPenalty;
+  return { lines, perimeter, corners, quality, overshootPenalty };
 }

@@ -20,10 +20,10 @@ const MAX_BAND_DEPTH = 0.6;
 /** Color distances, summed over the channels. */
 const MAX_PAPER_DISTANCE = 36;
 const MIN_INK_DISTANCE = 90;
-/** Shares of a row's samples, then of a band's. */
+/** Shares of a row's samples, then of a band's. A thumb covers a fifth of them. */
 const MIN_ROW_PAPER_SHARE = 0.3;
-const MIN_MARGIN_PAPER_SHARE = 0.8;
-const MIN_BAND_PAPER_SHARE = 0.65;
+const MIN_MARGIN_PAPER_SHARE = 0.68;
+const MIN_BAND_PAPER_SHARE = 0.55;
 const MIN_BAND_INK_SHARE = 0.02;
 
 /** Returns the byte offsets of samples along the row at `y`, or null if it leaves the frame. */
