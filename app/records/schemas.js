@@ -138,6 +138,7 @@ export const storedEmailTemplateSchema = z.looseObject({
 export const unknownKeyPartSchema = z.looseObject({ id, text });
 
 const sizeShape = { width: z.number(), height: z.number() };
+const boxSchema = z.object({ x: z.number(), y: z.number(), ...sizeShape });
 
 /**
  * The stored part of a CardReading (scanning/readCard.js). Lines drop their other keys, since the
@@ -145,7 +146,7 @@ const sizeShape = { width: z.number(), height: z.number() };
  */
 const scanSchema = z.looseObject({
   cardSize: z.object(sizeShape),
-  lines: z.array(z.object({ text, box: z.object({ x: z.number(), y: z.number(), ...sizeShape }) })),
+  lines: z.array(z.object({ text, box: boxSchema, imageBox: boxSchema.optional() })),
   fields: personSchema.extend({ notes: text, rawText: text }),
   flaggedFields: z.array(z.string()),
   isReady: z.boolean(),

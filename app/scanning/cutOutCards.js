@@ -1,4 +1,3 @@
-import { clamp } from '../utils/numbers';
 import {
   expandBox,
   fitSize,
@@ -47,10 +46,7 @@ function cutOutCard(image, corners) {
   const scale = size.width / box.width;
   return {
     bytes: image.encodeJpeg({ corners: getBoxCorners(box), ...size }, 100 * PHOTO_FORMAT.quality),
-    corners: corners.map(([x, y]) => [
-      clamp((x - box.x) * scale, 0, size.width),
-      clamp((y - box.y) * scale, 0, size.height),
-    ]),
+    corners: corners.map(([x, y]) => [(x - box.x) * scale, (y - box.y) * scale]),
   };
 }
 

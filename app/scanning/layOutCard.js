@@ -15,9 +15,12 @@ import {
 const CARD_MAX_SIDE_PX = 1080;
 const QUARTER_TURN_RADIANS = Math.PI / 2;
 
-/** Returns the reading direction of the median character, in radians; 0 without text. */
+const getGlyphAngle = ({ corners, isVertical }) =>
+  getAngle(corners) - (isVertical ? QUARTER_TURN_RADIANS : 0);
+
+/** Returns the direction of the median character's baseline, in radians; 0 without text. */
 function getTextAngle(lines) {
-  const angles = lines.flatMap(({ text, corners }) => Array(text.length).fill(getAngle(corners)));
+  const angles = lines.flatMap((line) => Array(line.text.length).fill(getGlyphAngle(line)));
   const meanAngle = Math.atan2(sumBy(angles, Math.sin), sumBy(angles, Math.cos));
   const offsets = angles
     .map((angle) => Math.atan2(Math.sin(angle - meanAngle), Math.cos(angle - meanAngle)))
@@ -49,6 +52,30 @@ function getDeskewedBox(corners, textAngle, cardSize) {
   };
 }
 
+const getInkArea = (lines) => sumBy(lines, ({ box }) => box.width * box.height);
+
+/**
+ * Returns the lines of a vertical card as they would lie on a horizontal one: its columns as rows,
+ * from the rightmost down, and then its other lines. `imageBox` keeps their position in the image.
+ */
+function arrangeColumns(lines, cardSize) {
+  const columns = lines.filter(({ isVertical }) => isVertical);
+  const rows = lines.filter(({ isVertical }) => !isVertical);
+  if (getInkArea(columns) <= getInkArea(rows)) return lines;
+  const turnBox = ({ x, y, width, height }) => ({
+    x: y,
+    y: cardSize.width - x - width,
+    width: height,
+    height: width,
+  });
+  const rowOffset = cardSize.width - Math.min(...rows.map(({ box }) => box.y));
+  return lines.map(({ box, ...line }) => ({
+    ...line,
+    box: line.isVertical ? turnBox(box) : { ...box, y: box.y + rowOffset },
+    imageBox: box,
+  }));
+}
+
 /**
  * Turns the card at `cardCorners` so that its text is upright. Returns its reordered `corners`,
  * the `size` of its image, and `photoLines` with a `box` in that image, from top to
@@ -59,11 +86,12 @@ export function layOutCard(cardCorners, photoLines) {
   const turnCount = projectOntoCard(cardCorners, photoLines).textAngle / QUARTER_TURN_RADIANS;
   const corners = shiftCorners(cardCorners, Math.round(turnCount) + 4);
   const { size, lines, textAngle } = projectOntoCard(corners, photoLines);
-  const boxedLines = lines
-    .map(({ corners: lineCorners, ...line }) => ({
-      ...line,
-      box: getDeskewedBox(lineCorners, textAngle, size),
-    }))
-    .sort((first, second) => first.box.y - second.box.y || first.box.x - second.box.x);
-  return { corners, size, lines: boxedLines };
+  const boxedLines = lines.map(({ corners: lineCorners, ...line }) => ({
+    ...line,
+    box: getDeskewedBox(lineCorners, textAngle, size),
+  }));
+  const sortedLines = arrangeColumns(boxedLines, size).sort(
+    (first, second) => first.box.y - second.box.y || first.box.x - second.box.x,
+  );
+  return { corners, size, lines: sortedLines };
 }

@@ -21,6 +21,12 @@ const CENTER_MARGIN = 0.2;
 // As a fraction of the photo's short side. The first pass is reliable for a larger card.
 const MAX_DISTANT_CARD_LENGTH = 0.45;
 
+// Moving a corner into the frame would move its sides into the text.
+const MAX_CORNER_OVERSHOOT = 0.15;
+
+const containsCenter = (corners, { width, height }) =>
+  containsPoint(corners, [width / 2, height / 2]);
+
 function isDistant(corners, image) {
   const { width, height } = getSize(corners);
   return Math.max(width, height) <= MAX_DISTANT_CARD_LENGTH * Math.min(image.width, image.height);
@@ -28,9 +34,11 @@ function isDistant(corners, image) {
 
 function detectInImage(image, analysis = analyzeEdges(image)) {
   const outline = detectCardOutline(analysis);
+  const clampCoordinate = (value, length) =>
+    clamp(value, -MAX_CORNER_OVERSHOOT * length, (1 + MAX_CORNER_OVERSHOOT) * length);
   const corners = outline?.corners.map(([x, y]) => [
-    clamp(x, 0, image.width),
-    clamp(y, 0, image.height),
+    clampCoordinate(x, image.width),
+    clampCoordinate(y, image.height),
   ]);
   return corners && isConvex(corners) ? { ...outline, corners } : null;
 }
@@ -43,10 +51,11 @@ function detectDistantCard(image) {
   const box = expandBox(frame, -CENTER_MARGIN * width, -CENTER_MARGIN * height);
   const view = createImageView(image, { ...box, corners: getBoxCorners(box) });
   const outline = detectInImage(view);
-  if (!outline) return null;
+  if (!outline || outline.mayBePanel) return null;
   const corners = view.mapToSource(outline.corners);
-  const isCentered = containsPoint(corners, [width / 2, height / 2]);
-  return isCentered && isDistant(corners, image) ? { ...outline, corners } : null;
+  return containsCenter(corners, image) && isDistant(corners, image)
+    ? { ...outline, corners }
+    : null;
 }
 
 /** Returns `outlines` in rows from the top, and from left to right in a row. */
@@ -70,10 +79,10 @@ function findCentralOutline(outlines, { width, height }) {
 }
 
 /**
- * Returns the card's `corners` inside `image`: the full frame unless `hasDetectedEdges`. If the
+ * Returns the card's `corners`, which can lie outside `image`: the full frame unless `hasDetectedEdges`. If the
  * image shows several cards, `groupOutlines` holds the corners of each and `corners` are those of
  * the most central one. Otherwise `groupOutlines` is empty. With `hasWeakOutline`, the corners may
- * leave out text.
+ * leave out text. With `mayHaveOtherCards`, the camera was aimed beside the one card that was found.
  */
 export function locateCard(image) {
   const analysis = analyzeEdges(image);
@@ -91,6 +100,8 @@ export function locateCard(image) {
     corners: outline?.corners ?? getFullFrameCorners(image),
     hasDetectedEdges: outline !== null,
     hasWeakOutline: outline?.isWeak ?? false,
+    mayHaveOtherCards:
+      outline !== null && outline.leavesOutDetail && !containsCenter(outline.corners, image),
     groupOutlines,
   };
 }

@@ -1,4 +1,4 @@
-import { flagCutFields, hasPrintBeyondOutline, isCutByOutline } from './cutText';
+import { findOutlineFault, flagCutFields, isLineCut } from './checkOutline';
 import { classifyLines } from './fields/classifyLines';
 import { getSize, isConvex } from './geometry';
 import { createImageView } from './imageView';
@@ -19,7 +19,8 @@ const CARD_QUALITY_PERCENT = 88;
  * @property {{ uri: string, width: number, height: number }} cardImage The upright, cropped JPEG.
  * @property {import('./fields/shapes').Line[]} lines With boxes in pixels of `cardImage`.
  * @property {string[]} qrCodes The text of each QR code that holds contact details or a link.
- * @property {'cutOff' | 'skippedLines' | null} omission Why text of the card may not have been read.
+ * @property {'cutOff' | 'skippedLines' | 'surroundings' | null} omission Why `lines` may lack text
+ *   of the card, or hold other text.
  * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
 
@@ -68,13 +69,6 @@ function classifyCard(lines, contents) {
   return { ...classification, fields, fieldEvidence, flaggedFields, isReady };
 }
 
-function findOmission({ image, corners, hasWeakOutline }, lines, skippedLineCount) {
-  if (skippedLineCount > 0) return 'skippedLines';
-  const mayBeCut =
-    hasWeakOutline || lines.some(({ isCut }) => isCut) || hasPrintBeyondOutline(image, corners);
-  return mayBeCut ? 'cutOff' : null;
-}
-
 /**
  * Reads what lies within the corners of `photo`, and nothing else.
  * @param {import('./scanDraft').Photo} photo
@@ -93,7 +87,7 @@ export async function readCard(services, photo) {
     decodeQrCodes(photo.image, photo.corners),
   ]);
   const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
-    isCutByOutline(line.corners, photo.corners) ? { ...line, isCut: true } : line,
+    isLineCut(photo, line.corners) ? { ...line, isCut: true } : line,
   );
   const { corners, size, lines } = layOutCard(photo.corners, printedLines);
   const contactCodes = codes
@@ -103,7 +97,8 @@ export async function readCard(services, photo) {
     lines,
     contactCodes.map(({ content }) => content),
   );
-  const omission = findOmission(photo, lines, recognition.skippedLineCount);
+  const omission =
+    recognition.skippedLineCount > 0 ? 'skippedLines' : findOutlineFault(photo, printedLines);
   const bytes = encodeCard({ corners, size });
   return {
     ...classification,

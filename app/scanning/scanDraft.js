@@ -19,6 +19,7 @@ const THUMBNAIL_QUALITY_PERCENT = 80;
  * @property {number[][]} corners The crop, clockwise from top-left.
  * @property {boolean} hasDetectedEdges
  * @property {boolean} [hasWeakOutline] The detected `corners` may leave out text.
+ * @property {boolean} [mayHaveOtherCards] Although only one was found.
  * @property {number[][][]} groupOutlines The corners of each card if there are several, else empty.
  * @property {string} sourceUri The file that was imported, which can have more pixels.
  * @property {number} rotation Clockwise degrees from `sourceUri` to `imageUri`.

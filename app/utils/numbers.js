@@ -4,3 +4,8 @@ export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 export const sumBy = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
+
+export function getMedian(values) {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor(sortedValues.length / 2)];
+}

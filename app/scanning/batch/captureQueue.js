@@ -26,9 +26,9 @@ export async function retryCaptures(store, captures) {
 
 async function locateCapture(draft, capture) {
   const photo = await draft.openCapture(capture);
-  if (photo.groupOutlines.length > 0) {
+  if (photo.groupOutlines.length > 0 || photo.mayHaveOtherCards) {
     return {
-      changes: { status: 'outlined', cardCount: photo.groupOutlines.length },
+      changes: { status: 'outlined', cardCount: Math.max(1, photo.groupOutlines.length) },
       imageUris: { cardImageUri: await draft.writeThumbnail(photo) },
     };
   }

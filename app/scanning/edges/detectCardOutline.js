@@ -1,11 +1,12 @@
+import { sampleDetailPoints } from './detailPoints';
 import { findImpliedLines, getBorderLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals, getLocalReach } from './findQuadrilaterals';
-import { MIN_CERTAIN_QUALITY } from './isSafeCrop';
+import { hasTextInMargin, MIN_CERTAIN_QUALITY } from './isSafeCrop';
 import { traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
-import { widenOutline } from './widenOutline';
+import { encloseNearbyDetail, widenOutline } from './widenOutline';
 
 const QUICK_LIMITS = {
   maxSegmentCount: 200,
@@ -59,7 +60,7 @@ function findCard(analysis) {
 }
 
 /**
- * Returns { corners, isWeak }, or null if no card stands out from a background. The corners are in
+ * Returns { corners, isWeak, mayBePanel, leavesOutDetail }, or null if no card stands out from a background. The corners are in
  * pixels of the image, clockwise from top-left, and can be outside the frame.
  * @param {import('./analyzeEdges').EdgeAnalysis} analysis
  */
@@ -68,6 +69,16 @@ export function detectCardOutline(analysis) {
   if (!card) return null;
   const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
   const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
-  const isWeak = card.leavesOutDetail && card.quality < MIN_UNCHECKED_QUALITY && card.overshootPenalty > MAX_UNCHECKED_OVERSHOOT;
-  return { corners: analysis.mapToImage(corners), isWeak };
+  const detailPoints = sampleDetailPoints(analysis.detailIndices, analysis.pixels.width);
+  const mayBePanel = hasTextInMargin(corners, detailPoints, analysis.pixels);
+  const isPoorFit =
+    card.leavesOutDetail &&
+    card.quality < MIN_UNCHECKED_QUALITY &&
+    card.overshootPenalty > MAX_UNCHECKED_OVERSHOOT;
+  return {
+    corners: analysis.mapToImage(mayBePanel ? encloseNearbyDetail(corners, detailPoints) : corners),
+    isWeak: isPoorFit || mayBePanel,
+    mayBePanel,
+    leavesOutDetail: card.leavesOutDetail,
+  };
 }

@@ -14,7 +14,7 @@ import { getGap, getRatio } from './selectGroup';
 /** In pixels. */
 const MAX_TOUCHING_GAP = 1;
 const MIN_ENCLOSURE_QUALITY = -2;
-const MAX_CROPPED_ASPECT_RATIO = 2.1;
+export const MAX_CROPPED_ASPECT_RATIO = 2.1;
 /** Printed panels are this parallel to their card. Cards that are laid out by hand are not. */
 const MAX_PANEL_SINE = 0.014;
 const MIN_PANEL_COVERAGE = 0.7;

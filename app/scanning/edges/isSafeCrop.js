@@ -1,4 +1,12 @@
-import { getBoxCorners, getDistance, getFullFrameCorners } from '../geometry';
+import {
+  createProjection,
+  expandBox,
+  getBoxCorners,
+  getDistance,
+  getFullFrameCorners,
+  getSize,
+  transformPoints,
+} from '../geometry';
 import { countPoints } from './detailPoints';
 import { getAxisSine } from './lineGeometry';
 
@@ -27,6 +35,11 @@ const MIN_OUTSIDE_TEXT_FRACTION = 0.08;
 /** An outline this close to a perfect card, with most of the text, is no panel of a larger card. */
 export const MIN_CERTAIN_QUALITY = -0.5;
 const MIN_CERTAIN_DETAIL_RATIO = 1.5;
+
+/** The margin of a card around its panel, as a fraction of the panel's short side. */
+const PANEL_MARGIN = 0.35;
+const MIN_MARGIN_DETAIL_RATIO = 0.33;
+const MIN_MARGIN_DENSITY_RATIO = 6;
 
 const isCertainCard = ({ quality, insideCount, outsideCount }) =>
   quality >= MIN_CERTAIN_QUALITY && insideCount >= MIN_CERTAIN_DETAIL_RATIO * outsideCount;
@@ -57,6 +70,22 @@ export function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, heig
   return (
     outsideCount >= MIN_OUTSIDE_TEXT_FRACTION * detailPoints.length &&
     countPoints(interior, detailPoints).outsideCount <= MAX_PERIPHERAL_SHARE * outsideCount
+  );
+}
+
+/** True if detail is far denser just outside `corners` than elsewhere, as around a card's panel. */
+export function hasTextInMargin(corners, detailPoints, frameSize) {
+  const size = getSize(corners);
+  const box = expandBox({ x: 0, y: 0, ...size }, PANEL_MARGIN * Math.min(size.width, size.height));
+  const marginCorners = transformPoints(createProjection(size, corners), getBoxCorners(box));
+  const { insideCount, outsideCount } = countPoints(corners, detailPoints);
+  const farCount = countPoints(marginCorners, detailPoints).outsideCount;
+  const marginCount = outsideCount - farCount;
+  const marginArea = box.width * box.height - size.width * size.height;
+  const farArea = frameSize.width * frameSize.height - box.width * box.height;
+  return (
+    marginCount >= Math.max(MIN_DETAIL_COUNT, MIN_MARGIN_DETAIL_RATIO * insideCount) &&
+    marginCount * farArea > MIN_MARGIN_DENSITY_RATIO * farCount * marginArea
   );
 }
 

@@ -3,6 +3,7 @@ import { getAngle, getSize, shiftCorners } from '../geometry';
 import { addIcon } from './addIcon';
 import { detectLines } from './detectLines';
 import { getAspectRatio } from './lineMetrics';
+import { readColumns } from './readColumns';
 import { readLatinCharacters, readLine } from './readLine';
 import { reviseScripts } from './readScripts';
 import { splitLine } from './splitLine';
@@ -111,11 +112,14 @@ export async function recognizeText(runModel, image, onFirstLines) {
     readParallelLines(readBox, mainBoxes, onFirstLines),
     ...boxes.filter(isCrosswise).map((box) => readParallelLines(readBox, [box])),
   ]);
-  const lines = (await reviseScripts(runModel, readings.flat())).filter(
+  const groups = await Promise.all(readings.map((group) => readColumns(runModel, image, group)));
+  const lines = (await reviseScripts(runModel, groups.flat())).filter(
     ({ words, isUnreadable }) => isUnreadable || getConfidence(words) >= MIN_LINE_CONFIDENCE,
   );
   const readIconBox = (corners) => readLatinCharacters(runModel, image, corners);
-  const parts = lines.flatMap((line) => splitLine(line, lines));
+  const parts = lines.flatMap((line) =>
+    splitLine(line, lines).map((part) => (line.isVertical ? { ...part, isVertical: true } : part)),
+  );
   if (skippedLineCount > 0) return { lines: parts, skippedLineCount };
   return {
     lines: await Promise.all(parts.map((part) => addIcon(readIconBox, part))),

@@ -17,6 +17,7 @@ import { recognizeText } from './recognizeText';
  * @property {number} confidence The mean probability of the characters other than spaces.
  * @property {number} minConfidence Their lowest probability.
  * @property {number[][]} corners Clockwise from the top-left for a reader.
+ * @property {true} [isVertical] The line is a column, whose `corners` start at its top-right.
  * @property {true} [isUnreadable] The line is in a script that no model reads. `text` holds only
  *   its numbers and Latin words, and is often empty.
  */

@@ -71,6 +71,17 @@ test('a close grid of four cards is not one card, and is listed in reading order
   expect(Math.max(...errors)).toBeLessThan(MAX_CORNER_ERROR);
 });
 
+test('a single card beside the center of a photo with more text may have others', async () => {
+  const scene = createGridScene([
+    [60, 80],
+    [550, 300],
+  ]);
+
+  const location = await withDecodedImage(await renderCardPhoto(scene), locateCard);
+
+  expect(location).toMatchObject({ groupOutlines: [], mayHaveOtherCards: true });
+});
+
 test('a card that the frame cuts off is not taken', async () => {
   const scene = createGridScene([
     [60, 80],

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { getBoxCorners } from '../../../app/scanning/geometry';
 import { createQrShapes } from '../../../dev/cards/qrScene';
-import { createRandomScene } from '../../../dev/cards/randomScene';
+import { createPanelCard, createRandomScene } from '../../../dev/cards/randomScene';
 import { renderCard } from '../../../dev/cards/renderCard';
 import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
@@ -79,6 +81,86 @@ describe('an outline', () => {
     const reading = await readWithin(SAMPLE_CARD, { x: 0, y: 0, width: 1050, height: 478 });
 
     expect(reading).toMatchObject({ isReady: false, omission: 'cutOff' });
+  });
+
+  test('follows the card’s sides to a corner outside the frame', async () => {
+    const corners = [
+      [20, 110],
+      [700, 200],
+      [640, 560],
+      [-60, 470],
+    ];
+
+    const reading = await context.scanBytes(
+      await renderCardPhoto({ card: SAMPLE_CARD, corners, width: 800, height: 600 }),
+    );
+
+    expect(reading.photo.corners[3][0]).toBeLessThan(-30);
+  });
+
+  test('takes in the text around a panel if the card’s edges are invisible', async () => {
+    const color = '#e4e2dd';
+    const panelCard = createPanelCard({ layout: 'inset', color: '#fbfaf7', panelColor: '#1f3a5f' });
+    const scene = { card: { ...panelCard, color }, background: color, width: 900, height: 1200 };
+
+    const reading = await context.scanBytes(
+      await renderCardPhoto({ ...scene, rotation: 12, scale: 0.6 }),
+    );
+
+    expect(reading.fields.fullName).toBe('Mira Okafor');
+  });
+});
+
+describe('a full frame', () => {
+  test('of a camera with text around the card is not ready', async () => {
+    const lines = [
+      ...SAMPLE_CARD.lines.map((line) => ({ ...line, x: line.x + 400, y: line.y + 300 })),
+      { text: 'Tickets: 0117 496 0420', x: 900, y: 1250, size: 36 },
+    ];
+
+    const reading = await context.scanBytes(await renderCard({ width: 2000, height: 1500, lines }));
+
+    expect(reading).toMatchObject({ isReady: false, omission: 'surroundings' });
+  });
+
+  test.each([
+    [null, 'ends close to', 6],
+    ['cutOff', 'crosses', -14],
+  ])('of a cropped card gives %s if a line %s it', async (expectedOmission, _, x) => {
+    const lines = SAMPLE_CARD.lines.map((line, index) => (index === 0 ? { ...line, x } : line));
+
+    const { omission } = await context.scanBytes(await renderCard({ lines }));
+
+    expect(omission).toBe(expectedOmission);
+  });
+});
+
+describe.each([0, 90, 180])('a vertical card in a photo turned by %i°', (rotation) => {
+  let reading;
+
+  beforeAll(async () => {
+    const bytes = readFileSync(path.join(__dirname, '../../fixtures/verticalCard.jpg'));
+    const draft = context.createDraft();
+    let photo = await draft.openPhoto(await context.writeFile(new Uint8Array(bytes)));
+    while (photo.rotation !== rotation) photo = await draft.rotatePhoto(photo);
+    reading = await draft.readCard(photo);
+  });
+
+  test('is read from its rightmost column to its horizontal lines', () => {
+    expect(reading.lines.map(({ text }) => text.replaceAll(' ', ''))).toEqual([
+      '株式会社あおば印刷',
+      '営業部長',
+      '木村直樹',
+      '横浜市港北区新横浜2-4-6',
+      '電話045-555-0142',
+      'www.aoba.example',
+    ]);
+  });
+
+  test('is stored upright, with its first column on the right', () => {
+    const { x, width, height } = reading.lines[0].imageBox;
+
+    expect([x > reading.cardImage.width / 2, height > width]).toEqual([true, true]);
   });
 });
 

@@ -28,6 +28,7 @@ const PROBLEM_TEXTS = {
   otherPerson: 'The sides name two people',
   notACard: 'May not be a card',
   cutOff: 'Text may be cut off',
+  surroundings: 'No card edges found',
   skippedLines: 'Too much text',
 };
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -9,25 +9,26 @@ import Svg, { Path } from 'react-native-svg';
 import Photo from '../../../components/Photo';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
+import { getBoundingBox, getFullFrameCorners } from '../../../scanning/geometry';
 import { useTheme } from '../../../theme/useTheme';
 import CornerHandle, { HANDLE_SIZE } from './CornerHandle';
 import Magnifier from './Magnifier';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Centers the photo in `area`, with room for a handle on every side. */
-function fitPhoto(photo, area) {
+/** Centers the photo and the corners outside it in `area`, with room for a handle on every side. */
+function fitPhoto(photo, bounds, area) {
   const scale = Math.min(
-    (area.width - HANDLE_SIZE) / photo.width,
-    (area.height - HANDLE_SIZE) / photo.height,
+    (area.width - HANDLE_SIZE) / bounds.width,
+    (area.height - HANDLE_SIZE) / bounds.height,
   );
   const [width, height] = [photo.width * scale, photo.height * scale];
   return {
     scale,
     width,
     height,
-    left: (area.width - width) / 2,
-    top: (area.height - height) / 2,
+    left: (area.width - scale * bounds.width) / 2 - scale * bounds.x,
+    top: (area.height - scale * bounds.height) / 2 - scale * bounds.y,
     areaWidth: area.width,
   };
 }
@@ -47,7 +48,10 @@ const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, 
   const [area, onAreaLayout] = useLayoutSize();
   const corners = useSharedValue(outline ?? photo.corners);
   const activeIndex = useSharedValue(-1);
-  const layout = fitPhoto(photo, area);
+  const [bounds] = useState(() =>
+    getBoundingBox([...getFullFrameCorners(photo), ...photo.corners]),
+  );
+  const layout = fitPhoto(photo, bounds, area);
   const { scale, width, height, left, top } = layout;
   const source = files.getImageSource(photo.imageUri);
 

@@ -3,9 +3,13 @@
 // The least distance between a corner and the line through its neighbors, per longer image side.
 const MIN_CLEARANCE_FRACTION = 0.02;
 
-function clampPoint([x, y], { width, height }) {
+/** A detected corner can start outside the image, and then cannot move further out. */
+function clampPoint([x, y], [startX, startY], { width, height }) {
   'worklet';
-  return [Math.min(Math.max(x, 0), width), Math.min(Math.max(y, 0), height)];
+  return [
+    Math.min(Math.max(x, Math.min(0, startX)), Math.max(width, startX)),
+    Math.min(Math.max(y, Math.min(0, startY)), Math.max(height, startY)),
+  ];
 }
 
 /** Returns the least clearance of any corner. It is negative when the outline is not convex. */
@@ -25,7 +29,7 @@ function getMinClearance(corners) {
 export function moveCorner(corners, index, point, imageSize) {
   'worklet';
   const movedCorners = corners.slice();
-  movedCorners[index] = clampPoint(point, imageSize);
+  movedCorners[index] = clampPoint(point, corners[index], imageSize);
   const minClearance = MIN_CLEARANCE_FRACTION * Math.max(imageSize.width, imageSize.height);
   const requiredClearance = Math.min(minClearance, getMinClearance(corners));
   return getMinClearance(movedCorners) >= requiredClearance ? movedCorners : corners;

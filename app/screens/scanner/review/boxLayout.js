@@ -27,7 +27,7 @@ export function getCropLayout({ corners, width, height }) {
 /** Returns the box around the `lines` at `lineIndexes`, or null without any. */
 export function getLinesBox(lines, lineIndexes) {
   const corners = lineIndexes.flatMap((index) =>
-    lines[index] ? getBoxCorners(lines[index].box) : [],
+    lines[index] ? getBoxCorners(lines[index].imageBox ?? lines[index].box) : [],
   );
   return corners.length > 0 ? getBoundingBox(corners) : null;
 }

@@ -1,0 +1,154 @@
+import { getMedian } from '../utils/numbers';
+import { BYTES_PER_PIXEL } from './edges/edgeMap';
+import { getColorDistance } from './edges/measureSurround';
+import { MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
+import { MAX_CROPPED_ASPECT_RATIO } from './edges/isPanelGroup';
+import {
+  containsPoint,
+  createProjection,
+  expandBox,
+  getBoundingBox,
+  getBoxCorners,
+  getFullFrameCorners,
+  intersectBoxes,
+  roundBox,
+  getSize,
+  shiftCorners,
+  transformPoints,
+} from './geometry';
+
+/** The formats of cameras among those of cards. */
+const CAMERA_ASPECT_RATIOS = [3 / 2, 16 / 9];
+const MAX_ASPECT_RATIO_ERROR = 0.008;
+/** In median line heights. A longer frame shows more than the card. */
+const MAX_CLOSE_UP_LENGTH = 32;
+
+/** The box of a line that is cut ends within this fraction of its height from the cut. */
+const SIDE_CLEARANCE = 0.1;
+
+/** A strip along a side, as fractions of the outline, and its size and rows in pixels. */
+const STRIP_BOX = { x: 0.05, y: -0.2, width: 0.9, height: 0.25 };
+const STRIP_SIZE = { width: 96, height: 30 };
+const BOUNDARY_ROWS = { first: 20, last: 28 };
+/** Color distances, summed over the channels. */
+const MAX_PAPER_DISTANCE = 20;
+const MIN_INK_DISTANCE = 120;
+/** More than a thumb across the side. */
+const MIN_CONTINUOUS_SHARE = 0.3;
+const MIN_INK_SHARE = 0.015;
+
+/** True if the paper runs across a part of the side without an edge, and there is ink beyond. */
+function isPrintedAcross({ data, width }) {
+  const getOffset = (column, row) => (row * width + column) * BYTES_PER_PIXEL;
+  function isContinuous(column) {
+    for (let row = BOUNDARY_ROWS.first; row < BOUNDARY_ROWS.last; row += 1) {
+      const distance = getColorDistance(
+        data,
+        getOffset(column, row),
+        getOffset(column, BOUNDARY_ROWS.last),
+      );
+      if (distance > MAX_PAPER_DISTANCE) return false;
+    }
+    return true;
+  }
+  const columns = Array.from({ length: width }, (_, column) => column).filter(isContinuous);
+  if (columns.length < MIN_CONTINUOUS_SHARE * width) return false;
+  const paperOffset = getOffset(columns[Math.floor(columns.length / 2)], BOUNDARY_ROWS.last);
+  const pixelCount = width * BOUNDARY_ROWS.first;
+  let inkCount = 0;
+  for (let index = 0; index < pixelCount; index += 1) {
+    if (getColorDistance(data, index * BYTES_PER_PIXEL, paperOffset) >= MIN_INK_DISTANCE)
+      inkCount += 1;
+  }
+  return inkCount >= MIN_INK_SHARE * pixelCount;
+}
+
+/** True if a side of `outline` runs through the card, with print beyond it. */
+export const hasPrintBeyondOutline = (image, outline) =>
+  outline.some((_, index) => {
+    const projection = createProjection({ width: 1, height: 1 }, shiftCorners(outline, index));
+    const corners = transformPoints(projection, getBoxCorners(STRIP_BOX));
+    return isPrintedAcross(image.readPixels({ corners, ...STRIP_SIZE }));
+  });
+
+const isFullFrame = ({ image, corners }) => String(corners) === String(getFullFrameCorners(image));
+
+/** True if `photo` is read whole and has a card's format that no camera has. */
+function isCroppedCard(photo) {
+  const { width, height } = photo.image;
+  const aspectRatio = Math.max(width / height, height / width);
+  return (
+    isFullFrame(photo) &&
+    aspectRatio >= MIN_CROPPED_ASPECT_RATIO &&
+    aspectRatio <= MAX_CROPPED_ASPECT_RATIO &&
+    CAMERA_ASPECT_RATIOS.every((ratio) => Math.abs(ratio - aspectRatio) > MAX_ASPECT_RATIO_ERROR)
+  );
+}
+
+/** True if ink of the line at `lineCorners` lies on the outermost pixels of `image`. */
+function hasInkOnBorder(image, lineCorners) {
+  const { width, height } = image;
+  const borders = [
+    { x: 0, y: 0, width, height: 1 },
+    { x: 0, y: height - 1, width, height: 1 },
+    { x: 0, y: 0, width: 1, height },
+    { x: width - 1, y: 0, width: 1, height },
+  ];
+  const lineBox = roundBox(getBoundingBox(lineCorners));
+  return borders
+    .map((border) => intersectBoxes(border, lineBox))
+    .filter((box) => box.width > 0 && box.height > 0)
+    .map((box) => image.readPixels({ ...box, corners: getBoxCorners(box) }))
+    .some(({ data }) =>
+      data.some(
+        (_, offset) =>
+          offset % BYTES_PER_PIXEL === 0 && getColorDistance(data, offset, 0) >= MIN_INK_DISTANCE,
+      ),
+    );
+}
+
+/**
+ * True if the line at `lineCorners` touches the outline of `photo` or its frame. On a cropped card,
+ * text can end close to the frame, so there its ink has to touch.
+ */
+export function isLineCut(photo, lineCorners) {
+  const size = getSize(lineCorners);
+  const box = expandBox({ x: 0, y: 0, ...size }, SIDE_CLEARANCE * size.height, 0);
+  const corners = transformPoints(createProjection(size, lineCorners), getBoxCorners(box));
+  const isWithin = (outline) => corners.every((corner) => containsPoint(outline, corner));
+  if (isWithin(photo.corners) && isWithin(getFullFrameCorners(photo.image))) return false;
+  return !isCroppedCard(photo) || hasInkOnBorder(photo.image, corners);
+}
+
+/** True if `photo` is a whole camera frame, and its `lines` are too small for a card that fills it. */
+function includesSurroundings(photo, lines) {
+  if (lines.length === 0 || !isFullFrame(photo) || isCroppedCard(photo)) return false;
+  const lineHeight = getMedian(lines.map(({ corners }) => getSize(corners).height));
+  return Math.max(photo.image.width, photo.image.height) > MAX_CLOSE_UP_LENGTH * lineHeight;
+}
+
+/**
+ * Returns 'surroundings' if the `lines` within the outline of `photo` may not all be the card's,
+ * 'cutOff' if they may not be all of the card's, and otherwise null.
+ */
+export function findOutlineFault(photo, lines) {
+  if (includesSurroundings(photo, lines)) return 'surroundings';
+  const mayBeCut =
+    photo.hasWeakOutline ||
+    lines.some(({ isCut }) => isCut) ||
+    (!isFullFrame(photo) && hasPrintBeyondOutline(photo.image, photo.corners));
+  return mayBeCut ? 'cutOff' : null;
+}
+
+/** Returns `fieldEvidence` with a reason for each unflagged field that a line with `isCut` holds. */
+export function flagCutFields(fieldEvidence, lines) {
+  const flagEvidence = (evidence) =>
+    !evidence.reason &&
+    evidence.source !== 'qr' &&
+    evidence.lineIndexes.some((index) => lines[index].isCut)
+      ? { ...evidence, reason: 'cutOff' }
+      : evidence;
+  return Object.fromEntries(
+    Object.entries(fieldEvidence).map(([path, evidence]) => [path, flagEvidence(evidence)]),
+  );
+}
