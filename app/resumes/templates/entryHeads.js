@@ -29,7 +29,7 @@ function layOutNamedHead({ heading, subheading, place, dates }, template, column
   ];
 }
 
-/** Returns { rows, place, link }: the organization with the values that all its roles share. */
+/** Returns { rows, place, hasLink }: the organization with the values that all its roles share. */
 function layOutOrganization({ label, entries }, { styles }, column) {
   const [first] = entries;
   const placeStyle = styles.titleNote ?? styles.place;
@@ -39,17 +39,17 @@ function layOutOrganization({ label, entries }, { styles }, column) {
   const isPlaceShared =
     placedRows.length === labelRows.length && entries.every((entry) => entry.place === first.place);
   const place = isPlaceShared ? first.place : '';
-  const style = getTitleStyle(label, place, styles);
-  const rows = layOutNameWithNote(label, style, place, placeStyle, column);
-  const isLinkShared = first.link && entries.every(({ link }) => link?.text === first.link.text);
+  const layOutLabel = (style) => layOutNameWithNote(label, style, place, placeStyle, column);
+  const { link } = first;
   // An address is too long for the size of a `titleNote`.
-  if (!isLinkShared || styles.titleNote) return { rows, place, link: null };
-  const note = {
-    ...first.link,
-    style: { ...styles.place, color: (styles.link ?? styles.place).color },
-  };
-  const linkedRows = extendLine(rows, note, styles.place, column);
-  return { rows: linkedRows ?? rows, place, link: linkedRows && first.link };
+  const isLinkShared =
+    link && !styles.titleNote && entries.every((entry) => entry.link?.text === link.text);
+  const linkStyle = { ...styles.place, color: (styles.link ?? styles.place).color };
+  const linkedRows =
+    isLinkShared &&
+    extendLine(layOutLabel(styles.title), { ...link, style: linkStyle }, styles.place, column);
+  const rows = linkedRows || layOutLabel(getTitleStyle(label, place, styles));
+  return { rows, place, hasLink: Boolean(linkedRows) };
 }
 
 /** Returns "Title | Employer" and the dates as one row, or null when they do not fit. */
@@ -91,7 +91,7 @@ export function layOutHeads(group, kind, template, column) {
     const ownPlace = entry.place && !organization.place ? `(${entry.place})` : '';
     return {
       rows: [...layOutRole(entry, index === 0), ...layOutText(ownPlace, styles.place, column)],
-      hasLink: Boolean(organization.link),
+      hasLink: organization.hasLink,
     };
   });
 }

@@ -10,7 +10,7 @@ import {
 } from './classifyText';
 
 // Tells the paragraphs of a section from the heads of its entries. A `context` is
-// { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasDatesInHeads, isBelowDates }.
+// { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasInlineDates, isBelowDates }.
 
 const GRADE_LABELS = ['c?gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
 const GRADE_PATTERN = new RegExp(
@@ -22,7 +22,6 @@ const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
 const ABBREVIATION_PATTERN = /(?:\b\p{Lu}\p{L}?|\. ?\p{L})\.$/u;
 const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
 const OPEN_PARENTHESIS_PATTERN = /\([^()]*$/;
-const ENDING_ADDRESS_PATTERN = /https?:\S+$/;
 const LABEL_PATTERN = /^[\p{L} ]+: /u;
 const MAX_HEAD_WORD_COUNT = 12;
 const MAX_UNDATED_HEAD_WORD_COUNT = 6;
@@ -66,24 +65,23 @@ export function hasDatesInHeads(lines) {
   return dateLines.length > 0 && dateLines.every(({ text, dateRange }) => dateRange.text !== text);
 }
 
+const isShort = ({ text }) => countWords(text) <= MAX_UNDATED_HEAD_WORD_COUNT;
 const isOrganizationLine = (line) => hasNoteSeparator(line) || Boolean(line.organizationUrl);
 
 /** True for a line below a job's dates that is too far above the next dates to be part of a head. */
-function isInsideJob({ line, nextLines, hasDatesInHeads: isReliable, isBelowDates }) {
-  if (!isReliable || !isBelowDates || hasEntryDates(line) || line.cells.length > 1) return false;
+function isInsideJob({ line, nextLines, hasInlineDates, isBelowDates }) {
+  if (!hasInlineDates || !isBelowDates || hasEntryDates(line) || line.cells.length > 1)
+    return false;
   if (line.organizationUrl || isWebAddress(line.text)) return false;
-  if (nextLines[0] && isOrganizationLine(nextLines[0]) && !nextLines[0].dateRange) return true;
-  const endIndex = nextLines.findIndex((next) => next.isMarked || endsSentence(next.text));
-  const headLines = nextLines.slice(
-    0,
-    endIndex < 0 ? MAX_DATES_DISTANCE : Math.min(endIndex, MAX_DATES_DISTANCE),
-  );
+  const isTitle = (other) => Boolean(other) && isShort(other) && rateAsTitle(other.text) > 0;
+  const nearLines = nextLines.slice(0, MAX_DATES_DISTANCE);
+  const endIndex = nearLines.findIndex((next) => next.isMarked || endsSentence(next.text));
+  const headLines = endIndex < 0 ? nearLines : nearLines.slice(0, endIndex);
+  const [nextLine] = nextLines;
+  if (nextLine && isOrganizationLine(nextLine) && !nextLine.dateRange) return !isTitle(line);
   if (headLines.some(hasEntryDates)) return false;
   // A job can lack dates.
-  const isShort = ({ text }) => countWords(text) <= MAX_UNDATED_HEAD_WORD_COUNT;
-  const [nextLine] = headLines;
-  const isTitle = (other) => Boolean(other) && isShort(other) && rateAsTitle(other.text) > 0;
-  return !(isShort(line) && (isTitle(line) || isTitle(nextLine) || isCompany(line.text)));
+  return !(isShort(line) && (isTitle(line) || isTitle(headLines[0]) || isCompany(line.text)));
 }
 
 /** A short phrase above a link of its own names an entry, even in lowercase. */
@@ -99,32 +97,35 @@ const isNameAboveLink = ({ line: { text }, nextLines: [nextLine], sectionKind })
 export const isAfterFullLine = ({ line, previousLine, fullLength }) =>
   previousLine.text.length + line.text.split(' ')[0].length >= fullLength;
 
+/** True if `previousText` ends in a connector, or opens a bracket that `text` closes. */
+function isLeftOpen(previousText, text) {
+  const endsWithAddress = previousText.split(' ').at(-1).startsWith('http');
+  if (UNFINISHED_PATTERN.test(previousText) && !endsWithAddress) return true;
+  return OPEN_PARENTHESIS_PATTERN.test(previousText) && text.includes(')');
+}
+
+/** True for a line that cannot start an entry, below one that is long enough to have wrapped. */
+function continuesLongLine({ isMarked }, context) {
+  const { line, previousLine, fullLength } = context;
+  if (!isAfterFullLine({ ...context, fullLength: fullLength * NARROW_LINE_SHARE })) return false;
+  const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
+  if (line.text.startsWith('http')) return isMarked && !isPreviousFinished;
+  const canContinue = !isPreviousFinished || (isMarked && !LABEL_PATTERN.test(line.text));
+  return canContinue && (line.text.startsWith('(') || isInsideJob(context));
+}
+
 /** True if `line` is the rest of `paragraph`, which `previousLine` belongs to. */
 export function isContinuation(paragraph, context) {
   const { line, previousLine, nextLines, isDated, sectionKind } = context;
   const { text } = line;
   const [nextLine] = nextLines;
   if (line.isMarked || hasEntryDates(line) || isOrganizationLine(line)) return false;
-  if (UNFINISHED_PATTERN.test(previousLine.text) && !ENDING_ADDRESS_PATTERN.test(previousLine.text))
-    return true;
-  if (OPEN_PARENTHESIS_PATTERN.test(previousLine.text) && text.includes(')')) return true;
-  const isAfterLongLine = isAfterFullLine({
-    ...context,
-    fullLength: context.fullLength * NARROW_LINE_SHARE,
-  });
-  const isInHighlight = paragraph.isMarked && !LABEL_PATTERN.test(text);
-  const canContinue = isInHighlight || !SENTENCE_END_PATTERN.test(previousLine.text);
-  if (canContinue && isAfterLongLine && (text.startsWith('(') || isInsideJob(context))) return true;
-  const isUnfinishedHighlight = paragraph.isMarked && !SENTENCE_END_PATTERN.test(previousLine.text);
-  if (isUnfinishedHighlight && text.startsWith('http') && isAfterLongLine) return true;
+  if (isLeftOpen(previousLine.text, text) || continuesLongLine(paragraph, context)) return true;
   if (isNameAboveLink(context)) return false;
   const isPreviousFull = isAfterFullLine(context);
   const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
-  if (
-    /^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) &&
-    !isWebAddress(text) &&
-    !(isCompany(text) && nextLine && hasEntryDates(nextLine))
-  ) {
+  const isEmployer = nextLine && hasEntryDates(nextLine) && isCompany(text);
+  if (/^\p{Ll}+(?:[ ,.;-]|$)/u.test(text) && !isWebAddress(text) && !isEmployer) {
     return isPreviousFull || !isPreviousFinished;
   }
   if (!isPreviousFull) return false;
@@ -146,18 +147,10 @@ function isShortDescription(
   if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
   const isComplete = block.dates || block.heads.length === 2 || sectionKind === 'project';
   const isFullLine = text.length >= fullLength && countWords(text) > MIN_FULL_LINE_WORD_COUNT;
-  if (
-    sectionKind === 'experience' &&
-    isComplete &&
-    isFullLine &&
-    !dateRange &&
-    line.cells.length === 1 &&
-    !line.organizationUrl
-  )
+  if (dateRange || isOrganizationLine(line) || GRADE_PATTERN.test(text)) return false;
+  if (sectionKind === 'experience' && isComplete && isFullLine && line.cells.length === 1)
     return true;
-  const isAboveDates = nextLine?.dateRange && !nextLine.isMarked;
-  if (dateRange || isAboveDates || GRADE_PATTERN.test(text)) return false;
-  if (isOrganizationLine(line)) return false;
+  if (nextLine?.dateRange && !nextLine.isMarked) return false;
   // A list below the name of an interest.
   if (sectionKind === 'custom' && !isDated && text.includes(', ') && !isCompany(text))
     return (
@@ -175,8 +168,7 @@ function isShortDescription(
 /** True if `line` starts a paragraph of `block`, and false if it is part of an entry's head. */
 export function startsParagraph(block, context) {
   const { line } = context;
-  const isPhrase =
-    countWords(line.text) > MAX_UNDATED_HEAD_WORD_COUNT || getLowercaseShare(line.text) > 0.5;
+  const isPhrase = !isShort(line) || getLowercaseShare(line.text) > 0.5;
   return (
     line.isMarked ||
     // "Key achievements:"

@@ -109,6 +109,7 @@ function findPlaceIndex(words) {
     : words.length - 1;
   const indexes = words
     .map((word, index) => index)
+    .slice(-MAX_PLACE_WORD_COUNT)
     .filter((index) => index > 0 && index <= lastIndex && isPlaceName(getText(index)));
   // The town before a region's code is seldom in the vocabulary.
   const index =

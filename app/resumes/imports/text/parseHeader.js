@@ -15,7 +15,7 @@ import { joinWrappedText } from './splitLines';
 const PHONE_PATTERN = /(?<![\w/.@-])[+(]{0,2}\d[\d ().–/-]{5,}\d(?![\w@])/;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const FIELD_LABEL_PATTERN =
-  /(?:^|[ |]+)(?:[cemptw]|e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name|profiles?):(?= |$)/gi;
+  /(?:^|[ |])(?:[cemptw]|e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name|profiles?):(?= |$)/gi;
 const POSTAL_ADDRESS_PATTERN =
   /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
 const TOWN_AND_REGION_PATTERN = /^\p{Lu}[^,]+, \p{Lu}\p{L}{1,2}$/u;

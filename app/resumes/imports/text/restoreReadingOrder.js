@@ -16,13 +16,14 @@ const UNIT_PATTERN = new RegExp(
   'g',
 );
 const MIRRORED_BRACKETS = { '(': ')', ')': '(', '[': ']', ']': '[' };
-const RIGHT_TO_LEFT_EMBEDDING_PATTERN = /\u202b(?:\u202a[^\u202c]*\u202c|[^\u202c])*\u202c/g;
-const LEFT_TO_RIGHT_EMBEDDING_PATTERN = /\u202a([^\u202c]*)\u202c/g;
+const RIGHT_TO_LEFT_EMBEDDING_PATTERN =
+  /\u202b(?:\u202a[^\u202a-\u202c]*\u202c|[^\u202a-\u202c])*\u202c/g;
+const LEFT_TO_RIGHT_EMBEDDING_PATTERN = /\u202a([^\u202a-\u202c]*)\u202c/g;
 const EMBEDDING_MARK_PATTERN = /[\u202a-\u202c]/g;
 const PRESENTATION_FORM_PATTERN = new RegExp(`[${PRESENTATION_FORMS}]`, 'g');
 const PUNCTUATED_WORD_PATTERN = new RegExp(String.raw`[${RIGHT_TO_LEFT}][.,:،](?=\s|$)`, 'g');
 const ADDRESS_BEFORE_WORD_PATTERN = new RegExp(
-  String.raw`^([\w.+-]+[@./][\w.@/-]+|\+?\d[\d ]{6,}\d)(?=[${RIGHT_TO_LEFT}${PRESENTATION_FORMS}])`,
+  String.raw`^([\w+-]+[@./][\w.+@/-]+|\+?\d[\d ]{6,}\d)(?=[${RIGHT_TO_LEFT}${PRESENTATION_FORMS}])`,
   'gm',
 );
 const LEADING_MARKER_PATTERN = /^([•›]) ?/;

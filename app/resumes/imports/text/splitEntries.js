@@ -215,7 +215,7 @@ export function splitEntries(lines, sectionKind) {
     sectionKind,
     fullLength: getFullLength(lines),
     isDated: lines.some(hasEntryDates),
-    hasDatesInHeads: sectionKind === 'experience' && hasDatesInHeads(lines),
+    hasInlineDates: sectionKind === 'experience' && hasDatesInHeads(lines),
   };
   const blocks = [];
   let paragraph = null;
