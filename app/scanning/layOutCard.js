@@ -4,6 +4,7 @@ import {
   fitSize,
   getAngle,
   getCenter,
+  getFullFrameCorners,
   getSize,
   invertMatrix,
   rotatePoints,
@@ -13,6 +14,8 @@ import {
 
 // About 300 pixels per inch on a standard card.
 const CARD_MAX_SIDE_PX = 1080;
+// A full frame up to this size keeps its pixels, since such a slight scaling would only blur it.
+const MAX_UNSCALED_SIDE_PX = 1280;
 const QUARTER_TURN_RADIANS = Math.PI / 2;
 
 const getGlyphAngle = ({ corners, isVertical }) =>
@@ -28,8 +31,16 @@ function getTextAngle(lines) {
   return meanAngle + (offsets[Math.floor(offsets.length / 2)] ?? 0);
 }
 
+function getCardSize(cardCorners) {
+  const size = getSize(cardCorners);
+  const isUnscaled =
+    Math.max(size.width, size.height) <= MAX_UNSCALED_SIDE_PX &&
+    String(cardCorners) === String(getFullFrameCorners(size));
+  return fitSize(size, isUnscaled ? MAX_UNSCALED_SIDE_PX : CARD_MAX_SIDE_PX);
+}
+
 function projectOntoCard(cardCorners, photoLines) {
-  const size = fitSize(getSize(cardCorners), CARD_MAX_SIDE_PX);
+  const size = getCardSize(cardCorners);
   const matrix = invertMatrix(createProjection(size, cardCorners));
   const lines = photoLines.map((line) => ({
     ...line,

@@ -10,6 +10,7 @@ import {
   setOutputs,
 } from './graph';
 import { fuseBackbone } from './fuseBackbone';
+import { fuseUpsampling } from './fuseUpsampling';
 import { quantizeModel } from './quantizeModel';
 import { readWeights } from './weightsFile';
 
@@ -57,6 +58,7 @@ function prependContrastStretch(graph) {
 export async function loadFloatDetector() {
   const model = await readModel(getStockAssetPath('ch_PP-OCRv4_det_infer.onnx'));
   fuseBackbone(model.graph);
+  fuseUpsampling(model.graph);
   prependContrastStretch(model.graph);
   replaceInputWithPixels(model.graph, [1, 'height', 'width', 4]);
   return model;

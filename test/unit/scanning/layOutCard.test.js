@@ -42,3 +42,11 @@ test('keeps the orientation when one line runs along a side', () => {
 test('keeps the orientation of a card without text', () => {
   expect(layOutCard(CARD_CORNERS, []).corners).toEqual(CARD_CORNERS);
 });
+
+test.each([
+  ['keeps the size of a full frame near the limit', { x: 0, y: 0, width: 1200, height: 600 }, 1200],
+  ['scales a larger full frame', { x: 0, y: 0, width: 2000, height: 1000 }, 1080],
+  ['scales a crop', { x: 10, y: 10, width: 1200, height: 600 }, 1080],
+])('%s', (_, box, expectedWidth) => {
+  expect(layOutCard(getBoxCorners(box), []).size.width).toBe(expectedWidth);
+});
