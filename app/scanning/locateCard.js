@@ -51,7 +51,7 @@ function detectDistantCard(image) {
   const box = expandBox(frame, -CENTER_MARGIN * width, -CENTER_MARGIN * height);
   const view = createImageView(image, { ...box, corners: getBoxCorners(box) });
   const outline = detectInImage(view);
-  if (!outline || outline.mayBePanel) return null;
+  if (!outline) return null;
   const corners = view.mapToSource(outline.corners);
   return containsCenter(corners, image) && isDistant(corners, image)
     ? { ...outline, corners }

@@ -6,7 +6,7 @@ import { hasTextInMargin, MIN_CERTAIN_QUALITY } from './isSafeCrop';
 import { traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
-import { encloseNearbyDetail, widenOutline } from './widenOutline';
+import { widenOutline } from './widenOutline';
 
 const QUICK_LIMITS = {
   maxSegmentCount: 200,
@@ -60,7 +60,7 @@ function findCard(analysis) {
 }
 
 /**
- * Returns { corners, isWeak, mayBePanel, leavesOutDetail }, or null if no card stands out from a background. The corners are in
+ * Returns { corners, isWeak, leavesOutDetail }, or null if no card stands out from a background. The corners are in
  * pixels of the image, clockwise from top-left, and can be outside the frame.
  * @param {import('./analyzeEdges').EdgeAnalysis} analysis
  */
@@ -70,15 +70,15 @@ export function detectCardOutline(analysis) {
   const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
   const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
   const detailPoints = sampleDetailPoints(analysis.detailIndices, analysis.pixels.width);
+  // Such an outline is not widened, since a card on a flyer looks the same.
   const mayBePanel = hasTextInMargin(corners, detailPoints, analysis.pixels);
   const isPoorFit =
     card.leavesOutDetail &&
     card.quality < MIN_UNCHECKED_QUALITY &&
     card.overshootPenalty > MAX_UNCHECKED_OVERSHOOT;
   return {
-    corners: analysis.mapToImage(mayBePanel ? encloseNearbyDetail(corners, detailPoints) : corners),
+    corners: analysis.mapToImage(corners),
     isWeak: isPoorFit || mayBePanel,
-    mayBePanel,
     leavesOutDetail: card.leavesOutDetail,
   };
 }

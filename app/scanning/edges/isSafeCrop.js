@@ -38,6 +38,8 @@ const MIN_CERTAIN_DETAIL_RATIO = 1.5;
 
 /** The margin of a card around its panel, as a fraction of the panel's short side. */
 const PANEL_MARGIN = 0.35;
+/** As a fraction of the frame's perimeter. The card around a larger panel would not fit. */
+const MAX_PANEL_PERIMETER = 0.5;
 const MIN_MARGIN_DETAIL_RATIO = 0.33;
 const MIN_MARGIN_DENSITY_RATIO = 6;
 
@@ -76,6 +78,8 @@ export function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, heig
 /** True if detail is far denser just outside `corners` than elsewhere, as around a card's panel. */
 export function hasTextInMargin(corners, detailPoints, frameSize) {
   const size = getSize(corners);
+  if (size.width + size.height > MAX_PANEL_PERIMETER * (frameSize.width + frameSize.height))
+    return false;
   const box = expandBox({ x: 0, y: 0, ...size }, PANEL_MARGIN * Math.min(size.width, size.height));
   const marginCorners = transformPoints(createProjection(size, corners), getBoxCorners(box));
   const { insideCount, outsideCount } = countPoints(corners, detailPoints);

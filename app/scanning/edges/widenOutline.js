@@ -1,9 +1,6 @@
 import {
   createProjection,
-  expandBox,
-  getBoundingBox,
   getBoxCorners,
-  invertMatrix,
   getSize,
   shiftCorners,
   transformPoints,
@@ -28,10 +25,6 @@ const MIN_ROW_PAPER_SHARE = 0.3;
 const MIN_MARGIN_PAPER_SHARE = 0.68;
 const MIN_BAND_PAPER_SHARE = 0.55;
 const MIN_BAND_INK_SHARE = 0.02;
-
-/** A card's text lies this near to its panel, and has this margin, as fractions of the panel's size. */
-const MAX_TEXT_DISTANCE = 0.8;
-const TEXT_MARGIN = 0.08;
 
 /** Returns the byte offsets of samples along the row at `y`, or null if it leaves the frame. */
 function sampleRow({ width, height }, projection, y) {
@@ -101,14 +94,4 @@ export function widenOutline(corners, pixels) {
     outline = shiftCorners(transformPoints(projection, getBoxCorners(box)), 1);
   }
   return outline;
-}
-
-/** Returns the outline around the panel at `corners` and the `detailPoints` near it. */
-export function encloseNearbyDetail(corners, detailPoints) {
-  const projection = createProjection(UNIT_SIZE, corners);
-  const isNear = (point) =>
-    point.every((value) => Math.abs(value - 0.5) <= 0.5 + MAX_TEXT_DISTANCE);
-  const nearPoints = transformPoints(invertMatrix(projection), detailPoints).filter(isNear);
-  const box = getBoundingBox([[0, 0], [1, 1], ...nearPoints]);
-  return transformPoints(projection, getBoxCorners(expandBox(box, TEXT_MARGIN)));
 }

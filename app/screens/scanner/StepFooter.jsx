@@ -14,6 +14,7 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  */
 const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
   const isNarrow = useIsNarrow();
+  const hidesTextIcons = isNarrow && textButtons.length > 2;
   const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
@@ -21,7 +22,13 @@ const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
       {textButtons.length > 0 && (
         <View className="-my-1.5 flex-row flex-wrap justify-evenly">
           {textButtons.map((button) => (
-            <Button key={button.label} variant="text" size="compact" {...button} />
+            <Button
+              key={button.label}
+              variant="text"
+              size="compact"
+              {...button}
+              icon={hidesTextIcons ? undefined : button.icon}
+            />
           ))}
         </View>
       )}

@@ -6,6 +6,7 @@ import { isSameEvent } from '../../../contacts/scanEvent';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { countCards } from '../../../scanning/batch/batchCards';
 import { formatShortDate, getToday } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import EventDialog from '../camera/EventDialog';
@@ -15,8 +16,8 @@ function groupByEvent(cards) {
   const groups = [];
   for (const { front } of cards) {
     const group = groups.find(({ event }) => isSameEvent(event, front.event));
-    if (group) group.count += 1;
-    else groups.push({ event: front.event, count: 1 });
+    if (group) group.count += front.cardCount;
+    else groups.push({ event: front.event, count: front.cardCount });
   }
   return groups;
 }
@@ -37,7 +38,7 @@ const BatchEvents = ({ cards }) => {
 
   return groupByEvent(cards).map(({ event, count }, index) => {
     const { metAt, metOn, tagIds } = event;
-    const scope = `${count === cards.length && count > 1 ? 'all ' : ''}${formatCount(count, 'card')}`;
+    const scope = `${count === countCards(cards) && count > 1 ? 'all ' : ''}${formatCount(count, 'card')}`;
     const details = [
       metOn && formatShortDate(metOn),
       tagIds.length > 0 && formatCount(tagIds.length, 'tag'),

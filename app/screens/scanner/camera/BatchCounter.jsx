@@ -63,7 +63,7 @@ const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview, onConfirmOutli
         <Notice
           key={id}
           icon="card-multiple-outline"
-          text={`${formatCount(cardCount, 'card')} found. Check now or later`}
+          text={`${formatCount(cardCount, 'card')} found`}
           action={
             <Button
               label="Check"
@@ -74,11 +74,8 @@ const BatchCounter = ({ isBackNext, onChangeIsBackNext, onReview, onConfirmOutli
           }
         />
       )}
-      {back ? (
-        <HintPill text={`Back added to card ${cards.length}`} />
-      ) : (
-        <BackSwitch isOn={isBackNext} onChange={onChangeIsBackNext} />
-      )}
+      {back && <HintPill text={`Back added to card ${cards.length}`} />}
+      {!back && cardCount === 1 && <BackSwitch isOn={isBackNext} onChange={onChangeIsBackNext} />}
       <Surface className="flex-row items-center gap-4 px-3.5 py-2.5">
         <View className="flex-1">
           <BatchProgress cards={cards} />
