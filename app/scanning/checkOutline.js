@@ -20,8 +20,8 @@ import {
 /** The formats of cameras among those of cards. */
 const CAMERA_ASPECT_RATIOS = [3 / 2, 16 / 9];
 const MAX_ASPECT_RATIO_ERROR = 0.008;
-/** In median line heights. A longer frame shows more than the card. */
-const MAX_CLOSE_UP_LENGTH = 32;
+/** In median line heights. A longer frame shows more than the card, as a 4:3 one nearly always does. */
+const MAX_CLOSE_UP_LENGTHS = { elongated: 32, compact: 24 };
 
 /** The box of a line that is cut ends within this fraction of its height from the cut. */
 const SIDE_CLEARANCE = 0.1;
@@ -71,12 +71,13 @@ export const hasPrintBeyondOutline = (image, outline) =>
     return isPrintedAcross(image.readPixels({ corners, ...STRIP_SIZE }));
   });
 
+const getAspectRatio = ({ width, height }) => Math.max(width / height, height / width);
+
 const isFullFrame = ({ image, corners }) => String(corners) === String(getFullFrameCorners(image));
 
 /** True if `photo` is read whole and has a card's format that no camera has. */
 function isCroppedCard(photo) {
-  const { width, height } = photo.image;
-  const aspectRatio = Math.max(width / height, height / width);
+  const aspectRatio = getAspectRatio(photo.image);
   return (
     isFullFrame(photo) &&
     aspectRatio >= MIN_CROPPED_ASPECT_RATIO &&
@@ -124,7 +125,8 @@ export function isLineCut(photo, lineCorners) {
 function includesSurroundings(photo, lines) {
   if (lines.length === 0 || !isFullFrame(photo) || isCroppedCard(photo)) return false;
   const lineHeight = getMedian(lines.map(({ corners }) => getSize(corners).height));
-  return Math.max(photo.image.width, photo.image.height) > MAX_CLOSE_UP_LENGTH * lineHeight;
+  const shape = getAspectRatio(photo.image) >= MIN_CROPPED_ASPECT_RATIO ? 'elongated' : 'compact';
+  return Math.max(photo.image.width, photo.image.height) > MAX_CLOSE_UP_LENGTHS[shape] * lineHeight;
 }
 
 /**

@@ -13,6 +13,8 @@ const PIXELS_PER_MODULE = 4;
 /** The finder patterns' halves hold no edges. */
 const SOLID_MODULE_COUNT = 6;
 const MIN_EDGE_SHARE = 0.7;
+/** In strong perspective, the first strip drifts off the timing pattern. */
+const PASS_COUNT = 2;
 
 const createMatrix = ([origin, right, bottom], rightDepth, bottomDepth) =>
   [
@@ -21,8 +23,8 @@ const createMatrix = ([origin, right, bottom], rightDepth, bottomDepth) =>
     [rightDepth - 1, bottomDepth - 1, 1],
   ].flat();
 
-/** Returns the depth of `end` from where the middle of the timing pattern appears, or null. */
-function measureDepth(image, [origin, end, side], spanModules) {
+/** Corrects the depth of the second of `patterns` by where the middle of the timing pattern appears, or returns null. */
+function measureDepth(image, patterns, spanModules, [endDepth, sideDepth]) {
   const { near, far } = STRIP_MODULES;
   const strip = [
     [0, near],
@@ -30,7 +32,7 @@ function measureDepth(image, [origin, end, side], spanModules) {
     [1, far],
     [0, far],
   ].map(([x, y]) => [x, y / spanModules]);
-  const corners = transformPoints(createMatrix([origin, end, side], 1, 1), strip);
+  const corners = transformPoints(createMatrix(patterns, endDepth, sideDepth), strip);
   const width = Math.round(spanModules * PIXELS_PER_MODULE);
   const { data } = image.readPixels({ corners, width, height: STRIP_ROW_COUNT });
   const [edges] = Array.from({ length: STRIP_ROW_COUNT }, (_, row) =>
@@ -39,16 +41,21 @@ function measureDepth(image, [origin, end, side], spanModules) {
   if (edges.length < MIN_EDGE_SHARE * (spanModules - SOLID_MODULE_COUNT)) return null;
   const index = (edges.length - 1) / 2;
   const middle = (edges[Math.floor(index)] + edges[Math.ceil(index)] + 1) / 2;
-  return middle / (width - middle);
+  return (endDepth * middle) / (width - middle);
 }
 
 /** Measures the perspective on the code itself. Returns null if it shows no timing patterns. */
 export function fitToTimingPatterns(image, { patterns, spanModules }) {
   const [topLeft, topRight, bottomLeft] = patterns;
-  const rightDepth = measureDepth(image, patterns, spanModules);
-  const bottomDepth =
-    rightDepth && measureDepth(image, [topLeft, bottomLeft, topRight], spanModules);
-  return bottomDepth && createMatrix(patterns, rightDepth, bottomDepth);
+  let [rightDepth, bottomDepth] = [1, 1];
+  for (let pass = 0; pass < PASS_COUNT; pass += 1) {
+    rightDepth = measureDepth(image, patterns, spanModules, [rightDepth, bottomDepth]);
+    bottomDepth =
+      rightDepth &&
+      measureDepth(image, [topLeft, bottomLeft, topRight], spanModules, [bottomDepth, rightDepth]);
+    if (!bottomDepth) return null;
+  }
+  return createMatrix(patterns, rightDepth, bottomDepth);
 }
 
 /** Takes the perspective of the card at `outline`. */
