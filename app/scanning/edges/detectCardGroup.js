@@ -39,6 +39,16 @@ const FINE_LIMITS = {
     { minStrength: 20, cellSize: 5 },
   ],
 };
+/** Clutter and artwork displace the sides of cards from the most prominent lines, and break them. */
+const THOROUGH_LIMITS = {
+  ...FINE_LIMITS,
+  maxSegmentCount: 1200,
+  maxLineCount: 500,
+  maxGap: 25,
+  maxCandidateCount: 2000,
+};
+/** Of the photo's detail. A group that holds less may have missed a card. */
+const MIN_COMPLETE_FRACTION = 0.96;
 /** As a fraction of the frame's perimeter. A card that is photographed alone is usually larger. */
 const MAX_SMALL_CARD_PERIMETER = 0.35;
 const MIN_COVERED_FRACTION = 0.5;
@@ -69,6 +79,26 @@ function isOutweighed(group, singleCorners, detailPoints) {
   return coveredCount < MIN_COVERED_FRACTION * countPoints(singleCorners, detailPoints).insideCount;
 }
 
+function isCardGroup({ group, candidates, detailPoints, pixels }, singleCorners) {
+  const printedMembers = group.filter(
+    ({ insideCount }) => insideCount >= MIN_ANCHOR_DETAIL_FRACTION * detailPoints.length,
+  );
+  return (
+    countAnchors(printedMembers, FINE_LIMITS) >= 2 &&
+    printedMembers.some(({ quality }) => quality >= MIN_BEST_QUALITY) &&
+    !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
+    !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners })
+  );
+}
+
+/** True if the photo has detail outside `group`, and is not centered on a single card. */
+function mayLackCards({ group, detailPoints, pixels }, isGroup) {
+  const coveredCount = sumBy(group, ({ outsideCount }) => detailPoints.length - outsideCount);
+  const center = [pixels.width / 2, pixels.height / 2];
+  const isOffCenter = group.length > 0 && !containsPoint(group[0].corners, center);
+  return (isGroup || isOffCenter) && coveredCount < MIN_COMPLETE_FRACTION * detailPoints.length;
+}
+
 /**
  * Returns the corners of each whole card in `image` if it shows several, otherwise an empty list.
  * The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group.
@@ -77,16 +107,12 @@ function isOutweighed(group, singleCorners, detailPoints) {
 export function detectCardGroup(image, coarseAnalysis, singleOutline) {
   if (!mayShowGroup(coarseAnalysis)) return [];
   const analysis = analyzeEdges(image, FINE_PIXEL_COUNT);
-  const { group, candidates, detailPoints, pixels } = findGroup(analysis, FINE_LIMITS);
-  const scale = pixels.width / image.width;
+  const scale = analysis.pixels.width / image.width;
   const singleCorners = singleOutline?.map((corner) => corner.map((value) => value * scale));
-  const printedMembers = group.filter(
-    ({ insideCount }) => insideCount >= MIN_ANCHOR_DETAIL_FRACTION * detailPoints.length,
-  );
-  const isGroup =
-    countAnchors(printedMembers, FINE_LIMITS) >= 2 &&
-    printedMembers.some(({ quality }) => quality >= MIN_BEST_QUALITY) &&
-    !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
-    !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners });
-  return isGroup ? group.map(({ corners }) => analysis.mapToImage(corners)) : [];
+  const searches = [findGroup(analysis, FINE_LIMITS)];
+  if (mayLackCards(searches[0], isCardGroup(searches[0], singleCorners))) {
+    searches.unshift(findGroup(analysis, THOROUGH_LIMITS));
+  }
+  const group = searches.find((search) => isCardGroup(search, singleCorners))?.group ?? [];
+  return group.map(({ corners }) => analysis.mapToImage(corners));
 }
