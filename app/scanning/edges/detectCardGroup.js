@@ -3,9 +3,10 @@ import { containsPoint, getCenter, getSize } from '../geometry';
 import { analyzeEdges } from './analyzeEdges';
 import { countPoints } from './detailPoints';
 import { countAnchors, findGroup } from './findGroup';
-import { isPanelGroup } from './isPanelGroup';
+import { isPanelGroup, touchesOther } from './isPanelGroup';
 import { hasTextOutsideCrop } from './isSafeCrop';
 import { MAX_PERIMETER_RATIO } from './selectGroup';
+import { splitGrid } from './splitGrid';
 
 const FINE_PIXEL_COUNT = 160_000;
 /** Counts and pixel sizes of the two passes. Lines stay short, so that neighbors share none. */
@@ -79,13 +80,19 @@ function isOutweighed(group, singleCorners, detailPoints) {
   return coveredCount < MIN_COVERED_FRACTION * countPoints(singleCorners, detailPoints).insideCount;
 }
 
+/** The sides of a card seem to run past its corners where a neighbor touches it. */
+function getQualityInGroup(member, group) {
+  const { quality, overshootPenalty = 0 } = member;
+  return touchesOther(member, group) ? quality + overshootPenalty : quality;
+}
+
 function isCardGroup({ group, candidates, detailPoints, pixels }, singleCorners) {
   const printedMembers = group.filter(
     ({ insideCount }) => insideCount >= MIN_ANCHOR_DETAIL_FRACTION * detailPoints.length,
   );
   return (
     countAnchors(printedMembers, FINE_LIMITS) >= 2 &&
-    printedMembers.some(({ quality }) => quality >= MIN_BEST_QUALITY) &&
+    printedMembers.some((member) => getQualityInGroup(member, group) >= MIN_BEST_QUALITY) &&
     !(singleCorners && isOutweighed(group, singleCorners, detailPoints)) &&
     !isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners })
   );
@@ -99,12 +106,8 @@ function mayLackCards({ group, detailPoints, pixels }, isGroup) {
   return (isGroup || isOffCenter) && coveredCount < MIN_COMPLETE_FRACTION * detailPoints.length;
 }
 
-/**
- * Returns the corners of each whole card in `image` if it shows several, otherwise an empty list.
- * The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group.
- * `singleOutline` is the outline that the image has as a single card, if any.
- */
-export function detectCardGroup(image, coarseAnalysis, singleOutline) {
+/** The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group. */
+function detectSeparateCards(image, coarseAnalysis, singleOutline) {
   if (!mayShowGroup(coarseAnalysis)) return [];
   const analysis = analyzeEdges(image, FINE_PIXEL_COUNT);
   const scale = analysis.pixels.width / image.width;
@@ -115,4 +118,18 @@ export function detectCardGroup(image, coarseAnalysis, singleOutline) {
   }
   const group = searches.find((search) => isCardGroup(search, singleCorners))?.group ?? [];
   return group.map(({ corners }) => analysis.mapToImage(corners));
+}
+
+/**
+ * Returns the corners of each whole card in `image` if it shows several, otherwise an empty list.
+ * `singleOutline` is the outline that the image has as a single card, if any.
+ */
+export function detectCardGroup(image, coarseAnalysis, singleOutline) {
+  const scale = coarseAnalysis.pixels.width / image.width;
+  const corners = singleOutline?.map((corner) => corner.map((value) => value * scale - 0.5));
+  const cells = corners ? splitGrid(coarseAnalysis, corners) : [];
+  const separateOutlines = detectSeparateCards(image, coarseAnalysis, singleOutline);
+  return cells.length > separateOutlines.length
+    ? cells.map(coarseAnalysis.mapToImage)
+    : separateOutlines;
 }

@@ -10,6 +10,7 @@ import { countPoints } from './detailPoints';
 import { MIN_CROPPED_ASPECT_RATIO } from './isSafeCrop';
 import { createSideLines, getAxisSine } from './lineGeometry';
 import { getGap, getRatio } from './selectGroup';
+import { hasCardFormat } from './splitGrid';
 
 /** In pixels. */
 const MAX_TOUCHING_GAP = 1;
@@ -19,6 +20,9 @@ export const MAX_CROPPED_ASPECT_RATIO = 2.1;
 const MAX_PANEL_SINE = 0.014;
 const MIN_PANEL_COVERAGE = 0.7;
 const MIN_OUTSIDE_TEXT_FRACTION = 0.05;
+
+export const touchesOther = (member, group) =>
+  group.some((other) => other !== member && getGap(member, other) <= MAX_TOUCHING_GAP);
 
 function areParallelTo(enclosure, group) {
   const matrix = invertMatrix(createProjection(getSize(enclosure), enclosure));
@@ -43,10 +47,10 @@ function arePanelsOf(enclosure, group, detailPoints) {
   const isTiled =
     sumBy(group, ({ corners }) => getArea(corners)) >= MIN_PANEL_COVERAGE * getArea(enclosure);
   const hasMargin = insideCount === memberCorners.length;
-  const isTouching = group.some((member, index) =>
-    group.slice(index + 1).some((other) => getGap(member, other) <= MAX_TOUCHING_GAP),
-  );
-  return hasOwnText || isTouching || (isTiled && hasMargin);
+  const hasAdjacentPanels =
+    group.some((member) => touchesOther(member, group)) &&
+    !group.every(({ corners }) => hasCardFormat(getSize(corners)));
+  return hasOwnText || hasAdjacentPanels || (isTiled && hasMargin);
 }
 
 function listEnclosures(candidates, frameSize) {

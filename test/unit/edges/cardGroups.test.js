@@ -71,6 +71,33 @@ test('a close grid of four cards is not one card, and is listed in reading order
   expect(Math.max(...errors)).toBeLessThan(MAX_CORNER_ERROR);
 });
 
+test.each([
+  [
+    2,
+    [
+      [260, 140],
+      [260, 300],
+    ],
+  ],
+  [
+    4,
+    [
+      [120, 140],
+      [400, 140],
+      [120, 300],
+      [400, 300],
+    ],
+  ],
+])('%i cards that touch are separated', async (count, origins) => {
+  const scene = createGridScene(origins);
+  // Two cards of one design have no visible seam.
+  const placements = scene.placements.map((placement, index) =>
+    index % 3 === 0 ? placement : { ...placement, card: { ...SAMPLE_CARD, color: '#f3dca0' } },
+  );
+
+  expect(await findOutlines(await renderCardPhoto({ ...scene, placements }))).toHaveLength(count);
+});
+
 test('a single card beside the center of a photo with more text may have others', async () => {
   const scene = createGridScene([
     [60, 80],
