@@ -9,7 +9,8 @@ const FIXED_LENGTH_CODE_PATTERN = /^\+(?!39|43|49|352|358)\d{1,3}[ .-]/;
 // The ways to write a whole number that the root of a direct-dial number, "089 123456", lacks.
 const RANGE_START_PATTERNS = [
   { pattern: /\d\)?[ .-]?\d{3,4}[ .-]\d{4}$/, minDigitCount: 9 }, // 020 7946 0111
-  { pattern: /\d{8}$|-\d{7}$/, minDigitCount: 11 }, // 011 23456781, 0124-4567891
+  // 011 23456781 and 0124-4567891, but not the long roots of Berlin, Frankfurt and Munich
+  { pattern: /^(?!\(?0(?:30|69|89)).*(?:\d{8}|-\d{7})$/, minDigitCount: 11 },
   { pattern: /^[1-9]\d{3}[ .-]?\d{4}$/, minDigitCount: 8 }, // 2555 0141
 ];
 

@@ -36,7 +36,9 @@ const TRAILER_PATTERN =
   /\/|\(| [7-9]-[4-7]$| \d{1,2}(?:[.:]\d\d)?(?: ?[-–] ?\d{1,2})?(?: ?(?:[ap]m|h|uhr)\b|:\d|\/7)/gi;
 // Opening hours without a unit: "9-17", "8.30 - 5.30".
 const BARE_HOURS_PATTERN =
-  / (?:0?[6-9]|1[01])(?:\.[0-5][05])? ?[-–] ?(?:0?[1-9]|1\d|2[0-2])(?:\.[0-5][05])?$/;
+  / (?:0?[6-9]|1[01])(?:\.[0-5][05])? ?[-–] ?(?:0?[1-9]|1[3-9]|2[0-2])(?:\.[0-5][05])?$/;
+// A German or Austrian direct-dial ending, which resembles them: "0221 99 55 88 9-17".
+const DIRECT_DIAL_PATTERN = /^(?:\+|00) ?4[39].* \d\d?-\d\d$| \d\d \d-\d\d$/;
 const SEPARATOR_PATTERN = /[/,;|]|\s(?:or|and|oder|ou|o|&|-)\s|\s(?=\(?\+|\p{L}+[.:]* ?[+(\d])/giu;
 // "1-800-FLOWERS", whose letters stand for keypad digits.
 const PHONEWORD_PATTERN = /^[\d +().-]{3,9}[-. ](?!EXT|X\d)[A-Z][A-Z\d-]{3,}$/;
@@ -74,11 +76,13 @@ function findSeparator(text) {
     hasWholeNumber(NUMBER_PATTERN.exec(text.slice(index))?.[0] ?? '');
   const separator = [...text.matchAll(SEPARATOR_PATTERN)].find(isBetweenNumbers);
   if (separator) return separator;
-  // Two numbers of equal length with only a space between them.
+  // Two numbers of equal length and style with only a space between them.
   const digitCount = countDigits(NUMBER_PATTERN.exec(text)?.[0] ?? '');
   if (digitCount < 16) return undefined;
   return [...text.matchAll(/ /g)].find(
-    (space) => Math.abs(2 * countDigits(text.slice(0, space.index)) - digitCount) <= 1,
+    ({ index }) =>
+      Math.abs(2 * countDigits(text.slice(0, index)) - digitCount) <= 1 &&
+      text.slice(0, index).includes('-') === text.slice(index).includes('-'),
   );
 }
 
@@ -90,6 +94,7 @@ function splitAtSeparators(text) {
 }
 
 function removeBareHours(text) {
+  if (DIRECT_DIAL_PATTERN.test(text)) return text;
   const start = text.replace(BARE_HOURS_PATTERN, '');
   // A calling code has at least one digit.
   const nationalText = replaceExitCode(removeTrunkZero(start)).replace(/\+ ?\d/, '');

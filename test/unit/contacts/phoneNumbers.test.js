@@ -79,6 +79,8 @@ test.each([
   ['089 123456-12', '08912345612'],
   ['0711 1234-35', '0711123435'],
   ['089 555 0147-0', '08955501470'],
+  ['089 55501471-2', '089555014712'],
+  ['0755 8555 0147-8001', '0755855501478001'],
 ])('the national number %s dials %s', (text, expectedNumber) => {
   expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
 });
@@ -97,17 +99,22 @@ test.each([
   expect(formatForDialler(text)).toBe(expectedNumber);
 });
 
-test.each(['8 495 555 09-17', '+380 44 555 10-18', '0049 6221 5550 9-17'])(
-  'the ending of %s is not taken for opening hours',
-  (text) => {
-    expect(formatForDialler(text)).toBe(text);
-  },
-);
+test.each([
+  '8 495 555 09-17',
+  '+380 44 555 10-18',
+  '0049 6221 5550 9-17',
+  '0711 55 50 47 7-15',
+  '0711 555 047 7-10',
+  '+49 221 555 088 9-17',
+])('the ending of %s is not taken for opening hours', (text) => {
+  expect(formatForDialler(text)).toBe(text);
+});
 
 test.each([
   ['+91-22-24567890-95', '+912224567890'],
   ['+62 812-5550-5551', '+6281255505551'],
   ['+49 30 5550 1234-5', '+4930555012345'],
+  ['+86 21 6555 0147-0148', '+862165550147'],
 ])('the international number %s dials %s', (text, expectedNumber) => {
   expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
 });
