@@ -39,7 +39,11 @@ function partitionByName(entries, hasName) {
 }
 
 function selectTypoMatches(entries, terms, tags, exactMatches) {
-  const matchers = terms.map((term) => createEntryMatcher(term, term.isNearlyIn, tags));
+  const matchers = terms.map((term) => {
+    const isMatch = createEntryMatcher(term, term.isNearlyIn, tags);
+    if (term.isNearlyIn === term.isIn) return isMatch;
+    return (entry) => isMatch(entry) || entry.joinedNames.includes(term.text);
+  });
   const typoMatches = selectMatches(entries, matchers).filter(
     (entry) => !exactMatches.includes(entry),
   );
@@ -51,7 +55,7 @@ function selectTypoMatches(entries, terms, tags, exactMatches) {
 /**
  * Returns the contacts that have every word of `query` in some field, in three ranks that each keep
  * the order of `contacts`: `names`, in which each word starts a word of the name; `others`; and
- * `similar`, which need a typo corrected.
+ * `similar`, which need a typo or a missing space corrected.
  */
 export function searchContacts(contacts, query, tags = []) {
   const terms = parseSearchTerms(query);

@@ -45,6 +45,7 @@ export function listSearchFields(contact) {
  * @property {object} contact
  * @property {string} names The folded names, with a space before each word.
  * @property {string} words The distinct folded words of all texts, each between spaces.
+ * @property {string} joinedNames The name and the company, each as one word: "jpmorgan".
  * @property {string} digits The digits of each phone number.
  */
 
@@ -69,7 +70,14 @@ function createSearchEntry(contact) {
     ...[...contact.phones, ...contact.faxes].map(getSearchDigits),
     ...(contact.rawText.match(PRINTED_NUMBER_PATTERN) ?? []).map(extractDigits),
   ];
-  return { contact, names, words: `${[...words].join(' ')} `, digits: digits.join(' ') };
+  const joinedNames = `${nameText}\n${foldSearchText(contact.company)}`.replace(/[ .&-]/g, '');
+  return {
+    contact,
+    names,
+    joinedNames,
+    words: `${[...words].join(' ')} `,
+    digits: digits.join(' '),
+  };
 }
 
 // An edit replaces the contact object, so a cached entry is never stale.

@@ -54,6 +54,16 @@ test.each([
   expect(listExactMatches([OTHER_CONTACT, contact], query)).toEqual([contact]);
 });
 
+test.each([
+  [{ company: 'K.L. Tern' }, 'kltern'],
+  [{ company: 'Tern-Moss & Sons' }, 'ternmoss'],
+  [{ fullName: 'Ida van der Berg' }, 'vanderberg'],
+])('%j is similar to a query without its spaces and punctuation', (values, query) => {
+  const contact = buildContact(values);
+
+  expect(searchContacts([OTHER_CONTACT, contact], query).similar).toEqual([contact]);
+});
+
 test('search requires every word', () => {
   expect(listExactMatches([buildContact()], 'dana smith')).toEqual([]);
 });
