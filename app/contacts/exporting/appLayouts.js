@@ -11,6 +11,9 @@ import { createMobileLabeller } from './phoneCells';
 const GOOGLE_PHONE_LABELS = { mobile: 'Mobile', work: 'Work', home: 'Home', fax: 'Work Fax' };
 // Stands in a required field that has no value.
 const NOT_PROVIDED = '[not provided]';
+// Salesforce's and HubSpot's limits, less one character for an apostrophe before a formula.
+const MAX_DESCRIPTION_LENGTH = 31_999;
+const MAX_NOTE_BODY_LENGTH = 65_535;
 
 /** A value that is longer than `maxLength` would make the other app refuse the row. */
 const createTextColumn = (header, name, { maxLength = Infinity, fallback = '' } = {}) => ({
@@ -77,18 +80,27 @@ function formatNotes(record, rest) {
   );
 }
 
+/** Splits `text` after at most `maxLength` characters, outside any surrogate pair. */
+function splitText(text, maxLength) {
+  if (text.length <= maxLength) return [text];
+  const index = text.codePointAt(maxLength - 1) > 0xffff ? maxLength - 1 : maxLength;
+  return [text.slice(0, index), text.slice(index)];
+}
+
 /** @returns {import('./generalLayout').Layout} */
-function createLayout(columns, notesHeader) {
+function createLayout(columns, notesHeader, maxNotesLength = Infinity) {
   const labelMobile = createMobileLabeller();
   return {
     columns: [...columns, { header: notesHeader }],
+    overflowColumn: { header: `${notesHeader} (continued)` },
     getCells(record) {
       const rest = {
         ...record,
         phones: record.phones.map(labelMobile),
         emails: [...record.emails],
       };
-      return [...columns.map(({ takeCell }) => takeCell(rest)), formatNotes(record, rest)];
+      const cells = columns.map(({ takeCell }) => takeCell(rest));
+      return cells.concat(splitText(formatNotes(record, rest), maxNotesLength));
     },
   };
 }
@@ -195,6 +207,7 @@ export const createHubSpotLayout = () =>
       createTextColumn('Country/Region', 'country'),
     ],
     'Note body',
+    MAX_NOTE_BODY_LENGTH,
   );
 
 /** The fields of a lead, which needs a last name and a company. */
@@ -218,4 +231,5 @@ export const createSalesforceLayout = () =>
       createTextColumn('Country', 'country', { maxLength: 80 }),
     ],
     'Description',
+    MAX_DESCRIPTION_LENGTH,
   );

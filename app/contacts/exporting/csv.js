@@ -8,10 +8,14 @@ const quoteCell = (text) => `"${text.includes('"') ? text.replace(/"/g, '""') : 
  * apostrophe. Phone cells are validated instead.
  * @param {import('./generalLayout').Layout} layout
  */
-export async function buildCsv(records, { columns, getCells }, yieldIfDue) {
-  const formatCell = (text, index) =>
-    text === '' ? '""' : quoteCell(columns[index].isPhone ? text : escapeFormula(text));
-  const formatRecord = (record) => getCells(record).map(formatCell).join(',');
-  const lines = await mapInSlices(records, formatRecord, yieldIfDue);
+export async function buildCsv(records, layout, yieldIfDue) {
+  const rows = await mapInSlices(records, layout.getCells, yieldIfDue);
+  const hasOverflow = rows.some((cells) => cells.length > layout.columns.length);
+  const columns = hasOverflow ? [...layout.columns, layout.overflowColumn] : layout.columns;
+  const formatCell = (text, { isPhone }) =>
+    text ? quoteCell(isPhone ? text : escapeFormula(text)) : '""';
+  const formatRow = (cells) =>
+    columns.map((column, index) => formatCell(cells[index], column)).join(',');
+  const lines = await mapInSlices(rows, formatRow, yieldIfDue);
   return [columns.map(({ header }) => quoteCell(header)).join(','), ...lines].join('\r\n');
 }

@@ -4,6 +4,7 @@ import { getPhoneLabelTitle } from '../person';
  * The columns of one kind of table. A layout function takes all ExportRecords and returns this.
  * @typedef {object} Layout
  * @property {{ header: string, isPhone?: boolean }[]} columns
+ * @property {{ header: string }} [overflowColumn] Added if a row has one cell more than `columns`.
  * @property {(record: import('./exportRecord').ExportRecord) => string[]} getCells
  */
 

@@ -127,6 +127,25 @@ test('salesforce moves a value that is too long for its field to the description
   });
 });
 
+describe('notes that Salesforce would refuse', () => {
+  test('continue in another column', async () => {
+    const notes = `${'a'.repeat(31_998)}😀 and more`;
+
+    expect(await exportRow('salesforce', buildContact({ notes }))).toMatchObject({
+      Description: 'a'.repeat(31_998),
+      'Description (continued)': '😀 and more',
+    });
+  });
+
+  test('leave that column empty for other contacts', async () => {
+    const contacts = [buildContact({ notes: 'a'.repeat(40_000) }), buildContact()];
+
+    const rows = parse(await exportContacts('salesforce', contacts), { columns: true });
+
+    expect(rows[1]['Description (continued)']).toBe('');
+  });
+});
+
 describe('xlsx', () => {
   test('holds the cells of the general CSV', async () => {
     const rows = parse(await exportContacts('csv', [CONTACT]), { bom: true });
