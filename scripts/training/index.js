@@ -13,13 +13,7 @@ const PLANS = {
   latin: {
     head: LATIN_HEAD,
     peakLearningRate: 0.006,
-    epochs: Array(2).fill({
-      latin: 50,
-      smallPrint: 30,
-      confusable: 20,
-      iconSearch: 6,
-      scripts: 15,
-    }),
+    epochs: Array(2).fill({ latin: 50, confusable: 20, iconSearch: 6, scripts: 15 }),
   },
   scripts: {
     head: SCRIPT_HEAD,

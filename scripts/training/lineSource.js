@@ -9,8 +9,8 @@ import {
 } from '../models/graph';
 import { loadFeatureExtractor } from '../models/recognitionModels';
 import { INPUT_SIZE, STOCK_DISTRIBUTION } from '../models/stockRecognizer';
-import { pickSmallPrintConditions, pickTrainingConditions } from './lines/captureConditions';
-import { CARD_LINE_KINDS, CONFUSABLE_LINE_KINDS } from './lines/cardText';
+import { pickTrainingConditions } from './lines/captureConditions';
+import { CONFUSABLE_LINE_KINDS } from './lines/cardText';
 import { PRINT_FAMILIES } from './lines/fontFamilies';
 import { getFontDirectories } from './lines/fontLibrary';
 import { createIconPicker } from './lines/iconLibrary';
@@ -51,9 +51,6 @@ export const createTrainingRenderer = async () => {
     confusable: [
       [1, (random) => designLatinLine(random, fontLibrary, PRINT_FAMILIES, CONFUSABLE_LINE_KINDS)],
     ],
-    smallPrint: [
-      [1, (random) => designLatinLine(random, fontLibrary, PRINT_FAMILIES, CARD_LINE_KINDS)],
-    ],
     iconSearch: [[1, (random) => designIconSearchLine(random, fontLibrary, pickIcon)]],
     scripts: [
       [88, designScript],
@@ -64,10 +61,7 @@ export const createTrainingRenderer = async () => {
   };
   return (random, poolName) => {
     const design = random.pickWeighted(designersByPool[poolName])(random);
-    const conditions =
-      poolName === 'smallPrint'
-        ? pickSmallPrintConditions(random)
-        : pickTrainingConditions(random, poolName === 'confusable' ? 0.65 : 0.35);
+    const conditions = pickTrainingConditions(random, poolName === 'confusable' ? 0.65 : 0.35);
     return { label: design.label, pixels: renderLine(random, design, conditions) };
   };
 };

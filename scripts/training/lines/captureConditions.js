@@ -72,17 +72,5 @@ export const pickPoorConditions = (random) => {
   };
 };
 
-/** A thumbnail or a distant card: a clean image with very few pixels for each letter. */
-export const pickSmallPrintConditions = (random) => ({
-  ...pickClearConditions(random),
-  fontSizePx: random.getNumber(7.5, 14),
-  blurPx: [random.getNumber(0.15, 0.55), random.getNumber(0.15, 0.55)],
-  inkGamma: random.getNumber(0.7, 1.15),
-  jpegQuality: random.getInteger(55, 92),
-  neighborDistances: [-1, 1]
-    .filter(() => random.getBoolean(0.4))
-    .map((side) => side * random.getNumber(1.1, 1.45)),
-});
-
 export const pickTrainingConditions = (random, clearShare) =>
   random.getBoolean(clearShare) ? pickClearConditions(random) : pickPoorConditions(random);
