@@ -47,7 +47,7 @@ import {
  */
 
 const EMPLOYER_SECTION_KINDS = ['experience', 'volunteering'];
-const LABELLED_GRADE_PATTERN = /:|\b(?:c?gpa|grade|note|nota|voto|mention)\b/i;
+const LABELLED_GRADE_PATTERN = /\D:|\b(?:c?gpa|grade|note|nota|voto|mention)\b/i;
 const GPA_PATTERN = /^[0-4]\.\d+(?:\s*\/\s*4(?:\.\d+)?)?$/;
 
 /** A printed link is not clickable, so the URL is always shown. A label that it repeats is omitted. */

@@ -1,3 +1,4 @@
+import { REGION_NAMES } from '../../contacts/vocabulary/places';
 import { isCommonWord } from './commonWords';
 import { AMBIGUOUS_TERMS, getKnownLength, KNOWN_TOOLS } from './knownTerms';
 import { joinKeys } from './tokenize';
@@ -100,6 +101,8 @@ function readName({ tokens, language, hasLowercase }, index) {
     return !startsOtherTerm && !ACRONYM_PATTERN.test(word.text);
   };
   const length = 1 + countRun(index + 1, MAX_NAME_LENGTH - 1, continuesName);
+  if (REGION_NAMES.has(joinKeys(tokens.slice(index, index + length))))
+    return { length, evidence: EVIDENCE.plain };
   // A capitalized ordinary word is as often a department or a colleague as a product.
   const isOrdinary = language.code === 'en' && !isRare && length === 1;
   const isProduct = !isOrdinary || tokens[index - 1]?.key === 'in';

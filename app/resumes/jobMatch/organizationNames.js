@@ -13,6 +13,7 @@ const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
     String.raw`\b(?:[Ff]eatured (?:in|on|by)|[Tt]rusted by|[Oo]wned by|subsidiary of) (${NAME})`,
     String.raw`\bin (${NAME}, [A-Z]{2})(?:\.|$)`,
     String.raw`\b(?:(?:based|located|offices?|headquartered) in|State of) (${NAME})`,
+    String.raw`\b(?:our|its) (${NAME}) (?:office|location|campus|branch)`,
     String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
   ].join('|'),
   'g',

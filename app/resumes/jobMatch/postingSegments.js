@@ -101,7 +101,9 @@ function hasHeadingLayout(lines, index) {
   const nextLine = lines[index + 1] || lines[index + 2] || '';
   const previousLine = lines[index - 1] || lines[index - 2] || '';
   const followsContent = previousLine.endsWith('.') || BULLET_PATTERN.test(previousLine);
+  const isAboveParagraph = nextLine.includes('. ') && !line.includes(',');
   return (
+    isAboveParagraph ||
     /^#|^\*\*|[:?]$/.test(line) ||
     BULLET_PATTERN.test(nextLine) ||
     (followsContent && nextLine !== '')

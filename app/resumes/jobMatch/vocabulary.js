@@ -8,7 +8,7 @@ export const PHRASE_HEADS = createKeySet(`
   licence, license, maintenance, management, marketing, migration, modeling, modelling,
   monitoring, operations, optimisation, optimization, planning, processing, programming,
   recognition, repair, reporting, research, safety, security, strategy, testing, therapy,
-  ordering, permit, preparation, production, sanitation, training, writing`);
+  law, ordering, permit, preparation, production, sanitation, training, writing`);
 
 /** Words after which a clause names skills, as in "experience with Zendesk". */
 export const ENGLISH_SKILL_CUES = `
@@ -31,6 +31,7 @@ const FUNCTION_WORDS = `
   nine, ten, first`;
 
 const POSTING_WORDS = `
+  acceptable, applicable, approved, established, exempt, institutional, non-exempt, personality,
   federal, hourly, local, state, constant, continuous, major, minor, ongoing, operating, stack, tech, typical,
   ability, able, activity, additional, advantage, am, applicant, application, apply, appropriate,
   area, asset, assigned, background, based, beneficial, benefit, best, bonus, business, candidate,
@@ -76,6 +77,7 @@ const PERSONAL_QUALITIES = `
   hard-working, honest, honesty, humility, independently, initiative, innovation, innovative,
   integrity, judgement, judgment, maintainable, mindset, organised, organized, outstanding,
   ownership, patience, positive, proactive, professionalism, punctual, reliable, respect, robust,
+  cheerful, neat, orderly, tidy, upbeat,
   safe, scalable, secure, self-motivated, tact, timely, warmth, willing, willingness`;
 
 const PEOPLE_AND_SCHEDULES = `
@@ -86,6 +88,9 @@ const PEOPLE_AND_SCHEDULES = `
   saturday, september, shift, staff, stakeholder, student, sunday, supplier, temporary, thursday,
   tuesday, user, vendor, wednesday, weekend`;
 
+const GENERIC_NOUNS = `
+  attendance, basis, fashion, guideline, law, manner, matter, policy, regulation, rule`;
+
 /** Verbs that open a duty, as in "Prepare reports". */
 export const TASK_WORDS = createKeySet(TASK_VERBS);
 
@@ -94,7 +99,7 @@ export const ENGLISH_FILLER_WORDS = createKeySet(
 );
 
 /** Words that are a term only as part of a phrase, as in "stakeholder management". */
-export const DEPENDENT_WORDS = createKeySet(PEOPLE_AND_SCHEDULES);
+export const DEPENDENT_WORDS = createKeySet([PEOPLE_AND_SCHEDULES, GENERIC_NOUNS].join(','));
 
 /** Nouns that end a job title. */
 export const OCCUPATION_PATTERN =

@@ -1,6 +1,7 @@
 import { measureText } from '../layout/measureText';
 import { extendLine, joinRows, layOutNameWithNote, layOutTextWithNote } from '../layout/notes';
 import { insetColumn, layOutText, RUN_GAP } from '../layout/rows';
+import { isMisreadAlone } from '../printedMarks';
 
 // These sections name the organization first. The others start with the entry's own name.
 const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
@@ -61,6 +62,13 @@ function layOutRoleWithEmployer({ heading, subheading, dates }, { styles }, colu
   return rows && joinRows(rows, layOutText(dates, styles.dates, column, { align: 'right' }));
 }
 
+/** True if the group's only dates fit beside an employer that parsers would misread alone. */
+function needsDatesBesideLabel({ label, entries }, styles, column) {
+  if (entries.length > 1 || !entries[0].dates || !isMisreadAlone(label)) return false;
+  const width = measureText(label, styles.title) + measureText(entries[0].dates, styles.dates);
+  return width + RUN_GAP <= column.width;
+}
+
 /**
  * Returns { rows, hasLink } for each entry of `group`. The first rows include the group's label, and
  * `hasLink` says that the label's line has the entry's link.
@@ -73,8 +81,15 @@ export function layOutHeads(group, kind, template, column) {
     }));
   const { styles } = template;
   const organization = layOutOrganization(group, template, column);
+  const isForParsers = kind === 'experience' && Boolean(styles.employerNote);
+  const isLabelAlone = !organization.place && !organization.hasLink;
   const layOutRole = (entry, isFirst) => {
     const { heading, dates } = entry;
+    if (isForParsers && isLabelAlone && needsDatesBesideLabel(group, styles, column))
+      return [
+        ...layOutWithDates(group.label, styles.title, dates, styles.dates, template, column),
+        ...layOutText(heading, styles.subtitle, column),
+      ];
     const roleRows = layOutWithDates(
       heading,
       styles.subtitle,
@@ -84,7 +99,7 @@ export function layOutHeads(group, kind, template, column) {
       column,
     );
     if (isFirst) return [...organization.rows, ...roleRows];
-    if (kind !== 'experience' || !styles.employerNote) return roleRows;
+    if (!isForParsers) return roleRows;
     return layOutRoleWithEmployer(entry, template, column) ?? [...organization.rows, ...roleRows];
   };
   return group.entries.map((entry, index) => {

@@ -187,3 +187,25 @@ test('the employer’s values are no terms', () => {
   const posting = 'Requirements:\n- Food safety\n- Promote our Core Values and Guiding Principles';
   expect(getTerms(posting)).toEqual(['Food safety']);
 });
+
+test.each([
+  ['Requirements:\n- Plate dishes in a neat and appetizing fashion, with Toast', /fashion/],
+  [
+    'Requirements:\n- Knowledge of applicable laws, rules and regulations, and Xero',
+    /law|rule|reg/,
+  ],
+  ['Requirements:\n- Knowledge of the courts in Oregon, and Westlaw', /Oregon/],
+  ['You will use Westlaw in our Tacoma office.', /Tacoma/],
+])('a manner, a generic noun or a place is no term in %j', (posting, noisePattern) => {
+  expect(getTerms(posting).join()).not.toMatch(noisePattern);
+});
+
+test('a field of law is a term', () => {
+  expect(getTerms('Requirements:\n- Advise on employment law')).toContain('employment law');
+});
+
+test('an unknown heading above a paragraph ends a list of benefits', () => {
+  const posting =
+    'Benefits\nBoots, lunch\nThe work\nRun the Okuma lathes. Check each part.\nMust know SQL.';
+  expect(getTerms(posting)).toContain('Okuma');
+});

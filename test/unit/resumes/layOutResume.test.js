@@ -228,3 +228,12 @@ test('entries with nothing but a name print as a list', () => {
 test.each(['Sam Hart, PhD', 'Иван Петров'])('keeps the case of %s', (name) => {
   expect(getTexts(layOut({ template: 'modern', personal: { name } }))[0]).toBe(name);
 });
+
+test.each(['Larkfield Education', 'The Worshipful Company of Bakers of the City'])(
+  'ATS-Friendly does not leave %s alone on its line',
+  (subheading) => {
+    const entries = buildEntries([{ subheading, place: '', startDate: '2019-03', current: true }]);
+    const pages = layOut({ template: 'ats' }, entries);
+    expect(findText(pages, 'Mar 2019 – Present').y).toBe(findText(pages, subheading).y);
+  },
+);

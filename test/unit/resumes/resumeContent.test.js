@@ -83,6 +83,7 @@ test.each([
   ['en', '3.7', 'GPA: 3.7'],
   ['en', 'First class', 'Grade: First class'],
   ['en', 'CGPA 8.1', 'CGPA 8.1'],
+  ['en', '2:1', 'Grade: 2:1'],
   ['de', '1.3', 'Note: 1.3'],
 ])('in %s, prints the grade "%s" as "%s"', (language, level, expected) => {
   const study = buildResumeEntry({ section: 'education', level });

@@ -1,5 +1,4 @@
 import { LANGUAGES } from '../../languages';
-import { NOTE_SEPARATOR } from '../../printedMarks';
 import {
   countWords,
   getLowercaseShare,
@@ -8,9 +7,24 @@ import {
   isWebAddress,
   rateAsTitle,
 } from './classifyText';
+import { isInsideJob, startsLongName } from './jobBoundaries';
+import {
+  ABBREVIATION_PATTERN,
+  canWrap,
+  endsSentence,
+  hasEntryDates,
+  isLeftOpen,
+  isOrganizationLine,
+  isPlace,
+  isShort,
+  NARROW_LINE_SHARE,
+  SENTENCE_END_PATTERN,
+  UNFINISHED_PATTERN,
+} from './lineFeatures';
 
 // Tells the paragraphs of a section from the heads of its entries. A `context` is
-// { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasInlineDates, isBelowDates }.
+// { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasInlineDates,
+// hasLeadingEmployers, block }, where `block` is the entry that the previous line belongs to.
 
 const GRADE_LABELS = ['c?gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
 const GRADE_PATTERN = new RegExp(
@@ -18,17 +32,11 @@ const GRADE_PATTERN = new RegExp(
   'i',
 );
 const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)\)?$/;
-const SENTENCE_END_PATTERN = /[.!?]["”)]?$/;
-const ABBREVIATION_PATTERN = /(?:\b\p{Lu}\p{L}?|\. ?\p{L})\.$/u;
-const UNFINISHED_PATTERN = /(?:[,;&/-]| (?:and|or|of|to|the|a|for|with|in|by|at|on|from))$/;
-const OPEN_PARENTHESIS_PATTERN = /\([^()]*$/;
+// A word in lowercase that a name such as "Employee of the Month" does not have.
+const PHRASE_WORD_PATTERN = / (?!(?:of|the|and|for|in) )\p{Ll}/u;
 const LABEL_PATTERN = /^[\p{L} ]+: /u;
+const TITLED_KINDS = ['award', 'publication', 'project', 'certification'];
 const MAX_HEAD_WORD_COUNT = 12;
-const MAX_UNDATED_HEAD_WORD_COUNT = 6;
-// The dates are at most this many lines below the first line of a head.
-const MAX_DATES_DISTANCE = 3;
-// Pages of one resume can differ in width, so a line of this share of a full one may have wrapped.
-const NARROW_LINE_SHARE = 0.7;
 const MAX_LINKED_NAME_WORD_COUNT = 5;
 // A line that reaches this share of the section's longest one may have wrapped.
 const FULL_LINE_SHARE = 0.8;
@@ -38,12 +46,6 @@ const MIN_FULL_LINE_WORD_COUNT = 7;
 /** Returns the match of a grade at the end of `text`, with its value in the first group, or null. */
 export const findGrade = (text) => GRADE_PATTERN.exec(text) ?? TRAILING_GPA_PATTERN.exec(text);
 
-const endsSentence = (text) =>
-  SENTENCE_END_PATTERN.test(text) && !isCompany(text) && !ABBREVIATION_PATTERN.test(text);
-
-export const hasNoteSeparator = ({ text, cells }) =>
-  cells.length === 2 && text === cells.join(` ${NOTE_SEPARATOR} `);
-
 function isProse({ text, cells, dateRange }) {
   if (dateRange || cells.length > 1 || GRADE_PATTERN.test(text)) return false;
   const wordCount = countWords(text);
@@ -51,38 +53,17 @@ function isProse({ text, cells, dateRange }) {
   return wordCount > MAX_HEAD_WORD_COUNT || (wordCount > 6 && getLowercaseShare(text) > 0.5);
 }
 
-/** A year or a month can end a sentence. A range, or a date after a name, starts an entry. */
-export function hasEntryDates({ text, dateRange }) {
-  if (!dateRange) return false;
-  const { endDate, current } = dateRange.fields;
-  const hasMonthAfterName = dateRange.text.includes(' ') && !/^\p{Ll}/u.test(text);
-  return Boolean(endDate) || current || dateRange.text === text || hasMonthAfterName;
-}
+export const isAfterFullLine = ({ line, previousLine, fullLength }) =>
+  canWrap(previousLine, line, fullLength);
 
-/** True if every date range shares its line with a name, as in our templates. */
-export function hasDatesInHeads(lines) {
-  const dateLines = lines.filter((line) => !line.isMarked && hasEntryDates(line));
-  return dateLines.length > 0 && dateLines.every(({ text, dateRange }) => dateRange.text !== text);
-}
-
-const isShort = ({ text }) => countWords(text) <= MAX_UNDATED_HEAD_WORD_COUNT;
-const isOrganizationLine = (line) => hasNoteSeparator(line) || Boolean(line.organizationUrl);
-
-/** True for a line below a job's dates that is too far above the next dates to be part of a head. */
-function isInsideJob({ line, nextLines, hasInlineDates, isBelowDates }) {
-  if (!hasInlineDates || !isBelowDates || hasEntryDates(line) || line.cells.length > 1)
-    return false;
-  if (line.organizationUrl || isWebAddress(line.text)) return false;
-  const isTitle = (other) => Boolean(other) && isShort(other) && rateAsTitle(other.text) > 0;
-  const nearLines = nextLines.slice(0, MAX_DATES_DISTANCE);
-  const endIndex = nearLines.findIndex((next) => next.isMarked || endsSentence(next.text));
-  const headLines = endIndex < 0 ? nearLines : nearLines.slice(0, endIndex);
-  const [nextLine] = nextLines;
-  if (nextLine && isOrganizationLine(nextLine) && !nextLine.dateRange) return !isTitle(line);
-  if (headLines.some(hasEntryDates)) return false;
-  // A job can lack dates.
-  return !(isShort(line) && (isTitle(line) || isTitle(headLines[0]) || isCompany(line.text)));
-}
+/** True for a phrase that ends an award or project, below its dated title and its issuer or link. */
+const isClosingPhrase = ({ line, nextLines: [nextLine], sectionKind, block }) =>
+  TITLED_KINDS.includes(sectionKind) &&
+  Boolean(block?.heads[0]?.hasDates) &&
+  (block.heads.length === 2 || Boolean(block.url)) &&
+  !line.dateRange &&
+  PHRASE_WORD_PATTERN.test(line.text) &&
+  (!nextLine || (Boolean(nextLine.dateRange) && nextLine.dateRange.text !== nextLine.text));
 
 /** A short phrase above a link of its own names an entry, even in lowercase. */
 const isNameAboveLink = ({ line: { text }, nextLines: [nextLine], sectionKind }) =>
@@ -94,21 +75,13 @@ const isNameAboveLink = ({ line: { text }, nextLines: [nextLine], sectionKind })
   !UNFINISHED_PATTERN.test(` ${text}`) &&
   !/[.:]$/.test(text);
 
-export const isAfterFullLine = ({ line, previousLine, fullLength }) =>
-  previousLine.text.length + line.text.split(' ')[0].length >= fullLength;
-
-/** True if `previousText` ends in a connector, or opens a bracket that `text` closes. */
-function isLeftOpen(previousText, text) {
-  const endsWithAddress = previousText.split(' ').at(-1).startsWith('http');
-  if (UNFINISHED_PATTERN.test(previousText) && !endsWithAddress) return true;
-  return OPEN_PARENTHESIS_PATTERN.test(previousText) && text.includes(')');
-}
-
 /** True for a line that cannot start an entry, below one that is long enough to have wrapped. */
 function continuesLongLine({ isMarked }, context) {
   const { line, previousLine, fullLength } = context;
-  if (!isAfterFullLine({ ...context, fullLength: fullLength * NARROW_LINE_SHARE })) return false;
   const isPreviousFinished = SENTENCE_END_PATTERN.test(previousLine.text);
+  const endsHighlight = isMarked && !isPreviousFinished && isProse(line) && endsSentence(line.text);
+  if (endsHighlight && canWrap(previousLine, line, MIN_FULL_LINE_LENGTH)) return true;
+  if (!canWrap(previousLine, line, fullLength * NARROW_LINE_SHARE)) return false;
   if (line.text.startsWith('http')) return isMarked && !isPreviousFinished;
   const canContinue = !isPreviousFinished || (isMarked && !LABEL_PATTERN.test(line.text));
   return canContinue && (line.text.startsWith('(') || isInsideJob(context));
@@ -139,17 +112,16 @@ export function isContinuation(paragraph, context) {
 }
 
 /** A phrase or a labelled value below an entry's name describes it, unless dates follow it. */
-function isShortDescription(
-  block,
-  { line, nextLines: [nextLine], sectionKind, isDated, fullLength },
-) {
+function isShortDescription(context) {
+  const { block, line, nextLines, sectionKind, isDated, fullLength } = context;
+  const [nextLine] = nextLines;
   const { text, dateRange } = line;
   if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
   const isComplete = block.dates || block.heads.length === 2 || sectionKind === 'project';
   const isFullLine = text.length >= fullLength && countWords(text) > MIN_FULL_LINE_WORD_COUNT;
   if (dateRange || isOrganizationLine(line) || GRADE_PATTERN.test(text)) return false;
   if (sectionKind === 'experience' && isComplete && isFullLine && line.cells.length === 1)
-    return true;
+    return !startsLongName(context);
   if (nextLine?.dateRange && !nextLine.isMarked) return false;
   // A list below the name of an interest.
   if (sectionKind === 'custom' && !isDated && text.includes(', ') && !isCompany(text))
@@ -166,16 +138,21 @@ function isShortDescription(
 }
 
 /** True if `line` starts a paragraph of `block`, and false if it is part of an entry's head. */
-export function startsParagraph(block, context) {
-  const { line } = context;
+export function startsParagraph(context) {
+  const { line, block } = context;
+  const isBelowHead =
+    block?.heads.length === 2 &&
+    (block.heads[1].hasDates || context.hasLeadingEmployers) &&
+    !isPlace(line);
   const isPhrase = !isShort(line) || getLowercaseShare(line.text) > 0.5;
   return (
     line.isMarked ||
     // "Key achievements:"
     (line.text.endsWith(':') && Boolean(block?.dates) && context.nextLines[0]?.isMarked) ||
     (isProse(line) && !line.organizationUrl) ||
-    (isPhrase && isInsideJob(context)) ||
-    (isShortDescription(block, context) && !isNameAboveLink(context))
+    ((isPhrase || isBelowHead) && isInsideJob(context)) ||
+    isClosingPhrase(context) ||
+    (isShortDescription(context) && !isNameAboveLink(context))
   );
 }
 

@@ -9,6 +9,7 @@ const DEGREE_PATTERN =
   /\b(?:[bm]\.? ?(?:sc?|a|eng|tech|ed|fa|ba|com|phil|sn)|ph\.? ?d|ll\.?[bm]|bachelor|master|doctor(?:ate)?|associate|diplom[ae]?|degree|certificate|a[- ]levels?|gcses?|abitur|licen[cs]\w+|laurea|grado|magister|inzynier)\b/;
 const SCHOOL_PATTERN =
   /\b(?:univers|uniwers|college|school|institut|academ|akadem|polyte|politec|hochschule|gymnasium|ecole|lycee|escuela|escola|faculd|hogeschool|lice[ou])/;
+const VOLUNTEER_PATTERN = /\bvolunteer$/i;
 const REMOTE_WORDS = new Set(['remote', 'hybrid', 'online', 'remoto', 'zdalnie']);
 const PLACE_PREFIXES = new Set(
   'north south east west new port lake fort mount san santa saint st greater'.split(' '),
@@ -61,7 +62,8 @@ export function rateAsTitle(text, sectionKind) {
     return Number(DEGREE_PATTERN.test(foldedText)) - 2 * Number(SCHOOL_PATTERN.test(foldedText));
   }
   const isOrganization = Boolean(describeText(text)['has:organization']);
-  return 2 * isJobTitle(text) - 3 * isCompany(text) - isOrganization;
+  const isTitle = isJobTitle(text) || VOLUNTEER_PATTERN.test(text);
+  return 2 * isTitle - 3 * isCompany(text) - isOrganization;
 }
 
 /** True for "Larkfield Leeds", and false for "West Leeds". */

@@ -51,8 +51,8 @@ const LEAD_IN_PATTERN = /\b(?:in|of|since|from|by|during|until|for|the)$/;
 
 /**
  * Finds the longest date or date range at the end or the start of `line`, or else in brackets
- * before a dash. Returns { text, fields },
- * with the entry's date fields, or null. A year that ends a sentence is no date of an entry.
+ * before a dash. Returns { text, fields }, with the entry's date fields, or null. Dates that end a
+ * sentence, as in "since May 2020", are no dates of an entry.
  */
 export function findDateRange(line) {
   if (!YEAR_PATTERN.test(line)) return null;
@@ -61,9 +61,12 @@ export function findDateRange(line) {
   const parseWords = (selectedWords) =>
     parseRange(selectedWords.join(' ').replace(/^[([]|[)\]:,]$/g, ''));
 
+  let endsSentence = false;
   for (let count = Math.min(words.length, MAX_WORD_COUNT); count > 0; count -= 1) {
     const lastFields = parseWords(words.slice(-count));
-    if (lastFields && !LEAD_IN_PATTERN.test(foldText(words.at(-count - 1) ?? ''))) {
+    endsSentence ||=
+      Boolean(lastFields) && LEAD_IN_PATTERN.test(foldText(words.at(-count - 1) ?? ''));
+    if (lastFields && !endsSentence) {
       return { text: words.slice(-count).join(' ') + duration, fields: lastFields };
     }
     const firstFields = parseWords(words.slice(0, count));

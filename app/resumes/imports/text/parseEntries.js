@@ -2,6 +2,7 @@ import { sum } from '../../../utils/numbers';
 import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
 import { isDatesOnly, splitWithDetachedDates } from './detachedDates';
 import { joinWrappedHeads } from './joinWrappedHeads';
+import { joinWrappedTitles } from './joinWrappedTitles';
 import { ORGANIZATION_KINDS, splitEntries } from './splitEntries';
 
 const HEAD_SEPARATOR_PATTERN = / (?:at|@|bei|chez|[–—-]) |, /g;
@@ -88,7 +89,7 @@ function nameRoles(blocks, sectionKind) {
   });
 }
 
-function splitBlocks(lines, sectionKind) {
+function splitBlocks(lines, sectionKind, hasSeparators) {
   if (isPlainList(lines, sectionKind)) return splitListItems(lines, sectionKind);
   const blocks = splitEntries(lines, sectionKind);
   if (!lines.some(isDatesOnly) || isDatesOnly(lines[0])) return blocks;
@@ -97,7 +98,7 @@ function splitBlocks(lines, sectionKind) {
   if (isComplete && !hasLateDates) return blocks;
   return (
     splitWithDetachedDates(lines, sectionKind) ??
-    splitEntries(joinWrappedHeads(lines, sectionKind), sectionKind)
+    (hasSeparators ? blocks : splitEntries(joinWrappedHeads(lines, sectionKind), sectionKind))
   );
 }
 
@@ -135,8 +136,13 @@ function splitListItems(lines, sectionKind) {
  * say whether the resume has list markers, and a separator before its places.
  */
 export function parseEntries(lines, sectionKind, { hasMarkers, hasSeparators }) {
-  const blocks = splitBlocks(lines, sectionKind);
-  const namedBlocks = ORGANIZATION_KINDS.includes(sectionKind)
+  const hasOrganizations = ORGANIZATION_KINDS.includes(sectionKind);
+  const blocks = splitBlocks(
+    hasOrganizations ? lines : joinWrappedTitles(lines),
+    sectionKind,
+    hasSeparators,
+  );
+  const namedBlocks = hasOrganizations
     ? nameRoles(
         hasSeparators ? blocks : blocks.map((block) => takePlace(block, sectionKind)),
         sectionKind,

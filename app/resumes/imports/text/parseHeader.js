@@ -5,6 +5,7 @@ import { parseDate } from '../readDates';
 import {
   countWords,
   getLowercaseShare,
+  isCompany,
   isUppercase,
   isJobTitle,
   isPlaceName,
@@ -28,6 +29,7 @@ const CASELESS_LETTER_PATTERN = /\p{Lo}/u;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_LINK_LABEL_WORD_COUNT = 3;
 const MAX_HEADLINE_WORD_COUNT = 14;
+const MIN_WRAPPED_HEADLINE_LENGTH = 28;
 const MIN_WRAPPED_WORD_COUNT = 7;
 const MIN_LOWERCASE_WORD_COUNT = 4;
 
@@ -85,7 +87,7 @@ function takeContactDetails(cell, personal) {
 }
 
 const isProse = (text) =>
-  countWords(text) > MAX_HEADLINE_WORD_COUNT || / \p{L}*\p{Ll}{3}[.!]$/u.test(text);
+  countWords(text) > MAX_HEADLINE_WORD_COUNT || /(?: \p{L}*\p{Ll}{3}| \d+)[.!]$/u.test(text);
 const countLowercaseWords = (text) => text.match(/ \p{Ll}/gu)?.length ?? 0;
 const isName = (text) => countWords(text) <= MAX_NAME_WORD_COUNT && !/[\d@:]/.test(text);
 
@@ -126,7 +128,7 @@ function takeSummary(lines) {
   return { summary, otherLines };
 }
 
-/** In a sidebar, a place wraps after its comma, and a link after its label. */
+/** In a sidebar, a place wraps after its comma or inside its region, and a link after its label. */
 function joinWrappedDetails(lines) {
   const joinedLines = [];
   for (const line of lines) {
@@ -136,6 +138,8 @@ function joinWrappedDetails(lines) {
       (previousText.endsWith(',') &&
         countWords(text) <= MAX_NAME_WORD_COUNT &&
         !/[@:/]/.test(text)) ||
+      (previousText.includes(', ') &&
+        isPlaceName(`${previousText.split(', ').at(-1)} ${line.text}`)) ||
       (previousText.endsWith(':') && isWebAddress(line.text));
     if (isWrapped && joinedLines.length > 1)
       joinedLines.splice(-1, 1, { ...line, text, cells: [text] });
@@ -211,6 +215,16 @@ function findField({ text, isBesideContact, isBelowContact }, index, personal) {
   return !personal.location && isAddress && /\p{L}/u.test(text) ? 'location' : null;
 }
 
+/** A headline wraps beside a column of contact details. */
+const isRestOfHeadline = ({ text, isBesideContact, isBelowContact }, { headline }) =>
+  headline.length >= MIN_WRAPPED_HEADLINE_LENGTH &&
+  !isBesideContact &&
+  !isBelowContact &&
+  !LINK_LABEL_PATTERN.test(text) &&
+  getLowercaseShare(text) === 0 &&
+  !isCompany(text) &&
+  isName(text);
+
 /**
  * Reads the lines above the first heading, and those under a "Contact" heading.
  * Returns { personal, summary, unassignedLines }.
@@ -246,6 +260,8 @@ export function parseHeader(lines) {
     .forEach((item, index) => {
       const field = findField(item, index, personal);
       if (field) personal[field] = item.text;
+      else if (index === 1 && isRestOfHeadline(item, personal))
+        personal.headline = joinWrappedText(personal.headline, item.text);
       else unassignedLines.push(item.text);
     });
   return { personal, summary, unassignedLines };

@@ -1,8 +1,8 @@
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { assembleResume, ResumeImportError } from '../importedResume';
-import { hasNoteSeparator } from './classifyLines';
 import { returnDetachedDates } from './detachedDates';
 import { gatherSideColumn } from './gatherSideColumn';
+import { hasNoteSeparator } from './lineFeatures';
 import { parseEntries } from './parseEntries';
 import { parseHeader } from './parseHeader';
 import { parseLanguages, parseSkills } from './parseLists';
@@ -82,7 +82,7 @@ export function parseResumeText(text) {
   const bodySections = mergeSections(sections.filter(({ kind }) => kind !== 'contact')).map(
     (section) =>
       ORGANIZATION_KINDS.includes(section.kind)
-        ? { ...section, lines: readOrganizationLines(section.lines) }
+        ? { ...section, lines: readOrganizationLines(section.lines, section.kind) }
         : section,
   );
   const sectionLines = bodySections.flatMap(({ lines }) => lines);

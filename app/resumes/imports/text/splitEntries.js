@@ -3,15 +3,14 @@ import { NOTE_SEPARATOR } from '../../printedMarks';
 import {
   findGrade,
   getFullLength,
-  hasDatesInHeads,
-  hasEntryDates,
-  hasNoteSeparator,
   isAfterFullLine,
   isContinuation,
   startsParagraph,
 } from './classifyLines';
 import { countWords, isCompany, isPlaceName, isWebAddress, rateAsTitle } from './classifyText';
 import { isDates } from './findDateRange';
+import { hasDatesInHeads, hasLeadingEmployers } from './jobBoundaries';
+import { hasEntryDates, hasNoteSeparator, ROLE_PLACE_PATTERN } from './lineFeatures';
 import { joinWrappedText } from './splitLines';
 
 /**
@@ -27,7 +26,6 @@ import { joinWrappedText } from './splitLines';
  */
 
 export const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
-const ROLE_PLACE_PATTERN = /^\(([\p{Lu}\p{Lo}\d][^()|]+)\)$/u;
 const MIN_WRAPPED_TITLE_LENGTH = 35;
 const MIN_WRAPPED_ORGANIZATION_LENGTH = 25;
 const MAX_HEAD_LINE_COUNT = 4;
@@ -101,23 +99,20 @@ function isPlaceAboveDates(block, { line, nextLines: [nextLine], sectionKind }) 
   );
 }
 
-/** A long title wraps, and its dates are then beside its second line. */
+/** A long job title wraps, and its dates are then beside or below its second line. */
 function isRestOfTitle(block, token, { line, nextLines: [nextLine], sectionKind }) {
-  const hasOrganization = ORGANIZATION_KINDS.includes(sectionKind);
-  const title = block.heads.length === (hasOrganization ? 2 : 1) ? block.heads.at(-1).text : '';
-  const isAboveDates = hasOrganization && Boolean(nextLine) && isDates(nextLine.text);
-  const isOpen =
-    !block.dates && !block.url && block.paragraphs.length === 0 && (line.dateRange || isAboveDates);
+  const title = block.heads[1]?.text ?? '';
+  const hasDates = line.dateRange || isDates(nextLine?.text);
+  const isOpen = !block.dates && !block.url && block.paragraphs.length === 0 && hasDates;
   if (!isOpen || title.length < MIN_WRAPPED_TITLE_LENGTH) return false;
-  const isTitle = !hasOrganization || rateAsTitle(title, sectionKind) > 0;
-  return isTitle && rateAsTitle(token.value, sectionKind) >= 0;
+  return rateAsTitle(title, sectionKind) > 0 && rateAsTitle(token.value, sectionKind) >= 0;
 }
 
 /** So does a long name of an organization, above the line with the title and dates. */
 function isRestOfOrganization(block, { line, nextLines, sectionKind }) {
   const isOpen =
     block.heads.length === 1 && !block.dates && !block.place && block.paragraphs.length === 0;
-  if (!isOpen || line.dateRange || !ORGANIZATION_KINDS.includes(sectionKind)) return false;
+  if (!isOpen || line.dateRange) return false;
   const [nextLine, lineAfterNext] = nextLines;
   const hasDates = nextLine?.dateRange || isDates(lineAfterNext?.text);
   const [{ text }] = block.heads;
@@ -153,6 +148,16 @@ function startsNewBlock(block, line, tokens) {
   return block.paragraphs.length > 0 || Boolean(block.url) || block.heads.length + headCount > 2;
 }
 
+/** True for a name that has its dates where the first name of the section's first entry has them. */
+function repeatsFirstHead(blocks, tokens, { line, nextLines: [nextLine], sectionKind }) {
+  const [firstName, secondName] = blocks[0].heads;
+  if (tokens[0]?.type !== 'head') return false;
+  if (!ORGANIZATION_KINDS.includes(sectionKind))
+    return Boolean(firstName?.hasDates && line.dateRange);
+  const isAboveDatedName = nextLine?.dateRange && !nextLine.isMarked && !isDates(nextLine.text);
+  return Boolean(secondName?.hasDates && blocks.at(-1).dates && isAboveDatedName);
+}
+
 /** In a list of one name above its dates, the next name was first taken for a second one. */
 function takeMisplacedHeads(block, line) {
   const [first, second] = block.heads;
@@ -183,6 +188,7 @@ function addHeadLine(blocks, context) {
     : tokenizeHead(line, sectionKind);
   const isRestOfName =
     lastBlock &&
+    ORGANIZATION_KINDS.includes(sectionKind) &&
     tokens[0]?.type === 'head' &&
     (isRestOfTitle(lastBlock, tokens[0], context) || isRestOfOrganization(lastBlock, context));
   if (isRestOfName) {
@@ -200,7 +206,11 @@ function addHeadLine(blocks, context) {
     lastBlock.place = line.text;
     return;
   }
-  if (!lastBlock || startsNewBlock(lastBlock, line, tokens)) {
+  if (
+    !lastBlock ||
+    startsNewBlock(lastBlock, line, tokens) ||
+    repeatsFirstHead(blocks, tokens, context)
+  ) {
     blocks.push({ ...createBlock(), heads: lastBlock ? takeMisplacedHeads(lastBlock, line) : [] });
   }
   const block = blocks.at(-1);
@@ -215,17 +225,18 @@ export function splitEntries(lines, sectionKind) {
     sectionKind,
     fullLength: getFullLength(lines),
     isDated: lines.some(hasEntryDates),
-    hasInlineDates: sectionKind === 'experience' && hasDatesInHeads(lines),
+    hasInlineDates: hasDatesInHeads(lines),
+    hasLeadingEmployers: hasLeadingEmployers(lines),
   };
   const blocks = [];
   let paragraph = null;
   lines.forEach((line, index) => {
     const nextLines = lines.slice(index + 1, index + 1 + MAX_HEAD_LINE_COUNT);
-    const isBelowDates = Boolean(blocks.at(-1)?.dates);
-    const context = { ...section, line, previousLine: lines[index - 1], nextLines, isBelowDates };
+    const block = blocks.at(-1);
+    const context = { ...section, line, previousLine: lines[index - 1], nextLines, block };
     if (paragraph && isContinuation(paragraph, context)) {
       paragraph.text = joinWrappedText(paragraph.text, line.text);
-    } else if (startsParagraph(blocks.at(-1), context)) {
+    } else if (startsParagraph(context)) {
       if (blocks.length === 0) blocks.push(createBlock());
       const mayBeWrapped = Boolean(paragraph) && isAfterFullLine(context);
       paragraph = { text: line.text, isMarked: line.isMarked, mayBeWrapped };

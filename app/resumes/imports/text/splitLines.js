@@ -11,6 +11,7 @@ import { findDateRange } from './findDateRange';
  * @property {boolean} isAfterBlankLine
  * @property {?object} dateRange A result of `findDateRange`.
  * @property {string} [organizationUrl] See `readOrganizationLines`.
+ * @property {boolean} [startsEntry] See `joinWrappedTitles`.
  */
 
 const CELL_SEPARATOR_PATTERN = /\t+| {2,}|\s[|·•◆❖]\s|\s[|·•]$/;

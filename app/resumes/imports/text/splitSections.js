@@ -1,4 +1,5 @@
 import { getTextKey } from '../../../contacts/printedText';
+import { isCommonWord } from '../../jobMatch/commonWords';
 import { LANGUAGES } from '../../languages';
 import {
   countWords,
@@ -35,6 +36,7 @@ const OTHER_HEADINGS = {
 const QUALIFIER_PATTERN =
   /^(?:professional|work|relevant|technical|key|core|selected|personal|career|employment|executive|top|other|additional|recent|academic|areas of|my) /;
 const JOB_LABEL_PATTERN = /(?:[Aa]chievements|[Tt]echnologies):$/;
+const ACRONYM_PATTERN = /^[A-Z]{5,7}$/;
 const MAX_HEADING_WORD_COUNT = 5;
 const MIN_UNKNOWN_HEADING_LENGTH = 5;
 
@@ -70,7 +72,8 @@ function isUnknownHeading(lines, index, currentKind) {
   }
   if (currentKind === 'skill') return countWords(nextLine.text) > 2 && !/[:,]/.test(nextLine.text);
   // An issuer stands between its entry's dates and its link or description.
-  if (previousLine.dateRange && isWebAddress(nextLine.text)) return false;
+  const isAcronym = ACRONYM_PATTERN.test(text) && !isCommonWord(text.toLowerCase());
+  if (previousLine.dateRange && (isAcronym || isWebAddress(nextLine.text))) return false;
   if (
     previousLine.dateRange &&
     !nextLine.dateRange &&
@@ -147,6 +150,7 @@ export function splitSections(lines, sideSections) {
       startSection(inlineKind, inline.label, [inline.restLine]);
     } else if (
       usesCapitals &&
+      sections.at(-1)?.lines.length > 0 &&
       hasHeadingStyle(line.text) &&
       isUnknownHeading(lines, index, currentKind)
     ) {
