@@ -1,3 +1,5 @@
+import { sumBy } from '../app/utils/numbers';
+
 /** Returns sampling functions over `getFraction`, a generator of numbers from 0 up to 1. */
 export const createRandomSampler = (getFraction) => {
   const getNumber = (min, max) => min + (max - min) * getFraction();
@@ -9,7 +11,7 @@ export const createRandomSampler = (getFraction) => {
     pickItem: (items) => items[getInteger(0, items.length - 1)],
     /** Picks the value of one `[weight, value]` entry. */
     pickWeighted: (entries) => {
-      const totalWeight = entries.reduce((sum, [weight]) => sum + weight, 0);
+      const totalWeight = sumBy(entries, ([weight]) => weight);
       let remainder = getNumber(0, totalWeight);
       return entries.find(([weight]) => (remainder -= weight) < 0)[1];
     },

@@ -41,7 +41,7 @@ export function createJsonSplitter() {
   const items = [];
   let skeleton = '';
   let itemText = null;
-  let carriedBackslash = '';
+  let pendingBackslash = '';
   let depth = 0;
   let isInString = false;
   let isInRootArray = false;
@@ -65,11 +65,11 @@ export function createJsonSplitter() {
   }
 
   function push(chunk) {
-    let text = carriedBackslash + chunk;
+    let text = pendingBackslash + chunk;
     if (!hasStarted) assertObjectStart(text);
     // An escape sequence must not span two chunks.
-    carriedBackslash = isEscaped(text, text.length) ? '\\' : '';
-    if (carriedBackslash) text = text.slice(0, -1);
+    pendingBackslash = isEscaped(text, text.length) ? '\\' : '';
+    if (pendingBackslash) text = text.slice(0, -1);
 
     const completedItems = [];
     let segmentStart = 0;
@@ -122,7 +122,7 @@ export function createJsonSplitter() {
         advice: 'Download or copy the file again.',
       });
     }
-    const root = parseJson(skeleton + carriedBackslash);
+    const root = parseJson(skeleton + pendingBackslash);
     const isPlaceholder = (value) => value?.constructor === Object;
     for (const list of Object.values(root).filter(Array.isArray)) {
       list.forEach((value, index) => {

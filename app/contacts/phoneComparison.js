@@ -9,7 +9,7 @@ import {
 
 const WHOLE_ENDING_PATTERN = /\d{4}$/;
 
-/** A quick test that spares most pairs the numbering plans. A shorter ending may be a range. */
+/** Rejects most pairs without the numbering plans. A shorter ending may be a range. */
 function haveDifferentEndings(number, otherNumber) {
   const [ending, otherEnding] = [number, otherNumber].map(
     (text) => WHOLE_ENDING_PATTERN.exec(text)?.[0],

@@ -1,4 +1,4 @@
-import { joinNonEmpty, replaceLoneSurrogates } from '../utils/text';
+import { joinNonEmpty, NON_ASCII_PATTERN, replaceLoneSurrogates } from '../utils/text';
 import { mapInSlices } from '../utils/timeSlices';
 import { getWebsiteUrl } from './links';
 import { getAddressParts, getNameParts, listExportedPhones } from './person';
@@ -9,7 +9,6 @@ export const VCARD_MIME_TYPE = 'text/vcard';
 
 const LINE_END = '\r\n';
 const MAX_LINE_BYTE_COUNT = 75;
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 // Some parsers also end a line at a vertical tab, form feed, U+0085, U+2028 or U+2029.
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 // RFC 2425 allows no ASCII control character in a value except the tab.

@@ -4,7 +4,7 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
  * Asks before the screen is left with changes in the surrounding form, or with `hasOtherChanges`.
- * `ref` gets { hasChanges, allowLeaving }. As a component of its own, it spares the form a render
+ * `ref` gets { hasChanges, allowLeaving }. As a component of its own, it avoids a render
  * of every field at the first keystroke.
  */
 const FormGuard = ({ ref, hasOtherChanges = false }) => {

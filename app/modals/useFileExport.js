@@ -47,7 +47,7 @@ export function useFileExport() {
       if (result.status === 'unknown') showError(new Error(UNCONFIRMED_SAVE_MESSAGE));
       return result;
     } finally {
-      // A file that cannot be removed now goes with the other temporary files at the next start.
+      // A file that cannot be removed now is removed at the next start.
       await Promise.allSettled([files.remove(uri)]);
     }
   }

@@ -38,7 +38,7 @@ function decodeUtf8(bytes, nativeText) {
 /**
  * Returns the UTF-8 text of `bytes`, without a byte order mark. Throws a TextEncodingError that
  * names the encoding of any other file. `nativeText`, the result of `files.readText` for the same
- * file, spares the decoding of a large one.
+ * file, avoids the decoding of a large one.
  */
 export function decodeText(bytes, nativeText = '') {
   const text = decodeUtf8(bytes, nativeText);

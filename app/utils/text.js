@@ -3,7 +3,7 @@ import { sumBy } from './numbers';
 
 // Letters that Unicode decomposition leaves unchanged.
 const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', þ: 'th' };
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+export const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Returns `text` in lowercase and without accents, for comparison: "Müller" gives "muller". */
 export function foldText(text) {

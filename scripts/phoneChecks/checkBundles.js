@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { sumBy } from '../../app/utils/numbers';
 import { findBundleProblems, isFont, isModel } from '../findBundleProblems';
 import {
   exportBundles,
@@ -32,7 +33,7 @@ const readBundle = (platform) => {
 };
 
 const measureMegabytes = ({ codeByteCount, assets }) => {
-  const sumBytes = (group) => group.reduce((total, { byteCount }) => total + byteCount, 0);
+  const sumBytes = (group) => sumBy(group, ({ byteCount }) => byteCount);
   const toMegabytes = (byteCount) => Number((byteCount / 1e6).toFixed(2));
   return {
     'code MB': toMegabytes(codeByteCount),

@@ -1,12 +1,8 @@
 import { pressButton } from '../../dev/pageActions';
-import { PHONES, startPreviewSession } from '../../dev/previewSession';
+import { PHONES } from '../../dev/previewSession';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
-let session;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterAll(() => session.close());
+const session = setUpPreviewSession();
 
 test.each(['regular', 'small'])('a header title is centered on a %s phone', async (phoneName) => {
   const phone = PHONES[phoneName];

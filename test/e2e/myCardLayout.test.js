@@ -11,22 +11,17 @@ import {
   THEME_LABELS,
 } from '../../dev/myCardActions';
 import { pressButton, selectTab } from '../../dev/pageActions';
-import { PHONES, startPreviewSession } from '../../dev/previewSession';
+import { PHONES } from '../../dev/previewSession';
 import { LAYOUT_PROFILES } from '../fixtures/cardProfiles';
 import { parseVCard } from '../support/parseVCard';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
 const CARD_WIDTH = 350;
 // No theme lets text come nearer to the card's edge.
 const MIN_MARGIN = 8;
 
-let session;
+const session = setUpPreviewSession();
 let page;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterEach(() => page.context().close());
-afterAll(() => session.close());
 
 async function createCard({ fullName, jobTitle, company, phones, emails, website }, options) {
   page = await session.openApp(options);

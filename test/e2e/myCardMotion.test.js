@@ -1,15 +1,10 @@
 import { dragCard, showQrSide } from '../../dev/myCardActions';
 import { selectTab } from '../../dev/pageActions';
-import { PHONES, startPreviewSession } from '../../dev/previewSession';
+import { PHONES } from '../../dev/previewSession';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
-let session;
+const session = setUpPreviewSession();
 let page;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterEach(() => page.context().close());
-afterAll(() => session.close());
 
 async function openCard(options) {
   page = await session.openApp({ query: 'sample', ...options });

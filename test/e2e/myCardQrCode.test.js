@@ -3,8 +3,9 @@ import { PNG } from 'pngjs';
 
 import { selectTheme, showQrSide, submitProfile, THEME_LABELS } from '../../dev/myCardActions';
 import { pressButton, selectTab } from '../../dev/pageActions';
-import { PHONES, startPreviewSession } from '../../dev/previewSession';
+import { PHONES } from '../../dev/previewSession';
 import { parseVCard } from '../support/parseVCard';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
 const PROFILE_FIELDS = {
   'Full name': 'José García',
@@ -14,14 +15,8 @@ const PROFILE_FIELDS = {
   Address: 'Calle Mayor 1, 2º\n28013 Madrid',
 };
 
-let session;
+const session = setUpPreviewSession();
 let page;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterEach(() => page.context().close());
-afterAll(() => session.close());
 
 async function createCard(textsByLabel, options) {
   page = await session.openApp(options);

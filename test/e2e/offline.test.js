@@ -1,14 +1,9 @@
 import { pressButton, selectTab, waitForText } from '../../dev/pageActions';
-import { startPreviewSession } from '../../dev/previewSession';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
-let session;
+const session = setUpPreviewSession();
 
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterAll(() => session.close());
-
-async function tourApp(page) {
+async function runMainFeatures(page) {
   await pressButton(page, 'Scan');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Confirm');
@@ -39,15 +34,15 @@ test('a full tour requests nothing but the preview’s own files', async () => {
   const foreignRequests = [];
   const isOwnFile = (request) =>
     request.method() === 'GET' && request.url().startsWith(`${session.url}/`);
-  const blockForeignRequests = (page) =>
+  const blockExternalRequests = (page) =>
     page.context().route(/^https?:/, (route) => {
       if (isOwnFile(route.request())) return route.continue();
       foreignRequests.push(route.request().url());
       return route.abort();
     });
-  const page = await session.openApp({ query: 'sample', preparePage: blockForeignRequests });
+  const page = await session.openApp({ query: 'sample', preparePage: blockExternalRequests });
 
-  await tourApp(page);
+  await runMainFeatures(page);
 
   expect(foreignRequests).toEqual([]);
 });

@@ -1,21 +1,18 @@
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readdirSync } from 'node:fs';
 import { getToday } from '../../app/utils/dates';
 import { buildApplication, buildResume } from '../fixtures/factories';
 import { runCli } from '../support/runCli';
+import { setUpTemporaryDirectory } from '../support/setUpTemporaryDirectory';
 import { buildBackup } from '../support/testStore';
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'resume-cli-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
+const { getPath, writeFile } = setUpTemporaryDirectory();
 
 function runResumeCommand(resumes, applications) {
-  const backupPath = path.join(directory, 'backup.json');
-  const outputDirectory = path.join(directory, 'output');
-  writeFileSync(backupPath, JSON.stringify(buildBackup({ resumes, applications })));
+  const backupPath = writeFile(
+    'backup.json',
+    JSON.stringify(buildBackup({ resumes, applications })),
+  );
+  const outputDirectory = getPath('output');
   const result = runCli('resume', backupPath, outputDirectory);
   return { ...result, fileNames: readdirSync(outputDirectory).sort() };
 }

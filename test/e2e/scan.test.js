@@ -1,20 +1,18 @@
 import { renderCardPhoto } from '../../dev/cards/renderCardPhoto';
 import { SAMPLE_PHOTO } from '../../dev/cards/sampleCard';
 import { pickFiles, pressButton, readField, waitForText } from '../../dev/pageActions';
-import { startPreviewSession } from '../../dev/previewSession';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
-let session;
+const session = setUpPreviewSession();
 let photoFile;
 
 beforeAll(async () => {
-  session = await startPreviewSession();
   photoFile = {
     name: 'card.jpg',
     mimeType: 'image/jpeg',
     buffer: Buffer.from(await renderCardPhoto(SAMPLE_PHOTO)),
   };
 });
-afterAll(() => session.close());
 
 async function openCrop(query = '') {
   const page = await session.openApp({ query });

@@ -1,16 +1,11 @@
 import path from 'node:path';
 import { pickFiles, pressButton, waitForText } from '../../dev/pageActions';
-import { startPreviewSession } from '../../dev/previewSession';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
 const PHOTO_PATH = path.join(__dirname, '../../dev/public/sample-photo.jpg');
 
-let session;
+const session = setUpPreviewSession();
 let page;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterAll(() => session.close());
 
 beforeEach(async () => {
   page = await session.openApp({ query: 'recognizer=fixed' });

@@ -5,9 +5,9 @@ import { createRandom } from '../../dev/cards/random';
 import { getCardCorners } from '../../dev/cards/renderCardPhoto';
 import { selectTheme, showQrSide, THEME_LABELS } from '../../dev/myCardActions';
 import { selectTab } from '../../dev/pageActions';
-import { startPreviewSession } from '../../dev/previewSession';
 import { SAMPLE_PROFILE } from '../../dev/sample/sampleContacts';
 import { setUpScanning } from '../unit/scanning/scanSetup';
+import { setUpPreviewSession } from '../support/setUpPreviewSession';
 
 const PHOTO = { width: 1200, height: 1600, rotation: 9, tilt: 14, scale: 0.95 };
 const { theme, website, ...PROFILE_FIELDS } = SAMPLE_PROFILE;
@@ -17,14 +17,8 @@ const EXPECTED_READING = {
 };
 
 const context = setUpScanning();
-let session;
+const session = setUpPreviewSession();
 let page;
-
-beforeAll(async () => {
-  session = await startPreviewSession();
-});
-afterEach(() => page.context().close());
-afterAll(() => session.close());
 
 /** Returns a photo of a phone on a desk that shows the PNG `screenshot`. */
 async function photographScreen(screenshot) {

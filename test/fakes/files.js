@@ -20,9 +20,10 @@ export const createFakeFiles = ({
   };
 
   const writeAfterPrefix = async (uri, prefix, bytes) => {
-    const store = (suffix) => contents.set(uri, new Uint8Array(Buffer.concat([prefix, suffix])));
-    faults.registerWrite(uri, () => store(bytes.subarray(0, Math.floor(bytes.length / 2))));
-    store(bytes);
+    const storeBytes = (suffix) =>
+      contents.set(uri, new Uint8Array(Buffer.concat([prefix, suffix])));
+    faults.registerWrite(uri, () => storeBytes(bytes.subarray(0, Math.floor(bytes.length / 2))));
+    storeBytes(bytes);
   };
 
   return createFiles({

@@ -68,8 +68,8 @@ test('a Dialog rendered inside a screen throws', async () => {
 });
 
 test('the progress dialog shows the reported fraction', async () => {
-  const task = ({ onProgress }) => new Promise(() => onProgress(0.4));
-  await renderInProviders(<TaskButton task={task} />);
+  const runTask = ({ onProgress }) => new Promise(() => onProgress(0.4));
+  await renderInProviders(<TaskButton task={runTask} />);
 
   await pressButton('Run');
 

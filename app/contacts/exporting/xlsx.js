@@ -114,24 +114,24 @@ class StoredBlockEntry extends ZipPassThrough {
   }
 }
 
-/** Resolves to a ZIP file. `parts` maps each path to the pieces of its XML text. */
+/** Resolves to a ZIP file. `parts` maps each path to the fragments of its XML text. */
 async function zipParts(parts, yieldIfDue) {
   const chunks = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  for (const [path, pieces] of Object.entries(parts)) {
+  for (const [path, fragments] of Object.entries(parts)) {
     const entry = new StoredBlockEntry(path);
     zip.add(entry);
     let pendingText = XML_DECLARATION;
-    const addPiece = (piece) => {
-      pendingText += piece;
+    const addFragment = (fragment) => {
+      pendingText += fragment;
       if (pendingText.length < CHUNK_LENGTH) return;
       entry.push(strToU8(pendingText));
       pendingText = '';
     };
-    await forEachInSlices(pieces, addPiece, yieldIfDue);
+    await forEachInSlices(fragments, addFragment, yieldIfDue);
     entry.push(strToU8(pendingText), true);
   }
   zip.end();

@@ -26,7 +26,7 @@ const MONTH_NAME_PATTERN = new RegExp(
 // A spreadsheet counts days from 30 December 1899. These are the years 1982 to 2064.
 const SERIAL_PATTERN = /^[345]\d{4}(?:[.,]\d+)?$/;
 
-function toCalendarDate(yearText, month, day) {
+function joinDateParts(yearText, month, day) {
   const year =
     yearText.length === 2 ? Number(yearText) + (yearText < '70' ? 2000 : 1900) : Number(yearText);
   if (year < 1900 || !isExists(year, month - 1, Number(day))) return null;
@@ -36,12 +36,12 @@ function toCalendarDate(yearText, month, day) {
 /** Returns the calendar date in `text`, or null. `dateOrder` decides dates such as 03/04/2026. */
 export function parseCsvDate(text, dateOrder) {
   const yearFirst = YEAR_FIRST_PATTERN.exec(text);
-  if (yearFirst) return toCalendarDate(...yearFirst.slice(1).filter(Boolean));
+  if (yearFirst) return joinDateParts(...yearFirst.slice(1).filter(Boolean));
   const [, first, , second, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
   if (year) {
     return dateOrder === 'monthFirst'
-      ? toCalendarDate(year, first, second)
-      : toCalendarDate(year, second, first);
+      ? joinDateParts(year, first, second)
+      : joinDateParts(year, second, first);
   }
   if (SERIAL_PATTERN.test(text)) {
     return new Date(Date.UTC(1899, 11, 30 + parseInt(text, 10))).toISOString().slice(0, 10);
@@ -49,7 +49,7 @@ export function parseCsvDate(text, dateOrder) {
   const match = MONTH_NAME_PATTERN.exec(text);
   if (!match) return null;
   const month = MONTH_NAMES.indexOf((match[2] ?? match[3]).slice(0, 3).toLowerCase()) + 1;
-  return toCalendarDate(match[5], month, match[1] ?? match[4]);
+  return joinDateParts(match[5], month, match[1] ?? match[4]);
 }
 
 /**

@@ -5,7 +5,7 @@ import { useBrightScreen } from './useBrightScreen';
 
 /**
  * Brightens the screen, and gives Android's back button to `onFlipBack`, while its screen has
- * focus. As a component of its own, it spares the card a render at each change of focus.
+ * focus. As a component of its own, it avoids a render of the card at each change of focus.
  */
 const QrSideEffects = ({ onFlipBack }) => {
   const isFocused = useIsFocused();

@@ -9,7 +9,7 @@ const AUTOSAVE_DELAY_MS = 600;
 /**
  * Passes the values of `form` that satisfy `schema` to `onSave`, after each change and before the
  * screen is left. `ref` gets { saveForm }, which resolves to its success. As a component of its
- * own, it spares the screen a render at each change of the pending state.
+ * own, it avoids a render of the screen at each change of the pending state.
  */
 const Autosave = ({ ref, form, schema, onSave }) => {
   const { showError } = useOverlays();

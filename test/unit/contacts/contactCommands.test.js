@@ -1,26 +1,16 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { buildContact } from '../../fixtures/factories';
 import { runCli } from '../../support/runCli';
+import { setUpTemporaryDirectory } from '../../support/setUpTemporaryDirectory';
 import { buildBackup } from '../../support/testStore';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'deckle-contacts-'));
-
-function writeInputFile(fileName, text) {
-  const filePath = path.join(directory, fileName);
-  writeFileSync(filePath, text);
-  return filePath;
-}
-
-afterAll(() => rmSync(directory, { recursive: true }));
+const { writeFile } = setUpTemporaryDirectory();
 
 test('import reads the file that export prints', () => {
   const values = { fullName: 'Ida Moss', phones: ['+49 30 5550 1234'], notes: 'Likes tea' };
   const backupText = JSON.stringify(buildBackup({ contacts: [buildContact(values)] }));
-  const csvText = runCli('export', 'csv', writeInputFile('backup.json', backupText)).stdout;
+  const csvText = runCli('export', 'csv', writeFile('backup.json', backupText)).stdout;
 
-  const { stdout } = runCli('import', writeInputFile('contacts.csv', csvText));
+  const { stdout } = runCli('import', writeFile('contacts.csv', csvText));
 
   expect(JSON.parse(stdout).contacts).toMatchObject([values]);
 });

@@ -1,19 +1,13 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { buildProfile } from '../../fixtures/factories';
 import { parseVCard } from '../../support/parseVCard';
 import { runCli } from '../../support/runCli';
+import { setUpTemporaryDirectory } from '../../support/setUpTemporaryDirectory';
 import { buildBackup } from '../../support/testStore';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'vcard-command-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+const { writeFile } = setUpTemporaryDirectory();
 
 function runVcardCommand(profile) {
-  const backupPath = path.join(directory, 'backup.json');
-  writeFileSync(backupPath, JSON.stringify(buildBackup({ profile })));
-  return runCli('vcard', backupPath);
+  return runCli('vcard', writeFile('backup.json', JSON.stringify(buildBackup({ profile }))));
 }
 
 test('prints the QR payload of the profile', () => {

@@ -1,19 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { runCli } from '../../support/runCli';
+import { setUpTemporaryDirectory } from '../../support/setUpTemporaryDirectory';
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'import-cli-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
-
-function writeFile(name, content) {
-  const filePath = path.join(directory, name);
-  writeFileSync(filePath, content);
-  return filePath;
-}
+const { writeFile } = setUpTemporaryDirectory();
 
 test('prints a backup with a resume for each file, and notices on standard error', () => {
   const jsonPath = writeFile('a.json', '{"basics":{"name":"Ines Carvalho","image":"a.png"}}');

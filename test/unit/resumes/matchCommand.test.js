@@ -1,17 +1,14 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { buildResume } from '../../fixtures/factories';
 import { runCli } from '../../support/runCli';
+import { setUpTemporaryDirectory } from '../../support/setUpTemporaryDirectory';
 import { buildBackup } from '../../support/testStore';
 
+const { writeFile } = setUpTemporaryDirectory();
+
 test('prints the terms that the first resume has and lacks, most important first', () => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'match-cli-'));
-  const paths = ['backup.json', 'posting.txt'].map((name) => path.join(directory, name));
   const resumes = [buildResume({ summary: 'Python' }), buildResume({ summary: 'SQL' })];
-  writeFileSync(paths[0], JSON.stringify(buildBackup({ resumes })));
-  writeFileSync(paths[1], 'Docker is a plus. SQL and Python are required.');
-  const { stdout } = runCli('match', ...paths);
-  rmSync(directory, { recursive: true });
+  const backupPath = writeFile('backup.json', JSON.stringify(buildBackup({ resumes })));
+  const postingPath = writeFile('posting.txt', 'Docker is a plus. SQL and Python are required.');
+  const { stdout } = runCli('match', backupPath, postingPath);
   expect(JSON.parse(stdout)).toEqual({ foundTerms: ['Python'], missingTerms: ['SQL', 'Docker'] });
 });

@@ -10,8 +10,8 @@ import { useTheme } from '../../../theme/useTheme';
 import { joinNonEmpty } from '../../../utils/text';
 
 /**
- * Holds the `describeMatch` of the search, or null. As a context, it spares the rest of a row a
- * render when only the query changes.
+ * Holds the `describeMatch` of the search, or null. As a context, it avoids a render of the
+ * rest of a row when only the query changes.
  */
 export const MatchDescriberContext = createContext(null);
 

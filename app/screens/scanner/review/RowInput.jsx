@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { REVIEW_FIELDS } from './reviewFields';
 
 // At the default text size, a borderless input has this much empty space above and below its text.
-const SPARE_HEIGHT = 10;
+const TEXT_PADDING = 10;
 
 function getBoxState({ error, isFocused, isFlagged, isCompact }) {
   if (error) return 'invalid';
@@ -33,7 +33,7 @@ const RowInput = ({ row, isCompact, isFlagged, onFocus, children, ...inputProps 
   const boxState = getBoxState({ error, isFocused, isFlagged, isCompact });
   const isBorderless = boxState === 'borderless';
   const { fontScale } = useWindowDimensions();
-  const spareHeight = Math.max(0, SPARE_HEIGHT * (2 - fontScale));
+  const textPadding = Math.max(0, TEXT_PADDING * (2 - fontScale));
   useAnnouncement(error?.message);
 
   const handleFocus = () => {
@@ -46,7 +46,7 @@ const RowInput = ({ row, isCompact, isFlagged, onFocus, children, ...inputProps 
       <View
         collapsable={false}
         className={isBorderless ? '-ml-0.5 -mr-2' : 'mb-1.5 mt-1'}
-        style={isBorderless && { marginVertical: -spareHeight }}
+        style={isBorderless && { marginVertical: -textPadding }}
       >
         <InputBox state={boxState}>
           <PlainInput

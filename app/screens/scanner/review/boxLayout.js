@@ -1,4 +1,5 @@
 import { getBoundingBox, getBoxCorners } from '../../../scanning/geometry';
+import { clamp } from '../../../utils/numbers';
 
 const ZOOM_PADDING = 4;
 const CONTEXT_LINE_HEIGHT = 32;
@@ -45,10 +46,10 @@ function getZoomScale(frame, card, box, zoom) {
 export function getZoomLayout(frame, card, box, zoom) {
   const scale = getZoomScale(frame, card, box, zoom);
   const getOffset = (start, length) => {
-    const slack = frame[length] - scale * card[length];
-    if (slack >= 0) return slack / 2;
+    const freeLength = frame[length] - scale * card[length];
+    if (freeLength >= 0) return freeLength / 2;
     const offset = frame[length] / 2 - scale * (box[start] + box[length] / 2);
-    return Math.min(0, Math.max(slack, offset));
+    return clamp(offset, freeLength, 0);
   };
   return {
     left: getOffset('x', 'width'),
