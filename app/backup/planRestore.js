@@ -35,8 +35,10 @@ const isUndated = (record) => isInFuture(record.updatedAt) && !getEarliestEditTi
  * after the record's creation and after every backup that this phone made or restored.
  */
 function isEditedElsewhere(incoming, local, { lastBackupAt, restoredBackupAt }) {
+  // A record that the wrong clock created has no earlier version with a plausible date.
+  if (isInFuture(local.createdAt)) return true;
   const timestamps = [local.createdAt, lastBackupAt, restoredBackupAt].filter(Boolean);
-  return timestamps.every((timestamp) => isInFuture(timestamp) || incoming.updatedAt > timestamp);
+  return timestamps.every((timestamp) => incoming.updatedAt > timestamp);
 }
 
 function shouldOverwrite(collection, local, incoming, settings) {

@@ -188,6 +188,12 @@ describe('a local record that release 1.0 dated in the future', () => {
     expect(getContact(phoneB).notes).toBe('Latest');
   });
 
+  test('wins over an earlier version if the last backup is misdated too', async () => {
+    await phoneB.actions.updateSettings({ lastBackupAt: getTimestamp(366) });
+    await phoneB.mergeFile(buildVersion('Earlier', -20));
+    expect(getContact(phoneB).notes).toBe('Dated next year');
+  });
+
   test("wins over its earlier version in this phone's last backup", async () => {
     await phoneB.mergeFile(buildVersion('Earlier', -20));
     expect(getContact(phoneB).notes).toBe('Dated next year');
