@@ -53,6 +53,7 @@ const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, 
   );
   const layout = fitPhoto(photo, bounds, area);
   const { scale, width, height, left, top } = layout;
+  const viewBox = [bounds.x, bounds.y, bounds.width, bounds.height].map((value) => value * scale);
   const source = files.getImageSource(photo.imageUri);
 
   useEffect(() => {
@@ -78,7 +79,13 @@ const CropCanvas = ({ photo, corners: outline, otherCards = [], renderControls, 
         <>
           <View className="absolute" style={{ left, top, width, height }}>
             <Photo source={source} label="Your photo" style={StyleSheet.absoluteFill} />
-            <Svg width={width} height={height} aria-hidden style={StyleSheet.absoluteFill}>
+            <Svg
+              width={viewBox[2]}
+              height={viewBox[3]}
+              viewBox={viewBox.join(' ')}
+              aria-hidden
+              style={{ position: 'absolute', left: viewBox[0], top: viewBox[1] }}
+            >
               <AnimatedPath
                 animatedProps={scrimProps}
                 fill={colors.backdrop}
