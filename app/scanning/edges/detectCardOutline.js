@@ -6,7 +6,7 @@ import { hasTextInMargin, MIN_CERTAIN_QUALITY } from './isSafeCrop';
 import { traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
-import { widenOutline } from './widenOutline';
+import { hasAdjacentBand, widenOutline } from './widenOutline';
 
 const QUICK_LIMITS = {
   maxSegmentCount: 200,
@@ -71,7 +71,9 @@ export function detectCardOutline(analysis) {
   const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
   const detailPoints = sampleDetailPoints(analysis.detailIndices, analysis.pixels.width);
   // Such an outline is not widened, since a card on a flyer looks the same.
-  const mayBePanel = hasTextInMargin(corners, detailPoints, analysis.pixels);
+  const mayBePanel =
+    hasTextInMargin(corners, detailPoints, analysis.pixels) ||
+    (isCertain && card.leavesOutDetail && hasAdjacentBand(corners, analysis.pixels));
   const isPoorFit =
     card.leavesOutDetail &&
     card.quality < MIN_UNCHECKED_QUALITY &&

@@ -84,6 +84,15 @@ function measureBandDepth(pixels, projection, outlineHeight) {
   return 0;
 }
 
+/** True if a printed band lies along a side of `corners`. */
+export const hasAdjacentBand = (corners, pixels) =>
+  corners
+    .map((_, index) => shiftCorners(corners, index))
+    .some(
+      (outline) =>
+        measureBandDepth(pixels, createProjection(UNIT_SIZE, outline), getSize(outline).height) > 0,
+    );
+
 /** Moves each side of `corners` outward over a printed band of the card that it would cut off. */
 export function widenOutline(corners, pixels) {
   let outline = corners;

@@ -1,9 +1,9 @@
 import { clamp } from '../../utils/numbers';
+import { BYTES_PER_PIXEL } from '../edges/edgeMap';
 
 // In the pixels of a column that was sampled as a line, each glyph's top points left. Glyphs are
 // about square and evenly spaced, but some, such as 二 and 三, have gaps as wide as those between them.
 
-const BYTES_PER_PIXEL = 4;
 const GREEN_OFFSET = 1;
 /** Of the line's strongest contrast to the paper. */
 const MIN_INK_CONTRAST = 0.4;
