@@ -9,12 +9,15 @@ const CONTENT_SECURITY_POLICY =
 const STRUT_HEIGHT = 32;
 // Keeps a page from running onto a second sheet where the printer rounds the paper down by a point.
 const PAGE_HEIGHT_TOLERANCE = 2;
+// Readers extract a space inside a widened pair, such as "_j" in an email address, and inside a
+// kerned pair of spaced capitals. Only type of this size, such as the name, is kerned.
+const MIN_KERNED_SIZE = 24;
 
 const formatPixels = (length) => `${Number(length.toFixed(2))}px`;
 
 // WebKit prints 7% too large unless the body's own width makes it shrink the page to fit.
 // Each embedded face has its own weight, so only a fallback font is ever made bold.
-// Ligatures extract as the wrong text, and so does a kerned pair of spaced capitals.
+// Ligatures extract as the wrong text.
 const getBaseStyles = ({ width, height }) => `
 @page { margin: 0; }
 * { margin: 0; padding: 0; }
@@ -60,7 +63,7 @@ function renderText(item, { design }) {
     `font-size:${formatPixels(size)}`,
     `color:${color}`,
     ...(letterSpacing ? [`letter-spacing:${letterSpacing}em`] : []),
-    ...(letterSpacing > 0 ? ['font-kerning:none'] : []),
+    ...(letterSpacing > 0 || size < MIN_KERNED_SIZE ? ['font-kerning:none'] : []),
   ];
   const text = escapeHtml(item.text);
   const content = item.url ? `<a href="${escapeHtml(item.url)}">${text}</a>` : text;

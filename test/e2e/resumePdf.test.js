@@ -223,6 +223,17 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
     expect(await pdfBrowser.page.evaluate(LIST_UNREADABLE_ELEMENTS_SOURCE)).toEqual([]);
   });
 
+  test('adds no space inside a pair that kerning widens', async () => {
+    const { resume, entries } = TYPICAL_RESUME;
+    const personal = { ...resume.personal, email: 'ann_jones@example.com' };
+    const pages = await printResume(
+      { resume: { ...resume, personal, summary: 'Deputy (Staff)' }, entries },
+      template,
+    );
+    const text = pages.map((page) => page.text).join('\n');
+    expect(text.split(/\s/)).toEqual(expect.arrayContaining([personal.email, '(Staff)']));
+  });
+
   test("starts with the person's name", async () => {
     expect(getPrintedWords(await printResume(TYPICAL_RESUME, template)).slice(0, 2)).toEqual([
       'NADIA',

@@ -29,7 +29,7 @@ function getFallbackWidth(character) {
   return width * UNITS_PER_EM;
 }
 
-/** Returns the width of `text` in pixels. Kerning, which nearly always narrows text, is left out. */
+/** Returns the width of `text` in pixels. Kerning, which only large type has, is left out. */
 export function measureText(text, { face, size, letterSpacing }) {
   const widths = getCharacterWidths(face);
   let unitCount = 0;

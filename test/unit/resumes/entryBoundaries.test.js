@@ -95,3 +95,42 @@ test('joins a wrapped headline', () => {
     'Head Baker and Manager of Night Production',
   );
 });
+
+test('a place beside the dates is no third name of a job', () => {
+  const jobs = readEntries(
+    'Experience',
+    ...['Crust Ltd', 'Head Baker', '2021 – 2023 | Porto', '• Ran the ovens'],
+    ...['Crumb', 'Sous Chef', '2016 – 2020 | Lisbon'],
+  );
+  expect(jobs[1]).toMatchObject({ heading: 'Sous Chef', subheading: 'Crumb' });
+});
+
+test('a further role keeps a title with a bar', () => {
+  const jobs = readEntries(...FIRST_JOB, 'Baker | Pastry | Crust Ltd 2019 – 2021');
+  expect(jobs[1]).toMatchObject({ heading: 'Baker | Pastry', subheading: 'Crust Ltd' });
+});
+
+test('a wrapped list of courses is no school', () => {
+  const courses = 'Courses: Food Chemistry, Milling, Fermentation, Bakery Management, Food';
+  const lines = ['Aldwick College', 'BSc, Baking 2014 – 2017', `• ${courses}`, 'Safety'];
+  expect(readEntries('Education', ...lines, 'Eastmere', 'Diploma 2012 – 2014')).toMatchObject([
+    { bullets: [`${courses} Safety`] },
+    { subheading: 'Eastmere' },
+  ]);
+});
+
+test('a grade keeps the label CGPA', () => {
+  const lines = ['Aldwick College', 'BSc, Baking 2014 – 2017', 'CGPA: 8.1/10'];
+  expect(readEntries('Education', ...lines)).toMatchObject([{ level: 'CGPA: 8.1/10' }]);
+});
+
+test('a group of skills has a comma in its name', () => {
+  expect(readEntries('Skills', 'Bread, Cakes and Pies: Rye')).toMatchObject([
+    { group: 'Bread, Cakes and Pies', heading: 'Rye' },
+  ]);
+});
+
+test('a skill with a long list in brackets is no sentence', () => {
+  const heading = 'Flour (Rye, Spelt, Wheat, Oat, Corn, Rice, Teff, Barley)';
+  expect(readEntries('Skills', heading)).toMatchObject([{ heading }]);
+});

@@ -26,11 +26,13 @@ import {
 // { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasInlineDates,
 // hasLeadingEmployers, block }, where `block` is the entry that the previous line belongs to.
 
-const GRADE_LABELS = ['c?gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
+const GRADE_LABELS = ['gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
 const GRADE_PATTERN = new RegExp(
   `(?:^|[ ,(]+)(?:${GRADE_LABELS.join('|')})(?:: | (?=\\d))([^()]+)\\)?$`,
   'i',
 );
+// A template prints another label for a bare number, so this one stays in the value.
+const CGPA_PATTERN = /(?:^|[ ,(]+)(cgpa(?:: | (?=\d))[^()]+)\)?$/i;
 const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)\)?$/;
 // A word in lowercase that a name such as "Employee of the Month" does not have.
 const PHRASE_WORD_PATTERN = / (?!(?:of|the|and|for|in) )\p{Ll}/u;
@@ -44,10 +46,11 @@ const MIN_FULL_LINE_LENGTH = 50;
 const MIN_FULL_LINE_WORD_COUNT = 7;
 
 /** Returns the match of a grade at the end of `text`, with its value in the first group, or null. */
-export const findGrade = (text) => GRADE_PATTERN.exec(text) ?? TRAILING_GPA_PATTERN.exec(text);
+export const findGrade = (text) =>
+  CGPA_PATTERN.exec(text) ?? GRADE_PATTERN.exec(text) ?? TRAILING_GPA_PATTERN.exec(text);
 
 function isProse({ text, cells, dateRange }) {
-  if (dateRange || cells.length > 1 || GRADE_PATTERN.test(text)) return false;
+  if (dateRange || cells.length > 1 || findGrade(text)) return false;
   const wordCount = countWords(text);
   if (endsSentence(text) && wordCount > 1) return true;
   return wordCount > MAX_HEAD_WORD_COUNT || (wordCount > 6 && getLowercaseShare(text) > 0.5);
@@ -119,9 +122,10 @@ function isShortDescription(context) {
   if (!block?.heads.length || block.paragraphs.some(({ isMarked }) => isMarked)) return false;
   const isComplete = block.dates || block.heads.length === 2 || sectionKind === 'project';
   const isFullLine = text.length >= fullLength && countWords(text) > MIN_FULL_LINE_WORD_COUNT;
-  if (dateRange || isOrganizationLine(line) || GRADE_PATTERN.test(text)) return false;
-  if (sectionKind === 'experience' && isComplete && isFullLine && line.cells.length === 1)
-    return !startsLongName(context);
+  if (dateRange || isOrganizationLine(line) || findGrade(text)) return false;
+  const isAboveText =
+    sectionKind === 'experience' ? isComplete : sectionKind === 'project' && block.url;
+  if (isAboveText && isFullLine && line.cells.length === 1) return !startsLongName(context);
   if (nextLine?.dateRange && !nextLine.isMarked) return false;
   // A list below the name of an interest.
   if (sectionKind === 'custom' && !isDated && text.includes(', ') && !isCompany(text))
@@ -150,7 +154,7 @@ export function startsParagraph(context) {
     // "Key achievements:"
     (line.text.endsWith(':') && Boolean(block?.dates) && context.nextLines[0]?.isMarked) ||
     (isProse(line) && !line.organizationUrl) ||
-    ((isPhrase || isBelowHead) && isInsideJob(context)) ||
+    (context.sectionKind !== 'education' && (isPhrase || isBelowHead) && isInsideJob(context)) ||
     isClosingPhrase(context) ||
     (isShortDescription(context) && !isNameAboveLink(context))
   );

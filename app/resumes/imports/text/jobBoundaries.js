@@ -1,4 +1,10 @@
-import { getLowercaseShare, isCompany, isWebAddress, rateAsTitle } from './classifyText';
+import {
+  getLowercaseShare,
+  isCompany,
+  isPlaceName,
+  isWebAddress,
+  rateAsTitle,
+} from './classifyText';
 import {
   canWrap,
   endsSentence,
@@ -12,7 +18,7 @@ import {
 
 // Finds where a job's text ends and the next job's head starts. classifyLines.js declares `context`.
 
-const JOB_KINDS = ['experience', 'volunteering'];
+const JOB_KINDS = ['experience', 'volunteering', 'education'];
 // The dates are at most this many lines below the first line of a head.
 const MAX_DATES_DISTANCE = 3;
 const MIN_WRAPPED_HEAD_LENGTH = 40;
@@ -88,7 +94,8 @@ export function isInsideJob(context) {
   if (!JOB_KINDS.includes(sectionKind) || !isHeadComplete) return false;
   if (hasEntryDates(line) || line.cells.length > 1) return false;
   if (line.organizationUrl || isWebAddress(line.text)) return false;
-  const isTitle = (other) => Boolean(other) && isShort(other) && rateAsTitle(other.text) > 0;
+  const isTitle = (other) =>
+    Boolean(other) && isShort(other) && rateAsTitle(other.text, sectionKind) > 0;
   const nearLines = nextLines.slice(0, MAX_DATES_DISTANCE);
   const endIndex = nearLines.findIndex((next) => next.isMarked || endsSentence(next.text));
   const headLines = endIndex < 0 ? nearLines : nearLines.slice(0, endIndex);
@@ -101,7 +108,8 @@ export function isInsideJob(context) {
   // A job can lack dates.
   if (datesIndex < 0) return !(isShort(line) && isTitle(headLines[0]));
   if (datesIndex > 0 && isAfterOpenLine(context) && !isCapitalized(line)) return true;
-  const { text, dateRange } = headLines[datesIndex];
-  const nameLines = headLines.slice(0, datesIndex + Number(text !== dateRange.text));
+  const { cells, dateRange } = headLines[datesIndex];
+  const hasName = cells.some((cell) => cell !== dateRange.text && !isPlaceName(cell));
+  const nameLines = headLines.slice(0, datesIndex + Number(hasName));
   return countNames([line, ...nameLines], context.fullLength) > 2;
 }

@@ -30,6 +30,7 @@ const MAX_NAME_WORD_COUNT = 6;
 const MAX_LINK_LABEL_WORD_COUNT = 3;
 const MAX_HEADLINE_WORD_COUNT = 14;
 const MIN_WRAPPED_HEADLINE_LENGTH = 28;
+const MIN_WRAPPED_LINE_LENGTH = 50;
 const MIN_WRAPPED_WORD_COUNT = 7;
 const MIN_LOWERCASE_WORD_COUNT = 4;
 
@@ -117,6 +118,7 @@ function takeSummary(lines) {
           CASELESS_LETTER_PATTERN.test(text))) ||
       (isUnfinished &&
         (isLong ||
+          text.length >= MIN_WRAPPED_LINE_LENGTH ||
           summary.endsWith(',') ||
           /^\p{Ll}+ /u.test(nextText) ||
           /^\p{Ll}|\.$/u.test(text)));

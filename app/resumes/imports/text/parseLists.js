@@ -7,7 +7,7 @@ const LEVEL_SOURCE = String.raw`(?:native|fluent|intermediate|basic|beginner|adv
 export const LEVEL_PATTERN = new RegExp(`^${LEVEL_SOURCE}$`, 'i');
 const LANGUAGE_LEVEL_PATTERN = new RegExp(`^(.+?)(?:: | [–—-] | (?=${LEVEL_SOURCE}))(.+)$`, 'i');
 const PARENTHESES_PATTERN = /^(.+?) \((.+)\)$/;
-const GROUP_PATTERN = /^([^:,]{1,70}):(?: (.*))?$/;
+const GROUP_PATTERN = /^([^:,]{1,70}|[^:,(]{1,30}, [^:,]{1,40}):(?: (.*))?$/;
 const MAX_SKILL_WORD_COUNT = 8;
 // A shorter line of a comma-separated list was not wrapped, unless it ends in a comma.
 const MIN_WRAPPED_LENGTH = 60;
@@ -60,7 +60,7 @@ function splitSkillGroups(lines) {
 }
 
 const isSentence = (list) =>
-  splitList(list).some((name) => countWords(name) > MAX_SKILL_WORD_COUNT);
+  splitList(list).some((name) => countWords(name.replace(/ \(.*\)$/, '')) > MAX_SKILL_WORD_COUNT);
 
 /** Returns { entries, unassignedLines }. A sentence is no skill, so it stays unassigned. */
 export function parseSkills(lines) {

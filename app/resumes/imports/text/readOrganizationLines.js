@@ -19,9 +19,10 @@ function takeLink(line) {
 
 /** Removes the employer from "Manager | Acme", if it is among `earlierNames`. */
 function omitRepeatedEmployer(line, earlierNames) {
-  const [title, rest = ''] = line.text.split(SEPARATOR);
   const datesText = line.dateRange?.text ?? '';
-  const employer = rest.replace(datesText, '').trim();
+  const names = line.text.replace(datesText, '').trim().split(SEPARATOR);
+  const employer = names.pop();
+  const title = names.join(SEPARATOR);
   const isRepeated =
     earlierNames.has(employer) &&
     line.text === joinNonEmpty([title + SEPARATOR + employer, datesText], ' ') &&
