@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { getFullFrameCorners } from '../../../scanning/geometry';
-import StepFooter from '../StepFooter';
 import HintPill from '../HintPill';
 import PhotoDefectNotice from '../PhotoDefectNotice';
 import CropCanvas from './CropCanvas';
+import CropFooter from './CropFooter';
 import { useBusyAction } from './useBusyAction';
 
 const RETAKE_STYLE = { variant: 'primary', icon: 'camera-outline' };
@@ -42,22 +42,10 @@ const CropEditor = ({ draft, initialPhoto, cancelLabel, onCancel, onConfirm, onA
           <HintPill text={hint} />
         )}
       </View>
-      <StepFooter
-        textButtons={[
-          {
-            label: 'Rotate',
-            icon: 'rotate-right',
-            onPress: async () => setPhoto(await draft.rotatePhoto(photo)),
-          },
-          ...(onAddCard
-            ? [{ label: 'Add card', icon: 'plus', onPress: () => onAddCard(photo) }]
-            : []),
-          {
-            label: 'Whole photo',
-            icon: 'fit-to-screen-outline',
-            onPress: () => setCorners(getFullFrameCorners(photo)),
-          },
-        ]}
+      <CropFooter
+        onRotate={async () => setPhoto(await draft.rotatePhoto(photo))}
+        onAddCard={onAddCard && (() => onAddCard(photo))}
+        onUseWholePhoto={() => setCorners(getFullFrameCorners(photo))}
         secondaryButton={{
           label: cancelLabel,
           onPress: onCancel,

@@ -4,13 +4,16 @@ import StackHeader from '../../../components/StackHeader';
 import { getFullFrameCorners } from '../../../scanning/geometry';
 import { formatCount } from '../../../utils/text';
 import HintPill from '../HintPill';
-import StepFooter from '../StepFooter';
 import CropCanvas from './CropCanvas';
+import CropFooter from './CropFooter';
 import GroupCard from './GroupCard';
 import { createNewOutline } from './newOutline';
 import { useBusyAction } from './useBusyAction';
 
-/** Lets the user drop, adjust and add the outlines of a photo with several cards. With `selectsLast`, the user has just added the last one. */
+/**
+ * Lets the user drop, adjust and add the outlines of a photo with several cards. With
+ * `selectsLast`, the user has just added the last one.
+ */
 const GroupEditor = ({
   draft,
   initialPhoto,
@@ -101,21 +104,12 @@ const GroupEditor = ({
           }
         />
       </View>
-      <StepFooter
-        textButtons={[
-          {
-            label: 'Rotate',
-            icon: 'rotate-right',
-            onPress: async () => setPhoto(await draft.rotatePhoto(photo)),
-          },
-          { label: 'Add card', icon: 'plus', onPress: addCard },
-          {
-            label: 'Whole photo',
-            icon: 'fit-to-screen-outline',
-            onPress: () =>
-              onUseWholePhoto({ ...photo, corners: getFullFrameCorners(photo), groupOutlines: [] }),
-          },
-        ]}
+      <CropFooter
+        onRotate={async () => setPhoto(await draft.rotatePhoto(photo))}
+        onAddCard={addCard}
+        onUseWholePhoto={() =>
+          onUseWholePhoto({ ...photo, corners: getFullFrameCorners(photo), groupOutlines: [] })
+        }
         secondaryButton={{ label: cancelLabel, onPress: onCancel }}
         primaryButton={{
           label: `Confirm ${formatCount(keptOutlines.length, 'card')}`,
