@@ -57,6 +57,7 @@ test.each([
   [/^Faker,/, /OTHER DEALINGS IN THE SOFTWARE/],
   [/^SCOWL,/, /^THIS SOFTWARE IS PROVIDED BY GEOFF KUENNING/],
   [/^Public Suffix List,/, /mozilla\.org\/MPL\/2\.0/],
+  [/^libavif/, /^THIS SOFTWARE IS PROVIDED BY THE COPYRIGHT HOLDERS/],
   [/^zod,/, /^Copyright .* Colin McDonnell/],
   [/^Inter,/, /OTHER DEALINGS IN THE FONT SOFTWARE/],
 ])('shows the whole license of %s', async (rowName, closingText) => {

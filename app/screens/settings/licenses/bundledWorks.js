@@ -1,17 +1,6 @@
 import libraries from '../../../../assets/licenses/libraries.json';
-import texts from '../../../../assets/licenses/texts.json';
-
-const APACHE = { name: 'Apache License 2.0', paragraphs: texts.apache };
-const BSD = { name: 'BSD 3-Clause License', paragraphs: texts.bsd };
-const MIT = { name: 'MIT License', paragraphs: texts.mit };
-const MPL = {
-  name: 'Mozilla Public License 2.0',
-  paragraphs: [
-    'This Source Code Form is subject to the terms of the Mozilla Public License, v. 2.0. If a copy of the MPL was not distributed with this file, You can obtain one at https://mozilla.org/MPL/2.0/.',
-  ],
-};
-const OFL = { name: 'SIL Open Font License 1.1', paragraphs: texts.ofl };
-const SCOWL = { name: 'SCOWL License', paragraphs: texts.scowl };
+import { APACHE, BSD_3, MIT, MPL, OFL, SCOWL } from './licenses';
+import { NATIVE_LIBRARIES } from './nativeLibraries';
 
 function describeLibrary({ packageNames, license }) {
   const [firstName, ...otherNames] = packageNames;
@@ -43,7 +32,7 @@ export const BUNDLED_WORK_SECTIONS = [
       {
         id: 'skia',
         name: 'Skia',
-        license: BSD,
+        license: BSD_3,
         notice: 'Copyright (c) 2011 Google Inc. All rights reserved.',
       },
     ],
@@ -130,6 +119,7 @@ export const BUNDLED_WORK_SECTIONS = [
       },
     ],
   },
+  { title: 'Native libraries', works: NATIVE_LIBRARIES },
   { title: 'Libraries', works: libraries.map(describeLibrary) },
 ];
 
