@@ -16,6 +16,16 @@ jest.mock('qrcode', () => {
   return { ...encoder, create };
 });
 
+const mockRequestedFontNames = new Set();
+jest.mock('expo-font', () => {
+  const expoFont = jest.requireActual('expo-font');
+  const useFonts = (sources) => {
+    Object.keys(sources).forEach((name) => mockRequestedFontNames.add(name));
+    return expoFont.useFonts(sources);
+  };
+  return { ...expoFont, useFonts };
+});
+
 const PROFILE_FIELDS = {
   fullName: 'José García',
   phones: ['+34 910 000 000'],
@@ -38,6 +48,17 @@ async function selectTheme(name) {
 
 beforeEach(() => {
   mockEncodedTexts.length = 0;
+  mockRequestedFontNames.clear();
+});
+
+test('loads the fonts of a theme only once it is selected', async () => {
+  await openCard({ theme: 'ivory' });
+  await findCard();
+  expect(mockRequestedFontNames).not.toContain('JetBrainsMono_700Bold');
+
+  await selectTheme('Cyber Dark');
+
+  await waitFor(() => expect(mockRequestedFontNames).toContain('JetBrainsMono_700Bold'));
 });
 
 test('offers to create a card when there is no profile', async () => {

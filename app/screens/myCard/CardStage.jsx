@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { buildQrPayload } from '../../contacts/qrPayload';
@@ -41,6 +41,11 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
     haptics.signalImpact();
     setIsFlipped(!isFlipped);
   }, [canFlip, haptics, isFlipped, isFlipping]);
+  // On a short screen the flip button is below the fold, and the code must be in full view.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    if (isFlipped) scrollRef.current.scrollTo({ y: 0 });
+  }, [isFlipped]);
   const flip = { progress, isFlipped, isFlipping, hasFlipped, toggleSide };
   const { contentHeight } = isFlipped ? layout.back : layout.front;
   const shareButton = useMemo(
@@ -50,7 +55,12 @@ const CardStage = ({ card, qrRequestId, onEdit }) => {
   );
 
   return (
-    <ScrollView className="flex-1" alwaysBounceVertical={false} onLayout={onViewportLayout}>
+    <ScrollView
+      ref={scrollRef}
+      className="flex-1"
+      alwaysBounceVertical={false}
+      onLayout={onViewportLayout}
+    >
       {isFlipped && <QrSideEffects onFlipBack={toggleSide} />}
       <View className="overflow-hidden" style={{ height: contentHeight }}>
         <InteractiveCard

@@ -5,7 +5,6 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useDisplayFonts } from '../../hooks/useDisplayFonts';
 import { useOverlays } from '../../hooks/useOverlays';
 import {
   getOwnCardId,
@@ -21,7 +20,6 @@ import NewCardDialog from './controls/NewCardDialog';
 /** The route parameter `qrRequestId` shows the QR side whenever it changes. */
 const MyCardScreen = ({ navigation, route }) => {
   const { showDialog } = useOverlays();
-  const areFontsReady = useDisplayFonts();
   const cards = useAppStore(useShallow(listOwnCards));
   const selectedId = useAppStore((state) => state.settings.selectedOwnCardId);
   const updateSettings = useAppStore((state) => state.updateSettings);
@@ -51,7 +49,7 @@ const MyCardScreen = ({ navigation, route }) => {
           )
         }
       >
-        {areFontsReady && cards.length > 1 && (
+        {cards.length > 1 && (
           <CardChips
             cards={cards}
             selectedCard={card}
@@ -59,14 +57,14 @@ const MyCardScreen = ({ navigation, route }) => {
           />
         )}
       </TabHeader>
-      {areFontsReady && card && (
+      {card && (
         <CardStage
           card={card}
           qrRequestId={route.params?.qrRequestId}
           onEdit={() => openForm({ cardId: getOwnCardId(card) })}
         />
       )}
-      {areFontsReady && !card && (
+      {!card && (
         <EmptyState
           illustration={<CardStackIllustration />}
           title="Create your card"

@@ -2,12 +2,15 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { CARD_WIDTH, FRONT_HEIGHT } from './dimensions';
+import FontLoader from './FontLoader';
 
 /** `layout` is the result of `layOutFace` for `theme`. */
 const FrontFace = ({ theme, layout }) => (
   <View style={{ width: CARD_WIDTH, height: FRONT_HEIGHT }}>
     <theme.Background width={CARD_WIDTH} height={FRONT_HEIGHT} />
-    <theme.Front layout={layout} />
+    <FontLoader textStyles={Object.values(theme.styles)}>
+      <theme.Front layout={layout} />
+    </FontLoader>
   </View>
 );
 

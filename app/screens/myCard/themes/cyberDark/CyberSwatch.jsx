@@ -1,24 +1,21 @@
-import { Text } from 'react-native';
+import { Path } from 'react-native-svg';
 
-import CardText from '../../card/CardText';
+import Artwork from '../../card/Artwork';
 import CyberGrid from './CyberGrid';
-import { CYAN, MAGENTA, styles } from './styles';
+import { CYAN, MAGENTA } from './styles';
 
-const PROMPT_STYLE = {
-  ...styles.name,
-  fontSize: 22,
-  lineHeight: 30,
-  letterSpacing: 0,
-  color: CYAN,
+/** The prompt is drawn as paths, so that the theme's font loads only once it is selected. */
+const CyberSwatch = ({ size }) => {
+  const center = `M${size / 2} ${size / 2}`;
+  return (
+    <>
+      <CyberGrid width={size} height={size} />
+      <Artwork width={size} height={size}>
+        <Path d={`${center}m-11-5 8 5-8 5`} fill="none" stroke={CYAN} strokeWidth={2.4} />
+        <Path d={`${center}m1 8h11`} stroke={MAGENTA} strokeWidth={2.4} />
+      </Artwork>
+    </>
+  );
 };
-
-const CyberSwatch = ({ size }) => (
-  <>
-    <CyberGrid width={size} height={size} />
-    <CardText text=">" style={PROMPT_STYLE}>
-      <Text style={{ color: MAGENTA }}>_</Text>
-    </CardText>
-  </>
-);
 
 export default CyberSwatch;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import FontLoader from '../../card/FontLoader';
 import Monogram from '../../card/Monogram';
 import IvoryBackground from './IvoryBackground';
 import { BRONZE, styles } from './styles';
@@ -13,7 +14,9 @@ const IvorySwatch = ({ size, monogram }) => (
       className="h-8 w-8 items-center justify-center rounded-full border"
       style={{ borderColor: BRONZE }}
     >
-      <Monogram text={monogram} width={24} style={MONOGRAM_STYLE} />
+      <FontLoader textStyles={[MONOGRAM_STYLE]}>
+        <Monogram text={monogram} width={24} style={MONOGRAM_STYLE} />
+      </FontLoader>
     </View>
   </>
 );
