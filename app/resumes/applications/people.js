@@ -14,7 +14,7 @@ function getDomainKey(host) {
   return splitFoldedWords(getDomainWithoutSuffix(host)).join('');
 }
 
-/** An edit replaces the record object, so a cached result is never stale. */
+/** An edit replaces the record object and its list, so a cached result is never stale. */
 function cacheByRecord(compute) {
   const results = new WeakMap();
   return (record) => {
@@ -23,8 +23,9 @@ function cacheByRecord(compute) {
   };
 }
 
-const getEmployerText = cacheByRecord(({ company, emails }) =>
-  foldText(`${removeConjunction(company)} ${emails}`),
+/** One cache entry for the list, because an entry per contact costs more than its text. */
+const listEmployerTexts = cacheByRecord((contacts) =>
+  contacts.map(({ company, emails }) => foldText(`${removeConjunction(company)} ${emails.join()}`)),
 );
 
 const getContactKeys = cacheByRecord(({ company, emails }) => {
@@ -53,7 +54,8 @@ export function findColleagues(application, contacts) {
   const prefix = getKeyPrefix(application);
   if (!prefix) return [];
   const prefixPattern = new RegExp([...prefix].join('\\W*'));
-  const candidates = contacts.filter((contact) => prefixPattern.test(getEmployerText(contact)));
+  const employerTexts = listEmployerTexts(contacts);
+  const candidates = contacts.filter((_, index) => prefixPattern.test(employerTexts[index]));
   if (candidates.length === 0) return [];
   const keys = getApplicationKeys(application);
   return candidates.filter((contact) => getContactKeys(contact).some((key) => keys.includes(key)));
@@ -65,7 +67,7 @@ export function findLinkedContacts(application, contacts) {
   const colleagueIds = findColleagues(application, contacts).map(({ id }) => id);
   const ids = new Set([...colleagueIds, ...linkedContactIds]);
   unlinkedContactIds.forEach((id) => ids.delete(id));
-  return contacts.filter(({ id }) => ids.has(id));
+  return ids.size > 0 ? contacts.filter(({ id }) => ids.has(id)) : [];
 }
 
 function indexIdsByKey(contacts, getKeys) {
@@ -83,7 +85,7 @@ function indexIdsByKey(contacts, getKeys) {
 export function findLinkedApplications(applications, contacts) {
   if (applications.length === 0) return [];
   const contactIds = new Set(contacts.map(({ id }) => id));
-  const employerText = splitFoldedWords(contacts.map(getEmployerText).join(' ')).join('');
+  const employerText = splitFoldedWords(listEmployerTexts(contacts).join(' ')).join('');
   let idsByCompanyKey;
   let idsByKey;
   return applications.filter((application) => {
