@@ -4,7 +4,8 @@ export const OverlayContext = createContext(null);
 
 /**
  * Returns the functions of OverlayProvider:
- * - showSuccess(text, { label, onPress }?) and showError(errorOrText) show a snackbar.
+ * - showSuccess(text, { label, onPress }?) and showError(errorOrText) show a snackbar, and
+ *   dismissSnackbar() removes it.
  * - showDialog(Component, props) mounts a dialog and resolves to what it passes to `onAnswer`.
  * - confirm(props) shows a ConfirmDialog and resolves to a boolean.
  * - openDialog(Component, props) mounts a dialog that the caller controls, and returns

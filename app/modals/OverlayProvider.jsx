@@ -65,6 +65,7 @@ const OverlayProvider = ({ children }) => {
       showDialog,
       confirm: (props) => showDialog(ConfirmDialog, props),
       showSuccess,
+      dismissSnackbar: () => setSnackbar(null),
       showError: (error) => setSnackbar({ text: error?.message ?? String(error), isError: true }),
     };
   }, []);
@@ -96,7 +97,7 @@ const OverlayProvider = ({ children }) => {
         ))}
       </DialogLayerContext>
       {snackbar && (
-        <Snackbar {...snackbar} clearance={clearance} onDismiss={() => setSnackbar(null)} />
+        <Snackbar {...snackbar} clearance={clearance} onDismiss={overlays.dismissSnackbar} />
       )}
     </OverlayContext>
   );

@@ -137,7 +137,7 @@ describe('after a failed model load', () => {
   test('a card shows the cause', async () => {
     await pressButton('Card 1, Couldn’t be read');
 
-    await screen.findByText('No text found — try better light');
+    await screen.findByText('No text found');
     expect(screen.getByText(CAUSE)).toBeOnTheScreen();
   });
 

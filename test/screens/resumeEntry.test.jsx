@@ -69,6 +69,16 @@ test('asks before an invalid entry is discarded', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('discarding an invalid entry dismisses its error message', async () => {
+  await openJob();
+  await pickMonth('End', 'Feb', 1);
+  await pressButton('Back');
+  await screen.findByText(/^Not saved/);
+  await pressButton('Discard');
+  await waitForEditor();
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
+});
+
 test('in the background, saves the text of an entry with reversed dates and keeps its stored dates', async () => {
   const services = await openJob();
   await fillField('Company', 'Crust');

@@ -253,19 +253,20 @@ describe('review', () => {
 });
 
 describe.each([
-  ['a blank wall', () => createFixedTextRecognizer([])],
+  ['a blank wall', 'No text found — try better light', () => createFixedTextRecognizer([])],
   [
     'a model that fails to load',
+    'No text found',
     () => ({
       load: () => Promise.reject(new Error('No model')),
       recognize: () => Promise.reject(new Error('No model')),
     }),
   ],
-])('%s', (_, createRecognizer) => {
+])('%s', (_, title, createRecognizer) => {
   beforeEach(async () => {
     await renderApp({ services: createFakeServices({ textRecognizer: createRecognizer() }) });
     await scanPhoto();
-    await screen.findByText('No text found — try better light');
+    await screen.findByText(title);
   });
 
   test('offers Retake', async () => {
@@ -289,7 +290,7 @@ describe('after a failed model load', () => {
     const { textRecognizer } = await renderApp();
     recognize = jest.spyOn(textRecognizer, 'recognize').mockRejectedValue(new Error(CAUSE));
     await scanPhoto();
-    await screen.findByText('No text found — try better light');
+    await screen.findByText('No text found');
   });
 
   test('the cause is shown', () => {

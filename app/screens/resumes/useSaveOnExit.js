@@ -16,11 +16,13 @@ const UNSAVABLE_CONFIRMATION = {
  */
 export function useSaveOnExit({ hasChanges, saveForm, saveDraft = saveForm, onDiscard }) {
   const navigation = useNavigation();
-  const { confirm } = useOverlays();
+  const { confirm, dismissSnackbar } = useOverlays();
 
   const saveAndLeave = useGuardedAction(async ({ data }) => {
     if (!(await saveForm())) {
       if (!(await confirm(UNSAVABLE_CONFIRMATION))) return;
+      // The form's error would otherwise stay above the next screen.
+      dismissSnackbar();
       await onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -49,7 +49,11 @@ export const SCENES = [
     name: 'applications-letter',
     query: 'sample',
     runSteps: async (page, saveScreenshot) => {
-      await openApplication(page, /^Northwind,/);
+      await openApplications(page);
+      // The list renders this row only once it is near the viewport.
+      await page.getByRole('button', { name: /^Kestrel Capital,/ }).hover();
+      await page.mouse.wheel(0, 2000);
+      await pressButton(page, /^Northwind,/);
       await saveScreenshot('application');
       await pressButton(page, 'Link or unlink');
       await saveScreenshot('people');

@@ -38,7 +38,7 @@ const ApplicationSummaryScreen = ({ route }) => {
   return (
     <Screen>
       <StackHeader
-        title="Headline and summary"
+        title="Summary"
         actions={<Button size="small" label="Save" onPress={submitForm} />}
       />
       <ScrollArea>

@@ -42,7 +42,7 @@ const BatchEvents = ({ cards }) => {
     const details = [
       metOn && formatShortDate(metOn),
       tagIds.length > 0 && formatCount(tagIds.length, 'tag'),
-      `applies to ${scope}`,
+      `for ${scope}`,
     ];
     const editEvent = () =>
       showDialog(EventDialog, {

@@ -35,7 +35,7 @@ const EventPill = ({ event }) => {
   };
   const editEvent = () =>
     showDialog(EventDialog, {
-      title: 'Where are you today?',
+      title: 'Where did you meet?',
       message: `Every card you scan today gets these details${hasCardsWithoutEvent ? ', as do waiting cards without an event' : ''}.`,
       event,
       onSave: saveEvent,

@@ -7,7 +7,6 @@ import Icon from '../../../components/Icon';
 import Surface from '../../../components/Surface';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
-const TITLE = 'No text found — try better light';
 const TIPS = {
   'white-balance-sunny': 'Move near a window, or use the torch',
   'crop-free': 'Fit the card inside the frame',
@@ -16,7 +15,8 @@ const TIPS = {
 
 /** `errorMessage` says why the recognizer failed, if it did; photo tips would not help then. */
 const NoTextFound = ({ source, errorMessage, onRetry }) => {
-  useAnnouncement(TITLE);
+  const title = errorMessage ? 'No text found' : 'No text found — try better light';
+  useAnnouncement(title);
   return (
     <ScrollView className="flex-1" contentContainerClassName="grow justify-center p-4">
       <CardImage source={source} maxWidth={280} maxHeight={160} />
@@ -28,7 +28,7 @@ const NoTextFound = ({ source, errorMessage, onRetry }) => {
         role="heading"
         className="my-4 max-w-[200px] self-center text-center"
       >
-        {TITLE}
+        {title}
       </AppText>
       {errorMessage ? (
         <Surface className="gap-1 p-4">
