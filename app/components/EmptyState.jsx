@@ -3,6 +3,7 @@ import AppText from './AppText';
 
 // Above this font scale the illustration would push the buttons off the screen.
 const MAX_ILLUSTRATED_FONT_SCALE = 1.5;
+const BUTTON_WIDTH = 260;
 
 /** A centered explanation that fills the screen. `children` are its buttons. */
 const EmptyState = ({ illustration, title, message, children }) => {
@@ -19,7 +20,14 @@ const EmptyState = ({ illustration, title, message, children }) => {
       <AppText color="secondary" className="mt-2 text-center">
         {message}
       </AppText>
-      {children && <View className="mt-7 w-full max-w-[260px] gap-3">{children}</View>}
+      {children && (
+        <View
+          className="mt-7 w-full gap-3"
+          style={{ maxWidth: BUTTON_WIDTH * Math.max(1, fontScale) }}
+        >
+          {children}
+        </View>
+      )}
     </ScrollView>
   );
 };

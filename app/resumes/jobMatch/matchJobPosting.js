@@ -21,7 +21,9 @@ function listEntryTexts({ heading, subheading, place, level, description, bullet
 }
 
 function getVisibleText(resume, entries) {
-  const { headline, contactDetails, sections } = getResumeContent(resume, entries);
+  const { headline, contactDetails, sections } = getResumeContent(resume, entries, {
+    hasContactLinks: false,
+  });
   const sectionTexts = sections.flatMap(({ kind, title, text, groups }) => [
     kind === 'custom' ? title : '',
     text,

@@ -11,16 +11,10 @@ const FALLBACK_WIDTHS = [
 ];
 const DEFAULT_FALLBACK_WIDTH = 1;
 
-const widthsByFace = {};
-
-function getCharacterWidths(face) {
-  widthsByFace[face] ??= new Map(
-    [...FONT_METRICS.characters].map((character, index) => [
-      character,
-      FONT_METRICS.advances[face][index],
-    ]),
-  );
-  return widthsByFace[face];
+// Every face lists its advances in the order of `characters`.
+const CHARACTER_INDEXES = new Map();
+for (const character of FONT_METRICS.characters) {
+  CHARACTER_INDEXES.set(character, CHARACTER_INDEXES.size);
 }
 
 function getFallbackWidth(character) {
@@ -31,9 +25,11 @@ function getFallbackWidth(character) {
 
 /** Returns the width of `text` in pixels. Kerning, which only large type has, is left out. */
 export function measureText(text, { face, size, letterSpacing }) {
-  const widths = getCharacterWidths(face);
+  const advances = FONT_METRICS.advances[face];
   let unitCount = 0;
-  for (const character of text) unitCount += widths.get(character) ?? getFallbackWidth(character);
+  for (const character of text) {
+    unitCount += advances[CHARACTER_INDEXES.get(character)] ?? getFallbackWidth(character);
+  }
   return (unitCount / UNITS_PER_EM + text.length * letterSpacing) * size;
 }
 

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -17,12 +18,14 @@ const SectionRow = ({ icon, iconColor, title, valueText, isOpen, onPress }) => (
     className="min-h-12 flex-row items-center gap-3 py-1.5 pl-4 pr-3"
   >
     <Icon name={icon} color={iconColor ?? (isOpen ? 'accent' : 'secondary')} />
-    <AppText variant="rowTitle" className="max-w-[65%]">
-      {title}
-    </AppText>
-    <AppText variant="subtitle" color="secondary" numberOfLines={1} className="flex-1 text-right">
-      {valueText}
-    </AppText>
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText variant="rowTitle" className="shrink">
+        {title}
+      </AppText>
+      <AppText variant="subtitle" color="secondary" numberOfLines={1} className="shrink">
+        {valueText}
+      </AppText>
+    </View>
     <Icon name={getChevron(isOpen)} />
   </Touchable>
 );

@@ -40,10 +40,19 @@ const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
             {dueDate.tone ? (
               <Badge {...dueDate} />
             ) : (
-              Boolean(dueDate.text) && <AppText variant="tag">{dueDate.text}</AppText>
+              Boolean(dueDate.text) && (
+                <AppText variant="tag" maxFontSizeMultiplier={1.4}>
+                  {dueDate.text}
+                </AppText>
+              )
             )}
             {Boolean(progress) && (
-              <AppText variant="metadata" color="secondary" numberOfLines={1}>
+              <AppText
+                variant="metadata"
+                color="secondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
                 {progress}
               </AppText>
             )}
