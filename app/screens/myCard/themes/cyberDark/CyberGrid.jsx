@@ -15,8 +15,8 @@ function buildGridPath(width, height) {
   return path;
 }
 
-/** The dark grid with a highlight in two corners. */
-const CyberGrid = ({ width, height }) => {
+/** The dark grid with a highlight in two corners, below the SVG elements `children`. */
+const CyberGrid = ({ width, height, children }) => {
   const id = useId();
   return (
     <Artwork width={width} height={height}>
@@ -45,6 +45,7 @@ const CyberGrid = ({ width, height }) => {
       />
       <Rect width={width} height={height} fill={`url(#${id}cyan)`} />
       <Rect width={width} height={height} fill={`url(#${id}purple)`} />
+      {children}
     </Artwork>
   );
 };

@@ -1,6 +1,5 @@
 import { Path } from 'react-native-svg';
 
-import Artwork from '../../card/Artwork';
 import CyberGrid from './CyberGrid';
 import { CYAN, MAGENTA } from './styles';
 
@@ -8,13 +7,10 @@ import { CYAN, MAGENTA } from './styles';
 const CyberSwatch = ({ size }) => {
   const center = `M${size / 2} ${size / 2}`;
   return (
-    <>
-      <CyberGrid width={size} height={size} />
-      <Artwork width={size} height={size}>
-        <Path d={`${center}m-11-5 8 5-8 5`} fill="none" stroke={CYAN} strokeWidth={2.4} />
-        <Path d={`${center}m1 8h11`} stroke={MAGENTA} strokeWidth={2.4} />
-      </Artwork>
-    </>
+    <CyberGrid width={size} height={size}>
+      <Path d={`${center}m-11-5 8 5-8 5`} fill="none" stroke={CYAN} strokeWidth={2.4} />
+      <Path d={`${center}m1 8h11`} stroke={MAGENTA} strokeWidth={2.4} />
+    </CyberGrid>
   );
 };
 

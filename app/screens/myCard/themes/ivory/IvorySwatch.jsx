@@ -2,14 +2,16 @@ import { View } from 'react-native';
 
 import FontLoader from '../../card/FontLoader';
 import Monogram from '../../card/Monogram';
-import IvoryBackground from './IvoryBackground';
 import { BRONZE, styles } from './styles';
 
+const SWATCH_COLOR = '#FAF5E9';
 const MONOGRAM_STYLE = { ...styles.monogram, fontSize: 13, lineHeight: 18, letterSpacing: 0 };
 
 const IvorySwatch = ({ size, monogram }) => (
-  <>
-    <IvoryBackground width={size} height={size} />
+  <View
+    className="items-center justify-center"
+    style={{ width: size, height: size, backgroundColor: SWATCH_COLOR }}
+  >
     <View
       className="h-8 w-8 items-center justify-center rounded-full border"
       style={{ borderColor: BRONZE }}
@@ -18,7 +20,7 @@ const IvorySwatch = ({ size, monogram }) => (
         <Monogram text={monogram} width={24} style={MONOGRAM_STYLE} />
       </FontLoader>
     </View>
-  </>
+  </View>
 );
 
 export default IvorySwatch;
