@@ -74,7 +74,13 @@ export const applicationSchema = z.looseObject({
   // The photo of `resumeCopy`. Image cleanup and backups see only top-level fields.
   photoUri: imagePath,
   // Set once the application is sent. `letterBlocks` is empty if it had no letter.
-  sent: createNullableSchema(z.looseObject({ letterBlocks: z.array(letterBlockSchema) })),
+  sent: createNullableSchema(
+    z.looseObject({
+      letterBlocks: z.array(letterBlockSchema),
+      // The job match at that time, if the posting had key terms.
+      termCounts: z.looseObject({ found: z.int().min(0), total: z.int().min(1) }).nullish(),
+    }),
+  ),
   unknownValues,
   ...versionShape,
 });

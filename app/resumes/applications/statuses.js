@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { APPLICATION_STATUSES } from '../../records/applicationSchemas';
 import { parseDate, toCalendarDate } from '../../utils/dates';
+import { matchJobPosting } from '../jobMatch/matchJobPosting';
+import { MAX_POSTING_LENGTH } from '../jobMatch/postingLimit';
 import { buildLetterBlocks } from './coverLetter';
 import { findStoredSource, getCopyFields, getSource, tailorResume } from './tailoring';
 
@@ -27,9 +29,20 @@ function getSentFields(application, source, date) {
   return { ...getCopyFields(source), sent: { letterBlocks } };
 }
 
+/** Returns the { found, total } key terms of the tailored resume, or null without any term. */
+function countTerms(application, source) {
+  const { jobPosting } = application;
+  if (!jobPosting || jobPosting.length > MAX_POSTING_LENGTH) return null;
+  const { resume, entries } = tailorResume(application, source);
+  const { foundTerms, missingTerms } = matchJobPosting(jobPosting, resume, entries);
+  const total = foundTerms.length + missingTerms.length;
+  return total > 0 ? { found: foundTerms.length, total } : null;
+}
+
 /**
  * Returns the changes that set the status. The first status that implies sending freezes the
- * documents, on `paperSize` unless the resume has its own. Going back to Saved releases them.
+ * match and the documents, on `paperSize` unless the resume has its own. Going back to Saved
+ * releases them.
  */
 export function getStatusChanges(application, storedSource, { status, date, paperSize }) {
   const laterStatuses = APPLICATION_STATUSES.slice(APPLICATION_STATUSES.indexOf(status) + 1);
@@ -45,7 +58,9 @@ export function getStatusChanges(application, storedSource, { status, date, pape
   const source = getSource(application, storedSource);
   if (application.sent || !impliesSent(status) || !source) return changes;
   const resume = { ...source.resume, paperSize: source.resume.paperSize ?? paperSize ?? null };
-  return { ...changes, ...getSentFields(application, { ...source, resume }, date) };
+  const fields = getSentFields(application, { ...source, resume }, date);
+  const sent = { ...fields.sent, termCounts: countTerms(application, source) };
+  return { ...changes, ...fields, sent };
 }
 
 /** Freezes each application of a backup whose status says that it was sent, but has no copy. */

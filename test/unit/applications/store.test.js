@@ -40,6 +40,14 @@ const readSectionIds = (store) => readContent(store).sections.map(({ id }) => id
 const findEntry = (store, heading) =>
   store.getState().resumeEntries.find((entry) => entry.heading === heading);
 
+test('sending stores the job match of the tailored resume', async () => {
+  const jobPosting = 'Requirements:\n- Figma\n- Python';
+  const { store, id } = await createStoreWithApplication({ jobPosting });
+  await store.actions.setApplicationItemHidden(id, findEntry(store, 'Figma').id, false);
+  await store.actions.setApplicationStatus(id, APPLIED);
+  expect(store.getState().applications[0].sent.termCounts).toEqual({ found: 1, total: 2 });
+});
+
 describe('an unsent application', () => {
   test('stores none of its resume’s text', async () => {
     const { store } = await createStoreWithApplication();

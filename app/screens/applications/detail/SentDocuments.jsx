@@ -18,15 +18,17 @@ function describeLaterChange(storedResume, source) {
 
 const SentDocuments = ({ application, storedResume, source, documents, onOpen }) => {
   const { resume, letter } = documents;
-  // The posting is read after the screen's first frame.
-  const posting = useDeferredValue(application.jobPosting, '');
-  const { foundTerms, termCount } = useJobMatch(posting, resume.resume, resume.entries);
+  const { termCounts } = application.sent;
+  // Without stored counts, the posting is read after the screen's first frame.
+  const posting = useDeferredValue(termCounts ? '' : application.jobPosting, '');
+  const match = useJobMatch(posting, resume.resume, resume.entries);
+  const { found, total } = termCounts ?? { found: match.foundTerms.length, total: match.termCount };
   const { applied } = application.statusDates;
   const title = applied ? `Sent ${formatDay(applied)}` : 'Sent';
   const details = joinNonEmpty(
     [
       letter ? 'Letter and resume' : 'Resume',
-      termCount > 0 && `${foundTerms.length} of ${formatCount(termCount, 'term')} matched`,
+      total > 0 && `${found} of ${formatCount(total, 'term')} matched`,
     ],
     '\n',
   );
