@@ -1,5 +1,6 @@
+import { yieldToEventLoop } from '../utils/timeSlices';
 import { findOutlineFault, flagCutFields, isLineCut } from './checkOutline';
-import { classifyLines } from './fields/classifyLines';
+import { classifyLines, loadVocabulary } from './fields/classifyLines';
 import { getSize, isConvex } from './geometry';
 import { createImageView } from './imageView';
 import { writeTemporaryJpeg } from './importPhoto';
@@ -85,6 +86,7 @@ export async function readCard(services, photo) {
       encodeCard(layOutCard(photo.corners, firstLines)),
     ),
     decodeQrCodes(photo.image, photo.corners),
+    yieldToEventLoop().then(loadVocabulary),
   ]);
   const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
     isLineCut(photo, line.corners) ? { ...line, isCut: true } : line,

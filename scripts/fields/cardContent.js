@@ -204,7 +204,7 @@ function writeCompany(writer, isShop) {
   return { heading: [...logo, ...tagline], smallPrint };
 }
 
-/** Returns { locale, blocks } of an invented card, where each of the named `blocks` is a Row[]. */
+/** Returns the blocks of an invented card by name, each a Row[]. */
 export function createCardContent(random) {
   const writer = createWriter(random);
   const { expandRule, sampleRows } = writer;
@@ -263,5 +263,5 @@ export function createCardContent(random) {
   random
     .pickItem([blocks.address, blocks.contacts, blocks.person, blocks.heading])
     .push(...registration);
-  return { locale: writer.locale, blocks };
+  return blocks;
 }

@@ -1,22 +1,19 @@
 import { chooseValues } from '../../app/scanning/fields/choice/chooseValues';
 import { TEXT_FIELDS, listCandidates } from '../../app/scanning/fields/choice/listCandidates';
-import { parseLines } from '../../app/scanning/fields/classifyLines';
+import { createContext, parseLines } from '../../app/scanning/fields/classifyLines';
 import { describeCard } from '../../app/scanning/fields/labelling/describeCard';
-import {
-  LABELS,
-  addLabelFeatures,
-  predictLabels,
-} from '../../app/scanning/fields/labelling/labelSegments';
-import { applySoftmax, computeOutputs } from '../../app/scanning/fields/labelling/network';
+import { addLabelFeatures, predictLabels } from '../../app/scanning/fields/labelling/labelSegments';
+import { LABELS, applySoftmax, computeOutputs } from '../../app/scanning/fields/labelling/network';
 import { listBoundaries, splitFields } from '../../app/scanning/fields/labelling/splitFields';
 import { describeRisks } from '../../app/scanning/fields/review/reviewChoices';
 import { filterByKind } from '../../app/scanning/fields/segments/splitSegments';
 import { createRandom } from '../../dev/cards/random';
-import { FOLD_COUNT } from './examples';
+import { FOLD_COUNT, isReal } from './examples';
+import { fitWordNetworks } from './fitWordNetworks';
 import { isFieldBoundary, evaluateChoice, listTargetCandidates, listTargetLabels } from './targets';
 import { createTrainer } from './trainNetwork';
 
-// A network first learns from the generated cards, for `epochCount` passes. Each fold's copy then
+// A network first learns from the invented cards, for `epochCount` passes. Each fold's copy then
 // makes `realEpochCount` passes over the other folds' real cards, as `realShare` of its samples.
 const LINEAR_MODEL = {
   hiddenCount: 0,
@@ -34,19 +31,19 @@ const STAGES = {
     ...LINEAR_MODEL,
     hiddenCount: 40,
     outputCount: LABELS.length,
-    dropout: 0.2,
+    dropout: 0.3,
     epochCount: 6,
     realEpochCount: 12,
     realShare: 0.4,
   },
-  field: LINEAR_MODEL,
+  field: { ...LINEAR_MODEL, hiddenCount: 12, dropout: 0.25, learningRate: 0.005 },
   risk: {
     ...LINEAR_MODEL,
     minFeatureCount: 3,
     dropout: 0,
     learningRate: 0.05,
     realEpochCount: 40,
-    realShare: 1,
+    realShare: 0.5,
   },
 };
 
@@ -62,16 +59,18 @@ const createBinarySamples = (features, isPositive) =>
 function fitNetworks(samples, options, random) {
   const { learningRate, epochCount, realEpochCount, realShare } = options;
   const trainer = createTrainer(samples, options, random);
-  const generatedSamples = samples.filter(({ fold }) => fold === undefined);
-  const pickGenerated = () => random.pickItem(generatedSamples);
-  const initialWeights = trainer.train(trainer.createWeights(), pickGenerated, {
-    stepCount: epochCount * generatedSamples.length,
+  const inventedSamples = samples.filter(({ example }) => !isReal(example));
+  const pickInvented = () => random.pickItem(inventedSamples);
+  const initialWeights = trainer.train(trainer.createWeights(), pickInvented, {
+    stepCount: epochCount * inventedSamples.length,
     learningRate,
   });
   const weightsByFold = Array.from({ length: FOLD_COUNT }, (_, excludedFold) => {
-    const realSamples = samples.filter(({ fold }) => fold !== undefined && fold !== excludedFold);
+    const realSamples = samples.filter(
+      ({ example }) => isReal(example) && example.fold !== excludedFold,
+    );
     const pickSample = () =>
-      random.getBoolean(realShare) ? random.pickItem(realSamples) : pickGenerated();
+      random.getBoolean(realShare) ? random.pickItem(realSamples) : pickInvented();
     const schedule = {
       stepCount: (realEpochCount * realSamples.length) / realShare,
       learningRate: learningRate / 2,
@@ -87,8 +86,8 @@ function fitNetworks(samples, options, random) {
 /** Prints the cross-validated log loss of the stage `name`, by which its options were chosen. */
 function printLoss(name, samples, weightsByFold) {
   const losses = samples
-    .filter(({ fold }) => fold !== undefined)
-    .map(({ inputs, targets, fold }) => {
+    .filter(({ example }) => isReal(example))
+    .map(({ inputs, targets, example: { fold } }) => {
       const outputs = inputs.flatMap((features) =>
         computeOutputs(weightsByFold[fold][name], features),
       );
@@ -104,19 +103,19 @@ function printLoss(name, samples, weightsByFold) {
  * learned from its fold. Returns the weights without each fold, and last the weights to ship.
  */
 export function fitWeights(examples, seed) {
-  const weightsByFold = Array.from({ length: FOLD_COUNT + 1 }, () => ({}));
+  const weightsByFold = fitWordNetworks(createRandom(seed)).map((words) => ({ words }));
   let items = examples.map((example) => ({
     example,
-    weights: weightsByFold[example.fold ?? FOLD_COUNT],
+    weights: weightsByFold[example.fold],
     ...parseLines(example.lines),
   }));
   const extendItems = (getProperties) => {
     items = items.map((item) => ({ ...item, ...getProperties(item) }));
   };
   const fitStage = (name, options, listSamples) => {
-    const samples = items.flatMap((item) =>
-      listSamples(item).map((sample) => ({ ...sample, fold: item.example.fold })),
-    );
+    const samples = items
+      .filter(({ example }) => options === STAGES.risk || !example.isValidation)
+      .flatMap((item) => listSamples(item).map((sample) => ({ ...sample, example: item.example })));
     fitNetworks(samples, options, createRandom(`${seed} ${name}`)).forEach((network, fold) => {
       weightsByFold[fold][name] = network;
     });
@@ -130,6 +129,7 @@ export function fitWeights(examples, seed) {
       ),
     }));
 
+  extendItems(({ segments, weights }) => ({ context: createContext(segments, weights) }));
   fitStage('split', STAGES.split, ({ example, segments, context }) =>
     filterByKind(segments, 'text').flatMap((segment) =>
       listBoundaries(segment.text, context).flatMap((boundary) =>
@@ -161,18 +161,25 @@ export function fitWeights(examples, seed) {
     });
   }
 
-  // Generated cards are easier than real ones, so their risks would be too low.
-  items = items.filter(({ example }) => example.source !== 'generated');
+  // The risks of the cards that the networks have learned from would be too low.
+  items = items.filter(({ example }) => isReal(example) || example.isValidation);
   extendItems(({ example, card, labelling, weights }) => {
     const choices = chooseValues(card, labelling, weights);
     const risks = describeRisks({ card, labelling, choices });
     return { risks: risks.map((risk) => ({ ...risk, ...evaluateChoice(example, risk, choices) })) };
   });
-  fitStage('choiceRisk', STAGES.risk, ({ risks }) =>
-    risks.flatMap((risk) => createBinarySamples(risk.choiceFeatures, risk.isWrong)),
+  // Invented cards have their own error rate, which this feature keeps out of the bias.
+  const markInvented = (features, example) =>
+    features && { ...features, invented: !isReal(example) };
+  fitStage('choiceRisk', STAGES.risk, ({ risks, example }) =>
+    risks.flatMap((risk) =>
+      createBinarySamples(markInvented(risk.choiceFeatures, example), risk.isWrong),
+    ),
   );
-  fitStage('readingRisk', STAGES.risk, ({ risks }) =>
-    risks.flatMap((risk) => createBinarySamples(risk.readingFeatures, risk.isMisread)),
+  fitStage('readingRisk', STAGES.risk, ({ risks, example }) =>
+    risks.flatMap((risk) =>
+      createBinarySamples(markInvented(risk.readingFeatures, example), risk.isMisread),
+    ),
   );
   return weightsByFold;
 }

@@ -1,21 +1,20 @@
+import { parseRow } from '../../dev/cards/designs/parseDesign';
 import { createExpander } from './grammar';
 
-// grammar/hardCases.txt lists short cards that differ from a common kind in one detail. A row is
-// large after "# " and medium after "## ", an empty row starts a block, and "{label:text}" is a part.
+// grammar/hardCases.txt lists short cards that differ from a common kind in one detail. Its rows
+// are written as a design's, and an empty row starts a block.
 
 const SCALES = { '# ': 2.1, '## ': 1.4, '': 1 };
 const BLOCK_NAMES = ['heading', 'person', 'address'];
 
-function parseRow(rowText, random) {
-  const [, marker, markup] = /^(#{1,2} |)(.*)/.exec(rowText);
-  const parts = [...markup.matchAll(/\{(\w+(?::other)?):([^}]*)\}|[^{]+/g)].map(
-    ([text, label, value]) => {
-      if (!label) return { text, label: '' };
-      const isLink = label === 'email' || label === 'website';
-      return { text: isLink ? value.toLowerCase().replace(/[^a-z.@]/g, '') : value, label };
-    },
-  );
-  return { parts, scale: SCALES[marker] * (marker ? random.getNumber(0.85, 1.15) : 1) };
+function createRow(rowText, random) {
+  const { marker, parts } = parseRow(rowText);
+  const formatPart = ({ text, label }) => {
+    const isLink = label === 'email' || label === 'website';
+    return { text: isLink ? text.toLowerCase().replace(/[^a-z.@]/g, '') : text, label };
+  };
+  const scale = SCALES[marker] * (marker ? random.getNumber(0.85, 1.15) : 1);
+  return { parts: parts.map(formatPart), scale };
 }
 
 /** Returns the same as `createCardContent`. */
@@ -25,11 +24,11 @@ export function createHardCase(random) {
   const blocks = Object.fromEntries(
     BLOCK_NAMES.map((name, index) => [
       name,
-      blockTexts[index]?.split('//').map((rowText) => parseRow(rowText, random)) ?? [],
+      blockTexts[index]?.split('//').map((rowText) => createRow(rowText, random)) ?? [],
     ]),
   );
   const contacts = Array.from({ length: random.getInteger(0, 3) }, () =>
-    parseRow(`{phone:${expandRule('phone')}}`, random),
+    createRow(`{phone:${expandRule('phone')}}`, random),
   );
-  return { locale: 'hardCases', blocks: { ...blocks, contacts, extras: [], junk: [] } };
+  return { ...blocks, contacts, extras: [], junk: [] };
 }

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { formatValue } from '../../app/scanning/fields/choice/formatValue';
 import { TEXT_FIELDS } from '../../app/scanning/fields/choice/listCandidates';
-import { LABELS } from '../../app/scanning/fields/labelling/labelSegments';
+import { LABELS } from '../../app/scanning/fields/labelling/network';
 import { foldText } from '../../app/utils/text';
 import { getValueKeys } from '../../dev/cards/designs/scoreScan';
 
@@ -12,9 +12,9 @@ const MAX_MISREAD_RATIO = 0.15;
 const UNSCORED_LABELS = ['department', 'logo', 'other'];
 
 const toLetters = (text) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
-const isScanned = ({ source }) => source === 'photo' || source === 'design';
+const isScanned = ({ source }) => ['photo', 'reducedPhoto', 'scannedDesign'].includes(source);
 
-function normalizeLabel(label) {
+export function normalizeLabel(label) {
   const [name] = label.replace('otherAddress', 'address').split(':');
   return LABELS.includes(name) ? name : 'other';
 }
@@ -120,7 +120,7 @@ export function listTargetCandidates(example, fieldName, candidates) {
     if (!(fieldName in example.expected)) return false;
     if (segments.length === 0) return !example.expected[fieldName];
     if (
-      example.source === 'generated' &&
+      example.lines[0].parts &&
       toLetters(texts.join('')) === toLetters(example.expected[fieldName])
     ) {
       return true;

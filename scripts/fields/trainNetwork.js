@@ -14,11 +14,10 @@ const RARE_FEATURE_SHARE = 0.2;
 const MAX_STEP_SCALE = 4;
 // A dropout mask is a random window of one long mask.
 const DROPOUT_OFFSET_COUNT = 2 ** 16;
-const WEIGHT_PRECISION = 100;
 
 /** Returns a trainer for the Network of one stage, with the features that `samples` use. */
 export function createTrainer(samples, options, random) {
-  const { hiddenCount, outputCount, minFeatureCount, dropout } = options;
+  const { hiddenCount, outputCount, minFeatureCount, dropout, decimalCount = 2 } = options;
   const rowLength = hiddenCount + outputCount;
   const featureCounts = new Map([['bias', Infinity]]);
   for (const features of samples.flatMap(({ inputs }) => inputs)) {
@@ -135,9 +134,8 @@ export function createTrainer(samples, options, random) {
 
     toNetwork(weights) {
       const getRow = (offset, length) =>
-        Array.from(
-          weights.subarray(offset, offset + length),
-          (weight) => Math.round(weight * WEIGHT_PRECISION) / WEIGHT_PRECISION,
+        Array.from(weights.subarray(offset, offset + length), (weight) =>
+          Number(weight.toFixed(decimalCount)),
         );
       return {
         hiddenCount,

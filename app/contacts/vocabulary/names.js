@@ -9,8 +9,8 @@ export const HONORIFICS = createTermSet(`
   assist em emer hajah hjh haji datin puan encik cik khun inform psych volksw chem biol math bw ew
   techn rabbi reverend judge cdr lcdr cpt brig amb atty ogr gor ars uz dyt psk mim muh mak smmm mec
   psic arqta abg abog econ mtr ths pgs gs
-  stom wet drg
-  rt
+  stom wet drg rt maitre cllr revd ks kan mmag lcdo lcda kpt podinsp nadkom vaidya thiru tmt selvi rtn
+  gen ssg sfc msg cpl adm wg gp pastor imam
   pd apl hna pbro д_р проф доц инж δρ
 `);
 
@@ -18,7 +18,7 @@ export const HONORIFICS = createTermSet(`
 export const AMBIGUOUS_HONORIFICS = createTermSet(`
   er ar ca eng sri me pr sr med nat pol phil mag dent col hon op av doc ir arch rag sig ts bc hab
   em inform psych chem biol math bw ew techn judge brig amb gor ars uz mim mak muh mec econ gs cik
-  assist lek wet
+  assist lek wet kan gen wg gp selvi vaidya thiru pastor imam
 `);
 
 /** Degrees and professional certifications that follow a name. */
@@ -34,7 +34,7 @@ export const POST_NOMINALS = createTermSet(`
   atc cscs rdn rph lac lpcc ncc bcba cism ccna ccnp ccie mcse itil csm cmp cae cfre cha chme shrm
   lutcf ricp cima crpc aif sior cpsm aicp asla ncarb iida pls eit msp mkom mpd mkes mhum spsi ssi
   ssos apt usaf usn usmc ret
-  mp jp ктн дмн кмн кэн дтн
+  mp jp tep dme dce dee mnse vsm avsm retd pgdip bhsc bpharm mpharm dpharm amie mie fie ктн дмн кмн кэн дтн
 `);
 
 export const NAME_PARTICLES = createTermSet(`

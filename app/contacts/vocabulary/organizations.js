@@ -41,7 +41,8 @@ export const PROVIDER_STEMS = createTermSet(`
   fastwebnet pec wp o2 onet op interia poczta gazeta tlen vp neostrada mynet ttmail superonline
   yandex seznam centrum volny freemail telia online rediffmail rediff vsnl sify bsnl dataone qq
   foxmail 163 126 139 sina sohu yeah aliyun hinet netvigator naver daum hanmail nate singnet
-  streamyx wix wixsite wordpress blogspot weebly squarespace tumblr linktr bit goo wa
+  streamyx wix wixsite wordpress blogspot weebly squarespace tumblr linktr bit goo wa vimeo etsy
+  soundcloud bandcamp calendly flickr myspace deviantart artstation yelp booksy nic google
 `);
 
 /** Local parts of email addresses that belong to an organization and not to a person. */

@@ -5,19 +5,31 @@ import { labelSegments } from './labelling/labelSegments';
 import { listLinkNames } from './labelling/linkFeatures';
 import { splitFields } from './labelling/splitFields';
 import { createTextDescriber } from './labelling/textFeatures';
+import { scoreSpelling } from './repair/languageModel';
 import { repairLines } from './repair/repairLines';
 import { reviewChoices } from './review/reviewChoices';
 import { createSegments } from './segments/createSegments';
 import { findValues } from './values/findValues';
+import { getTermTags, isAccentedSpelling } from './vocabulary/lexicon';
 import FITTED_WEIGHTS from './weights.json';
+
+/** Indexes the word lists, which the first card would otherwise wait for. */
+export function loadVocabulary() {
+  getTermTags('');
+  isAccentedSpelling('');
+  scoreSpelling('a', '', '');
+}
 
 /** Runs the stages that need no weights: repair, reading order and the parsers. */
 export function parseLines(lines) {
   const lineSegments = createSegments(repairLines(lines));
-  const segments = findValues(lineSegments);
-  const context = { describeText: createTextDescriber(), linkNames: listLinkNames(segments) };
-  return { lineSegments, segments, context };
+  return { lineSegments, segments: findValues(lineSegments) };
 }
+
+export const createContext = (segments, weights) => ({
+  describeText: createTextDescriber(weights.words),
+  linkNames: listLinkNames(segments),
+});
 
 function listLineValues(lines, segments, choices) {
   const pathsBySegment = new Map(
@@ -41,7 +53,8 @@ function listLineValues(lines, segments, choices) {
  * @returns {import('./shapes').Classification}
  */
 export function classifyLines(lines, weights = FITTED_WEIGHTS) {
-  const { lineSegments, segments, context } = parseLines(lines);
+  const { lineSegments, segments } = parseLines(lines);
+  const context = createContext(segments, weights);
   const card = describeCard(splitFields(segments, context, weights.split), context);
   const labelling = labelSegments(card, weights);
   const choices = chooseValues(card, labelling, weights);

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { scanFile } from '../../node/scanFile';
 import { createRandom } from '../random';
 import { renderCardPhoto } from '../renderCardPhoto';
-import { parseDesign } from './parseDesign';
+import { createDesignCard } from './createDesignCard';
+import { listExpectedValues, readDesigns } from './parseDesign';
 
 const BACKGROUNDS = ['desk', 'lightDesk', 'keyboard', 'clutter'];
 
@@ -21,20 +20,23 @@ function createScene(seed) {
   };
 }
 
-/**
- * Renders each design of `setName`.txt as a photo and scans it.
- * Returns [{ expected, alternatives, scan }], where `scan` is the result of `readCard`.
- */
-export async function scanDesigns(setName, services) {
-  const designTexts = readFileSync(path.join(__dirname, `${setName}.txt`), 'utf8').split('===\n');
+/** Resolves to the result of `readCard` for a JPEG. */
+export async function scanBytes(services, jpegBytes) {
   const photoUri = services.files.getCacheUri('design.jpg');
+  await services.files.writeBytes(photoUri, jpegBytes);
+  return (await scanFile(services, photoUri)).scan;
+}
+
+/** Renders each design in `fileName` as a photo, and resolves to [{ expected, alternatives, scan }]. */
+export async function scanDesigns(fileName, services) {
   const results = [];
-  for (const [index, designText] of designTexts.entries()) {
-    const { card, expected, alternatives } = parseDesign(designText, index);
-    const photoBytes = await renderCardPhoto({ card, ...createScene(index + 1) });
-    await services.files.writeBytes(photoUri, photoBytes);
-    const { scan } = await scanFile(services, photoUri);
-    results.push({ expected, alternatives, scan });
+  for (const [index, blocks] of readDesigns(fileName).entries()) {
+    const card = createDesignCard(blocks, index);
+    const scan = await scanBytes(
+      services,
+      await renderCardPhoto({ card, ...createScene(index + 1) }),
+    );
+    results.push({ ...listExpectedValues(blocks.flatMap(({ rows }) => rows)), scan });
   }
   return results;
 }

@@ -73,3 +73,7 @@ test('a university is preferred to its center', () => {
   ];
   expect(readCompany(rows)).toBe('Eastmoor University');
 });
+
+test('a domain that is printed as a wordmark is the company', () => {
+  expect(readCompany(['# tidewell.pl', '', 'ul. Lipowa 4, 15-001 Białystok'])).toBe('tidewell.pl');
+});

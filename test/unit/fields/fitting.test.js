@@ -1,5 +1,6 @@
 import { predictProbability } from '../../../app/scanning/fields/labelling/network';
 import { createRandom } from '../../../dev/cards/random';
+import { listDesigns } from '../../../scripts/fields/designs';
 import { generateCard } from '../../../scripts/fields/generateCard';
 import { createTrainer } from '../../../scripts/fields/trainNetwork';
 
@@ -14,6 +15,11 @@ test('a seed always gives the same card', () => {
 test('generated cards hold no unexpanded grammar', () => {
   const lines = Array.from({ length: CARD_COUNT }, (_, seed) => generateCard(seed).lines).flat();
   expect(lines.filter(({ text }) => /[<>{}^%]|undefined/.test(text))).toEqual([]);
+});
+
+test('the training designs hold no unparsed markup', () => {
+  const texts = listDesigns().flatMap((design) => design.texts);
+  expect(texts.filter((text) => /[{}]|^@\w+-(?:left|center|half|right)$/.test(text))).toEqual([]);
 });
 
 test('a trained network predicts an exclusive or', () => {

@@ -114,3 +114,34 @@ test('does not take the state of Washington for a WhatsApp label', () => {
 test('does not read the office label "(O)" as a trunk prefix', () => {
   expect(classifyRows(['(O) 0281-2555014']).phones).toEqual(['0281-2555014']);
 });
+
+test.each(['206-555-0101 • nora@example.org', 'nora@example.org | 206-555-0101'])(
+  'an email address is no label of the number in "%s"',
+  (row) => {
+    expect(classifyRows([row]).phones).toEqual(['206-555-0101']);
+  },
+);
+
+test.each([
+  ['Phone: 555012, 555013', ['555012', '555013']],
+  ['55-50-12', ['55-50-12']],
+  ['Office: 804-806, Lake Tower', []],
+  ['D.No. 55-50-12, Lake Road', []],
+])('reads the six-digit numbers of "%s" as %j', (row, phones) => {
+  expect(classifyRows([row]).phones).toEqual(phones);
+});
+
+test.each(['Phone: 206 555 0101 (4 lines)', '24/7 206 555 0101'])(
+  'leaves the other digits of "%s" out of the number',
+  (row) => {
+    expect(classifyRows([row]).phones).toEqual(['206 555 0101']);
+  },
+);
+
+test('reads a number in Han numerals', () => {
+  expect(classifyRows(['電話 〇三ー五五五〇ー一二三四']).phones).toEqual(['03-5550-1234']);
+});
+
+test('does not read a post box and a postcode as a number', () => {
+  expect(classifyRows(['Postfach 10 55 50 · 44714 Bochum']).phones).toEqual([]);
+});

@@ -78,3 +78,11 @@ test.each([
 ])('on a card with "%s", reads %s as %s', (otherRow, row, text) => {
   expect(readText(row, otherRow)).toBe(text);
 });
+
+test('chooses the runner-up with the likelier spelling in a word that no list holds', () => {
+  expect(readText('Zelvanta Hydro{q|p}onics')).toBe('Zelvanta Hydroponics');
+});
+
+test('keeps a rare spelling that was read with confidence', () => {
+  expect(readText('Hydro{q||p}onics')).toBe('Hydroqonics');
+});

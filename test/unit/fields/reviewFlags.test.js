@@ -30,6 +30,12 @@ test('a card with a marked field is not ready', () => {
   expect(classify([...CLEAR_ROWS, 'sales@tid']).isReady).toBe(false);
 });
 
+test('marks the riskiest field of a card whose small risks add up', () => {
+  const lines = createColumn(CLEAR_ROWS).map((line) => ({ ...line, minConfidence: 0.86 }));
+  const { fieldEvidence, flaggedFields } = classifyLines(lines);
+  expect(flaggedFields.map((path) => fieldEvidence[path].risk < 0.2)).toEqual([true]);
+});
+
 test('a card with neither a name nor a company is not ready', () => {
   expect(classify(['+44 20 7946 0321']).fieldEvidence.fullName.reason).toBe('missing');
 });
@@ -134,4 +140,15 @@ test("two people's cards are not one card", () => {
   const otherRows = ['# Martin Okafor', 'Engineer', '', '+44 20 7946 0555', 'martin@example.com'];
   const lines = [...createColumn(CLEAR_ROWS), ...createColumn(otherRows, { x: 700 })];
   expect(classifyLines(lines).fieldEvidence.fullName.reason).toBe('multipleCards');
+});
+
+test('joins and marks an email address with a space in its local part', () => {
+  expect(classify([...CLEAR_ROWS, 'tr ade@tidewell.com'])).toMatchObject({
+    fields: { emails: ['nora@tidewell.com', 'trade@tidewell.com'] },
+    flaggedFields: ['emails.1'],
+  });
+});
+
+test('does not mark a number that may lack a space', () => {
+  expect(getFlags([...CLEAR_ROWS, 'Mobile +44 7700 90{0|0 }123'])).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { parsePersonName } from '../../../contacts/personName';
 import { extractDigits } from '../../../utils/text';
 import { sortByLabel } from '../labelling/labelSegments';
 import { describeLinkMatches } from '../labelling/linkFeatures';
+import { getBodySize } from '../segments/layout';
 import { filterByKind } from '../segments/splitSegments';
 import { rankWebsites } from '../values/websites';
 import { getScript } from '../vocabulary/words';
@@ -19,6 +20,7 @@ import { formatValue } from './formatValue';
  */
 
 const MIN_PRINTED_COMPANY_PROBABILITY = 0.1;
+const MIN_WORDMARK_SIZE_RATIO = 1.5;
 const MIN_ALTERNATE_NAME_PROBABILITY = 0.2;
 const MIN_PERSONAL_STEM_COVERAGE = 0.8;
 const LIST_FIELDS = {
@@ -43,8 +45,8 @@ function groupByValue(segments, getKey) {
   return [...candidatesByKey.values()];
 }
 
-/** A card with its own domain has a company: a less likely line, or else "Blue Harbor" for blue-harbor.com. */
-function addDomainCompany(textFields, { stems }) {
+/** A card with its own domain has a company: a less likely line, a domain that is printed as its wordmark, or else "Blue Harbor" for blue-harbor.com. */
+function addDomainCompany(textFields, { segments: cardSegments, linkNames: { stems } }) {
   const { company, fullName } = textFields;
   const isPersonal = (stem) => {
     const matches = describeLinkMatches(fullName[0].value, { localParts: [], stems: [stem] });
@@ -60,7 +62,10 @@ function addDomainCompany(textFields, { stems }) {
       !segments.some((segment) => usedSegments.includes(segment)),
   );
   const value = stem.replace(/-/g, ' ').replace(/(?<=^| )./g, (letter) => letter.toUpperCase());
-  const chosen = printed ?? { value, segments: [], probability: 0 };
+  const wordmark = filterByKind(cardSegments, 'website').find(
+    ({ isBare, size }) => isBare && size > MIN_WORDMARK_SIZE_RATIO * getBodySize(cardSegments),
+  );
+  const chosen = printed ?? { value: wordmark?.text ?? value, segments: [], probability: 0 };
   return [chosen, ...company.filter((candidate) => candidate !== chosen)];
 }
 
@@ -101,7 +106,7 @@ export function chooseValues(card, labelling, weights) {
   const websites = rankWebsites(filterByKind(card.segments, 'website'), emails);
   const candidatesByField = {
     ...textFields,
-    company: addDomainCompany(textFields, card.linkNames),
+    company: addDomainCompany(textFields, card),
     alternateName: findAlternateName(labelling, textFields),
     website: groupByValue(websites, String),
   };

@@ -4,10 +4,10 @@ import { foldText } from '../../../utils/text';
 import { getTermTags } from '../vocabulary/lexicon';
 import { getScript, isUppercase, splitWords } from '../vocabulary/words';
 
-const HEADING_PATTERN = /^[\p{L} .&/()]{2,30}:[ -]*(?=.{10})/u;
+const HEADING_PATTERN = /^[\p{L} .&/()-]{2,30}\d? ?:[ -]*(?=.{10})|^\p{L}{2,6} ?(?=〒)/u;
 // A badge number, and titles that look like initials or words but precede a name of three words
 const UNLISTED_AFFIX_PATTERN =
-  / ?#\d+$|[®™]|^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.|BS\.) ?(?=\p{L}{2,} \S{2,} \S{2})|^\p{Ll}{2,}\. (?=\p{Lu}\S+ \p{Lu})/gu;
+  / ?#\d+$|[®™]|^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.|(?:(?:Th?S|BS|DS|KTS)\. ?)+(?:BS|CKII?)?|C[AS] ) ?(?=\p{L}{2,} \S{2,} \S{2})|^(?:\p{Ll}{2,}\. |[Ддм]-?р )+(?=\p{Lu}\S+ \p{Lu})/gu;
 const ADDRESS_TAGS = ['street', 'ambiguousStreet', 'unit', 'postal'];
 const LETTER_SPACED_NAME_PATTERN =
   /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$|^(?:[\uac00-\ud7af] ?){2,3}$|^[\u4e00-\u9fff]{1,2}(?: [\u4e00-\u9fff]{1,2}){2}$/;

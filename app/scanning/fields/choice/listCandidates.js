@@ -118,6 +118,8 @@ export function listCandidates(card, labelling, fieldName) {
       scriptShare: ownFeatures[0].scriptShare,
       latinShare: card.describeText(text)['script:latin'] ? card.features.latinShare - 1 : 0,
       uncertainty: Math.max(...ownFeatures.map(({ uncertainty }) => uncertainty)),
+      firstCoverage: ownFeatures[0]['stem:coverage'],
+      lastCoverage: segments.length > 1 && ownFeatures.at(-1)['stem:coverage'],
       allWordsRepeated: ownFeatures.every(({ allWordsRepeated }) => allWordsRepeated),
     });
     // Two addresses or titles in a row have a part twice.

@@ -1,20 +1,12 @@
 import { DIRECTIONS } from './describeCard';
-import { addFeatures, applySoftmax, computeOutputs } from './network';
-
-export const LABELS = ['name', 'title', 'department', 'company', 'logo', 'address', 'other'];
+import { LABELS, addFeatures, predictLabel } from './network';
 
 /** @typedef {Map<Segment, Object<string, number>>} Labelling Each label's probability, by segment. */
 
 /** @returns {Labelling} */
 export function predictLabels(featuresBySegment, network) {
   return new Map(
-    [...featuresBySegment].map(([segment, features]) => {
-      const probabilities = applySoftmax(computeOutputs(network, features));
-      return [
-        segment,
-        Object.fromEntries(LABELS.map((label, index) => [label, probabilities[index]])),
-      ];
-    }),
+    [...featuresBySegment].map(([segment, features]) => [segment, predictLabel(network, features)]),
   );
 }
 

@@ -66,3 +66,9 @@ export function describeLinkMatches(text, { localParts, stems }) {
   for (const stem of stems) addMatchFeatures(features, 'stem:', words, toLetters(stem));
   return features;
 }
+
+/** Returns the greatest share of a local part or a domain stem that the words of `text` spell. */
+export function getLinkCoverage(text, linkNames) {
+  const matches = describeLinkMatches(text, linkNames);
+  return Math.max(matches['stem:coverage'] ?? 0, matches['localPart:coverage'] ?? 0);
+}

@@ -8,6 +8,8 @@ import { clamp } from '../../../utils/numbers';
  *   unit and then for each output. The feature `bias` is always 1.
  */
 
+export const LABELS = ['name', 'title', 'department', 'company', 'logo', 'address', 'other'];
+
 /** Returns the outputs of `network` for `features`. Features that it lacks are ignored. */
 export function computeOutputs({ hiddenCount, inputWeights, outputWeights }, features) {
   const sums = [...inputWeights.bias];
@@ -36,6 +38,12 @@ export function applySoftmax(scores) {
 /** Returns the probability that a `network` with one output gives `features`. */
 export const predictProbability = (network, features) =>
   1 / (1 + Math.exp(-computeOutputs(network, features)[0]));
+
+/** Returns the probability of each of LABELS, which are the outputs of `network`. */
+export function predictLabel(network, features) {
+  const probabilities = applySoftmax(computeOutputs(network, features));
+  return Object.fromEntries(LABELS.map((label, index) => [label, probabilities[index]]));
+}
 
 /** Returns the log odds of `probability`, scaled to about -1.5…1.5 for use as a feature. */
 export function scaleLogOdds(probability) {

@@ -7,10 +7,11 @@ import { addFeatures, predictProbability } from './network';
 // A line can hold several fields, as "Name, Title" and "Company | Street" do.
 
 const MAX_LINE_LENGTH = 120;
+const MAX_ADDRESS_SCORE = 1.6;
 const MAX_SPACED_WORD_COUNT = 8;
 const SEPARATOR_PATTERN = new RegExp(
   [
-    String.raw` ?[|•·●▪■◆♦★丨,:;/] ?| [-*lI] | at | ?(?=\()| `,
+    String.raw` ?[|•·●▪■◆♦★丨ㅣ,:;/] ?| [-*lI] | at | ?(?=\()| `,
     `(?<=${CJK_PATTERN.source})(?=[A-Za-z]{3})|(?<=[a-z]{3})(?=${CJK_PATTERN.source})`,
   ].join('|'),
   'g',
@@ -39,29 +40,26 @@ function findSeparators(text) {
 export function listBoundaries(text, { describeText, linkNames }) {
   if (text.length > MAX_LINE_LENGTH) return [];
   const lineFeatures = describeText(text);
-  const hasRole = lineFeatures['has:role'];
-  const hasSeveralFields =
-    hasRole ||
-    ['has:legal', 'has:finalLegal', 'has:department', 'has:organization', 'bullet'].some(
-      (name) => lineFeatures[name],
-    ) ||
-    lineFeatures.vietnamese ||
-    !lineFeatures['script:latin'];
-  if (!hasSeveralFields) return [];
+  // Describing both sides of each comma of an address would take most of the time.
+  const isAddress = lineFeatures['words:address'] > MAX_ADDRESS_SCORE && !lineFeatures['has:legal'];
   // Two words are a name even if one is also a role, as in "Ann Barber".
   const wordCount = text.split(' ').length;
-  const isNameAndTitle = hasRole && wordCount > 2 && wordCount <= MAX_SPACED_WORD_COUNT;
+  const isNameAndTitle =
+    lineFeatures['has:role'] && wordCount > 2 && wordCount <= MAX_SPACED_WORD_COUNT;
   return findSeparators(text).flatMap(({ start, end }) => {
     const [left, separator, right] = [
       text.slice(0, start),
       text.slice(start, end),
       text.slice(end),
     ];
+    if (isAddress && separator.includes(',')) return [];
     const changesScript = getScript(left) !== getScript(right);
-    const mayEndAtSpace = isNameAndTitle || changesScript || CJK_PATTERN.test(text);
+    const followsLegalForm = lineFeatures['has:legal'] && left.endsWith('.');
+    const mayEndAtSpace =
+      isNameAndTitle || followsLegalForm || changesScript || CJK_PATTERN.test(text);
     if (separator === ' ' && !mayEndAtSpace && right[0] !== '(') return [];
     const mark =
-      separator.trim().replace(/[•·●▪■◆♦★丨*lI]/, '|') || (right[0] === '(' ? '(' : separator);
+      separator.trim().replace(/[•·●▪■◆♦★丨ㅣ*lI]/, '|') || (right[0] === '(' ? '(' : separator);
     const features = { [`separator:${mark}`]: true, changesScript };
     addFeatures(features, 'left:', describeText(left));
     addFeatures(features, 'right:', describeText(right));
@@ -71,13 +69,6 @@ export function listBoundaries(text, { describeText, linkNames }) {
   });
 }
 
-/** A CJK title follows its department, as in "営業部 課長", and never includes it across a space. */
-const followsCjkDepartment = (features) =>
-  features['separator: '] &&
-  features['left:last:department'] &&
-  features['right:last:role'] &&
-  (features['left:script:cjk'] || features['left:script:hangul']);
-
 /** Splits each text segment at its most likely boundary, and the parts again. */
 export function splitFields(segments, context, network) {
   return segments.flatMap((segment) => {
@@ -85,7 +76,7 @@ export function splitFields(segments, context, network) {
     const [boundary] = listBoundaries(segment.text, context)
       .map(({ features, ...range }) => ({
         range,
-        probability: followsCjkDepartment(features) ? 1 : predictProbability(network, features),
+        probability: predictProbability(network, features),
       }))
       .sort((first, second) => second.probability - first.probability);
     if (!boundary) return segment;

@@ -12,6 +12,8 @@ import {
   isUppercase,
   splitWords,
 } from '../vocabulary/words';
+import { predictLabel, scaleLogOdds } from './network';
+import { describeWords } from './wordFeatures';
 
 const SHAPE_PATTERNS = Object.entries({
   startsWithDigit: /^#?\d/,
@@ -119,7 +121,7 @@ function addCjkFeatures(features, text) {
 }
 
 /** Returns the Features of `text`: the word lists that its words are in, and its shape. */
-export function describeText(text, tagsByWord = new Map()) {
+function describeText(text, wordNetwork, tagsByWord) {
   const tokens = text.match(/[^ ,/()]+/g) ?? [];
   // "M.Sc." is one degree, whereas its words are a letter and a state code.
   const degrees = tokens.filter((token) => /\p{L}\.\p{L}/u.test(token) && isCredential(token));
@@ -148,15 +150,19 @@ export function describeText(text, tagsByWord = new Map()) {
   for (const tag of wordTags.at(-1) ?? []) features[`last:${tag}`] = true;
   for (const [name, pattern] of SHAPE_PATTERNS) if (pattern.test(text)) features[name] = true;
   if (script === 'cjk' || script === 'hangul') addCjkFeatures(features, text);
+  const probabilities = predictLabel(wordNetwork, describeWords(words));
+  for (const label in probabilities)
+    features[`words:${label}`] = scaleLogOdds(probabilities[label]) + 0.5;
   return features;
 }
 
 /** Returns `describeText` with a cache, which lasts for one card. */
-export function createTextDescriber() {
+export function createTextDescriber(wordNetwork) {
   const tagsByWord = new Map();
   const featuresByText = new Map();
   return (text) => {
-    if (!featuresByText.has(text)) featuresByText.set(text, describeText(text, tagsByWord));
+    if (!featuresByText.has(text))
+      featuresByText.set(text, describeText(text, wordNetwork, tagsByWord));
     return featuresByText.get(text);
   };
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '../../../utils/numbers';
-import { foldText } from '../../../utils/text';
+import { extractDigits, foldText } from '../../../utils/text';
 import { listCardLetters } from './languages';
-import { scoreReading } from './scoreReading';
+import { isInLink, scoreReading } from './scoreReading';
 
 // A repair only chooses among the readings that the recognizer found plausible.
 
@@ -18,6 +18,16 @@ const joinTexts = (characters) => characters.map(({ text }) => text).join('');
 const getMinProbability = (characters) =>
   Math.min(...characters.map(({ probability }) => probability));
 const isCertain = (characters) => getMinProbability(characters) >= MIN_REPEATED_WORD_PROBABILITY;
+
+/** Letter case does not change a value, nor does punctuation outside a link, nor a number's spacing. */
+function toComparable(text, context) {
+  if (isInLink(context)) return text.toLowerCase();
+  if (!/\p{L}/u.test(text)) return extractDigits(text);
+  return text
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+}
 
 function normalizeText(text) {
   return text
@@ -81,27 +91,24 @@ function listReadings(characters) {
 /** Returns { text, probability, alternativeWord } for the reading that fits `context` best. */
 function chooseReading(characters, context) {
   const isCamelCase = /\p{Ll}\p{Lu}/u.test(joinTexts(characters));
-  const readings = listReadings(characters).filter(
-    ({ text }, index) =>
-      index === 0 || (WORDS_PATTERN.test(text) && !(isCamelCase && text.includes(' '))),
-  );
-  const [best, ...others] = readings
-    .map(({ text, probability }) => ({
-      text,
-      odds:
-        probability *
-        Math.exp(scoreReading(text, context)) *
-        (text.length < characters.length ? DELETION_ODDS : 1),
-    }))
-    .sort((first, second) => second.odds - first.odds);
-  const conflicting = others.filter(({ text }) => text.toLowerCase() !== best.text.toLowerCase());
+  const readings = listReadings(characters).map(({ text, probability }, index) => {
+    const isEligible =
+      index === 0 || (WORDS_PATTERN.test(text) && !(isCamelCase && text.includes(' ')));
+    const score = isEligible ? scoreReading(text, context) : 0;
+    const deletionOdds = text.length < characters.length ? DELETION_ODDS : 1;
+    return { text, probability, isEligible, odds: probability * Math.exp(score) * deletionOdds };
+  });
+  readings.sort((first, second) => second.odds - first.odds);
+  const best = readings.find(({ isEligible }) => isEligible);
+  const bestKey = toComparable(best.text, context);
+  const conflicting = readings.filter(({ text }) => toComparable(text, context) !== bestKey);
   // The readings that are not listed count as one without any evidence.
   const unlistedOdds = Math.max(0, 1 - sumBy(readings, ({ probability }) => probability));
-  const totalOdds = best.odds + sumBy(others, ({ odds }) => odds) + unlistedOdds;
+  const totalOdds = sumBy(readings, ({ odds }) => odds) + unlistedOdds;
   return {
     text: best.text,
     probability: 1 - (sumBy(conflicting, ({ odds }) => odds) + unlistedOdds) / totalOdds,
-    alternativeWord: conflicting[0]?.text,
+    alternativeWord: conflicting.find(({ isEligible }) => isEligible)?.text,
   };
 }
 

@@ -2,6 +2,7 @@ import { foldText } from '../../../utils/text';
 import { isPublicHost } from '../values/domains';
 import { ACCENTED_WORDS } from '../vocabulary/accentedWords';
 import { getTermTags, isAccentedSpelling } from '../vocabulary/lexicon';
+import { scoreSpelling } from './languageModel';
 import { hasForeignLetter } from './languages';
 
 /** How much more likely each kind of evidence makes a reading, as a natural logarithm. */
@@ -19,13 +20,15 @@ const LOG_ODDS = {
   postcode: 4,
   // Brand names are often two listed words.
   addedSpace: -1,
+  // For each unit of `scoreSpelling`
+  spelling: 0.3,
 };
 const MIN_WORD_LENGTH = 3;
 const REGULAR_SHAPE_PATTERN =
   /^(?:\p{Lu}?\p{Ll}+(?:\p{Lu}\p{Ll}+)*\p{Lu}*|\p{Lu}+|[A-HJ-NP-Z]{0,3}\d+(?:[A-HJ-NP-Za-km-np-z]\p{L}?)?|\p{L}{2,}[^\dOoIl]\d+)$/u;
 // The two halves of British and Canadian postcodes, and a US state code with its postcode
 const POSTCODE_PATTERN =
-  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d|[A-Z]{2} \d{5})\b/;
+  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d|[A-Z]{2} \d{5}|(?:NSW|VIC|QLD) \d{4})\b/;
 const MIXED_SCRIPT_PATTERN = /[a-z][\u0370-\u04ff]|[\u0370-\u04ff][a-z]/i;
 const POSTCODE_HALF_LENGTH = 6;
 
@@ -34,31 +37,39 @@ export const hasIrregularShape = (word) =>
   MIXED_SCRIPT_PATTERN.test(word) ||
   (!REGULAR_SHAPE_PATTERN.test(word) && /^(?=.*[\dIliOo])[\dA-Za-zÀ-ž]+$/.test(word));
 
-function scoreWord(word, { textBefore, textAfter, cardLetters, isRepeated }, isPart) {
+const getTokenStart = (textBefore) => textBefore.slice(textBefore.lastIndexOf(' ') + 1);
+
+/** Whether the word between `textBefore` and `textAfter` is part of an email address or a URL. */
+export const isInLink = ({ textBefore, textAfter }) =>
+  /@|www\.|\.com\b/i.test(getTokenStart(textBefore) + textAfter.split(' ', 1)[0]);
+
+function scoreWord(word, context, isPart) {
+  const { textBefore, textAfter, cardLetters, isRepeated } = context;
   const term = foldText(word);
   const tags = term.length >= MIN_WORD_LENGTH || isPart ? getTermTags(term) : [];
-  const tokenStart = /\S*$/.exec(textBefore)[0];
-  const isInLink = /@|www\.|\.com\b/i.test(tokenStart + /^\S*/.exec(textAfter)[0]);
+  const isLinkPart = isInLink(context);
   const spelling = word.replace(/İ/g, 'i').toLowerCase();
   const isListedAccented = isAccentedSpelling(spelling);
   const isForeign = !isListedAccented && hasForeignLetter(word, cardLetters);
   const isPostcode = POSTCODE_PATTERN.test(
     textBefore.slice(-POSTCODE_HALF_LENGTH) + word + textAfter.slice(0, POSTCODE_HALF_LENGTH),
   );
-  const isHostEnd = /(?:@|www\.).*\.$/i.test(tokenStart) && !/^\.\w/.test(textAfter);
+  const isHostEnd = /(?:@|www\.).*\.$/i.test(getTokenStart(textBefore)) && !/^\.\w/.test(textAfter);
   const evidence = {
-    listedWord: tags.length > 0 || /^I{2,3}$/.test(word),
+    listedWord: tags.length > 0 || /^(?:I{2,3}|V?I{2,3}|I[VX]|[VX]I)$/.test(word),
     // Two numbers of one office differ in a digit or two.
     repeatedWord: term.length >= MIN_WORD_LENGTH && /\D/.test(term) && isRepeated(term),
     listedAccents: isListedAccented && !hasForeignLetter(word, cardLetters),
     requiredAccents: ACCENTED_WORDS.has(spelling),
     initial:
-      /^\p{L}$/u.test(word) && textAfter[0] === '.' && (isInLink || /\b[A-Z]\.$/.test(textBefore)),
+      /^\p{L}$/u.test(word) &&
+      textAfter[0] === '.' &&
+      (isLinkPart || /\b[A-Z]\.$/.test(textBefore)),
     foreignLetter: isForeign,
     accentedEnglishWord: isForeign && tags.includes('english'),
-    accentedLink: isInLink && hasForeignLetter(word, ''),
+    accentedLink: isLinkPart && hasForeignLetter(word, ''),
     irregularShape:
-      !isPostcode && !(isInLink && /^[a-z\d]+$/.test(word)) && hasIrregularShape(word),
+      !isPostcode && !(isLinkPart && /^[a-z\d]+$/.test(word)) && hasIrregularShape(word),
     topLevelDomain: isHostEnd && isPublicHost(`example.${term}`),
     postcode: isPostcode,
   };
@@ -75,6 +86,10 @@ function scoreWord(word, { textBefore, textAfter, cardLetters, isRepeated }, isP
  */
 export function scoreReading(text, context) {
   const words = text.split(' ');
-  if (words.length === 1) return scoreWord(text, context, false);
-  return Math.min(...words.map((word) => scoreWord(word, context, true))) + LOG_ODDS.addedSpace;
+  const wordScores = words.map((word) => scoreWord(word, context, words.length > 1));
+  return (
+    Math.min(...wordScores) +
+    (words.length > 1 ? LOG_ODDS.addedSpace : 0) +
+    LOG_ODDS.spelling * scoreSpelling(text, context.textBefore, context.textAfter)
+  );
 }

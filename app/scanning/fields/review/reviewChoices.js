@@ -3,18 +3,22 @@ import { isPossiblePhone } from '../../../contacts/phoneDialling';
 import { TEXT_FIELDS } from '../choice/listCandidates';
 import { predictProbability } from '../labelling/network';
 import { getDomainStem, isPublicHost } from '../values/domains';
+import { createChoiceDescriber, findRemnants } from './choiceFeatures';
 import { findCardProblem } from './findCardProblem';
 import {
-  createRiskDescriber,
-  findRemnants,
+  createReadingDescriber,
   findSimilarStem,
   getMinProbability,
-} from './riskFeatures';
+  isLink,
+} from './readingFeatures';
 
-/** A field is flagged if it is wrong with more than this probability. */
-const MAX_RISK = 0.15;
+/** A field is flagged if it is wrong with this probability. */
+const FLAG_RISK = 0.2;
+/** If some field of a card is wrong with this probability, at least its riskiest one is flagged. */
+const CARD_FLAG_RISK = 0.3;
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.05;
+const MAX_UNUSED_ADDRESS_PROBABILITY = 0.9;
 const MAX_ALTERNATIVE_COUNT = 3;
 const MIN_UNREADABLE_LABEL_PROBABILITY = 0.3;
 // No labelled cards exist to fit the choice of these, so only their reading is judged.
@@ -32,8 +36,7 @@ const getLineIndexes = (segments) => [
 /** Returns the value with its least certain word read differently, and with a similar domain. */
 function listRereadings({ fieldName, value, segments }, linkNames) {
   if (typeof value !== 'string') return [];
-  const isLink = fieldName === 'emails' || fieldName === 'website';
-  const similarStem = isLink && findSimilarStem(value, linkNames);
+  const similarStem = isLink(fieldName) && findSimilarStem(value, linkNames);
   const rereadings = similarStem
     ? [value.replace(`${getDomainStem(value)}.`, `${similarStem}.`)]
     : [];
@@ -86,10 +89,8 @@ function assignUnreadableSegments({ card, labelling, choices }) {
 export function describeRisks({ card, labelling, choices }) {
   const usedSegments = new Set(choices.flatMap(({ segments }) => segments));
   const unusedSegments = card.textSegments.filter((segment) => !usedSegments.has(segment));
-  const { describeChoice, describeReading } = createRiskDescriber(
-    { card, labelling, choices },
-    unusedSegments,
-  );
+  const describeChoice = createChoiceDescriber({ card, labelling, choices }, unusedSegments);
+  const describeReading = createReadingDescriber(card);
   const missingItems = ['phones', 'emails'].map((fieldName) => ({
     fieldName,
     path: fieldName,
@@ -110,15 +111,33 @@ export function describeRisks({ card, labelling, choices }) {
   }));
 }
 
-function evaluateChoice(choice, linkNames, weights) {
-  const { fieldName, value, segments, remnants, choiceFeatures, readingFeatures } = choice;
+/** Few cards show these cases, so a fitted weight for them would not be reliable. */
+function isAlwaysAmbiguous(fieldName, { mayBeFax, guess, neighborProbability }) {
+  if (fieldName === 'emails') return guess;
+  if (fieldName === 'address') return neighborProbability > MAX_UNUSED_ADDRESS_PROBABILITY;
+  return mayBeFax;
+}
+
+function addRisks(choice, weights) {
+  const { choiceFeatures, readingFeatures } = choice;
   const choiceRisk = choiceFeatures ? predictProbability(weights.choiceRisk, choiceFeatures) : 0;
-  // No context confirms a digit, so its own probability bounds the risk.
-  const minReadingRisk = readingFeatures?.isNumber ? 1 - getMinProbability(choice) : 0;
+  // One wrong character makes a number or a link useless, so its probability bounds the risk.
+  const mustBeExact = readingFeatures?.isNumber || readingFeatures?.isLink;
+  const minReadingRisk = mustBeExact ? 1 - getMinProbability(choice) : 0;
   const readingRisk = readingFeatures
     ? Math.max(predictProbability(weights.readingRisk, readingFeatures), minReadingRisk)
     : 0;
-  const risk = 1 - (1 - choiceRisk) * (1 - readingRisk);
+  return { ...choice, choiceRisk, readingRisk, risk: 1 - (1 - choiceRisk) * (1 - readingRisk) };
+}
+
+function getFlagRisk(risks) {
+  const cardRisk = 1 - risks.reduce((probability, risk) => probability * (1 - risk), 1);
+  return cardRisk < CARD_FLAG_RISK ? FLAG_RISK : Math.min(FLAG_RISK, Math.max(...risks));
+}
+
+function evaluateChoice(choice, linkNames, flagRisk) {
+  const { fieldName, value, segments, remnants, choiceFeatures, choiceRisk, readingRisk, risk } =
+    choice;
   const candidates = choice.alternatives.filter(
     (candidate) => candidate.value && !(candidate.probability < MIN_ALTERNATIVE_PROBABILITY),
   );
@@ -135,18 +154,21 @@ function evaluateChoice(choice, linkNames, weights) {
     risk,
   };
   if (value && VALIDATORS[fieldName]?.(value) === false) return { ...evidence, reason: 'invalid' };
-  if (choiceFeatures?.mayBeFax) return { ...evidence, reason: 'ambiguous' };
-  if (risk <= MAX_RISK) return evidence;
+  if (choiceFeatures && isAlwaysAmbiguous(fieldName, choiceFeatures))
+    return { ...evidence, reason: 'ambiguous' };
+  if (risk < flagRisk) return evidence;
   if (!value) return { ...evidence, reason: 'missing' };
   return { ...evidence, reason: readingRisk > choiceRisk ? 'misread' : 'ambiguous' };
 }
 
 /** Returns the `fieldEvidence`, `flaggedFields` and `isReady` of a Classification. */
 export function reviewChoices(analysis, weights) {
+  const choices = describeRisks(analysis).map((choice) => addRisks(choice, weights));
+  const flagRisk = getFlagRisk(choices.map(({ risk }) => risk));
   const fieldEvidence = Object.fromEntries(
-    describeRisks(analysis).map((choice) => [
+    choices.map((choice) => [
       choice.path,
-      evaluateChoice(choice, analysis.card.linkNames, weights),
+      evaluateChoice(choice, analysis.card.linkNames, flagRisk),
     ]),
   );
   const flagField = (path, properties) => Object.assign(fieldEvidence[path], properties);

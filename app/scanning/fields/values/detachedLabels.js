@@ -14,7 +14,8 @@ const MAX_LABEL_WORD_COUNT = 3;
 
 const isNumber = (segment) => /\d\d/.test(segment?.text ?? '');
 
-function isLabel({ text }) {
+function isLabel({ kind, text }) {
+  if (kind !== 'text') return false;
   if (getStandaloneLabel(text)) return true;
   const words = splitWords(text);
   if (/\d/.test(text) || words.length > MAX_LABEL_WORD_COUNT) return false;

@@ -2,6 +2,7 @@ import { isEmail } from '../../../contacts/links';
 import { isSharedMailbox } from '../../../contacts/organizations';
 import { getTermTags } from '../vocabulary/lexicon';
 import { isPublicHost, parseHost } from './domains';
+import { getStandaloneLabel } from './phoneLabels';
 
 const AT_SIGN = String.raw` ?(?:@|[[(]at?[\])]|(?<=[a-z\d])[©®](?=[a-z\d-]+\.[a-z])) ?`;
 const LOCAL_PART = String.raw`[a-zÀ-ž\d][a-zÀ-ž\d_+'-]*(?:(?: ?\. ?|,| ?_ ?)[a-zÀ-ž\d_+'-]+)*\.?`;
@@ -12,7 +13,7 @@ const CONCATENATED_LABEL_PATTERN =
   /^(?:[eE] ?[-.]? ?(?:[mM]ail|MAIL)(?: ?[iI][dD])?[ .-]+|E-?mail(?=[a-z]{3})|Mail[ .-]+|[eE][.-] )(?=[\w].)/;
 const PRECEDING_LABEL_PATTERN =
   /(?:\b(?:e[ .-]?)?(?:mail|posta|e)(?: id)?|courriel|correo|邮箱|郵箱|信箱|电邮|電郵|メール|이메일)[^\p{L}\d]*$/iu;
-const DETACHED_PREFIX_PATTERN = /(?:^|: ?)([a-z]{2,}) $/;
+const DETACHED_PREFIX_PATTERN = /(?:^|[:\ue003] ?)([a-z][a-z\d._]+) $/;
 const CONCATENATED_PHONE_PATTERN = /^[\d.-]{7,}(?=[a-z]{2})/i;
 const FINAL_COUNTRY_CODE_PATTERN = /^(?:.\.(?:co|ac)|\.(?:com|org|net|edu|gov))(?: |, ?)[a-z]{2}$/;
 const CONCATENATED_WEBSITE_PATTERN = /www\.|https?:/i;
@@ -53,10 +54,17 @@ function findLocalPartStart(localText, hasInitialLabels) {
   return (prefix ?? previousWord)?.[0].length ?? 0;
 }
 
-/** Returns "mara" for the text before "quist@example.com" in "mara quist@example.com". */
+/**
+ * Returns { text, length } for the start of a local part that ends `precedingText`, or null: "mara."
+ * in "mara quist@example.com", where a dot was missed, and "tr" in "tr ade@example.com".
+ */
 function findDetachedPrefix(precedingText) {
   const word = DETACHED_PREFIX_PATTERN.exec(precedingText)?.[1];
-  return word && getTermTags(word).includes('given') ? word : undefined;
+  if (!word) return null;
+  const tags = getTermTags(word);
+  if (tags.includes('given')) return { text: `${word}.`, length: word.length + 1 };
+  const isWord = tags.includes('english') || tags.includes('connector') || getStandaloneLabel(word);
+  return isWord ? null : { text: word, length: word.length + 1 };
 }
 
 function readEmail(text, match, minStart, hasInitialLabels) {
@@ -69,16 +77,16 @@ function readEmail(text, match, minStart, hasInitialLabels) {
   const localStart = matchStart + findLocalPartStart(matchedText, hasInitialLabels);
   const precedingText = text.slice(minStart, localStart);
   const label = PRECEDING_LABEL_PATTERN.exec(precedingText)?.[0];
-  const detachedPrefix = label ? undefined : findDetachedPrefix(precedingText);
+  const detachedPrefix = label ? null : findDetachedPrefix(precedingText);
   const localText = matchedText.slice(localStart - matchStart);
   const localPart = localText
     .toLowerCase()
     .replace(/,/g, '.')
     .replace(/ |^[.+'-]+|\.$/g, '');
-  const value = `${detachedPrefix ? `${detachedPrefix}.` : ''}${localPart}@${hostMatch.host}`;
+  const value = `${detachedPrefix?.text ?? ''}${localPart}@${hostMatch.host}`;
   if (!isEmail(value)) return null;
   return {
-    start: localStart - (label?.length ?? (detachedPrefix ? detachedPrefix.length + 1 : 0)),
+    start: localStart - ((label ?? detachedPrefix)?.length ?? 0),
     end: hostStart + hostMatch.length,
     valueStart: localStart,
     kind: 'email',

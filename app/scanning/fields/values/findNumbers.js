@@ -1,11 +1,13 @@
 import { EXTENSION_LABEL_SOURCE } from '../../../contacts/phoneNumbers';
 import { countDigits } from '../../../utils/text';
+import { readLabelAfter, readLabelBefore } from './phoneLabels';
 
 const MIN_DIGIT_COUNT = 7;
+const LOCAL_DIGIT_COUNT = 6;
 const MAX_DIGIT_COUNT = 15;
 const MAX_NATIONAL_DIGIT_COUNT = 13;
 const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
-const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?(?:\d\d:)?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|,(?=\d))*\d/g;
+const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?(?:\d\d:)?)?[([]? ?\d(?:[\d ()[\]./·•・*_~-]|,(?=\d))*\d/g;
 const EXTENSION_PATTERN = new RegExp(
   String.raw`^[ ,]*\(?(?:${EXTENSION_LABEL_SOURCE})[.: ]*\d{1,5}(?:-\d{1,4}(?![\d-]))?\b\)?`,
   'i',
@@ -16,7 +18,12 @@ const VANITY_NUMBER_PATTERN =
 const IDENTIFIER_PATTERN =
   /^\d\d?-\d\d?-\d{1,4}\/|^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$|(?:\d{4} ){4}\d\d/;
 const DIGIT_GROUP_PATTERN = /(?<![\p{L}\d])(?=[OoIl]*\d)[\dOoIl]{2,}(?![\p{L}\d])/gu;
-const OPENING_HOURS_PATTERN = /(?<=[ (])24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|[/x] ?7\b))/gi;
+// "24 h", "24/7" and "(4 lines)" are no part of the number beside them.
+const REMARK_DIGITS_PATTERN =
+  /(?<=^|[ (])(?:24 ?\/ ?7(?![\d-])|24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|x ?7\b))|\d\d?(?= ?(?:lines|l[ií]neas)\b))/gi;
+// Vertical Japanese and Chinese text has numbers in these numerals.
+const HAN_NUMERALS = '〇一二三四五六七八九';
+const HAN_NUMBER_PATTERN = /(?:[〇○零一二三四五六七八九][-ー・() ]?){8,}/g;
 const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
@@ -24,9 +31,13 @@ const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\
 
 /** A number has no letters, so O and l among its digits are 0 and 1. The length is unchanged. */
 function parseDigits(text) {
-  return text.replace(DIGIT_GROUP_PATTERN, (group) =>
-    group.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'),
-  );
+  return text
+    .replace(DIGIT_GROUP_PATTERN, (group) => group.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'))
+    .replace(HAN_NUMBER_PATTERN, (number) =>
+      number
+        .replace(/[ー・]/g, '-')
+        .replace(/[^-() ]/g, (numeral) => Math.max(0, HAN_NUMERALS.indexOf(numeral))),
+    );
 }
 
 /** Returns the index of the separator between two numbers in `text`, or -1. */
@@ -69,12 +80,30 @@ function formatNumber(text) {
   const number = text
     .replace(/\[/g, '(')
     .replace(/]/g, ')')
-    .replace(/[·•*_,]|: ?/g, ' ');
+    .replace(/ ?[·•・*_,] ?|: ?/g, ' ');
   if (!number.includes(')')) return number.replace(/\(/g, '');
   return number.includes('(') ? number : `(${number}`;
 }
 
-/** Returns { start, end, value } for each run of 7 to 15 digits, whatever its context. */
+/**
+ * Six digits are a postcode or a house number, unless no words follow them and they are in pairs,
+ * or after a phone label or another such number.
+ */
+function isLocalNumber(text, { start, value }, previousNumber) {
+  const textAfter = text.slice(start + value.length);
+  const continuesAsText = /^[ ,/]*\p{L}/u.test(textAfter) && !readLabelAfter(textAfter).label;
+  if (countDigits(value) !== LOCAL_DIGIT_COUNT || continuesAsText) return false;
+  const textBefore = text.slice(previousNumber?.end ?? 0, start);
+  const { label, length } = readLabelBefore(textBefore);
+  const followsLocalNumber = countDigits(previousNumber?.value ?? '') === LOCAL_DIGIT_COUNT;
+  return (
+    /^\d\d-\d\d-\d\d$/.test(value) ||
+    (label !== null && /\p{L}{2}/u.test(textBefore.slice(-length))) ||
+    (followsLocalNumber && /^[,/] ?$/.test(textBefore))
+  );
+}
+
+/** Returns { start, end, value } for each run of 7 to 15 digits and each shorter local number. */
 export function findNumbers(text) {
   const vanityMatch = VANITY_NUMBER_PATTERN.exec(text);
   if (vanityMatch) {
@@ -83,7 +112,7 @@ export function findNumbers(text) {
   }
   const numbers = [];
   for (const match of parseDigits(text)
-    .replace(OPENING_HOURS_PATTERN, '##')
+    .replace(REMARK_DIGITS_PATTERN, (digits) => '#'.repeat(digits.length))
     .matchAll(NUMBER_RUN_PATTERN)) {
     const run = match[0].trimStart();
     if (IDENTIFIER_PATTERN.test(run)) continue;
@@ -93,8 +122,10 @@ export function findNumbers(text) {
     const prefixLength = prefixPattern.exec(run)?.[0].length ?? 0;
     for (const { start, value } of splitRun(run.slice(prefixLength), runStart + prefixLength)) {
       const digitCount = countDigits(value);
-      if (start < numbers.at(-1)?.end || digitCount < MIN_DIGIT_COUNT) continue;
-      if (digitCount > MAX_DIGIT_COUNT) continue;
+      if (start < numbers.at(-1)?.end || digitCount > MAX_DIGIT_COUNT) continue;
+      const isLongEnough =
+        digitCount >= MIN_DIGIT_COUNT || isLocalNumber(text, { start, value }, numbers.at(-1));
+      if (!isLongEnough) continue;
       const extension = EXTENSION_PATTERN.exec(text.slice(start + value.length))?.[0] ?? '';
       const end = start + value.length + extension.length;
       numbers.push({ start, end, value: formatNumber(value) + extension });

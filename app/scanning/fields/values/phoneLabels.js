@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { foldText } from '../../../utils/text';
 import { ICONS } from '../../ocr/icons';
 import * as labels from '../vocabulary/contactLabels';
-import { hasTerm, listTerms, splitWords } from '../vocabulary/words';
+import { endsWithTerm, hasTerm, listTerms, splitWords } from '../vocabulary/words';
 
 // A label is 'fax', 'mobile', 'home', 'work' or 'untyped', in order of precedence, or null.
 const WORDS_BY_LABEL = {
@@ -97,7 +97,7 @@ function endsWithLabel(text, termSet, cjkPattern) {
   const isSuffix = (word) => word.length <= 2 || labels.LABEL_FILLERS.has(word);
   const lastIndex = words.findLastIndex((word) => !isSuffix(word));
   const labelTerms = listTerms(words.slice(Math.max(0, lastIndex)));
-  return hasTerm(labelTerms, termSet) || cjkPattern.test(tail);
+  return hasTerm(labelTerms, termSet) || endsWithTerm(words, termSet) || cjkPattern.test(tail);
 }
 
 /** Whether `text` ends with the label of a tax, license or bank number. */

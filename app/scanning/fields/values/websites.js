@@ -22,7 +22,9 @@ const INCOMPLETE_LINK_PATTERN =
   /\b(\w[\w.+-]*\w@(?:[a-z][\w.-]*|$))|\b(?:www|WWW)[. ]?[A-Za-z\d][\w-]{3,}/g;
 const EMAIL_LABEL_PATTERN = /\be-?mail[ .:-]*$/i;
 // These top-level domains identify a website in any letter case and without "www".
-const COMMON_SUFFIXES = new Set('com org net edu gov biz info io de fr nl pl uk ch eu'.split(' '));
+const COMMON_SUFFIXES = new Set(
+  'com org net edu gov biz info io de fr nl pl uk ch eu ru ua gr vn jp kr tw cn'.split(' '),
+);
 const MIN_BARE_STEM_LENGTH = 3;
 
 function createUrlRange(match, url, properties) {

@@ -8,7 +8,7 @@ export const WORK_LABELS = createTermSet(`
   work main toll tollfree freephone hotline helpline landline switchboard reception voice telefon
   fon durchwahl zentrale buro fixe bureau standard telefono telefonos tels telf tlf tfno tlfno fono
   fijo oficina telefone fone fones ufficio telefoon pbx bus business infolinia is puh puhelin telp
-  telepon dt conm conmutador lada ofis sekretariat secretary secretariat appointments reservations
+  telepon dt conm conmutador lada ofis sekretariat secretary secretariat reservations
   general centralino dien thoai т тел телефон раб τ τηλ τηλεφωνο
 `);
 
@@ -19,18 +19,20 @@ export const MOBILE_LABELS = createTermSet(`
   κ κιν κινητο
 `);
 
-export const HOME_LABELS = createTermSet('h r home res resi residence privat');
+export const HOME_LABELS = createTermSet('h r home res resi residence privat dom domowy');
 
 /** Labels of numbers that are none of the above. */
 export const UNTYPED_PHONE_LABELS = createTermSet(`
   contact kontakt contato contacto call pager tty tdd emergency voicemail voip
+  reservas reservierung rezerwacje rejestracja zapisy appointment appointments booking bookings
+  enquiry enquiries epabx pabx
 `);
 
 /** Includes the usual misreadings of "Fax". */
 export const FAX_LABELS = createTermSet(`
   f fx fax faks facsimile telefax telefaks telec telecopie telecopieur efax faxe faksi belgegecer eax fex
   fay fac fak fox fux ax fa fas faz pax rax fsx fnx faksimile faksimili fernkopie
-  telecop telefacsimile tfx ф факс φαξ
+  telecop telecopier telecopy telefacsimile tfx ф факс φαξ
 `);
 
 /** Words that occur in a phone label without giving its type. */
@@ -45,9 +47,10 @@ export const IDENTIFIER_LABELS = createTermSet(`
   ust idnr steuernummer steuernr st_nr hrb hra blz konto kto uid siret siren tva rcs ape orias nif
   cif rfc ruc rut nit cuit cedula ced cnpj cpf crm cro crp crea creci oab iva piva c_f rea kvk btw
   nip regon krs vergi v_d vkn mersis sicil org orgnr cvr ico dic npwp mst qq icq orcid
-  regd registered cert certificate permit provider serial adoszam oib pib cui tunnus bank bca acc
+  regd registered cert certificate permit provider fssai rera maharera rni udyam iec dl_no c_r inami riziv siret nmlsr adoszam oib pib cui tunnus bank bca acc
   ext extn skype wechat msn dx sst brn ssm trn ntn siup crc rpps adeli colegiado matricula
-  gg telex tlx stk tk инн кпп огрн огрнип окпо бик єдрпоу еик булстат пиб αφμ γεμη
+  gg telex tlx stk tk инн кпп огрн огрнип окпо бик єдрпоу еик булстат пиб αφμ α_φ_μ γεμη
+  ma_so ma_so_thue
 `);
 
 /** Labels of post box numbers and postcodes, which have fewer digits than most phone numbers. */
@@ -74,12 +77,12 @@ export const OTHER_LABELS = createTermSet(`
 
 /** Labels in Chinese, Japanese and Korean, by the type of the number. */
 export const CJK_LABEL_PATTERNS = {
-  fax: /[传傳] ?真|ファッ?クス|팩 ?스|전 ?송/,
+  fax: /[传傳] ?[真眞]|ファッ?クス|팩 ?스|전 ?송/,
   mobile: /手 ?[机機提]|移动|行 ?動|携 ?帯|휴 ?대|핸드폰|모바일/,
   work: /电 ?话|電 ?話|直[线線通]|总机|總機|总线|专线|專線|热线|^代表$|전 ?화|직 ?통|연락처|사무실/,
 };
 export const CJK_IDENTIFIER_LABEL_PATTERN =
-  /統一編號|統編|税号|账号|帳號|登録|免許|사업자|등록|계좌|은행|농협/;
+  /統一編號|統編|字號|税号|账号|帳號|登録|登錄|免許|許可|사업자|등록|계좌|은행|농협|증번호/;
 export const CJK_POSTAL_LABEL_PATTERN = /邮 ?编|郵 ?編|〒/;
 export const CJK_OTHER_LABEL_PATTERN =
   /^(?:邮箱|郵箱|信箱|電子[郵信].|电邮|電郵|网址|網址|メール|이메일|홈페이지)\W*$/;

@@ -4,6 +4,7 @@ const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 
 const CASE_BOUNDARY_PATTERN = /(?<=[a-z]{2})(?=[A-Z][A-Za-z])/g;
 
+export const NGRAM_LENGTH = 4;
 export const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
 export const VIETNAMESE_PATTERN = /[ơưđ\u1ea0-\u1ef9]|công ty/i;
 
@@ -49,6 +50,15 @@ export function endsWithTerm(words, termSet) {
 /** Returns `text` folded, with Cyrillic and Greek letters as a domain name would spell them. */
 export function romanize(text) {
   return foldText(text).replace(/[\u0370-\u04ff]/g, (letter) => ROMANIZATIONS.get(letter) ?? '');
+}
+
+/** Returns `text` as the n-grams spell it: in lowercase, with 0 for a digit and _ for a separator. */
+export function toNgramText(text) {
+  return text
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .replace(/\d/g, '0')
+    .replace(/[^\p{L}0.]/gu, '_');
 }
 
 export function getScript(text) {
