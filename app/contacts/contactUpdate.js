@@ -2,6 +2,7 @@ import { formatShortDate } from '../utils/dates';
 import { foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
 import { shortenWebsite } from './links';
 import { listMeetingChanges } from './meetingUpdate';
+import { haveSameScript, listNameVariants } from './nameComparison';
 import { getNameParts, getPhoneLabelTitle, listPhoneFields, toPhoneFields } from './person';
 import { formatNameParts } from './personName';
 import { containsPhone } from './phoneComparison';
@@ -52,6 +53,15 @@ function isRepeatedReading(before, after, { earlierCard, newCard }) {
   if (isMisreading(getTextKey(before), getTextKey(after))) return newCard.hasText(after);
   const hasPrintChanged = earlierCard.hasText(before) && !newCard.hasText(before);
   return !hasPrintChanged && earlierCard.hasSimilarText(after);
+}
+
+/** Returns `values` with its two names swapped if `contact` has its scripts the other way round. */
+function alignNames(contact, values) {
+  const isBilingual = [contact, values].some((person) => listNameVariants(person).length > 1);
+  const { fullName, alternateName } = values;
+  return isBilingual && contact.fullName && fullName && !haveSameScript(contact.fullName, fullName)
+    ? { ...values, fullName: alternateName, alternateName: fullName, nameParts: null }
+    : values;
 }
 
 function listTextChanges(contact, values, cards) {
@@ -200,7 +210,7 @@ export function listContactChanges(contact, values, options) {
     newCard: createPrintedText(values.rawText),
   };
   return [
-    ...listTextChanges(contact, values, cards),
+    ...listTextChanges(contact, alignNames(contact, values), cards),
     ...listNamePartsChanges(contact, values),
     ...listPhoneChanges(contact, values, cards),
     ...listItemChanges(contact, values, cards, options.tags),

@@ -1,6 +1,11 @@
 import { memoize } from '../utils/memoize';
 import { extractDigits, foldText } from '../utils/text';
-import { areNamesCompatible, isSameName, parseComparableName } from './nameComparison';
+import {
+  areNamesCompatible,
+  isSameName,
+  listNameVariants,
+  parseComparableName,
+} from './nameComparison';
 import { getCompanyKey, isSharedMailbox } from './organizations';
 import { isSamePhone } from './phoneComparison';
 import { parsePhones } from './phoneNumbers';
@@ -109,5 +114,7 @@ function haveSameDomain(emails, otherEmails) {
 
 /** Returns the first of `contacts` that is probably the same person as `values`, or null. */
 export function findDuplicate(contacts, values) {
-  return contacts.find(createMatcher(values)) ?? null;
+  const matchers = listNameVariants(values).map(createMatcher);
+  const isMatch = (variant) => matchers.some((matcher) => matcher(variant));
+  return contacts.find((contact) => listNameVariants(contact).some(isMatch)) ?? null;
 }

@@ -7,6 +7,21 @@ const MAX_WORD_COUNT = 12;
 // "Paul" and "Paula" are two names, whereas "Chris" is short for "Christopher".
 const MIN_SHORTENED_LETTER_COUNT = 3;
 const FEMININE_ENDING_PATTERN = /(?:in[ae]|ett[ae]|ell[ae]|ienne)$/;
+const NON_LATIN_LETTER_PATTERN = /(?![A-Za-z\u00aa-\u02ff\u1e00-\u1eff])\p{L}/u;
+
+export const haveSameScript = (text, otherText) =>
+  NON_LATIN_LETTER_PATTERN.test(text) === NON_LATIN_LETTER_PATTERN.test(otherText);
+
+/**
+ * Returns `person`, and a copy under the name in a second script if there is one. An
+ * `alternateName` in the same script is a nickname, which identifies nobody.
+ */
+export function listNameVariants(person) {
+  const { fullName, alternateName } = person;
+  return alternateName && !haveSameScript(fullName, alternateName)
+    ? [person, { ...person, fullName: alternateName, nameParts: null }]
+    : [person];
+}
 
 /** Returns the comparable parts of a person's name. `words` holds the given and family name, sorted. */
 export function parseComparableName(person) {

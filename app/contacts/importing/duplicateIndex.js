@@ -1,7 +1,7 @@
 import { memoize } from '../../utils/memoize';
 import { extractDigits } from '../../utils/text';
 import { findDuplicate } from '../duplicates';
-import { parseComparableName } from '../nameComparison';
+import { listNameVariants, parseComparableName } from '../nameComparison';
 import { getCompanyKey } from '../organizations';
 import { parsePhones } from '../phoneNumbers';
 
@@ -18,7 +18,7 @@ export function createDuplicateIndex() {
   const buckets = new Map();
   const getCachedCompanyKey = memoize(getCompanyKey);
 
-  function listKeys(person) {
+  function listVariantKeys(person) {
     const name = parseComparableName(person).words.join(' ');
     const emails = person.emails.map((email) => email.toLowerCase());
     const phoneEndings = person.phones
@@ -30,6 +30,8 @@ export function createDuplicateIndex() {
     const nameKeys = name ? [name, `printed|${person.fullName}`] : [];
     return [...emails, ...details.map((detail) => `${name || companyKey}|${detail}`), ...nameKeys];
   }
+
+  const listKeys = (person) => listNameVariants(person).flatMap(listVariantKeys);
 
   function add(contact, keys = listKeys(contact)) {
     // The user may have corrected the name that a card's text still holds.

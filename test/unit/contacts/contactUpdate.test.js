@@ -173,3 +173,16 @@ describe('meetings', () => {
     expect(listChanges({ ...EXPO, activities: [SUMMIT_ACTIVITY] }, SUMMIT)).toEqual([]);
   });
 });
+
+describe('names in two scripts', () => {
+  const BILINGUAL = { fullName: 'Olga Smirnova', alternateName: 'Ольга Смирнова' };
+  const CYRILLIC = { fullName: 'Ольга Смирнова' };
+
+  test('a card with only the second name changes neither', () => {
+    expect(getUpdatedFields(BILINGUAL, CYRILLIC)).toEqual({});
+  });
+
+  test('a bilingual card adds the name that the contact lacks', () => {
+    expect(getUpdatedFields(CYRILLIC, BILINGUAL)).toEqual({ alternateName: 'Olga Smirnova' });
+  });
+});

@@ -1,4 +1,5 @@
 import { findDuplicate } from '../../../app/contacts/duplicates';
+import { createDuplicateIndex } from '../../../app/contacts/importing/duplicateIndex';
 import { buildContact } from '../../fixtures/factories';
 
 const OFFICE = {
@@ -144,4 +145,37 @@ test.each([
   ],
 ])('does not match %s', (_, existingValues, newValues) => {
   expect(findDuplicate([buildContact(existingValues)], buildContact(newValues))).toBeNull();
+});
+
+describe.each([
+  ['Olga Smirnova', 'Ольга Смирнова', 'СМИРНОВА Ольга'],
+  ['Taro Yamada', '山田 太郎', '山田太郎'],
+  ['Minjun Kim', '김민준', '김 민준'],
+  ['Maria Antoniou', 'Μαρία Αντωνίου', 'ΜΑΡΙΑ ΑΝΤΩΝΙΟΥ'],
+])('%s with a name in a second script', (fullName, alternateName, printedName) => {
+  const bilingual = buildContact({ ...OFFICE, fullName, alternateName });
+  const monolingual = buildContact({ ...OFFICE, fullName: printedName });
+
+  test('is found by a card with only that name', () => {
+    expect(findDuplicate([bilingual], monolingual)).toBe(bilingual);
+  });
+
+  test('finds a contact with only that name', () => {
+    expect(findDuplicate([monolingual], bilingual)).toBe(monolingual);
+  });
+
+  test('is found by that name during an import', () => {
+    const index = createDuplicateIndex();
+    index.add(bilingual);
+
+    expect(index.find(monolingual, index.listKeys(monolingual))).toBe(bilingual);
+  });
+});
+
+test('colleagues with one nickname are no duplicates', () => {
+  const [first, second] = ['Alexander Hale', 'Alexandra Orr'].map((fullName) =>
+    buildContact({ ...OFFICE, fullName, alternateName: 'Alex' }),
+  );
+
+  expect(findDuplicate([first], second)).toBeNull();
 });
