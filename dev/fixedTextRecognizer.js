@@ -13,6 +13,7 @@ const FIXED_LINES = [
 export function createFixedTextRecognizer(lines = FIXED_LINES) {
   return {
     load: async () => {},
+    detect: async () => [],
     recognize: async (image) => ({
       skippedLineCount: 0,
       lines: lines.map(({ text, top, height }) => ({

@@ -39,9 +39,10 @@ export const createSavedSide = (contact, uri) => ({
 });
 
 /** Returns the Reading of `main` after the contact codes of `other` have settled its print. */
-function applyOtherCodes(main, { qrCodes = [] }) {
+function applyOtherCodes(main, { qrCodes = [], hasGuessedCharset }) {
   const contents = qrCodes.map(parseQrText).filter((content) => content?.fields);
-  return main.isSaved ? main : contents.reduce(applyQrContent, main);
+  const applyContent = (reading, content) => applyQrContent(reading, content, hasGuessedCharset);
+  return main.isSaved ? main : contents.reduce(applyContent, main);
 }
 
 /** Flags the name of `reading` if `other` surely has another one: it is then another card. */

@@ -23,6 +23,10 @@ const MAX_ASPECT_RATIO_ERROR = 0.008;
 /** In median line heights. A longer frame shows more than the card, as a 4:3 one nearly always does. */
 const MAX_CLOSE_UP_LENGTHS = { elongated: 32, compact: 24 };
 
+/** An outline whose shorter side, in median line heights, and line count both reach these spans two cards. */
+const MIN_BLOCK_HEIGHT = 18.5;
+const MIN_BLOCK_LINE_COUNT = 12;
+
 /** The box of a line that is cut ends within this fraction of its height from the cut. */
 const SIDE_CLEARANCE = 0.1;
 
@@ -121,20 +125,30 @@ export function isLineCut(photo, lineCorners) {
   return !isCroppedCard(photo) || hasInkOnBorder(photo.image, corners);
 }
 
+const getLineHeight = (lines) => getMedian(lines.map(({ corners }) => getSize(corners).height));
+
 /** True if `photo` is a whole camera frame, and its `lines` are too small for a card that fills it. */
 function includesSurroundings(photo, lines) {
   if (lines.length === 0 || !isFullFrame(photo) || isCroppedCard(photo)) return false;
-  const lineHeight = getMedian(lines.map(({ corners }) => getSize(corners).height));
+  const lineHeight = getLineHeight(lines);
   const shape = getAspectRatio(photo.image) >= MIN_CROPPED_ASPECT_RATIO ? 'elongated' : 'compact';
   return Math.max(photo.image.width, photo.image.height) > MAX_CLOSE_UP_LENGTHS[shape] * lineHeight;
 }
 
+/** True if the outline of `photo` has room for more `lines` than a card, as around touching cards. */
+function spansSeveralCards(photo, lines) {
+  if (lines.length < MIN_BLOCK_LINE_COUNT || isCroppedCard(photo)) return false;
+  const { width, height } = getSize(photo.corners);
+  return Math.min(width, height) >= MIN_BLOCK_HEIGHT * getLineHeight(lines);
+}
+
 /**
- * Returns 'surroundings' if the `lines` within the outline of `photo` may not all be the card's,
- * 'cutOff' if they may not be all of the card's, and otherwise null.
+ * Returns 'surroundings' or 'severalCards' if the `lines` within the outline of `photo` may not all
+ * be the card's, 'cutOff' if they may not be all of the card's, and otherwise null.
  */
 export function findOutlineFault(photo, lines) {
   if (includesSurroundings(photo, lines)) return 'surroundings';
+  if (spansSeveralCards(photo, lines)) return 'severalCards';
   const mayBeCut =
     photo.hasWeakOutline ||
     lines.some(({ isCut }) => isCut) ||

@@ -83,6 +83,7 @@ function findCentralOutline(outlines, { width, height }) {
  * image shows several cards, `groupOutlines` holds the corners of each and `corners` are those of
  * the most central one. Otherwise `groupOutlines` is empty. With `hasWeakOutline`, the corners may
  * leave out text. With `mayHaveOtherCards`, the camera was aimed beside the one card that was found.
+ * `leavesOutDetail` is true if the background of a single card is not plain.
  */
 export function locateCard(image) {
   const analysis = analyzeEdges(image);
@@ -100,6 +101,7 @@ export function locateCard(image) {
     corners: outline?.corners ?? getFullFrameCorners(image),
     hasDetectedEdges: outline !== null,
     hasWeakOutline: outline?.isWeak ?? false,
+    leavesOutDetail: outline?.leavesOutDetail ?? false,
     mayHaveOtherCards:
       outline !== null && outline.leavesOutDetail && !containsCenter(outline.corners, image),
     groupOutlines,

@@ -1,3 +1,4 @@
+import { haveSameScript } from '../contacts/nameComparison';
 import { createPrintedText, getTextKey } from '../contacts/printedText';
 import { compareValues } from './compareValues';
 import { LIST_FIELD_NAMES, listItems, TEXT_FIELD_NAMES, toReading } from './readingItems';
@@ -8,7 +9,6 @@ const MATCHING_RELATIONS = ['same', 'longer', 'shorter', 'misread', 'similar'];
 export const CARD_REASONS = ['multipleCards', 'notACard'];
 /** A printed value that is wrong with more than this probability does not outrank a code. */
 const MAX_TRUSTED_RISK = 0.5;
-const NON_LATIN_LETTER_PATTERN = /(?![A-Za-z\u00aa-\u02ff\u1e00-\u1eff])\p{L}/u;
 const ASCII_PATTERN = /^[\n -~]*$/;
 
 const createEvidence = (properties) => ({
@@ -20,9 +20,6 @@ const createEvidence = (properties) => ({
 const isFlagged = ({ evidence }) => Boolean(evidence?.reason);
 
 export const isProbablyWrong = (evidence) => evidence?.risk > MAX_TRUSTED_RISK;
-
-export const haveSameScript = (text, otherText) =>
-  NON_LATIN_LETTER_PATTERN.test(text) === NON_LATIN_LETTER_PATTERN.test(otherText);
 
 /** Returns the printed `item` with the value of `chosen`, which a code confirms. */
 function resolveItem(item, chosen, label = item.label) {

@@ -15,13 +15,14 @@ const CARD_QUALITY_PERCENT = 88;
 
 /**
  * @typedef {object} CardReading A `Classification` (fields/shapes.js) with these properties. Its
- *   evidence has `source: 'qr'` for a value that a QR code gave or confirmed, and two more reasons:
- *   'qrDiffers', with the code's value as the first alternative, and 'cutOff'.
+ *   evidence has `source: 'qr'` for a value that a QR code gave or confirmed, and more reasons:
+ *   'qrDiffers', with the code's value as the first alternative, 'qrCharset' and 'cutOff'.
  * @property {{ uri: string, width: number, height: number }} cardImage The upright, cropped JPEG.
  * @property {import('./fields/shapes').Line[]} lines With boxes in pixels of `cardImage`.
  * @property {string[]} qrCodes The text of each QR code that holds contact details or a link.
- * @property {'cutOff' | 'skippedLines' | 'surroundings' | null} omission Why `lines` may lack text
- *   of the card, or hold other text.
+ * @property {boolean} hasGuessedCharset The non-ASCII characters of `qrCodes` may be wrong.
+ * @property {'cutOff' | 'skippedLines' | 'surroundings' | 'severalCards' | null} omission Why
+ *   `lines` may lack text of the card, or hold other text.
  * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
 
@@ -57,13 +58,16 @@ function createCardEncoder(image) {
 }
 
 /** Returns the Classification of the printed `lines` together with the `contents` of QR codes. */
-function classifyCard(lines, contents) {
+function classifyCard(lines, contents, hasGuessedCharset) {
   const classification = classifyLines(lines);
   // Without print, only the name can be missing from what was read.
   const isCodeOnly = lines.length === 0 && contents.length > 0;
   const { fullName } = classification.fieldEvidence;
   const printed = isCodeOnly ? { ...classification, fieldEvidence: { fullName } } : classification;
-  const { fields, fieldEvidence: evidence } = contents.reduce(applyQrContent, printed);
+  const { fields, fieldEvidence: evidence } = contents.reduce(
+    (reading, content) => applyQrContent(reading, content, hasGuessedCharset),
+    printed,
+  );
   const fieldEvidence = flagCutFields(evidence, lines);
   const flaggedFields = listFlaggedPaths(fieldEvidence);
   const isReady = flaggedFields.length === 0 && Boolean(fields.fullName || fields.company);
@@ -93,11 +97,13 @@ export async function readCard(services, photo) {
   );
   const { corners, size, lines } = layOutCard(photo.corners, printedLines);
   const contactCodes = codes
-    .map(({ text }) => ({ text, content: parseQrText(text) }))
+    .map((code) => ({ ...code, content: parseQrText(code.text) }))
     .filter(({ content }) => content);
+  const hasGuessedCharset = contactCodes.some((code) => code.hasGuessedCharset);
   const classification = classifyCard(
     lines,
     contactCodes.map(({ content }) => content),
+    hasGuessedCharset,
   );
   const omission =
     recognition.skippedLineCount > 0 ? 'skippedLines' : findOutlineFault(photo, printedLines);
@@ -108,6 +114,7 @@ export async function readCard(services, photo) {
     omission,
     lines,
     qrCodes: contactCodes.map(({ text }) => text),
+    hasGuessedCharset,
     cardImage: { uri: await writeTemporaryJpeg(services, bytes), ...size },
     recognitionError: recognition.recognitionError,
   };

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { cutOutCards } from './cutOutCards';
 import { fitSize, getFullFrameCorners, shiftCorners } from './geometry';
+import { hasTextAroundCard } from './hasTextAroundCard';
 import { importPhoto, PHOTO_FORMAT, writeTemporaryJpeg } from './importPhoto';
 import { locateCard } from './locateCard';
 import { readCard } from './readCard';
@@ -19,6 +20,7 @@ const THUMBNAIL_QUALITY_PERCENT = 80;
  * @property {number[][]} corners The crop, clockwise from top-left.
  * @property {boolean} hasDetectedEdges
  * @property {boolean} [hasWeakOutline] The detected `corners` may leave out text.
+ * @property {boolean} [leavesOutDetail] The background around the detected `corners` is not plain.
  * @property {boolean} [mayHaveOtherCards] Although only one was found.
  * @property {number[][][]} groupOutlines The corners of each card if there are several, else empty.
  * @property {string} sourceUri The file that was imported, which can have more pixels.
@@ -135,6 +137,7 @@ export function createScanDraft(services) {
     openCapture: (capture) => registerStep(openCapture(capture)),
     cutOutCards: (photo) => registerStep(cutOutCards(services, photo, registerTemporaryFile)),
     openCutout: (cutout) => registerStep(openCutout(cutout)),
+    hasTextAroundCard: (photo) => registerStep(hasTextAroundCard(services.textRecognizer, photo)),
     writeThumbnail: (photo) => registerStep(writeThumbnail(photo)),
     rotatePhoto: (photo) => registerStep(rotatePhoto(photo)),
     readCard: (photo) => registerStep(readCachedCard(photo)),

@@ -27,10 +27,10 @@ export const loadModel = async (modelName) => {
   return toFilePath(localUri);
 };
 
-const { load, recognize } = createTextRecognizer({
+const { load, detect, recognize } = createTextRecognizer({
   loadRuntime,
   loadModel,
   scheduleRun: pLimit(MAX_CONCURRENT_RUN_COUNT),
 });
 
-export const textRecognizer = { load, recognize };
+export const textRecognizer = { load, detect, recognize };

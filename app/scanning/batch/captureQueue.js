@@ -26,7 +26,11 @@ export async function retryCaptures(store, captures) {
 
 async function locateCapture(draft, capture) {
   const photo = await draft.openCapture(capture);
-  if (photo.groupOutlines.length > 0 || photo.mayHaveOtherCards) {
+  const needsConfirmation =
+    photo.groupOutlines.length > 0 ||
+    photo.mayHaveOtherCards ||
+    (await draft.hasTextAroundCard(photo));
+  if (needsConfirmation) {
     return {
       changes: { status: 'outlined', cardCount: Math.max(1, photo.groupOutlines.length) },
       imageUris: { cardImageUri: await draft.writeThumbnail(photo) },
@@ -61,8 +65,8 @@ function selectNextCapture(captures) {
 
 /**
  * Takes the store's queued captures through two steps, locating the card and reading it, one step
- * at a time. A photo of several cards is left for the user to confirm. A failed write goes to
- * `onError` and is retried. Returns `stop`.
+ * at a time. A photo that may show several cards is left for the user to confirm. A failed write
+ * goes to `onError` and is retried. Returns `stop`.
  */
 export function startCaptureQueue({ store, services, onError }) {
   const { updateCapture } = store.getState();

@@ -1,4 +1,5 @@
 import { sumBy } from '../../utils/numbers';
+import { yieldToEventLoop } from '../../utils/timeSlices';
 import { getAngle, getSize, shiftCorners } from '../geometry';
 import { addIcon } from './addIcon';
 import { detectLines } from './detectLines';
@@ -79,11 +80,15 @@ async function rescaleNarrowLine(readBox, line) {
 async function readParallelLines(readBox, boxes, onFirstLines) {
   const { lines, remainingBoxes } = await probeDirection(readBox, boxes);
   const rescaleLine = (line) => rescaleNarrowLine(readBox, line);
-  const readings = Promise.all([
-    ...lines.map(rescaleLine),
-    ...remainingBoxes.map((box) => readBox(box).then(rescaleLine)),
+  const toFirstLine = ({ words, corners }) => ({ text: getText(joinWords(words)), corners });
+  const [readings] = await Promise.all([
+    Promise.all([
+      ...lines.map(rescaleLine),
+      ...remainingBoxes.map((box) => readBox(box).then(rescaleLine)),
+    ]),
+    // A queued run starts asynchronously, so a synchronous call would delay all of them.
+    onFirstLines && yieldToEventLoop().then(() => onFirstLines(lines.map(toFirstLine))),
   ]);
-  onFirstLines?.(lines.map(({ words, corners }) => ({ text: getText(joinWords(words)), corners })));
   return readings;
 }
 

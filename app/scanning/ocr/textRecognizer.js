@@ -1,3 +1,4 @@
+import { detectLines } from './detectLines';
 import { recognizeText } from './recognizeText';
 
 /**
@@ -31,7 +32,8 @@ const COMMON_MODEL_NAMES = ['detection', 'recognition'];
  *
  * `recognize(image, onFirstLines)` resolves to `{ lines, skippedLineCount }`. Lines are skipped only
  * if the image holds far more text than a card does. The optional `onFirstLines(lines)` gets the
- * `text` and `corners` of the longest lines while the others are in the model.
+ * `text` and `corners` of the longest lines while the others are in the model. `detect(image)`
+ * resolves to the corners of each line, without reading it.
  */
 export function createTextRecognizer({ loadRuntime, loadModel, scheduleRun = (run) => run() }) {
   const models = new Map();
@@ -73,5 +75,7 @@ export function createTextRecognizer({ loadRuntime, loadModel, scheduleRun = (ru
     return recognizeText(runModel, image, onFirstLines);
   }
 
-  return { load: loadCommonModels, runModel, recognize };
+  const detect = async (image) => (await detectLines(runModel, image)).boxes;
+
+  return { load: loadCommonModels, runModel, detect, recognize };
 }

@@ -1,13 +1,18 @@
 import { parseWebsite, shortenWebsite } from '../../contacts/links';
-import { areNamesCompatible, parseComparableName } from '../../contacts/nameComparison';
+import {
+  areNamesCompatible,
+  haveSameScript,
+  parseComparableName,
+} from '../../contacts/nameComparison';
 import { isSharedMailbox } from '../../contacts/organizations';
 import { listPhoneFields } from '../../contacts/person';
 import { createPrintedText } from '../../contacts/printedText';
 import { parseSocialUrl } from '../../contacts/socials';
 import { joinLines, joinNonEmpty } from '../../utils/text';
 import { compareValues } from '../compareValues';
-import { haveSameScript, isProbablyWrong, mergeReadings, offerAlternative } from '../mergeReadings';
+import { isProbablyWrong, mergeReadings, offerAlternative } from '../mergeReadings';
 import { listItems, TEXT_FIELD_NAMES } from '../readingItems';
+import { flagGuessedValues } from './flagGuessedValues';
 
 // Shorteners, code generators, messengers, maps and stores, whose links are nobody's website.
 const SERVICE_HOST_PATTERN =
@@ -118,9 +123,12 @@ function flagGarbledFields({ fields, fieldEvidence }, garbledNames) {
  * Returns the printed `reading` combined with the `content` of a QR code on the same card.
  * @param {import('../readingItems').Reading} reading
  * @param {import('./parseQrText').QrContent} content
+ * @param {boolean} [hasGuessedCharset] The code's non-ASCII characters may be wrong.
  * @returns {import('../readingItems').Reading}
  */
-export const applyQrContent = (reading, { fields, garbledNames, link }) =>
-  link
+export function applyQrContent(reading, { fields, garbledNames, link }, hasGuessedCharset) {
+  const merged = link
     ? mergeExactFields(reading, toLinkFields(link, reading))
     : flagGarbledFields(applyContact(reading, fields), garbledNames);
+  return hasGuessedCharset ? flagGuessedValues(reading, merged) : merged;
+}

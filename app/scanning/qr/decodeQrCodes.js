@@ -32,12 +32,7 @@ const MARGIN_MODULES = 10;
 const MODULE_SIZES_PX = [4, 6, 3];
 const MAX_REGION_SIDE_PX = 1000;
 const MAX_REGION_COUNT = 3;
-const DECODER_OPTIONS = {
-  format: 'RGBA',
-  effort: 4,
-  timeLimit: Infinity,
-  textDecoder: decodeSegment,
-};
+const DECODER_OPTIONS = { format: 'RGBA', effort: 4, timeLimit: Infinity };
 
 const toPoint = ({ x, y }) => [x, y];
 
@@ -103,8 +98,15 @@ function findRegions(image, corners) {
 }
 
 function decodePixels(pixels) {
+  let hasGuessedCharset = false;
+  function textDecoder(bytes, eci) {
+    const segment = decodeSegment(bytes, eci);
+    hasGuessedCharset ||= segment.hasGuessedCharset;
+    return segment.text;
+  }
   try {
-    return decodeQR(pixels, DECODER_OPTIONS);
+    const text = decodeQR(pixels, { ...DECODER_OPTIONS, textDecoder });
+    return { text, hasGuessedCharset };
   } catch {
     // The decoder throws if it finds no readable code.
     return null;
@@ -125,16 +127,17 @@ async function decodeRegion(image, region, outline, yieldIfDue) {
     for (const matrix of matrices.filter(Boolean)) {
       await yieldIfDue();
       const corners = getCorners(matrix, MARGIN_MODULES);
-      const text = decodePixels(image.readPixels({ corners, width: side, height: side }));
-      if (text !== null) return { text, corners: getCorners(matrix, PATTERN_RADIUS_MODULES) };
+      const code = decodePixels(image.readPixels({ corners, width: side, height: side }));
+      if (code) return { ...code, corners: getCorners(matrix, PATTERN_RADIUS_MODULES) };
     }
   }
   return null;
 }
 
 /**
- * Resolves to the QR codes within `corners` of `image`, as { text, corners }. The decoder only sees
- * squares in which three finder patterns lie, so a card without a code costs one sparse search.
+ * Resolves to the QR codes within `corners` of `image`, as { text, hasGuessedCharset, corners }. The
+ * decoder only sees squares in which three finder patterns lie, so a card without a code costs one
+ * sparse search.
  */
 export async function decodeQrCodes(image, corners) {
   // The recognizer's first inference starts meanwhile, on its own threads.

@@ -21,14 +21,22 @@ const ECI_CHARSETS = {
   30: 'euc-kr',
 };
 
+function decodeUtf8(bytes) {
+  const text = new TextDecoder().decode(bytes);
+  return text.includes('\ufffd') ? null : text;
+}
+
 /**
- * Returns the text of the `bytes` of a code's segment under the ECI assignment number `eci`. Bytes
- * of an unknown charset become U+FFFD, since a guess would count as an exact value.
+ * Returns the `text` of the `bytes` of a code's segment under the ECI assignment number `eci`, and
+ * whether it `hasGuessedCharset`. Bytes of an unknown charset become U+FFFD.
  */
 export function decodeSegment(bytes, eci) {
-  const utf8Text = new TextDecoder().decode(bytes);
-  if (eci in ECI_CHARSETS) return decodeCharset(bytes, ECI_CHARSETS[eci]) ?? utf8Text;
-  if (!utf8Text.includes('\ufffd')) return utf8Text;
+  const declaredText =
+    eci in ECI_CHARSETS
+      ? decodeCharset(bytes, ECI_CHARSETS[eci])
+      : (decodeUtf8(bytes) ?? decodeDeclaredCharset(bytes));
+  if (declaredText !== null) return { text: declaredText, hasGuessedCharset: false };
   const charset = detectCharset(bytes);
-  return decodeDeclaredCharset(bytes) ?? (charset && decodeCharset(bytes, charset)) ?? utf8Text;
+  const text = (charset && decodeCharset(bytes, charset)) ?? new TextDecoder().decode(bytes);
+  return { text, hasGuessedCharset: true };
 }

@@ -1,5 +1,6 @@
 import { applyQrContent } from '../../../app/scanning/qr/applyQrContent';
 import { parseQrText } from '../../../app/scanning/qr/parseQrText';
+import { listFlaggedPaths } from '../../../app/scanning/readingItems';
 
 const PRINTED_FIELDS = {
   fullName: 'Mara Lindqvist',
@@ -140,5 +141,50 @@ describe('a link', () => {
     const { fields } = applyCode('https://www.linkedin.com/in/mara-l');
 
     expect(fields.socials).toEqual([{ network: 'linkedin', handle: 'mara-l' }]);
+  });
+});
+
+describe('a code whose charset was guessed', () => {
+  const applyGuessedCode = (text, changes) =>
+    applyQrContent(
+      { fields: { ...PRINTED_FIELDS, ...changes }, fieldEvidence: {} },
+      parseQrText(text),
+      true,
+    );
+
+  test('does not replace a printed name', () => {
+    const { fields, fieldEvidence } = applyGuessedCode(createVCard('FN:Karel Dvoøák'), {
+      fullName: 'Karel Dvořák',
+    });
+
+    expect([fields.fullName, fieldEvidence.fullName.alternatives]).toEqual([
+      'Karel Dvořák',
+      ['Karel Dvoøák'],
+    ]);
+  });
+
+  test('confirms a printed name that it equals', () => {
+    const { fieldEvidence } = applyGuessedCode(createVCard('FN:Jörg Müller'), {
+      fullName: 'Jörg Müller',
+    });
+
+    expect(fieldEvidence.fullName).toEqual(
+      expect.not.objectContaining({ reason: expect.anything() }),
+    );
+  });
+
+  test('flags only the non-ASCII values that it adds', () => {
+    const { fieldEvidence } = applyGuessedCode(
+      createOwnVCard('TITLE:Øeditel', 'ORG:Tidewell', 'TEL:+420 555 010 142'),
+      { jobTitle: '', company: '' },
+    );
+
+    expect(listFlaggedPaths(fieldEvidence)).toEqual(['jobTitle']);
+  });
+
+  test('marks a non-ASCII note', () => {
+    expect(applyGuessedCode(createOwnVCard('NOTE:Plzeò')).fields.notes).toBe(
+      'Plzeò (some letters may be wrong)',
+    );
   });
 });

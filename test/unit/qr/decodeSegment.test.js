@@ -35,11 +35,14 @@ test.each([
     'FN;CHARSET=windows-1251:Олег',
   ],
 ])('bytes in %s without an ECI header are decoded', (_, byteText, expectedText) => {
-  expect(decodeSegment(toBytes(byteText), NO_ECI)).toBe(expectedText);
+  expect(decodeSegment(toBytes(byteText), NO_ECI).text).toBe(expectedText);
 });
 
 test('an ECI header selects the charset', () => {
-  expect(decodeSegment(toBytes('Pawe\xb3'), 4)).toBe('Paweł');
+  expect(decodeSegment(toBytes('Pawe\xb3'), 4)).toEqual({
+    text: 'Paweł',
+    hasGuessedCharset: false,
+  });
 });
 
 test.each([
@@ -52,5 +55,13 @@ test.each([
     'N:\xce\xeb\xcc\xda,\xb0\xec\xcf\xba;ORG:\xc0\xc4\xcd\xd5\xbe\xa6\xbb\xf6\xb3\xf4\xbc\xb0\xb2\xf1\xbc\xd2',
   ],
 ])('undeclared %s is not guessed without enough evidence', (_, byteText) => {
-  expect(decodeSegment(toBytes(byteText), NO_ECI)).toContain('\ufffd');
+  expect(decodeSegment(toBytes(byteText), NO_ECI).text).toContain('\ufffd');
+});
+
+test.each([
+  [false, 'UTF-8', 'N:M\xc3\xbcller'],
+  [false, 'a declared charset', 'FN;CHARSET=windows-1250:Dvo\xf8\xe1k'],
+  [true, 'an undeclared charset', 'FN:Dvo\xf8\xe1k'],
+])('hasGuessedCharset is %s for %s', (expected, _, byteText) => {
+  expect(decodeSegment(toBytes(byteText), NO_ECI).hasGuessedCharset).toBe(expected);
 });

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import pLimit from 'p-limit';
 import { getBoxCorners } from '../../../app/scanning/geometry';
+import { recognizeText } from '../../../app/scanning/ocr/recognizeText';
 import { createQrShapes } from '../../../dev/cards/qrScene';
 import { createPanelCard, createRandomScene } from '../../../dev/cards/randomScene';
 import { renderCard } from '../../../dev/cards/renderCard';
@@ -48,6 +50,7 @@ describe('a QR code', () => {
       'MECARD:N:Oleg Popov;ORG:\xd1\xe5\xe2\xe5\xf0;;',
       'company',
     ],
+    ['a name in a guessed charset', 'MECARD:N:Karel Dvo\xf8\xe1k;;', 'fullName'],
   ])('alone with %s flags that field', async (_, byteText, fieldName) => {
     const text = [{ mode: 'byte', data: Buffer.from(byteText, 'latin1') }];
     const card = { shapes: createQrShapes({ text, x: 400, y: 150, size: 300 }) };
@@ -81,6 +84,23 @@ describe('an outline', () => {
     const reading = await readWithin(SAMPLE_CARD, { x: 0, y: 0, width: 1050, height: 478 });
 
     expect(reading).toMatchObject({ isReady: false, omission: 'cutOff' });
+  });
+
+  test('around two touching cards is not ready', async () => {
+    const secondLines = [
+      'Sales',
+      'Harbour Road 12',
+      'Bristol',
+      'Mon to Fri',
+      'Open late',
+      'Est. 1998',
+      'Imports',
+    ].map((text, index) => ({ text, x: 96, y: 700 + 66 * index, size: 36 }));
+    const card = { height: 1200, lines: [...SAMPLE_CARD.lines, ...secondLines] };
+
+    const reading = await readWithin(card, { x: 4, y: 4, width: 1042, height: 1192 });
+
+    expect(reading).toMatchObject({ isReady: false, omission: 'severalCards' });
   });
 
   test('follows the card’s sides to a corner outside the frame', async () => {
@@ -178,4 +198,18 @@ test('each card of a large photo is read with the pixels of the original', async
   expect((await draft.readCard(await draft.openCutout(cutout))).fields).toMatchObject(
     SAMPLE_FIELDS,
   );
+});
+
+test('onFirstLines runs after the queued lines have started', async () => {
+  const { imageProcessor, textRecognizer } = context.services;
+  const image = await imageProcessor.decodeImage(await renderCard(SAMPLE_CARD));
+  const scheduleRun = pLimit(1);
+  const runModel = (...parameters) => scheduleRun(textRecognizer.runModel, ...parameters);
+  let activeCount;
+
+  await recognizeText(runModel, image, () => (activeCount = scheduleRun.activeCount)).finally(
+    image.dispose,
+  );
+
+  expect(activeCount).toBe(1);
 });

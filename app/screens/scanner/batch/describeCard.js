@@ -29,6 +29,7 @@ const PROBLEM_TEXTS = {
   notACard: 'May not be a card',
   cutOff: 'Text may be cut off',
   surroundings: 'No card edges found',
+  severalCards: 'May be several cards',
   skippedLines: 'Too much text',
 };
 

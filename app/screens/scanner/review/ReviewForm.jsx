@@ -17,6 +17,7 @@ import { useValueReplacement } from './useValueReplacement';
 const FIELD_NAMES = Object.keys(REVIEW_FIELDS);
 const OMISSION_TEXTS = {
   cutOff: 'The crop may have left out some text. Compare it with the card',
+  severalCards: 'The crop may hold more than one card. Crop to a single card',
   surroundings: 'Text around the card may have been read too. Crop to the card',
   skippedLines: 'There was too much text to read it all. Crop to the card',
 };

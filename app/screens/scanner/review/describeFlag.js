@@ -10,6 +10,7 @@ const EXPLANATIONS = {
   notACard: 'This doesn’t look like a business card.',
   cutOff: 'The crop may have cut this off.',
   otherPerson: 'The other side names somebody else. It may belong to another card.',
+  qrCharset: 'This is from the QR code, and some letters may be wrong.',
   qrDiffers: 'The card’s QR code says something else.',
 };
 
