@@ -127,16 +127,19 @@ test.each([
   ['55-50-12', ['55-50-12']],
   ['Office: 804-806, Lake Tower', []],
   ['D.No. 55-50-12, Lake Road', []],
+  ['Salem Dt. - 636 101', []],
 ])('reads the six-digit numbers of "%s" as %j', (row, phones) => {
   expect(classifyRows([row]).phones).toEqual(phones);
 });
 
-test.each(['Phone: 206 555 0101 (4 lines)', '24/7 206 555 0101'])(
-  'leaves the other digits of "%s" out of the number',
-  (row) => {
-    expect(classifyRows([row]).phones).toEqual(['206 555 0101']);
-  },
-);
+test.each([
+  'Phone: 206 555 0101 (4 lines)',
+  '24/7 206 555 0101',
+  'Oak Road 11 • 206 555 0101',
+  '206 555 0101 · 7am-2pm',
+])('leaves the other digits of "%s" out of the number', (row) => {
+  expect(classifyRows([row]).phones).toEqual(['206 555 0101']);
+});
 
 test('reads a number in Han numerals', () => {
   expect(classifyRows(['電話 〇三ー五五五〇ー一二三四']).phones).toEqual(['03-5550-1234']);
@@ -144,4 +147,12 @@ test('reads a number in Han numerals', () => {
 
 test('does not read a post box and a postcode as a number', () => {
   expect(classifyRows(['Postfach 10 55 50 · 44714 Bochum']).phones).toEqual([]);
+});
+
+test('keeps a number whose groups are separated by bullets', () => {
+  expect(classifyRows(['206 • 555 • 0101']).phones).toEqual(['206 555 0101']);
+});
+
+test('reads a mobile number that is also a WeChat account', () => {
+  expect(classifyRows(['Mob/WeChat: 138 5550 1234']).phones).toEqual(['138 5550 1234']);
 });

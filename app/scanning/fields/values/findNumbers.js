@@ -4,6 +4,7 @@ import { readLabelAfter, readLabelBefore } from './phoneLabels';
 
 const MIN_DIGIT_COUNT = 7;
 const LOCAL_DIGIT_COUNT = 6;
+const MIN_FULL_DIGIT_COUNT = 9;
 const MAX_DIGIT_COUNT = 15;
 const MAX_NATIONAL_DIGIT_COUNT = 13;
 const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
@@ -46,6 +47,12 @@ function findSeparatorIndex(text) {
   const endingsIndex = text.search(/(?: ?\/ ?\d{1,3}){2,}$/);
   if (endingsIndex > 0 && countNationalDigits(text.slice(0, endingsIndex)) >= MIN_DIGIT_COUNT)
     return endingsIndex;
+  // In "Oak Road 11 • 74 555 19 62" the only bullet follows a house number.
+  const bulletParts = text.split(/ [·•] /);
+  const hasWholeNumber = bulletParts.some(
+    (part) => countNationalDigits(part) >= MIN_FULL_DIGIT_COUNT,
+  );
+  if (bulletParts.length === 2 && hasWholeNumber) return bulletParts[0].length;
   const separatesNumbers = ({ index }) =>
     countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
     countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
@@ -66,7 +73,7 @@ function findSeparatorIndex(text) {
 
 function splitRun(text, start) {
   const index = findSeparatorIndex(text);
-  if (index !== -1) {
+  if (index > 0) {
     return [
       ...splitRun(text.slice(0, index), start),
       ...splitRun(text.slice(index), start + index),
@@ -98,7 +105,7 @@ function isLocalNumber(text, { start, value }, previousNumber) {
   const followsLocalNumber = countDigits(previousNumber?.value ?? '') === LOCAL_DIGIT_COUNT;
   return (
     /^\d\d-\d\d-\d\d$/.test(value) ||
-    (label !== null && /\p{L}{2}/u.test(textBefore.slice(-length))) ||
+    (label !== null && /\p{L}{3}|ph/iu.test(textBefore.slice(-length))) ||
     (followsLocalNumber && /^[,/] ?$/.test(textBefore))
   );
 }

@@ -50,7 +50,9 @@ function isUnlabelledPhone(value, textBefore, textAfter) {
   if (endsWithIdentifierLabel(textBefore) || NON_PHONE_PATTERN.test(value)) return false;
   const digitCount = extractDigits(value).length;
   const hasPostalForm =
-    digitCount <= MAX_POSTAL_DIGIT_COUNT || /^\d+-\d+$/.test(value) || /^ \p{Lu}/u.test(textAfter);
+    digitCount <= MAX_POSTAL_DIGIT_COUNT ||
+    /^\d+ ?- ?\d+$/.test(value) ||
+    /^ \p{Lu}/u.test(textAfter);
   if (hasPostalForm && endsWithPostalLabel(textBefore)) return false;
   if (/^\(\d+\)/.test(value)) return true;
   if (/[A-Z]{2}$/.test(textBefore) || /^[A-Z]\d/.test(textAfter)) return false;

@@ -37,7 +37,7 @@ export const FAX_LABELS = createTermSet(`
 
 /** Words that occur in a phone label without giving its type. */
 export const LABEL_FILLERS = createTermSet(`
-  no nos nr number line free dial us me or and at on ext code nummer numero lub albo ou oder или
+  no nos nr number line free dial us me or and at on ext code nummer numero lub albo ou oder или wechat
 `);
 
 /** Labels of tax, license, registration and bank numbers. */
