@@ -28,6 +28,8 @@ const CODE_POINT_RANGES = [
   [0x2116, 0x2122], // Numero and trademark signs
   [0x2190, 0x2193], // Arrows
   [0x2212, 0x2265], // Mathematical operators
+  [0x25aa, 0x25aa], // ENTRY_MARKER
+  [0x25e6, 0x25e6], // ROLE_MARKER
 ];
 
 // Substitution features, such as ligatures, produce glyphs that extract as the wrong text.

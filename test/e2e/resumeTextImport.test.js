@@ -7,6 +7,7 @@ import {
 import { getResumeContent } from '../../app/resumes/resumeContent';
 import { CAREER_RESUME } from '../fixtures/careerResume';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
+import { IRREGULAR_RESUME } from '../fixtures/irregularResume';
 import { TYPICAL_RESUME } from '../fixtures/resumes';
 import { ARABIC_RESUME, HEBREW_RESUME } from '../fixtures/rightToLeftResumes';
 import { createSeededResume, SEEDED_LANGUAGE_CODES } from '../fixtures/seededResumes';
@@ -15,6 +16,7 @@ import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
 const SAMPLES = {
   typical: TYPICAL_RESUME,
   career: CAREER_RESUME,
+  irregular: IRREGULAR_RESUME,
   Arabic: ARABIC_RESUME,
   Hebrew: HEBREW_RESUME,
   German: { ...CAREER_RESUME, resume: { ...CAREER_RESUME.resume, language: 'de' } },

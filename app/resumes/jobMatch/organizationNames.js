@@ -14,6 +14,7 @@ const EMPLOYER_OR_PLACE_PATTERN = new RegExp(
     String.raw`\bin (${NAME}, [A-Z]{2})(?:\.|$)`,
     String.raw`\b(?:(?:based|located|offices?|headquartered) in|State of) (${NAME})`,
     String.raw`\b(?:our|its) (${NAME}) (?:office|location|campus|branch)`,
+    String.raw`\b(?:Supervisor|Manager|Reports [Tt]o): (${NAME}(?: or ${NAME})?)`,
     String.raw`\b[Rr]eport(?:s|ing) (?:directly )?to (?:the |our )?(${NAME})`,
   ].join('|'),
   'g',
@@ -44,7 +45,12 @@ export function findEmployerKeys(segments) {
   const names = segments
     .filter(({ kind }) => kind !== 'preferred')
     .flatMap(({ text }) => Array.from(text.matchAll(EMPLOYER_OR_PLACE_PATTERN)))
-    .flatMap((match) => match.slice(1).find(Boolean).split(', '))
+    .flatMap((match) =>
+      match
+        .slice(1)
+        .find(Boolean)
+        .split(/, | or /),
+    )
     .map(tokenizeText)
     .filter((tokens) => !getKnownLength(tokens, 0));
   return new Set(names.flatMap((tokens) => [joinKeys(tokens), ...tokens.map(({ key }) => key)]));

@@ -1,6 +1,8 @@
 import { clamp } from '../../utils/numbers';
 import { collapseWhitespace, foldText } from '../../utils/text';
-import { cleanText } from './tokenize';
+import { isCommonWord } from './commonWords';
+import { getKnownLength } from './knownTerms';
+import { cleanText, tokenizeText } from './tokenize';
 
 /**
  * A clause of a posting. `kind` is 'title', 'heading', 'required', 'preferred', 'role' (duties and anything
@@ -58,7 +60,8 @@ const HEADING_PATTERNS = Object.entries({
 
 const CONDITIONS_PATTERN = createPattern(`
   equal (?:employment )?opportunit\\w+, without regard to, regardless of, reasonable accommodations?,
-  ^(?:salary|pay|rate|schedule|shifts?|hours|(?:work )?location|(?:job|employment|contract) types?|(?:closing|start) date|reports to)(?= ?:),
+  ^(?:salary|pay|rate|schedule|shifts?|hours|(?:work )?location|(?:job|employment|contract) types?|(?:closing|start) date|reports to|department|division)(?= ?:),
+  ^(?:recruitment|requisition|vacancy|posting|reference|ref|req|job)(?: id| code| number| no)?\\W{1,3}\\w*\\d,
   ^we offer, ^posted, ^to apply, (?:call|contact|email) \\w+ (?:at|on), base salary,
   (?:salary|pay) range, background checks?, drug (?:test|screen)\\w*, lift\\w* (?:up to )?\\d+,
   visa sponsorship, paid time off, (?:health|dental|vision|life) insurance, 401.?k, parental leave,
@@ -71,6 +74,8 @@ const ROLE_SENTENCE_PATTERN = createPattern(`
   your?, looking for, seek\\w*, hiring, need(?:ed)?, requir\\w+, expect, use, role, position, candidate,
   suchen, erwarten, recherchons, recrutons, buscamos, procuramos, cerchiamo, zoeken, vragen, szukamy`);
 
+// These labels name a field of the posting, and no skill.
+const FIELD_LABEL_PATTERN = /^(?:education|training|certifications?|licen[cs]es?|job title): /i;
 const BULLET_PATTERN = /^(?:[^\p{L}\p{N}\s#*.(]|\*(?!\*)|\d{1,2}[.)] )\s?/u;
 const PROSE_PATTERN = /( \p{Ll}+){3}|^[^\p{L}\d]|:/u;
 const HEADER_LOCATION_PATTERN = /[,·|•(–]| - /;
@@ -80,6 +85,8 @@ const MISSING_BREAK_PATTERN =
   /(\p{Ll}{3}\)?\.|Purpose|Responsibilities|Requirements|Qualifications|Benefits)(?=\p{Lu}\p{Ll}{2})/gu;
 // "payrollsProficiency" and "PURPOSETo". A few such words can be product names.
 const JOINED_WORDS_PATTERN = /(?:\b(?!use)[a-z]{3,}|\))(?=[A-Z][A-Za-z])|[A-Z]{6}(?=[A-Z][a-z])/g;
+// "TeamFLSA Status:" and "EnglishOwn transport".
+const JOINED_CAPITALIZED_PATTERN = /\b([A-Z][a-z]{3,})([A-Z][A-Za-z]{2,})\b/g;
 const MIN_JOINED_WORD_COUNT = 4;
 const LEADING_PREFERENCE_PATTERN =
   / (?=(?:preferably|ideally|idealerweise|vorzugsweise|id[ée]alement|preferi\w+mente|bij voorkeur) )/i;
@@ -140,12 +147,24 @@ function countHeaderLines(lines) {
   return headerLines.findLastIndex((line) => HEADER_LOCATION_PATTERN.test(line)) + 1;
 }
 
+/** An unknown name is two words if a label starts inside it, or a common word follows a skill. */
+function splitJoinedWord(word, first, second, index, text) {
+  const isKnown = (name) => getKnownLength(tokenizeText(name), 0) > 0;
+  const startsLabel = /^(?: [A-Z][a-z]+)?:/.test(
+    text.slice(index + word.length, index + word.length + MAX_HEADING_LENGTH),
+  );
+  const isJoined =
+    !isKnown(word) && (startsLabel || (isKnown(first) && isCommonWord(second.toLowerCase())));
+  return isJoined ? `${first}\n${second}` : word;
+}
+
 function restoreLineBreaks(posting) {
   const text = posting.replace(MISSING_BREAK_PATTERN, '$1\n');
   const joinedWordCount = text.match(JOINED_WORDS_PATTERN)?.length ?? 0;
-  return joinedWordCount >= MIN_JOINED_WORD_COUNT
-    ? text.replace(JOINED_WORDS_PATTERN, '$&\n')
-    : text;
+  if (joinedWordCount < MIN_JOINED_WORD_COUNT) return text;
+  return text
+    .replace(JOINED_WORDS_PATTERN, '$&\n')
+    .replace(JOINED_CAPITALIZED_PATTERN, splitJoinedWord);
 }
 
 /** Returns the lines of `posting`. A line that starts in lowercase continues a long line above. */
@@ -190,7 +209,7 @@ export function splitPosting(posting) {
     // An unknown heading ends a section about the employer, and is a subheading anywhere else.
     if (isHeadingLayout && sectionKind === 'aside') sectionKind = 'role';
     const lineKind = (values.length > 0 && labelKind) || sectionKind;
-    return splitClauses(text).map((clause) => ({
+    return splitClauses(text.replace(FIELD_LABEL_PATTERN, '')).map((clause) => ({
       text: clause,
       kind: getClauseKind(clause, lineKind),
     }));

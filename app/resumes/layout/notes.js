@@ -8,7 +8,7 @@ import { hasRightToLeftText, measureLongestWord } from './wrapText';
 const MAX_NOTE_FRACTION = 0.45;
 const LABEL_GAP_EM = 0.35;
 // Wide enough for separate runs in pdf.js, and narrow enough for one line in Poppler.
-const SEPARATOR_GAP_EM = 0.66;
+export const SEPARATOR_GAP_EM = 0.66;
 
 /** Returns `rows` with `otherRows` beside the last of them, and later in the text. */
 export function joinRows(rows, otherRows) {

@@ -20,7 +20,6 @@ export function createAts(design) {
     bold,
     subtitle: { ...body, face: 'inter500' },
     dates: body,
-    mediumFace: 'inter500',
   });
   const { verticalMargin, column } = template;
 

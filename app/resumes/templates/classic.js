@@ -23,7 +23,6 @@ export function createClassic(design) {
     bold,
     subtitle: italic,
     dates: italic,
-    mediumFace: 'sourceSerif500',
   });
   const { verticalMargin, column } = template;
 

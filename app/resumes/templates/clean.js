@@ -49,7 +49,6 @@ export function createClean(design, accent) {
       place: note,
       dates: note,
       markerColor: '#9CA3AF',
-      mediumFace: 'inter500',
     },
     gapScale: 1.1,
     highlightGap: 1,

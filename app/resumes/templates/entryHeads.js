@@ -1,33 +1,68 @@
 import { measureText } from '../layout/measureText';
-import { extendLine, joinRows, layOutNameWithNote, layOutTextWithNote } from '../layout/notes';
-import { insetColumn, layOutText, RUN_GAP } from '../layout/rows';
-import { isMisreadAlone } from '../printedMarks';
+import {
+  extendLine,
+  joinRows,
+  layOutNameWithNote,
+  layOutTextWithNote,
+  SEPARATOR_GAP_EM,
+} from '../layout/notes';
+import { insetColumn, layOutText, RUN_GAP, updateFirstRow } from '../layout/rows';
+import { ENTRY_MARKER, ROLE_MARKER, SECOND_NAME_MARKER } from '../printedMarks';
 
 // These sections name the organization first. The others start with the entry's own name.
 const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
+// The serif faces lack the markers, and parsers take bold text for the employer.
+const MARKER_FACE = 'inter400';
 
-/** Parsers take bold capitals alone on a line, such as "IBM", for a section heading. */
-function getTitleStyle(title, note, styles) {
-  const resemblesHeading = !note && title === title.toUpperCase() && /[A-Z]/.test(title);
-  return { ...styles.title, face: (resemblesHeading && styles.mediumFace) || styles.title.face };
+/** Poppler copies a marker with its line only if their sizes are close. */
+function getMarkerStyle(marker, { title, titleNote = title, subtitle, markerColor }) {
+  const style = marker === ENTRY_MARKER ? titleNote : subtitle;
+  return { ...style, face: MARKER_FACE, color: markerColor ?? title.color };
 }
 
-const layOutWithDates = (text, style, dates, datesStyle, { hasInlineDates }, column) =>
-  (hasInlineDates ? layOutNameWithNote : layOutTextWithNote)(
-    text,
-    style,
-    dates,
-    datesStyle,
-    column,
-  );
+/** Returns { width, indent }: the marker's width, and the distance from its start to the text. */
+export function measureMarker(marker, styles) {
+  const width = measureText(marker, getMarkerStyle(marker, styles));
+  return { width, indent: width + styles.body.size * SEPARATOR_GAP_EM };
+}
+
+/** Returns `rows` with `marker` at the left of `column` on the first of them. */
+function hangMarker(rows, marker, styles, column) {
+  if (rows.length === 0) return [];
+  const markerColumn = insetColumn(column, -measureMarker(marker, styles).indent);
+  const [{ items }] = layOutText(marker, getMarkerStyle(marker, styles), markerColumn);
+  const markerItem = { ...items[0], y: rows[0].items[0].y };
+  return updateFirstRow(rows, { items: [markerItem, ...rows[0].items] });
+}
+
+/** Returns the rows of `layOutName(nameColumn)`, indented behind SECOND_NAME_MARKER. */
+function layOutSecondName(layOutName, styles, column) {
+  const nameColumn = insetColumn(column, measureMarker(SECOND_NAME_MARKER, styles).indent);
+  return hangMarker(layOutName(nameColumn), SECOND_NAME_MARKER, styles, nameColumn);
+}
+
+/** Dates follow a name that wraps, which shows where it ends. */
+function layOutWithDates(text, style, dates, datesStyle, { hasInlineDates }, column) {
+  const width = measureText(text, style) + RUN_GAP + measureText(dates, datesStyle);
+  const layOut = hasInlineDates || width > column.width ? layOutNameWithNote : layOutTextWithNote;
+  return layOut(text, style, dates, datesStyle, column);
+}
+
+const layOutOwnPlace = (place, styles, column) =>
+  layOutText(place && `(${place})`, styles.place, column);
 
 function layOutNamedHead({ heading, subheading, place, dates }, template, column) {
   const { styles } = template;
-  const style = getTitleStyle(heading, dates, styles);
-  return [
-    ...layOutWithDates(heading, style, dates, styles.titleNote ?? styles.dates, template, column),
-    ...layOutNameWithNote(subheading, styles.subtitle, place, styles.place, column),
+  const datesStyle = styles.titleNote ?? styles.dates;
+  const layOutSubheading = (nameColumn) =>
+    layOutNameWithNote(subheading, styles.subtitle, place, styles.place, nameColumn);
+  const rows = [
+    ...layOutWithDates(heading, styles.title, dates, datesStyle, template, column),
+    ...(subheading
+      ? layOutSecondName(layOutSubheading, styles, column)
+      : layOutOwnPlace(place, styles, column)),
   ];
+  return hangMarker(rows, ENTRY_MARKER, styles, column);
 }
 
 /** Returns { rows, place, hasLink }: the organization with the values that all its roles share. */
@@ -39,34 +74,31 @@ function layOutOrganization({ label, entries }, { styles }, column) {
   // Parsers read one line as the name, so a place that would wrap it goes below the title.
   const isPlaceShared =
     placedRows.length === labelRows.length && entries.every((entry) => entry.place === first.place);
-  const place = isPlaceShared ? first.place : '';
-  const layOutLabel = (style) => layOutNameWithNote(label, style, place, placeStyle, column);
+  const nameRows = isPlaceShared ? placedRows : labelRows;
   const { link } = first;
   // An address is too long for the size of a `titleNote`.
   const isLinkShared =
     link && !styles.titleNote && entries.every((entry) => entry.link?.text === link.text);
   const linkStyle = { ...styles.place, color: (styles.link ?? styles.place).color };
   const linkedRows =
-    isLinkShared &&
-    extendLine(layOutLabel(styles.title), { ...link, style: linkStyle }, styles.place, column);
-  const rows = linkedRows || layOutLabel(getTitleStyle(label, place, styles));
-  return { rows, place, hasLink: Boolean(linkedRows) };
+    isLinkShared && extendLine(nameRows, { ...link, style: linkStyle }, styles.place, column);
+  return {
+    rows: hangMarker(linkedRows || nameRows, ENTRY_MARKER, styles, column),
+    place: isPlaceShared ? first.place : '',
+    hasLink: Boolean(linkedRows),
+  };
 }
 
 /** Returns "Title | Employer" and the dates as one row, or null when they do not fit. */
-function layOutRoleWithEmployer({ heading, subheading, dates }, { styles }, column) {
+function layOutRoleWithEmployer({ heading, subheading, dates }, template, column) {
+  const { styles, hasInlineDates } = template;
   const titleColumn = insetColumn(column, 0, measureText(dates, styles.dates) + RUN_GAP);
   const titleRows = layOutText(heading, styles.subtitle, titleColumn);
   const note = { text: subheading, style: styles.employerNote };
   const rows = extendLine(titleRows, note, styles.place, titleColumn);
+  if (rows && dates && hasInlineDates)
+    return extendLine(rows, { text: dates, style: styles.dates }, styles.dates, column);
   return rows && joinRows(rows, layOutText(dates, styles.dates, column, { align: 'right' }));
-}
-
-/** True if the group's only dates fit beside an employer that parsers would misread alone. */
-function needsDatesBesideLabel({ label, entries }, styles, column) {
-  if (entries.length > 1 || !entries[0].dates || !isMisreadAlone(label)) return false;
-  const width = measureText(label, styles.title) + measureText(entries[0].dates, styles.dates);
-  return width + RUN_GAP <= column.width;
 }
 
 /**
@@ -82,31 +114,25 @@ export function layOutHeads(group, kind, template, column) {
   const { styles } = template;
   const organization = layOutOrganization(group, template, column);
   const isForParsers = kind === 'experience' && Boolean(styles.employerNote);
-  const isLabelAlone = !organization.place && !organization.hasLink;
-  const layOutRole = (entry, isFirst) => {
-    const { heading, dates } = entry;
-    if (isForParsers && isLabelAlone && needsDatesBesideLabel(group, styles, column))
-      return [
-        ...layOutWithDates(group.label, styles.title, dates, styles.dates, template, column),
-        ...layOutText(heading, styles.subtitle, column),
-      ];
-    const roleRows = layOutWithDates(
-      heading,
-      styles.subtitle,
-      dates,
-      styles.dates,
-      template,
-      column,
-    );
-    if (isFirst) return [...organization.rows, ...roleRows];
-    if (!isForParsers) return roleRows;
-    return layOutRoleWithEmployer(entry, template, column) ?? [...organization.rows, ...roleRows];
+  const layOutRole = ({ heading, dates }, roleColumn) =>
+    layOutWithDates(heading, styles.subtitle, dates, styles.dates, template, roleColumn);
+  const layOutFirstRole = (entry) => [
+    ...organization.rows,
+    ...(organization.rows.length > 1 && entry.heading
+      ? layOutSecondName((nameColumn) => layOutRole(entry, nameColumn), styles, column)
+      : layOutRole(entry, column)),
+  ];
+  const layOutFurtherRole = (entry) => {
+    const rows = isForParsers
+      ? layOutRoleWithEmployer(entry, template, column)
+      : layOutRole(entry, column);
+    return rows ? hangMarker(rows, ROLE_MARKER, styles, column) : layOutFirstRole(entry);
   };
-  return group.entries.map((entry, index) => {
-    const ownPlace = entry.place && !organization.place ? `(${entry.place})` : '';
-    return {
-      rows: [...layOutRole(entry, index === 0), ...layOutText(ownPlace, styles.place, column)],
-      hasLink: organization.hasLink,
-    };
-  });
+  return group.entries.map((entry, index) => ({
+    rows: [
+      ...(index === 0 ? layOutFirstRole(entry) : layOutFurtherRole(entry)),
+      ...layOutOwnPlace(organization.place ? '' : entry.place, styles, column),
+    ],
+    hasLink: organization.hasLink,
+  }));
 }

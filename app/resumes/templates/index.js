@@ -14,7 +14,7 @@ import { createModern } from './modern';
  * @property {number} [gutterWidth] Indents everything but headings.
  * @property {object} styles The text styles `body`, `title`, `subtitle`, `place`, `dates`, `label`,
  *   and optionally `link`, `lead`, `titleNote` and `employerNote`, which names the employer beside
- *   each further role; and optionally `markerColor` and `mediumFace`.
+ *   each further role; and optionally `markerColor`.
  * @property {{ role: number, entry: number, section: number }} gaps
  * @property {number} [gapScale] Multiplies the entry and section gaps.
  * @property {number} [highlightGap]

@@ -85,14 +85,14 @@ function createStyles(design, accent) {
     lead: limitLeading(defineStyle('inter400', 13.5, '#1F2937', { leading: 1.52 })),
     heading: defineStyle('inter700', 12, accent.text, { isUppercase: true, letterSpacing: 0.09 }),
     body,
-    title: defineStyle('inter700', 14.5, '#111827', { leading: 1.4 }),
-    subtitle: { ...body, face: 'inter500', color: accent.text },
+    title: defineStyle('inter700', 14, '#111827', { leading: 1.4 }),
+    // Poppler keeps an employer and the title below it together only if their sizes are close.
+    subtitle: defineStyle('inter500', 13.5, accent.text, { leading: 1.4 }),
     label: { ...body, face: 'inter600' },
     link: { ...body, color: accent.text },
     place: note,
     dates: note,
     markerColor: accent.text,
-    mediumFace: 'inter500',
   };
 }
 
@@ -163,7 +163,7 @@ export function createModern(design, accent) {
     side,
     gapScale: 1.35,
     highlightGap: design.spacingId === 'tight' ? 1 : 3,
-    timeline: { dotColor: accent.text, lineColor: '#E5E7EB' },
+    timeline: { dotColor: accent.light, lineColor: '#E5E7EB' },
     pageItems: [createBox(0, 0, sidebarWidth, design.height, accent.dark)],
     layOutHeading: (title) => layOutHeading(title, styles.heading, column, { gapBelow: 8 }),
     layOutHeader,

@@ -1,14 +1,16 @@
 import { joinNonEmpty } from '../../utils/text';
 import { measureText } from '../layout/measureText';
 import { layOutLabelledText } from '../layout/notes';
-import { createBox, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
-import { layOutHeads } from './entryHeads';
+import { createBox, getBaseline, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
+import { ENTRY_MARKER, HIGHLIGHT_MARKER } from '../printedMarks';
+import { layOutHeads, measureMarker } from './entryHeads';
 
 export const LIST_SECTION_KINDS = ['skill', 'language'];
 // Poppler copies markers that are further from their text as a column of their own.
 const MARKER_GAP_EM = 0.55;
-const TIMELINE_INDENT = 22;
-const TIMELINE_DOT_SIZE = 10;
+const TIMELINE_DOT_SIZE = 12;
+// The height of the center of ENTRY_MARKER above the baseline.
+const MARKER_CENTER_EM = 0.29;
 
 /** Returns the rows of a text whose line breaks are kept. */
 export function layOutParagraphs(text, style, column) {
@@ -35,8 +37,13 @@ export function addMarker(rows, marker, styles, column) {
 }
 
 export function layOutHighlight(text, { styles, highlightGap = 0 }, column) {
-  const textColumn = insetBesideMarker(column, '•', styles.body);
-  const rows = addMarker(layOutText(text, styles.body, textColumn), '•', styles, column);
+  const textColumn = insetBesideMarker(column, HIGHLIGHT_MARKER, styles.body);
+  const rows = addMarker(
+    layOutText(text, styles.body, textColumn),
+    HIGHLIGHT_MARKER,
+    styles,
+    column,
+  );
   return updateFirstRow(rows, { gap: highlightGap });
 }
 
@@ -72,15 +79,16 @@ function layOutGroup(group, kind, template, column) {
   });
 }
 
-/** Draws a dot beside the first line of `blocks`, and a line beside the rest. */
+/** Draws a dot behind the entry marker of `blocks`, and a line beside the rest. */
 function addTimeline(blocks, { timeline, styles }, { x }) {
-  const dotTop = Math.round((styles.title.lineHeight - TIMELINE_DOT_SIZE) / 2);
-  const dot = createBox(x, dotTop, TIMELINE_DOT_SIZE, TIMELINE_DOT_SIZE, timeline.dotColor, 5);
+  const radius = TIMELINE_DOT_SIZE / 2;
+  const dotTop = getBaseline(styles.title) - styles.title.size * MARKER_CENTER_EM - radius;
+  const dot = createBox(x, dotTop, TIMELINE_DOT_SIZE, TIMELINE_DOT_SIZE, timeline.dotColor, radius);
   return blocks.map((rows, blockIndex) =>
     rows.map((row, rowIndex) => {
       const isFirst = blockIndex === 0 && rowIndex === 0;
       const top = isFirst ? dotTop : -row.gap;
-      const line = createBox(x + 4, top, 2, row.height - top + 1, timeline.lineColor);
+      const line = createBox(x + radius - 1, top, 2, row.height - top + 1, timeline.lineColor);
       return { ...row, items: [line, ...(isFirst ? [dot] : []), ...row.items] };
     }),
   );
@@ -130,11 +138,15 @@ function layOutSectionBody(section, template, column) {
       updateFirstRow(layOutHighlight(heading, template, column), { breakKind: 'paragraph' }),
     );
   }
+  // Dates at the far margin are copied apart from their entries, and gaps would mismatch them.
+  const hasInlineDates = template.hasInlineDates || section.entries.some(({ dates }) => !dates);
+  const entryTemplate = { ...template, hasInlineDates };
   if (kind !== 'experience' || !template.timeline)
-    return groups.flatMap((group) => layOutGroup(group, kind, template, column));
-  const entryColumn = insetColumn(column, TIMELINE_INDENT);
+    return groups.flatMap((group) => layOutGroup(group, kind, entryTemplate, column));
+  const marker = measureMarker(ENTRY_MARKER, template.styles);
+  const entryColumn = insetColumn(column, (TIMELINE_DOT_SIZE - marker.width) / 2 + marker.indent);
   return groups.flatMap((group) =>
-    addTimeline(layOutGroup(group, kind, template, entryColumn), template, column),
+    addTimeline(layOutGroup(group, kind, entryTemplate, entryColumn), template, column),
   );
 }
 

@@ -209,3 +209,36 @@ test('an unknown heading above a paragraph ends a list of benefits', () => {
     'Benefits\nBoots, lunch\nThe work\nRun the Okuma lathes. Check each part.\nMust know SQL.';
   expect(getTerms(posting)).toContain('Okuma');
 });
+
+describe('the fields of a posting', () => {
+  test.each(['Recruitment #21-004512', 'Requisition ID: R20931', 'Job code 4471B'])(
+    'takes no term from the reference %j',
+    (reference) => {
+      expect(
+        getTerms(`Electrician\n\n${reference}\n\nYou repair hydraulic pumps.`).join(' '),
+      ).not.toMatch(/Recruitment|R20931|4471B/);
+    },
+  );
+
+  test('takes no term from a label', () => {
+    expect(getTerms('Requirements\nEducation: BSc\nSQL')).not.toContain('Education');
+  });
+
+  describe('that lost its line breaks', () => {
+    const terms = getTerms(
+      'Supervisor: Head Baker or Operations TeamFLSA Status: hourlyDuties include orderingCheck deliveriesKeep recordsFluent in SpanishOwn transportExperience with PostgreSQL and BrightScript',
+    );
+
+    test('counts neither the supervisor nor the label after it', () => {
+      expect(terms.join(' ')).not.toMatch(/Baker|Team|FLSA/);
+    });
+
+    test('separates a skill from the next line', () => {
+      expect(terms).toContain('Spanish');
+    });
+
+    test('keeps the names of products whole', () => {
+      expect(terms).toEqual(expect.arrayContaining(['PostgreSQL', 'BrightScript']));
+    });
+  });
+});

@@ -6,6 +6,7 @@ import { hasNoteSeparator } from './lineFeatures';
 import { parseEntries } from './parseEntries';
 import { parseHeader } from './parseHeader';
 import { parseLanguages, parseSkills } from './parseLists';
+import { parseMarkedSections } from './parseMarkedSections';
 import { parseSideSection } from './parseSideSection';
 import { readOrganizationLines } from './readOrganizationLines';
 import { restoreReadingOrder } from './restoreReadingOrder';
@@ -79,11 +80,20 @@ export function parseResumeText(text) {
     );
   }
 
-  const bodySections = mergeSections(sections.filter(({ kind }) => kind !== 'contact')).map(
-    (section) =>
-      ORGANIZATION_KINDS.includes(section.kind)
-        ? { ...section, lines: readOrganizationLines(section.lines, section.kind) }
-        : section,
+  const mergedSections = mergeSections(sections.filter(({ kind }) => kind !== 'contact'));
+  const marked = parseMarkedSections(mergedSections);
+  // Two of our templates end the header with the summary, however short, and give it no heading.
+  const hasShortSummary =
+    marked &&
+    !summary &&
+    !sections.some(({ kind }) => kind === 'summary') &&
+    unassignedLines.at(-1) === headerLines.at(-1)?.text;
+  const summaries = [hasShortSummary ? unassignedLines.pop() : summary];
+  unassignedLines.push(...(marked?.unassignedLines ?? []));
+  const bodySections = (marked?.sections ?? mergedSections).map((section) =>
+    ORGANIZATION_KINDS.includes(section.kind)
+      ? { ...section, lines: readOrganizationLines(section.lines) }
+      : section,
   );
   const sectionLines = bodySections.flatMap(({ lines }) => lines);
   const format = {
@@ -92,16 +102,19 @@ export function parseResumeText(text) {
       (line) => (hasNoteSeparator(line) || line.organizationUrl) && !line.isMarked,
     ),
   };
-  const summaries = [summary];
   const parsedSections = returnDetachedDates(bodySections).map(
-    ({ id, kind, title, lines, sideBlocks }) => {
+    ({ id, kind, title, lines, sideBlocks, entries = [] }) => {
       if (kind === 'summary') {
         summaries.push(joinParagraphs(lines));
         return { id, title, entries: [] };
       }
       const result = (SECTION_PARSERS[kind] ?? parseEntries)(lines, kind, format);
       unassignedLines.push(...result.unassignedLines);
-      return { id, title, entries: [...result.entries, ...parseSideSection(sideBlocks, kind)] };
+      return {
+        id,
+        title,
+        entries: [...entries, ...result.entries, ...parseSideSection(sideBlocks, kind)],
+      };
     },
   );
   return {

@@ -26,7 +26,7 @@ const ADDRESS_BEFORE_WORD_PATTERN = new RegExp(
   String.raw`^([\w+-]+[@./][\w.+@/-]+|\+?\d[\d ]{6,}\d)(?=[${RIGHT_TO_LEFT}${PRESENTATION_FORMS}])`,
   'gm',
 );
-const LEADING_MARKER_PATTERN = /^([•›]) ?/;
+const LEADING_MARKER_PATTERN = /^([•›▪◦—]) ?/;
 // Poppler reverses the lam-alef ligature. Only after another alef is that certain.
 const REVERSED_LIGATURE_PATTERN = /\u0627\u0627\u0644/g;
 

@@ -8,6 +8,7 @@ import { findDateRange } from './findDateRange';
  * @property {string} text
  * @property {string[]} cells The parts between tabs, wide gaps and separators such as " | ".
  * @property {boolean} isMarked True if it had a list marker.
+ * @property {string} [marker] That marker, or ''.
  * @property {boolean} isAfterBlankLine
  * @property {?object} dateRange A result of `findDateRange`.
  * @property {string} [organizationUrl] See `readOrganizationLines`.
@@ -35,23 +36,24 @@ const splitCells = (text) =>
 export function splitLines(pastedText) {
   const lines = [];
   // Some PDF readers copy a marker as a line of its own.
-  let isMarkerPending = false;
+  let pendingMarker = '';
   let isAfterBlankLine = false;
   for (const rawLine of cleanText(pastedText).split(/\r\n|[\r\n\f\v\u2028\u2029]/)) {
-    const isMarked = hasListMarker(rawLine);
+    const marker = hasListMarker(rawLine) ? rawLine.trim()[0] : pendingMarker;
     const content = removeListMarker(rawLine);
-    if (isMarked && !content) isMarkerPending = true;
+    if (!content) pendingMarker = marker;
     if (!rawLine.trim()) isAfterBlankLine = true;
     if (RULE_PATTERN.test(content) || PAGE_NUMBER_PATTERN.test(content)) continue;
     const text = collapseWhitespace(content);
     lines.push({
       text,
       cells: splitCells(content),
-      isMarked: isMarked || isMarkerPending,
+      isMarked: Boolean(marker),
+      marker,
       isAfterBlankLine,
       dateRange: findDateRange(text),
     });
-    isMarkerPending = false;
+    pendingMarker = '';
     isAfterBlankLine = false;
   }
   return lines;
