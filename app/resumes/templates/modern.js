@@ -2,7 +2,7 @@ import { splitPersonName } from '../../contacts/personName';
 import { getInitials } from '../../utils/text';
 import { createStyle, scaleMargin } from '../design';
 import { UNITS_PER_EM } from '../layout/fontFaces';
-import { getCapitalOutline } from '../layout/measureText';
+import { getCapitalOutline, measureText } from '../layout/measureText';
 import { createBox, getRowsHeight, limitLeading, stackRows, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
 import { createPhoto, layOutContactLines, layOutContactList, layOutIdentity } from './header';
@@ -52,13 +52,16 @@ function layOutBadge(name, design, accent, { x }) {
   return [{ items, height: BADGE_SIZE, gap: 4 }];
 }
 
-/** All details share one size, at which the longest address stays on one line. */
+/** Copied text does not show that a detail wrapped, so only a link may, after its label. */
+const measureDetail = ({ text }, style) =>
+  text.includes(': ') ? measureLongestWord(text, style) : measureText(text, style);
+
+/** All details share one size, at which the longest stays on one line. */
 function layOutContactSection(title, contactDetails, side) {
   if (contactDetails.length === 0) return [];
   const { column, styles, sectionGap } = side;
-  const longestWidth = measureLongestWord(
-    contactDetails.map(({ text }) => text).join(' '),
-    styles.body,
+  const longestWidth = Math.max(
+    ...contactDetails.map((detail) => measureDetail(detail, styles.body)),
   );
   const style = limitLeading({
     ...styles.body,
@@ -125,7 +128,7 @@ export function createModern(design, accent) {
   const x = sidebarWidth + scaleMargin(design, 36);
   const column = { x, width: design.width - x - scaleMargin(design, 44) };
   const smallestStyle = { ...side.styles.body, size: MIN_CONTACT_SIZE };
-  const fitsSidebar = ({ text }) => measureLongestWord(text, smallestStyle) < side.column.width;
+  const fitsSidebar = (detail) => measureDetail(detail, smallestStyle) < side.column.width;
 
   const layOutHeader = (content, leadText) => {
     const { name, contactTitle, contactDetails, direction } = content;

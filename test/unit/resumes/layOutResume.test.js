@@ -243,3 +243,11 @@ test('dates follow their titles in a section that has an undated entry', () => {
     'Director | Mar 2019 – Present',
   );
 });
+
+test.each(['Stockport, Greater Manchester', 'Saint-Germain-en-Laye, Île-de-France, France'])(
+  'Modern keeps %s on one line',
+  (location) => {
+    const personal = { name: 'Ana Reyes', location };
+    expect(getTexts(layOut({ template: 'modern', personal }))).toContain(location);
+  },
+);

@@ -46,3 +46,16 @@ test("another resume's square bullets stay highlights", () => {
   const parsed = parseLines('EXPERIENCE', 'Analyst, Tern Ltd 2020 – 2022', '▪ Built reports');
   expect(getEntries(parsed, 'experience')).toMatchObject([{ bullets: ['Built reports'] }]);
 });
+
+test('dates between an award and its issuer belong to the award', () => {
+  expect(getEntries(parseLines('AWARDS', '▪ Gold', '2018', '— BMF'), 'award')).toMatchObject([
+    { heading: 'Gold', subheading: 'BMF', startDate: '2018-01' },
+  ]);
+});
+
+test("a description in brackets does not replace the employer's place", () => {
+  const parsed = parseLines('EXPERIENCE', '▪ Tern | Leeds', 'Clerk 2020', '(Part time)');
+  expect(getEntries(parsed, 'experience')).toMatchObject([
+    { place: 'Leeds', description: '(Part time)' },
+  ]);
+});

@@ -32,7 +32,9 @@ function findUndatedSections(sections) {
     sections,
     (section) => countUndated(section) - countLaterDates(section) - section.leadingDates.length,
   );
-  const candidates = [...sections].reverse().sort((a, b) => rankSection(a) - rankSection(b));
+  const candidates = [...sections]
+    .reverse()
+    .sort((a, b) => rankSection(a) - rankSection(b) || countUndated(b) - countUndated(a));
   const undatedSections = [];
   for (const section of candidates) {
     if (countUndated(section) > surplusCount) continue;

@@ -19,7 +19,11 @@ function isMarginDates(line, index, lines) {
   if (index === 0 || line.isAfterBlankLine) return true;
   const previousLine = lines[index - 1];
   const { endDate, current } = line.dateRange.fields;
-  const isWrapped = !endDate && !current && canWrap(previousLine, line, MIN_TEXT_WRAP_LENGTH) && !endsSentence(previousLine.text);
+  const isWrapped =
+    !endDate &&
+    !current &&
+    canWrap(previousLine, line, MIN_TEXT_WRAP_LENGTH) &&
+    !endsSentence(previousLine.text);
   return !isWrapped && previousLine.marker !== ENTRY_MARKER;
 }
 
@@ -38,7 +42,8 @@ function splitAtMarkers(sectionLines) {
   const blocks = [];
   const leadingDates = [];
   sectionLines.forEach((line, index) => {
-    if ([ENTRY_MARKER, ROLE_MARKER].includes(line.marker)) blocks.push({ lines: [], laterDates: [] });
+    if ([ENTRY_MARKER, ROLE_MARKER].includes(line.marker))
+      blocks.push({ lines: [], laterDates: [] });
     if (isMarginDates(line, index, sectionLines))
       (blocks.at(-1)?.laterDates ?? leadingDates).push(line.dateRange);
     else blocks.at(-1).lines.push(line);
@@ -62,11 +67,11 @@ function readSection(section, wrapLength) {
     return { ...section, lines: [], leadingDates, results };
   }
   const isList = UNDATED_KINDS.includes(kind) || getFirstLine(section)?.isMarked;
-  const dateLines = isList ? lines.filter(isMarginDates) : [];
+  const dateLines = new Set(isList ? lines.filter(isMarginDates) : []);
   return {
     ...section,
-    lines: lines.filter((line) => !dateLines.includes(line)),
-    leadingDates: dateLines.map(({ dateRange }) => dateRange),
+    lines: lines.filter((line) => !dateLines.has(line)),
+    leadingDates: Array.from(dateLines, ({ dateRange }) => dateRange),
     results: [],
   };
 }

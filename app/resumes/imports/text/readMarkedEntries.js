@@ -59,6 +59,10 @@ function countDelimitedLines(lines) {
   return 0;
 }
 
+const takeLineIf = (lines, isMatch) =>
+  isPlainLine(lines[0]) && isMatch(lines[0].text) ? lines.shift().text : '';
+const takeDates = (lines) => findDateRange(takeLineIf(lines, isDates))?.fields ?? null;
+
 function takeWrappedText(lines, wrapLength) {
   const isWrapped = (line, nextLine) =>
     isPlainLine(nextLine) &&
@@ -80,7 +84,8 @@ function takeDatedName(lines, wrapLength) {
 }
 
 function takeNamedHead(lines, wrapLength) {
-  const { name: heading, dates } = takeDatedName(lines, wrapLength);
+  const { name: heading, dates: datesBeside } = takeDatedName(lines, wrapLength);
+  const dates = datesBeside ?? takeDates(lines);
   const secondText = isSecondName(lines[0]) ? takeWrappedText(lines, wrapLength) : '';
   const { name: subheading, place } = splitPlace(secondText.slice(SECOND_NAME_PREFIX.length));
   return { heading, subheading, place, dates };
@@ -129,9 +134,6 @@ function takePlace(lines) {
   return place;
 }
 
-const takeLineIf = (lines, isMatch) =>
-  isPlainLine(lines[0]) && isMatch(lines[0].text) ? lines.shift().text : '';
-
 /** A line break is the user's if the next word would have fit above it. */
 function readDescription(lines, wrapLength) {
   const texts = lines.map((line, index) => {
@@ -146,10 +148,10 @@ function readDescription(lines, wrapLength) {
 }
 
 /** Returns the values below an entry's head, which are printed in this order. */
-function readBody(lines, kind, wrapLength) {
-  const place = takePlace(lines);
+function readBody(lines, head, kind, wrapLength) {
+  const place = head.place || takePlace(lines);
   const gradeText = kind === 'education' ? takeLineIf(lines, isGrade) : '';
-  const url = takeLineIf(lines, isLink);
+  const url = head.url || takeLineIf(lines, isLink);
   const [descriptionLines, ...highlights] = lines.reduce(
     (parts, line) => {
       if (line.marker === HIGHLIGHT_MARKER) parts.push([]);
@@ -180,10 +182,9 @@ export function readMarkedEntries(blocks, kind, wrapLength) {
     return { ...organization, ...role };
   };
   return blocks.map(({ lines, laterDates }) => {
-    const { dates, url = '', ...head } = takeHead(lines);
-    const datesBelow = dates ? '' : takeLineIf(lines, isDates);
-    const body = readBody(lines, kind, wrapLength);
-    const entry = { ...head, ...body, place: body.place || head.place, url: body.url || url };
-    return { entry, dates: dates ?? findDateRange(datesBelow)?.fields ?? null, laterDates };
+    const { dates, ...head } = takeHead(lines);
+    const ownDates = dates ?? takeDates(lines);
+    const entry = { ...head, ...readBody(lines, head, kind, wrapLength) };
+    return { entry, dates: ownDates, laterDates };
   });
 }
