@@ -120,8 +120,11 @@ function addCjkFeatures(features, text) {
   );
 }
 
-/** Returns the Features of `text`: the word lists that its words are in, and its shape. */
-function describeText(text, wordNetwork, tagsByWord) {
+/**
+ * Returns the Features of `text`: the word lists that its words are in, its shape, and the scores
+ * of `wordNetwork`, which the resume import omits.
+ */
+export function describeText(text, tagsByWord = new Map(), wordNetwork = null) {
   const tokens = text.match(/[^ ,/()]+/g) ?? [];
   // "M.Sc." is one degree, whereas its words are a letter and a state code.
   const degrees = tokens.filter((token) => /\p{L}\.\p{L}/u.test(token) && isCredential(token));
@@ -150,6 +153,7 @@ function describeText(text, wordNetwork, tagsByWord) {
   for (const tag of wordTags.at(-1) ?? []) features[`last:${tag}`] = true;
   for (const [name, pattern] of SHAPE_PATTERNS) if (pattern.test(text)) features[name] = true;
   if (script === 'cjk' || script === 'hangul') addCjkFeatures(features, text);
+  if (!wordNetwork) return features;
   const probabilities = predictLabel(wordNetwork, describeWords(words));
   for (const label in probabilities)
     features[`words:${label}`] = scaleLogOdds(probabilities[label]) + 0.5;
@@ -162,7 +166,7 @@ export function createTextDescriber(wordNetwork) {
   const featuresByText = new Map();
   return (text) => {
     if (!featuresByText.has(text))
-      featuresByText.set(text, describeText(text, wordNetwork, tagsByWord));
+      featuresByText.set(text, describeText(text, tagsByWord, wordNetwork));
     return featuresByText.get(text);
   };
 }
