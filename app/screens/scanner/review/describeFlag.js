@@ -3,7 +3,7 @@ const MAX_QUOTED_LENGTH = 4;
 const EXPLANATIONS = {
   misread: 'Some characters were hard to read. Compare them with the card.',
   ambiguous: 'Deckle isn’t sure that this is the NOUN.',
-  invalid: 'This doesn’t look like a complete NOUN.',
+  invalid: 'This doesn’t look like a valid NOUN.',
   missing: 'The card may have one that Deckle missed.',
   unreadableScript: 'Type it now or later. The card image is kept.',
   multipleCards: 'The photo seems to show more than one person. Adjust the crop.',
