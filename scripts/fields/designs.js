@@ -8,7 +8,7 @@ import { createStyle } from './layOutBands';
 import { layOutDesign } from './layOutDesign';
 
 const DESIGN_DIRECTORY = path.join(__dirname, '../../dev/cards/designs/training');
-// One design in this many is kept out of the first training, so that it shows unbiased risks.
+// One design in this many is kept out of fitting the labels and choices, and is used to fit the risks.
 const VALIDATION_INTERVAL = 6;
 
 /** Returns { blocks, texts, example } for each training design, where `example` lacks its lines. */

@@ -16,9 +16,9 @@ import path from 'node:path';
 
 export const FOLD_COUNT = 5;
 
-const getHash = (text) => createHash('sha256').update(text).digest();
+const getFold = (id) => createHash('sha256').update(id).digest()[0] % FOLD_COUNT;
 
-export const addFold = (example) => ({ fold: getHash(example.id)[0] % FOLD_COUNT, ...example });
+export const addFold = (example) => ({ fold: getFold(example.id), ...example });
 export const isReal = ({ source }) => ['layout', 'photo', 'reducedPhoto'].includes(source);
 
 /** Reads `layouts.jsonl` in `directory`: cards whose recognized lines are labelled. */

@@ -26,6 +26,7 @@ export function parseLines(lines) {
   return { lineSegments, segments: findValues(lineSegments) };
 }
 
+/** Returns what the labelling stages share for one card. */
 export const createContext = (segments, weights) => ({
   describeText: createTextDescriber(weights.words),
   linkNames: listLinkNames(segments),

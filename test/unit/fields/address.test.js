@@ -73,3 +73,12 @@ test.each(['Open Mon-Fri 9:00-17:00', 'Serving Boston since 1984', 'Main Street 
     expect(classifyRows([row]).address).toBe('');
   },
 );
+
+test('keeps the words before a Japanese postcode that ends the address', () => {
+  expect(classifyRows(['東京都港区 〒105-0001']).address).toBe('東京都港区 〒105-0001');
+});
+
+test('keeps a numbered building before a colon', () => {
+  const address = 'Tower 2: 14 Lake Road, Leeds LS1 4AB';
+  expect(classifyRows([address]).address).toBe(address);
+});

@@ -97,3 +97,10 @@ describe('socials', () => {
     expect(classifyRows([row])).toMatchObject({ socials: [social], website: '', emails: [] });
   });
 });
+
+test.each(['tidewell.com', 'www.tidewell.org', 'Skype: nquist', 'epost', 'mailto'])(
+  'does not join "%s" to the email address after it',
+  (text) => {
+    expect(classifyRows([`${text} nora@tidewell.com`]).emails).toEqual(['nora@tidewell.com']);
+  },
+);

@@ -156,3 +156,41 @@ test('keeps a number whose groups are separated by bullets', () => {
 test('reads a mobile number that is also a WeChat account', () => {
   expect(classifyRows(['Mob/WeChat: 138 5550 1234']).phones).toEqual(['138 5550 1234']);
 });
+
+test.each([
+  ['+48 • 601 555 123', '+48 601 555 123'],
+  ['Tel. 089 · 5550 1234-10', '089 5550 1234-10'],
+])('keeps the dialling code before the bullet of "%s"', (row, phone) => {
+  expect(classifyRows([row]).phones).toEqual([phone]);
+});
+
+test.each([
+  ['03・5550・1234', ['03 5550 1234']],
+  ['03-5550-1234・03-5550-1235', ['03-5550-1234', '03-5550-1235']],
+  ['TEL 03-5550-1234・1235', ['03-5550-1234']],
+])('reads the middle dots of "%s" as %j', (row, phones) => {
+  expect(classifyRows([row]).phones).toEqual(phones);
+});
+
+test('keeps the last group of a number before the word "lines"', () => {
+  expect(classifyRows(['Tel 01 55 50 12 34 lines open']).phones).toEqual(['01 55 50 12 34']);
+});
+
+test.each([
+  'Office 101-102',
+  'Head Office - 400 001',
+  'Business No. 123456',
+  'Sort code: 20-45-77',
+  'Date: 12-05-26',
+])('does not read the six digits of "%s" as a number', (row) => {
+  expect(classifyRows([row]).phones).toEqual([]);
+});
+
+test.each([
+  'Rejestracja 8.00-18.00',
+  'Sáb y Dom 10.00 - 14.00',
+  'Booking 12.05.2026',
+  'Bookings 2024-2025',
+])('does not read the time or date of "%s" as a number', (row) => {
+  expect(classifyRows([row]).phones).toEqual([]);
+});

@@ -45,7 +45,10 @@ function groupByValue(segments, getKey) {
   return [...candidatesByKey.values()];
 }
 
-/** A card with its own domain has a company: a less likely line, a domain that is printed as its wordmark, or else "Blue Harbor" for blue-harbor.com. */
+/**
+ * A card with its own domain has a company: a less likely line, a domain that is printed as its
+ * wordmark, or else "Blue Harbor" for blue-harbor.com.
+ */
 function addDomainCompany(textFields, { segments: cardSegments, linkNames: { stems } }) {
   const { company, fullName } = textFields;
   const isPersonal = (stem) => {

@@ -4,10 +4,23 @@ import { foldText } from '../../../utils/text';
 import { getTermTags } from '../vocabulary/lexicon';
 import { getScript, isUppercase, splitWords } from '../vocabulary/words';
 
-const HEADING_PATTERN = /^[\p{L} .&/()-]{2,30}\d? ?:[ -]*(?=.{10})|^\p{L}{2,6} ?(?=〒)/u;
-// A badge number, and titles that look like initials or words but precede a name of three words
-const UNLISTED_AFFIX_PATTERN =
-  / ?#\d+$|[®™]|^(?:C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.|(?:(?:Th?S|BS|DS|KTS)\. ?)+(?:BS|CKII?)?|C[AS] ) ?(?=\p{L}{2,} \S{2,} \S{2})|^(?:\p{Ll}{2,}\. |[Ддм]-?р )+(?=\p{Lu}\S+ \p{Lu})/gu;
+// Words before a colon, or before a Japanese postcode that starts the address
+const HEADING_PATTERN =
+  /^[\p{L} .&/()-]{2,30}\d? ?:[ -]*(?=.{10})|^\p{L}{2,6} ?(?=〒[\d -]+,? ?\p{L}{2,3}[都道府県市区])/u;
+// These titles look like initials or words, so they count only before a name of three words.
+const AMBIGUOUS_TITLES = [
+  String.raw`C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.`, // Mexico
+  String.raw`(?:(?:Th?S|BS|DS|KTS)\. ?)+(?:(?:BS|CKII?)\b)?`, // Vietnam
+  'C[AS] ', // India
+];
+const UNLISTED_AFFIX_PATTERN = new RegExp(
+  [
+    String.raw` ?#\d+$|[®™]`, // a badge number or a trademark sign
+    String.raw`^(?:${AMBIGUOUS_TITLES.join('|')}) ?(?=\p{L}{2,} \S{2,} \S{2})`,
+    String.raw`^(?:\p{Ll}{2,}\. |[Ддм]-?р )+(?=\p{Lu}\S+ \p{Lu})`, // "mgr. " or "д-р "
+  ].join('|'),
+  'gu',
+);
 const ADDRESS_TAGS = ['street', 'ambiguousStreet', 'unit', 'postal'];
 const LETTER_SPACED_NAME_PATTERN =
   /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$|^(?:[\uac00-\ud7af] ?){2,3}$|^[\u4e00-\u9fff]{1,2}(?: [\u4e00-\u9fff]{1,2}){2}$/;
@@ -59,8 +72,10 @@ function formatAddress(texts) {
     .join(', ')
     .replace(/ ?,(?=\p{L})| , ?/gu, ', ');
   const [heading] = HEADING_PATTERN.exec(address) ?? [''];
+  // "Tower 2:" is part of the address, whereas "Science Park:" names one of several.
+  const addressTags = /\d/.test(heading) ? [...ADDRESS_TAGS, 'locality'] : ADDRESS_TAGS;
   const isAddressPart = splitWords(heading).some(
-    (word) => word !== 'office' && getTermTags(word).some((tag) => ADDRESS_TAGS.includes(tag)),
+    (word) => word !== 'office' && getTermTags(word).some((tag) => addressTags.includes(tag)),
   );
   return isAddressPart ? address : address.slice(heading.length);
 }

@@ -1,6 +1,6 @@
 import { CJK_PATTERN } from '../vocabulary/words';
 
-// These are too many for a hidden layer, so a linear model turns them into one score a label.
+// Word features are too many for a hidden layer, so a linear model reduces them to a score per label.
 
 const AFFIX_LENGTHS = [3, 5];
 

@@ -19,8 +19,11 @@ const getMinProbability = (characters) =>
   Math.min(...characters.map(({ probability }) => probability));
 const isCertain = (characters) => getMinProbability(characters) >= MIN_REPEATED_WORD_PROBABILITY;
 
-/** Letter case does not change a value, nor does punctuation outside a link, nor a number's spacing. */
-function toComparable(text, context) {
+/**
+ * Returns a key that is equal for readings of the same value. It omits letter case, punctuation
+ * outside a link, and the spaces in a number.
+ */
+function getReadingKey(text, context) {
   if (isInLink(context)) return text.toLowerCase();
   if (!/\p{L}/u.test(text)) return extractDigits(text);
   return text
@@ -100,8 +103,8 @@ function chooseReading(characters, context) {
   });
   readings.sort((first, second) => second.odds - first.odds);
   const best = readings.find(({ isEligible }) => isEligible);
-  const bestKey = toComparable(best.text, context);
-  const conflicting = readings.filter(({ text }) => toComparable(text, context) !== bestKey);
+  const bestKey = getReadingKey(best.text, context);
+  const conflicting = readings.filter(({ text }) => getReadingKey(text, context) !== bestKey);
   // The readings that are not listed count as one without any evidence.
   const unlistedOdds = Math.max(0, 1 - sumBy(readings, ({ probability }) => probability));
   const totalOdds = sumBy(readings, ({ odds }) => odds) + unlistedOdds;

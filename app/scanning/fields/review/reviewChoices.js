@@ -12,7 +12,7 @@ import {
   isLink,
 } from './readingFeatures';
 
-/** A field is flagged if it is wrong with this probability. */
+/** A field is flagged if it is wrong with at least this probability. */
 const FLAG_RISK = 0.2;
 /** If some field of a card is wrong with this probability, at least its riskiest one is flagged. */
 const CARD_FLAG_RISK = 0.3;
@@ -118,6 +118,7 @@ function isAlwaysAmbiguous(fieldName, { mayBeFax, guess, neighborProbability }) 
   return mayBeFax;
 }
 
+/** Returns `choice` with its probabilities of being the wrong text, misread, and either. */
 function addRisks(choice, weights) {
   const { choiceFeatures, readingFeatures } = choice;
   const choiceRisk = choiceFeatures ? predictProbability(weights.choiceRisk, choiceFeatures) : 0;
@@ -130,6 +131,7 @@ function addRisks(choice, weights) {
   return { ...choice, choiceRisk, readingRisk, risk: 1 - (1 - choiceRisk) * (1 - readingRisk) };
 }
 
+/** Returns the risk from which a field is flagged on a card whose fields have `risks`. */
 function getFlagRisk(risks) {
   const cardRisk = 1 - risks.reduce((probability, risk) => probability * (1 - risk), 1);
   return cardRisk < CARD_FLAG_RISK ? FLAG_RISK : Math.min(FLAG_RISK, Math.max(...risks));

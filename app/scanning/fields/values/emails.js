@@ -12,8 +12,8 @@ const HOST_PART_PATTERN = /(?: ?[.,] ?| |^)[a-zÀ-ž\d-]+/gi;
 const CONCATENATED_LABEL_PATTERN =
   /^(?:[eE] ?[-.]? ?(?:[mM]ail|MAIL)(?: ?[iI][dD])?[ .-]+|E-?mail(?=[a-z]{3})|Mail[ .-]+|[eE][.-] )(?=[\w].)/;
 const PRECEDING_LABEL_PATTERN =
-  /(?:\b(?:e[ .-]?)?(?:mail|posta|e)(?: id)?|courriel|correo|邮箱|郵箱|信箱|电邮|電郵|メール|이메일)[^\p{L}\d]*$/iu;
-const DETACHED_PREFIX_PATTERN = /(?:^|[:\ue003] ?)([a-z][a-z\d._]+) $/;
+  /(?:\b(?:e[ .-]?)?(?:mail|posta|e)(?: id)?|\b(?:e-?post|s-?posti|mejl|mailto|eml|pec)|courriel|correo|邮箱|郵箱|信箱|电邮|電郵|メール|이메일)[^\p{L}\d]*$/iu;
+const DETACHED_PREFIX_PATTERN = /(?<=^|[:\ue003] ?)([a-z][a-z\d._]+) $/;
 const CONCATENATED_PHONE_PATTERN = /^[\d.-]{7,}(?=[a-z]{2})/i;
 const FINAL_COUNTRY_CODE_PATTERN = /^(?:.\.(?:co|ac)|\.(?:com|org|net|edu|gov))(?: |, ?)[a-z]{2}$/;
 const CONCATENATED_WEBSITE_PATTERN = /www\.|https?:/i;
@@ -58,13 +58,18 @@ function findLocalPartStart(localText, hasInitialLabels) {
  * Returns { text, length } for the start of a local part that ends `precedingText`, or null: "mara."
  * in "mara quist@example.com", where a dot was missed, and "tr" in "tr ade@example.com".
  */
-function findDetachedPrefix(precedingText) {
-  const word = DETACHED_PREFIX_PATTERN.exec(precedingText)?.[1];
-  if (!word) return null;
+function findDetachedPrefix(precedingText, host) {
+  const match = DETACHED_PREFIX_PATTERN.exec(precedingText);
+  if (!match) return null;
+  const [{ length }, word] = match;
   const tags = getTermTags(word);
-  if (tags.includes('given')) return { text: `${word}.`, length: word.length + 1 };
+  if (tags.includes('given')) return { text: `${word}.`, length };
   const isWord = tags.includes('english') || tags.includes('connector') || getStandaloneLabel(word);
-  return isWord ? null : { text: word, length: word.length + 1 };
+  const isWebsite = word.startsWith('www.') || word.endsWith(host);
+  // In "Skype: nquist nora@example.com" the word is the value of another label.
+  const labelText = precedingText.slice(0, match.index);
+  const hasOtherLabel = /\p{L} ?: ?$/u.test(labelText) && !PRECEDING_LABEL_PATTERN.test(labelText);
+  return isWord || isWebsite || hasOtherLabel ? null : { text: word, length };
 }
 
 function readEmail(text, match, minStart, hasInitialLabels) {
@@ -77,7 +82,7 @@ function readEmail(text, match, minStart, hasInitialLabels) {
   const localStart = matchStart + findLocalPartStart(matchedText, hasInitialLabels);
   const precedingText = text.slice(minStart, localStart);
   const label = PRECEDING_LABEL_PATTERN.exec(precedingText)?.[0];
-  const detachedPrefix = label ? null : findDetachedPrefix(precedingText);
+  const detachedPrefix = label ? null : findDetachedPrefix(precedingText, hostMatch.host);
   const localText = matchedText.slice(localStart - matchStart);
   const localPart = localText
     .toLowerCase()

@@ -8,7 +8,8 @@ const MIN_FULL_DIGIT_COUNT = 9;
 const MAX_DIGIT_COUNT = 15;
 const MAX_NATIONAL_DIGIT_COUNT = 13;
 const MIN_SECOND_NUMBER_DIGIT_COUNT = 6;
-const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?(?:\d\d:)?)?[([]? ?\d(?:[\d ()[\]./·•・*_~-]|,(?=\d))*\d/g;
+const MAX_LABEL_LENGTH = 40;
+const NUMBER_RUN_PATTERN = /(?:\(? ?\+ ?(?:\d\d:)?)?[([]? ?\d(?:[\d ()[\]./·•*_~-]|,(?=\d))*\d/g;
 const EXTENSION_PATTERN = new RegExp(
   String.raw`^[ ,]*\(?(?:${EXTENSION_LABEL_SOURCE})[.: ]*\d{1,5}(?:-\d{1,4}(?![\d-]))?\b\)?`,
   'i',
@@ -21,24 +22,47 @@ const IDENTIFIER_PATTERN =
 const DIGIT_GROUP_PATTERN = /(?<![\p{L}\d])(?=[OoIl]*\d)[\dOoIl]{2,}(?![\p{L}\d])/gu;
 // "24 h", "24/7" and "(4 lines)" are no part of the number beside them.
 const REMARK_DIGITS_PATTERN =
-  /(?<=^|[ (])(?:24 ?\/ ?7(?![\d-])|24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|x ?7\b))|\d\d?(?= ?(?:lines|l[ií]neas)\b))/gi;
+  /(?<=^|[ (])(?:24 ?\/ ?7(?![\d-])|24(?= ?(?:h\b|hrs?\b|hours?\b|horas\b|x ?7\b))|(?:(?<=\()\d)?\d(?= ?(?:lines|l[ií]neas)\b))/gi;
 // Vertical Japanese and Chinese text has numbers in these numerals.
 const HAN_NUMERALS = '〇一二三四五六七八九';
 const HAN_NUMBER_PATTERN = /(?:[〇○零一二三四五六七八九][-ー・() ]?){8,}/g;
+// The dot "・" separates the groups of "03・5550・1234", but the numbers of "5550-1234・1235".
+const DOTTED_NUMBER_PATTERN = /(?<![\d・-])\d{1,4}(?:・\d{1,4}){2,}/g;
+// "Office" and "Booking" label phone numbers, but also rooms and references of six digits.
+const LOCAL_NUMBER_LABEL_PATTERN = /tel|tl?f|ph|fon|fa[xk]|тел|факс|τηλ|\b(?:off|resi?)\b/i;
 const LEADING_ICON_PATTERN = /^[2-69] (?=(?:\D*\d){10})/;
 const LEADING_POSTCODE_PATTERN = /^\d{5,6}(?:-\d{4})?[ .·•*-]+(?=(?:\D*\d){10})/;
 
 const countNationalDigits = (text) => countDigits(text.replace(/^\W*(?:\+|00) ?\d\d|\(0\)/g, ''));
 
-/** A number has no letters, so O and l among its digits are 0 and 1. The length is unchanged. */
-function parseDigits(text) {
+/**
+ * Returns `text`, at the same length, with each number in the characters of NUMBER_RUN_PATTERN
+ * and the digits of remarks masked. O and l among digits are 0 and 1.
+ */
+function normalizeDigits(text) {
   return text
     .replace(DIGIT_GROUP_PATTERN, (group) => group.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'))
     .replace(HAN_NUMBER_PATTERN, (number) =>
       number
         .replace(/[ー・]/g, '-')
         .replace(/[^-() ]/g, (numeral) => Math.max(0, HAN_NUMERALS.indexOf(numeral))),
-    );
+    )
+    .replace(DOTTED_NUMBER_PATTERN, (number) => number.replace(/・/g, '·'))
+    .replace(REMARK_DIGITS_PATTERN, (digits) => '#'.repeat(digits.length));
+}
+
+/**
+ * Returns the index of the only bullet in `text` if a whole number is on one side of it, or -1.
+ * It follows a house number in "11 • 74 555 19 62", but a dialling code in "+48 • 74 555 19 62".
+ */
+function findBulletIndex(text) {
+  const parts = text.split(/ [·•] /);
+  if (parts.length !== 2) return -1;
+  const [isFirstWhole, isSecondWhole] = parts.map(
+    (part) => countNationalDigits(part) >= MIN_FULL_DIGIT_COUNT,
+  );
+  const startsWithDiallingCode = /^[+(0]/.test(text);
+  return isFirstWhole || (isSecondWhole && !startsWithDiallingCode) ? parts[0].length : -1;
 }
 
 /** Returns the index of the separator between two numbers in `text`, or -1. */
@@ -47,12 +71,8 @@ function findSeparatorIndex(text) {
   const endingsIndex = text.search(/(?: ?\/ ?\d{1,3}){2,}$/);
   if (endingsIndex > 0 && countNationalDigits(text.slice(0, endingsIndex)) >= MIN_DIGIT_COUNT)
     return endingsIndex;
-  // In "Oak Road 11 • 74 555 19 62" the only bullet follows a house number.
-  const bulletParts = text.split(/ [·•] /);
-  const hasWholeNumber = bulletParts.some(
-    (part) => countNationalDigits(part) >= MIN_FULL_DIGIT_COUNT,
-  );
-  if (bulletParts.length === 2 && hasWholeNumber) return bulletParts[0].length;
+  const bulletIndex = findBulletIndex(text);
+  if (bulletIndex !== -1) return bulletIndex;
   const separatesNumbers = ({ index }) =>
     countNationalDigits(text.slice(0, index)) >= MIN_DIGIT_COUNT &&
     countDigits(text.slice(index)) >= MIN_SECOND_NUMBER_DIGIT_COUNT;
@@ -87,26 +107,27 @@ function formatNumber(text) {
   const number = text
     .replace(/\[/g, '(')
     .replace(/]/g, ')')
-    .replace(/ ?[·•・*_,] ?|: ?/g, ' ');
+    .replace(/ ?[·•*_,] ?|: ?/g, ' ');
   if (!number.includes(')')) return number.replace(/\(/g, '');
   return number.includes('(') ? number : `(${number}`;
 }
 
 /**
- * Six digits are a postcode or a house number, unless no words follow them and they are in pairs,
- * or after a phone label or another such number.
+ * Six digits are a phone number only if no words follow them, and they follow a phone label or
+ * another such number, or are in pairs without a word such as "Date" before them.
  */
 function isLocalNumber(text, { start, value }, previousNumber) {
-  const textAfter = text.slice(start + value.length);
-  const continuesAsText = /^[ ,/]*\p{L}/u.test(textAfter) && !readLabelAfter(textAfter).label;
-  if (countDigits(value) !== LOCAL_DIGIT_COUNT || continuesAsText) return false;
-  const textBefore = text.slice(previousNumber?.end ?? 0, start);
+  if (countDigits(value) !== LOCAL_DIGIT_COUNT) return false;
+  const end = start + value.length;
+  const textAfter = text.slice(end, end + MAX_LABEL_LENGTH);
+  if (/^[ ,/]*\p{L}/u.test(textAfter) && !readLabelAfter(textAfter).label) return false;
+  const textBefore = text.slice(previousNumber?.end ?? 0, start).slice(-MAX_LABEL_LENGTH);
   const { label, length } = readLabelBefore(textBefore);
   const followsLocalNumber = countDigits(previousNumber?.value ?? '') === LOCAL_DIGIT_COUNT;
   return (
-    /^\d\d-\d\d-\d\d$/.test(value) ||
-    (label !== null && /\p{L}{3}|ph/iu.test(textBefore.slice(-length))) ||
-    (followsLocalNumber && /^[,/] ?$/.test(textBefore))
+    (label !== null && LOCAL_NUMBER_LABEL_PATTERN.test(textBefore.slice(-length))) ||
+    (followsLocalNumber && /^[,/] ?$/.test(textBefore)) ||
+    (/^\d\d-\d\d-\d\d$/.test(value) && !/[a-z]{3}/i.test(textBefore))
   );
 }
 
@@ -118,9 +139,7 @@ export function findNumbers(text) {
     return [{ start: vanityMatch.index, end: vanityMatch.index + value.length, value }];
   }
   const numbers = [];
-  for (const match of parseDigits(text)
-    .replace(REMARK_DIGITS_PATTERN, (digits) => '#'.repeat(digits.length))
-    .matchAll(NUMBER_RUN_PATTERN)) {
+  for (const match of normalizeDigits(text).matchAll(NUMBER_RUN_PATTERN)) {
     const run = match[0].trimStart();
     if (IDENTIFIER_PATTERN.test(run)) continue;
     const runStart = match.index + match[0].length - run.length;

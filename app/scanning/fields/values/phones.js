@@ -16,12 +16,14 @@ const WORD_PATTERN = /\p{L}{3}/u;
 const ZIP_CODE_PATTERN = /^\d{5} ?- ?\d{4}$/;
 const EIGHT_DIGIT_NUMBER_PATTERN = /^(?:\d{4}[ -]\d{4}|\d\d(?:[ .]\d\d){3})$/;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
+const OPENING_HOURS_PATTERN = new RegExp(`^${TIME} ?- ?${TIME}$`);
+const DATE = String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d|(?:19|20)\d\d ?- ?20\d\d`;
+const DATE_PATTERN = new RegExp(`^(?:${DATE})$`);
 const NON_PHONE_PATTERN = new RegExp(
   [
     String.raw`\d\d\.?\d{3} ?- ?\d{3}|\d{4}-\d{3}`, // Brazilian and Portuguese postcodes
     String.raw`${TIME} ?- ?${TIME}.*`,
-    String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d`,
-    String.raw`(?:19|20)\d\d ?- ?20\d\d`,
+    DATE,
     String.raw`[1-9]\d?\.\d{5,6}`, // coordinates
     String.raw`[1-9][\d.]{6,}-\d(?:-\d+)?`, // numbers with a check digit
   ]
@@ -43,6 +45,10 @@ function isZipCode(value, precedingText) {
   const words = splitWords(precedingText);
   return value[0] !== '9' || endsWithTerm(words, WESTERN_STATES);
 }
+
+/** Labels such as "Office" and "Bookings" also precede opening hours, and the latter dates. */
+const isTimeOrDate = (value, label) =>
+  OPENING_HOURS_PATTERN.test(value) || (label === 'untyped' && DATE_PATTERN.test(value));
 
 /** Decides from its form and from the text around it whether a number has no need of a label. */
 function isUnlabelledPhone(value, textBefore, textAfter) {
@@ -114,7 +120,7 @@ export function findPhoneRanges(segment, neighborsBySegment) {
     const isPhone =
       (label && hasReliableLabel(ownLabel, context) && !followsStateCode(value, textBefore)) ||
       (isUnlabelledPhone(value, context, textAfter) && !isZipCode(value, textBefore || textAbove));
-    if (!isPhone) return [];
+    if (!isPhone || isTimeOrDate(value, label)) return [];
     const followsUnknownWord = !label && /^\d/.test(value) && WORD_PATTERN.test(textBefore);
     return {
       start: start - ownLabel.lengthBefore,

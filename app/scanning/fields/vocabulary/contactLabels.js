@@ -47,7 +47,8 @@ export const IDENTIFIER_LABELS = createTermSet(`
   ust idnr steuernummer steuernr st_nr hrb hra blz konto kto uid siret siren tva rcs ape orias nif
   cif rfc ruc rut nit cuit cedula ced cnpj cpf crm cro crp crea creci oab iva piva c_f rea kvk btw
   nip regon krs vergi v_d vkn mersis sicil org orgnr cvr ico dic npwp mst qq icq orcid
-  regd registered cert certificate permit provider fssai rera maharera rni udyam iec dl_no c_r inami riziv siret nmlsr adoszam oib pib cui tunnus bank bca acc
+  regd registered cert certificate permit provider adoszam oib pib cui tunnus bank bca acc
+  fssai rera maharera rni udyam iec dl_no c_r inami riziv nmlsr
   ext extn skype wechat msn dx sst brn ssm trn ntn siup crc rpps adeli colegiado matricula
   gg telex tlx stk tk инн кпп огрн огрнип окпо бик єдрпоу еик булстат пиб αφμ α_φ_μ γεμη
   ma_so ma_so_thue
