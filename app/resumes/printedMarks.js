@@ -12,3 +12,14 @@ export const ENTRY_MARKER = '▪';
 export const ROLE_MARKER = '◦';
 /** Starts an issuer, a publisher or a project's role, and a title below a wrapped organization. */
 export const SECOND_NAME_MARKER = '—';
+export const SECOND_NAME_PREFIX = `${SECOND_NAME_MARKER} `;
+/** Ends an entry's only name when its description is next, where a title would otherwise be. */
+export const DESCRIPTION_LEAD_IN = ':';
+
+const LEADING_MARKER_PATTERN = new RegExp(
+  `^[ \\t]*(?:[${ENTRY_MARKER}${ROLE_MARKER}][ \\t]*|[${SECOND_NAME_MARKER}${SIDE_ITEM_MARKER}] )`,
+  'gm',
+);
+
+/** Returns `text` with an en dash for each list marker that would read as one of the marks above. */
+export const replaceReservedMarkers = (text) => text.replace(LEADING_MARKER_PATTERN, '– ');

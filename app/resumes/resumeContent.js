@@ -122,7 +122,8 @@ function groupEntries(kind, entries, languageCode) {
     const label = entry.subheading;
     const lastGroup = groups.at(-1);
     const isSameEmployer = label && lastGroup && foldText(lastGroup.label) === foldText(label);
-    if (isSameEmployer && EMPLOYER_SECTION_KINDS.includes(kind)) lastGroup.entries.push(entry);
+    const isFurtherRole = isSameEmployer && entry.heading && lastGroup.entries[0].heading;
+    if (isFurtherRole && EMPLOYER_SECTION_KINDS.includes(kind)) lastGroup.entries.push(entry);
     else groups.push({ label, entries: [entry] });
   }
   return groups;

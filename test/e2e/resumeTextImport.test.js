@@ -7,7 +7,7 @@ import {
 import { getResumeContent } from '../../app/resumes/resumeContent';
 import { CAREER_RESUME } from '../fixtures/careerResume';
 import { buildResume, buildResumeEntry } from '../fixtures/factories';
-import { IRREGULAR_RESUME } from '../fixtures/irregularResume';
+import { buildSparseResume, IRREGULAR_RESUME } from '../fixtures/irregularResume';
 import { TYPICAL_RESUME } from '../fixtures/resumes';
 import { ARABIC_RESUME, HEBREW_RESUME } from '../fixtures/rightToLeftResumes';
 import { createSeededResume, SEEDED_LANGUAGE_CODES } from '../fixtures/seededResumes';
@@ -28,10 +28,65 @@ const SAMPLES = {
   ),
 };
 
+const JOB = [
+  'experience',
+  { heading: 'Buyer', subheading: 'Larkfield', startDate: '2021-02', current: true },
+];
+const SCHOOL = {
+  heading: 'Diploma in Baking and Pastry',
+  subheading: 'Instituto Nacional de Panificação',
+};
+const LONG_PLACE = 'Vila Nova de Arlo, Upper Tern Valley, Portugal';
+const repeatAround = (mark) => Array(40).fill('stock').join(mark);
+
+const ENTRY_CASES = {
+  'undated certifications': [
+    ['certification', { heading: 'Manual Handling', subheading: 'ROSPA' }],
+    ['certification', { heading: 'Safe Operation of Counterbalance Trucks' }],
+    [
+      'certification',
+      {
+        heading: 'Chartered Timber Buyer (Softwood)',
+        subheading: 'Northern Guild of Timber Merchants',
+      },
+    ],
+    ['certification', { heading: 'First Aid', subheading: 'Tern Trust', startDate: '2022-06' }],
+  ],
+  'a job with a short description and no title': [
+    ['experience', { subheading: 'Tern Bakery', description: 'Family business' }],
+  ],
+  'a job with a place and no title': [
+    ['experience', { subheading: 'Tern Bakery', place: 'Leeds', description: 'Family business' }],
+  ],
+  'a further role without a title': [
+    ['experience', { subheading: 'Larkfield', description: 'Summer work' }],
+  ],
+  'a job with a short description and no employer': [
+    ['experience', { heading: 'Sales Assistant', description: 'Market stalls' }],
+  ],
+  'a school with a wrapped place': [
+    ['education', { ...SCHOOL, place: LONG_PLACE, startDate: '2010-09', endDate: '2013-06' }],
+  ],
+  'an undated school with a wrapped place': [['education', { ...SCHOOL, place: LONG_PLACE }]],
+  'names that contain marks': [
+    ['experience', { heading: 'Lead — Goods ◦ In', subheading: 'Tern ▪ Co — North' }],
+    ['certification', { heading: 'Timber Grading Course — Level Two', subheading: 'BMF — North' }],
+  ],
+  'a highlight that starts with a dash': [
+    ['project', { heading: 'Tides', bullets: ['— and back'] }],
+  ],
+  'wrapped highlights that contain marks': [
+    [
+      'project',
+      { heading: 'Tides', bullets: [' ▪ ', ' ◦', ' — ', ' › ', ' · '].map(repeatAround) },
+    ],
+  ],
+};
+
 const pdfBrowser = setUpPdfBrowser();
 
 /** Returns the printable content without ids. A side column changes the order of the sections. */
-function getComparableContent(resume, entries) {
+function getComparableContent({ resume, entries }) {
   const { sections, ...header } = getResumeContent(resume, entries);
   const content = {
     ...header,
@@ -44,16 +99,45 @@ function getComparableContent(resume, entries) {
   );
 }
 
+/** Returns the { resume, entries } that the text of the printed sample imports as. */
+async function reimportResume({ resume, entries }, template) {
+  const resumeDocument = buildResumeDocument({ ...resume, template }, entries, { paperSize: 'a4' });
+  const pages = await pdfBrowser.printPages(resumeDocument);
+  const imported = importParsedResume(parseResumeText(pages.map(({ text }) => text).join('\n')));
+  return {
+    resume: buildResume(imported.resume),
+    entries: imported.entries.map((entry) => buildResumeEntry(entry)),
+  };
+}
+
 describe.each(RESUME_TEMPLATE_IDS)('the text of a PDF in the %s template', (template) => {
-  test.each(Object.entries(SAMPLES))('gives the %s resume back', async (_, { resume, entries }) => {
-    const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
-      paperSize: 'a4',
-    });
-    const pages = await pdfBrowser.printPages(resumeDocument);
-    const imported = importParsedResume(parseResumeText(pages.map(({ text }) => text).join('\n')));
-    const importedEntries = imported.entries.map((entry) => buildResumeEntry(entry));
-    expect(getComparableContent(buildResume(imported.resume), importedEntries)).toEqual(
-      getComparableContent(resume, entries),
-    );
+  test.each(Object.entries(SAMPLES))('gives the %s resume back', async (_, sample) => {
+    const imported = await reimportResume(sample, template);
+    expect(getComparableContent(imported)).toEqual(getComparableContent(sample));
+  });
+
+  test.each(Object.entries(ENTRY_CASES))('gives back %s', async (_, entryValues) => {
+    const sample = buildSparseResume([JOB, ...entryValues]);
+    const imported = await reimportResume(sample, template);
+    expect(getComparableContent(imported)).toEqual(getComparableContent(sample));
+  });
+
+  test('keeps an ungrouped skill out of the group before it', async () => {
+    const sample = buildSparseResume([
+      JOB,
+      ['skill', { heading: 'SQL', group: 'Data' }],
+      ['skill', { heading: 'Docker' }],
+    ]);
+    const { entries } = await reimportResume(sample, template);
+    expect(entries.find(({ heading }) => heading === 'Docker').group).toBe('');
+  });
+
+  test("keeps a description's list in the description", async () => {
+    const description = '— Stock\n▪ Tills\n◦ Returns';
+    const sample = buildSparseResume([JOB, ['project', { heading: 'Shop', description }]]);
+    const { entries } = await reimportResume(sample, template);
+    expect(entries.slice(1)).toMatchObject([
+      { heading: 'Shop', description: '– Stock\n– Tills\n– Returns' },
+    ]);
   });
 });

@@ -9,7 +9,7 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 // A line may end after a space, except that text extraction drops a hyphen at the end of a line and
 // takes a dash at its start for a list marker. Chinese and Japanese break between characters.
 const BREAK_PATTERN =
-  /(?<=[^-] )(?![-–—•▪◦|] )|(?<=[\u3001-\u3002\u3040-\u30ff\u4e00-\u9fff，])(?=[\u3040-\u30fb\u4e00-\u9fff])/;
+  /(?<=[^-] )(?![-–—•▪◦›|](?: |$))|(?<=[\u3001-\u3002\u3040-\u30ff\u4e00-\u9fff，])(?=[\u3040-\u30fb\u4e00-\u9fff])/;
 const GRAPHEME_PATTERN = /\P{M}\p{M}*/gu;
 
 export const hasRightToLeftText = (text) => RIGHT_TO_LEFT_PATTERN.test(text);

@@ -7,7 +7,12 @@ import {
   SEPARATOR_GAP_EM,
 } from '../layout/notes';
 import { insetColumn, layOutText, RUN_GAP, updateFirstRow } from '../layout/rows';
-import { ENTRY_MARKER, ROLE_MARKER, SECOND_NAME_MARKER } from '../printedMarks';
+import {
+  DESCRIPTION_LEAD_IN,
+  ENTRY_MARKER,
+  ROLE_MARKER,
+  SECOND_NAME_MARKER,
+} from '../printedMarks';
 
 // These sections name the organization first. The others start with the entry's own name.
 const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
@@ -65,6 +70,17 @@ function layOutNamedHead({ heading, subheading, place, dates }, template, column
   return hangMarker(rows, ENTRY_MARKER, styles, column);
 }
 
+/** For an undated entry with a title or an organization, but not both. */
+function layOutOnlyName(entry, template, column) {
+  const { place, grade, link, description } = entry;
+  const name = entry.heading || entry.subheading;
+  const leadIn = name + DESCRIPTION_LEAD_IN;
+  const isDescriptionNext = Boolean(description) && !place && !grade && !link;
+  const hasLeadIn = isDescriptionNext && measureText(leadIn, template.styles.title) <= column.width;
+  const heading = hasLeadIn ? leadIn : name;
+  return layOutNamedHead({ ...entry, heading, subheading: '' }, template, column);
+}
+
 /** Returns { rows, place, hasLink }: the organization with the values that all its roles share. */
 function layOutOrganization({ label, entries }, { styles }, column) {
   const [first] = entries;
@@ -106,6 +122,10 @@ function layOutRoleWithEmployer({ heading, subheading, dates }, template, column
  * `hasLink` says that the label's line has the entry's link.
  */
 export function layOutHeads(group, kind, template, column) {
+  const [first] = group.entries;
+  const hasOneName = Boolean(first.heading) !== Boolean(first.subheading);
+  if (ORGANIZATION_SECTION_KINDS.includes(kind) && hasOneName && !first.dates)
+    return [{ rows: layOutOnlyName(first, template, column), hasLink: false }];
   if (!group.label || !ORGANIZATION_SECTION_KINDS.includes(kind))
     return group.entries.map((entry) => ({
       rows: layOutNamedHead(entry, template, column),

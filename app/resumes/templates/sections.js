@@ -2,7 +2,7 @@ import { joinNonEmpty } from '../../utils/text';
 import { measureText } from '../layout/measureText';
 import { layOutLabelledText } from '../layout/notes';
 import { createBox, getBaseline, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
-import { ENTRY_MARKER, HIGHLIGHT_MARKER } from '../printedMarks';
+import { ENTRY_MARKER, HIGHLIGHT_MARKER, replaceReservedMarkers } from '../printedMarks';
 import { layOutHeads, measureMarker } from './entryHeads';
 
 export const LIST_SECTION_KINDS = ['skill', 'language'];
@@ -54,7 +54,7 @@ export function layOutEntryBody({ level, grade, link, description, bullets }, te
     ...layOutText(level, body, column),
     ...layOutText(grade, body, column),
     ...layOutText(link?.text ?? '', linkStyle, column, { url: link?.url }),
-    ...layOutParagraphs(description, body, column),
+    ...layOutParagraphs(replaceReservedMarkers(description), body, column),
   ];
   const highlights = bullets.map((bullet, index) =>
     updateFirstRow(layOutHighlight(bullet, template, column), {

@@ -2,7 +2,7 @@ import { joinNonEmpty } from '../../utils/text';
 import { layOutLabelledText } from '../layout/notes';
 import { getRowsHeight, layOutText, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
-import { SIDE_ITEM_MARKER } from '../printedMarks';
+import { SECOND_NAME_MARKER, SIDE_ITEM_MARKER } from '../printedMarks';
 import {
   addMarker,
   getListGroups,
@@ -37,34 +37,53 @@ function layOutListGroup({ label, entries }, side, isCompact) {
   ];
 }
 
+/** A place that is not on the line of the dates is in brackets, which show where it ends. */
 function layOutDatesAndPlace(dates, place, style, column) {
   const rows = layOutText(joinNonEmpty([dates, place], ', '), style, column);
-  if (rows.length < 2 || !dates || !place) return rows;
-  return [`${dates},`, place].flatMap((text) => layOutText(text, style, column));
+  if (!place || (dates && rows.length === 1)) return rows;
+  return [dates, `(${place})`].flatMap((text) => layOutText(text, style, column));
 }
 
-/** The dates stand between the two names, which shows where a wrapped first name ends. */
-function layOutEntry(entry, kind, side) {
+function layOutMarkedName(name, styles, column) {
+  const rows = layOutText(
+    name,
+    styles.note,
+    insetBesideMarker(column, SECOND_NAME_MARKER, styles.body),
+  );
+  return addMarker(rows, SECOND_NAME_MARKER, styles, column);
+}
+
+/** Dates show where a wrapped first name ends. A section that lacks any marks its second names. */
+function layOutEntry(entry, { kind, entries }, side) {
   const { heading, subheading, place, dates } = entry;
   const { title, note } = side.styles;
   const column = getItemColumn(side);
   const names = kind === 'education' ? [subheading, heading] : [heading, subheading];
   const [firstName = '', secondName = ''] = names.filter(Boolean);
+  const isFullyDated = entries.every((other) => other.dates);
   const rows = [
     ...layOutText(firstName, title, column),
     ...layOutDatesAndPlace(dates, place, note, column),
-    ...layOutText(secondName, note, column),
+    ...(isFullyDated
+      ? layOutText(secondName, note, column)
+      : layOutMarkedName(secondName, side.styles, column)),
     ...layOutEntryBody(entry, side, column).flat(),
   ];
   return markItem(rows, side);
 }
 
+/** Below a group's label, skills without a group would read as part of it. */
+const sortUnlabelledFirst = (groups) => [
+  ...groups.filter(({ label }) => !label),
+  ...groups.filter(({ label }) => label),
+];
+
 function layOutSideSection(section, { side, gaps }, isCompact) {
   const blocks = LIST_SECTION_KINDS.includes(section.kind)
-    ? getListGroups(section).map((group) =>
+    ? sortUnlabelledFirst(getListGroups(section)).map((group) =>
         layOutListGroup(group, side, isCompact && section.kind === 'skill'),
       )
-    : section.entries.map((entry) => layOutEntry(entry, section.kind, side));
+    : section.entries.map((entry) => layOutEntry(entry, section, side));
   return [
     ...updateFirstRow(side.layOutHeading(section.title), { gap: side.sectionGap ?? gaps.section }),
     ...blocks.flatMap((rows, index) => updateFirstRow(rows, { gap: index > 0 ? gaps.role : 0 })),

@@ -20,7 +20,7 @@ function rateAsContinuation(previousText, text, sectionKind) {
 }
 
 /** Returns at most two names, of which `texts` are the wrapped lines. */
-export function joinIntoTwoNames(texts, sectionKind) {
+function joinIntoTwoNames(texts, sectionKind) {
   if (texts.length <= MAX_HEAD_COUNT) return texts;
   const ratings = texts
     .slice(1)

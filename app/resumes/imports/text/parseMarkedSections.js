@@ -5,6 +5,7 @@ import { canWrap, endsSentence } from './lineFeatures';
 import { MIN_TEXT_WRAP_LENGTH, readMarkedEntries } from './readMarkedEntries';
 import { ORGANIZATION_KINDS } from './splitEntries';
 
+const BLOCK_MARKERS = [ENTRY_MARKER, ROLE_MARKER];
 const UNDATED_KINDS = ['summary', 'skill', 'language'];
 // Letters differ in width, so a full line can have fewer of them than the longest one.
 const FULL_LINE_SHARE = 0.85;
@@ -37,13 +38,22 @@ function isOwnText(sections) {
   return isMarkedSection(firstSection) && !isPlainList;
 }
 
+/** Our markers stand apart from their text, so an attached one is the user's, on a wrapped line. */
+function restoreAttachedMarkers(lines) {
+  if (getFirstLine({ lines }).isMarkerAttached) return lines;
+  return lines.map((line) =>
+    line.isMarkerAttached && BLOCK_MARKERS.includes(line.marker)
+      ? { ...line, text: line.marker + line.text, isMarked: false, marker: '' }
+      : line,
+  );
+}
+
 /** Returns { blocks, leadingDates }, with one block of { lines, laterDates } for each entry. */
 function splitAtMarkers(sectionLines) {
   const blocks = [];
   const leadingDates = [];
   sectionLines.forEach((line, index) => {
-    if ([ENTRY_MARKER, ROLE_MARKER].includes(line.marker))
-      blocks.push({ lines: [], laterDates: [] });
+    if (BLOCK_MARKERS.includes(line.marker)) blocks.push({ lines: [], laterDates: [] });
     if (isMarginDates(line, index, sectionLines))
       (blocks.at(-1)?.laterDates ?? leadingDates).push(line.dateRange);
     else blocks.at(-1).lines.push(line);
@@ -62,7 +72,7 @@ function getWrapLength(sections) {
 function readSection(section, wrapLength) {
   const { kind, lines } = section;
   if (isMarkedSection(section)) {
-    const { blocks, leadingDates } = splitAtMarkers(lines);
+    const { blocks, leadingDates } = splitAtMarkers(restoreAttachedMarkers(lines));
     const results = readMarkedEntries(blocks, kind, wrapLength);
     return { ...section, lines: [], leadingDates, results };
   }

@@ -1,9 +1,10 @@
+import { joinNonEmpty } from '../../../utils/text';
 import { hasListMarker, removeListMarker } from '../../highlights';
+import { SECOND_NAME_PREFIX } from '../../printedMarks';
 import { splitList } from '../../skills';
 import { findGrade } from './classifyLines';
-import { isPlaceName, isWebAddress, rateAsTitle } from './classifyText';
+import { isWebAddress, rateAsTitle } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
-import { joinIntoTwoNames } from './joinWrappedHeads';
 import { splitLevel } from './parseLists';
 import { joinWrappedText } from './splitLines';
 
@@ -21,21 +22,50 @@ function splitBefore(lines, isStart) {
 
 const removePlace = (line) => line.split(',')[0];
 
-/** Returns { names, place, dates }. A comma after the dates leads to the place. */
-function splitHead(lines, kind) {
+/** Returns [place, otherLines] for `lines` that can start with a place in brackets. */
+function splitLeadingPlace(lines) {
+  const endIndex = lines.findIndex((line) => line.endsWith(')')) + 1;
+  if (!lines[0]?.startsWith('(') || endIndex === 0) return ['', lines];
+  return [joinLines(lines.slice(0, endIndex)).slice(1, -1), lines.slice(endIndex)];
+}
+
+/** Returns { names, place, dates } for the lines above SECOND_NAME_MARKER, or all if it is absent. */
+function splitUnmarkedHead(lines, kind) {
   const datesIndex = lines.findIndex((line) => isDates(removePlace(line)));
   if (datesIndex < 0) {
-    const place = lines.slice(1).find(isPlaceName) ?? '';
-    const nameLines = lines.filter((line) => line !== place);
-    return { names: joinIntoTwoNames(nameLines, kind), place, dates: null };
+    // A certification has no place, and its name often ends in brackets.
+    const placeIndex = lines.findLastIndex((line) => kind === 'education' && line.startsWith('('));
+    const hasPlace = placeIndex > 0 && lines.at(-1).endsWith(')');
+    const [place] = splitLeadingPlace(hasPlace ? lines.slice(placeIndex) : []);
+    return {
+      names: [joinLines(hasPlace ? lines.slice(0, placeIndex) : lines)],
+      place,
+      dates: null,
+    };
   }
   const datesText = removePlace(lines[datesIndex]);
   const endIndex = datesIndex + (lines[datesIndex].endsWith(',') ? 2 : 1);
+  const inlinePlace = joinLines(lines.slice(datesIndex, endIndex)).slice(`${datesText}, `.length);
+  const laterLines = lines.slice(endIndex);
+  const [place, nameLines] = inlinePlace
+    ? [inlinePlace, laterLines]
+    : splitLeadingPlace(laterLines);
   return {
-    names: [lines.slice(0, datesIndex), lines.slice(endIndex)].map(joinLines),
-    place: joinLines(lines.slice(datesIndex, endIndex)).slice(`${datesText}, `.length),
+    names: [lines.slice(0, datesIndex), nameLines].map(joinLines),
+    place,
     dates: findDateRange(datesText).fields,
   };
+}
+
+/** Returns { names, place, dates }. */
+function splitHead(lines, kind) {
+  const markedIndex = lines.findIndex(
+    (line, index) => index > 0 && line.startsWith(SECOND_NAME_PREFIX),
+  );
+  if (markedIndex < 0) return splitUnmarkedHead(lines, kind);
+  const head = splitUnmarkedHead(lines.slice(0, markedIndex), kind);
+  const markedName = joinLines(lines.slice(markedIndex)).slice(SECOND_NAME_PREFIX.length);
+  return { ...head, names: [joinNonEmpty(head.names, ' '), markedName] };
 }
 
 /** Returns the entry that `layOutEntry` of the side column printed as `lines`. */

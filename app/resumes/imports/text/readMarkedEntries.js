@@ -1,13 +1,20 @@
 import {
+  DESCRIPTION_LEAD_IN,
   HIGHLIGHT_MARKER,
   NOTE_SEPARATOR,
   ROLE_MARKER,
-  SECOND_NAME_MARKER,
+  SECOND_NAME_PREFIX,
 } from '../../printedMarks';
 import { findGrade } from './classifyLines';
 import { isWebAddress, rateAsTitle } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
-import { canWrap, endsSentence, isLeftOpen, SENTENCE_END_PATTERN } from './lineFeatures';
+import {
+  canWrap,
+  endsSentence,
+  isLeftOpen,
+  ROLE_PLACE_PATTERN,
+  SENTENCE_END_PATTERN,
+} from './lineFeatures';
 import { isLink } from './readOrganizationLines';
 import { ORGANIZATION_KINDS } from './splitEntries';
 import { joinWrappedText } from './splitLines';
@@ -16,7 +23,6 @@ import { joinWrappedText } from './splitLines';
 // function removes the lines that it reads from the start of `lines`.
 
 const SEPARATOR = ` ${NOTE_SEPARATOR} `;
-const SECOND_NAME_PREFIX = `${SECOND_NAME_MARKER} `;
 const MAX_NAME_LINE_COUNT = 5;
 const MAX_DATES_WORD_COUNT = 7;
 // In characters: the narrowest column of a name beside its dates, and of other text.
@@ -24,7 +30,9 @@ const MIN_NAME_WRAP_LENGTH = 30;
 export const MIN_TEXT_WRAP_LENGTH = 55;
 
 const joinLines = (lines) => lines.map(({ text }) => text).reduce(joinWrappedText, '');
-const isSecondName = (line) => Boolean(line?.text.startsWith(SECOND_NAME_PREFIX));
+const getMarkedText = ({ isMarked, marker, text }) => (isMarked ? `${marker} ${text}` : text);
+const isSecondName = (line) =>
+  Boolean(line) && !line.isMarked && line.text.startsWith(SECOND_NAME_PREFIX);
 const isPlainLine = (line) => Boolean(line) && !line.isMarked && !isSecondName(line);
 const isGrade = (text) => findGrade(text)?.index === 0;
 
@@ -116,6 +124,7 @@ const isRoleLine = (line) =>
   !isDates(line.text) &&
   !isWebAddress(line.text) &&
   !isGrade(line.text) &&
+  !ROLE_PLACE_PATTERN.test(line.text) &&
   !(endsSentence(line.text) && / \p{Ll}+\.$/u.test(line.text));
 
 /** A role without an organization has its dates on its first line, or else no second line. */
@@ -123,6 +132,12 @@ function lacksOrganization([line, nextLine], kind) {
   const hasRoleLine = isRoleLine(nextLine);
   if (splitDates(line.text).dates) return !hasRoleLine || !splitDates(nextLine.text).dates;
   return !hasRoleLine && rateAsTitle(line.text, kind) > 0;
+}
+
+/** Returns the head of an entry whose first line ends in DESCRIPTION_LEAD_IN. */
+function takeOnlyName(lines, kind) {
+  const name = lines.shift().text.slice(0, -DESCRIPTION_LEAD_IN.length);
+  return rateAsTitle(name, kind) > 0 ? { heading: name } : { heading: '', subheading: name };
 }
 
 function takePlace(lines) {
@@ -137,7 +152,7 @@ function takePlace(lines) {
 /** A line break is the user's if the next word would have fit above it. */
 function readDescription(lines, wrapLength) {
   const texts = lines.map((line, index) => {
-    const text = line.isMarked ? `${line.marker} ${line.text}` : line.text;
+    const text = getMarkedText(line);
     if (index === 0) return text;
     const previousLine = lines[index - 1];
     const isFinished = SENTENCE_END_PATTERN.test(previousLine.text);
@@ -165,7 +180,9 @@ function readBody(lines, head, kind, wrapLength) {
     level: findGrade(gradeText)?.[1] ?? '',
     url,
     description: readDescription(descriptionLines, wrapLength),
-    bullets: highlights.map(joinLines),
+    bullets: highlights.map(([{ text }, ...wrappedLines]) =>
+      wrappedLines.map(getMarkedText).reduce(joinWrappedText, text),
+    ),
   };
 }
 
@@ -175,6 +192,8 @@ export function readMarkedEntries(blocks, kind, wrapLength) {
   const takeHead = (lines) => {
     if (lines[0].marker === ROLE_MARKER && organization)
       return { ...organization, ...takeRole(lines, organization, wrapLength) };
+    if (ORGANIZATION_KINDS.includes(kind) && lines[0].text.endsWith(DESCRIPTION_LEAD_IN))
+      return takeOnlyName(lines, kind);
     if (!ORGANIZATION_KINDS.includes(kind) || lacksOrganization(lines, kind))
       return takeNamedHead(lines, wrapLength);
     organization = takeOrganization(lines);

@@ -9,6 +9,7 @@ import { findDateRange } from './findDateRange';
  * @property {string[]} cells The parts between tabs, wide gaps and separators such as " | ".
  * @property {boolean} isMarked True if it had a list marker.
  * @property {string} [marker] That marker, or ''.
+ * @property {boolean} [isMarkerAttached] True if no space followed the marker.
  * @property {boolean} isAfterBlankLine
  * @property {?object} dateRange A result of `findDateRange`.
  * @property {string} [organizationUrl] See `readOrganizationLines`.
@@ -50,6 +51,7 @@ export function splitLines(pastedText) {
       cells: splitCells(content),
       isMarked: Boolean(marker),
       marker,
+      isMarkerAttached: Boolean(marker) && rawLine.trim() === marker + content,
       isAfterBlankLine,
       dateRange: findDateRange(text),
     });
