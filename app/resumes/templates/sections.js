@@ -139,7 +139,9 @@ function layOutSectionBody(section, template, column) {
     );
   }
   // Dates at the far margin are copied apart from their entries, and gaps would mismatch them.
-  const hasInlineDates = template.hasInlineDates || section.entries.some(({ dates }) => !dates);
+  // Without a title, only the dates part an organization from its description.
+  const hasInlineDates =
+    template.hasInlineDates || section.entries.some(({ heading, dates }) => !heading || !dates);
   const entryTemplate = { ...template, hasInlineDates };
   if (kind !== 'experience' || !template.timeline)
     return groups.flatMap((group) => layOutGroup(group, kind, entryTemplate, column));

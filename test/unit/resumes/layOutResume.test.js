@@ -75,6 +75,14 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
     expect(getTexts(layOut({ template }, entries)).join(' ')).toMatch(/ Tools: (?:› )?SQL$/);
   });
 
+  test('prints the dates of a job without a title below its employer', () => {
+    const entries = buildEntries([
+      { heading: '', subheading: 'Larkfield', startDate: '2021-02', current: true },
+    ]);
+    const pages = layOut({ template }, entries);
+    expect(findText(pages, 'Feb 2021 – Present').x).toBe(findText(pages, 'Larkfield').x);
+  });
+
   test('links the address of an entry', () => {
     const entries = buildEntries([{ extraSectionId: 'project', url: 'https://example.org/tides' }]);
     expect(findText(layOut({ template }, entries), 'example.org/tides').url).toBe(
