@@ -18,7 +18,7 @@ export const HONORIFICS = createTermSet(`
 export const AMBIGUOUS_HONORIFICS = createTermSet(`
   er ar ca eng sri me pr sr med nat pol phil mag dent col hon op av doc ir arch rag sig ts bc hab
   em inform psych chem biol math bw ew techn judge brig amb gor ars uz mim mak muh mec econ gs cik
-  assist lek wet kan gen wg gp selvi vaidya thiru pastor imam
+  assist lek wet maj ing kan gen wg gp selvi vaidya thiru pastor imam
 `);
 
 /** Degrees and professional certifications that follow a name. */

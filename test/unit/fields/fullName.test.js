@@ -90,3 +90,7 @@ test.each([
 ])('a personal name %s names a shop', (description, rows) => {
   expect(classifyRows([...rows, '555-0134', '555-0135']).fullName).toBe('');
 });
+
+test.each(['Maj Larsson', 'Ing Chen'])('"%s" does not start with an honorific', (row) => {
+  expect(readName(row)).toBe(row);
+});

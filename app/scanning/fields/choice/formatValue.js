@@ -11,7 +11,7 @@ const HEADING_PATTERN =
 const AMBIGUOUS_TITLES = [
   String.raw`C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.`, // Mexico
   String.raw`(?:(?:Th?S|BS|DS|KTS)\. ?)+(?:(?:BS|CKII?)\b)?`, // Vietnam
-  'C[AS] ', // India
+  'CA ', // India
 ];
 const UNLISTED_AFFIX_PATTERN = new RegExp(
   [
