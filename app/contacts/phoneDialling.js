@@ -4,6 +4,8 @@ import { isInternational, parsePhones, removeTrunkZero } from './phoneNumbers';
 
 const MAX_RANGE_SPAN = 9;
 const NATIONAL_RANGE_PATTERN = /^([^+]*\d) ?[‐-―-] ?(\d{1,4})$/;
+// Without a calling code, "040 12345678-9" may be a range or a direct-dial number.
+const AMBIGUOUS_ENDING_PATTERN = /\d{8} ?[‐-―-] ?\d$/;
 // Under the excluded calling codes, a direct-dial extension lengthens a number.
 const FIXED_LENGTH_CODE_PATTERN = /^\+(?!39|43|49|352|358)\d{1,3}[ .-]/;
 // The ways to write a whole number that the root of a direct-dial number, "089 123456", lacks.
@@ -44,10 +46,11 @@ function removeNationalRange(number) {
   return span > 0 && span <= MAX_RANGE_SPAN ? start : number;
 }
 
-/** Like `removeNationalRange`, also after a calling code, whose plan may allow the whole length. */
+/** Removes a range, also after a calling code whose plan allows the whole length. */
 function removeRange(number) {
   const [callingCode] = FIXED_LENGTH_CODE_PATTERN.exec(number) ?? [];
-  if (!callingCode) return removeNationalRange(number);
+  if (!callingCode)
+    return AMBIGUOUS_ENDING_PATTERN.test(number) ? number : removeNationalRange(number);
   return callingCode + removeNationalRange(`0${number.slice(callingCode.length)}`).slice(1);
 }
 
@@ -56,7 +59,7 @@ export function getDialNumber({ number }) {
   const prefix = isInternational(number) ? '+' : '';
   return (
     parseInternationalNumber(number)?.number ??
-    prefix + extractDigits(removeTrunkZero(removeNationalRange(number)))
+    prefix + extractDigits(removeTrunkZero(removeRange(number)))
   );
 }
 

@@ -80,6 +80,7 @@ test.each([
   ['0711 1234-35', '0711123435'],
   ['089 555 0147-0', '08955501470'],
   ['089 55501471-2', '089555014712'],
+  ['040 55501471-2', '040555014712'],
   ['0755 8555 0147-8001', '0755855501478001'],
 ])('the national number %s dials %s', (text, expectedNumber) => {
   expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
