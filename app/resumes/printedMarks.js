@@ -2,6 +2,7 @@
 
 /** Stands between a name and its place or dates. */
 export const NOTE_SEPARATOR = '|';
+export const SPACED_NOTE_SEPARATOR = ` ${NOTE_SEPARATOR} `;
 /** Starts each item of a side column. */
 export const SIDE_ITEM_MARKER = '›';
 /** Starts each highlight. */

@@ -10,6 +10,11 @@ import { LANGUAGES } from './languages';
 export const SECTION_TITLES = LANGUAGES.en.headings;
 export const OPTIONAL_SECTION_IDS = ['project', 'volunteering', 'award', 'publication'];
 export const BUILT_IN_SECTION_IDS = ['summary', ...RESUME_SECTION_IDS, ...OPTIONAL_SECTION_IDS];
+/** The kinds whose entries name their organization first. */
+export const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
+/** The kinds that print as one list of names. */
+export const LIST_KINDS = ['skill', 'language'];
+
 const UNTITLED_SECTION_TITLE = 'Other';
 
 /** Returns `sectionId` for a built-in section, and otherwise 'custom'. */

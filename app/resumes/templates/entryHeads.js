@@ -13,9 +13,8 @@ import {
   ROLE_MARKER,
   SECOND_NAME_MARKER,
 } from '../printedMarks';
+import { ORGANIZATION_KINDS } from '../sections';
 
-// These sections name the organization first. The others start with the entry's own name.
-const ORGANIZATION_SECTION_KINDS = ['experience', 'volunteering', 'education'];
 // The serif faces lack the markers, and parsers take bold text for the employer.
 const MARKER_FACE = 'inter400';
 
@@ -124,9 +123,9 @@ function layOutRoleWithEmployer({ heading, subheading, dates }, template, column
 export function layOutHeads(group, kind, template, column) {
   const [first] = group.entries;
   const hasOneName = Boolean(first.heading) !== Boolean(first.subheading);
-  if (ORGANIZATION_SECTION_KINDS.includes(kind) && hasOneName && !first.dates)
+  if (ORGANIZATION_KINDS.includes(kind) && hasOneName && !first.dates)
     return [{ rows: layOutOnlyName(first, template, column), hasLink: false }];
-  if (!group.label || !ORGANIZATION_SECTION_KINDS.includes(kind))
+  if (!group.label || !ORGANIZATION_KINDS.includes(kind))
     return group.entries.map((entry) => ({
       rows: layOutNamedHead(entry, template, column),
       hasLink: false,

@@ -3,9 +3,9 @@ import { measureText } from '../layout/measureText';
 import { layOutLabelledText } from '../layout/notes';
 import { createBox, getBaseline, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
 import { ENTRY_MARKER, HIGHLIGHT_MARKER, replaceReservedMarkers } from '../printedMarks';
+import { LIST_KINDS } from '../sections';
 import { layOutHeads, measureMarker } from './entryHeads';
 
-export const LIST_SECTION_KINDS = ['skill', 'language'];
 // Poppler copies markers that are further from their text as a column of their own.
 const MARKER_GAP_EM = 0.55;
 const TIMELINE_DOT_SIZE = 12;
@@ -125,7 +125,7 @@ function layOutSectionBody(section, template, column) {
   const { kind, text, groups } = section;
   const { body, label: labelStyle } = template.styles;
   if (kind === 'summary') return [layOutParagraphs(text, body, column)];
-  if (LIST_SECTION_KINDS.includes(kind)) {
+  if (LIST_KINDS.includes(kind)) {
     return getListGroups(section).map(({ label, entries }) =>
       updateFirstRow(
         layOutLabelledText(label && `${label}:`, labelStyle, joinItems(entries), body, column),

@@ -3,6 +3,7 @@ import { layOutLabelledText } from '../layout/notes';
 import { getRowsHeight, layOutText, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
 import { SECOND_NAME_MARKER, SIDE_ITEM_MARKER } from '../printedMarks';
+import { LIST_KINDS } from '../sections';
 import {
   addMarker,
   getListGroups,
@@ -10,7 +11,6 @@ import {
   joinItemDetails,
   joinItems,
   layOutEntryBody,
-  LIST_SECTION_KINDS,
 } from './sections';
 
 // Some PDF readers mix the two columns. Each item therefore starts with a marker, and its lines
@@ -79,7 +79,7 @@ const sortUnlabelledFirst = (groups) => [
 ];
 
 function layOutSideSection(section, { side, gaps }, isCompact) {
-  const blocks = LIST_SECTION_KINDS.includes(section.kind)
+  const blocks = LIST_KINDS.includes(section.kind)
     ? sortUnlabelledFirst(getListGroups(section)).map((group) =>
         layOutListGroup(group, side, isCompact && section.kind === 'skill'),
       )

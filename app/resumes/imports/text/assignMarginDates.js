@@ -1,5 +1,5 @@
 import { sumBy } from '../../../utils/numbers';
-import { ORGANIZATION_KINDS } from './splitEntries';
+import { ORGANIZATION_KINDS } from '../../sections';
 
 // Poppler copies dates at the far margin as lines of their own, in order but possibly some entries
 // or sections late. Our templates print dates there only if every entry of the section has them.

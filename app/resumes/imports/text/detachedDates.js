@@ -1,9 +1,12 @@
 import { joinNonEmpty } from '../../../utils/text';
+import { LIST_KINDS } from '../../sections';
 import { isPlaceName } from './classifyText';
 import { splitEntries } from './splitEntries';
 
 // A PDF reader may copy the right margin, with places and dates, some lines or even some sections
 // after the names beside it. Their order still holds, so the values are matched by counting.
+
+export const UNDATED_KINDS = ['summary', ...LIST_KINDS];
 
 export const isDatesOnly = ({ text, dateRange }) => dateRange?.text === text;
 
@@ -28,8 +31,7 @@ export function splitWithDetachedDates(lines, sectionKind) {
 
 /** Returns the number of entries without dates, less the number of detached dates. */
 function countMissingDates({ kind, lines }) {
-  const isList = ['summary', 'skill', 'language'].includes(kind);
-  const blocks = isList ? [] : splitEntries(omitDetached(lines), kind);
+  const blocks = UNDATED_KINDS.includes(kind) ? [] : splitEntries(omitDetached(lines), kind);
   return blocks.filter(({ dates }) => !dates).length - lines.filter(isDatesOnly).length;
 }
 

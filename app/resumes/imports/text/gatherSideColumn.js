@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../../../utils/text';
 import { SIDE_ITEM_MARKER } from '../../printedMarks';
+import { LIST_KINDS } from '../../sections';
 import { hasNoLowercase, rateAsTitle } from './classifyText';
 import { isDates } from './findDateRange';
 import { readSideEntry } from './parseSideSection';
@@ -10,9 +11,8 @@ import { findKnownKind } from './splitSections';
 
 /** @typedef {{ type: 'heading' | 'label' | 'item' | 'text', lines: string[] }} Block */
 
-const LIST_KINDS = ['skill', 'language'];
 // Education is in the side column of one template only.
-const SIDE_KINDS = [...LIST_KINDS, 'certification'];
+export const SIDE_KINDS = [...LIST_KINDS, 'certification'];
 const MAX_SIDE_LINE_LENGTH = 45;
 const TRAILING_HEADING_PATTERN = /^(.*[\p{Ll}\d).]) ?(\p{Lu}{5,}(?: \p{Lu}+)?)$/u;
 const LABEL_REST_PATTERN = /^[(&\p{Ll}]/u;

@@ -9,6 +9,7 @@ import {
   rateAsTitle,
 } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
+import { SIDE_KINDS } from './gatherSideColumn';
 import { LEVEL_PATTERN } from './parseLists';
 import { findKnownKind } from './splitSections';
 
@@ -18,7 +19,6 @@ import { findKnownKind } from './splitSections';
 
 /** @typedef {{ lines: string[], kind: ?string }} Block Only a heading has a `kind`. */
 
-const SIDE_KINDS = ['skill', 'language', 'certification'];
 const MAX_SIDE_LINE_LENGTH = 36;
 const MAX_SIDE_HIGHLIGHT_LENGTH = 28;
 // The number of blocks within which the next part of an entry's head follows.

@@ -1,3 +1,4 @@
+import { ORGANIZATION_KINDS } from '../../sections';
 import {
   getLowercaseShare,
   isCompany,
@@ -18,7 +19,6 @@ import {
 
 // Finds where a job's text ends and the next job's head starts. classifyLines.js declares `context`.
 
-const JOB_KINDS = ['experience', 'volunteering', 'education'];
 // The dates are at most this many lines below the first line of a head.
 const MAX_DATES_DISTANCE = 3;
 const MIN_WRAPPED_HEAD_LENGTH = 40;
@@ -91,7 +91,7 @@ export function isInsideJob(context) {
   const isHeadComplete = hasInlineDates
     ? block?.dates
     : context.hasLeadingEmployers && block?.heads.length === 2;
-  if (!JOB_KINDS.includes(sectionKind) || !isHeadComplete) return false;
+  if (!ORGANIZATION_KINDS.includes(sectionKind) || !isHeadComplete) return false;
   if (hasEntryDates(line) || line.cells.length > 1) return false;
   if (line.organizationUrl || isWebAddress(line.text)) return false;
   const isTitle = (other) =>

@@ -1,4 +1,4 @@
-import { NOTE_SEPARATOR } from '../../printedMarks';
+import { SPACED_NOTE_SEPARATOR } from '../../printedMarks';
 import { countWords, isCompany, isPlaceName } from './classifyText';
 
 // What one line, or two lines in a row, show without their section.
@@ -20,7 +20,7 @@ export const endsSentence = (text) =>
   !ABBREVIATION_PATTERN.test(text);
 
 export const hasNoteSeparator = ({ text, cells }) =>
-  cells.length === 2 && text === cells.join(` ${NOTE_SEPARATOR} `);
+  cells.length === 2 && text === cells.join(SPACED_NOTE_SEPARATOR);
 
 /** A year or a month can end a sentence. A range, or a date after a name, starts an entry. */
 export function hasEntryDates({ text, dateRange, startsEntry }) {

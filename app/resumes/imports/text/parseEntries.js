@@ -1,9 +1,10 @@
 import { sum } from '../../../utils/numbers';
+import { ORGANIZATION_KINDS } from '../../sections';
 import { isCompany, rateAsTitle, splitTrailingPlace } from './classifyText';
 import { isDatesOnly, splitWithDetachedDates } from './detachedDates';
 import { joinWrappedHeads } from './joinWrappedHeads';
 import { joinWrappedTitles } from './joinWrappedTitles';
-import { ORGANIZATION_KINDS, splitEntries } from './splitEntries';
+import { splitEntries } from './splitEntries';
 
 const HEAD_SEPARATOR_PATTERN = / (?:at|@|bei|chez|[–—-]) |, /g;
 

@@ -1,7 +1,4 @@
-import { isEmail } from '../../../contacts/links';
-import { parseSocialUrl, getSocialLabel } from '../../../contacts/socials';
-import { extractDigits, getInitials } from '../../../utils/text';
-import { parseDate } from '../readDates';
+import { getInitials } from '../../../utils/text';
 import {
   countWords,
   getLowercaseShare,
@@ -12,11 +9,9 @@ import {
   isWebAddress,
 } from './classifyText';
 import { joinWrappedText } from './splitLines';
+import { takeContactDetails } from './takeContactDetails';
+import { takeSummary } from './takeSummary';
 
-const PHONE_PATTERN = /(?<![\w/.@-])[+(]{0,2}\d[\d ().–/-]{5,}\d(?![\w@])/;
-const MIN_PHONE_DIGIT_COUNT = 7;
-const FIELD_LABEL_PATTERN =
-  /(?:^|[ |])(?:[cemptw]|e-?mail|phone|tel\.?|tele(?:phone|fon|fono)|mobile?|cell|web(?:site)?|address|location|name|profiles?):(?= |$)/gi;
 const POSTAL_ADDRESS_PATTERN =
   /^\d+\p{L}? \p{Lu}[^:]*, \p{Lu}|^[^:]*, (?:\d{2}-?\d{2,3} \p{Lu}|\p{Lu}{2} \d{5})/u;
 const TOWN_AND_REGION_PATTERN = /^\p{Lu}[^,]+, \p{Lu}\p{L}{1,2}$/u;
@@ -25,110 +20,10 @@ const LINK_LABEL_PATTERN =
 const DOCUMENT_TITLE_PATTERN = /^(?:r[ée]sum[ée]|cv|curriculum vitae|lebenslauf)$/i;
 const UPPERCASE_SUFFIX_PATTERN = /^(?:II|III|IV|PHD|MBA|MD|CPA|PMP|RN),?$/;
 const LOWERCASE_PARTICLE_PATTERN = / (?:Van De[nr]?|Von(?: Der)?|De L(?:a|os)|D[ao]s?)(?= )/g;
-const CASELESS_LETTER_PATTERN = /\p{Lo}/u;
 const MAX_NAME_WORD_COUNT = 6;
-const MAX_LINK_LABEL_WORD_COUNT = 3;
-const MAX_HEADLINE_WORD_COUNT = 14;
 const MIN_WRAPPED_HEADLINE_LENGTH = 28;
-const MIN_WRAPPED_LINE_LENGTH = 50;
-const MIN_WRAPPED_WORD_COUNT = 7;
-const MIN_LOWERCASE_WORD_COUNT = 4;
 
-const trimPunctuation = (text) => text.replace(/^[\s,;|<(–—-]+|[\s,;|>–—-]+$/g, '');
-
-/** Templates print a label that the address lacks, so only one that it contains is added. */
-function getLabelInAddress(social, url) {
-  const label = social ? getSocialLabel(social.network) : '';
-  return url.toLowerCase().includes(label.toLowerCase()) ? label : '';
-}
-
-function addLink(personal, url, label) {
-  const social = parseSocialUrl(url);
-  if (!social && !label && !personal.website) personal.website = url;
-  else personal.links.push({ label: label || getLabelInAddress(social, url), url });
-}
-
-/** Removes and returns the label at the end of `words`. A town can precede only the first link. */
-function takeLinkLabel(words, personal) {
-  if (!words.at(-1)?.endsWith(':')) return '';
-  const followsLink = Boolean(personal.website) || personal.links.length > 0;
-  const wordCount = words.length - 1 - words.lastIndexOf('\t');
-  const isWholeLabel =
-    followsLink && wordCount <= MAX_LINK_LABEL_WORD_COUNT && !words.at(-2)?.endsWith(',');
-  return words
-    .splice(isWholeLabel ? -wordCount : -1)
-    .join(' ')
-    .slice(0, -1);
-}
-
-/** Moves the email, phone and web addresses of `cell` into `personal`. Returns the other texts. */
-function takeContactDetails(cell, personal) {
-  let text = cell.replace(FIELD_LABEL_PATTERN, ' \t');
-  const [phone] = PHONE_PATTERN.exec(text) ?? [''];
-  if (
-    !personal.phone &&
-    extractDigits(phone).length >= MIN_PHONE_DIGIT_COUNT &&
-    !parseDate(phone)
-  ) {
-    personal.phone = phone;
-    text = text.replace(phone, ' \t ');
-  }
-  const otherWords = [];
-  for (const word of text.split(' ').filter(Boolean)) {
-    const value = trimPunctuation(word);
-    if (!personal.email && isEmail(value)) personal.email = value;
-    else if (isWebAddress(value)) addLink(personal, value, takeLinkLabel(otherWords, personal));
-    else {
-      otherWords.push(word);
-      continue;
-    }
-    otherWords.push('\t');
-  }
-  return otherWords.join(' ').split('\t').map(trimPunctuation).filter(Boolean);
-}
-
-const isProse = (text) =>
-  countWords(text) > MAX_HEADLINE_WORD_COUNT || /(?: \p{L}*\p{Ll}{3}| \d+)[.!]$/u.test(text);
-const countLowercaseWords = (text) => text.match(/ \p{Ll}/gu)?.length ?? 0;
 const isName = (text) => countWords(text) <= MAX_NAME_WORD_COUNT && !/[\d@:]/.test(text);
-
-/** Returns { summary, otherLines }. A paragraph ends at a full stop, or else is no short headline. */
-function takeSummary(lines) {
-  const isText = (line) =>
-    line?.cells.length === 1 && !line.text.includes('@') && !isWebAddress(line.text);
-  const otherLines = [];
-  let summary = '';
-  let isUnfinished = false;
-  lines.forEach((line, index) => {
-    const { text } = line;
-    const nextText = isText(lines[index + 1]) ? lines[index + 1].text : '';
-    const isLong = countWords(text) >= MIN_WRAPPED_WORD_COUNT;
-    const isWrapped =
-      isLong &&
-      (isProse(nextText) ||
-        countWords(nextText) >= MIN_WRAPPED_WORD_COUNT ||
-        /^\p{Ll}/u.test(nextText) ||
-        / (?:of|and|in|the|with|for)$/.test(text));
-    const continuesProse = isWrapped || (isLong && (summary || /\p{Ll}{3}\. \p{Lu}/u.test(text)));
-    const isParagraph =
-      isProse(text) ||
-      (continuesProse &&
-        (getLowercaseShare(text) >= 0.3 ||
-          countLowercaseWords(text) >= MIN_LOWERCASE_WORD_COUNT ||
-          CASELESS_LETTER_PATTERN.test(text))) ||
-      (isUnfinished &&
-        (isLong ||
-          text.length >= MIN_WRAPPED_LINE_LENGTH ||
-          summary.endsWith(',') ||
-          /^\p{Ll}+ /u.test(nextText) ||
-          /^\p{Ll}|\.$/u.test(text)));
-    const isSummaryLine = index > 0 && isText(line) && isParagraph;
-    if (isSummaryLine) summary = joinWrappedText(summary, text);
-    else otherLines.push(line);
-    isUnfinished = isSummaryLine && !/[.!?]$/.test(text);
-  });
-  return { summary, otherLines };
-}
 
 /** In a sidebar, a place wraps after its comma or inside its region, and a link after its label. */
 function joinWrappedDetails(lines) {

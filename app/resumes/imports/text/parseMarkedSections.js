@@ -1,12 +1,11 @@
 import { ENTRY_MARKER, ROLE_MARKER } from '../../printedMarks';
+import { ORGANIZATION_KINDS } from '../../sections';
 import { assignMarginDates } from './assignMarginDates';
-import { isDatesOnly } from './detachedDates';
+import { isDatesOnly, UNDATED_KINDS } from './detachedDates';
 import { canWrap, endsSentence } from './lineFeatures';
 import { MIN_TEXT_WRAP_LENGTH, readMarkedEntries } from './readMarkedEntries';
-import { ORGANIZATION_KINDS } from './splitEntries';
 
 const BLOCK_MARKERS = [ENTRY_MARKER, ROLE_MARKER];
-const UNDATED_KINDS = ['summary', 'skill', 'language'];
 // Letters differ in width, so a full line can have fewer of them than the longest one.
 const FULL_LINE_SHARE = 0.85;
 

@@ -1,4 +1,5 @@
 import { formatCount, joinNonEmpty } from '../../../utils/text';
+import { ORGANIZATION_KINDS } from '../../sections';
 import { assembleResume, ResumeImportError } from '../importedResume';
 import { returnDetachedDates } from './detachedDates';
 import { gatherSideColumn } from './gatherSideColumn';
@@ -11,7 +12,6 @@ import { parseSideSection } from './parseSideSection';
 import { readOrganizationLines } from './readOrganizationLines';
 import { restoreReadingOrder } from './restoreReadingOrder';
 import { separateColumns } from './separateColumns';
-import { ORGANIZATION_KINDS } from './splitEntries';
 import { joinWrappedText, splitLines } from './splitLines';
 import { splitSections } from './splitSections';
 

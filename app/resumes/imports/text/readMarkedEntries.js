@@ -1,10 +1,11 @@
 import {
   DESCRIPTION_LEAD_IN,
   HIGHLIGHT_MARKER,
-  NOTE_SEPARATOR,
   ROLE_MARKER,
   SECOND_NAME_PREFIX,
+  SPACED_NOTE_SEPARATOR,
 } from '../../printedMarks';
+import { ORGANIZATION_KINDS } from '../../sections';
 import { findGrade } from './classifyLines';
 import { isWebAddress, rateAsTitle } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
@@ -16,13 +17,11 @@ import {
   SENTENCE_END_PATTERN,
 } from './lineFeatures';
 import { isLink } from './readOrganizationLines';
-import { ORGANIZATION_KINDS } from './splitEntries';
 import { joinWrappedText } from './splitLines';
 
 // Reads the entries of our own templates, whose structure `printedMarks` describes. Each `take`
 // function removes the lines that it reads from the start of `lines`.
 
-const SEPARATOR = ` ${NOTE_SEPARATOR} `;
 const MAX_NAME_LINE_COUNT = 5;
 const MAX_DATES_WORD_COUNT = 7;
 // In characters: the narrowest column of a name beside its dates, and of other text.
@@ -50,8 +49,8 @@ function splitDates(text) {
 
 /** Returns { name, place } for "Acme | Leeds". A separator in brackets is part of the name. */
 function splitPlace(text) {
-  const index = text.lastIndexOf(SEPARATOR);
-  const place = text.slice(index + SEPARATOR.length);
+  const index = text.lastIndexOf(SPACED_NOTE_SEPARATOR);
+  const place = text.slice(index + SPACED_NOTE_SEPARATOR.length);
   if (index < 0 || /^[^(]*\)/.test(place)) return { name: text, place: '' };
   return { name: text.slice(0, index), place };
 }
@@ -74,7 +73,7 @@ const takeDates = (lines) => findDateRange(takeLineIf(lines, isDates))?.fields ?
 function takeWrappedText(lines, wrapLength) {
   const isWrapped = (line, nextLine) =>
     isPlainLine(nextLine) &&
-    !line.text.includes(SEPARATOR) &&
+    !line.text.includes(SPACED_NOTE_SEPARATOR) &&
     !isLink(nextLine.text) &&
     !isGrade(nextLine.text) &&
     !isDates(nextLine.text) &&
@@ -113,7 +112,7 @@ function takeOrganization(lines) {
 function takeRole(lines, { subheading }, wrapLength) {
   const { name, dates } = takeDatedName(lines, wrapLength);
   const title = name.startsWith(SECOND_NAME_PREFIX) ? name.slice(SECOND_NAME_PREFIX.length) : name;
-  const note = SEPARATOR + subheading;
+  const note = SPACED_NOTE_SEPARATOR + subheading;
   return { heading: title.endsWith(note) ? title.slice(0, -note.length) : title, dates };
 }
 

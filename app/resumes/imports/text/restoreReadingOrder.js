@@ -1,5 +1,5 @@
 import { hasRightToLeftText } from '../../layout/wrapText';
-import { NOTE_SEPARATOR } from '../../printedMarks';
+import { SPACED_NOTE_SEPARATOR } from '../../printedMarks';
 import { findKnownKind } from './splitSections';
 
 // A PDF stores Arabic and Hebrew from left to right. pdf.js copies the words in that order, and
@@ -60,7 +60,7 @@ function restoreVisualLine(line) {
     ? reverseUnits(text)
         .map((unit) => MIRRORED_BRACKETS[unit] ?? unit)
         .join('')
-    : text.replace(/ ?\| ?/g, ` ${NOTE_SEPARATOR} `);
+    : text.replace(/ ?\| ?/g, SPACED_NOTE_SEPARATOR);
   return marker ? `${marker} ${restoredText}` : restoredText;
 }
 

@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../../../utils/text';
 import { NOTE_SEPARATOR } from '../../printedMarks';
+import { ORGANIZATION_KINDS } from '../../sections';
 import {
   findGrade,
   getFullLength,
@@ -25,7 +26,6 @@ import { joinWrappedText } from './splitLines';
  * @property {{ text: string, isMarked: boolean, mayBeWrapped?: boolean }[]} paragraphs
  */
 
-export const ORGANIZATION_KINDS = ['experience', 'volunteering', 'education'];
 const MIN_WRAPPED_TITLE_LENGTH = 35;
 const MIN_WRAPPED_ORGANIZATION_LENGTH = 25;
 const MAX_HEAD_LINE_COUNT = 4;

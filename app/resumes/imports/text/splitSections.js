@@ -1,6 +1,7 @@
 import { getTextKey } from '../../../contacts/printedText';
 import { isCommonWord } from '../../jobMatch/commonWords';
 import { LANGUAGES } from '../../languages';
+import { ORGANIZATION_KINDS } from '../../sections';
 import {
   countWords,
   getLowercaseShare,
@@ -82,7 +83,7 @@ function isUnknownHeading(lines, index, currentKind) {
   )
     return false;
   const isEntryHead = [text, nextLine.text].some((head) => rateAsTitle(head, currentKind) > 0);
-  return !(isEntryHead && ['experience', 'volunteering', 'education'].includes(currentKind));
+  return !(isEntryHead && ORGANIZATION_KINDS.includes(currentKind));
 }
 
 const toSentenceCase = (text) => (isUppercase(text) ? text[0] + text.slice(1).toLowerCase() : text);
