@@ -38,8 +38,33 @@ const SCHOOL = {
 };
 const LONG_PLACE = 'Vila Nova de Arlo, Upper Tern Valley, Portugal';
 const repeatAround = (mark) => Array(40).fill('stock').join(mark);
+const listSkills = (group, ...headings) => headings.map((heading) => ['skill', { group, heading }]);
 
 const ENTRY_CASES = {
+  'a skill with a comma': [
+    ...listSkills('Site', 'Health, Safety and Environment', 'First Aid'),
+    ...listSkills('Office', 'Budgets up to $250,000', 'Rotas'),
+  ],
+  'a skill with a comma among many': listSkills(
+    'Site',
+    'Health, Safety and Environment',
+    ...Array.from({ length: 45 }, (_, index) => `Tool ${index}`),
+  ),
+  'a language with a comma': [
+    ['language', { heading: 'Chinese, Mandarin', level: 'Fluent' }],
+    ['language', { heading: 'English' }],
+  ],
+  'long skill group names': [
+    ...listSkills('Planning, Budgeting, and Forecasting for Regional Timber Yards', 'Excel', 'SAP'),
+    ...listSkills('Customer Relationship Management', 'Salesforce', 'Cold Calling and Prospecting'),
+    ...listSkills('Tools', 'Jira', 'Miro'),
+  ],
+  ...Object.fromEntries(
+    ['Final mark: Distinction', 'Abschlussnote: 1,3', 'Mention Très Bien'].map((level) => [
+      `the grade "${level}"`,
+      [['education', { ...SCHOOL, level, startDate: '2010-09', endDate: '2013-06' }]],
+    ]),
+  ),
   'undated certifications': [
     ['certification', { heading: 'Manual Handling', subheading: 'ROSPA' }],
     ['certification', { heading: 'Safe Operation of Counterbalance Trucks' }],

@@ -4,6 +4,7 @@ import { layOutLabelledText } from '../layout/notes';
 import { createBox, getBaseline, insetColumn, layOutText, updateFirstRow } from '../layout/rows';
 import { ENTRY_MARKER, HIGHLIGHT_MARKER, replaceReservedMarkers } from '../printedMarks';
 import { LIST_KINDS } from '../sections';
+import { getListSeparator } from '../skills';
 import { layOutHeads, measureMarker } from './entryHeads';
 
 // Poppler copies markers that are further from their text as a column of their own.
@@ -102,13 +103,13 @@ export function joinItemDetails(entry) {
 }
 
 /** Returns "English (Native), French (Fluent)". */
-export function joinItems(entries) {
+export function joinItems(entries, separator) {
   return entries
     .map((entry) => {
       const details = joinItemDetails(entry);
       return joinNonEmpty([entry.heading, details && `(${details})`], ' ');
     })
-    .join(', ');
+    .join(separator);
 }
 
 /** Only skills have named groups. */
@@ -126,12 +127,12 @@ function layOutSectionBody(section, template, column) {
   const { body, label: labelStyle } = template.styles;
   if (kind === 'summary') return [layOutParagraphs(text, body, column)];
   if (LIST_KINDS.includes(kind)) {
-    return getListGroups(section).map(({ label, entries }) =>
-      updateFirstRow(
-        layOutLabelledText(label && `${label}:`, labelStyle, joinItems(entries), body, column),
-        { breakKind: 'paragraph' },
-      ),
-    );
+    const separator = getListSeparator(section.entries);
+    return getListGroups(section).map(({ label, entries }) => {
+      const list = joinItems(entries, separator);
+      const rows = layOutLabelledText(label && `${label}:`, labelStyle, list, body, column);
+      return updateFirstRow(rows, { breakKind: 'paragraph' });
+    });
   }
   if (isNameList(section)) {
     return section.entries.map(({ heading }) =>

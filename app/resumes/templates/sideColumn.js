@@ -4,6 +4,7 @@ import { getRowsHeight, layOutText, updateFirstRow } from '../layout/rows';
 import { measureLongestWord } from '../layout/wrapText';
 import { SECOND_NAME_MARKER, SIDE_ITEM_MARKER } from '../printedMarks';
 import { LIST_KINDS } from '../sections';
+import { getListSeparator } from '../skills';
 import {
   addMarker,
   getListGroups,
@@ -20,7 +21,8 @@ const getItemColumn = ({ column, styles }) =>
   insetBesideMarker(column, SIDE_ITEM_MARKER, styles.body);
 const markItem = (rows, { styles, column }) => addMarker(rows, SIDE_ITEM_MARKER, styles, column);
 
-function layOutListGroup({ label, entries }, side, isCompact) {
+/** With a `separator`, the group's entries share one item. */
+function layOutListGroup({ label, entries }, side, separator) {
   const { styles } = side;
   const column = getItemColumn(side);
   const layOutItem = (entry) => {
@@ -28,8 +30,8 @@ function layOutListGroup({ label, entries }, side, isCompact) {
     const note = details && `(${details})`;
     return layOutLabelledText(entry.heading, styles.body, note, styles.note, column);
   };
-  const items = isCompact
-    ? [layOutText(joinItems(entries), styles.body, column)]
+  const items = separator
+    ? [layOutText(joinItems(entries, separator), styles.body, column)]
     : entries.map(layOutItem);
   return [
     ...layOutText(label && `${label}:`, styles.title, side.column),
@@ -79,9 +81,10 @@ const sortUnlabelledFirst = (groups) => [
 ];
 
 function layOutSideSection(section, { side, gaps }, isCompact) {
+  const separator = isCompact && section.kind === 'skill' ? getListSeparator(section.entries) : '';
   const blocks = LIST_KINDS.includes(section.kind)
     ? sortUnlabelledFirst(getListGroups(section)).map((group) =>
-        layOutListGroup(group, side, isCompact && section.kind === 'skill'),
+        layOutListGroup(group, side, separator),
       )
     : section.entries.map((entry) => layOutEntry(entry, section, side));
   return [

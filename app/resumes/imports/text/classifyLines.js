@@ -1,4 +1,3 @@
-import { LANGUAGES } from '../../languages';
 import {
   countWords,
   getLowercaseShare,
@@ -7,6 +6,7 @@ import {
   isWebAddress,
   rateAsTitle,
 } from './classifyText';
+import { findGrade } from './grades';
 import { isInsideJob, startsLongName } from './jobBoundaries';
 import {
   ABBREVIATION_PATTERN,
@@ -26,14 +26,6 @@ import {
 // { line, previousLine, nextLines, sectionKind, fullLength, isDated, hasInlineDates,
 // hasLeadingEmployers, block }, where `block` is the entry that the previous line belongs to.
 
-const GRADE_LABELS = ['gpa', ...Object.values(LANGUAGES).map(({ grade }) => grade)];
-const GRADE_PATTERN = new RegExp(
-  `(?:^|[ ,(]+)(?:${GRADE_LABELS.join('|')})(?:: | (?=\\d))([^()]+)\\)?$`,
-  'i',
-);
-// A template prints another label for a bare number, so this one stays in the value.
-const CGPA_PATTERN = /(?:^|[ ,(]+)(cgpa(?:: | (?=\d))[^()]+)\)?$/i;
-const TRAILING_GPA_PATTERN = /(?:^|[ ,(]+)([0-4]\.\d+(?: ?\/ ?4(?:\.\d+)?)? GPA)\)?$/;
 // A word in lowercase that a name such as "Employee of the Month" does not have.
 const PHRASE_WORD_PATTERN = / (?!(?:of|the|and|for|in) )\p{Ll}/u;
 const LABEL_PATTERN = /^[\p{L} ]+: /u;
@@ -44,10 +36,6 @@ const MAX_LINKED_NAME_WORD_COUNT = 5;
 const FULL_LINE_SHARE = 0.8;
 const MIN_FULL_LINE_LENGTH = 50;
 const MIN_FULL_LINE_WORD_COUNT = 7;
-
-/** Returns the match of a grade at the end of `text`, with its value in the first group, or null. */
-export const findGrade = (text) =>
-  CGPA_PATTERN.exec(text) ?? GRADE_PATTERN.exec(text) ?? TRAILING_GPA_PATTERN.exec(text);
 
 function isProse({ text, cells, dateRange }) {
   if (dateRange || cells.length > 1 || findGrade(text)) return false;

@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../../../utils/text';
+import { measureText } from '../../layout/measureText';
 import { SIDE_ITEM_MARKER } from '../../printedMarks';
 import { LIST_KINDS } from '../../sections';
 import { hasNoLowercase, rateAsTitle } from './classifyText';
@@ -14,6 +15,9 @@ import { findKnownKind } from './splitSections';
 // Education is in the side column of one template only.
 export const SIDE_KINDS = [...LIST_KINDS, 'certification'];
 const MAX_SIDE_LINE_LENGTH = 45;
+// The template is unknown, so widths are compared in one face, with a margin for the others.
+const MEASURED_STYLE = { face: 'inter400', size: 1, letterSpacing: 0 };
+const FULL_WIDTH_SHARE = 0.92;
 const TRAILING_HEADING_PATTERN = /^(.*[\p{Ll}\d).]) ?(\p{Lu}{5,}(?: \p{Lu}+)?)$/u;
 const LABEL_REST_PATTERN = /^[(&\p{Ll}]/u;
 const CUSTOM_HEADING_PATTERN = /^[\p{Lu} &’'-]{5,}$/u;
@@ -26,13 +30,34 @@ export function hasSideItems(text) {
   return itemLines.length > 0 && itemLines.every(({ length }) => length <= MAX_SIDE_LINE_LENGTH);
 }
 
-/** Removes and returns the first line of a wrapped label from the end of `blocks`, or returns []. */
+const measureLine = (text) => measureText(text, MEASURED_STYLE);
+
+/** Returns the index of the first of an item's `lines` that would have fit above it, or -1. */
+function findUnwrappedIndex(lines, blocks) {
+  const firstLines = blocks.filter(({ type }) => type === 'item').map((block) => block.lines[0]);
+  const fullWidth = Math.max(...[...firstLines, ...lines].map(measureLine)) * FULL_WIDTH_SHARE;
+  return lines.findIndex(
+    (line, index) =>
+      index > 0 && measureLine(`${lines[index - 1]} ${line.split(' ')[0]}`) < fullWidth,
+  );
+}
+
+/** Removes and returns the lines above `line` of a wrapped label, from the end of `blocks`. */
 function takeLabelStart(blocks, line) {
   const { type, lines } = blocks.at(-1) ?? {};
-  if (type === 'text' && lines[0].trim()) return blocks.pop().lines;
+  if (type !== 'item') {
+    const isLabelLine = (block) =>
+      block.type === 'text' &&
+      block.lines[0].trim() &&
+      block.lines[0].length <= MAX_SIDE_LINE_LENGTH;
+    const startIndex = blocks.findLastIndex((block) => !isLabelLine(block)) + 1;
+    return blocks.splice(startIndex).flatMap((block) => block.lines);
+  }
+  const unwrappedIndex = findUnwrappedIndex(lines, blocks);
+  if (unwrappedIndex > 0) return lines.splice(unwrappedIndex);
   const isWrapped =
-    LABEL_REST_PATTERN.test(line) || /(?:[&/]| (?:and|of|for|in))$/.test(lines?.at(-1));
-  return type === 'item' && lines.length > 1 && isWrapped ? [lines.pop()] : [];
+    LABEL_REST_PATTERN.test(line) || /(?:[&/]| (?:and|of|for|in))$/.test(lines.at(-1));
+  return lines.length > 1 && isWrapped ? [lines.pop()] : [];
 }
 
 function getLineType(line, previousLine, nextLine) {

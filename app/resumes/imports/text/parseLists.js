@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '../../../utils/text';
-import { splitList } from '../../skills';
+import { createPrintedListSplitter, splitList } from '../../skills';
 import { countWords } from './classifyText';
 import { joinWrappedText } from './splitLines';
 
@@ -7,7 +7,8 @@ const LEVEL_SOURCE = String.raw`(?:native|fluent|intermediate|basic|beginner|adv
 export const LEVEL_PATTERN = new RegExp(`^${LEVEL_SOURCE}$`, 'i');
 const LANGUAGE_LEVEL_PATTERN = new RegExp(`^(.+?)(?:: | [–—-] | (?=${LEVEL_SOURCE}))(.+)$`, 'i');
 const PARENTHESES_PATTERN = /^(.+?) \((.+)\)$/;
-const GROUP_PATTERN = /^([^:,]{1,70}|[^:,(]{1,30}, [^:,]{1,40}):(?: (.*))?$/;
+const GROUP_PATTERN = /^((?:[^:()]|\([^()]*\)){1,100}):(?: (.*))?$/;
+const SEPARATOR_PATTERN = /[,;]/;
 const MAX_SKILL_WORD_COUNT = 8;
 // A shorter line of a comma-separated list was not wrapped, unless it ends in a comma.
 const MIN_WRAPPED_LENGTH = 60;
@@ -21,9 +22,9 @@ function joinWrappedLists(lines) {
     const isLabelOfNextLine =
       line.isAfterBlankLine && !text.includes(',') && lines[index + 1]?.text.includes(',');
     const isUnfinished =
-      /,$|\([^)]*$/.test(previousText) ||
+      /[,;]$|\([^)]*$/.test(previousText) ||
       /^[(&]|^\p{Ll}.*:$/u.test(text) ||
-      (previousText.includes(',') &&
+      (SEPARATOR_PATTERN.test(previousText) &&
         ((previousText.length >= MIN_WRAPPED_LENGTH && !isLabelOfNextLine) ||
           /^\p{Ll}/u.test(text)));
     const startsGroup = GROUP_PATTERN.test(text) && !/^[(&\p{Ll}].*:$/u.test(text);
@@ -59,16 +60,21 @@ function splitSkillGroups(lines) {
   return groups;
 }
 
-const isSentence = (list) =>
-  splitList(list).some((name) => countWords(name.replace(/ \(.*\)$/, '')) > MAX_SKILL_WORD_COUNT);
+const isTooLongForSkill = (name) => countWords(name.replace(/ \(.*\)$/, '')) > MAX_SKILL_WORD_COUNT;
+
+/** Other resumes mix commas and semicolons freely. */
+const selectSplitter = (lines, isOwnText) =>
+  isOwnText ? createPrintedListSplitter(joinWrappedLists(lines)) : splitList;
 
 /** Returns { entries, unassignedLines }. A sentence is no skill, so it stays unassigned. */
-export function parseSkills(lines) {
+export function parseSkills(lines, sectionKind, { isOwnText }) {
+  const splitItems = selectSplitter(lines, isOwnText);
+  const isSentence = (list) => !isOwnText && splitItems(list).some(isTooLongForSkill);
   const entries = [];
   const unassignedLines = [];
   for (const { label, lists } of splitSkillGroups(lines)) {
     const [group, groupLevel] = splitSkillLevel(label);
-    const names = lists.filter((list) => !isSentence(list)).flatMap(splitList);
+    const names = lists.filter((list) => !isSentence(list)).flatMap(splitItems);
     if (label && names.length === 0) unassignedLines.push(label);
     unassignedLines.push(...lists.filter(isSentence));
     names.map(splitSkillLevel).forEach(([heading, level], index) => {
@@ -86,9 +92,9 @@ export function parseSkills(lines) {
 }
 
 /** Returns the entries of "English (Native), French – B2", or of a column of names and levels. */
-export function parseLanguages(lines) {
+export function parseLanguages(lines, sectionKind, { isOwnText }) {
   const entries = [];
-  for (const text of joinWrappedLists(lines).flatMap(splitList)) {
+  for (const text of joinWrappedLists(lines).flatMap(selectSplitter(lines, isOwnText))) {
     const entryWithoutLevel = entries.find(({ level }) => !level);
     if (entryWithoutLevel && LEVEL_PATTERN.test(text)) entryWithoutLevel.level = text;
     else if (/^\p{Ll}/u.test(text) && entries.at(-1)?.level && !/\p{Lu}|\(/u.test(text)) {

@@ -97,6 +97,7 @@ export function parseResumeText(text) {
   );
   const sectionLines = bodySections.flatMap(({ lines }) => lines);
   const format = {
+    isOwnText: marked !== null,
     hasMarkers: sectionLines.some(({ isMarked }) => isMarked),
     hasSeparators: sectionLines.some(
       (line) => (hasNoteSeparator(line) || line.organizationUrl) && !line.isMarked,

@@ -1,10 +1,10 @@
 import { joinNonEmpty } from '../../../utils/text';
 import { hasListMarker, removeListMarker } from '../../highlights';
 import { SECOND_NAME_PREFIX } from '../../printedMarks';
-import { splitList } from '../../skills';
-import { findGrade } from './classifyLines';
+import { createPrintedListSplitter } from '../../skills';
 import { isWebAddress, rateAsTitle } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
+import { isPrintedGrade, readPrintedGrade } from './grades';
 import { splitLevel } from './parseLists';
 import { joinWrappedText } from './splitLines';
 
@@ -70,7 +70,7 @@ function splitHead(lines, kind) {
 
 /** Returns the entry that `layOutEntry` of the side column printed as `lines`. */
 export function readSideEntry(lines, kind) {
-  const isGrade = (line) => kind === 'education' && findGrade(line)?.index === 0;
+  const isGrade = (line) => kind === 'education' && isPrintedGrade(line);
   const isDetail = (line) => hasListMarker(line) || isWebAddress(line) || isGrade(line);
   const [headLines, ...detailParts] = splitBefore(lines.slice(1), isDetail);
   const details = detailParts.map(joinLines);
@@ -82,7 +82,7 @@ export function readSideEntry(lines, kind) {
     subheading: isSchoolFirst ? firstName : secondName,
     place,
     url: details.find(isWebAddress) ?? '',
-    level: findGrade(details.find(isGrade) ?? '')?.[1] ?? '',
+    level: readPrintedGrade(details.find(isGrade) ?? ''),
     ...dates,
     bullets: details.filter(hasListMarker).map(removeListMarker),
   };
@@ -90,6 +90,13 @@ export function readSideEntry(lines, kind) {
 
 /** A column of skills that is too long is printed as one item for each group. */
 function readSkills(blocks) {
+  const isItem = (block) => block?.type === 'item';
+  const hasOneSkillPerItem = blocks.some(
+    (block, index) => isItem(block) && isItem(blocks[index + 1]),
+  );
+  const splitItem = hasOneSkillPerItem
+    ? (text) => [text]
+    : createPrintedListSplitter(blocks.filter(isItem).map(({ lines }) => joinLines(lines)));
   let label = '';
   return blocks.flatMap(({ type, lines }) => {
     if (type === 'label') {
@@ -97,7 +104,7 @@ function readSkills(blocks) {
       return [];
     }
     const [group, groupLevel] = splitLevel(label, 'skill');
-    return splitList(joinLines(lines))
+    return splitItem(joinLines(lines))
       .map((text) => splitLevel(text, 'skill'))
       .map(([heading, level]) => ({ heading, group, level: level || groupLevel }));
   });

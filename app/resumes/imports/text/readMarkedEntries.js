@@ -6,9 +6,9 @@ import {
   SPACED_NOTE_SEPARATOR,
 } from '../../printedMarks';
 import { ORGANIZATION_KINDS } from '../../sections';
-import { findGrade } from './classifyLines';
 import { isWebAddress, rateAsTitle } from './classifyText';
 import { findDateRange, isDates } from './findDateRange';
+import { isPrintedGrade, readPrintedGrade } from './grades';
 import {
   canWrap,
   endsSentence,
@@ -33,7 +33,6 @@ const getMarkedText = ({ isMarked, marker, text }) => (isMarked ? `${marker} ${t
 const isSecondName = (line) =>
   Boolean(line) && !line.isMarked && line.text.startsWith(SECOND_NAME_PREFIX);
 const isPlainLine = (line) => Boolean(line) && !line.isMarked && !isSecondName(line);
-const isGrade = (text) => findGrade(text)?.index === 0;
 
 /** Returns { name, dates } for "Analyst 2020 – 2022". `dates` are date fields, or null. */
 function splitDates(text) {
@@ -75,7 +74,7 @@ function takeWrappedText(lines, wrapLength) {
     isPlainLine(nextLine) &&
     !line.text.includes(SPACED_NOTE_SEPARATOR) &&
     !isLink(nextLine.text) &&
-    !isGrade(nextLine.text) &&
+    !isPrintedGrade(nextLine.text) &&
     !isDates(nextLine.text) &&
     canWrap(line, nextLine, isLeftOpen(line.text, nextLine.text) ? 0 : wrapLength);
   const endIndex = lines.findIndex((line, index) => !isWrapped(line, lines[index + 1]));
@@ -122,7 +121,7 @@ const isRoleLine = (line) =>
   !line.isMarked &&
   !isDates(line.text) &&
   !isWebAddress(line.text) &&
-  !isGrade(line.text) &&
+  !isPrintedGrade(line.text) &&
   !ROLE_PLACE_PATTERN.test(line.text) &&
   !(endsSentence(line.text) && / \p{Ll}+\.$/u.test(line.text));
 
@@ -164,7 +163,7 @@ function readDescription(lines, wrapLength) {
 /** Returns the values below an entry's head, which are printed in this order. */
 function readBody(lines, head, kind, wrapLength) {
   const place = head.place || takePlace(lines);
-  const gradeText = kind === 'education' ? takeLineIf(lines, isGrade) : '';
+  const gradeText = kind === 'education' ? takeLineIf(lines, isPrintedGrade) : '';
   const url = head.url || takeLineIf(lines, isLink);
   const [descriptionLines, ...highlights] = lines.reduce(
     (parts, line) => {
@@ -176,7 +175,7 @@ function readBody(lines, head, kind, wrapLength) {
   );
   return {
     place,
-    level: findGrade(gradeText)?.[1] ?? '',
+    level: readPrintedGrade(gradeText),
     url,
     description: readDescription(descriptionLines, wrapLength),
     bullets: highlights.map(([{ text }, ...wrappedLines]) =>

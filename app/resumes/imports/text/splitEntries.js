@@ -1,15 +1,10 @@
 import { collapseWhitespace } from '../../../utils/text';
 import { NOTE_SEPARATOR } from '../../printedMarks';
 import { ORGANIZATION_KINDS } from '../../sections';
-import {
-  findGrade,
-  getFullLength,
-  isAfterFullLine,
-  isContinuation,
-  startsParagraph,
-} from './classifyLines';
+import { getFullLength, isAfterFullLine, isContinuation, startsParagraph } from './classifyLines';
 import { countWords, isCompany, isPlaceName, isWebAddress, rateAsTitle } from './classifyText';
 import { isDates } from './findDateRange';
+import { findGrade } from './grades';
 import { hasDatesInHeads, hasLeadingEmployers } from './jobBoundaries';
 import { hasEntryDates, hasNoteSeparator, ROLE_PLACE_PATTERN } from './lineFeatures';
 import { joinWrappedText } from './splitLines';
