@@ -4,15 +4,20 @@ import { isInternational, parsePhones, removeTrunkZero } from './phoneNumbers';
 
 const MAX_RANGE_SPAN = 9;
 const NATIONAL_RANGE_PATTERN = /^([^+]*\d) ?[‐-―-] ?(\d{1,4})$/;
-// Without a calling code, "040 12345678-9" may be a range or a direct-dial number.
-const AMBIGUOUS_ENDING_PATTERN = /\d{8} ?[‐-―-] ?\d$/;
-// Under the excluded calling codes, a direct-dial extension lengthens a number.
-const FIXED_LENGTH_CODE_PATTERN = /^\+(?!39|43|49|352|358)\d{1,3}[ .-]/;
+// Under these calling codes, a direct-dial extension lengthens a number.
+const DIRECT_DIAL_CODES = '39|43|49|352|358';
+const FIXED_LENGTH_CODE_PATTERN = new RegExp(String.raw`^\+(?!${DIRECT_DIAL_CODES})\d{1,3}[ .-]`);
+// A number without "+" that may be from such a country keeps its ending: "040 12345678-79".
+const DIRECT_DIAL_PATTERNS = [
+  new RegExp(String.raw`^\(?00 ?(?:${DIRECT_DIAL_CODES})`),
+  /^\(?0\)? ?(?:1|2|6|30|40|69|89)\b/, // Vienna, Milan, Rome and Germany's two-digit area codes
+  /^\(?0\)? ?[2-9]\d\d/, // The longer area codes of Germany and Austria
+  /\d{8} ?[‐-―-] ?\d$/,
+];
 // The ways to write a whole number that the root of a direct-dial number, "089 123456", lacks.
 const RANGE_START_PATTERNS = [
   { pattern: /\d\)?[ .-]?\d{3,4}[ .-]\d{4}$/, minDigitCount: 9 }, // 020 7946 0111
-  // 011 23456781 and 0124-4567891, but not the long roots of Berlin, Frankfurt and Munich
-  { pattern: /^(?!\(?0(?:30|69|89)).*(?:\d{8}|-\d{7})$/, minDigitCount: 11 },
+  { pattern: /(?:\d{8}|-\d{7})$/, minDigitCount: 11 }, // 011 23456781 and 0124-4567891
   { pattern: /^[1-9]\d{3}[ .-]?\d{4}$/, minDigitCount: 8 }, // 2555 0141
 ];
 
@@ -49,8 +54,10 @@ function removeNationalRange(number) {
 /** Removes a range, also after a calling code whose plan allows the whole length. */
 function removeRange(number) {
   const [callingCode] = FIXED_LENGTH_CODE_PATTERN.exec(number) ?? [];
-  if (!callingCode)
-    return AMBIGUOUS_ENDING_PATTERN.test(number) ? number : removeNationalRange(number);
+  if (!callingCode) {
+    const mayBeDirectDial = DIRECT_DIAL_PATTERNS.some((pattern) => pattern.test(number));
+    return mayBeDirectDial ? number : removeNationalRange(number);
+  }
   return callingCode + removeNationalRange(`0${number.slice(callingCode.length)}`).slice(1);
 }
 

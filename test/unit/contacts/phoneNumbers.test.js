@@ -86,6 +86,21 @@ test.each([
   expect(getDialNumber(parsePhones(text)[0])).toBe(expectedNumber);
 });
 
+test.each([
+  '040 55501478-79',
+  '(040) 5550 1478-79',
+  '04055501478-79',
+  '0221-5550147-8',
+  '0711 555 0147-48',
+  '0049 40 55501478-79',
+  '+49 40 55501478-79',
+  '01 555 0147-9',
+  '02 55501478-79',
+])('%s may be a direct-dial number and keeps its ending', (text) => {
+  expect(formatForDialler(text)).toBe(text);
+  expect(getDialNumber(parsePhones(text)[0])).toBe(text.replace(/[^\d+]/g, ''));
+});
+
 test("another app's dialler gets the start of a national range", () => {
   expect(formatForDialler('020 7946 0111-3')).toBe('020 7946 0111');
 });
