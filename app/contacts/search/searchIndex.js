@@ -75,7 +75,8 @@ function createSearchEntry(contact) {
     contact,
     names,
     joinedNames,
-    words: `${[...words].join(' ')} `,
+    // A concatenation would be copied into one string only by the first search, which it slows.
+    words: [...words, ''].join(' '),
     digits: digits.join(' '),
   };
 }
