@@ -8,6 +8,7 @@ import { getRecordLabel, quoteText } from '../records/recordLabel';
 import { omitEmptyFields } from '../records/schemaFields';
 import { serializeRecord } from '../records/serializeRecord';
 import { parseWithUnknownValues } from '../records/unknownValues';
+import { capitalizeText } from '../utils/text';
 import { createDamagedError } from './errors';
 
 const EXPECTED_FORMS = {
@@ -73,7 +74,7 @@ function describeProblem(item, { path, values: allowedValues }) {
 /** Returns the error for `item`, such as: Contact 3 (“Dana Reyes”) has no id. */
 export function createRecordError({ collection, index, item }, problem) {
   const label = getRecordLabel(item);
-  const noun = COLLECTIONS[collection].noun.replace(/^./, (letter) => letter.toUpperCase());
+  const noun = capitalizeText(COLLECTIONS[collection].noun);
   const ordinal = index === undefined ? '' : ` ${index + 1}`;
   return createDamagedError(`${noun}${ordinal}${label && ` (${label})`} ${problem}.`);
 }

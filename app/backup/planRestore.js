@@ -89,7 +89,7 @@ async function mergeImages({ collection, local, incoming, isOverwritten, isImage
   for (const field of COLLECTIONS[collection].imageFields) {
     const otherPath = (isOverwritten ? local : incoming)[field];
     if (!otherPath) continue;
-    // The user can remove a photo but no card image. A backup also has null for a missing file.
+    // A backup has null for a missing file too. Only a photo that this phone removed stays removed.
     const isLost = record[field]
       ? !isOverwritten && (await isImageDamaged(record[field], otherPath))
       : isOverwritten || collection === 'contacts';

@@ -2,7 +2,7 @@ import { formatShortDate } from '../utils/dates';
 import { joinNonEmpty } from '../utils/text';
 import { getTextKey } from './printedText';
 
-const formatMeeting = ({ metAt, metOn }) =>
+export const formatMeeting = ({ metAt, metOn }) =>
   joinNonEmpty([metAt, metOn && formatShortDate(metOn)], ', ');
 
 /** True if `meeting` has every detail of `otherMeeting`. */

@@ -1,8 +1,10 @@
-const MAX_QUOTED_LENGTH = 40;
+const MAX_LENGTH_IN_MESSAGE = 40;
 
-/** Returns `text` in quotation marks, shortened to fit in a message. */
-export const quoteText = (text) =>
-  `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+/** Returns `text`, shortened to fit in a message. */
+export const shortenText = (text) =>
+  text.length > MAX_LENGTH_IN_MESSAGE ? `${text.slice(0, MAX_LENGTH_IN_MESSAGE)}…` : text;
+
+export const quoteText = (text) => `“${shortenText(text)}”`;
 
 /** Returns the name by which the user knows `record`, or '' if it has none. */
 export function getRecordName(record) {

@@ -2,8 +2,7 @@ import { joinNonEmpty } from '../utils/text';
 import { buildDocument } from './buildDocument';
 import { getDesign } from './design';
 import { LANGUAGES } from './languages';
-import { fitResume } from './layout/fitResume';
-import { layOutLetter } from './layout/layOutLetter';
+import { layOutDocument } from './layout/layOutDocument';
 import { getResumeContent } from './resumeContent';
 
 /**
@@ -15,12 +14,11 @@ export function buildResumeDocument(resume, entries, { paperSize, photoUrl, lett
   const content = getResumeContent(resume, entries);
   const { name, languageCode } = content;
   const design = { ...getDesign(resume, paperSize), hasPhoto: Boolean(photoUrl) };
-  const includesResume = letter?.includesResume ?? true;
-  const pages = [
-    ...(letter ? layOutLetter(letter, content, design) : []),
-    ...(includesResume ? fitResume(content, design, resume.pageTarget).pages : []),
-  ];
+  const { pages, fittedResume } = layOutDocument(content, design, {
+    pageTarget: resume.pageTarget,
+    letter,
+  });
   // The resume's title is the owner's private label, so the PDF's metadata has the name instead.
-  const title = joinNonEmpty([name, includesResume && LANGUAGES[languageCode].resume], ' – ');
+  const title = joinNonEmpty([name, fittedResume && LANGUAGES[languageCode].resume], ' – ');
   return buildDocument(pages, { title, languageCode, paperSize, design, photoUrl });
 }

@@ -49,6 +49,16 @@ export function joinNonEmpty(values, separator) {
   return values.filter(Boolean).join(separator);
 }
 
+/** Returns "a, b and c" for the non-empty `phrases`. */
+export function joinPhrases(phrases) {
+  const texts = phrases.filter(Boolean);
+  return joinNonEmpty([texts.slice(0, -1).join(', '), texts.at(-1)], ' and ');
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function extractDigits(text) {
   return text.replace(/\D/g, '');
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getToday } from '../../app/utils/dates';
 import { fillField, pressButton, pressRole, readStoredState } from '../support/renderApp';
-import { openApplication, renderWithApplications } from '../support/applicationActions';
+import { openApplication, renderWithApplications, resume } from '../support/applicationActions';
 
 async function shareDocuments({ sharing }) {
   await pressButton('Share');
@@ -84,6 +84,20 @@ describe('sharing', () => {
     await screen.findByRole('button', { name: 'Export PDF', busy: false });
     expect(screen.getByText('What are you sending?')).toBeOnTheScreen();
   });
+});
+
+test('an address in a sent copy can be fixed after the copy is released', async () => {
+  const personal = { ...resume.personal, email: 'alex@' };
+  await openApplication({
+    status: 'applied',
+    sent: { letterBlocks: [] },
+    resumeCopy: { resume: { ...resume, personal }, entries: [] },
+  });
+  await pressButton('Open sent PDF');
+  await pressButton('Share');
+  await pressButton('Fix it');
+  await pressButton('Confirm');
+  expect(await screen.findByRole('heading', { name: 'Personal info' })).toBeOnTheScreen();
 });
 
 test('Mark applied leads to the sent PDF', async () => {

@@ -1,4 +1,4 @@
-import { collapseWhitespace, joinNonEmpty } from '../../utils/text';
+import { capitalizeText, collapseWhitespace, joinNonEmpty } from '../../utils/text';
 import { emailSchema, websiteSchema } from '../formSchemas';
 import { parseWebsite } from '../links';
 import { toPhoneFields } from '../person';
@@ -72,7 +72,7 @@ function readPhone(draft, { field, value, label = '' }) {
   }
   // A label such as "Assistant" says whose number it is.
   const hasCustomLabel = field === 'phone' && label.replace(KNOWN_LABEL_PATTERN, '') !== '';
-  if (hasCustomLabel) draft.remarks.push(`${label[0].toUpperCase()}${label.slice(1)}: ${text}`);
+  if (hasCustomLabel) draft.remarks.push(`${capitalizeText(label)}: ${text}`);
   return true;
 }
 

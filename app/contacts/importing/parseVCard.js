@@ -1,4 +1,4 @@
-import { joinNonEmpty } from '../../utils/text';
+import { capitalizeText, joinNonEmpty } from '../../utils/text';
 import { formatForDialler } from '../phoneDialling';
 import { parseWebsite } from '../links';
 import { SOCIAL_NETWORKS } from '../socials';
@@ -24,9 +24,9 @@ const METADATA_PATTERN =
 const GENERIC_TYPES = new Set(['pref', 'voice', 'internet', 'quoted-printable', '8bit', '7bit']);
 const SOCIAL_LABELS = new Set(SOCIAL_NETWORKS.map(({ label }) => label));
 
-const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
+const toSentenceCase = (text) => capitalizeText(text.toLowerCase());
 const getTitle = (name) =>
-  TITLES[name] ?? capitalize(name.replace(/^X-(?:MS-)?/, '').replace(/-/g, ' '));
+  TITLES[name] ?? toSentenceCase(name.replace(/^X-(?:MS-)?/, '').replace(/-/g, ' '));
 
 /** Version 2.1 escapes only the semicolon, so its other backslashes are text. */
 function createUnescaper(isVersion2) {
@@ -111,14 +111,16 @@ function readProperty({ name, types, value }, { label, index, unescape }) {
       return [createEntry('website', text.replace(/\\:/g, ':'), 'Website')];
     case 'X-SOCIALPROFILE':
     case 'SOCIALPROFILE':
-      return [createEntry('social', text.replace(/^x-apple:/, ''), capitalize(typeText) || 'Link')];
+      return [
+        createEntry('social', text.replace(/^x-apple:/, ''), toSentenceCase(typeText) || 'Link'),
+      ];
     case 'CATEGORIES':
       return listComponents(',').map((category) => createEntry('tag', category, 'Tag'));
     case 'X-ANDROID-CUSTOM': {
       const [mimeType, content] = listComponents();
       const kind = mimeType.split('/').at(-1).replace('_', ' ');
       return [
-        createEntry(kind === 'nickname' ? 'alternateName' : 'other', content, capitalize(kind)),
+        createEntry(kind === 'nickname' ? 'alternateName' : 'other', content, toSentenceCase(kind)),
       ];
     }
     case 'BDAY':

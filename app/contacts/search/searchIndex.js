@@ -1,4 +1,5 @@
 import { formatDayAndMonth } from '../../utils/dates';
+import { memoizeByObject } from '../../utils/memoize';
 import { extractDigits, foldText } from '../../utils/text';
 import { startInSlices } from '../../utils/timeSlices';
 import { getActivityTitle } from '../activities';
@@ -94,13 +95,8 @@ export function getSearchEntry(contact) {
   return entry;
 }
 
-const entryLists = new WeakMap();
-
 /** @returns {SearchEntry[]} The entries of `contacts`, a list that must not change afterwards. */
-export function listSearchEntries(contacts) {
-  if (!entryLists.has(contacts)) entryLists.set(contacts, contacts.map(getSearchEntry));
-  return entryLists.get(contacts);
-}
+export const listSearchEntries = memoizeByObject((contacts) => contacts.map(getSearchEntry));
 
 /**
  * Builds the entries of `contacts` in time slices, which makes the first keystroke as fast as the

@@ -1,6 +1,7 @@
 import { getDomain, getDomainWithoutSuffix } from 'tldts';
 import { parseWebsite } from '../../contacts/links';
 import { getCompanyKey, isWebmailDomain } from '../../contacts/organizations';
+import { memoizeByObject } from '../../utils/memoize';
 import { foldText, splitFoldedWords } from '../../utils/text';
 
 const MIN_DOMAIN_STEM_LENGTH = 4;
@@ -14,27 +15,18 @@ function getDomainKey(host) {
   return splitFoldedWords(getDomainWithoutSuffix(host)).join('');
 }
 
-/** An edit replaces the record object and its list, so a cached result is never stale. */
-function cacheByRecord(compute) {
-  const results = new WeakMap();
-  return (record) => {
-    if (!results.has(record)) results.set(record, compute(record));
-    return results.get(record);
-  };
-}
-
 /** One cache entry for the list, because an entry per contact costs more than its text. */
-const listEmployerTexts = cacheByRecord((contacts) =>
+const listEmployerTexts = memoizeByObject((contacts) =>
   contacts.map(({ company, emails }) => foldText(`${removeConjunction(company)} ${emails.join()}`)),
 );
 
-const getContactKeys = cacheByRecord(({ company, emails }) => {
+const getContactKeys = memoizeByObject(({ company, emails }) => {
   const domainKeys = emails.map((email) => getDomainKey(email.trim().split('@').at(-1)));
   return [getEmployerKey(company), ...domainKeys].filter(Boolean);
 });
 
 /** Every key of an application starts with these letters, and testing them needs no domain list. */
-const getKeyPrefix = cacheByRecord(({ company }) =>
+const getKeyPrefix = memoizeByObject(({ company }) =>
   [...getEmployerKey(company)].slice(0, MIN_DOMAIN_STEM_LENGTH).join(''),
 );
 

@@ -1,3 +1,4 @@
+import { memoize } from '../../utils/memoize';
 import { clamp } from '../../utils/numbers';
 import { EVIDENCE, findMentions } from './findMentions';
 import { getSynonyms } from './knownTerms';
@@ -93,12 +94,9 @@ export function extractKeyTerms(posting) {
   const language = detectLanguage(segments.map(({ text }) => text).join(' '));
   const employerKeys = findEmployerKeys(segments);
   const mentionsByStem = new Map();
-  const stemsByKey = new Map();
-  const getTermStem = (key) => {
-    if (!stemsByKey.has(key))
-      stemsByKey.set(key, getSynonyms(key)[0].split(' ').map(language.getStem).join(' '));
-    return stemsByKey.get(key);
-  };
+  const getTermStem = memoize((key) =>
+    getSynonyms(key)[0].split(' ').map(language.getStem).join(' '),
+  );
   for (const segment of segments) {
     for (const mention of scoreSegment(segment, language, employerKeys)) {
       const stem = getTermStem(mention.key);

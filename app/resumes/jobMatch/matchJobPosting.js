@@ -1,3 +1,4 @@
+import { memoize } from '../../utils/memoize';
 import { getResumeContent } from '../resumeContent';
 import { extractKeyTerms } from './extractKeyTerms';
 import { isSkillMention } from './findMentions';
@@ -38,12 +39,11 @@ function getVisibleText(resume, entries) {
 /** Returns `findTerm(key)`, which lists the [start, end] offsets of a term's matches in `text`. */
 function createTermFinder(text, { getStem }) {
   const tokens = tokenizeText(text);
-  const stemsByWord = new Map();
+  const getCachedStem = memoize(getStem);
   const indexesByStem = new Map();
   const words = tokens.flatMap((token) => token.key.split(' ').map((key) => ({ key, token })));
   const stems = words.map(({ key }, index) => {
-    if (!stemsByWord.has(key)) stemsByWord.set(key, getStem(key));
-    const stem = stemsByWord.get(key);
+    const stem = getCachedStem(key);
     if (!indexesByStem.has(stem)) indexesByStem.set(stem, []);
     indexesByStem.get(stem).push(index);
     return stem;

@@ -6,6 +6,7 @@ import { stemmer as stemItalian } from '@orama/stemmers/italian';
 import { stemmer as stemPortuguese } from '@orama/stemmers/portuguese';
 import { stemmer as stemSpanish } from '@orama/stemmers/spanish';
 import { deu, eng, fra, ita, nld, pol, por, spa } from 'stopword';
+import { memoize } from '../../utils/memoize';
 import { FILLER_WORD_LISTS } from './fillerWords';
 import { createKeySet, getTextKey } from './tokenize';
 import { ENGLISH_FILLER_WORDS, ENGLISH_SKILL_CUES } from './vocabulary';
@@ -90,7 +91,6 @@ const STOP_WORD_SETS = Object.entries(LANGUAGE_SOURCES).map(([code, { stopWords 
   code,
   new Set([...stopWords, ...listFillerWords(code)]),
 ]);
-const languagesByCode = new Map();
 
 function createLanguage(code) {
   const { stemWord, stopWords, cues, connectors = '' } = LANGUAGE_SOURCES[code];
@@ -113,6 +113,8 @@ function createLanguage(code) {
   };
 }
 
+const getLanguage = memoize(createLanguage);
+
 /**
  * Returns the language with the most filler words in `text`, or English on a tie.
  * @returns {PostingLanguage}
@@ -125,6 +127,5 @@ export function detectLanguage(text) {
     return { code, count: code === 'en' ? count + 1 : count };
   });
   const { code } = counts.sort((first, second) => second.count - first.count)[0];
-  if (!languagesByCode.has(code)) languagesByCode.set(code, createLanguage(code));
-  return languagesByCode.get(code);
+  return getLanguage(code);
 }

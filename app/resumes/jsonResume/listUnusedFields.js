@@ -1,5 +1,5 @@
 import { isObject } from '../../records/schemaFields';
-import { formatCount } from '../../utils/text';
+import { capitalizeText, formatCount } from '../../utils/text';
 
 const METADATA_KEYS = ['$schema', 'meta', 'custom'];
 const SECTION_LABELS = new Map([
@@ -18,9 +18,7 @@ const isEmpty = (value) =>
 const splitCamelCase = (key) => key.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
 
 function getSectionLabel(key) {
-  return (
-    SECTION_LABELS.get(key) ?? splitCamelCase(key).replace(/^./, (letter) => letter.toUpperCase())
-  );
+  return SECTION_LABELS.get(key) ?? capitalizeText(splitCamelCase(key));
 }
 
 /** Returns the keys, at any depth, that have a value in `source` and are absent from `parsed`. */

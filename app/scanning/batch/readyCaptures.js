@@ -1,10 +1,10 @@
 import { findDuplicate } from '../../contacts/duplicates';
 import { contactFormSchema, toContactFormValues } from '../../contacts/formSchemas';
+import { memoizeByObject } from '../../utils/memoize';
 import { mergeSideFields } from '../cardSides';
 import { isCardReady, listBatchCards, listCardScans } from './batchCards';
 
 // A changed card is a new object, so a cached result is never stale.
-const valuesByCard = new WeakMap();
 const duplicateChecks = new WeakMap();
 
 function parseCard(card) {
@@ -17,10 +17,7 @@ function parseCard(card) {
 }
 
 /** Returns the contact values of a BatchCard that needs no review, otherwise null. */
-export function getReadyValues(card) {
-  if (!valuesByCard.has(card)) valuesByCard.set(card, parseCard(card));
-  return valuesByCard.get(card);
-}
+export const getReadyValues = memoizeByObject(parseCard);
 
 /** True if the ready `card` matches one of `contacts`. */
 export function isDuplicateCard(card, contacts) {

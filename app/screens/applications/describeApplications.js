@@ -1,20 +1,7 @@
-import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { format } from 'date-fns/format';
-import { formatShortDate, parseDate } from '../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../utils/text';
-
-const MAX_YEARLESS_AGE_MONTHS = 10;
 
 /** A restored application may have no company. */
 export const getCompanyName = ({ company }) => company || 'Unnamed company';
-
-/** Returns "6 Jan", or "6 Jan 2026" for an old date. */
-export function formatDay(date) {
-  const day = parseDate(date);
-  return differenceInMonths(new Date(), day) < MAX_YEARLESS_AGE_MONTHS
-    ? format(day, 'd MMM')
-    : formatShortDate(date);
-}
 
 /** Returns "application to Brightmoor Pay" or "3 applications". */
 function describeApplications(applications, noun) {

@@ -12,11 +12,15 @@ export function useDocumentActions({ application, storedResume, documents }) {
   const { showDialog } = useOverlays();
   const applicationId = application?.id;
 
-  // Only the name can be missing, since each document gets its own title.
-  const editMissingField = () =>
-    storedResume && !application.sent
-      ? navigation.navigate('ResumePersonal', { resumeId: storedResume.id })
-      : navigation.navigate('ApplicationEdit', { applicationId });
+  /** Opens the personal info, since each document gets its own title. A sent copy is released first. */
+  const editMissingField = async () => {
+    if (application.sent) {
+      if (!(await showDialog(StatusDialog, { application, status: 'saved' }))) return;
+      navigation.popTo('Application', { applicationId });
+    }
+    if (storedResume) navigation.navigate('ResumePersonal', { resumeId: storedResume.id });
+    else navigation.navigate('ApplicationEdit', { applicationId });
+  };
 
   const offerToMarkApplied = async () => {
     if (application.status !== 'saved') return;

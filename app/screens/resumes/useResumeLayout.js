@@ -1,27 +1,17 @@
 import { useMemo } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { getDesign } from '../../resumes/design';
-import { fitResume } from '../../resumes/layout/fitResume';
-import { layOutLetter } from '../../resumes/layout/layOutLetter';
+import { layOutDocument } from '../../resumes/layout/layOutDocument';
 import { getPaperSize } from '../../resumes/paperSizes';
 import { getResumeContent } from '../../resumes/resumeContent';
 
-/**
- * Returns { content, paperSize, design, fittedResume, pages } without printing anything. `pages` are
- * those of the whole document, which starts with `letter` if there is one. `fittedResume` is null
- * for a letter alone.
- */
+/** Returns { content, paperSize, design } and the result of `layOutDocument`, without printing. */
 export function useResumeLayout(resume, entries, templateId = resume.template, letter = null) {
   const paperSize = getPaperSize(resume, useServices().device.getRegionCode());
   return useMemo(() => {
     const content = getResumeContent(resume, entries, { hasContactLinks: false });
     const design = { ...getDesign(resume, paperSize), templateId };
-    const fittedResume =
-      letter?.includesResume === false ? null : fitResume(content, design, resume.pageTarget);
-    const pages = [
-      ...(letter ? layOutLetter(letter, content, design) : []),
-      ...(fittedResume?.pages ?? []),
-    ];
-    return { content, paperSize, design, fittedResume, pages };
+    const layout = layOutDocument(content, design, { pageTarget: resume.pageTarget, letter });
+    return { content, paperSize, design, ...layout };
   }, [resume, entries, paperSize, templateId, letter]);
 }

@@ -4,10 +4,10 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
+import { formatDayAndMonth } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import { useJobMatch } from '../../resumes/jobMatch/useJobMatch';
 import TemplateThumbnail from '../../resumes/TemplateThumbnail';
-import { formatDay } from '../describeApplications';
 
 const THUMBNAIL_WIDTH = 60;
 
@@ -24,7 +24,7 @@ const SentDocuments = ({ application, storedResume, source, documents, onOpen })
   const match = useJobMatch(posting, resume.resume, resume.entries);
   const { found, total } = termCounts ?? { found: match.foundTerms.length, total: match.termCount };
   const { applied } = application.statusDates;
-  const title = applied ? `Sent ${formatDay(applied)}` : 'Sent';
+  const title = applied ? `Sent ${formatDayAndMonth(applied)}` : 'Sent';
   const details = joinNonEmpty(
     [
       letter ? 'Letter and resume' : 'Resume',

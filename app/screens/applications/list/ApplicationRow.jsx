@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import GroupedRow from '../../../components/GroupedRow';
 import { getDaysUntilDue } from '../../../resumes/applications/statuses';
-import { formatDueDate } from '../../../utils/dates';
+import { formatDayAndMonth, formatDueDate } from '../../../utils/dates';
 import { formatCount, joinNonEmpty } from '../../../utils/text';
 import Badge from '../Badge';
-import { formatDay, getCompanyName } from '../describeApplications';
+import { getCompanyName } from '../describeApplications';
 import ListRow, { ROW_TEXT_INSET } from '../ListRow';
 import Monogram from '../Monogram';
 
@@ -19,8 +19,9 @@ function describeDueDate(application, today) {
 }
 
 function describeProgress({ status, statusDates, nextStep }) {
-  if (status === 'closed') return statusDates.closed && `Closed ${formatDay(statusDates.closed)}`;
-  return nextStep || (statusDates.applied && `Sent ${formatDay(statusDates.applied)}`);
+  if (status === 'closed')
+    return statusDates.closed && `Closed ${formatDayAndMonth(statusDates.closed)}`;
+  return nextStep || (statusDates.applied && `Sent ${formatDayAndMonth(statusDates.applied)}`);
 }
 
 const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {

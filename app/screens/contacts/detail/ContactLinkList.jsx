@@ -1,16 +1,14 @@
 import DividedList from '../../../components/DividedList';
 import Surface from '../../../components/Surface';
 import Touchable from '../../../components/Touchable';
-import { formatShortDate } from '../../../utils/dates';
-import { joinNonEmpty } from '../../../utils/text';
+import { formatMeeting } from '../../../contacts/meetingUpdate';
 import DetailRow from './DetailRow';
 import { useContactLinks } from './useContactLinks';
 
 /** The contact's details, each of which opens when tapped, and the first meeting. */
 const ContactLinkList = ({ contact }) => {
   const links = useContactLinks(contact);
-  const { metAt, metOn } = contact;
-  const meeting = joinNonEmpty([metAt, metOn && formatShortDate(metOn)], ', ');
+  const meeting = formatMeeting(contact);
   if (links.length === 0 && !meeting) return null;
 
   return (
@@ -30,7 +28,7 @@ const ContactLinkList = ({ contact }) => {
         {Boolean(meeting) && (
           <DetailRow
             icon="calendar-blank-outline"
-            label={metAt ? 'Met at' : 'Met on'}
+            label={contact.metAt ? 'Met at' : 'Met on'}
             text={meeting}
           />
         )}

@@ -1,6 +1,6 @@
 import { getNameParts, listPhones } from '../../../contacts/person';
 import { omitExcludedDetails } from '../../../contacts/sharedDetails';
-import { collapseWhitespace, getInitials, joinNonEmpty } from '../../../utils/text';
+import { collapseWhitespace, getInitials, joinNonEmpty, joinPhrases } from '../../../utils/text';
 
 const PLACEHOLDER_NAME = 'Your Name';
 const CJK_PATTERN = /^[\p{Script=Han}\p{Script=Hangul}]{1,2}/u;
@@ -45,7 +45,7 @@ export function getCardContent(card) {
 /** Returns the notice for the `omittedFieldNames` of a face's layout, or '' if there are none. */
 export function describeOmissions(omittedFieldNames) {
   const nouns = omittedFieldNames.map((name) => FIELD_NOUNS[name]).filter(Boolean);
-  const list = joinNonEmpty([nouns.slice(0, -1).join(', '), nouns.at(-1)], ' and ');
+  const list = joinPhrases(nouns);
   return joinNonEmpty(
     [
       nouns.length === 1 && `Your ${list} doesn’t fit on the card. It’s still in the QR code.`,

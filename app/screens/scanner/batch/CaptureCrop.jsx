@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import IconButton from '../../../components/IconButton';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { toCaptureChanges } from '../../../scanning/batch/captureQueue';
 import CropStep from '../crop/CropStep';
 import { useScanDraft } from '../useScanDraft';
+import { toCaptureUpdate } from './toCaptureUpdate';
 
 /** Lets the user adjust a capture's outline and reads it again, or splits it into several cards. */
 const CaptureCrop = ({ capture, onCancel, onSaved, onDiscard }) => {
@@ -15,11 +15,8 @@ const CaptureCrop = ({ capture, onCancel, onSaved, onDiscard }) => {
   const saveCrop = async (photo) => {
     const reading = await draft.readCard(photo);
     if (isCancelledRef.current) return;
-    await updateCapture(
-      capture.id,
-      { ...toCaptureChanges(reading), corners: photo.corners, photoDefect: photo.defect },
-      { photoUri: photo.imageUri, cardImageUri: reading.cardImage.uri },
-    );
+    const { changes, imageUri, cardImageUri } = toCaptureUpdate(reading, photo);
+    await updateCapture(capture.id, changes, { photoUri: imageUri, cardImageUri });
     onSaved?.();
   };
 

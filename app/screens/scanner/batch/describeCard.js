@@ -9,6 +9,7 @@ import {
 } from '../../../scanning/batch/batchCards';
 import { getReadyValues } from '../../../scanning/batch/readyCaptures';
 import { listFlaggedValues, mergeSideFields } from '../../../scanning/cardSides';
+import { memoizeByObject } from '../../../utils/memoize';
 import { formatCount } from '../../../utils/text';
 import { REVIEW_FIELDS } from '../review/reviewFields';
 
@@ -32,8 +33,6 @@ const PROBLEM_TEXTS = {
   severalCards: 'May be several cards',
   skippedLines: 'Too much text',
 };
-
-const descriptionsByCard = new WeakMap();
 
 function describeFailure({ scan, failure }) {
   if (!scan) return 'Can’t open this photo';
@@ -76,10 +75,11 @@ function createDescription(card) {
   return { ...person, subtitle, group: 'check', status };
 }
 
+const getDescription = memoizeByObject(createDescription);
+
 /** @returns {CardDescription} The row of the BatchCard `card` in the batch list. */
 export function describeCard(card, isDuplicate) {
-  if (!descriptionsByCard.has(card)) descriptionsByCard.set(card, createDescription(card));
-  const description = descriptionsByCard.get(card);
+  const description = getDescription(card);
   return isDuplicate
     ? { ...description, group: 'check', status: 'Already a contact' }
     : description;

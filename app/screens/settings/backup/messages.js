@@ -1,19 +1,14 @@
 import { COLLECTIONS } from '../../../records/collections';
+import { shortenText } from '../../../records/recordLabel';
 import { sumBy } from '../../../utils/numbers';
-import { formatCount, formatNumber, joinNonEmpty } from '../../../utils/text';
+import { formatCount, formatNumber, joinPhrases } from '../../../utils/text';
 
 const MAX_SUMMARY_NAME_COUNT = 3;
-const MAX_NAME_LENGTH = 40;
 const MERGE_EFFECTS = {
   added: { verb: 'Adds', icon: 'plus', color: 'success' },
   overwritten: { verb: 'Overwrites', icon: 'swap-horizontal', color: 'accent' },
   repaired: { verb: 'Brings back images or tags of', icon: 'restore', color: 'success' },
 };
-
-function joinPhrases(phrases) {
-  const [last, ...others] = phrases.filter(Boolean).reverse();
-  return joinNonEmpty([others.reverse().join(', '), last], ' and ');
-}
 
 /** Returns "12 contacts, 2 resumes and 1 card" for the non-zero `counts` by collection. */
 export function describeCounts(counts) {
@@ -27,10 +22,7 @@ export function describeCounts(counts) {
   );
 }
 
-export function formatName(name) {
-  if (!name) return 'Unnamed';
-  return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH)}…` : name;
-}
+export const formatName = (name) => shortenText(name) || 'Unnamed';
 
 /** Returns "Amara Diallo, Bruno Keller, Ines Carvalho and 9 more". */
 export function summarizeNames(names) {
