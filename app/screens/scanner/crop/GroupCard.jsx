@@ -4,8 +4,12 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { getBoundingBox, interpolatePoint } from '../../../scanning/geometry';
+import { clamp } from '../../../utils/numbers';
 
 const TOGGLE_SIZE = 44;
+const MARK_SIZE = 28;
+// The checkbox leaves the middle of a small card free, where a tap must select and not drop it.
+const MAX_TOGGLE_HEIGHT_FRACTION = 0.7;
 
 /** The controls of one card among several: a tap on it selects it, and a checkbox drops it. */
 const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => {
@@ -13,6 +17,7 @@ const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => 
   const corners = card.corners.map(([x, y]) => [left + x * scale, top + y * scale]);
   const box = getBoundingBox(corners);
   const [toggleX, toggleY] = interpolatePoint(corners[0], corners[1], 0.5);
+  const toggleHeight = clamp(MAX_TOGGLE_HEIGHT_FRACTION * box.height, MARK_SIZE, TOGGLE_SIZE);
 
   return (
     <>
@@ -46,9 +51,9 @@ const GroupCard = ({ number, card, isSelected, layout, onSelect, onToggle }) => 
         className="absolute z-10 items-center justify-center rounded-full"
         style={{
           left: toggleX - TOGGLE_SIZE / 2,
-          top: toggleY - TOGGLE_SIZE / 2,
+          top: toggleY - toggleHeight / 2,
           width: TOGGLE_SIZE,
-          height: TOGGLE_SIZE,
+          height: toggleHeight,
         }}
       >
         <View
