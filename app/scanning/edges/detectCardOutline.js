@@ -3,7 +3,6 @@ import { findImpliedLines, getBorderLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals, getLocalReach } from './findQuadrilaterals';
 import { hasTextInMargin, MIN_CERTAIN_QUALITY } from './isSafeCrop';
-import { traceLine } from './lineSupport';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
 import { hasAdjacentBand, widenOutline } from './widenOutline';
@@ -40,8 +39,8 @@ function findOutlines({ pixels, segments, supportMap }, limits) {
     ...visibleLines,
     ...findImpliedLines(visibleLines, limits.maxImpliedLineCount),
     ...getBorderLines(pixels),
-  ].map((line) => traceLine(supportMap, line));
-  return findQuadrilaterals(lines, limits)
+  ];
+  return findQuadrilaterals(supportMap, lines, limits)
     .sort((first, second) => second.support * second.perimeter - first.support * first.perimeter)
     .slice(0, limits.maxQuadrilateralCount)
     .map((quadrilateral) => rateQuadrilateral(quadrilateral, pixels));

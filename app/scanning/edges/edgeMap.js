@@ -3,33 +3,43 @@ const MIN_EDGE_STRENGTH = 4;
 export const CHANNEL_COUNT = 3;
 export const BYTES_PER_PIXEL = 4;
 
+const MIN_EDGE_ENERGY = CHANNEL_COUNT * MIN_EDGE_STRENGTH ** 2;
+/** Two packed colors that agree in these bits differ by less than MIN_EDGE_STRENGTH in each channel. */
+const SIGNIFICANT_COLOR_BITS = 0xfcfcfc;
+
 /**
- * Returns each pixel's squared color gradient, and the index step that crosses an edge there. The
- * three channels are unrolled because this loop is the detector's largest cost.
+ * Returns the `indices` of the pixels whose squared color gradient reaches MIN_EDGE_ENERGY, and by
+ * pixel their `energies` and the index step that crosses the edge. This loop visits every pixel, so
+ * it reads packed colors and unrolls the three channels.
  */
-function computeGradientEnergies({ data, width, height }) {
+function findGradients({ data, width, height }) {
+  const colors = new Int32Array(data.buffer, data.byteOffset, width * height);
+  const indices = [];
   const energies = new Int32Array(width * height);
   const crossSteps = new Int16Array(width * height);
-  const stride = width * BYTES_PER_PIXEL;
   for (let y = 1; y < height - 1; y += 1) {
     const rowEnd = (y + 1) * width - 1;
     for (let index = y * width + 1; index < rowEnd; index += 1) {
-      const offset = index * BYTES_PER_PIXEL;
-      const above = offset - stride;
-      const below = offset + stride;
-      const redX = data[offset + 4] - data[offset - 4];
-      const greenX = data[offset + 5] - data[offset - 3];
-      const blueX = data[offset + 6] - data[offset - 2];
-      const redY = data[below] - data[above];
-      const greenY = data[below + 1] - data[above + 1];
-      const blueY = data[below + 2] - data[above + 2];
+      const left = colors[index - 1];
+      const right = colors[index + 1];
+      const above = colors[index - width];
+      const below = colors[index + width];
+      if ((((left ^ right) | (above ^ below)) & SIGNIFICANT_COLOR_BITS) === 0) continue;
+      const redX = (right & 0xff) - (left & 0xff);
+      const greenX = ((right >> 8) & 0xff) - ((left >> 8) & 0xff);
+      const blueX = ((right >> 16) & 0xff) - ((left >> 16) & 0xff);
+      const redY = (below & 0xff) - (above & 0xff);
+      const greenY = ((below >> 8) & 0xff) - ((above >> 8) & 0xff);
+      const blueY = ((below >> 16) & 0xff) - ((above >> 16) & 0xff);
       const energyX = redX * redX + greenX * greenX + blueX * blueX;
       const energyY = redY * redY + greenY * greenY + blueY * blueY;
+      if (energyX + energyY < MIN_EDGE_ENERGY) continue;
+      indices.push(index);
       energies[index] = energyX + energyY;
       crossSteps[index] = energyX > energyY ? 1 : width;
     }
   }
-  return { energies, crossSteps };
+  return { indices, energies, crossSteps };
 }
 
 /** Stores the orientation of the Sobel color structure tensor at `index`. */
@@ -63,8 +73,7 @@ function storeOrientation({ data, width, cosines, sines }, index) {
 export function computeEdgeMap(pixels) {
   const { data, width, height } = pixels;
   const pixelCount = width * height;
-  const { energies, crossSteps } = computeGradientEnergies(pixels);
-  const minEnergy = CHANNEL_COUNT * MIN_EDGE_STRENGTH ** 2;
+  const { indices, energies, crossSteps } = findGradients(pixels);
   const edgeMap = {
     data,
     width,
@@ -74,9 +83,9 @@ export function computeEdgeMap(pixels) {
     cosines: new Float32Array(pixelCount),
     sines: new Float32Array(pixelCount),
   };
-  for (let index = width; index < pixelCount - width; index += 1) {
+  for (let member = 0; member < indices.length; member += 1) {
+    const index = indices[member];
     const energy = energies[index];
-    if (energy < minEnergy) continue;
     const step = crossSteps[index];
     if (energy <= energies[index - step] || energy < energies[index + step]) continue;
     edgeMap.indices.push(index);

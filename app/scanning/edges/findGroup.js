@@ -5,7 +5,6 @@ import { findLines } from './findLines';
 import { findQuadrilaterals, getLocalReach } from './findQuadrilaterals';
 import { leavesOutDetail } from './isSafeCrop';
 import { createSideLines } from './lineGeometry';
-import { traceLine } from './lineSupport';
 import { measureSurround } from './measureSurround';
 import { getShapePenalty, rateQuadrilateral } from './rateQuadrilateral';
 import { extendGroup, MIN_MEMBER_QUALITY, selectGroup } from './selectGroup';
@@ -29,10 +28,8 @@ function hasCardProportions({ elongation }) {
 }
 
 function findLineOutlines({ pixels, segments, supportMap }, limits) {
-  const lines = findLines(segments, pixels.width, limits).map((line) =>
-    traceLine(supportMap, line),
-  );
-  return findQuadrilaterals(lines, { ...limits, getReach: getLocalReach })
+  const lines = findLines(segments, pixels.width, limits);
+  return findQuadrilaterals(supportMap, lines, { ...limits, getReach: getLocalReach })
     .filter(hasCardProportions)
     .sort((first, second) => second.support - first.support)
     .slice(0, limits.maxCandidateCount)

@@ -1,8 +1,6 @@
-import { saturateValue } from './edgeMap';
 import {
   createLine,
   fitLine,
-  getOffset,
   getPixelPoint,
   getPointAt,
   getPosition,
@@ -13,20 +11,13 @@ import {
 const MAX_MERGE_OFFSET = 1.5;
 const MAX_MERGE_SINE = 0.2;
 const MAX_MERGE_GAP = 2;
-/** The sum of strength and contrast, and the length in pixels, that give half of the top rank. */
-const HALF_RANK_VISIBILITY = 24;
+/** The length in pixels that gives half of the top rank. */
 const HALF_RANK_LENGTH = 40;
-/** Any two pixels are collinear, so they are no evidence of a line. */
-const TRIVIAL_PIXEL_COUNT = 2;
-
-const getSegmentWeight = ({ indices, strength, contrast }) =>
-  (indices.length - TRIVIAL_PIXEL_COUNT) * saturateValue(strength + contrast, HALF_RANK_VISIBILITY);
 
 /** Saturates with length, so that long background lines do not displace a card's short sides. */
 const getGroupRank = ({ indices, weight }) => weight / (indices.length + HALF_RANK_LENGTH);
 
 function isContinuation(line, segmentLine, maxGap) {
-  if (Math.abs(getOffset(line, segmentLine.x, segmentLine.y)) > MAX_MERGE_OFFSET) return false;
   const meanLength = line.halfLength + segmentLine.halfLength;
   const gap = Math.abs(getPosition(line, segmentLine.x, segmentLine.y)) - meanLength;
   const sine = Math.abs(getSine(line, segmentLine));
@@ -37,11 +28,23 @@ function isContinuation(line, segmentLine, maxGap) {
   );
 }
 
-function mergeSegments(weightedSegments, width, maxGap) {
+/** This runs for every pair of a segment and a group, so it inlines `getOffset`, which rejects most. */
+function findContinuedGroup(groups, segmentLine, maxGap) {
+  const { x, y } = segmentLine;
+  for (let index = 0; index < groups.length; index += 1) {
+    const { line } = groups[index];
+    const offset = (y - line.y) * line.directionX - (x - line.x) * line.directionY;
+    if (offset > MAX_MERGE_OFFSET || offset < -MAX_MERGE_OFFSET) continue;
+    if (isContinuation(line, segmentLine, maxGap)) return groups[index];
+  }
+  return null;
+}
+
+function mergeSegments(segments, width, maxGap) {
   const groups = [];
-  for (const { indices, weight } of weightedSegments) {
+  for (const { indices, weight } of segments) {
     const segmentLine = fitLine(indices, width);
-    const group = groups.find(({ line }) => isContinuation(line, segmentLine, maxGap));
+    const group = findContinuedGroup(groups, segmentLine, maxGap);
     if (group) {
       group.indices = group.indices.concat(indices);
       group.weight += weight;
@@ -67,11 +70,7 @@ function trimLine({ line, indices }, width) {
  * a thumb, form one line.
  */
 export function findLines(segments, width, { maxSegmentCount, maxLineCount, maxGap }) {
-  const weightedSegments = segments
-    .map((segment) => ({ indices: segment.indices, weight: getSegmentWeight(segment) }))
-    .sort((first, second) => second.weight - first.weight)
-    .slice(0, maxSegmentCount);
-  return mergeSegments(weightedSegments, width, maxGap)
+  return mergeSegments(segments.slice(0, maxSegmentCount), width, maxGap)
     .sort((first, second) => getGroupRank(second) - getGroupRank(first))
     .slice(0, maxLineCount)
     .map((group) => trimLine(group, width));

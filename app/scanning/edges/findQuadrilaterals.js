@@ -1,24 +1,35 @@
 import { getCrossingPosition, getSine } from './lineGeometry';
-import { getSupport } from './lineSupport';
+import { integrateSupport, traceLine } from './lineSupport';
+import { OVERSHOOT_END } from './rateQuadrilateral';
 
 /** Perspective makes opposite sides converge, and adjacent sides depart from a right angle. */
 const MAX_OPPOSITE_SINE = Math.sin((44 * Math.PI) / 180);
 const MIN_ADJACENT_SINE = Math.sin((48 * Math.PI) / 180);
 const MIN_SIDE_SUPPORT = 0.3;
 
+/**
+ * @typedef {object} Corner The crossing of one line with another, as seen from the first.
+ * @property {number} otherIndex The other line's index.
+ * @property {number} position On the first line.
+ * @property {number} integral Of the first line's support, up to `position`.
+ * @property {Corner} twin The same crossing as seen from the other line.
+ */
+
 /** A corner may lie beyond the visible part of a side, which can match the table in color. */
 export const getLocalReach = ({ halfLength }) => 3 * halfLength + 4;
 
 const canBeOpposite = (line, otherLine) => Math.abs(getSine(line, otherLine)) <= MAX_OPPOSITE_SINE;
 
-/**
- * `crossings[a][b]` is the position on line a of a possible corner with line b, or else null.
- * `neighbors[a]` lists those indexes b.
- */
-function findCorners(lines, getReach) {
-  const crossings = lines.map(() => Array(lines.length).fill(null));
-  const neighbors = lines.map(() => []);
-  const reaches = lines.map(getReach);
+const createCorner = (line, position, otherIndex) => ({
+  otherIndex,
+  position,
+  integral: integrateSupport(line, position),
+  twin: null,
+});
+
+/** Returns the possible Corners of each of `lines`, by ascending `otherIndex`. */
+function findCorners(lines, reaches) {
+  const corners = lines.map(() => []);
   lines.forEach((line, first) => {
     for (let second = first + 1; second < lines.length; second += 1) {
       const otherLine = lines[second];
@@ -28,86 +39,93 @@ function findCorners(lines, getReach) {
       if (distanceX * distanceX + distanceY * distanceY > reach * reach) continue;
       if (Math.abs(getSine(line, otherLine)) < MIN_ADJACENT_SINE) continue;
       const position = getCrossingPosition(line, otherLine);
+      if (Math.abs(position) > reaches[first]) continue;
       const otherPosition = getCrossingPosition(otherLine, line);
-      if (Math.abs(position) > reaches[first] || Math.abs(otherPosition) > reaches[second])
-        continue;
-      crossings[first][second] = position;
-      crossings[second][first] = otherPosition;
-      neighbors[first].push(second);
-      neighbors[second].push(first);
+      if (Math.abs(otherPosition) > reaches[second]) continue;
+      const corner = createCorner(line, position, second);
+      corner.twin = createCorner(otherLine, otherPosition, first);
+      corner.twin.twin = corner;
+      corners[first].push(corner);
+      corners[second].push(corner.twin);
     }
   });
-  return { crossings, neighbors };
+  return corners;
 }
 
-/** Returns the part of line `index` between two other lines, or null if it cannot be a side. */
-function createSide({ lines, crossings, minSideLength }, index, fromIndex, toIndex) {
-  const from = crossings[index][fromIndex];
-  const to = crossings[index][toIndex];
-  if (from === null || to === null) return null;
-  const length = Math.abs(to - from);
-  if (length < minSideLength) return null;
-  const support = getSupport(lines[index], from, to);
-  return support >= MIN_SIDE_SUPPORT ? { index, line: lines[index], length, support } : null;
+/** Returns the mean support between two Corners of one line, or 0 if that part cannot be a side. */
+function getSideSupport(from, to, minSideLength) {
+  const distance = to.position - from.position;
+  if (distance < minSideLength && distance > -minSideLength) return 0;
+  const support = (to.integral - from.integral) / distance;
+  return support >= MIN_SIDE_SUPPORT ? support : 0;
 }
+
+const getSideLength = (from, to) => Math.abs(to.position - from.position);
 
 /**
- * Returns, by the index of each line opposite `first`, the sides that connect the two. Only lines
- * after `first` are tried, so that each quadrilateral is found once.
+ * Returns, by the index of each line opposite `first`, the sides that connect the two, with their
+ * Corners on both. Only lines after `first` are tried, so that each quadrilateral is found once.
  */
-function findConnectingSides(graph, first) {
-  const { lines, neighbors } = graph;
+function findConnectingSides({ lines, corners, minSideLength }, first) {
   const sidesByOpposite = new Map();
-  for (const index of neighbors[first].filter((neighbor) => neighbor > first)) {
-    const opposites = neighbors[index];
-    for (let member = 0; member < opposites.length; member += 1) {
-      const second = opposites[member];
-      const side = second > first && createSide(graph, index, first, second);
-      if (!side || !canBeOpposite(lines[first], lines[second])) continue;
-      if (sidesByOpposite.has(second)) sidesByOpposite.get(second).push(side);
-      else sidesByOpposite.set(second, [side]);
+  for (const firstCorner of corners[first]) {
+    const { otherIndex: index, twin: from } = firstCorner;
+    if (index < first) continue;
+    const ends = corners[index];
+    for (let member = ends.indexOf(from) + 1; member < ends.length; member += 1) {
+      const to = ends[member];
+      const support = getSideSupport(from, to, minSideLength);
+      if (support === 0) continue;
+      const length = getSideLength(from, to);
+      const side = { line: lines[index], length, support, firstCorner, secondCorner: to.twin };
+      const sides = sidesByOpposite.get(to.otherIndex);
+      if (sides) sides.push(side);
+      else sidesByOpposite.set(to.otherIndex, [side]);
     }
   }
   return sidesByOpposite;
 }
 
-/** Completes the sides `start` and `end` with the opposite lines `first` and `second`. */
-function createQuadrilateral(graph, first, second, start, end) {
-  const impliedCount = graph.lines[second].isImplied + start.line.isImplied + end.line.isImplied;
-  if (impliedCount > 1) return null;
-  const firstSide = createSide(graph, first, start.index, end.index);
-  const secondSide = firstSide && createSide(graph, second, start.index, end.index);
-  if (!secondSide || !canBeOpposite(start.line, end.line)) return null;
-  return {
-    lines: [firstSide.line, end.line, secondSide.line, start.line],
-    support: firstSide.support * end.support * secondSide.support * start.support,
-    elongation: (firstSide.length + secondSide.length) / (end.length + start.length),
-    perimeter: firstSide.length + end.length + secondSide.length + start.length,
-  };
-}
-
-function findQuadrilateralsBetween(graph, first, second, sides) {
-  const quadrilaterals = [];
-  for (let start = 0; start < sides.length; start += 1) {
-    for (let end = start + 1; end < sides.length; end += 1) {
-      const quadrilateral = createQuadrilateral(graph, first, second, sides[start], sides[end]);
-      if (quadrilateral) quadrilaterals.push(quadrilateral);
+/** Adds the `quadrilaterals` that two opposite lines form with any two of their connecting `sides`. */
+function addQuadrilaterals(quadrilaterals, [firstLine, secondLine], sides, minSideLength) {
+  sides.forEach((start, startIndex) => {
+    for (let endIndex = startIndex + 1; endIndex < sides.length; endIndex += 1) {
+      const end = sides[endIndex];
+      const firstSupport = getSideSupport(start.firstCorner, end.firstCorner, minSideLength);
+      if (firstSupport === 0) continue;
+      const secondSupport = getSideSupport(start.secondCorner, end.secondCorner, minSideLength);
+      if (secondSupport === 0) continue;
+      const impliedCount = secondLine.isImplied + start.line.isImplied + end.line.isImplied;
+      if (impliedCount > 1 || !canBeOpposite(start.line, end.line)) continue;
+      const length =
+        getSideLength(start.firstCorner, end.firstCorner) +
+        getSideLength(start.secondCorner, end.secondCorner);
+      quadrilaterals.push({
+        lines: [firstLine, end.line, secondLine, start.line],
+        support: firstSupport * end.support * secondSupport * start.support,
+        elongation: length / (start.length + end.length),
+        perimeter: length + start.length + end.length,
+      });
     }
-  }
-  return quadrilaterals;
+  });
 }
 
 /**
- * Returns the quadrilaterals of the traced `lines`, whose implied lines come last. Each has its four
- * `lines` in order, the product of their `support`, its `perimeter`, and the `elongation` along its
- * first line. `getReach(line)` is the largest distance of a corner from the line's midpoint.
+ * Returns the quadrilaterals of `untracedLines`, whose implied lines come last. Each has its four
+ * traced `lines` in order, the product of their `support`, its `perimeter`, and the `elongation` along
+ * its first line. `getReach(line)` is the largest distance of a corner from the line's midpoint.
  */
-export function findQuadrilaterals(lines, { minSideLength, getReach }) {
-  const graph = { lines, minSideLength, ...findCorners(lines, getReach) };
+export function findQuadrilaterals(supportMap, untracedLines, { minSideLength, getReach }) {
+  const reaches = untracedLines.map(getReach);
+  const lines = untracedLines.map((line, index) =>
+    traceLine(supportMap, line, reaches[index] + OVERSHOOT_END),
+  );
+  const graph = { lines, corners: findCorners(lines, reaches), minSideLength };
   const quadrilaterals = [];
   for (let first = 0; first < lines.length && !lines[first].isImplied; first += 1) {
     findConnectingSides(graph, first).forEach((sides, second) => {
-      quadrilaterals.push(...findQuadrilateralsBetween(graph, first, second, sides));
+      if (sides.length < 2 || !canBeOpposite(lines[first], lines[second])) return;
+      addQuadrilaterals(quadrilaterals, [lines[first], lines[second]], sides, minSideLength);
     });
   }
   return quadrilaterals;

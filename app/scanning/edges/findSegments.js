@@ -1,4 +1,4 @@
-import { BYTES_PER_PIXEL, CHANNEL_COUNT, getMinAlignment } from './edgeMap';
+import { BYTES_PER_PIXEL, CHANNEL_COUNT, getMinAlignment, saturateValue } from './edgeMap';
 
 const MIN_SEGMENT_ALIGNMENT = getMinAlignment(18);
 const MIN_SEGMENT_PIXEL_COUNT = 3;
@@ -8,6 +8,10 @@ const CONTRAST_SAMPLE_SPACING = 3;
 /** Detail is the strong edges that form no straight run: text, mostly. */
 const MAX_DETAIL_PIXEL_COUNT = 2;
 const MIN_DETAIL_STRENGTH = 25;
+/** The sum of strength and contrast that gives half of the top weight. */
+const HALF_WEIGHT_VISIBILITY = 24;
+/** Any two pixels are collinear, so they are no evidence of a line. */
+const TRIVIAL_PIXEL_COUNT = 2;
 
 /** Collects the available edge pixels that connect to `seedIndex` and share its orientation. */
 function growSegment({ cosines, sines }, seedIndex, isAvailable, neighborSteps) {
@@ -50,8 +54,8 @@ function measureContrast({ data, width, cosines }, indices) {
 }
 
 /**
- * Groups the edge pixels into straight runs. Returns `segments` as `{indices, strength, contrast}`,
- * and `detailIndices`, one pixel for each fragment of fine detail.
+ * Groups the edge pixels into straight runs. Returns `segments` as `{indices, strength, contrast,
+ * weight}`, the heaviest first, and `detailIndices`, one pixel for each fragment of fine detail.
  */
 export function findSegments(edgeMap) {
   const { width, strengths } = edgeMap;
@@ -65,11 +69,15 @@ export function findSegments(edgeMap) {
     const indices = growSegment(edgeMap, seedIndex, isAvailable, neighborSteps);
     if (indices.length >= MIN_SEGMENT_PIXEL_COUNT) {
       const strength = indices.reduce(addStrength, 0) / indices.length;
-      segments.push({ indices, strength, contrast: measureContrast(edgeMap, indices) });
+      const contrast = measureContrast(edgeMap, indices);
+      const visibility = saturateValue(strength + contrast, HALF_WEIGHT_VISIBILITY);
+      const weight = (indices.length - TRIVIAL_PIXEL_COUNT) * visibility;
+      segments.push({ indices, strength, contrast, weight });
     }
     if (indices.length <= MAX_DETAIL_PIXEL_COUNT && strengths[seedIndex] >= MIN_DETAIL_STRENGTH) {
       detailIndices.push(seedIndex);
     }
   });
+  segments.sort((first, second) => second.weight - first.weight);
   return { segments, detailIndices };
 }

@@ -34,22 +34,32 @@ function getVisibleRange(origin, direction, size) {
   return direction > 0 ? positions : positions.reverse();
 }
 
-/** Samples the support along `line` across the frame, for constant-time queries of any part. */
-export function traceLine({ width, height, supports, cosines, sines }, line) {
+/**
+ * Samples the support along `line`, for constant-time queries of any part within `maxDistance` of
+ * its midpoint.
+ */
+export function traceLine(supportMap, line, maxDistance = Infinity) {
+  const { width, height, supports, cosines, sines } = supportMap;
   const { x, y, directionX, directionY, halfLength, isImplied = false } = line;
   const [startX, endX] = getVisibleRange(x, directionX, width);
   const [startY, endY] = getVisibleRange(y, directionY, height);
-  const start = Math.max(startX, startY);
-  const sampleCount = Math.max(0, Math.ceil((Math.min(endX, endY) - start) / SAMPLE_SPACING));
+  const visibleStart = Math.max(startX, startY);
+  // The sample positions do not depend on `maxDistance`.
+  const skippedCount = Math.max(0, Math.floor((-maxDistance - visibleStart) / SAMPLE_SPACING));
+  const start = visibleStart + skippedCount * SAMPLE_SPACING;
+  const end = Math.min(endX, endY, maxDistance);
+  const sampleCount = Math.max(0, Math.ceil((end - start) / SAMPLE_SPACING));
   const cosine = directionX * directionX - directionY * directionY;
   const sine = 2 * directionX * directionY;
   const crossStep = cosine > 0 ? width : 1;
+  const minSupport = isImplied ? UNSEEN_SUPPORT : 0;
   const supportSums = new Float32Array(sampleCount + 1);
   for (let sample = 0; sample < sampleCount; sample += 1) {
     const position = start + sample * SAMPLE_SPACING;
-    const center =
-      Math.round(y + position * directionY) * width + Math.round(x + position * directionX);
-    let support = isImplied ? UNSEEN_SUPPORT : 0;
+    // `| 0` truncates without the function call of Math.round.
+    const row = (y + position * directionY + 0.5) | 0;
+    const center = row * width + ((x + position * directionX + 0.5) | 0);
+    let support = minSupport;
     for (let index = center - crossStep; index <= center + crossStep; index += crossStep) {
       if (
         supports[index] > support &&
@@ -63,16 +73,15 @@ export function traceLine({ width, height, supports, cosines, sines }, line) {
   return { x, y, directionX, directionY, halfLength, isImplied, start, sampleCount, supportSums };
 }
 
-function getSampleIndex({ start, sampleCount }, position) {
-  const sample = Math.round((position - start) / SAMPLE_SPACING);
-  if (sample < 0) return 0;
-  return sample > sampleCount ? sampleCount : sample;
+/** The integral of a traced line's support up to `position`, with `unseenSupport` outside the frame. */
+export function integrateSupport(line, position, unseenSupport = UNSEEN_SUPPORT) {
+  let sample = Math.round((position - line.start) / SAMPLE_SPACING);
+  if (sample < 0) sample = 0;
+  else if (sample > line.sampleCount) sample = line.sampleCount;
+  const excess = line.supportSums[sample] - unseenSupport * sample;
+  return unseenSupport * position + excess * SAMPLE_SPACING;
 }
 
-/** Mean support of a traced line between two positions, with `unseenSupport` outside the frame. */
-export function getSupport(line, from, to, unseenSupport = UNSEEN_SUPPORT) {
-  const first = getSampleIndex(line, from);
-  const last = getSampleIndex(line, to);
-  const excess = line.supportSums[last] - line.supportSums[first] - unseenSupport * (last - first);
-  return unseenSupport + (excess * SAMPLE_SPACING) / (to - from);
-}
+/** Mean support of a traced line between two positions, counting none outside the frame. */
+export const getVisibleSupport = (line, from, to) =>
+  (integrateSupport(line, to, 0) - integrateSupport(line, from, 0)) / (to - from);

@@ -1,6 +1,6 @@
 import { createProjection, isConvex } from '../geometry';
 import { getCrossingPosition, getPointAt } from './lineGeometry';
-import { getSupport } from './lineSupport';
+import { getVisibleSupport } from './lineSupport';
 
 /** As a fraction of the photo's long side; typical of a phone's main camera. */
 const FOCAL_LENGTH = 0.85;
@@ -9,7 +9,7 @@ const MIN_ASPECT_RATIO = 1.52;
 const MAX_ASPECT_RATIO = 1.8;
 /** The range, in pixels beyond a corner, in which a card's side is expected to have ended. */
 const OVERSHOOT_START = 1;
-const OVERSHOOT_END = 9;
+export const OVERSHOOT_END = 9;
 
 const ASPECT_RATIO_PENALTY = 5;
 /** Square cards exist, but are rarer than square panels and photos. */
@@ -42,7 +42,11 @@ export function getShapePenalty(corners, { width, height }) {
 function getOvershoot(line, position, otherPosition) {
   if (line.isImplied) return 0;
   const sign = Math.sign(position - otherPosition);
-  return getSupport(line, position + sign * OVERSHOOT_START, position + sign * OVERSHOOT_END, 0);
+  return getVisibleSupport(
+    line,
+    position + sign * OVERSHOOT_START,
+    position + sign * OVERSHOOT_END,
+  );
 }
 
 /** Sides that run past a corner suggest a background; two that pass one side suggest a panel. */

@@ -2,7 +2,7 @@ import { sum } from '../../utils/numbers';
 import { createProjection, getBoxCorners, getSize, transformPoints } from '../geometry';
 import { countPoints, sampleDetailPoints } from './detailPoints';
 import { createLine } from './lineGeometry';
-import { getSupport, traceLine } from './lineSupport';
+import { getVisibleSupport, traceLine } from './lineSupport';
 
 /** Column and row counts. Three cards in a row look like the stripes of one. */
 const GRIDS = [
@@ -31,7 +31,7 @@ export function hasCardFormat({ width, height }) {
 function measureSeam(supportMap, projection, getEndpoints) {
   const supports = SEAM_OFFSETS.map((offset) => {
     const line = createLine(...transformPoints(projection, getEndpoints(offset)));
-    return getSupport(traceLine(supportMap, line), -line.halfLength, line.halfLength, 0);
+    return getVisibleSupport(traceLine(supportMap, line), -line.halfLength, line.halfLength);
   });
   return Math.max(...supports);
 }
