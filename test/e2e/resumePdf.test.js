@@ -1,11 +1,9 @@
 import { RESUME_TEMPLATE_IDS } from '../../app/records/resumeSchemas';
-import { getDocuments } from '../../app/resumes/applications/documents';
 import { buildResumeDocument } from '../../app/resumes/buildResumeDocument';
 import { PAPER_SIZES } from '../../app/resumes/paperSizes';
 import { getResumeContent } from '../../app/resumes/resumeContent';
 import { SECTION_TITLES } from '../../app/resumes/sections';
 import { createLongResume } from '../../dev/sample/sampleResumes';
-import { buildApplication } from '../fixtures/factories';
 import {
   INTERNATIONAL_RESUME,
   LONG_RESUME,
@@ -23,7 +21,7 @@ import {
   getTypedWords,
   splitWords,
 } from '../support/pdfWords';
-import { setUpPdfBrowser } from '../support/setUpPdfBrowser';
+import { getRunsInMargins, setUpResumePrinting } from '../support/setUpResumePrinting';
 
 const SAMPLES = {
   minimal: MINIMAL_RESUME,
@@ -34,8 +32,6 @@ const SAMPLES = {
 };
 // One to four pages.
 const SEEDED_JOB_COUNTS = [1, 5, 9, 13];
-const MIN_MARGIN_POINTS = 17;
-const MIN_VERTICAL_MARGIN_POINTS = 27;
 // Runs in the browser, so it is passed as source text that Babel leaves alone.
 const LIST_UNREADABLE_ELEMENTS_SOURCE = `[...document.body.querySelectorAll('*')]
   .filter((element) => {
@@ -44,31 +40,7 @@ const LIST_UNREADABLE_ELEMENTS_SOURCE = `[...document.body.querySelectorAll('*')
   })
   .map((element) => element.outerHTML)`;
 
-const pdfBrowser = setUpPdfBrowser();
-
-const pagesByHtml = new Map();
-
-/** Each document is printed once, however many tests read it. */
-async function printResume({ resume, entries }, template, options) {
-  const resumeDocument = buildResumeDocument({ ...resume, template }, entries, {
-    paperSize: 'a4',
-    ...options,
-  });
-  if (!pagesByHtml.has(resumeDocument.html)) {
-    pagesByHtml.set(resumeDocument.html, await pdfBrowser.printPages(resumeDocument));
-  }
-  return pagesByHtml.get(resumeDocument.html);
-}
-
-function getRunsInMargins(pages) {
-  return pages.flatMap(({ width, height, runs }) =>
-    runs.filter(
-      (run) =>
-        Math.min(run.x, width - run.x - run.width) < MIN_MARGIN_POINTS ||
-        Math.min(run.y, height - run.y) < MIN_VERTICAL_MARGIN_POINTS,
-    ),
-  );
-}
+const { pdfBrowser, printResume } = setUpResumePrinting();
 
 /** Returns the section headings that have no text below or beside them in their column. */
 function getOrphanedHeadings(pages) {
@@ -143,53 +115,6 @@ describe.each(RESUME_TEMPLATE_IDS)('the %s template', (template) => {
     test('leave no page but the last more than a fifth empty', async () => {
       for (const sample of samples)
         expect(Math.max(0, ...getEmptyFractions(await printSample(sample)))).toBeLessThan(0.2);
-    });
-  });
-
-  describe.each(Object.keys(PAPER_SIZES))('a long cover letter on %s', (paperSize) => {
-    const paragraphs = Array.from(
-      { length: 14 },
-      (_, index) =>
-        `Paragraph ${index} is for maria.oconnor@example.com. ${TYPICAL_RESUME.resume.summary}`,
-    );
-    const application = buildApplication({
-      coverLetter: {
-        recipient: 'Zoë <b>Müller</b>',
-        body: paragraphs.join('\n\n'),
-        closing: 'Best,',
-      },
-    });
-    const printDocument = (kind) => {
-      const { letter, ...tailored } = getDocuments(application, TYPICAL_RESUME)[kind];
-      return printResume(tailored, template, { paperSize, letter });
-    };
-    const getText = (pages) =>
-      pages
-        .map(({ text }) => text)
-        .join(' ')
-        .replace(/\s+/g, ' ');
-
-    test('keeps each word and address whole and in order', async () => {
-      expect(getText(await printDocument('letter'))).toContain(paragraphs.join(' '));
-    });
-
-    test('has the header and the recipient as typed', async () => {
-      expect(getText(await printDocument('letter'))).toMatch(
-        /^Nadia Whitlock .*nadia@example\.com .*Zoë <b>Müller<\/b> /i,
-      );
-    });
-
-    test('keeps its margins on every page', async () => {
-      expect(getRunsInMargins(await printDocument('letter'))).toEqual([]);
-    });
-
-    test('leaves no page but the last more than a fifth empty', async () => {
-      expect(Math.max(...getEmptyFractions(await printDocument('letter')))).toBeLessThan(0.2);
-    });
-
-    test('is followed by the resume in one PDF', async () => {
-      const pages = [...(await printDocument('letter')), ...(await printDocument('resume'))];
-      expect(getText(await printDocument('both'))).toBe(getText(pages));
     });
   });
 

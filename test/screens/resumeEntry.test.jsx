@@ -89,6 +89,7 @@ test('in the background, saves the text of an entry with reversed dates and keep
 
 test('discarding undoes a save in the background', async () => {
   const services = await openJob();
+  await fillField('Job title', 'Chef');
   await pickMonth('End', 'Feb', 1);
   await sendAppToBackground();
   await pressButton('Back');

@@ -6,8 +6,8 @@ import path from 'node:path';
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'modules', 'plugins', 'assets/icons'];
 
-/** Generates both native projects in a temporary directory, without a network or an SDK. */
-export const createNativeProjects = () => {
+/** Generates the native project of `platform` in a temporary directory, without a network or an SDK. */
+export const createNativeProject = (platform) => {
   const projectRoot = fs.mkdtempSync(path.join(os.tmpdir(), 'deckle-prebuild-'));
   const getPath = (relativePath) => path.resolve(projectRoot, relativePath);
   const runExpoTool = (toolName, toolArguments) =>
@@ -22,13 +22,13 @@ export const createNativeProjects = () => {
     fs.cpSync(path.join(REPOSITORY_ROOT, input), getPath(input), { recursive: true });
   }
   fs.symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), getPath('node_modules'), 'junction');
-  runExpoTool('cli', ['prebuild', '--no-install']);
+  runExpoTool('cli', ['prebuild', '--no-install', '--platform', platform]);
 
   return {
     getPath,
     readFile: (relativePath) => fs.readFileSync(getPath(relativePath), 'utf8'),
     /** `command` is 'resolve' for Expo modules, or 'react-native-config' for other libraries. */
-    runAutolinking: (command, platform) =>
+    runAutolinking: (command) =>
       JSON.parse(runExpoTool('autolinking', [command, '--platform', platform, '--json'])),
     remove: () => fs.rmSync(projectRoot, { recursive: true }),
   };
