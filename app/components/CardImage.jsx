@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { STANDARD_CARD_SIZE } from '../scanning/geometry';
 import { useTheme } from '../theme/useTheme';
 import Photo from './Photo';
-
-const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 /** A card image at its own aspect ratio, within `maxWidth` and `maxHeight`. `children` overlay it. */
 const CardImage = ({ source, size, maxWidth = 264, maxHeight = 200, children }) => {

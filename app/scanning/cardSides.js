@@ -1,5 +1,6 @@
 import { createPrintedText } from '../contacts/printedText';
 import { compareValues } from './compareValues';
+import { STANDARD_CARD_SIZE } from './geometry';
 import { CARD_REASONS, mergeFields, offerAlternative } from './mergeReadings';
 import { applyQrContent, isSamePerson } from './qr/applyQrContent';
 import { parseQrText } from './qr/parseQrText';
@@ -23,7 +24,6 @@ const LIST_NAMES = ['phones', 'faxes', 'emails', 'socials'];
 const SETTLED_REASONS = ['misread', 'ambiguous', 'cutOff'];
 // These need review even if the merged card does not use the value that they flag.
 const LASTING_REASONS = ['unreadableScript', ...CARD_REASONS];
-const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 export const getFieldName = (path) => path.split('.')[0].replace('faxes', 'phones');
 

@@ -1,5 +1,4 @@
 import { getMedian } from '../utils/numbers';
-import { BYTES_PER_PIXEL } from './edges/edgeMap';
 import { getColorDistance } from './edges/measureSurround';
 import { MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
 import { MAX_CROPPED_ASPECT_RATIO } from './edges/isPanelGroup';
@@ -9,13 +8,16 @@ import {
   expandBox,
   getBoundingBox,
   getBoxCorners,
+  getElongation,
   getFullFrameCorners,
+  getSize,
   intersectBoxes,
   roundBox,
-  getSize,
   shiftCorners,
   transformPoints,
+  UNIT_SIZE,
 } from './geometry';
+import { BYTES_PER_PIXEL } from './pixelFormat';
 
 /** The formats of cameras among those of cards. */
 const CAMERA_ASPECT_RATIOS = [3 / 2, 16 / 9];
@@ -70,18 +72,16 @@ function isPrintedAcross({ data, width }) {
 /** True if a side of `outline` runs through the card, with print beyond it. */
 export const hasPrintBeyondOutline = (image, outline) =>
   outline.some((_, index) => {
-    const projection = createProjection({ width: 1, height: 1 }, shiftCorners(outline, index));
+    const projection = createProjection(UNIT_SIZE, shiftCorners(outline, index));
     const corners = transformPoints(projection, getBoxCorners(STRIP_BOX));
     return isPrintedAcross(image.readPixels({ corners, ...STRIP_SIZE }));
   });
-
-const getAspectRatio = ({ width, height }) => Math.max(width / height, height / width);
 
 const isFullFrame = ({ image, corners }) => String(corners) === String(getFullFrameCorners(image));
 
 /** True if `photo` is read whole and has a card's format that no camera has. */
 function isCroppedCard(photo) {
-  const aspectRatio = getAspectRatio(photo.image);
+  const aspectRatio = getElongation(photo.image);
   return (
     isFullFrame(photo) &&
     aspectRatio >= MIN_CROPPED_ASPECT_RATIO &&
@@ -131,7 +131,7 @@ const getLineHeight = (lines) => getMedian(lines.map(({ corners }) => getSize(co
 function includesSurroundings(photo, lines) {
   if (lines.length === 0 || !isFullFrame(photo) || isCroppedCard(photo)) return false;
   const lineHeight = getLineHeight(lines);
-  const shape = getAspectRatio(photo.image) >= MIN_CROPPED_ASPECT_RATIO ? 'elongated' : 'compact';
+  const shape = getElongation(photo.image) >= MIN_CROPPED_ASPECT_RATIO ? 'elongated' : 'compact';
   return Math.max(photo.image.width, photo.image.height) > MAX_CLOSE_UP_LENGTHS[shape] * lineHeight;
 }
 

@@ -1,5 +1,11 @@
+import { getRatio } from '../utils/numbers';
+
 // A point is [x, y]. Corners are four points, clockwise from top-left. A matrix is a row-major
 // 3 × 3 projective transform.
+
+export const UNIT_SIZE = { width: 1, height: 1 };
+/** The proportions of a 3.5 × 2 inch card, for an image whose size is not known. */
+export const STANDARD_CARD_SIZE = { width: 350, height: 200 };
 
 export const getDistance = ([x0, y0], [x1, y1]) => Math.hypot(x1 - x0, y1 - y0);
 
@@ -17,6 +23,9 @@ export const getBoxCorners = ({ x, y, width, height }) => [
 
 export const getFullFrameCorners = ({ width, height }) =>
   getBoxCorners({ x: 0, y: 0, width, height });
+
+/** Returns the longer side divided by the shorter. */
+export const getElongation = ({ width, height }) => getRatio(width, height);
 
 export const getCenter = (corners) => interpolatePoint(corners[0], corners[2], 0.5);
 

@@ -10,6 +10,7 @@ import {
   getBoxCorners,
   getCenter,
   getDistance,
+  getElongation,
   getFullFrameCorners,
   getSize,
   isConvex,
@@ -46,7 +47,7 @@ function detectInImage(image, analysis = analyzeEdges(image)) {
 /** Without zoom, a card in the camera's guide is too small to detect in the whole photo. */
 function detectDistantCard(image) {
   const { width, height } = image;
-  if (Math.max(width / height, height / width) >= MIN_CROPPED_ASPECT_RATIO) return null;
+  if (getElongation(image) >= MIN_CROPPED_ASPECT_RATIO) return null;
   const frame = { x: 0, y: 0, width, height };
   const box = expandBox(frame, -CENTER_MARGIN * width, -CENTER_MARGIN * height);
   const view = createImageView(image, { ...box, corners: getBoxCorners(box) });

@@ -1,4 +1,12 @@
-import { createProjection, fitSize, getBoxCorners, getSize, transformPoints } from './geometry';
+import {
+  createProjection,
+  fitSize,
+  getBoxCorners,
+  getSize,
+  transformPoints,
+  UNIT_SIZE,
+} from './geometry';
+import { BYTES_PER_PIXEL, GREEN_OFFSET } from './pixelFormat';
 
 const SAMPLE_SIDE_PX = 480;
 // The part of the card that is measured, as fractions of its size. It leaves out the card's edges.
@@ -10,8 +18,6 @@ const MIN_EDGE_CONTRAST = 16;
 const MIN_EDGE_PIXEL_COUNT = 20;
 // A Gaussian blur of about 0.13 mm on the card. Small print fails from about twice that.
 const MIN_SHARPNESS = 0.38;
-const BYTES_PER_PIXEL = 4;
-const GREEN_OFFSET = 1;
 
 /**
  * Returns the share of an edge's contrast that falls on one pixel along the scanlines, or 1
@@ -42,7 +48,7 @@ function measureScanlines(data, { lineCount, lineStride, pixelCount, pixelStride
  * blur, whatever the contrast. The worse axis counts, since a shake blurs in one direction.
  */
 export function measureSharpness(image, corners) {
-  const projection = createProjection({ width: 1, height: 1 }, corners);
+  const projection = createProjection(UNIT_SIZE, corners);
   const interior = transformPoints(projection, INTERIOR_CORNERS);
   const size = fitSize(getSize(interior), SAMPLE_SIDE_PX);
   const { data, width, height } = image.readPixels({ corners: interior, ...size });

@@ -1,4 +1,4 @@
-import { fitSize, getFullFrameCorners, shiftCorners } from '../geometry';
+import { fitSize, getElongation, getFullFrameCorners, shiftCorners } from '../geometry';
 import { computeEdgeMap } from './edgeMap';
 import { findSegments } from './findSegments';
 import { createSideLines } from './lineGeometry';
@@ -26,7 +26,7 @@ function startAtTopLeft(corners) {
 /** @returns {EdgeAnalysis} */
 export function analyzeEdges(image, pixelCount = WORKING_PIXEL_COUNT) {
   const { width, height } = image;
-  const elongation = Math.max(width / height, height / width);
+  const elongation = getElongation(image);
   const size = fitSize(image, Math.round(Math.sqrt(pixelCount * elongation)));
   const pixels = image.readPixels({ corners: getFullFrameCorners(image), ...size });
   const edgeMap = computeEdgeMap(pixels);

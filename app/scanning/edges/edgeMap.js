@@ -1,7 +1,8 @@
+import { BYTES_PER_PIXEL } from '../pixelFormat';
+
 /** Color difference across two pixels, in 8-bit levels per channel, below which there is no edge. */
 const MIN_EDGE_STRENGTH = 4;
 export const CHANNEL_COUNT = 3;
-export const BYTES_PER_PIXEL = 4;
 
 const MIN_EDGE_ENERGY = CHANNEL_COUNT * MIN_EDGE_STRENGTH ** 2;
 /** Two packed colors that agree in these bits differ by less than MIN_EDGE_STRENGTH in each channel. */

@@ -1,7 +1,8 @@
 import {
-  createLine,
+  createSideLines,
   getCrossingPosition,
   getOffset,
+  getPixelPoint,
   getPointAt,
   getPosition,
   getSine,
@@ -66,7 +67,7 @@ function findHull(indices, width) {
         getRow(indices[member - 1]) !== getRow(index) ||
         getRow(indices[member + 1]) !== getRow(index),
     )
-    .map((index) => [index % width, getRow(index)]);
+    .map((index) => getPixelPoint(index, width));
   return [...findHullChain(rowEnds), ...findHullChain(rowEnds.reverse())];
 }
 
@@ -76,15 +77,12 @@ function fitRectangle(hull, edge) {
   const depth = Math.max(...hull.map(([x, y]) => getOffset(edge, x, y)));
   const ends = [Math.min(...positions), Math.max(...positions)].map((end) => getPointAt(edge, end));
   const farEnds = ends.map(([x, y]) => [x - depth * edge.directionY, y + depth * edge.directionX]);
-  return listEdges([...ends, ...farEnds.reverse()]);
+  return createSideLines([...ends, ...farEnds.reverse()]);
 }
-
-const listEdges = (points) =>
-  points.map((point, index) => createLine(point, points[(index + 1) % points.length]));
 
 /** Returns the corners of the smallest rectangle around `hull`, with its sides in perspective. */
 function fitQuadrilateral(hull) {
-  const edges = listEdges(hull).sort((first, second) => second.halfLength - first.halfLength);
+  const edges = createSideLines(hull).sort((first, second) => second.halfLength - first.halfLength);
   const getArea = ([top, right]) => top.halfLength * right.halfLength;
   const rectangle = edges
     .slice(0, 6)

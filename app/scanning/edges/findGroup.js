@@ -1,3 +1,4 @@
+import { getRatio } from '../../utils/numbers';
 import { containsPoint, expandBox, getBoxCorners, getSize, isConvex } from '../geometry';
 import { countPoints, excludePixels, sampleDetailPoints } from './detailPoints';
 import { findEdgeClusters } from './findEdgeClusters';
@@ -23,7 +24,7 @@ const HOLLOW_CLUSTER_PENALTY = 1.7;
 const MAX_SOLID_SIMILARITY_RATIO = 0.7;
 
 function hasCardProportions({ elongation }) {
-  const ratio = Math.max(elongation, 1 / elongation);
+  const ratio = getRatio(elongation, 1);
   return ratio >= MIN_ELONGATION && ratio <= MAX_ELONGATION;
 }
 

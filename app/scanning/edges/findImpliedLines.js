@@ -1,3 +1,4 @@
+import { getRatio } from '../../utils/numbers';
 import { getBoxCorners } from '../geometry';
 import {
   createLine,
@@ -22,8 +23,8 @@ const MAX_SNAP_OFFSET = 1.5;
 const getCornerPoint = (line, sign) => getPointAt(line, sign * (line.halfLength + CORNER_RADIUS));
 
 function isCardSide(closingLine, line, otherLine) {
-  const ratio = Math.max(line.halfLength, otherLine.halfLength) / closingLine.halfLength;
-  const aspectRatio = Math.max(ratio, 1 / ratio);
+  const halfLength = Math.max(line.halfLength, otherLine.halfLength);
+  const aspectRatio = getRatio(halfLength, closingLine.halfLength);
   const cornerSine =
     (Math.abs(getSine(line, closingLine)) + Math.abs(getSine(otherLine, closingLine))) / 2;
   return (

@@ -1,4 +1,5 @@
-import { BYTES_PER_PIXEL, CHANNEL_COUNT, getMinAlignment, saturateValue } from './edgeMap';
+import { BYTES_PER_PIXEL } from '../pixelFormat';
+import { CHANNEL_COUNT, getMinAlignment, saturateValue } from './edgeMap';
 
 const MIN_SEGMENT_ALIGNMENT = getMinAlignment(18);
 const MIN_SEGMENT_PIXEL_COUNT = 3;

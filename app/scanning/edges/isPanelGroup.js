@@ -1,6 +1,7 @@
 import { sumBy } from '../../utils/numbers';
 import {
   createProjection,
+  getElongation,
   getFullFrameCorners,
   getSize,
   invertMatrix,
@@ -9,7 +10,7 @@ import {
 import { countPoints } from './detailPoints';
 import { MIN_CROPPED_ASPECT_RATIO } from './isSafeCrop';
 import { createSideLines, getAxisSine } from './lineGeometry';
-import { getGap, getRatio } from './selectGroup';
+import { getGap } from './selectGroup';
 import { hasCardFormat } from './splitGrid';
 
 /** In pixels. */
@@ -54,7 +55,7 @@ function arePanelsOf(enclosure, group, detailPoints) {
 }
 
 function listEnclosures(candidates, frameSize) {
-  const aspectRatio = getRatio(frameSize.width, frameSize.height);
+  const aspectRatio = getElongation(frameSize);
   const mayBeCard =
     aspectRatio >= MIN_CROPPED_ASPECT_RATIO && aspectRatio <= MAX_CROPPED_ASPECT_RATIO;
   return [

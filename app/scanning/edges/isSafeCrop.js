@@ -1,3 +1,4 @@
+import { getRatio } from '../../utils/numbers';
 import {
   createProjection,
   expandBox,
@@ -55,7 +56,7 @@ function isFullFrame({ corners }, frameSize) {
 
 /** A panel of a cropped card is parallel to the frame; a photographed card rarely is. */
 function isPartOfCroppedCard({ lines, quality }, { width, height }) {
-  if (Math.max(width / height, height / width) < MIN_CROPPED_ASPECT_RATIO) return false;
+  if (getRatio(width, height) < MIN_CROPPED_ASPECT_RATIO) return false;
   const { maxPanelSine, minCardQuality } =
     CROPPED_FRAME_LIMITS[width > height ? 'landscape' : 'portrait'];
   return quality < minCardQuality || lines.every((line) => getAxisSine(line) <= maxPanelSine);

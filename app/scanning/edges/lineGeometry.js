@@ -32,9 +32,9 @@ export function createLine([startX, startY], [endX, endY]) {
   };
 }
 
-/** Returns the four sides of a quadrilateral, each from one of `corners` to the next. */
+/** Returns the sides of a polygon, each from one of `corners` to the next. */
 export const createSideLines = (corners) =>
-  corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]));
+  corners.map((corner, index) => createLine(corner, corners[(index + 1) % corners.length]));
 
 export const getPixelPoint = (index, width) => [index % width, Math.floor(index / width)];
 

@@ -1,4 +1,5 @@
-import { BYTES_PER_PIXEL } from './edgeMap';
+import { clamp } from '../../utils/numbers';
+import { BYTES_PER_PIXEL } from '../pixelFormat';
 import { createSideLines } from './lineGeometry';
 
 const SAMPLE_POSITIONS = [-0.8, -0.5, -0.2, 0.2, 0.5, 0.8];
@@ -22,8 +23,8 @@ const sampleSide = ({ width, height }, side, distance) =>
     const position = fraction * side.halfLength;
     const x = Math.round(side.x + position * side.directionX - distance * side.directionY);
     const y = Math.round(side.y + position * side.directionY + distance * side.directionX);
-    const row = Math.min(Math.max(y, 0), height - 1);
-    return (row * width + Math.min(Math.max(x, 0), width - 1)) * BYTES_PER_PIXEL;
+    const row = clamp(y, 0, height - 1);
+    return (row * width + clamp(x, 0, width - 1)) * BYTES_PER_PIXEL;
   });
 
 /**

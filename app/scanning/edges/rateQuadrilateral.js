@@ -1,4 +1,5 @@
-import { createProjection, isConvex } from '../geometry';
+import { getRatio } from '../../utils/numbers';
+import { createProjection, isConvex, UNIT_SIZE } from '../geometry';
 import { getCrossingPosition, getPointAt } from './lineGeometry';
 import { getVisibleSupport } from './lineSupport';
 
@@ -22,14 +23,14 @@ const CONTINUATION_PENALTY = 1;
 export function getShapePenalty(corners, { width, height }) {
   const focalLength = FOCAL_LENGTH * Math.max(width, height);
   const centeredCorners = corners.map(([x, y]) => [x - width / 2, y - height / 2]);
-  const matrix = createProjection({ width: 1, height: 1 }, centeredCorners);
+  const matrix = createProjection(UNIT_SIZE, centeredCorners);
   const xAxis = [matrix[0], matrix[3], matrix[6] * focalLength];
   const yAxis = [matrix[1], matrix[4], matrix[7] * focalLength];
   const xLength = Math.hypot(...xAxis);
   const yLength = Math.hypot(...yAxis);
   const dotProduct = xAxis[0] * yAxis[0] + xAxis[1] * yAxis[1] + xAxis[2] * yAxis[2];
   const skew = Math.abs(dotProduct) / (xLength * yLength);
-  const aspectRatio = Math.max(xLength / yLength, yLength / xLength);
+  const aspectRatio = getRatio(xLength, yLength);
   const aspectError = Math.max(1, MIN_ASPECT_RATIO / aspectRatio, aspectRatio / MAX_ASPECT_RATIO);
   const formatPenalty = Math.min(
     ASPECT_RATIO_PENALTY * Math.log(aspectError),

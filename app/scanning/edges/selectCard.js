@@ -2,14 +2,11 @@ import { isConvex } from '../geometry';
 import { countPoints, sampleDetailPoints } from './detailPoints';
 import { isSafeCrop, leavesOutDetail } from './isSafeCrop';
 import { getSine } from './lineGeometry';
+import { getCandidateScore, getOutlineScore } from './outlineScore';
 
 const MAX_CANDIDATE_COUNT = 30;
 /** As a fraction of the frame's perimeter; smaller outlines are logos and keys. */
 const MIN_PERIMETER = 0.22;
-
-const SIZE_WEIGHT = 0.7;
-/** Keeps a few outliers from deciding the score of a sparse card. */
-const DETAIL_COUNT_PRIOR = 7;
 
 /** An enclosing outline replaces the best one if its quality is fair and it adds text. */
 const MIN_ENCLOSING_QUALITY = -2.2;
@@ -19,11 +16,6 @@ const MAX_ENCLOSING_SINE = 0.08;
 /** So does one that is nearly as good and adds only a thin stripe along the card's border. */
 const MAX_QUALITY_LOSS_FOR_STRIPE = 0.35;
 const MAX_STRIPE_PERIMETER_RATIO = 1.025;
-
-const getOutlineScore = ({ quality, perimeter }) => quality + SIZE_WEIGHT * Math.log(perimeter);
-
-const getScore = (candidate) =>
-  getOutlineScore(candidate) + Math.log(candidate.insideCount + DETAIL_COUNT_PRIOR);
 
 const isEnclosing = (outer, inner) =>
   countPoints(outer.corners, inner.corners).outsideCount === 0 &&
@@ -52,7 +44,7 @@ export function selectCard(quadrilaterals, detailIndices, frameSize) {
     .sort((first, second) => getOutlineScore(second) - getOutlineScore(first))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((candidate) => ({ ...candidate, ...countPoints(candidate.corners, detailPoints) }))
-    .sort((first, second) => getScore(second) - getScore(first));
+    .sort((first, second) => getCandidateScore(second) - getCandidateScore(first));
   const [best] = candidates;
   const card = candidates.find((candidate) => isCardAroundPanel(candidate, best)) ?? best;
   if (!card || !isSafeCrop(card, detailPoints, frameSize)) return null;

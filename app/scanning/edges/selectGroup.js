@@ -1,22 +1,18 @@
-import { sumBy } from '../../utils/numbers';
+import { getRatio, sumBy } from '../../utils/numbers';
 import { getOffset } from './lineGeometry';
 import { measureSurround } from './measureSurround';
+import { getCandidateScore } from './outlineScore';
 
 export const MIN_MEMBER_QUALITY = -2.5;
 const MAX_REFERENCE_COUNT = 16;
 /** Cards differ in size only by format and perspective. */
 export const MAX_PERIMETER_RATIO = 1.3;
 const MIN_REFERENCE_PERIMETER_RATIO = 1.08;
-/** Keeps a few outliers from deciding between two outlines of a sparse card. */
-const DETAIL_COUNT_PRIOR = 7;
-const SIZE_WEIGHT = 0.7;
 /** For a side that has the table inside it, and for one that has something else outside it. */
 const INVERTED_SIDE_PENALTY = 2;
 const INNER_SIDE_PENALTY = 0.5;
 /** In pixels. */
 const MAX_OVERLAP = 2.5;
-
-export const getRatio = (first, second) => Math.max(first / second, second / first);
 
 /** Returns how far all of `corners` lie outside one of `sides`. */
 const getClearance = (sides, corners) =>
@@ -30,11 +26,8 @@ const getSidePenalty = ({ inside, outside }) =>
   INVERTED_SIDE_PENALTY * Math.max(0, inside - outside) + INNER_SIDE_PENALTY * (1 - outside);
 
 /** Ranks the outlines of one card, which may follow a panel's or a neighbor's edge. */
-const getScore = ({ quality, perimeter, insideCount, corners }, pixels) =>
-  quality +
-  SIZE_WEIGHT * Math.log(perimeter) +
-  Math.log(insideCount + DETAIL_COUNT_PRIOR) -
-  sumBy(measureSurround(pixels, corners), getSidePenalty);
+const getScore = (candidate, pixels) =>
+  getCandidateScore(candidate) - sumBy(measureSurround(pixels, candidate.corners), getSidePenalty);
 
 const sortByScore = (candidates, pixels) =>
   candidates

@@ -1,5 +1,11 @@
 import { sum } from '../../utils/numbers';
-import { createProjection, getBoxCorners, getSize, transformPoints } from '../geometry';
+import {
+  createProjection,
+  getBoxCorners,
+  getElongation,
+  getSize,
+  transformPoints,
+} from '../geometry';
 import { countPoints, sampleDetailPoints } from './detailPoints';
 import { createLine } from './lineGeometry';
 import { getVisibleSupport, traceLine } from './lineSupport';
@@ -23,8 +29,8 @@ const MIN_MEAN_SEAM_SUPPORT = 0.68;
 /** Of an equal share of the outline's detail. */
 const MIN_CELL_DETAIL_SHARE = 0.25;
 
-export function hasCardFormat({ width, height }) {
-  const aspectRatio = Math.max(width / height, height / width);
+export function hasCardFormat(size) {
+  const aspectRatio = getElongation(size);
   return aspectRatio >= MIN_ASPECT_RATIO && aspectRatio <= MAX_ASPECT_RATIO;
 }
 

@@ -4,11 +4,11 @@ import {
   getSize,
   shiftCorners,
   transformPoints,
+  UNIT_SIZE,
 } from '../geometry';
-import { BYTES_PER_PIXEL } from './edgeMap';
+import { BYTES_PER_PIXEL } from '../pixelFormat';
 import { findMedianSample, getColorDistance } from './measureSurround';
 
-const UNIT_SIZE = { width: 1, height: 1 };
 const ROW_SAMPLE_COUNT = 32;
 /** Rows this close to the outline, in pixels, mix the colors of both its sides. */
 const FIRST_ROW_DISTANCE = 2;

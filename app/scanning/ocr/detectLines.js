@@ -10,6 +10,7 @@ import {
   intersectBoxes,
   rotatePoints,
   transformPoints,
+  UNIT_SIZE,
 } from '../geometry';
 import { findComponents } from './findComponents';
 import { fitLineBoxes } from './fitLineBoxes';
@@ -48,7 +49,7 @@ async function detectInRegion(runModel, image, { corners, scale }) {
   );
   const { boxes, angle } = fitLineBoxes(findComponents(mask.data, width));
   const projection = createProjection({ width, height }, corners);
-  const direction = rotatePoints(getFullFrameCorners({ width: 1, height: 1 }), angle);
+  const direction = rotatePoints(getFullFrameCorners(UNIT_SIZE), angle);
   return {
     angle: getAngle(transformPoints(projection, direction)),
     boxes: joinLineBoxes(boxes).map((box) => transformPoints(projection, box)),

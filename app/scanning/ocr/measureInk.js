@@ -1,8 +1,7 @@
+import { BYTES_PER_PIXEL, GREEN_OFFSET } from '../pixelFormat';
 import { BOTTOM_PADDING, TOP_PADDING } from './modelFormat';
 
 const SAMPLE_COLUMN_COUNT = 120;
-const BYTES_PER_PIXEL = 4;
-const GREEN_OFFSET = 1;
 const MIN_COLUMN_SPACING_PX = 3;
 // Fractions of the strongest row's contrast. Ascenders count as text height; descenders do not.
 const ASCENDER_CONTRAST = 0.12;

@@ -1,10 +1,9 @@
 import { clamp } from '../../utils/numbers';
-import { BYTES_PER_PIXEL } from '../edges/edgeMap';
+import { BYTES_PER_PIXEL, GREEN_OFFSET } from '../pixelFormat';
 
 // In the pixels of a column that was sampled as a line, each glyph's top points left. Glyphs are
 // about square and evenly spaced, but some, such as 二 and 三, have gaps as wide as those between them.
 
-const GREEN_OFFSET = 1;
 /** Of the line's strongest contrast to the paper. */
 const MIN_INK_CONTRAST = 0.4;
 /** Of the row with the most ink. */
@@ -78,7 +77,7 @@ function getCellCost(columnCounts, start, end) {
 function findCells(columnCounts, side, pitch) {
   const inkSums = [0];
   for (const count of columnCounts) inkSums.push(inkSums.at(-1) + count);
-  const getInkBefore = (x) => inkSums[Math.min(Math.max(x, 0), columnCounts.length)];
+  const getInkBefore = (x) => inkSums[clamp(x, 0, columnCounts.length)];
   const cells = [];
   // The cheapest sequence that any later cell can follow, with its cost less the ink before its end.
   let restart = { cost: -RESTART_COST, cell: null };

@@ -1,4 +1,4 @@
-import { BYTES_PER_PIXEL } from '../edges/edgeMap';
+import { BYTES_PER_PIXEL } from '../pixelFormat';
 import { findEdges } from './findEdges';
 
 // A finder pattern is one of the three nested squares of a QR code. Every line through its center

@@ -1,5 +1,5 @@
-import { BYTES_PER_PIXEL } from '../edges/edgeMap';
-import { createProjection, invertMatrix, transformPoints } from '../geometry';
+import { createProjection, invertMatrix, transformPoints, UNIT_SIZE } from '../geometry';
+import { BYTES_PER_PIXEL } from '../pixelFormat';
 import { findEdges } from './findEdges';
 
 // Each function returns the matrix that maps the unit square's corners onto the centers of a
@@ -60,7 +60,7 @@ export function fitToTimingPatterns(image, { patterns, spanModules }) {
 
 /** Takes the perspective of the card at `outline`. */
 export function fitToOutline(outline, { patterns }) {
-  const [g, h, i] = invertMatrix(createProjection({ width: 1, height: 1 }, outline)).slice(6);
+  const [g, h, i] = invertMatrix(createProjection(UNIT_SIZE, outline)).slice(6);
   const [originScale, rightScale, bottomScale] = patterns.map(({ x, y }) => g * x + h * y + i);
   return createMatrix(patterns, originScale / rightScale, originScale / bottomScale);
 }
