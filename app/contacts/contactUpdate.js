@@ -1,5 +1,5 @@
 import { formatShortDate } from '../utils/dates';
-import { foldText, joinNonEmpty, splitFoldedWords } from '../utils/text';
+import { foldText, hasAccents, joinNonEmpty, splitFoldedWords } from '../utils/text';
 import { shortenWebsite } from './links';
 import { listMeetingChanges } from './meetingUpdate';
 import { haveSameScript, listNameVariants } from './nameComparison';
@@ -67,7 +67,9 @@ function alignNames(contact, values) {
 function listTextChanges(contact, values, cards) {
   return TEXT_FIELDS.flatMap(({ name, label, contains = containsText, partsName }) => {
     const [before, after] = [contact[name], values[name]];
-    if (!after || contains(before, after)) return [];
+    if (!after) return [];
+    const addsAccents = hasAccents(after) && !hasAccents(before) && contains(after, before);
+    if (contains(before, after) && !addsAccents) return [];
     const isRecommended = !isRepeatedReading(before, after, cards);
     const isCorrection = !isRecommended && !cards.earlierCard.hasText(before);
     const keptCaption = `Keeps ${isCorrection ? 'your correction, ' : ''}${before}`;

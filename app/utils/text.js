@@ -16,6 +16,12 @@ export function foldText(text) {
     .replace(/[‘’]/g, "'");
 }
 
+/** True if `foldText` changes a letter of `text` in more than its case. */
+export function hasAccents(text) {
+  const letters = text.toLowerCase().replace(/[^\p{L}\p{M}]/gu, '');
+  return foldText(letters) !== letters;
+}
+
 /** Returns the words of `text` after `foldText`, without punctuation. */
 export function splitFoldedWords(text) {
   return foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];

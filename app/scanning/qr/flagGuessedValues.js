@@ -1,7 +1,7 @@
+import { NON_ASCII_PATTERN } from '../../utils/text';
 import { offerAlternative } from '../mergeReadings';
 import { listItems, TEXT_FIELD_NAMES, toReading } from '../readingItems';
 
-const NON_ASCII_PATTERN = /[^\0-\x7f]/;
 const GUESSED_EVIDENCE = { lineIndexes: [], alternatives: [], risk: 1, reason: 'qrCharset' };
 // The form has no flag for notes.
 const NOTE_SUFFIX = ' (some letters may be wrong)';

@@ -42,6 +42,29 @@ test('moves a replaced title to the notes', () => {
   });
 });
 
+test.each([
+  ['fullName', 'Jan Muller', 'Jan Müller'],
+  ['address', 'Lodz', 'Łódź'],
+])('a %s gains its accents', (name, before, after) => {
+  expect(getUpdatedFields({ [name]: before }, { [name]: after })[name]).toBe(after);
+});
+
+test.each([
+  ['Jan Müller', 'Jan Muller'],
+  ['Jan Muller', 'J. Müller'],
+  ["Jan O'Neill", 'Jan O’Neill'],
+])('%s is not replaced with %s', (before, after) => {
+  expect(listChanges({ fullName: before }, { fullName: after })).toEqual([]);
+});
+
+test('accents that a scan adds are offered but not recommended', () => {
+  const scanned = { fullName: 'Jan Müller', rawText: 'Jan Müller' };
+
+  expect(listChanges({ fullName: 'Jan Muller' }, scanned)).toMatchObject([
+    { isRecommended: false },
+  ]);
+});
+
 test('moves a replaced follow-up date to the notes', () => {
   expect(getUpdatedFields({ followUpOn: '2026-10-13' }, { followUpOn: '2026-11-02' }).notes).toBe(
     'Earlier follow-up: 13 Oct 2026',

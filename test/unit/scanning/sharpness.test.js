@@ -1,9 +1,8 @@
 import { getBoxCorners } from '../../../app/scanning/geometry';
-import { createImageProcessor } from '../../../app/scanning/imageProcessor';
 import { isBlurred } from '../../../app/scanning/sharpness';
+import { withDecodedImage } from '../../../dev/cards/measureCorners';
 import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
-import { loadSkia } from '../../../dev/node/skia';
 
 // 10 pixels per millimeter.
 const CORNERS = getBoxCorners({ x: 25, y: 25, width: 850, height: 486 });
@@ -14,11 +13,7 @@ const DIM_CARD = {
 
 async function isPhotoBlurred(options) {
   const scene = { card: SAMPLE_CARD, width: 900, height: 536, corners: CORNERS, ...options };
-  const processor = createImageProcessor({ skia: await loadSkia() });
-  const image = await processor.decodeImage(await renderCardPhoto(scene));
-  const result = isBlurred(image, CORNERS);
-  image.dispose();
-  return result;
+  return withDecodedImage(await renderCardPhoto(scene), (image) => isBlurred(image, CORNERS));
 }
 
 test.each([
