@@ -5,6 +5,7 @@ export const SKIA_ENUMS = {
   formatJpeg: 3,
   formatPng: 4,
   mipmapLinear: 2,
+  mipmapNearest: 1,
   styleStroke: 1,
   tileClamp: 0,
 };

@@ -20,7 +20,7 @@ const drawTransformedImage = (skia, image, { format, rotation = 0, maxSide = Inf
     skia.XYWHRect(0, 0, size.width, size.height),
     skia.XYWHRect(-scaledWidth / 2, -scaledHeight / 2, scaledWidth, scaledHeight),
     SKIA_ENUMS.filterLinear,
-    SKIA_ENUMS.mipmapLinear,
+    SKIA_ENUMS.mipmapNearest,
   );
   return surface;
 };

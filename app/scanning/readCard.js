@@ -1,121 +1,36 @@
-import { yieldToEventLoop } from '../utils/timeSlices';
-import { findOutlineFault, flagCutFields, isLineCut } from './checkOutline';
-import { classifyLines, loadVocabulary } from './fields/classifyLines';
-import { getSize, isConvex } from './geometry';
-import { createImageView } from './imageView';
 import { writeTemporaryJpeg } from './importPhoto';
-import { layOutCard } from './layOutCard';
-import { applyQrContent } from './qr/applyQrContent';
-import { decodeQrCodes } from './qr/decodeQrCodes';
-import { parseQrText } from './qr/parseQrText';
-import { removeCodeLines } from './qr/removeCodeLines';
-import { listFlaggedPaths } from './readingItems';
+import { recognizeCard } from './recognizeCard';
 
 const CARD_QUALITY_PERCENT = 88;
 
 /**
- * @typedef {object} CardReading A `Classification` (fields/shapes.js) with these properties. Its
- *   evidence has `source: 'qr'` for a value that a QR code gave or confirmed, and more reasons:
- *   'qrDiffers', with the code's value as the first alternative, 'qrCharset' and 'cutOff'.
+ * @typedef {object} CardReading A `CardContent` (recognizeCard.js) with this property.
  * @property {{ uri: string, width: number, height: number }} cardImage The upright, cropped JPEG.
- * @property {import('./fields/shapes').Line[]} lines With boxes in pixels of `cardImage`.
- * @property {string[]} qrCodes The text of each QR code that holds contact details or a link.
- * @property {boolean} hasGuessedCharset The non-ASCII characters of `qrCodes` may be wrong.
- * @property {'cutOff' | 'skippedLines' | 'surroundings' | 'severalCards' | null} omission Why
- *   `lines` may lack text of the card, or hold other text.
- * @property {string | null} recognitionError Why the recognizer failed; `lines` is then empty.
  */
 
 /** True if the CardReading has text or a QR code. */
 export const hasContent = ({ lines, qrCodes = [] }) => lines.length > 0 || qrCodes.length > 0;
 
-/** Resolves to the recognizer's result within `corners`, in pixels of `image`, or its error. */
-async function recognizeLines(textRecognizer, { image, corners }, onFirstLines) {
-  const view = createImageView(image, { corners, ...getSize(corners) });
-  const mapToImage = (lines) =>
-    lines.map((line) => ({ ...line, corners: view.mapToSource(line.corners) }));
-  try {
-    const { lines, skippedLineCount } = await textRecognizer.recognize(view, (firstLines) =>
-      onFirstLines(mapToImage(firstLines)),
-    );
-    return { lines: mapToImage(lines), skippedLineCount, recognitionError: null };
-  } catch (error) {
-    // ONNX Runtime rejects with strings on a phone.
-    return { lines: [], skippedLineCount: 0, recognitionError: error.message ?? String(error) };
-  }
-}
-
-/** Returns a function from a result of `layOutCard` to its JPEG bytes, which caches the latest. */
+/** Returns a function from a region of `image` to its JPEG bytes, which caches the latest. */
 function createCardEncoder(image) {
   let cached = null;
-  return ({ corners, size }) => {
-    const key = String(corners);
-    if (cached?.key !== key) {
-      cached = { key, bytes: image.encodeJpeg({ corners, ...size }, CARD_QUALITY_PERCENT) };
-    }
+  return (region) => {
+    const key = String(region.corners);
+    if (cached?.key !== key)
+      cached = { key, bytes: image.encodeJpeg(region, CARD_QUALITY_PERCENT) };
     return cached.bytes;
   };
 }
 
-/** Returns the Classification of the printed `lines` together with the `contents` of QR codes. */
-function classifyCard(lines, contents, hasGuessedCharset) {
-  const classification = classifyLines(lines);
-  // Without print, only the name can be missing from what was read.
-  const isCodeOnly = lines.length === 0 && contents.length > 0;
-  const { fullName } = classification.fieldEvidence;
-  const printed = isCodeOnly ? { ...classification, fieldEvidence: { fullName } } : classification;
-  const { fields, fieldEvidence: evidence } = contents.reduce(
-    (reading, content) => applyQrContent(reading, content, hasGuessedCharset),
-    printed,
-  );
-  const fieldEvidence = flagCutFields(evidence, lines);
-  const flaggedFields = listFlaggedPaths(fieldEvidence);
-  const isReady = flaggedFields.length === 0 && Boolean(fields.fullName || fields.company);
-  return { ...classification, fields, fieldEvidence, flaggedFields, isReady };
-}
-
 /**
- * Reads what lies within the corners of `photo`, and nothing else.
+ * Recognizes the card within the corners of `photo`, and writes its image.
  * @param {import('./scanDraft').Photo} photo
  * @returns {Promise<CardReading>} The caller deletes its `cardImage`.
  */
 export async function readCard(services, photo) {
-  if (!isConvex(photo.corners)) {
-    throw new RangeError(`corners must be convex and clockwise: ${JSON.stringify(photo.corners)}`);
-  }
   const encodeCard = createCardEncoder(photo.image);
-  const [recognition, codes] = await Promise.all([
-    // The first lines nearly always settle the card's rotation, so it is encoded during inference.
-    recognizeLines(services.textRecognizer, photo, (firstLines) =>
-      encodeCard(layOutCard(photo.corners, firstLines)),
-    ),
-    decodeQrCodes(photo.image, photo.corners),
-    yieldToEventLoop().then(loadVocabulary),
-  ]);
-  const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
-    isLineCut(photo, line.corners) ? { ...line, isCut: true } : line,
-  );
-  const { corners, size, lines } = layOutCard(photo.corners, printedLines);
-  const contactCodes = codes
-    .map((code) => ({ ...code, content: parseQrText(code.text) }))
-    .filter(({ content }) => content);
-  const hasGuessedCharset = contactCodes.some((code) => code.hasGuessedCharset);
-  const classification = classifyCard(
-    lines,
-    contactCodes.map(({ content }) => content),
-    hasGuessedCharset,
-  );
-  const omission =
-    recognition.skippedLineCount > 0 ? 'skippedLines' : findOutlineFault(photo, printedLines);
-  const bytes = encodeCard({ corners, size });
-  return {
-    ...classification,
-    isReady: classification.isReady && !(photo.defect || omission || recognition.recognitionError),
-    omission,
-    lines,
-    qrCodes: contactCodes.map(({ text }) => text),
-    hasGuessedCharset,
-    cardImage: { uri: await writeTemporaryJpeg(services, bytes), ...size },
-    recognitionError: recognition.recognitionError,
-  };
+  // The first lines nearly always settle the card's rotation, so it is encoded during inference.
+  const { content, region } = await recognizeCard(services.textRecognizer, photo, encodeCard);
+  const uri = await writeTemporaryJpeg(services, encodeCard(region));
+  return { ...content, cardImage: { uri, width: region.width, height: region.height } };
 }

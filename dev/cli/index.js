@@ -1,13 +1,9 @@
-// Each command loads on demand, so that `vcard` does not start the inference runtime.
-const COMMANDS = {
-  scan: () => require('./scan'),
-  vcard: () => require('./vcard'),
-  resume: () => require('./resume'),
-  match: () => require('./match'),
-  restore: () => require('./restore'),
-  import: () => require('./import'),
-  export: () => require('./export'),
-};
+import path from 'node:path';
+
+import { loadBundle } from './loadBundle';
+
+// Each is a module that loads on demand, so that `vcard` does not start the inference runtime.
+const COMMAND_NAMES = ['scan', 'vcard', 'resume', 'match', 'restore', 'import', 'export'];
 
 const USAGE = `Usage: npm run --silent cli -- COMMAND
   scan [--all] IMAGE...
@@ -19,10 +15,11 @@ const USAGE = `Usage: npm run --silent cli -- COMMAND
   export FORMAT BACKUP_JSON`;
 
 async function runCli([commandName, ...commandArguments]) {
-  if (!Object.hasOwn(COMMANDS, commandName) || commandArguments.length === 0) {
+  if (!COMMAND_NAMES.includes(commandName) || commandArguments.length === 0) {
     throw new Error(USAGE);
   }
-  await COMMANDS[commandName]().runCommand(commandArguments);
+  const { runCommand } = await loadBundle(path.join(__dirname, `${commandName}.js`));
+  await runCommand(commandArguments);
 }
 
 runCli(process.argv.slice(2)).catch((error) => {

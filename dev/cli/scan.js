@@ -1,21 +1,33 @@
+import { loadVocabulary } from '../../app/scanning/fields/classifyLines';
+import { inspectJpeg } from '../../app/scanning/inspectJpeg';
+import { yieldToEventLoop } from '../../app/utils/timeSlices';
 import { createNodeServices } from '../node/createNodeServices';
 import { scanAllCards, scanFile } from '../node/scanFile';
 
 const roundToTenth = (value) => Math.round(value * 10) / 10;
 
+async function readImageSize({ files, imageProcessor }, file) {
+  const bytes = await files.readBytes(file);
+  const jpeg = inspectJpeg(bytes);
+  if (jpeg) return jpeg;
+  const image = await imageProcessor.decodeImage(bytes);
+  image.dispose();
+  return image;
+}
+
+// Unlike the width, it does not depend on the EXIF orientation.
+const getLongerSide = ({ width, height }) => Math.max(width, height);
+
 /** Undoes the downscaling of a large photo. */
-async function getSourceCorners({ files, imageProcessor }, file, photo) {
-  const source = await imageProcessor.decodeImage(await files.readBytes(file));
-  source.dispose();
-  return photo.corners.map(([x, y]) => [
-    roundToTenth((x * source.width) / photo.width),
-    roundToTenth((y * source.height) / photo.height),
-  ]);
+async function getSourceCorners(services, file, photo) {
+  const scale = getLongerSide(await readImageSize(services, file)) / getLongerSide(photo);
+  return photo.corners.map((corner) => corner.map((value) => roundToTenth(value * scale)));
 }
 
 async function scanImage(services, file, isAll) {
   if ((await services.files.getSize(file)) === null) throw new Error('No such file');
-  return isAll ? scanAllCards(services, file) : [await scanFile(services, file)];
+  const options = { skipsCardImage: true };
+  return isAll ? scanAllCards(services, file, options) : [await scanFile(services, file, options)];
 }
 
 async function createScanRecord(services, file, { photo, scan, durationMs }) {
@@ -42,7 +54,8 @@ export async function runCommand(commandArguments) {
   const services = await createNodeServices();
   const failures = [];
   try {
-    await services.textRecognizer.load();
+    // The word lists are indexed while the inference threads load the models.
+    await Promise.all([services.textRecognizer.load(), yieldToEventLoop().then(loadVocabulary)]);
     for (const file of imagePaths) {
       try {
         for (const result of await scanImage(services, file, isAll)) {

@@ -1,3 +1,4 @@
+import { memoize } from '../../utils/memoize';
 import { sumBy } from '../../utils/numbers';
 import { yieldToEventLoop } from '../../utils/timeSlices';
 import { getAngle, getSize, shiftCorners } from '../geometry';
@@ -12,6 +13,8 @@ import { countCharacters, getCharacterPitch, getConfidence, getText, joinWords }
 
 const MIN_LINE_CONFIDENCE = 0.5;
 const PROBE_LINE_COUNT = 3;
+// These keep the model busy while the probe is judged. They are wasted if the text is upside down.
+const READ_AHEAD_LINE_COUNT = 4;
 // Upside-down text reads as few characters, or as characters of low confidence.
 const MIN_UPRIGHT_CONFIDENCE = 0.9;
 const MIN_UPRIGHT_CHARACTERS_PER_HEIGHT = 0.7;
@@ -43,9 +46,13 @@ const isUprightReading = (lines) =>
  * lines show no direction, so further lines are compared in their place.
  */
 async function probeDirection(readBox, boxes) {
-  const readBoxes = (lineBoxes) => Promise.all(lineBoxes.map((box) => readBox(box)));
+  const readBoxes = (lineBoxes) => Promise.all(lineBoxes.map(readBox));
   const remainingBoxes = [...boxes].sort(
     (first, second) => getAspectRatio(second) - getAspectRatio(first),
+  );
+  // `readBox` is memoized, so the step that awaits one of these lines gets its result or error.
+  Promise.allSettled(
+    remainingBoxes.slice(0, PROBE_LINE_COUNT + READ_AHEAD_LINE_COUNT).map(readBox),
   );
   const lines = [];
   const getProbeLines = () => lines.filter(({ isUnreadable }) => !isUnreadable);
@@ -78,13 +85,14 @@ async function rescaleNarrowLine(readBox, line) {
 
 /** Reads parallel `boxes`. `onFirstLines` runs while most of them are in the model. */
 async function readParallelLines(readBox, boxes, onFirstLines) {
-  const { lines, remainingBoxes } = await probeDirection(readBox, boxes);
+  const readBoxOnce = memoize((box) => readBox(box));
+  const { lines, remainingBoxes } = await probeDirection(readBoxOnce, boxes);
   const rescaleLine = (line) => rescaleNarrowLine(readBox, line);
   const toFirstLine = ({ words, corners }) => ({ text: getText(joinWords(words)), corners });
   const [readings] = await Promise.all([
     Promise.all([
       ...lines.map(rescaleLine),
-      ...remainingBoxes.map((box) => readBox(box).then(rescaleLine)),
+      ...remainingBoxes.map((box) => readBoxOnce(box).then(rescaleLine)),
     ]),
     // A queued run starts asynchronously, so a synchronous call would delay all of them.
     onFirstLines && yieldToEventLoop().then(() => onFirstLines(lines.map(toFirstLine))),
