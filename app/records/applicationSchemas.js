@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { resumeEntrySchema, resumeSchema } from './resumeSchemas';
 import {
+  calendarDate,
   createNullableSchema,
   id,
   imagePath,
@@ -13,7 +14,6 @@ import {
 
 export const APPLICATION_STATUSES = ['saved', 'applied', 'interview', 'offer', 'closed'];
 
-const calendarDate = createNullableSchema(z.iso.date());
 // A default would also replace '', which here means that the text is left out.
 const tailoredText = z
   .string()

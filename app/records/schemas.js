@@ -12,7 +12,7 @@ const timestamp = z.iso.datetime();
 export const createListSchema = (itemSchema) => z.array(itemSchema).default(() => []);
 export const createNullableSchema = (schema) => schema.nullable().default(null);
 export const textList = createListSchema(z.string());
-const calendarDate = createNullableSchema(z.iso.date());
+export const calendarDate = createNullableSchema(z.iso.date());
 export const imagePath = createNullableSchema(z.string());
 
 const namePartsSchema = z.looseObject({

@@ -10,11 +10,10 @@ import Surface from '../../../components/Surface';
 import MeetingFields from '../../../forms/MeetingFields';
 import { useStepBack } from '../useStepBack';
 import PinnedCard from './PinnedCard';
-import { createRow, listReviewRows, REVIEW_FIELDS } from './reviewFields';
+import { createRow, listReviewRows, REVIEW_FIELD_NAMES, REVIEW_FIELDS } from './reviewFields';
 import ReviewRow from './ReviewRow';
 import { useValueReplacement } from './useValueReplacement';
 
-const FIELD_NAMES = Object.keys(REVIEW_FIELDS);
 const OMISSION_TEXTS = {
   cutOff: 'The crop may have left out some text. Compare it with the card',
   severalCards: 'The crop may hold more than one card. Crop to a single card',
@@ -23,7 +22,7 @@ const OMISSION_TEXTS = {
 };
 const isFlaggedRow = ({ sideValue }) => Boolean(sideValue?.isFlagged);
 const compareRows = (first, second) =>
-  FIELD_NAMES.indexOf(first.fieldName) - FIELD_NAMES.indexOf(second.fieldName);
+  REVIEW_FIELD_NAMES.indexOf(first.fieldName) - REVIEW_FIELD_NAMES.indexOf(second.fieldName);
 
 /**
  * The pinned `sides` above the rows of `form`, flagged ones first. The rows keep their order while
@@ -61,7 +60,7 @@ const ReviewForm = ({ form, sides, title, headerAction, onBack, cardProps, child
     setRows([...rows, row].sort(compareRows));
     setActiveName(row.name);
   };
-  const addableNames = FIELD_NAMES.filter(
+  const addableNames = REVIEW_FIELD_NAMES.filter(
     (name) => REVIEW_FIELDS[name].emptyRow || !rows.some(({ fieldName }) => fieldName === name),
   );
   const renderRow = (row) => (

@@ -43,6 +43,8 @@ export const REVIEW_FIELDS = {
   notes: { label: 'Notes', noun: 'notes', kind: 'text', isMultiline: true },
 };
 
+export const REVIEW_FIELD_NAMES = Object.keys(REVIEW_FIELDS);
+
 /**
  * @typedef {object} ReviewRow One text input of Review.
  * @property {string} name Its path in the form.

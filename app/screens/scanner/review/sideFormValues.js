@@ -3,14 +3,12 @@ import { toContactFormValues } from '../../../contacts/formSchemas';
 import { toPhoneFields } from '../../../contacts/person';
 import { listFlaggedValues, mergeSideFields, omitPrintedValues } from '../../../scanning/cardSides';
 import { mergeFields } from '../../../scanning/mergeReadings';
-import { REVIEW_FIELDS } from './reviewFields';
-
-const FIELD_NAMES = Object.keys(REVIEW_FIELDS);
+import { REVIEW_FIELD_NAMES, REVIEW_FIELDS } from './reviewFields';
 
 /** Returns the form `values` with the text fields that `getValue(fieldName)` gives. */
 const mapFields = (values, getValue) => ({
   ...values,
-  ...Object.fromEntries(FIELD_NAMES.map((name) => [name, getValue(name)])),
+  ...Object.fromEntries(REVIEW_FIELD_NAMES.map((name) => [name, getValue(name)])),
 });
 
 /** Returns the form values of `sides`, with an empty row in each list that probably lacks one. */
