@@ -9,33 +9,29 @@ const PHONE_TERM_PATTERN = /^\d{4,}$/;
 
 /** Returns a predicate for a SearchEntry that is true if `isInText` holds for any searched text. */
 function createEntryMatcher(term, isInText, tags) {
+  const { text } = term;
   const tagIds = tags.filter(({ name }) => isInText(foldSearchText(name))).map(({ id }) => id);
   const isMatchingTag = (tagId) => tagIds.includes(tagId);
-  const isPhoneTerm = PHONE_TERM_PATTERN.test(term.text);
+  const hasMatchingTags = tagIds.length > 0;
+  const isPhoneTerm = PHONE_TERM_PATTERN.test(text);
   return (entry) =>
     isInText(entry.words) ||
-    (tagIds.length > 0 && entry.contact.tagIds.some(isMatchingTag)) ||
-    (isPhoneTerm && entry.digits.includes(term.text));
+    (hasMatchingTags && entry.contact.tagIds.some(isMatchingTag)) ||
+    (isPhoneTerm && entry.digits.includes(text));
 }
 
-function selectMatches(entries, matchers, phoneQueries = []) {
-  const matches = matchers.reduce((remaining, isMatch) => remaining.filter(isMatch), entries);
-  if (phoneQueries.length === 0) return matches;
-  const textMatches = new Set(matches);
-  return entries.filter(
-    (entry) =>
-      textMatches.has(entry) || phoneQueries.some((digits) => entry.digits.includes(digits)),
-  );
-}
+/** Returns a predicate that is true if all of `predicates` are. One predicate gains no wrapper. */
+const combinePredicates = ([first = () => true, ...others]) =>
+  others.reduce((combined, next) => (value) => combined(value) && next(value), first);
 
-/** Returns the contacts of `entries` whose names `hasName` accepts, and then the others. */
-function partitionByName(entries, hasName) {
-  const [accepted, rejected] = [[], []];
-  for (let index = 0; index < entries.length; index += 1) {
-    const { names, contact } = entries[index];
-    (hasName(names) ? accepted : rejected).push(contact);
+/** Returns the contacts of the entries that `isMatch` accepts, split by `hasName`. */
+function rankMatches(entries, isMatch, hasName) {
+  const [names, others] = [[], []];
+  for (let index = 0, { length } = entries; index < length; index += 1) {
+    const entry = entries[index];
+    if (isMatch(entry)) (hasName(entry.names) ? names : others).push(entry.contact);
   }
-  return [accepted, rejected];
+  return { names, others };
 }
 
 function selectTypoMatches(entries, terms, tags, exactMatches) {
@@ -44,12 +40,24 @@ function selectTypoMatches(entries, terms, tags, exactMatches) {
     if (term.isNearlyIn === term.isIn) return isMatch;
     return (entry) => isMatch(entry) || entry.joinedNames.includes(term.text);
   });
-  const typoMatches = selectMatches(entries, matchers).filter(
-    (entry) => !exactMatches.includes(entry),
-  );
   const hasName = (names) => terms.some((term) => term.isNearlyIn(names));
-  const [names, others] = partitionByName(typoMatches, hasName);
-  return names.concat(others);
+  const { names, others } = rankMatches(entries, combinePredicates(matchers), hasName);
+  return [...names, ...others].filter((contact) => !exactMatches.includes(contact));
+}
+
+function createQueryMatcher(query, terms, tags) {
+  const hasTerms = combinePredicates(
+    terms.map((term) => createEntryMatcher(term, term.isIn, tags)),
+  );
+  const phoneQueries = getPhoneQueries(query);
+  if (phoneQueries.length === 0) return hasTerms;
+  return (entry) => hasTerms(entry) || phoneQueries.some((digits) => entry.digits.includes(digits));
+}
+
+function createNameMatcher({ text }) {
+  // Chinese, Japanese and Korean names have no spaces between their parts.
+  const nameStart = text < '\u1100' ? ` ${text}` : text;
+  return (names) => names.includes(nameStart);
 }
 
 /**
@@ -60,18 +68,14 @@ function selectTypoMatches(entries, terms, tags, exactMatches) {
 export function searchContacts(contacts, query, tags = []) {
   const terms = parseSearchTerms(query);
   const entries = listSearchEntries(contacts);
-  const matchers = terms.map((term) => createEntryMatcher(term, term.isIn, tags));
-  const matches = selectMatches(entries, matchers, getPhoneQueries(query));
-  // Chinese, Japanese and Korean names have no spaces between their parts.
-  const nameStarts = terms.map(({ text }) => (text < '\u1100' ? ` ${text}` : text));
-  const hasName =
-    nameStarts.length === 1
-      ? (text) => text.includes(nameStarts[0])
-      : (text) => nameStarts.every((nameStart) => text.includes(nameStart));
-  const [names, others] = partitionByName(matches, hasName);
+  const { names, others } = rankMatches(
+    entries,
+    createQueryMatcher(query, terms, tags),
+    combinePredicates(terms.map(createNameMatcher)),
+  );
   const mayHaveTypo =
-    matches.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
+    names.length + others.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
     terms.some((term) => term.isNearlyIn !== term.isIn);
-  const similar = mayHaveTypo ? selectTypoMatches(entries, terms, tags, matches) : [];
+  const similar = mayHaveTypo ? selectTypoMatches(entries, terms, tags, [...names, ...others]) : [];
   return { names, others, similar };
 }
