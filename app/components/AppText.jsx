@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { interFamilies, textStyles } from '../theme/tokens';
+import { interFamilies, MAX_FONT_SCALE, textStyles } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
-const MAX_FONT_SCALE = 2;
 // Titles grow less than body text, as in the system's own text styles.
 const MAX_SCALED_FONT_SIZE = 33;
 

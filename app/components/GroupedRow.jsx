@@ -7,20 +7,31 @@ const TopDivider = memo(function TopDivider({ inset }) {
   return <View className="absolute right-0 top-0 h-px bg-divider" style={{ left: inset }} />;
 });
 
-/** One row of a virtualized list's rounded group, with a divider above all but the first. */
-const GroupedRow = ({ isFirst, isLast, dividerInset, className, children, ...viewProps }) => (
-  <View
+/**
+ * One row of a virtualized list's rounded group, with a divider above all but the first. `Container`
+ * may be a Touchable, which saves a view in a row that is one control.
+ */
+const GroupedRow = ({
+  Container = View,
+  isFirst,
+  isLast,
+  dividerInset,
+  className,
+  children,
+  ...containerProps
+}) => (
+  <Container
     className={clsx(
       'overflow-hidden bg-surface',
       isFirst && 'rounded-t-surface',
       isLast && 'rounded-b-surface',
       className,
     )}
-    {...viewProps}
+    {...containerProps}
   >
     {!isFirst && <TopDivider inset={dividerInset} />}
     {children}
-  </View>
+  </Container>
 );
 
 export default GroupedRow;

@@ -1,11 +1,12 @@
 /** @jsxImportSource react */
 // Every keystroke of a search renders this for each row, so it skips NativeWind's wrappers.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTagPalette } from '../hooks/useTagPalette';
-import AppText from './AppText';
+import { Text, View } from 'react-native';
+import { getTagColor } from '../contacts/tagColors';
+import { createTagColorStyles } from '../theme/createThemedStyles';
+import { MAX_FONT_SCALE, textStyles } from '../theme/tokens';
 
-const styles = StyleSheet.create({
+const useStyles = createTagColorStyles(({ fill, text, dot }) => ({
   chip: {
     minHeight: 22,
     maxWidth: '100%',
@@ -14,20 +15,20 @@ const styles = StyleSheet.create({
     gap: 6,
     borderRadius: 9999,
     paddingHorizontal: 8,
+    backgroundColor: fill,
   },
-  dot: { width: 6, height: 6, borderRadius: 3 },
-  name: { flexShrink: 1 },
-});
+  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: dot },
+  name: { ...textStyles.tag, flexShrink: 1, color: text },
+}));
 
 const TagChip = ({ tag }) => {
-  const getTagPalette = useTagPalette();
-  const { dot, fill, text } = getTagPalette(tag);
+  const styles = useStyles(getTagColor(tag.color).name);
   return (
-    <View testID="tag-chip" style={[styles.chip, { backgroundColor: fill }]}>
-      <View style={[styles.dot, { backgroundColor: dot }]} />
-      <AppText variant="tag" numberOfLines={1} style={[styles.name, { color: text }]}>
+    <View testID="tag-chip" style={styles.chip}>
+      <View style={styles.dot} />
+      <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
         {tag.name}
-      </AppText>
+      </Text>
     </View>
   );
 };

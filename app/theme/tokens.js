@@ -29,4 +29,6 @@ export const textStyles = {
   tab: defineTextStyle(11, 16, 'medium'),
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const durationsMs = { dialog: 180, transition: 220, snackbar: 4000 };

@@ -15,6 +15,7 @@ import ContactThumbnail from './ContactThumbnail';
 
 const TEXT_INSET = 86;
 const NEXT_STEP_TEXT_INSET = 48;
+const SELECTING_THUMBNAIL_STYLE = { left: 48 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 /** `isSelected` is undefined outside the selection mode. With `showsNextStep` the next step leads. */
@@ -40,17 +41,18 @@ const ContactRow = ({
   const dateText = contact.followUpOn && formatDueDate(contact.followUpOn, today);
   const isSelecting = isSelected !== undefined;
   const hasDoneButton = showsNextStep && !isSelecting;
+  const thumbnailPadding = isSelecting ? 'pl-[120px]' : 'pl-[86px]';
   const texts = showsNextStep
     ? { title: nextStep, subtitle: joinNonEmpty([name, subtitle], ' · '), dueText: dateText }
     : { title: name, subtitle, dueText: nextStep && dateText, nextStep: contact.followUpNote };
 
   return (
-    <GroupedRow
-      isFirst={isFirst}
-      isLast={isLast}
-      dividerInset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET}
-    >
-      <Touchable
+    <>
+      <GroupedRow
+        Container={Touchable}
+        isFirst={isFirst}
+        isLast={isLast}
+        dividerInset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         label={joinNonEmpty(
@@ -62,17 +64,24 @@ const ContactRow = ({
         onPress={() => onPress(contact.id)}
         onLongPress={() => onLongPress(contact.id)}
         className={clsx(
-          'min-h-[60px] flex-row items-center gap-3 py-2 pr-3.5',
-          hasDoneButton ? 'pl-12' : 'pl-3.5',
+          'min-h-[60px] justify-center py-2 pr-3.5',
+          showsNextStep ? 'pl-12' : thumbnailPadding,
         )}
       >
         {isSelecting && (
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            color={isSelected ? 'accent' : 'muted'}
+          <View className="absolute left-3.5">
+            <Icon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              color={isSelected ? 'accent' : 'muted'}
+            />
+          </View>
+        )}
+        {!showsNextStep && (
+          <ContactThumbnail
+            contact={contact}
+            style={isSelecting ? SELECTING_THUMBNAIL_STYLE : null}
           />
         )}
-        {!showsNextStep && <ContactThumbnail contact={contact} />}
         <ContactRowText
           {...texts}
           contact={contact}
@@ -80,13 +89,13 @@ const ContactRow = ({
           isDue={isFollowUpDue(contact, today)}
           isSimilar={isSimilar}
         />
-      </Touchable>
+      </GroupedRow>
       {hasDoneButton && (
         <View className="absolute bottom-0 left-0.5 top-0 justify-center">
           <NextStepDoneButton contact={contact} label={`Done: ${nextStep}, ${name}`} />
         </View>
       )}
-    </GroupedRow>
+    </>
   );
 };
 

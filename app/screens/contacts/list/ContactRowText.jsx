@@ -1,12 +1,13 @@
 /** @jsxImportSource react */
 // Every keystroke of a search renders this for each row, so it skips NativeWind's wrappers.
 import { createContext, memo, useContext } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import TagChipList from '../../../components/TagChipList';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { useTheme } from '../../../theme/useTheme';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { MAX_FONT_SCALE, textStyles } from '../../../theme/tokens';
 import { joinNonEmpty } from '../../../utils/text';
 
 /**
@@ -17,8 +18,10 @@ export const MatchDescriberContext = createContext(null);
 
 const MAX_TAG_COUNT = 3;
 
-const styles = StyleSheet.create({
-  column: { flex: 1 },
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  title: { ...textStyles.rowTitle, color: colors.ink },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   titleBesideDate: { maxWidth: '64%', flexShrink: 0 },
   dueRow: { minWidth: 0, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
@@ -30,9 +33,10 @@ const styles = StyleSheet.create({
     columnGap: 6,
     rowGap: 2,
   },
-  subtitle: { maxWidth: '100%', paddingRight: 2 },
-  matchedLine: { marginTop: 2 },
-});
+  subtitle: { ...textStyles.subtitle, maxWidth: '100%', paddingRight: 2, color: colors.secondary },
+  matchedLine: { ...textStyles.metadata, marginTop: 2, color: colors.secondary },
+  highlight: { color: colors.accentStrong, backgroundColor: colors.accentSoft },
+}));
 
 /** `nextStep` shortens before `title` does. */
 const ContactRowText = ({
@@ -45,16 +49,15 @@ const ContactRowText = ({
   isDue,
   isSimilar,
 }) => {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const isNarrow = useIsNarrow();
   const describeMatch = useContext(MatchDescriberContext);
   const match = describeMatch?.(contact, { title, subtitle, tags, isSimilar });
   const dueColor = isDue ? 'accent' : 'secondary';
-  const highlightStyle = { color: colors.accentStrong, backgroundColor: colors.accentSoft };
   const renderRuns = (runs) =>
     runs?.map(({ text, isMatch }, index) =>
       isMatch ? (
-        <Text key={index} style={highlightStyle}>
+        <Text key={index} style={styles.highlight}>
           {text}
         </Text>
       ) : (
@@ -62,17 +65,13 @@ const ContactRowText = ({
       ),
     );
   const titleText = (
-    <AppText
-      variant="rowTitle"
-      numberOfLines={1}
-      style={dueText && !isNarrow ? styles.titleBesideDate : null}
-    >
+    <Text {...LINE_PROPS} style={[styles.title, dueText && !isNarrow && styles.titleBesideDate]}>
       {renderRuns(match?.title) ?? title}
-    </AppText>
+    </Text>
   );
 
   return (
-    <View style={styles.column}>
+    <>
       {dueText ? (
         <View style={isNarrow ? null : styles.titleRow}>
           {titleText}
@@ -94,19 +93,19 @@ const ContactRowText = ({
       )}
       <View style={styles.subtitleRow}>
         {Boolean(subtitle) && (
-          <AppText variant="subtitle" color="secondary" numberOfLines={1} style={styles.subtitle}>
+          <Text {...LINE_PROPS} style={styles.subtitle}>
             {renderRuns(match?.subtitle) ?? subtitle}
-          </AppText>
+          </Text>
         )}
         <TagChipList tags={tags} maxCount={MAX_TAG_COUNT} />
       </View>
       {match?.line && (
-        <AppText variant="metadata" color="secondary" numberOfLines={1} style={styles.matchedLine}>
+        <Text {...LINE_PROPS} style={styles.matchedLine}>
           {`${match.line.label}: `}
           {renderRuns(match.line.runs)}
-        </AppText>
+        </Text>
       )}
-    </View>
+    </>
   );
 };
 

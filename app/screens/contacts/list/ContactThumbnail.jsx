@@ -1,48 +1,64 @@
 /** @jsxImportSource react */
 // Every keystroke of a search renders this for each row, so it skips NativeWind's wrappers.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
+import { Text, View } from 'react-native';
 import Photo from '../../../components/Photo';
 import { getDisplayName } from '../../../contacts/displayName';
 import { TAG_COLORS } from '../../../contacts/tagColors';
 import { useStoredImageSource } from '../../../hooks/useStoredImageSource';
-import { useTheme } from '../../../theme/useTheme';
+import { createTagColorStyles, createThemedStyles } from '../../../theme/createThemedStyles';
+import { interFamilies, textStyles } from '../../../theme/tokens';
 import { getInitials, hashText } from '../../../utils/text';
 
-const CORNER_RADIUS = 5;
-const styles = StyleSheet.create({
-  frame: {
-    width: 60,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
+// Without `top`, the row centers each layer. A wrapping view would slow every keystroke.
+const FRAME_STYLE = { position: 'absolute', left: 14, width: 60, height: 36, borderRadius: 5 };
+
+const useInitialsStyles = createTagColorStyles(({ fill, text }) => ({
+  initials: {
+    ...FRAME_STYLE,
+    ...textStyles.label,
+    fontFamily: interFamilies.bold,
+    lineHeight: FRAME_STYLE.height,
+    textAlign: 'center',
     overflow: 'hidden',
-    borderRadius: CORNER_RADIUS,
+    color: text,
+    backgroundColor: fill,
   },
-  outline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: CORNER_RADIUS },
-});
+}));
+const useImageStyles = createThemedStyles(({ colors, shadows }) => ({
+  image: FRAME_STYLE,
+  outline: {
+    ...FRAME_STYLE,
+    borderWidth: 1,
+    borderColor: colors.imageOutline,
+    boxShadow: shadows.thumbnail,
+  },
+}));
 
 const selectColorName = (initials) => TAG_COLORS[hashText(initials) % TAG_COLORS.length].name;
 
-/** The card image, over initials that also show when its file is missing. */
-const ContactThumbnail = ({ contact }) => {
-  const { colors, shadows, tagColors } = useTheme();
-  const initials = getInitials(getDisplayName(contact));
-  const { fill, text } = tagColors[selectColorName(initials)];
+const CardThumbnail = ({ contact, style }) => {
+  const styles = useImageStyles();
   const source = useStoredImageSource(contact.cardImageUri);
   return (
-    <View
-      style={[styles.frame, { backgroundColor: fill }, source && { boxShadow: shadows.thumbnail }]}
-    >
-      <AppText variant="label" weight="bold" style={{ color: text }} allowFontScaling={false}>
+    <>
+      <Photo source={source} recyclingKey={contact.id} style={[styles.image, style]} />
+      <View style={[styles.outline, style]} />
+    </>
+  );
+};
+
+/** The card image, over initials that also show when its file is missing. `style` may move it. */
+const ContactThumbnail = ({ contact, style }) => {
+  const initials = getInitials(getDisplayName(contact));
+  const styles = useInitialsStyles(selectColorName(initials));
+  return (
+    <>
+      <Text allowFontScaling={false} style={[styles.initials, style]}>
         {initials}
-      </AppText>
-      {source && (
-        <Photo source={source} recyclingKey={contact.id} style={StyleSheet.absoluteFill} />
-      )}
-      {source && <View style={[styles.outline, { borderColor: colors.imageOutline }]} />}
-    </View>
+      </Text>
+      {contact.cardImageUri && <CardThumbnail contact={contact} style={style} />}
+    </>
   );
 };
 

@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import UnreadableRecordsNotice from '../../../components/UnreadableRecordsNotice';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useFocusedStore } from '../../../hooks/useFocusedStore';
 import { countCards, listBatchCards } from '../../../scanning/batch/batchCards';
 import { formatCount } from '../../../utils/text';
 import InterruptedImportNotice from '../../scanner/batch/InterruptedImportNotice';
@@ -21,7 +22,7 @@ const ListNotices = () => {
     Boolean(state.settings.captureImport?.isInterrupted),
   );
   const hasUnreadableRecords = useAppStore((state) => state.unreadableRecordCount > 0);
-  const overdueChangeCount = useAppStore(countOverdueChanges);
+  const overdueChangeCount = useFocusedStore(countOverdueChanges);
   const contactImport = useAppStore((state) => state.settings.contactImport);
   const notices = [
     cardCount,

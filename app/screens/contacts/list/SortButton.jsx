@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
@@ -45,4 +46,4 @@ const SortButton = () => {
   );
 };
 
-export default SortButton;
+export default memo(SortButton);
