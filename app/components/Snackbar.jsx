@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
@@ -10,10 +11,11 @@ const HEADER_CLEARANCE = 76;
 const BOTTOM_MARGIN = 12;
 
 /**
- * A result shows above the bottom `clearance` points, and an error at the top, where the keyboard
+ * A result shows above the height in `clearanceStore`, and an error at the top, where the keyboard
  * cannot cover it. A tap dismisses an error. `action` is { label, onPress }.
  */
-const Snackbar = ({ text, isError, action, clearance, onDismiss }) => {
+const Snackbar = ({ text, isError, action, clearanceStore, onDismiss }) => {
+  const clearance = useStore(clearanceStore);
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);

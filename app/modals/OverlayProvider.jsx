@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { createStore } from 'zustand';
 import Snackbar from '../components/Snackbar';
 import { OverlayContext } from '../hooks/useOverlays';
 import { SnackbarClearanceContext } from '../hooks/useSnackbarClearance';
@@ -19,7 +20,8 @@ let nextDialogKey = 0;
 const OverlayProvider = ({ children }) => {
   const [dialogs, setDialogs] = useState([]);
   const [snackbar, setSnackbar] = useState(null);
-  const [clearance, setClearance] = useState(0);
+  // A store, so that a screen change renders nothing here while no snackbar is showing.
+  const [clearanceStore] = useState(() => createStore(() => 0));
 
   const overlays = useMemo(() => {
     function openDialog(Component, props) {
@@ -82,7 +84,9 @@ const OverlayProvider = ({ children }) => {
   return (
     <OverlayContext value={overlays}>
       <View collapsable={false} aria-hidden={dialogs.length > 0} className="flex-1">
-        <SnackbarClearanceContext value={setClearance}>{children}</SnackbarClearanceContext>
+        <SnackbarClearanceContext value={clearanceStore.setState}>
+          {children}
+        </SnackbarClearanceContext>
       </View>
       <DialogLayerContext value>
         {dialogs.map(({ key, element }, index) => (
@@ -97,7 +101,11 @@ const OverlayProvider = ({ children }) => {
         ))}
       </DialogLayerContext>
       {snackbar && (
-        <Snackbar {...snackbar} clearance={clearance} onDismiss={overlays.dismissSnackbar} />
+        <Snackbar
+          {...snackbar}
+          clearanceStore={clearanceStore}
+          onDismiss={overlays.dismissSnackbar}
+        />
       )}
     </OverlayContext>
   );
