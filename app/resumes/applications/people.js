@@ -1,29 +1,24 @@
-import { getDomain, getDomainWithoutSuffix } from 'tldts';
+import { getDomain } from 'tldts';
 import { parseWebsite } from '../../contacts/links';
 import { getCompanyKey, isWebmailDomain } from '../../contacts/organizations';
-import { memoizeByObject } from '../../utils/memoize';
-import { foldText, splitFoldedWords } from '../../utils/text';
+import { memoize, memoizeByObject } from '../../utils/memoize';
+import { foldText, NON_ASCII_PATTERN, splitFoldedWords } from '../../utils/text';
 
 const MIN_DOMAIN_STEM_LENGTH = 4;
 
 const removeConjunction = (company) => company.replace(/ and /gi, ' & ');
-const getEmployerKey = (company) => getCompanyKey(removeConjunction(company));
+const getEmployerKey = memoize((company) => getCompanyKey(removeConjunction(company)));
+const joinFoldedWords = (text) => splitFoldedWords(text).join('');
 
-function getDomainKey(host) {
-  const domain = getDomain(host);
-  if (!domain || isWebmailDomain(domain)) return '';
-  return splitFoldedWords(getDomainWithoutSuffix(host)).join('');
-}
-
-/** One cache entry for the list, because an entry per contact costs more than its text. */
-const listEmployerTexts = memoizeByObject((contacts) =>
-  contacts.map(({ company, emails }) => foldText(`${removeConjunction(company)} ${emails.join()}`)),
-);
-
-const getContactKeys = memoizeByObject(({ company, emails }) => {
-  const domainKeys = emails.map((email) => getDomainKey(email.trim().split('@').at(-1)));
-  return [getEmployerKey(company), ...domainKeys].filter(Boolean);
+/** The list of public suffixes is slow to load, and a host of two labels does not need it. */
+const getDomainKey = memoize((host) => {
+  const domain = host.split('.').length === 2 ? host : getDomain(host);
+  return domain && !isWebmailDomain(domain) ? joinFoldedWords(domain.split('.')[0]) : '';
 });
+const getEmailKey = (email) => getDomainKey(email.trim().split('@').at(-1));
+
+const listContactKeys = ({ company, emails }) =>
+  [getEmployerKey(company), ...emails.map(getEmailKey)].filter(Boolean);
 
 /** Every key of an application starts with these letters, and testing them needs no domain list. */
 const getKeyPrefix = memoizeByObject(({ company }) =>
@@ -33,24 +28,35 @@ const getKeyPrefix = memoizeByObject(({ company }) =>
 /** The link's domain counts only if it resembles the company, since most links go to job boards. */
 function getApplicationKeys({ company, link }) {
   const companyKey = getEmployerKey(company);
-  const host = parseWebsite(link)?.host;
-  const linkKey = host ? getDomainKey(host) : '';
-  const isOwnDomain =
-    Math.min(linkKey.length, companyKey.length) >= MIN_DOMAIN_STEM_LENGTH &&
-    (companyKey.startsWith(linkKey) || linkKey.startsWith(companyKey));
-  return [companyKey, isOwnDomain && linkKey].filter(Boolean);
+  const isVariant = (key) =>
+    key !== companyKey &&
+    Math.min(key.length, companyKey.length) >= MIN_DOMAIN_STEM_LENGTH &&
+    (companyKey.startsWith(key) || key.startsWith(companyKey));
+  const host = parseWebsite(link)?.host ?? '';
+  const linkKeys = host.split('.').map(joinFoldedWords).filter(isVariant);
+  return [companyKey, ...linkKeys.filter((key) => key === getDomainKey(host))].filter(Boolean);
+}
+
+/** Returns the contacts whose company or emails hold `keyPrefix`. Only non-ASCII text is folded. */
+function findCandidates(contacts, keyPrefix) {
+  const prefixPattern = new RegExp([...keyPrefix].join('(?:\\W|and)*'), 'i');
+  const hasPrefix = (text) =>
+    prefixPattern.test(NON_ASCII_PATTERN.test(text) ? foldText(text) : text);
+  return contacts.filter(({ company, emails }) => hasPrefix(company) || emails.some(hasPrefix));
 }
 
 /** Returns the contacts whose company or email domain is that of `application`. */
 export function findColleagues(application, contacts) {
   const prefix = getKeyPrefix(application);
   if (!prefix) return [];
-  const prefixPattern = new RegExp([...prefix].join('\\W*'));
-  const employerTexts = listEmployerTexts(contacts);
-  const candidates = contacts.filter((_, index) => prefixPattern.test(employerTexts[index]));
+  const candidates = findCandidates(contacts, prefix);
   if (candidates.length === 0) return [];
   const keys = getApplicationKeys(application);
-  return candidates.filter((contact) => getContactKeys(contact).some((key) => keys.includes(key)));
+  return candidates.filter(
+    ({ company, emails }) =>
+      keys.includes(getEmployerKey(company)) ||
+      emails.some((email) => keys.includes(getEmailKey(email))),
+  );
 }
 
 /** Returns the colleagues that the user has not unlinked, and the contacts that the user linked. */
@@ -77,7 +83,9 @@ function indexIdsByKey(contacts, getKeys) {
 export function findLinkedApplications(applications, contacts) {
   if (applications.length === 0) return [];
   const contactIds = new Set(contacts.map(({ id }) => id));
-  const employerText = splitFoldedWords(listEmployerTexts(contacts).join(' ')).join('');
+  const employerText = joinFoldedWords(
+    contacts.map(({ company, emails }) => `${removeConjunction(company)} ${emails}`).join(' '),
+  );
   let idsByCompanyKey;
   let idsByKey;
   return applications.filter((application) => {
@@ -88,7 +96,7 @@ export function findLinkedApplications(applications, contacts) {
     idsByCompanyKey ??= indexIdsByKey(contacts, ({ company }) => [getEmployerKey(company)]);
     const companyKey = getEmployerKey(application.company);
     if (companyKey && idsByCompanyKey.get(companyKey)?.some(isLinked)) return true;
-    idsByKey ??= indexIdsByKey(contacts, getContactKeys);
+    idsByKey ??= indexIdsByKey(contacts, listContactKeys);
     return getApplicationKeys(application).some((key) => idsByKey.get(key)?.some(isLinked));
   });
 }
