@@ -13,20 +13,23 @@ export function sampleDetailPoints(detailIndices, width, maxCount = DEFAULT_POIN
     .map((index) => getPixelPoint(index, width));
 }
 
-/** Counts the `points` that are clearly inside and clearly outside the clockwise `corners`. */
+/**
+ * Counts the `points` that are clearly inside and clearly outside the clockwise `corners`. It runs
+ * for every candidate outline, so it inlines `getOffset`.
+ */
 export function countPoints(corners, points) {
-  const [top, right, bottom, left] = createSideLines(corners);
+  const sides = createSideLines(corners);
   let insideCount = 0;
   let outsideCount = 0;
   for (let index = 0; index < points.length; index += 1) {
     const x = points[index][0];
     const y = points[index][1];
-    const depth = Math.min(
-      getOffset(top, x, y),
-      getOffset(right, x, y),
-      getOffset(bottom, x, y),
-      getOffset(left, x, y),
-    );
+    let depth = Infinity;
+    for (let sideIndex = 0; sideIndex < 4 && depth >= -OUTLINE_MARGIN; sideIndex += 1) {
+      const side = sides[sideIndex];
+      const offset = (y - side.y) * side.directionX - (x - side.x) * side.directionY;
+      if (offset < depth) depth = offset;
+    }
     if (depth > OUTLINE_MARGIN) insideCount += 1;
     else if (depth < -OUTLINE_MARGIN) outsideCount += 1;
   }

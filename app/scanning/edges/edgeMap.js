@@ -1,5 +1,3 @@
-import { BYTES_PER_PIXEL } from '../pixelFormat';
-
 /** Color difference across two pixels, in 8-bit levels per channel, below which there is no edge. */
 const MIN_EDGE_STRENGTH = 4;
 export const CHANNEL_COUNT = 3;
@@ -13,8 +11,7 @@ const SIGNIFICANT_COLOR_BITS = 0xfcfcfc;
  * pixel their `energies` and the index step that crosses the edge. This loop visits every pixel, so
  * it reads packed colors and unrolls the three channels.
  */
-function findGradients({ data, width, height }) {
-  const colors = new Int32Array(data.buffer, data.byteOffset, width * height);
+function findGradients(colors, width, height) {
   const indices = [];
   const energies = new Int32Array(width * height);
   const crossSteps = new Int16Array(width * height);
@@ -43,25 +40,33 @@ function findGradients({ data, width, height }) {
   return { indices, energies, crossSteps };
 }
 
-/** Stores the orientation of the Sobel color structure tensor at `index`. */
-function storeOrientation({ data, width, cosines, sines }, index) {
-  const stride = width * BYTES_PER_PIXEL;
-  const start = index * BYTES_PER_PIXEL;
-  let cosine = 0;
-  let sine = 0;
-  for (let offset = start; offset < start + CHANNEL_COUNT; offset += 1) {
-    const above = offset - stride;
-    const below = offset + stride;
-    const falling = data[below + 4] - data[above - 4];
-    const rising = data[above + 4] - data[below - 4];
-    const gradientX = falling + rising + 2 * (data[offset + 4] - data[offset - 4]);
-    const gradientY = falling - rising + 2 * (data[below] - data[above]);
-    cosine += gradientY * gradientY - gradientX * gradientX;
-    sine -= 2 * gradientX * gradientY;
+/** Stores the orientation of the Sobel color structure tensor at each of the `indices` of `edgeMap`. */
+function storeOrientations({ width, indices, cosines, sines }, colors) {
+  for (let member = 0; member < indices.length; member += 1) {
+    const index = indices[member];
+    const aboveLeft = colors[index - width - 1];
+    const above = colors[index - width];
+    const aboveRight = colors[index - width + 1];
+    const left = colors[index - 1];
+    const right = colors[index + 1];
+    const belowLeft = colors[index + width - 1];
+    const below = colors[index + width];
+    const belowRight = colors[index + width + 1];
+    let cosine = 0;
+    let sine = 0;
+    for (let shift = 0; shift < 24; shift += 8) {
+      const mask = 0xff << shift;
+      const falling = (belowRight & mask) - (aboveLeft & mask);
+      const rising = (aboveRight & mask) - (belowLeft & mask);
+      const gradientX = (falling + rising + 2 * ((right & mask) - (left & mask))) >> shift;
+      const gradientY = (falling - rising + 2 * ((below & mask) - (above & mask))) >> shift;
+      cosine += gradientY * gradientY - gradientX * gradientX;
+      sine -= 2 * gradientX * gradientY;
+    }
+    const norm = Math.sqrt(cosine * cosine + sine * sine) || 1;
+    cosines[index] = cosine / norm;
+    sines[index] = sine / norm;
   }
-  const norm = Math.sqrt(cosine * cosine + sine * sine) || 1;
-  cosines[index] = cosine / norm;
-  sines[index] = sine / norm;
 }
 
 /**
@@ -74,25 +79,21 @@ function storeOrientation({ data, width, cosines, sines }, index) {
 export function computeEdgeMap(pixels) {
   const { data, width, height } = pixels;
   const pixelCount = width * height;
-  const { indices, energies, crossSteps } = findGradients(pixels);
-  const edgeMap = {
-    data,
-    width,
-    height,
-    indices: [],
-    strengths: new Uint16Array(pixelCount),
-    cosines: new Float32Array(pixelCount),
-    sines: new Float32Array(pixelCount),
-  };
-  for (let member = 0; member < indices.length; member += 1) {
-    const index = indices[member];
+  const colors = new Int32Array(data.buffer, data.byteOffset, pixelCount);
+  const { indices: gradientIndices, energies, crossSteps } = findGradients(colors, width, height);
+  const indices = [];
+  const strengths = new Uint16Array(pixelCount);
+  for (let member = 0; member < gradientIndices.length; member += 1) {
+    const index = gradientIndices[member];
     const energy = energies[index];
     const step = crossSteps[index];
     if (energy <= energies[index - step] || energy < energies[index + step]) continue;
-    edgeMap.indices.push(index);
-    edgeMap.strengths[index] = Math.sqrt(energy / CHANNEL_COUNT);
-    storeOrientation(edgeMap, index);
+    indices.push(index);
+    strengths[index] = Math.floor(Math.sqrt(energy / CHANNEL_COUNT));
   }
+  const [cosines, sines] = [new Float32Array(pixelCount), new Float32Array(pixelCount)];
+  const edgeMap = { data, width, height, indices, strengths, cosines, sines };
+  storeOrientations(edgeMap, colors);
   return edgeMap;
 }
 

@@ -18,12 +18,14 @@ const MAX_HULL_EDGE_SINE = 0.2;
 /** Groups the pixels at `indices` whose cells of a grid touch. Returns lists of pixel indexes. */
 function groupPixels(indices, { width, height }, cellSize) {
   const columnCount = Math.ceil(width / cellSize) + 2;
-  const getCell = (index) =>
-    (Math.floor(index / width / cellSize) + 1) * columnCount +
-    Math.floor((index % width) / cellSize) +
-    1;
   const steps = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * columnCount + column));
-  const cells = indices.map(getCell);
+  const cells = indices.map((index) => {
+    const x = index % width;
+    const y = (index - x) / width;
+    return (
+      ((y - (y % cellSize)) / cellSize + 1) * columnCount + (x - (x % cellSize)) / cellSize + 1
+    );
+  });
   // 0 for an empty cell, -1 for one that is not yet visited, or else its cluster's index plus 1.
   const labels = new Int32Array(columnCount * (Math.ceil(height / cellSize) + 2));
   for (const cell of cells) labels[cell] = -1;
@@ -46,28 +48,31 @@ function groupPixels(indices, { width, height }, cellSize) {
   return clusters;
 }
 
+// Destructuring would cost more than the arithmetic without a JIT.
+const isClockwise = (first, second, third) =>
+  (second[0] - first[0]) * (third[1] - first[1]) > (second[1] - first[1]) * (third[0] - first[0]);
+
 /** Returns one half of the convex hull of sorted `points`, without its last point. */
 function findHullChain(points) {
   const chain = [];
-  const isClockwise = ([x0, y0], [x1, y1], [x2, y2]) =>
-    (x1 - x0) * (y2 - y0) > (y1 - y0) * (x2 - x0);
-  for (const point of points) {
-    while (chain.length >= 2 && !isClockwise(chain.at(-2), chain.at(-1), point)) chain.pop();
-    chain.push(point);
-  }
-  return chain.slice(0, -1);
+  let length = 0;
+  points.forEach((point) => {
+    while (length >= 2 && !isClockwise(chain[length - 2], chain[length - 1], point)) length -= 1;
+    chain[length] = point;
+    length += 1;
+  });
+  return chain.slice(0, length - 1);
 }
 
 /** Returns the clockwise convex hull of the pixels at the ascending `indices`. */
 function findHull(indices, width) {
-  const getRow = (index) => Math.floor(index / width);
-  const rowEnds = indices
-    .filter(
-      (index, member) =>
-        getRow(indices[member - 1]) !== getRow(index) ||
-        getRow(indices[member + 1]) !== getRow(index),
-    )
-    .map((index) => getPixelPoint(index, width));
+  const rowEnds = [];
+  for (let member = 0; member < indices.length; member += 1) {
+    const x = indices[member] % width;
+    const rowStart = indices[member] - x;
+    const isInner = indices[member - 1] >= rowStart && indices[member + 1] < rowStart + width;
+    if (!isInner) rowEnds.push([x, rowStart / width]);
+  }
   return [...findHullChain(rowEnds), ...findHullChain(rowEnds.reverse())];
 }
 
