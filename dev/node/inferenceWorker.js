@@ -8,11 +8,11 @@ const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, mapValue(value)]));
 
 const OPERATIONS = {
-  async load({ modelPath }) {
-    sessionsByPath.set(
-      modelPath,
-      await InferenceSession.create(modelPath, { intraOpNumThreads: 1 }),
-    );
+  async load({ modelPath, threadCount }) {
+    // Idle threads would otherwise spin on the cores that the other workers need.
+    const extra = { session: { intra_op: { allow_spinning: '0' } } };
+    const options = { intraOpNumThreads: threadCount, extra };
+    sessionsByPath.set(modelPath, await InferenceSession.create(modelPath, options));
   },
   async run({ modelPath, inputs }) {
     const outputs = await sessionsByPath

@@ -33,6 +33,7 @@ function startWorker() {
     exitError ??= new Error('The inference thread has ended');
     pendingRequests.forEach(({ reject }) => reject(exitError));
   });
+  worker.unref();
 
   return {
     sendRequest: (operationName, parameters, inputSize = 0) =>
@@ -48,25 +49,29 @@ function startWorker() {
   };
 }
 
+function runOnIdlestWorker(workers, modelPath, inputs) {
+  const worker = workers.reduce((best, other) =>
+    other.getPendingInputSize() < best.getPendingInputSize() ? other : best,
+  );
+  const inputSize = sumBy(Object.values(inputs), ({ data }) => data.length);
+  return worker.sendRequest('run', { modelPath, inputs }, inputSize);
+}
+
 /**
  * onnxruntime-node blocks the JavaScript thread during a run, which onnxruntime-react-native does
- * not. This runtime has the same interface and runs the models on `threadCount` worker threads.
+ * not. This runtime has the same interface and runs the models on `threadCount` worker threads. The
+ * model at `serialModelPath` has one run at a time, so that run is split among as many threads.
  */
-export function createWorkerRuntime(threadCount) {
+export function createWorkerRuntime(threadCount, serialModelPath) {
   let workers = null;
-
-  function runModel(modelPath, inputs) {
-    const worker = workers.reduce((best, other) =>
-      other.getPendingInputSize() < best.getPendingInputSize() ? other : best,
-    );
-    const inputSize = sumBy(Object.values(inputs), ({ data }) => data.length);
-    return worker.sendRequest('run', { modelPath, inputs }, inputSize);
-  }
 
   async function createSession(modelPath) {
     workers ??= Array.from({ length: threadCount }, startWorker);
-    await Promise.all(workers.map((worker) => worker.sendRequest('load', { modelPath })));
-    return { run: (inputs) => runModel(modelPath, inputs) };
+    const isSerial = modelPath === serialModelPath;
+    const modelWorkers = isSerial ? workers.slice(0, 1) : workers;
+    const parameters = { modelPath, threadCount: isSerial ? threadCount : 1 };
+    await Promise.all(modelWorkers.map((worker) => worker.sendRequest('load', parameters)));
+    return { run: (inputs) => runOnIdlestWorker(modelWorkers, modelPath, inputs) };
   }
 
   return {
