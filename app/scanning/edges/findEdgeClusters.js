@@ -68,10 +68,9 @@ function findHullChain(points) {
 function findHull(indices, width) {
   const rowEnds = [];
   for (let member = 0; member < indices.length; member += 1) {
-    const x = indices[member] % width;
-    const rowStart = indices[member] - x;
+    const rowStart = indices[member] - (indices[member] % width);
     const isInner = indices[member - 1] >= rowStart && indices[member + 1] < rowStart + width;
-    if (!isInner) rowEnds.push([x, rowStart / width]);
+    if (!isInner) rowEnds.push(getPixelPoint(indices[member], width));
   }
   return [...findHullChain(rowEnds), ...findHullChain(rowEnds.reverse())];
 }
