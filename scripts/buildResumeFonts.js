@@ -46,10 +46,10 @@ function readFontFile(face) {
   );
 }
 
-/** Returns null for a character that the font lacks. */
+/** Returns 0 for a character that the font lacks. */
 function getAdvance(font, character) {
   const glyph = font.glyphForCodePoint(character.codePointAt(0));
-  return glyph.id === 0 ? null : Math.round((glyph.advanceWidth * UNITS_PER_EM) / font.unitsPerEm);
+  return glyph.id === 0 ? 0 : Math.round((glyph.advanceWidth * UNITS_PER_EM) / font.unitsPerEm);
 }
 
 function getOutline(font, character) {
@@ -65,7 +65,9 @@ async function buildResumeFonts() {
   for (const [name, face] of Object.entries({ ...FONT_FACES, ...CARD_ONLY_FACES })) {
     const source = await readFontFile(face);
     const font = parseFont(source);
-    metrics.advances[name] = [...CHARACTERS].map((character) => getAdvance(font, character));
+    const advances = [...CHARACTERS].map((character) => getAdvance(font, character));
+    // One code unit for each advance, because a string loads much faster than an array.
+    metrics.advances[name] = String.fromCharCode(...advances);
     if (name in CARD_ONLY_FACES) continue;
     const subset = await subsetFont(source, CHARACTERS, {
       targetFormat: 'woff2',

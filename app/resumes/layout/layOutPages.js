@@ -13,6 +13,7 @@ const YEAR_RANGE_PATTERN = /^\d{4} – \d{4}$/;
  */
 
 function getTextDirection(paragraph, pageDirection) {
+  if (pageDirection === 'ltr' && !hasRightToLeftText(paragraph)) return 'ltr';
   if (YEAR_RANGE_PATTERN.test(paragraph)) return pageDirection;
   const sample = pageDirection === 'rtl' ? paragraph : paragraph.match(FIRST_LETTER_PATTERN)?.[0];
   return hasRightToLeftText(sample ?? '') ? 'rtl' : 'ltr';

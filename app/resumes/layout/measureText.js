@@ -3,19 +3,13 @@ import { UNITS_PER_EM } from './fontFaces';
 
 // The phone's own fonts print these scripts, so each width, in em, is above the usual average.
 const FALLBACK_WIDTHS = [
-  [/[\p{Mn}\p{Cf}]/u, 0],
+  [/[\p{Mn}\p{Me}\p{Cf}]/u, 0],
   [/[\u0590-\u05ff]/, 0.6],
   [/[\u0600-\u06ff]/, 0.56],
   [/[\u0900-\u0aff\u0e00-\u0eff]/, 0.75],
   [/[\u2600-\u27bf\u{1f000}-\u{1faff}]/u, 1.3],
 ];
 const DEFAULT_FALLBACK_WIDTH = 1;
-
-// Every face lists its advances in the order of `characters`.
-const CHARACTER_INDEXES = new Map();
-for (const character of FONT_METRICS.characters) {
-  CHARACTER_INDEXES.set(character, CHARACTER_INDEXES.size);
-}
 
 function getFallbackWidth(character) {
   const [, width = DEFAULT_FALLBACK_WIDTH] =
@@ -25,10 +19,12 @@ function getFallbackWidth(character) {
 
 /** Returns the width of `text` in pixels. Kerning, which only large type has, is left out. */
 export function measureText(text, { face, size, letterSpacing }) {
+  // Each code unit of `advances` belongs to the character at the same index in `characters`.
+  const { characters } = FONT_METRICS;
   const advances = FONT_METRICS.advances[face];
   let unitCount = 0;
   for (const character of text) {
-    unitCount += advances[CHARACTER_INDEXES.get(character)] ?? getFallbackWidth(character);
+    unitCount += advances.charCodeAt(characters.indexOf(character)) || getFallbackWidth(character);
   }
   return (unitCount / UNITS_PER_EM + text.length * letterSpacing) * size;
 }
