@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { interFamilies, MAX_FONT_SCALE, textStyles } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
 
 // Titles grow less than body text, as in the system's own text styles.
 const MAX_SCALED_FONT_SIZE = 33;
@@ -12,10 +12,13 @@ const weightStyles = StyleSheet.create(
     Object.entries(interFamilies).map(([weight, fontFamily]) => [weight, { fontFamily }]),
   ),
 );
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
 
 /** `variant` is a key of textStyles, `color` of the theme's colors and `weight` of interFamilies. */
 const AppText = ({ variant = 'body', color = 'ink', weight, style, ...textProps }) => {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       // `false` omits NativeWind's wrapper component, which only a className needs.
@@ -24,7 +27,7 @@ const AppText = ({ variant = 'body', color = 'ink', weight, style, ...textProps 
         MAX_FONT_SCALE,
         MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize,
       )}
-      style={[variantStyles[variant], { color: colors[color] }, weightStyles[weight], style]}
+      style={[variantStyles[variant], colorStyles[color], weightStyles[weight], style]}
       {...textProps}
     />
   );

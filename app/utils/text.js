@@ -41,9 +41,9 @@ export function getInitials(name) {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
-/** Returns "1,200". */
-export function formatNumber(number) {
-  return number.toLocaleString('en-US');
+/** Returns "1,200" for the integer 1200. `toLocaleString` would build a formatter in each call. */
+export function formatNumber(integer) {
+  return String(integer).replace(/\B(?=(?:\d{3})+$)/g, ',');
 }
 
 /** Returns "1 contact" or "1,200 contacts". */
