@@ -6,7 +6,7 @@ import { CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from './card/dimensions';
 import { getCardContent } from './card/cardContent';
 import FrontFace from './card/FrontFace';
 import { layOutFace } from './layout/layOutFace';
-import { CARD_THEMES } from './themes';
+import { THEME_OPTIONS } from './themes';
 
 const FULL_SIZE = 240;
 const MAX_WINDOW_FRACTION = 0.3;
@@ -30,6 +30,9 @@ const CardStackIllustration = () => {
   const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   const sizeRatio = size / FULL_SIZE;
   const content = getCardContent({ ...createBlankCard(), ...EXAMPLE_FIELDS });
+  const renderFace = (theme) => (
+    <FrontFace theme={theme} layout={layOutFace(theme.arrange, content)} />
+  );
   return (
     <View aria-hidden className="rounded-full bg-accent-soft" style={{ width: size, height: size }}>
       {CARDS.map(({ themeId, x, y, rotation, scale }) => (
@@ -44,10 +47,7 @@ const CardStackIllustration = () => {
             transform: [{ rotate: rotation }, { scale: scale * sizeRatio }],
           }}
         >
-          <FrontFace
-            theme={CARD_THEMES[themeId]}
-            layout={layOutFace(CARD_THEMES[themeId].arrange, content)}
-          />
+          {renderFace(THEME_OPTIONS[themeId].getTheme())}
         </View>
       ))}
     </View>

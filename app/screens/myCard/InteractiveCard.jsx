@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { durationsMs } from '../../theme/tokens';
 import { joinNonEmpty } from '../../utils/text';
@@ -35,15 +35,21 @@ const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
   const canFlip = payload.status === 'ready';
   const { width, height, centerY } = isFlipped ? layout.back : layout.front;
 
-  const tapGesture = Gesture.Tap()
-    .withTestId('card-tap')
-    .enabled(canFlip)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .runOnJS(true)
-    .onStart(() => {
-      toggleSide();
-      learnGesture('flip');
-    });
+  const hasGroundShadow =
+    layout.isMeasured && layout.front.centerY - layout.front.height / 2 > MIN_GROUND_SHADOW_SPACE;
+
+  const gesture = useMemo(() => {
+    const tapGesture = Gesture.Tap()
+      .withTestId('card-tap')
+      .enabled(canFlip)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .runOnJS(true)
+      .onStart(() => {
+        toggleSide();
+        learnGesture('flip');
+      });
+    return Gesture.Race(panGesture, tapGesture);
+  }, [canFlip, learnGesture, panGesture, toggleSide]);
 
   return (
     <>
@@ -52,13 +58,13 @@ const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
         className="absolute inset-0 items-center"
         style={{ pointerEvents: 'none', opacity: layout.isMeasured ? 1 : 0 }}
       >
-        {layout.front.centerY - layout.front.height / 2 > MIN_GROUND_SHADOW_SPACE && (
-          <GroundShadow front={layout.front} motion={motion} />
-        )}
+        {hasGroundShadow && <GroundShadow front={layout.front} motion={motion} />}
         <AnimatedFace side="front" layout={layout} motion={motion} edgeColor={theme.edgeColor}>
-          <Animated.View key={theme.label} entering={FADE_IN}>
-            <FrontFace theme={theme} layout={frontLayout} />
-          </Animated.View>
+          <LayoutAnimationConfig skipEntering>
+            <Animated.View key={theme.id} entering={FADE_IN}>
+              <FrontFace theme={theme} layout={frontLayout} />
+            </Animated.View>
+          </LayoutAnimationConfig>
           {!isReduceMotionOn && (
             <Gloss horizontalTilt={horizontalTilt} verticalTilt={verticalTilt} />
           )}
@@ -69,7 +75,7 @@ const InteractiveCard = ({ face, payload, layout, flip, isReduceMotionOn }) => {
           </AnimatedFace>
         )}
       </View>
-      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           collapsable={false}

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
+import FontLoader from '../../components/FontLoader';
 import Photo from '../../components/Photo';
-import { useDisplayFonts } from '../../hooks/useDisplayFonts';
 import { useStoredImageSource } from '../../hooks/useStoredImageSource';
 import { FONT_FACES, getFontName, UNITS_PER_EM } from '../../resumes/layout/fontFaces';
 import { useTheme } from '../../theme/useTheme';
@@ -18,12 +18,11 @@ const SCREEN_FACES = { sourceSerif500: 'sourceSerif400' };
 
 const getFontFamily = ({ face }) => getFontName(FONT_FACES[SCREEN_FACES[face] ?? face]);
 
-const TextLine = ({ x, y, width, text, align, style }) => {
-  const isFontReady = useDisplayFonts([getFontFamily(style)]);
-  if (!isFontReady) return null;
+function renderText({ x, y, width, text, align, style }, index) {
   const [textAnchor, fraction] = ANCHORS[align];
   return (
     <Text
+      key={index}
       x={x + width * fraction}
       y={y}
       textAnchor={textAnchor}
@@ -35,14 +34,21 @@ const TextLine = ({ x, y, width, text, align, style }) => {
       {text}
     </Text>
   );
-};
+}
 
-// A line loads its font when it mounts, so another face needs another key.
-const renderText = (item, index) => <TextLine key={`${item.style.face} ${index}`} {...item} />;
-
-const renderBox = ({ x, y, width, height, radii, color }, key) => (
-  <Rect key={key} x={x} y={y} width={width} height={height} rx={Math.max(...radii)} fill={color} />
-);
+/** Returns the path data of a box, whose corners all get its largest radius. */
+function getBoxPath({ x, y, width, height, radii }) {
+  const radius = Math.min(Math.max(...radii), width / 2, height / 2);
+  if (radius === 0) return `M${x} ${y}h${width}v${height}H${x}z`;
+  const [right, bottom] = [x + width, y + height];
+  const arc = `A${radius} ${radius} 0 0 1`;
+  return (
+    `M${x + radius} ${y}H${right - radius}${arc} ${right} ${y + radius}` +
+    `V${bottom - radius}${arc} ${right - radius} ${bottom}` +
+    `H${x + radius}${arc} ${x} ${bottom - radius}` +
+    `V${y + radius}${arc} ${x + radius} ${y}z`
+  );
+}
 
 function renderOutline({ x, y, height, glyphs, color }) {
   const scale = height / UNITS_PER_EM;
@@ -67,15 +73,15 @@ function getWordStrokes({ x, y, width, text, style }) {
   return strokes.join('');
 }
 
-/** Returns one path for each color. */
-function renderStrokes(textItems) {
+/** Returns one path for each color of `items`, in the order of the colors' first use. */
+function renderPaths(items, getPath, opacity) {
   const pathsByColor = {};
-  for (const item of textItems) {
-    const { color } = item.style;
-    pathsByColor[color] = (pathsByColor[color] ?? '') + getWordStrokes(item);
+  for (const item of items) {
+    const { color } = item.style ?? item;
+    pathsByColor[color] = (pathsByColor[color] ?? '') + getPath(item);
   }
   return Object.entries(pathsByColor).map(([color, path]) => (
-    <Path key={color} d={path} fill={color} opacity={STROKE_OPACITY} />
+    <Path key={color} d={path} fill={color} opacity={opacity} />
   ));
 }
 
@@ -87,6 +93,9 @@ const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
   const scale = width / design.width;
   const getItems = (type) => pages[0].items.filter((item) => item.type === type);
   const isLegible = ({ style }) => style.size * scale >= MIN_TEXT_SIZE;
+  const legibleItems = getItems('text').filter(isLegible);
+  const illegibleItems = getItems('text').filter((item) => !isLegible(item));
+  const textStyles = legibleItems.map(({ style }) => ({ fontFamily: getFontFamily(style) }));
   const [photo] = getItems('photo');
 
   return (
@@ -100,10 +109,10 @@ const TemplateThumbnail = ({ resume, entries, templateId, letter, width }) => {
         height={design.height * scale}
         viewBox={`0 0 ${design.width} ${design.height}`}
       >
-        {getItems('box').map(renderBox)}
+        {renderPaths(getItems('box'), getBoxPath)}
         {getItems('outline').map(renderOutline)}
-        {getItems('text').filter(isLegible).map(renderText)}
-        {renderStrokes(getItems('text').filter((item) => !isLegible(item)))}
+        <FontLoader textStyles={textStyles}>{legibleItems.map(renderText)}</FontLoader>
+        {renderPaths(illegibleItems, getWordStrokes, STROKE_OPACITY)}
       </Svg>
       {photo && (
         <Photo

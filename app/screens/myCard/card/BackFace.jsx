@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import FontLoader from '../../../components/FontLoader';
 import { layOutFace } from '../layout/layOutFace';
 import { scaleTextStyle } from '../layout/wrapCardText';
 import BlockColumn from './BlockColumn';
 import CardText from './CardText';
 import { BACK_HEIGHT, CARD_WIDTH } from './dimensions';
-import FontLoader from './FontLoader';
 import QrTile from './QrTile';
 
 const HEADER_STYLE = { height: 92, paddingTop: 16 };

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { useContext } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -35,7 +36,7 @@ const CardText = ({ text, style, children }) => {
   const factor = useContext(OversamplingContext);
   const lineStyle = [styles.line, style, hasJoinedScript(text) && styles.joinedScript];
   const renderLine = (textStyle) => (
-    <Text {...LINE_PROPS} cssInterop={false} style={textStyle}>
+    <Text {...LINE_PROPS} style={textStyle}>
       {text}
       {children}
     </Text>

@@ -1,8 +1,9 @@
+/** @jsxImportSource react */
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import FontLoader from '../../../components/FontLoader';
 import { CARD_WIDTH, FRONT_HEIGHT } from './dimensions';
-import FontLoader from './FontLoader';
 
 /** `layout` is the result of `layOutFace` for `theme`. */
 const FrontFace = ({ theme, layout }) => (

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { View } from 'react-native';
 
 import { CARD_RADIUS, CARD_WIDTH, FRONT_HEIGHT } from './dimensions';

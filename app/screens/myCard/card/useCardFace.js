@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '../../../hooks/useServices';
 import { layOutFace } from '../layout/layOutFace';
-import { CARD_THEMES } from '../themes';
+import { THEME_OPTIONS } from '../themes';
 import { getCardContent } from './cardContent';
 import { useLogo } from './useLogo';
 
@@ -18,7 +18,7 @@ export function useCardFace(card, imageUris) {
   const photo = useMemo(() => photoUri && files.getImageSource(photoUri), [files, photoUri]);
 
   return useMemo(() => {
-    const theme = CARD_THEMES[card.theme];
+    const theme = THEME_OPTIONS[card.theme].getTheme();
     const content = { ...getCardContent(card), photo, logo };
     return { theme, content, frontLayout: layOutFace(theme.arrange, content) };
   }, [card, photo, logo]);

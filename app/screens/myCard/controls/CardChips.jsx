@@ -6,7 +6,7 @@ import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { getOwnCardId, getOwnCardLabel } from '../../../records/ownCards';
 import { getCardContent } from '../card/cardContent';
-import { CARD_THEMES } from '../themes';
+import { THEME_OPTIONS } from '../themes';
 
 const SWATCH_SIZE = 24;
 // Swatches are drawn for the theme picker, so a chip scales one down.
@@ -29,7 +29,7 @@ const CardChips = ({ cards, selectedCard, onSelect }) => {
     <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false}>
       <View role="tablist" aria-label="Your cards" className="flex-row gap-2 px-4 pb-1.5">
         {cards.map((card) => {
-          const { Swatch } = CARD_THEMES[card.theme];
+          const { Swatch } = THEME_OPTIONS[card.theme];
           const isSelected = card === selectedCard;
           return (
             <Touchable

@@ -5,7 +5,7 @@ import Surface from '../../../components/Surface';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
 import { getOwnCardId } from '../../../records/ownCards';
-import { CARD_THEMES } from '../themes';
+import { THEME_OPTIONS } from '../themes';
 import ThemeOption from './ThemeOption';
 
 const MAX_SWATCH_SIZE = 44;
@@ -16,7 +16,7 @@ const OPTION_INSET = 12;
 const ThemePicker = ({ card, monogram, isCompact }) => {
   const { haptics } = useServices();
   const saveProfile = useAppStore((state) => state.saveProfile);
-  const themeEntries = Object.entries(CARD_THEMES);
+  const themeEntries = Object.entries(THEME_OPTIONS);
   const optionWidth = (useWindowDimensions().width - ROW_INSET) / themeEntries.length;
 
   const selectTheme = async (themeId) => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -12,8 +12,11 @@ const FADE_DURATION_MS = 200;
 export function useFlip(isFlipped, isReduceMotionOn) {
   const progress = useSharedValue(Number(isFlipped));
   const [isSettledFlipped, setIsSettledFlipped] = useState(isFlipped);
+  const targetRef = useRef(isFlipped);
 
   useEffect(() => {
+    if (targetRef.current === isFlipped) return;
+    targetRef.current = isFlipped;
     const timing = {
       duration: isReduceMotionOn ? FADE_DURATION_MS : FLIP_DURATION_MS,
       easing: Easing.inOut(Easing.quad),

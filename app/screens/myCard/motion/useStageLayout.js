@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { getStageLayout } from './getStageLayout';
@@ -9,22 +9,26 @@ const MIN_REGULAR_HEIGHT = 560;
 export function useStageLayout() {
   const windowSize = useWindowDimensions();
   const [{ viewport, frontControls, backControls }, setRectangles] = useState({});
-  const createLayoutHandler =
-    (name) =>
-    ({ nativeEvent: { layout } }) => {
-      // A screen that is covered by another one can report a size of zero.
-      if (layout.width > 0) setRectangles((rectangles) => ({ ...rectangles, [name]: layout }));
-    };
+  const rectanglesRef = useRef({});
+  const recordLayout = (name, { nativeEvent: { layout } }) => {
+    const { width, height } = rectanglesRef.current[name] ?? {};
+    // A covered screen can report a size of zero, and a new position does not affect the card.
+    if (layout.width === 0 || (layout.width === width && layout.height === height)) return;
+    const rectangles = { ...rectanglesRef.current, [name]: layout };
+    rectanglesRef.current = rectangles;
+    // The card is hidden until both are known, so one of them alone needs no render.
+    if (rectangles.viewport && rectangles.frontControls) setRectangles(rectangles);
+  };
   const viewportSize = viewport ?? windowSize;
 
   return {
     layout: {
       ...getStageLayout(viewportSize, frontControls?.height ?? 0, backControls?.height ?? 0),
-      isMeasured: Boolean(viewport && frontControls),
+      isMeasured: Boolean(viewport),
       isCompact: viewportSize.height < MIN_REGULAR_HEIGHT,
     },
-    onViewportLayout: createLayoutHandler('viewport'),
-    onFrontControlsLayout: createLayoutHandler('frontControls'),
-    onBackControlsLayout: createLayoutHandler('backControls'),
+    onViewportLayout: (event) => recordLayout('viewport', event),
+    onFrontControlsLayout: (event) => recordLayout('frontControls', event),
+    onBackControlsLayout: (event) => recordLayout('backControls', event),
   };
 }

@@ -1,88 +1,57 @@
 import { memo } from 'react';
 
-import { arrangeCyber } from './cyberDark/arrangeCyber';
-import CyberBackground from './cyberDark/CyberBackground';
-import CyberFront from './cyberDark/CyberFront';
+import { CYBER_DARK_THEME } from './cyberDark';
 import CyberSwatch from './cyberDark/CyberSwatch';
-import { styles as cyberStyles } from './cyberDark/styles';
-import { arrangeEmerald } from './emerald/arrangeEmerald';
-import EmeraldBackground from './emerald/EmeraldBackground';
-import EmeraldFront from './emerald/EmeraldFront';
+import { EMERALD_THEME } from './emerald';
 import EmeraldSwatch from './emerald/EmeraldSwatch';
-import { styles as emeraldStyles } from './emerald/styles';
-import { arrangeIvory } from './ivory/arrangeIvory';
-import IvoryBackground from './ivory/IvoryBackground';
-import IvoryFront from './ivory/IvoryFront';
+import { IVORY_THEME } from './ivory';
 import IvorySwatch from './ivory/IvorySwatch';
-import { styles as ivoryStyles } from './ivory/styles';
-import { arrangeMarble } from './marble/arrangeMarble';
-import MarbleBackground from './marble/MarbleBackground';
-import MarbleFront from './marble/MarbleFront';
+import { MARBLE_THEME } from './marble';
 import MarbleSwatch from './marble/MarbleSwatch';
-import { styles as marbleStyles } from './marble/styles';
-import { arrangeObsidian } from './obsidianGold/arrangeObsidian';
-import FoilText from './obsidianGold/FoilText';
-import ObsidianBackground from './obsidianGold/ObsidianBackground';
-import ObsidianFront from './obsidianGold/ObsidianFront';
+import { OBSIDIAN_GOLD_THEME } from './obsidianGold';
 import ObsidianSwatch from './obsidianGold/ObsidianSwatch';
-import { styles as obsidianStyles } from './obsidianGold/styles';
 
 /**
- * Themes by the value of `profile.theme`. `Background` fills both faces and `Front` draws the
- * front from the Arrangement of `arrange`.
- * The QR side takes `styles.name`, `styles.caption` and the optional `NameLine` component.
- * `edgeColor` shows the card's thickness while it tilts.
+ * @typedef {object} CardTheme
+ * @property {string} id The value of `profile.theme`.
+ * @property {string} edgeColor Shows the card's thickness while it tilts.
+ * @property {object} styles Text styles, of which the QR side takes `name` and `caption`.
+ * @property {Function} arrange Returns the Arrangement that `Front` draws.
+ * @property {Function} Background Fills both faces.
+ * @property {Function} Front
+ * @property {Function} [NameLine] Draws the name on the QR side.
  */
-export const CARD_THEMES = {
+
+/** By theme id. `getTheme` returns the CardTheme, so that only a shown theme's modules load. */
+export const THEME_OPTIONS = {
   ivory: {
     label: 'Ivory Minimalist',
     shortLabel: 'Ivory',
-    edgeColor: '#D5C8A9',
-    styles: ivoryStyles,
-    arrange: arrangeIvory,
-    Background: memo(IvoryBackground),
-    Front: IvoryFront,
     Swatch: memo(IvorySwatch),
+    getTheme: () => IVORY_THEME,
   },
   obsidianGold: {
     label: 'Obsidian Gold',
     shortLabel: 'Obsidian',
-    edgeColor: '#B8893A',
-    styles: obsidianStyles,
-    arrange: arrangeObsidian,
-    Background: memo(ObsidianBackground),
-    Front: ObsidianFront,
-    NameLine: FoilText,
     Swatch: memo(ObsidianSwatch),
+    getTheme: () => OBSIDIAN_GOLD_THEME,
   },
   emerald: {
     label: 'Modern Emerald',
     shortLabel: 'Emerald',
-    edgeColor: '#34D399',
-    styles: emeraldStyles,
-    arrange: arrangeEmerald,
-    Background: memo(EmeraldBackground),
-    Front: EmeraldFront,
     Swatch: memo(EmeraldSwatch),
+    getTheme: () => EMERALD_THEME,
   },
   cyberDark: {
     label: 'Cyber Dark',
     shortLabel: 'Cyber',
-    edgeColor: '#818CF8',
-    styles: cyberStyles,
-    arrange: arrangeCyber,
-    Background: memo(CyberBackground),
-    Front: CyberFront,
     Swatch: memo(CyberSwatch),
+    getTheme: () => CYBER_DARK_THEME,
   },
   marble: {
     label: 'Executive Marble',
     shortLabel: 'Marble',
-    edgeColor: '#C9AA72',
-    styles: marbleStyles,
-    arrange: arrangeMarble,
-    Background: memo(MarbleBackground),
-    Front: MarbleFront,
     Swatch: memo(MarbleSwatch),
+    getTheme: () => MARBLE_THEME,
   },
 };

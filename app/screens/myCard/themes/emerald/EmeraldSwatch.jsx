@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { View } from 'react-native';
 
 import EmeraldTiles from './EmeraldTiles';

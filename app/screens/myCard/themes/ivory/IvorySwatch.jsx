@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import FontLoader from '../../card/FontLoader';
+import FontLoader from '../../../../components/FontLoader';
 import Monogram from '../../card/Monogram';
 import { BRONZE, styles } from './styles';
 

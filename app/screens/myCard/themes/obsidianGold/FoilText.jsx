@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+/** @jsxImportSource react */
+import { StyleSheet, View } from 'react-native';
 
 import CardText from '../../card/CardText';
 
@@ -12,16 +13,23 @@ const BANDS = [
   { heightRatio: 0.41, color: '#F7E8B4' },
 ];
 
+const styles = StyleSheet.create({
+  band: {
+    position: 'absolute',
+    left: 0,
+    right: -1,
+    top: 0,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+  },
+});
+
 /** Text with a vertical gold gradient. Native text has no gradient fill, so it is clipped copies. */
 const FoilText = ({ text, style }) => (
   <View>
     <CardText text={text} style={[style, { color: BASE_COLOR }]} />
     {BANDS.map(({ heightRatio, color }) => (
-      <View
-        key={color}
-        className="absolute -right-px left-0 top-0 items-start overflow-hidden"
-        style={{ height: style.lineHeight * heightRatio }}
-      >
+      <View key={color} style={[styles.band, { height: style.lineHeight * heightRatio }]}>
         <CardText text={text} style={[style, { color, height: style.lineHeight, flexShrink: 0 }]} />
       </View>
     ))}
