@@ -1,13 +1,19 @@
+/** @jsxImportSource react */
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import { useTheme } from '../../theme/useTheme';
+import { createTagColorStyles } from '../../theme/createThemedStyles';
+
+const useStyles = createTagColorStyles(({ fill, text }) => ({
+  badge: { borderRadius: 9999, paddingHorizontal: 8, paddingVertical: 2, backgroundColor: fill },
+  text: { color: text },
+}));
 
 /** `tone` names one of the theme's tag colors. */
 const Badge = ({ text, tone }) => {
-  const palette = useTheme().tagColors[tone];
+  const styles = useStyles(tone);
   return (
-    <View className="rounded-full px-2 py-0.5" style={{ backgroundColor: palette.fill }}>
-      <AppText variant="tag" maxFontSizeMultiplier={1.4} style={{ color: palette.text }}>
+    <View style={styles.badge}>
+      <AppText variant="tag" maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </AppText>
     </View>

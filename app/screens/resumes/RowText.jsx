@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+/** @jsxImportSource react */
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 
+const styles = StyleSheet.create({ column: { flex: 1 } });
+
 const RowText = ({ title, subtitle, isMuted = false }) => (
-  <View className="flex-1">
+  <View style={styles.column}>
     <AppText weight="semibold" color={isMuted ? 'muted' : 'ink'} numberOfLines={3}>
       {title}
     </AppText>

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import Button from '../../../components/Button';
-import { DRAW_DISTANCE, UNSCROLLED_DRAW_DISTANCE } from '../../../components/drawDistances';
+import {
+  DRAW_DISTANCE,
+  FIRST_DRAW_PROPS,
+  UNSCROLLED_DRAW_DISTANCE,
+} from '../../../components/drawDistances';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import Illustration from '../../../components/Illustration';
@@ -84,6 +88,7 @@ const ApplicationList = ({ onStartResume }) => {
         drawDistance={hasScrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setHasScrolled(true)}
         renderItem={renderItem}
+        overrideProps={FIRST_DRAW_PROPS}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,5 +1,6 @@
+/** @jsxImportSource react */
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import GroupedRow from '../../../components/GroupedRow';
 import { getDaysUntilDue } from '../../../resumes/applications/statuses';
@@ -9,6 +10,8 @@ import Badge from '../Badge';
 import { getCompanyName } from '../describeApplications';
 import ListRow, { ROW_TEXT_INSET } from '../ListRow';
 import Monogram from '../Monogram';
+
+const styles = StyleSheet.create({ trailing: { maxWidth: '36%', alignItems: 'flex-end', gap: 4 } });
 
 /** Returns { text, tone } for the date of the next step. Only a step that is due has a tone. */
 function describeDueDate(application, today) {
@@ -29,38 +32,40 @@ const ApplicationRow = ({ application, today, isFirst, isLast, onOpen }) => {
   const dueDate = describeDueDate(application, today);
   const progress = describeProgress(application);
   return (
-    <GroupedRow isFirst={isFirst} isLast={isLast} dividerInset={ROW_TEXT_INSET}>
-      <ListRow
-        leading={<Monogram name={company} />}
-        title={company}
-        subtitle={application.role}
-        label={joinNonEmpty([company, application.role, progress, dueDate.text], ', ')}
-        onPress={() => onOpen(application.id)}
-        trailing={
-          <View className="max-w-[36%] items-end gap-1">
-            {dueDate.tone ? (
-              <Badge {...dueDate} />
-            ) : (
-              Boolean(dueDate.text) && (
-                <AppText variant="tag" maxFontSizeMultiplier={1.4}>
-                  {dueDate.text}
-                </AppText>
-              )
-            )}
-            {Boolean(progress) && (
-              <AppText
-                variant="metadata"
-                color="secondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-              >
-                {progress}
+    <GroupedRow
+      Container={ListRow}
+      isFirst={isFirst}
+      isLast={isLast}
+      dividerInset={ROW_TEXT_INSET}
+      leading={<Monogram name={company} />}
+      title={company}
+      subtitle={application.role}
+      label={joinNonEmpty([company, application.role, progress, dueDate.text], ', ')}
+      onPress={() => onOpen(application.id)}
+      trailing={
+        <View style={styles.trailing}>
+          {dueDate.tone ? (
+            <Badge {...dueDate} />
+          ) : (
+            Boolean(dueDate.text) && (
+              <AppText variant="tag" maxFontSizeMultiplier={1.4}>
+                {dueDate.text}
               </AppText>
-            )}
-          </View>
-        }
-      />
-    </GroupedRow>
+            )
+          )}
+          {Boolean(progress) && (
+            <AppText
+              variant="metadata"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {progress}
+            </AppText>
+          )}
+        </View>
+      }
+    />
   );
 };
 

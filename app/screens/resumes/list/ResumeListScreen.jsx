@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import FloatingButton from '../../../components/FloatingButton';
 import Illustration from '../../../components/Illustration';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -12,19 +11,14 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFocusedStore } from '../../../hooks/useFocusedStore';
 import { getNewResumeValues } from '../../../resumes/newResume';
 import ApplicationList from '../../applications/list/ApplicationList';
-import ResumeCard from './ResumeCard';
+import ResumeList from './ResumeList';
 import { useResumeImport } from './useResumeImport';
-import { useResumeListActions } from './useResumeListActions';
 import { useStartingCard } from './useStartingCard';
-
-const LIST_STYLE = { paddingTop: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
 const LISTS = [
   { value: 'resumes', label: 'Resumes' },
   { value: 'applications', label: 'Applications' },
 ];
-
-const getId = (resume) => resume.id;
 
 const ResumeListScreen = ({ navigation }) => {
   const resumes = useFocusedStore((state) => state.resumes);
@@ -32,7 +26,6 @@ const ResumeListScreen = ({ navigation }) => {
   const createResume = useAppStore((state) => state.createResume);
   const [listName, setListName] = useState('resumes');
   const importResume = useResumeImport();
-  const { duplicateResume, confirmDeletion } = useResumeListActions();
 
   const startResume = async () => {
     // The button still receives presses during the transition to the editor.
@@ -42,10 +35,6 @@ const ResumeListScreen = ({ navigation }) => {
     const resume = await createResume(getNewResumeValues(choice.card, resumes));
     navigation.navigate('ResumeEditor', { resumeId: resume.id });
   };
-
-  const renderResume = ({ item }) => (
-    <ResumeCard resume={item} onDuplicate={duplicateResume} onDelete={confirmDeletion} />
-  );
 
   const renderResumes = () =>
     resumes.length === 0 ? (
@@ -59,13 +48,7 @@ const ResumeListScreen = ({ navigation }) => {
       </EmptyState>
     ) : (
       <>
-        <FlashList
-          data={resumes}
-          renderItem={renderResume}
-          keyExtractor={getId}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={LIST_STYLE}
-        />
+        <ResumeList resumes={resumes} />
         <FloatingButton icon="plus" label="New" aria-label="New resume" onPress={startResume} />
       </>
     );
