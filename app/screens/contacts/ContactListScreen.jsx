@@ -65,19 +65,16 @@ const ContactListScreen = ({ navigation }) => {
       />
       <ListNotices />
       <View className="flex-1">
-        {filter.sections.length > 0 ? (
-          <ContactList
-            sections={filter.sections}
-            query={filter.appliedQuery}
-            showsNextSteps={filter.isDueOnly}
-            hasIndex={filter.hasIndex}
-            filterKey={filter.key}
-            selectedIds={selection.selectedIds}
-            onToggle={selection.toggleContact}
-          />
-        ) : (
-          <NoMatches filter={filter} />
-        )}
+        <ContactList
+          sections={filter.sections}
+          query={filter.appliedQuery}
+          showsNextSteps={filter.isDueOnly}
+          hasIndex={filter.hasIndex}
+          filterKey={filter.key}
+          selectedIds={selection.selectedIds}
+          onToggle={selection.toggleContact}
+          emptyState={filter.sections.length === 0 && <NoMatches filter={filter} />}
+        />
         {!selection.isActive && (
           <MemoizedFloatingButton label="Scan" icon="line-scan" onPress={openScanner} />
         )}

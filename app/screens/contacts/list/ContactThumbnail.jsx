@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 // Every keystroke of a search renders this for each row, so it skips NativeWind's wrappers.
-import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import Photo from '../../../components/Photo';
 import { getDisplayName } from '../../../contacts/displayName';
 import { TAG_COLORS } from '../../../contacts/tagColors';
@@ -26,38 +26,49 @@ const useInitialsStyles = createTagColorStyles(({ fill, text }) => ({
   },
 }));
 const useImageStyles = createThemedStyles(({ colors, shadows }) => ({
-  image: FRAME_STYLE,
+  frame: { ...FRAME_STYLE, overflow: 'hidden', boxShadow: shadows.thumbnail },
+  hidden: { display: 'none' },
   outline: {
-    ...FRAME_STYLE,
+    position: 'absolute',
+    inset: 0,
     borderWidth: 1,
+    borderRadius: FRAME_STYLE.borderRadius,
     borderColor: colors.imageOutline,
-    boxShadow: shadows.thumbnail,
   },
 }));
 
 const selectColorName = (initials) => TAG_COLORS[hashText(initials) % TAG_COLORS.length].name;
 
-const CardThumbnail = ({ contact, style }) => {
+const OutlinedImage = memo(function OutlinedImage({ imageUri }) {
   const styles = useImageStyles();
-  const source = useStoredImageSource(contact.cardImageUri);
+  const source = useStoredImageSource(imageUri);
   return (
     <>
-      <Photo source={source} recyclingKey={contact.id} style={[styles.image, style]} />
-      <View style={[styles.outline, style]} />
+      <Photo source={source} recyclingKey={imageUri} style={StyleSheet.absoluteFill} />
+      <View style={styles.outline} />
     </>
   );
-};
+});
 
 /** The card image, over initials that also show when its file is missing. `style` may move it. */
 const ContactThumbnail = ({ contact, style }) => {
   const initials = getInitials(getDisplayName(contact));
-  const styles = useInitialsStyles(selectColorName(initials));
+  const initialsStyles = useInitialsStyles(selectColorName(initials));
+  const styles = useImageStyles();
+  // A row that is reused for a contact without an image hides its last one, which is slow to create.
+  const { cardImageUri } = contact;
+  const [imageUri, setImageUri] = useState(cardImageUri);
+  if (cardImageUri && cardImageUri !== imageUri) setImageUri(cardImageUri);
   return (
     <>
-      <Text allowFontScaling={false} style={[styles.initials, style]}>
+      <Text allowFontScaling={false} style={[initialsStyles.initials, style]}>
         {initials}
       </Text>
-      {contact.cardImageUri && <CardThumbnail contact={contact} style={style} />}
+      {imageUri && (
+        <View style={[styles.frame, style, !cardImageUri && styles.hidden]}>
+          <OutlinedImage imageUri={imageUri} />
+        </View>
+      )}
     </>
   );
 };

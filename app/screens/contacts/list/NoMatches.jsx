@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 
@@ -17,10 +17,7 @@ function describeEmptyResult({ query, tag, isDueOnly }) {
 const NoMatches = ({ filter }) => {
   const [title, hint] = describeEmptyResult(filter);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="items-center px-6 pt-10"
-    >
+    <View className="items-center px-2 pt-10">
       <AppText
         variant="rowTitle"
         role="heading"
@@ -42,7 +39,7 @@ const NoMatches = ({ filter }) => {
       ) : (
         <Button label="Show all" variant="text" size="compact" onPress={() => filter.setChip({})} />
       )}
-    </ScrollView>
+    </View>
   );
 };
 

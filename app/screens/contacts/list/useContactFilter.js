@@ -59,7 +59,7 @@ export function useContactFilter() {
     hasNextSteps: dueSections.length > 0,
     dueCount: listSectionContacts(dueSections.filter(({ kind }) => kind)).length,
     sections,
-    hasIndex: sortOrder === 'name' && !appliedQuery && !isDueOnly,
+    hasIndex: sortOrder === 'name' && !appliedQuery && !isDueOnly && sections.length > 0,
     key: [appliedQuery, tag?.id, isDueOnly, sortOrder].join('\n'),
   };
 }
