@@ -1,3 +1,4 @@
+import { getLetterBit } from './letterSets';
 import { getPhoneQueries } from './phoneQueries';
 import { foldSearchText, listSearchEntries } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
@@ -14,8 +15,9 @@ function createEntryMatcher(term, isInText, tags) {
   const isMatchingTag = (tagId) => tagIds.includes(tagId);
   const hasMatchingTags = tagIds.length > 0;
   const isPhoneTerm = PHONE_TERM_PATTERN.test(text);
+  const letterBit = getLetterBit(text);
   return (entry) =>
-    isInText(entry.words) ||
+    (letterBit ? (entry.letters & letterBit) !== 0 : isInText(entry.words)) ||
     (hasMatchingTags && entry.contact.tagIds.some(isMatchingTag)) ||
     (isPhoneTerm && entry.digits.includes(text));
 }
@@ -29,7 +31,7 @@ function rankMatches(entries, isMatch, hasName) {
   const [names, others] = [[], []];
   for (let index = 0, { length } = entries; index < length; index += 1) {
     const entry = entries[index];
-    if (isMatch(entry)) (hasName(entry.names) ? names : others).push(entry.contact);
+    if (isMatch(entry)) (hasName(entry) ? names : others).push(entry.contact);
   }
   return { names, others };
 }
@@ -40,7 +42,7 @@ function selectTypoMatches(entries, terms, tags, exactMatches) {
     if (term.isNearlyIn === term.isIn) return isMatch;
     return (entry) => isMatch(entry) || entry.joinedNames.includes(term.text);
   });
-  const hasName = (names) => terms.some((term) => term.isNearlyIn(names));
+  const hasName = ({ names }) => terms.some((term) => term.isNearlyIn(names));
   const { names, others } = rankMatches(entries, combinePredicates(matchers), hasName);
   return [...names, ...others].filter((contact) => !exactMatches.includes(contact));
 }
@@ -55,9 +57,11 @@ function createQueryMatcher(query, terms, tags) {
 }
 
 function createNameMatcher({ text }) {
+  const letterBit = getLetterBit(text);
+  if (letterBit) return (entry) => (entry.initials & letterBit) !== 0;
   // Chinese, Japanese and Korean names have no spaces between their parts.
   const nameStart = text < '\u1100' ? ` ${text}` : text;
-  return (names) => names.includes(nameStart);
+  return (entry) => entry.names.includes(nameStart);
 }
 
 /**

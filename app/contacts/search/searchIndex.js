@@ -4,6 +4,7 @@ import { extractDigits, foldText } from '../../utils/text';
 import { startInSlices } from '../../utils/timeSlices';
 import { getActivityTitle } from '../activities';
 import { getDisplayName } from '../displayName';
+import { createInitialSet, createLetterSet } from './letterSets';
 import { getSearchDigits } from './phoneQueries';
 
 // The digits of a printed number are searched as a phone, never as words.
@@ -46,6 +47,8 @@ export function listSearchFields(contact) {
  * @property {object} contact
  * @property {string} names The folded names, with a space before each word.
  * @property {string} words The distinct folded words of all texts, each between spaces.
+ * @property {number} letters The letter set of `words`.
+ * @property {number} initials The letter set of the initials in `names`.
  * @property {string} joinedNames The name and the company, each as one word: "jpmorgan".
  * @property {string} digits The digits of each phone number.
  */
@@ -66,7 +69,8 @@ function createSearchEntry(contact) {
     ABBREVIATION_PATTERN,
     (abbreviation) => abbreviation.replace(/\./g, '') + abbreviation,
   );
-  const words = new Set(text.split(/\s+/));
+  // A concatenation would be copied into one string only by the first search, which it slows.
+  const words = [...new Set(text.split(/\s+/)), ''].join(' ');
   const digits = [
     ...[...contact.phones, ...contact.faxes].map(getSearchDigits),
     ...(contact.rawText.match(PRINTED_NUMBER_PATTERN) ?? []).map(extractDigits),
@@ -76,8 +80,9 @@ function createSearchEntry(contact) {
     contact,
     names,
     joinedNames,
-    // A concatenation would be copied into one string only by the first search, which it slows.
-    words: [...words, ''].join(' '),
+    words,
+    letters: createLetterSet(words),
+    initials: createInitialSet(names),
     digits: digits.join(' '),
   };
 }
