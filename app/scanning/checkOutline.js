@@ -1,6 +1,6 @@
 import { getMedian } from '../utils/numbers';
 import { getColorDistance } from './edges/measureSurround';
-import { MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
+import { hasCameraFormat, MIN_CROPPED_ASPECT_RATIO } from './edges/isSafeCrop';
 import { MAX_CROPPED_ASPECT_RATIO } from './edges/isPanelGroup';
 import {
   containsPoint,
@@ -19,9 +19,6 @@ import {
 } from './geometry';
 import { BYTES_PER_PIXEL } from './pixelFormat';
 
-/** The formats of cameras among those of cards. */
-const CAMERA_ASPECT_RATIOS = [3 / 2, 16 / 9];
-const MAX_ASPECT_RATIO_ERROR = 0.008;
 /** In median line heights. A longer frame shows more than the card, as a 4:3 one nearly always does. */
 const MAX_CLOSE_UP_LENGTHS = { elongated: 32, compact: 24 };
 
@@ -86,7 +83,7 @@ function isCroppedCard(photo) {
     isFullFrame(photo) &&
     aspectRatio >= MIN_CROPPED_ASPECT_RATIO &&
     aspectRatio <= MAX_CROPPED_ASPECT_RATIO &&
-    CAMERA_ASPECT_RATIOS.every((ratio) => Math.abs(ratio - aspectRatio) > MAX_ASPECT_RATIO_ERROR)
+    !hasCameraFormat(photo.image)
   );
 }
 

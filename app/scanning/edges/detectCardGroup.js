@@ -4,7 +4,7 @@ import { analyzeEdges } from './analyzeEdges';
 import { countPoints } from './detailPoints';
 import { countAnchors, findGroup } from './findGroup';
 import { isPanelGroup, touchesOther } from './isPanelGroup';
-import { hasTextOutsideCrop } from './isSafeCrop';
+import { hasCameraFormat, hasTextOutsideCrop } from './isSafeCrop';
 import { MAX_PERIMETER_RATIO } from './selectGroup';
 import { splitGrid } from './splitGrid';
 
@@ -106,15 +106,19 @@ function mayLackCards({ group, detailPoints, pixels }, isGroup) {
   return (isGroup || isOffCenter) && coveredCount < MIN_COMPLETE_FRACTION * detailPoints.length;
 }
 
-/** The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group. */
+/**
+ * The finer pass runs only if `coarseAnalysis`, which a single card needs anyway, suggests a group, or
+ * if a camera's frame has no outline: clutter can hide every card from the coarse pass.
+ */
 function detectSeparateCards(image, coarseAnalysis, singleOutline) {
-  if (!mayShowGroup(coarseAnalysis)) return [];
+  const lacksOutline = !singleOutline && hasCameraFormat(image);
+  if (!lacksOutline && !mayShowGroup(coarseAnalysis)) return [];
   const analysis = analyzeEdges(image, FINE_PIXEL_COUNT);
   const scale = analysis.pixels.width / image.width;
   const singleCorners = singleOutline?.map((corner) => corner.map((value) => value * scale));
   const searches = [findGroup(analysis, FINE_LIMITS)];
   if (mayLackCards(searches[0], isCardGroup(searches[0], singleCorners))) {
-    searches.unshift(findGroup(analysis, THOROUGH_LIMITS));
+    searches.unshift(findGroup(analysis, THOROUGH_LIMITS, searches[0].candidates));
   }
   const group = searches.find((search) => isCardGroup(search, singleCorners))?.group ?? [];
   return group.map(({ corners }) => analysis.mapToImage(corners));

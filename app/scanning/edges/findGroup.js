@@ -95,12 +95,18 @@ function addClusters(lineGroup, { indices, strengths }, context) {
 export const countAnchors = (group, limits) =>
   group.filter(({ quality }) => quality >= limits.minAnchorQuality).length;
 
-/** Returns the `group` of outlines that may be cards, with the `candidates` that it was chosen from. */
-export function findGroup(analysis, limits) {
+/**
+ * Returns the `group` of outlines that may be cards, with the `candidates` that it was chosen from.
+ * Those include the `knownCandidates` of an earlier search of the same `analysis`.
+ */
+export function findGroup(analysis, limits, knownCandidates = []) {
   const { pixels, detailIndices, supportMap } = analysis;
   const detailPoints = sampleDetailPoints(detailIndices, pixels.width, limits.maxDetailPointCount);
   const context = { pixels, detailPoints, limits };
-  const candidates = selectCandidates(findLineOutlines(analysis, limits), context);
+  const candidates = [
+    ...knownCandidates,
+    ...selectCandidates(findLineOutlines(analysis, limits), context),
+  ];
   const lineGroup = selectGroup(candidates, pixels);
   const mayHaveOthers =
     countAnchors(lineGroup, limits) > 0 && leavesOutDetail(lineGroup[0], detailPoints);

@@ -4,6 +4,7 @@ import {
   expandBox,
   getBoxCorners,
   getDistance,
+  getElongation,
   getFullFrameCorners,
   getSize,
   transformPoints,
@@ -20,6 +21,8 @@ const MAX_PLAIN_OUTSIDE_FRACTION = 0.015;
 const MIN_QUALITY_ON_PLAIN_BACKGROUND = -3.5;
 const MIN_QUALITY_ON_BUSY_BACKGROUND = -2.5;
 
+const CAMERA_ASPECT_RATIOS = [4 / 3, 3 / 2, 16 / 9];
+const MAX_ASPECT_RATIO_ERROR = 0.008;
 /** A frame at least this elongated is not a 4:3 photo, and may be a card itself. */
 export const MIN_CROPPED_ASPECT_RATIO = 1.38;
 /** Phones take elongated photos in portrait, so a landscape frame is the more suspect. */
@@ -43,6 +46,11 @@ const PANEL_MARGIN = 0.35;
 const MAX_PANEL_PERIMETER = 0.5;
 const MIN_MARGIN_DETAIL_RATIO = 0.33;
 const MIN_MARGIN_DENSITY_RATIO = 6;
+
+export const hasCameraFormat = (frameSize) =>
+  CAMERA_ASPECT_RATIOS.some(
+    (ratio) => Math.abs(ratio - getElongation(frameSize)) <= MAX_ASPECT_RATIO_ERROR,
+  );
 
 const isCertainCard = ({ quality, insideCount, outsideCount }) =>
   quality >= MIN_CERTAIN_QUALITY && insideCount >= MIN_CERTAIN_DETAIL_RATIO * outsideCount;
@@ -76,11 +84,14 @@ export function hasTextOutsideCrop({ outsideCount }, detailPoints, { width, heig
   );
 }
 
+/** True if an outline of `size` is small enough to be a panel of a card within the frame. */
+export const fitsInCard = (size, frameSize) =>
+  size.width + size.height <= MAX_PANEL_PERIMETER * (frameSize.width + frameSize.height);
+
 /** True if detail is far denser just outside `corners` than elsewhere, as around a card's panel. */
 export function hasTextInMargin(corners, detailPoints, frameSize) {
   const size = getSize(corners);
-  if (size.width + size.height > MAX_PANEL_PERIMETER * (frameSize.width + frameSize.height))
-    return false;
+  if (!fitsInCard(size, frameSize)) return false;
   const box = expandBox({ x: 0, y: 0, ...size }, PANEL_MARGIN * Math.min(size.width, size.height));
   const marginCorners = transformPoints(createProjection(size, corners), getBoxCorners(box));
   const { insideCount, outsideCount } = countPoints(corners, detailPoints);

@@ -55,6 +55,15 @@ test.each([
   expect([outlines.length, scene.placements.filter(isFound).length]).toEqual([count, count]);
 });
 
+test.each([
+  ['that hides them from the coarse pass', 11],
+  ['that misleads the thorough search', 10],
+])('cards among clutter %s are found', async (_, seed) => {
+  const scene = { ...createTableScene(seed, { background: 'clutter' }), noise: 0, blur: 0 };
+
+  expect(await findOutlines(await renderCardPhoto(scene))).toHaveLength(scene.placements.length);
+});
+
 test('a close grid of four cards is not one card, and is listed in reading order', async () => {
   const scene = createGridScene([
     [110, 130],
