@@ -2,6 +2,7 @@ import { yieldToEventLoop } from '../utils/timeSlices';
 import { findOutlineFault, flagCutFields, isLineCut } from './checkOutline';
 import { classifyLines, loadVocabulary } from './fields/classifyLines';
 import { getSize, isConvex } from './geometry';
+import { hasTextBesideOutline } from './hasTextBesideOutline';
 import { createImageView } from './imageView';
 import { layOutCard } from './layOutCard';
 import { applyQrContent } from './qr/applyQrContent';
@@ -67,11 +68,13 @@ export async function recognizeCard(textRecognizer, photo, onLikelyRegion = () =
   if (!isConvex(photo.corners)) {
     throw new RangeError(`corners must be convex and clockwise: ${JSON.stringify(photo.corners)}`);
   }
-  const [recognition, codes] = await Promise.all([
+  const [recognition, codes, hasWeakOutline] = await Promise.all([
     recognizeLines(textRecognizer, photo, (firstLines) =>
       onLikelyRegion(getRegion(layOutCard(photo.corners, firstLines))),
     ),
     decodeQrCodes(photo.image, photo.corners),
+    photo.hasWeakOutline ||
+      yieldToEventLoop().then(() => hasTextBesideOutline(textRecognizer, photo)),
     yieldToEventLoop().then(loadVocabulary),
   ]);
   const printedLines = removeCodeLines(recognition.lines, codes).map((line) =>
@@ -89,7 +92,9 @@ export async function recognizeCard(textRecognizer, photo, onLikelyRegion = () =
     hasGuessedCharset,
   );
   const omission =
-    recognition.skippedLineCount > 0 ? 'skippedLines' : findOutlineFault(photo, printedLines);
+    recognition.skippedLineCount > 0
+      ? 'skippedLines'
+      : findOutlineFault({ ...photo, hasWeakOutline }, printedLines);
   const content = {
     ...classification,
     isReady: classification.isReady && !(photo.defect || omission || recognition.recognitionError),

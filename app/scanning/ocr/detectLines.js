@@ -87,14 +87,15 @@ function planDetailPass(image, { boxes, angle }) {
 /**
  * Resolves to the `boxes` (corners) of the lines, and their dominant
  * `angle`, which may be off by a half turn. Small or skewed text is detected a second time, zoomed
- * in and level.
+ * in and level, unless `isSinglePass`.
  */
-export async function detectLines(runModel, image) {
+export async function detectLines(runModel, image, { isSinglePass = false } = {}) {
   const overview = await detectInRegion(runModel, image, {
     corners: getFullFrameCorners(image),
     scale: OVERVIEW_SIDE_PX / Math.max(image.width, image.height),
   });
   const plan =
+    !isSinglePass &&
     overview.boxes.length > 0 &&
     overview.boxes.length <= MAX_DETAIL_LINE_COUNT &&
     planDetailPass(image, overview);

@@ -32,8 +32,8 @@ const COMMON_MODEL_NAMES = ['detection', 'recognition'];
  *
  * `recognize(image, onFirstLines)` resolves to `{ lines, skippedLineCount }`. Lines are skipped only
  * if the image holds far more text than a card does. The optional `onFirstLines(lines)` gets the
- * `text` and `corners` of the longest lines while the others are in the model. `detect(image)`
- * resolves to the corners of each line, without reading it.
+ * `text` and `corners` of the longest lines while the others are in the model. `detect(image, options)`
+ * resolves to the corners of each line, without reading it; see `detectLines`.
  */
 export function createTextRecognizer({ loadRuntime, loadModel, scheduleRun = (run) => run() }) {
   const models = new Map();
@@ -75,7 +75,7 @@ export function createTextRecognizer({ loadRuntime, loadModel, scheduleRun = (ru
     return recognizeText(runModel, image, onFirstLines);
   }
 
-  const detect = async (image) => (await detectLines(runModel, image)).boxes;
+  const detect = async (image, options) => (await detectLines(runModel, image, options)).boxes;
 
   return { load: loadCommonModels, runModel, detect, recognize };
 }

@@ -1,12 +1,17 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { getBoxCorners } from '../../../app/scanning/geometry';
+import {
+  createProjection,
+  getBoxCorners,
+  transformPoints,
+  UNIT_SIZE,
+} from '../../../app/scanning/geometry';
 import { recognizeText } from '../../../app/scanning/ocr/recognizeText';
 import { createQrShapes } from '../../../dev/cards/qrScene';
 import { createPanelCard, createRandomScene } from '../../../dev/cards/randomScene';
 import { renderCard } from '../../../dev/cards/renderCard';
-import { renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
+import { getCardCorners, renderCardPhoto } from '../../../dev/cards/renderCardPhoto';
 import { SAMPLE_CARD } from '../../../dev/cards/sampleCard';
 import { createTableScene } from '../../../dev/cards/tableScene';
 import { SAMPLE_FIELDS, setUpScanning } from './scanSetup';
@@ -78,6 +83,30 @@ describe('an outline', () => {
     );
 
     expect([photo.hasWeakOutline, omission]).toEqual([true, 'cutOff']);
+  });
+
+  describe('of a card on a page of text', () => {
+    const card = createPanelCard({ layout: 'inset', color: '#f3ecd9', panelColor: '#1f3a5f' });
+    const scene = { card, width: 1000, height: 750, scale: 0.65, rotation: 35 };
+
+    async function readFractionOfCard(box) {
+      const bytes = await renderCardPhoto({ ...scene, background: 'document' });
+      const draft = context.createDraft();
+      const photo = await draft.openPhoto(await context.writeFile(bytes));
+      const projection = createProjection(UNIT_SIZE, getCardCorners(scene));
+      const corners = transformPoints(projection, getBoxCorners(box));
+      return draft.readCard({ ...photo, corners, hasWeakOutline: false });
+    }
+
+    test('may be cut off if it follows a panel', async () => {
+      const reading = await readFractionOfCard({ x: 0.32, y: 0.26, width: 0.63, height: 0.56 });
+
+      expect(reading).toMatchObject({ isReady: false, omission: 'cutOff' });
+    });
+
+    test('has no omission if it follows the card', async () => {
+      expect((await readFractionOfCard({ x: 0, y: 0, ...UNIT_SIZE })).omission).toBeNull();
+    });
   });
 
   test('that leaves out the last line is not ready', async () => {
