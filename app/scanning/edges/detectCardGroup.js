@@ -98,12 +98,16 @@ function isCardGroup({ group, candidates, detailPoints, pixels }, singleCorners)
   );
 }
 
-/** True if the photo has detail outside `group`, and is not centered on a single card. */
-function mayLackCards({ group, detailPoints, pixels }, isGroup) {
+/** True if the photo has detail outside `group`, and does not show a single card or its panels. */
+function mayLackCards(search, singleCorners) {
+  const { group, candidates, detailPoints, pixels } = search;
   const coveredCount = sumBy(group, ({ outsideCount }) => detailPoints.length - outsideCount);
+  if (group.length === 0 || coveredCount >= MIN_COMPLETE_FRACTION * detailPoints.length)
+    return false;
+  if (group.length > 1 && isPanelGroup(group, candidates, { pixels, detailPoints, singleCorners }))
+    return false;
   const center = [pixels.width / 2, pixels.height / 2];
-  const isOffCenter = group.length > 0 && !containsPoint(group[0].corners, center);
-  return (isGroup || isOffCenter) && coveredCount < MIN_COMPLETE_FRACTION * detailPoints.length;
+  return !containsPoint(group[0].corners, center) || isCardGroup(search, singleCorners);
 }
 
 /**
@@ -117,7 +121,7 @@ function detectSeparateCards(image, coarseAnalysis, singleOutline) {
   const scale = analysis.pixels.width / image.width;
   const singleCorners = singleOutline?.map((corner) => corner.map((value) => value * scale));
   const searches = [findGroup(analysis, FINE_LIMITS)];
-  if (mayLackCards(searches[0], isCardGroup(searches[0], singleCorners))) {
+  if (mayLackCards(searches[0], singleCorners)) {
     searches.unshift(findGroup(analysis, THOROUGH_LIMITS, searches[0].candidates));
   }
   const group = searches.find((search) => isCardGroup(search, singleCorners))?.group ?? [];
