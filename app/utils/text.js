@@ -3,6 +3,8 @@ import { sumBy } from './numbers';
 
 // Letters that Unicode decomposition leaves unchanged.
 const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', þ: 'th' };
+// `toLocaleString` would build a formatter in each call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 export const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Returns `text` in lowercase and without accents, for comparison: "Müller" gives "muller". */
@@ -41,9 +43,9 @@ export function getInitials(name) {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
-/** Returns "1,200" for the integer 1200. `toLocaleString` would build a formatter in each call. */
-export function formatNumber(integer) {
-  return String(integer).replace(/\B(?=(?:\d{3})+$)/g, ',');
+/** Returns "1,200". */
+export function formatNumber(number) {
+  return NUMBER_FORMAT.format(number);
 }
 
 /** Returns "1 contact" or "1,200 contacts". */
