@@ -37,12 +37,15 @@ function getApplicationKeys({ company, link }) {
   return [companyKey, ...linkKeys.filter((key) => key === getDomainKey(host))].filter(Boolean);
 }
 
-/** Returns the contacts whose company or emails hold `keyPrefix`. Only non-ASCII text is folded. */
+/** Returns the contacts whose company or emails hold `keyPrefix`. */
 function findCandidates(contacts, keyPrefix) {
-  const prefixPattern = new RegExp([...keyPrefix].join('(?:\\W|and)*'), 'i');
-  const hasPrefix = (text) =>
-    prefixPattern.test(NON_ASCII_PATTERN.test(text) ? foldText(text) : text);
-  return contacts.filter(({ company, emails }) => hasPrefix(company) || emails.some(hasPrefix));
+  const prefixPattern = new RegExp([...keyPrefix].join('(?:\\W|and)*'));
+  // One test rejects most contacts, without folding their text.
+  const quickPattern = new RegExp(`${prefixPattern.source}|${NON_ASCII_PATTERN.source}`, 'i');
+  return contacts.filter(({ company, emails }) => {
+    const text = company + emails.join();
+    return quickPattern.test(text) && prefixPattern.test(foldText(text));
+  });
 }
 
 /** Returns the contacts whose company or email domain is that of `application`. */

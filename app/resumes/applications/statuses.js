@@ -96,9 +96,12 @@ export function getDaysUntilDue({ status, nextStepOn }, today) {
 
 /** Returns the non-empty [{ status, applications }], furthest first, each by its next step's date. */
 export function groupByStatus(applications) {
-  const getDueDate = ({ nextStepOn }) => nextStepOn ?? LATEST_DATE;
-  const compareDueDates = (first, second) =>
-    Number(getDueDate(first) > getDueDate(second)) - Number(getDueDate(first) < getDueDate(second));
+  const compareDueDates = (first, second) => {
+    const firstDate = first.nextStepOn ?? LATEST_DATE;
+    const secondDate = second.nextStepOn ?? LATEST_DATE;
+    if (firstDate === secondDate) return 0;
+    return firstDate < secondDate ? -1 : 1;
+  };
   return GROUP_ORDER.map((status) => ({
     status,
     applications: applications.filter((item) => item.status === status).sort(compareDueDates),

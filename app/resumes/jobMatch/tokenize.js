@@ -12,6 +12,7 @@ const ADDRESS_PATTERN = /@|^www\.|:\/\//i;
 const LETTER = String.raw`[\p{L}\p{M}\p{N}]`;
 // "Python-based" and "SAP-Kenntnisse" name Python and SAP.
 const DETACHED_SUFFIX = '(?:based|eligible|certified|kenntnis|erfahrung|kennis|ervaring)';
+// For lowercase text, because Unicode classes are slow to compile with the `i` flag.
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?:ci\/cd|a\/b|tcp\/ip|pl\/sql|\.net|[bm]\.(?:sc|eng|tech|[as])|ph\.d)\b`,
@@ -20,7 +21,7 @@ const TOKEN_PATTERN = new RegExp(
     String.raw`${LETTER}+(?:[-‐‑&'’](?!${DETACHED_SUFFIX})${LETTER}+)*(?:\.(?:js|net)\b|\+\+|#)?`,
     String.raw`\S`,
   ].join('|'),
-  'giu',
+  'gu',
 );
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
 const UNINFLECTED_WORD_PATTERN = /^[a-z]*[a-rt-z]$/;
@@ -65,8 +66,13 @@ export function cleanText(text) {
 }
 
 /** @returns {Token[]} */
-export const tokenizeText = (source) =>
-  Array.from(source.matchAll(TOKEN_PATTERN), (match) => getToken(match[0], match.index));
+export function tokenizeText(source) {
+  // Only "İ" has a longer lowercase form, which would shift the offsets.
+  const lowercaseText = source.replaceAll('İ', 'I').toLowerCase();
+  return Array.from(lowercaseText.matchAll(TOKEN_PATTERN), ({ 0: { length }, index }) =>
+    getToken(source.slice(index, index + length), index),
+  );
+}
 
 export const joinKeys = (tokens) => tokens.map((token) => token.key).join(' ');
 

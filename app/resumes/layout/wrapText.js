@@ -4,6 +4,7 @@ import { measureText } from './measureText';
 const MIN_FONT_SIZE = 7;
 // Control characters other than white space print as boxes.
 const BLANK_PATTERN = /[\u0000-\u0020\u007f\u2028\u2029]+/g;
+const IRREGULAR_TEXT_PATTERN = /[^ -~]|^ | $| {2}/;
 const SOFT_HYPHEN_PATTERN = /\u00ad/g;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 // A line may end after a space, except that text extraction drops a hyphen at the end of a line and
@@ -14,17 +15,17 @@ const GRAPHEME_PATTERN = /\P{M}\p{M}*/gu;
 
 export const hasRightToLeftText = (text) => RIGHT_TO_LEFT_PATTERN.test(text);
 
+const normalizeText = (text) =>
+  text.normalize('NFC').replace(SOFT_HYPHEN_PATTERN, '').replace(BLANK_PATTERN, ' ').trim();
+
 /** Returns { text, style } as they are printed. */
 export function prepareText(text, style) {
-  const cleanText = text
-    .normalize('NFC')
-    .replace(SOFT_HYPHEN_PATTERN, '')
-    .replace(BLANK_PATTERN, ' ')
-    .trim();
+  const isRegular = !IRREGULAR_TEXT_PATTERN.test(text);
+  const cleanText = isRegular ? text : normalizeText(text);
   return {
     text: style.isUppercase ? cleanText.toUpperCase() : cleanText,
     // Letter spacing would break the joins of Arabic.
-    style: hasRightToLeftText(text) ? { ...style, letterSpacing: 0 } : style,
+    style: !isRegular && hasRightToLeftText(text) ? { ...style, letterSpacing: 0 } : style,
   };
 }
 

@@ -66,11 +66,15 @@ function renderOutline({ x, y, height, glyphs, color }) {
 function getWordStrokes({ x, y, width, text, style }) {
   const characterWidth = width / text.length;
   const height = (style.size * STROKE_HEIGHT_EM).toFixed(1);
-  const strokes = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+  const baseline = Math.round(y);
+  let path = '';
+  let index = 0;
+  for (const { length } of text.split(' ')) {
     const left = Math.round(x + index * characterWidth);
-    return `M${left} ${Math.round(y)}h${Math.round(word.length * characterWidth)}v-${height}H${left}z`;
-  });
-  return strokes.join('');
+    path += `M${left} ${baseline}h${Math.round(length * characterWidth)}v-${height}H${left}z`;
+    index += length + 1;
+  }
+  return path;
 }
 
 /** Returns one path for each color of `items`, in the order of the colors' first use. */
