@@ -4,6 +4,7 @@ const MAX_TERM_COUNT = 12;
 // A shorter number is found only whole: the 7 of "Summit 7" is not the 7 of 2017.
 const SHORT_NUMBER_PATTERN = /^\d{1,2}$/;
 const TYPO_TERM_PATTERN = /^\p{L}{4,24}$/u;
+const LETTER_PATTERN = /\p{L}/u;
 // One edit from a shorter term is the start of too many words.
 const MIN_TYPO_PREFIX_LENGTH = 5;
 
@@ -22,57 +23,60 @@ function createExactMatcher(term) {
   return (text) => text.includes(term) && pattern.test(text);
 }
 
-/** Returns a sticky pattern for `term` with one letter wrong, extra, missing or swapped. */
-function createTypoPattern(term) {
-  const letters = [...term];
-  const variants = letters.flatMap((letter, index) => {
-    const before = letters.slice(0, index).join('');
-    const [next = '', ...rest] = letters.slice(index + 1);
-    const after = rest.join('');
-    return [
-      `${before}\\p{L}?${next}${after}`,
-      `${before}\\p{L}${letter}${next}${after}`,
-      `${before}${next}${letter}${after}`,
-    ];
-  });
-  const end = letters.length < MIN_TYPO_PREFIX_LENGTH ? '(?!\\p{L})' : '';
-  return new RegExp(`(?<!\\p{L})(?:${variants.join('|')})${end}`, 'uy');
+const isLetter = (character = '') =>
+  character >= 'a' && (character <= 'z' || LETTER_PATTERN.test(character));
+
+/** True if a word at `start` of `text` has `term` with one letter wrong, extra, missing or swapped. */
+function hasTypoAt(text, start, term) {
+  if (start < 0 || isLetter(text[start - 1])) return false;
+  let offset = 0;
+  while (offset < term.length && text[start + offset] === term[offset]) offset += 1;
+  const index = start + offset;
+  const continuesWith = (termOffset, textIndex) =>
+    text.startsWith(term.slice(termOffset), textIndex) &&
+    (term.length >= MIN_TYPO_PREFIX_LENGTH ||
+      !isLetter(text[textIndex + term.length - termOffset]));
+  if (continuesWith(offset + 1, index)) return true;
+  if (!isLetter(text[index])) return false;
+  const isSwapped = text[index] === term[offset + 1] && text[index + 1] === term[offset];
+  return (
+    continuesWith(offset + 1, index + 1) ||
+    continuesWith(offset, index + 1) ||
+    (isSwapped && continuesWith(offset + 2, index + 2))
+  );
 }
 
 /**
- * One typo leaves the head or the tail of `term` intact, or swaps the letters at which they meet.
- * The pattern is tried only around those, because scanning every text with it is too slow without
- * a JIT.
+ * Returns `isNearlyIn` for `term`. One typo leaves the head or the tail of `term` intact, or swaps
+ * the letters at which they meet. Words are compared only around those, because comparing every
+ * word is too slow without a JIT.
  */
 function createTypoMatcher(term) {
-  const tailOffset = Math.ceil(term.length / 2);
+  const tailOffset = Math.floor(term.length / 2);
   const head = term.slice(0, tailOffset);
   const tail = term.slice(tailOffset);
   const swappedWord = head.slice(0, -1) + tail[0] + head.at(-1) + tail.slice(1);
-  let pattern;
-
-  function matchesAt(text, index) {
-    const previousCharacter = text[index - 1];
-    if (index < 0 || (previousCharacter >= 'a' && previousCharacter <= 'z')) return false;
-    pattern ??= createTypoPattern(term);
-    pattern.lastIndex = index;
-    return pattern.test(text);
-  }
 
   return (text) => {
     for (let index = text.indexOf(head); index >= 0; index = text.indexOf(head, index + 1)) {
-      if (matchesAt(text, index)) return true;
+      if (text.startsWith(term, index) || hasTypoAt(text, index, term)) return true;
     }
     for (
       let index = text.indexOf(swappedWord);
       index >= 0;
       index = text.indexOf(swappedWord, index + 1)
     ) {
-      if (matchesAt(text, index)) return true;
+      if (hasTypoAt(text, index, term)) return true;
     }
     for (let index = text.indexOf(tail); index >= 0; index = text.indexOf(tail, index + 1)) {
+      // Despite a typo, one of the two letters before the tail is from the head.
+      if (!head.includes(text[index - 1]) && !head.includes(text[index - 2])) continue;
       const start = index - tailOffset;
-      if (matchesAt(text, start) || matchesAt(text, start - 1) || matchesAt(text, start + 1)) {
+      if (
+        hasTypoAt(text, start, term) ||
+        hasTypoAt(text, start - 1, term) ||
+        hasTypoAt(text, start + 1, term)
+      ) {
         return true;
       }
     }
@@ -85,8 +89,7 @@ export function parseSearchTerms(query) {
   const words = new Set(foldSearchText(query).split(/\s+/).filter(Boolean));
   return [...words].slice(0, MAX_TERM_COUNT).map((term) => {
     const isIn = createExactMatcher(term);
-    if (!TYPO_TERM_PATTERN.test(term)) return { text: term, isIn, isNearlyIn: isIn };
-    const hasTypoIn = createTypoMatcher(term);
-    return { text: term, isIn, isNearlyIn: (text) => isIn(text) || hasTypoIn(text) };
+    const isNearlyIn = TYPO_TERM_PATTERN.test(term) ? createTypoMatcher(term) : isIn;
+    return { text: term, isIn, isNearlyIn };
   });
 }
