@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useContext, useState } from 'react';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -36,7 +35,7 @@ const BatchScreen = ({ navigation }) => {
   const discardCaptures = useCaptureDiscard();
   const [isSaving, setIsSaving] = useState(false);
   const [retakenId, setRetakenId] = useState(null);
-  const duplicateIds = useDuplicateIds(cards, useIsFocused() && !isSaving);
+  const duplicateIds = useDuplicateIds(cards, !isSaving);
   const isReady = (card) => getReadyValues(card) && !duplicateIds.includes(card.id);
   const readyIds = cards.filter(isReady).map(({ id }) => id);
   const otherIds = cards.filter((card) => !isReady(card)).map(({ id }) => id);

@@ -8,14 +8,25 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
- * The buttons of a scan step, as Button props: a row of text buttons above the two main ones.
- * The main ones appear under the finger that ended the previous step, so they ignore touches at
+ * The main buttons appear under the finger that ended the previous step, so they ignore touches at
  * first. Otherwise a double tap would save or discard a card that the user has not seen.
  */
+const GuardedRow = ({ children }) => {
+  const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  return (
+    <View
+      collapsable={false}
+      className={clsx('flex-row gap-2.5', !isTouchable && 'pointer-events-none')}
+    >
+      {children}
+    </View>
+  );
+};
+
+/** The buttons of a scan step, as Button props: a row of text buttons above the two main ones. */
 const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
   const isNarrow = useIsNarrow();
   const hidesTextIcons = isNarrow && textButtons.length > 2;
-  const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <Footer>
@@ -32,17 +43,14 @@ const StepFooter = ({ textButtons = [], secondaryButton, primaryButton }) => {
           ))}
         </View>
       )}
-      <View
-        collapsable={false}
-        className={clsx('flex-row gap-2.5', !isTouchable && 'pointer-events-none')}
-      >
+      <GuardedRow>
         <Button variant="secondary" className="min-w-[36%] shrink grow" {...secondaryButton} />
         <Button
           className="shrink grow-[3]"
           {...primaryButton}
           icon={isNarrow ? undefined : primaryButton.icon}
         />
-      </View>
+      </GuardedRow>
     </Footer>
   );
 };

@@ -5,8 +5,8 @@ import Button from '../../../components/Button';
 
 const DOUBLE_TAP_MS = 350;
 
-/** It lies where a form has Save, so it ignores the second tap of a double tap on that. */
-const EditButton = ({ onPress }) => {
+/** Ignores touches for a moment after the screen gains focus. */
+const DoubleTapGuard = ({ children }) => {
   const [isActive, setIsActive] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -20,9 +20,16 @@ const EditButton = ({ onPress }) => {
 
   return (
     <View aria-hidden={!isActive} style={{ pointerEvents: isActive ? 'auto' : 'none' }}>
-      <Button label="Edit" variant="tonal" size="small" onPress={onPress} />
+      {children}
     </View>
   );
 };
+
+/** It lies where a form has Save, so it ignores the second tap of a double tap on that. */
+const EditButton = ({ onPress }) => (
+  <DoubleTapGuard>
+    <Button label="Edit" variant="tonal" size="small" onPress={onPress} />
+  </DoubleTapGuard>
+);
 
 export default EditButton;
