@@ -220,6 +220,32 @@ test('Copy takes the details without the notes', async () => {
   expect(clipboard.copyText).toHaveBeenCalledWith('Dana Reyes\ndana@example.com');
 });
 
+describe('a long email address', () => {
+  const email = 'dana.reyes@northwind-logistics.example';
+
+  test('can wrap before its "@" and dots', async () => {
+    await openContact({ emails: [email] });
+
+    expect(
+      screen.getByText('dana\u200b.reyes\u200b@northwind-logistics\u200b.example'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is copied unchanged', async () => {
+    const { clipboard } = await openContact({ emails: [email] });
+
+    await pressButton('Copy');
+
+    expect(clipboard.copyText).toHaveBeenCalledWith(`Dana Reyes\n${email}`);
+  });
+
+  test('stays unchanged in the notes, which can be selected', async () => {
+    await openContact({ emails: [], notes: email });
+
+    expect(screen.getByText(email)).toBeOnTheScreen();
+  });
+});
+
 test('a stored link to another site is not labelled LinkedIn', async () => {
   const { linking } = await openContact({
     socials: [{ network: 'linkedin', handle: 'www.blog.example' }],
