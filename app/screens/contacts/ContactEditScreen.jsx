@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import Button from '../../components/Button';
 import ContactFields from '../../forms/ContactFields';
 import LinkButton from '../../components/LinkButton';
@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import ScrollArea from '../../components/ScrollArea';
 import StackHeader from '../../components/StackHeader';
 import { contactFormSchema, toContactFormValues } from '../../contacts/formSchemas';
-import { useAppStore } from '../../hooks/useAppStore';
+import { StoreContext } from '../../hooks/useAppStore';
 import { useContactCreation } from '../../forms/useContactCreation';
 import { useGoBack } from '../../hooks/useGoBack';
 import FormGuard from '../../forms/FormGuard';
@@ -16,12 +16,15 @@ import SideScan from '../scanner/SideScan';
 import { useScanDraft } from '../scanner/useScanDraft';
 import CardImageFields from './CardImageFields';
 import { useContactImport } from './importing/useContactImport';
-import { useContact } from './useContact';
 
 /** Edits the contact `contactId`, or adds a contact when the route has none. */
 const ContactEditScreen = ({ navigation, route }) => {
-  const contact = useContact(route.params?.contactId);
-  const updateContact = useAppStore((state) => state.updateContact);
+  const store = useContext(StoreContext);
+  // The form keeps the contact as it was opened, so that saving does not render it again.
+  const [contact] = useState(() =>
+    store.getState().contacts.find(({ id }) => id === route.params?.contactId),
+  );
+  const { updateContact } = store.getState();
   const createContact = useContactCreation();
   const startImport = useContactImport({ replacesScreen: true });
   const goBack = useGoBack();
