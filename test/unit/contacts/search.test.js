@@ -176,6 +176,18 @@ test.each(['anna', 'marek', 'hannah'])('finds %s after any one typo', (name) => 
   expect(queries.filter((query) => query.length >= 4 && isMissed(query))).toEqual([]);
 });
 
+test('one letter ranks an initial above other text, and omits the rest', () => {
+  const contacts = [{ notes: 'Quiz' }, { fullName: 'Ida Moss-Zorn' }, {}].map((values) =>
+    buildContact(values),
+  );
+
+  expect(searchContacts(contacts, 'Z')).toEqual({
+    names: [contacts[1]],
+    others: [contacts[0]],
+    similar: [],
+  });
+});
+
 test('the second part of a double name ranks as a name', () => {
   const contact = buildContact({ fullName: 'Ida Moss-Okafor' });
   expect(searchContacts([contact], 'okafor').names).toEqual([contact]);

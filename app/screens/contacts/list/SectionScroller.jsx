@@ -56,14 +56,14 @@ function renderHeaderItems(items, count, renderItem) {
 const SectionScroller = ({ sections, filterKey, hasIndex, renderItem, emptyState }) => {
   const listRef = useRef(null);
   const [height, setHeight] = useState(() => Dimensions.get('window').height - MIN_BARS_HEIGHT);
-  const [hasScrolled, setHasScrolled] = useState(false);
-  const [shownKey, setShownKey] = useState(filterKey);
-  if (shownKey !== filterKey) {
-    setShownKey(filterKey);
-    setHasScrolled(false);
-  }
+  // As a ref, the key leaves the FlashList's props unchanged.
+  const filterKeyRef = useRef(filterKey);
+  const [scrolledKey, setScrolledKey] = useState(null);
+  const hasScrolled = scrolledKey === filterKey;
+  if (scrolledKey !== null && !hasScrolled) setScrolledKey(null);
   useScrollToTop(listRef);
   useEffect(() => {
+    filterKeyRef.current = filterKey;
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
@@ -82,13 +82,15 @@ const SectionScroller = ({ sections, filterKey, hasIndex, renderItem, emptyState
     if (!isComplete) return SPACER_PROPS;
     return {
       data: items.slice(headerCount),
+      keyExtractor: getItemKey,
+      getItemType,
       renderItem: ({ index }) => renderItem(items, headerCount + index),
     };
   }, [headerCount, isComplete, items, renderItem]);
 
   const handleLayout = useCallback(({ nativeEvent }) => setHeight(nativeEvent.layout.height), []);
   const handleScroll = useCallback(({ nativeEvent }) => {
-    if (nativeEvent.contentOffset.y > 0) setHasScrolled(true);
+    if (nativeEvent.contentOffset.y > 0) setScrolledKey(filterKeyRef.current);
   }, []);
 
   function scrollToSection(title) {
@@ -106,8 +108,6 @@ const SectionScroller = ({ sections, filterKey, hasIndex, renderItem, emptyState
         {...dataProps}
         ListHeaderComponent={Header}
         drawDistance={hasScrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
         onLayout={handleLayout}
         onScroll={handleScroll}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
