@@ -61,3 +61,15 @@ test('the index scrolls to the heading of a letter', async () => {
 
   expect((await readVisibleItems(page))[0]).toBe('L');
 });
+
+test('a Done button is centered on its own row', async () => {
+  const page = await openList();
+
+  await pressButton(page, /^Due/);
+
+  const readCenterY = async (name) => {
+    const { y, height } = await page.getByRole('button', { name }).boundingBox();
+    return y + height / 2;
+  };
+  expect(await readCenterY(/^Done: Send the quote/)).toBeCloseTo(await readCenterY(/^Dana Reyes/));
+});

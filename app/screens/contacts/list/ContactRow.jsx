@@ -40,62 +40,67 @@ const ContactRow = ({
   const nextStep = contact.followUpOn && getNextStepText(contact);
   const dateText = contact.followUpOn && formatDueDate(contact.followUpOn, today);
   const isSelecting = isSelected !== undefined;
-  const hasDoneButton = showsNextStep && !isSelecting;
   const thumbnailPadding = isSelecting ? 'pl-[120px]' : 'pl-[86px]';
   const texts = showsNextStep
     ? { title: nextStep, subtitle: joinNonEmpty([name, subtitle], ' · '), dueText: dateText }
     : { title: name, subtitle, dueText: nextStep && dateText, nextStep: contact.followUpNote };
 
-  return (
-    <>
-      <GroupedRow
-        Container={Touchable}
-        isFirst={isFirst}
-        isLast={isLast}
-        dividerInset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET}
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelected}
-        label={joinNonEmpty(
-          [name, subtitle, ...tags.map((tag) => tag.name), nextStep, dateText],
-          ', ',
-        )}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onLongPress(contact.id)}
-        onPress={() => onPress(contact.id)}
-        onLongPress={() => onLongPress(contact.id)}
-        className={clsx(
-          'min-h-[60px] justify-center py-2 pr-3.5',
-          showsNextStep ? 'pl-12' : thumbnailPadding,
-        )}
-      >
-        {isSelecting && (
-          <View className="absolute left-3.5">
-            <Icon
-              name={isSelected ? 'check-circle' : 'circle-outline'}
-              color={isSelected ? 'accent' : 'muted'}
-            />
-          </View>
-        )}
-        {!showsNextStep && (
-          <ContactThumbnail
-            contact={contact}
-            style={isSelecting ? SELECTING_THUMBNAIL_STYLE : null}
+  const row = (
+    <GroupedRow
+      Container={Touchable}
+      isFirst={isFirst}
+      isLast={isLast}
+      dividerInset={showsNextStep ? NEXT_STEP_TEXT_INSET : TEXT_INSET}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      label={joinNonEmpty(
+        [name, subtitle, ...tags.map((tag) => tag.name), nextStep, dateText],
+        ', ',
+      )}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onLongPress(contact.id)}
+      onPress={() => onPress(contact.id)}
+      onLongPress={() => onLongPress(contact.id)}
+      className={clsx(
+        'min-h-[60px] justify-center py-2 pr-3.5',
+        showsNextStep ? 'pl-12' : thumbnailPadding,
+      )}
+    >
+      {isSelecting && (
+        <View className="absolute left-3.5">
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'accent' : 'muted'}
           />
-        )}
-        <ContactRowText
-          {...texts}
+        </View>
+      )}
+      {!showsNextStep && (
+        <ContactThumbnail
           contact={contact}
-          tags={tags}
-          isDue={isFollowUpDue(contact, today)}
-          isSimilar={isSimilar}
+          style={isSelecting ? SELECTING_THUMBNAIL_STYLE : null}
         />
-      </GroupedRow>
-      {hasDoneButton && (
+      )}
+      <ContactRowText
+        {...texts}
+        contact={contact}
+        tags={tags}
+        isDue={isFollowUpDue(contact, today)}
+        isSimilar={isSimilar}
+      />
+    </GroupedRow>
+  );
+  if (!showsNextStep) return row;
+
+  // A screen reader would not reach a button inside the row, which is itself one.
+  return (
+    <View>
+      {row}
+      {!isSelecting && (
         <View className="absolute bottom-0 left-0.5 top-0 justify-center">
           <NextStepDoneButton contact={contact} label={`Done: ${nextStep}, ${name}`} />
         </View>
       )}
-    </>
+    </View>
   );
 };
 
