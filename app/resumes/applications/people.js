@@ -15,7 +15,8 @@ const getDomainKey = memoize((host) => {
   const domain = host.split('.').length === 2 ? host : getDomain(host);
   return domain && !isWebmailDomain(domain) ? joinFoldedWords(domain.split('.')[0]) : '';
 });
-const getEmailKey = (email) => getDomainKey(email.trim().split('@').at(-1));
+const getEmailHost = (email) => email.slice(email.lastIndexOf('@') + 1);
+const getEmailKey = (email) => getDomainKey(getEmailHost(email).trim());
 
 const listContactKeys = ({ company, emails }) =>
   [getEmployerKey(company), ...emails.map(getEmailKey)].filter(Boolean);
@@ -37,15 +38,18 @@ function getApplicationKeys({ company, link }) {
   return [companyKey, ...linkKeys.filter((key) => key === getDomainKey(host))].filter(Boolean);
 }
 
-/** Returns the contacts whose company or emails hold `keyPrefix`. */
+/** Returns the contacts whose company or email host holds `keyPrefix`. */
 function findCandidates(contacts, keyPrefix) {
   const prefixPattern = new RegExp([...keyPrefix].join('(?:\\W|and)*'));
-  // One test rejects most contacts, without folding their text.
+  // One test rejects most texts without folding them, and colleagues share theirs.
   const quickPattern = new RegExp(`${prefixPattern.source}|${NON_ASCII_PATTERN.source}`, 'i');
-  return contacts.filter(({ company, emails }) => {
-    const text = company + emails.join();
-    return quickPattern.test(text) && prefixPattern.test(foldText(text));
-  });
+  const hasPrefix = memoize(
+    (text) => quickPattern.test(text) && prefixPattern.test(foldText(text)),
+  );
+  const hasHostWithPrefix = (email) => hasPrefix(getEmailHost(email));
+  return contacts.filter(
+    ({ company, emails }) => hasPrefix(company) || emails.some(hasHostWithPrefix),
+  );
 }
 
 /** Returns the contacts whose company or email domain is that of `application`. */
