@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useForm } from 'react-hook-form';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -16,10 +16,14 @@ import { describeSummary } from '../sectionForms';
 import { selectResume, useResume } from '../useResume';
 import { useSections } from '../useSections';
 
+const MemoizedHeader = memo(StackHeader);
+
 const Header = ({ resumeId, actions }) => {
   const { resume, entries } = useResume(resumeId);
   const { items } = useSections(resume, entries);
-  return <StackHeader title={items.find(({ id }) => id === 'summary').title} actions={actions} />;
+  return (
+    <MemoizedHeader title={items.find(({ id }) => id === 'summary').title} actions={actions} />
+  );
 };
 
 const WordCount = ({ resumeId }) => (
