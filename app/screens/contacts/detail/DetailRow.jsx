@@ -6,12 +6,12 @@ import Icon from '../../../components/Icon';
 // A shorter word fits on one line of a small phone at the default text size.
 const MIN_WRAPPED_WORD_LENGTH = 22;
 
-/** Lets a long email or web address wrap before its "@" and dots, at zero-width spaces. */
+/** Lets a long email or web address wrap before its separators, at zero-width spaces. */
 const insertBreakPoints = (text, fontScale) =>
   text.replace(/\S+/g, (word) =>
     word.length * fontScale < MIN_WRAPPED_WORD_LENGTH
       ? word
-      : word.replace(/(?<=.)[@.]/g, '\u200b$&'),
+      : word.replace(/(?<=[^:/])[@./_]/g, '\u200b$&'),
   );
 
 /** A label above `text`. Selectable text gains no break points, since they would be copied. */
