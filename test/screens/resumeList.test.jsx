@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildProfile } from '../fixtures/factories';
+import { buildProfile, buildResume } from '../fixtures/factories';
 import { pressButton, readStoredState, renderApp, selectTab } from '../support/renderApp';
 import { renderResumeList } from '../support/resumeActions';
 
@@ -67,4 +67,13 @@ test('keeps the resume when the deletion is cancelled', async () => {
   await pressButton('Delete Design');
   await pressButton('Cancel');
   expect((await readStoredState(services)).resumes).toHaveLength(1);
+});
+
+test('lists more resumes than fit on the screen', async () => {
+  const resumes = Array.from({ length: 6 }, (_, index) =>
+    buildResume({ id: `resume-${index}`, title: `Draft ${index}` }),
+  );
+  await renderApp({ records: { resumes } });
+  await selectTab('Resumes');
+  expect(await screen.findAllByText(/^Draft \d$/)).toHaveLength(6);
 });
