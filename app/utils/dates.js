@@ -1,7 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
+
+const MAX_YEARLESS_MONTHS = 10;
 
 // A calendar date is a "YYYY-MM-DD" string. It has no time zone, so it never shifts.
 
@@ -36,6 +39,12 @@ export function formatRecentDate(isoText, now = new Date()) {
 export function formatDayAndMonth(isoText, now = new Date()) {
   const date = parseDate(isoText);
   return isSameYear(date, now) ? format(date, 'd MMM') : formatShortDate(isoText);
+}
+
+/** For a narrow column. Returns "28 Dec", or "Dec 2025" where the day alone could mean this year. */
+export function formatCompactDate(isoText, now = new Date()) {
+  const date = parseDate(isoText);
+  return format(date, differenceInMonths(now, date) < MAX_YEARLESS_MONTHS ? 'd MMM' : 'MMM yyyy');
 }
 
 /** Returns "Today", "Fri 16 Oct" within the year of `today`, or "16 Oct 2027". */

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { formatRecentDate } from '../../../app/utils/dates';
+import { formatCompactDate, formatRecentDate } from '../../../app/utils/dates';
 
 // A process reads TZ only at its start.
 const SCRIPT = `
@@ -25,4 +25,11 @@ test.each([
   ['2025-10-08', '8 Oct 2025'],
 ])('on 15 October 2026, %s reads %s', (date, expectedText) => {
   expect(formatRecentDate(date, new Date(2026, 9, 15, 12))).toBe(expectedText);
+});
+
+test.each([
+  ['2026-12-28', '28 Dec'],
+  ['2026-01-05', 'Jan 2026'],
+])('in January 2027, the compact form of %s is %s', (date, expectedText) => {
+  expect(formatCompactDate(date, new Date(2027, 0, 11))).toBe(expectedText);
 });

@@ -5,7 +5,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { APPLICATION_STATUSES } from '../../../records/applicationSchemas';
 import { STATUSES } from '../../../resumes/applications/statuses';
-import { formatDayAndMonth } from '../../../utils/dates';
+import { formatCompactDate } from '../../../utils/dates';
 import { joinNonEmpty } from '../../../utils/text';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
@@ -27,7 +27,7 @@ const StatusSteps = ({ application: { status, statusDates }, onSelect }) => {
     <View role="radiogroup" aria-label="Status" className="flex-row px-1 pb-2 pt-3">
       {APPLICATION_STATUSES.map((step, index) => {
         const isCurrent = index === currentIndex;
-        const dateText = statusDates[step] && formatDayAndMonth(statusDates[step]);
+        const dateText = statusDates[step] && formatCompactDate(statusDates[step]);
         // An application can be closed at any step, so only the dated ones took place.
         const isDone = index < currentIndex && (status !== 'closed' || Boolean(dateText));
         return (
