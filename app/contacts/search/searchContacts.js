@@ -1,6 +1,6 @@
 import { getLetterBit } from './letterSets';
 import { getPhoneQueries } from './phoneQueries';
-import { foldSearchText, listSearchEntries } from './searchIndex';
+import { foldSearchText, joinedNameIndex, listSearchEntries, wordIndex } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
 
 // With more exact matches than this, the query was spelled as intended.
@@ -8,18 +8,32 @@ const MAX_MATCH_COUNT_FOR_TYPOS = 10;
 // Beside other words, fewer digits are a house or event number rather than part of a phone.
 const PHONE_TERM_PATTERN = /^\d{4,}$/;
 
-/** Returns a predicate for a SearchEntry that is true if `isInText` holds for any searched text. */
-function createEntryMatcher(term, isInText, tags) {
-  const { text } = term;
+/** Extends `isMatch`, a predicate for a SearchEntry, to the tags whose name `isInText` accepts. */
+function addTagMatches(isMatch, isInText, tags) {
   const tagIds = tags.filter(({ name }) => isInText(foldSearchText(name))).map(({ id }) => id);
+  if (tagIds.length === 0) return isMatch;
   const isMatchingTag = (tagId) => tagIds.includes(tagId);
-  const hasMatchingTags = tagIds.length > 0;
-  const isPhoneTerm = PHONE_TERM_PATTERN.test(text);
+  return (entry) => isMatch(entry) || entry.contact.tagIds.some(isMatchingTag);
+}
+
+/** Returns a predicate that is true if a SearchEntry has `term` as it was typed. */
+function createTextMatcher({ text, isIn, fragments }) {
   const letterBit = getLetterBit(text);
-  return (entry) =>
-    (letterBit ? (entry.letters & letterBit) !== 0 : isInText(entry.words)) ||
-    (hasMatchingTags && entry.contact.tagIds.some(isMatchingTag)) ||
-    (isPhoneTerm && entry.digits.includes(text));
+  if (letterBit) return (entry) => (entry.letters & letterBit) !== 0;
+  if (fragments) {
+    const hasWord = wordIndex.findTexts([text]);
+    return (entry) => hasWord[entry.wordsId] === 1;
+  }
+  if (!PHONE_TERM_PATTERN.test(text)) return (entry) => isIn(entry.words);
+  return (entry) => isIn(entry.words) || entry.digits.includes(text);
+}
+
+/** Like `createTextMatcher`, but corrects one typo or missing spaces if `term` allows that. */
+function createSimilarTextMatcher(term) {
+  if (!term.fragments) return createTextMatcher(term);
+  const hasWord = wordIndex.findTexts(term.fragments, term.isNearlyIn);
+  const hasJoinedName = joinedNameIndex.findTexts([term.text]);
+  return (entry) => hasWord[entry.wordsId] === 1 || hasJoinedName[entry.joinedNamesId] === 1;
 }
 
 /** Returns a predicate that is true if all of `predicates` are. One predicate gains no wrapper. */
@@ -37,11 +51,9 @@ function rankMatches(entries, isMatch, hasName) {
 }
 
 function selectTypoMatches(entries, terms, tags, exactMatches) {
-  const matchers = terms.map((term) => {
-    const isMatch = createEntryMatcher(term, term.isNearlyIn, tags);
-    if (term.isNearlyIn === term.isIn) return isMatch;
-    return (entry) => isMatch(entry) || entry.joinedNames.includes(term.text);
-  });
+  const matchers = terms.map((term) =>
+    addTagMatches(createSimilarTextMatcher(term), term.isNearlyIn, tags),
+  );
   const hasName = ({ names }) => terms.some((term) => term.isNearlyIn(names));
   const { names, others } = rankMatches(entries, combinePredicates(matchers), hasName);
   return [...names, ...others].filter((contact) => !exactMatches.includes(contact));
@@ -49,7 +61,7 @@ function selectTypoMatches(entries, terms, tags, exactMatches) {
 
 function createQueryMatcher(query, terms, tags) {
   const hasTerms = combinePredicates(
-    terms.map((term) => createEntryMatcher(term, term.isIn, tags)),
+    terms.map((term) => addTagMatches(createTextMatcher(term), term.isIn, tags)),
   );
   const phoneQueries = getPhoneQueries(query);
   if (phoneQueries.length === 0) return hasTerms;
@@ -79,7 +91,7 @@ export function searchContacts(contacts, query, tags = []) {
   );
   const mayHaveTypo =
     names.length + others.length <= MAX_MATCH_COUNT_FOR_TYPOS &&
-    terms.some((term) => term.isNearlyIn !== term.isIn);
+    terms.some((term) => term.fragments);
   const similar = mayHaveTypo ? selectTypoMatches(entries, terms, tags, [...names, ...others]) : [];
   return { names, others, similar };
 }

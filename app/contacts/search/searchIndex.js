@@ -6,6 +6,7 @@ import { getActivityTitle } from '../activities';
 import { getDisplayName } from '../displayName';
 import { createInitialSet, createLetterSet } from './letterSets';
 import { getSearchDigits } from './phoneQueries';
+import { createWordIndex } from './wordIndex';
 
 // The digits of a printed number are searched as a phone, never as words.
 const PRINTED_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){7,}/g;
@@ -23,6 +24,9 @@ const TEXT_FIELDS = [
   ['Next step', 'followUpNote'],
   ['Website', 'website'],
 ];
+
+export const wordIndex = createWordIndex();
+export const joinedNameIndex = createWordIndex();
 
 /** Folds `text` and drops apostrophes, so that "obrien" is found in "O’Brien". */
 export const foldSearchText = (text) => foldText(text).replace(/['ʼ`]/g, '');
@@ -47,9 +51,11 @@ export function listSearchFields(contact) {
  * @property {object} contact
  * @property {string} names The folded names, with a space before each word.
  * @property {string} words The distinct folded words of all texts, each between spaces.
+ * @property {number} wordsId The ID of `words` in `wordIndex`.
  * @property {number} letters The letter set of `words`.
  * @property {number} initials The letter set of the initials in `names`.
- * @property {string} joinedNames The name and the company, each as one word: "jpmorgan".
+ * @property {number} joinedNamesId The ID in `joinedNameIndex` of the name and the company, each
+ *   as one word: "jpmorgan".
  * @property {string} digits The digits of each phone number.
  */
 
@@ -79,8 +85,9 @@ function createSearchEntry(contact) {
   return {
     contact,
     names,
-    joinedNames,
+    joinedNamesId: joinedNameIndex.addText(joinedNames),
     words,
+    wordsId: wordIndex.addText(words),
     letters: createLetterSet(words),
     initials: createInitialSet(names),
     digits: digits.join(' '),

@@ -15,6 +15,8 @@ const MIN_TYPO_PREFIX_LENGTH = 5;
  * @property {(text: string) => boolean} isIn
  * @property {(text: string) => boolean} isNearlyIn Also true for a word that is one typo away.
  *   It is `isIn` itself if the term allows no typo.
+ * @property {string[] | null} fragments A word that `isNearlyIn` accepts contains one of these.
+ *   Null if the term allows no typo.
  */
 
 function createExactMatcher(term) {
@@ -46,16 +48,20 @@ function hasTypoAt(text, start, term) {
   );
 }
 
-/**
- * Returns `isNearlyIn` for `term`. One typo leaves the head or the tail of `term` intact, or swaps
- * the letters at which they meet. Words are compared only around those, because comparing every
- * word is too slow without a JIT.
- */
-function createTypoMatcher(term) {
+/** One typo leaves the head or the tail of `term` intact, or swaps the letters at which they meet. */
+function listFragments(term) {
   const tailOffset = Math.floor(term.length / 2);
   const head = term.slice(0, tailOffset);
   const tail = term.slice(tailOffset);
-  const swappedWord = head.slice(0, -1) + tail[0] + head.at(-1) + tail.slice(1);
+  return [head, tail, head.slice(0, -1) + tail[0] + head.at(-1) + tail.slice(1)];
+}
+
+/**
+ * Returns `isNearlyIn` for `term`. Words are compared only around its fragments, because comparing
+ * every word is too slow without a JIT.
+ */
+function createTypoMatcher(term) {
+  const [head, tail, swappedWord] = listFragments(term);
 
   return (text) => {
     for (let index = text.indexOf(head); index >= 0; index = text.indexOf(head, index + 1)) {
@@ -71,7 +77,7 @@ function createTypoMatcher(term) {
     for (let index = text.indexOf(tail); index >= 0; index = text.indexOf(tail, index + 1)) {
       // Despite a typo, one of the two letters before the tail is from the head.
       if (!head.includes(text[index - 1]) && !head.includes(text[index - 2])) continue;
-      const start = index - tailOffset;
+      const start = index - head.length;
       if (
         hasTypoAt(text, start, term) ||
         hasTypoAt(text, start - 1, term) ||
@@ -89,7 +95,8 @@ export function parseSearchTerms(query) {
   const words = new Set(foldSearchText(query).split(/\s+/).filter(Boolean));
   return [...words].slice(0, MAX_TERM_COUNT).map((term) => {
     const isIn = createExactMatcher(term);
-    const isNearlyIn = TYPO_TERM_PATTERN.test(term) ? createTypoMatcher(term) : isIn;
-    return { text: term, isIn, isNearlyIn };
+    return TYPO_TERM_PATTERN.test(term)
+      ? { text: term, isIn, isNearlyIn: createTypoMatcher(term), fragments: listFragments(term) }
+      : { text: term, isIn, isNearlyIn: isIn, fragments: null };
   });
 }
