@@ -2,6 +2,7 @@ import { sampleDetailPoints } from './detailPoints';
 import { findImpliedLines, getBorderLines } from './findImpliedLines';
 import { findLines } from './findLines';
 import { findQuadrilaterals, getLocalReach } from './findQuadrilaterals';
+import { isPanelOfFrame } from './isPanelOfFrame';
 import { hasTextInMargin, MIN_CERTAIN_QUALITY } from './isSafeCrop';
 import { rateQuadrilateral } from './rateQuadrilateral';
 import { selectCard } from './selectCard';
@@ -66,9 +67,10 @@ function findCard(analysis) {
 export function detectCardOutline(analysis) {
   const card = findCard(analysis);
   if (!card) return null;
+  const detailPoints = sampleDetailPoints(analysis.detailIndices, analysis.pixels.width);
+  if (isPanelOfFrame(card, detailPoints, analysis.pixels)) return null;
   const isCertain = card.quality >= MIN_CERTAIN_QUALITY;
   const corners = isCertain ? card.corners : widenOutline(card.corners, analysis.pixels);
-  const detailPoints = sampleDetailPoints(analysis.detailIndices, analysis.pixels.width);
   // Such an outline is not widened, since a card on a flyer looks the same.
   const mayBePanel =
     hasTextInMargin(corners, detailPoints, analysis.pixels) ||

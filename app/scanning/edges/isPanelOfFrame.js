@@ -1,0 +1,40 @@
+import { containsPoint, getElongation } from '../geometry';
+import { MAX_CROPPED_ASPECT_RATIO } from './isPanelGroup';
+import { hasCameraFormat, MIN_CERTAIN_QUALITY } from './isSafeCrop';
+import { getAxisSine } from './lineGeometry';
+
+/** Above the ratio of an A4 page, on which a card can lie beside other print. */
+const MIN_CARD_ASPECT_RATIO = 1.45;
+/** A scan can be slightly rotated, and one side of a panel can be implied or merge with text. */
+const MAX_PANEL_SINE = 0.05;
+const MIN_PARALLEL_SIDE_COUNT = 3;
+/** In pixels from the frame's border. A card's text stays out of this margin; a background does not. */
+const MARGIN_WIDTH = 4;
+const MAX_MARGIN_DETAIL_SHARE = 0.04;
+
+const hasCardFormat = (frameSize) =>
+  getElongation(frameSize) >= MIN_CARD_ASPECT_RATIO &&
+  getElongation(frameSize) <= MAX_CROPPED_ASPECT_RATIO;
+
+const isParallelToFrame = ({ lines }) =>
+  lines.filter((line) => getAxisSine(line) <= MAX_PANEL_SINE).length >= MIN_PARALLEL_SIDE_COUNT;
+
+const countMarginPoints = (points, { width, height }) =>
+  points.filter(([x, y]) => Math.min(x, y, width - 1 - x, height - 1 - y) < MARGIN_WIDTH).length;
+
+/** Some cards have a camera's format. There, a central or nearly perfect outline is the card. */
+const mayBePhotographedCard = ({ corners, quality }, frameSize) =>
+  hasCameraFormat(frameSize) &&
+  (quality >= MIN_CERTAIN_QUALITY ||
+    containsPoint(corners, [frameSize.width / 2, frameSize.height / 2]));
+
+/**
+ * True if the frame is itself the card, and `candidate` is a panel on it, such as a QR code's tile
+ * or a picture, that leaves out most of the `detailPoints`.
+ */
+export const isPanelOfFrame = (candidate, detailPoints, frameSize) =>
+  candidate.outsideCount > candidate.insideCount &&
+  hasCardFormat(frameSize) &&
+  isParallelToFrame(candidate) &&
+  !mayBePhotographedCard(candidate, frameSize) &&
+  countMarginPoints(detailPoints, frameSize) <= MAX_MARGIN_DETAIL_SHARE * candidate.outsideCount;
