@@ -53,6 +53,14 @@ test('a search without matches says so and can be cleared', async () => {
   await expectListedNames(['Dana Reyes']);
 });
 
+test('a search without matches shows none of the previous rows', async () => {
+  await renderApp({ records: { contacts: [dana] } });
+
+  await fillField('Search contacts', 'zurich');
+
+  await expectListedNames([]);
+});
+
 test('a search does not outlive the last contact', async () => {
   await renderApp({ records: { contacts: [dana] } });
   await fillField('Search contacts', 'dana');

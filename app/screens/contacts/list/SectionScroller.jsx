@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import {
   createContext,
   Fragment,
+  memo,
   useCallback,
   useContext,
   useEffect,
@@ -20,6 +21,7 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CL
 const INDEXED_CONTENT_STYLE = { ...CONTENT_STYLE, paddingRight: 24 };
 // The default would keep a newly added contact scrolled out of view above the first row.
 const SCROLL_ANCHORING = { disabled: true };
+const HIDDEN_STYLE = { display: 'none' };
 // The least that the bars cover of the window, for the list's height before its first layout.
 const MIN_BARS_HEIGHT = 200;
 // More than the tallest screen shows.
@@ -37,7 +39,7 @@ const HeaderContext = createContext(null);
 const Header = () => useContext(HeaderContext);
 
 /** Keys the nth row alike in every result, so that it is updated rather than created. */
-function renderHeaderItems(items, count, renderItem) {
+function HeaderItems({ items, count, renderItem }) {
   const counts = { contact: 0, heading: 0 };
   return items.slice(0, count).map((item, index) => {
     const type = getItemType(item);
@@ -45,6 +47,9 @@ function renderHeaderItems(items, count, renderItem) {
     return <Fragment key={`${type} ${counts[type]}`}>{renderItem(items, index)}</Fragment>;
   });
 }
+
+// An empty result only hides the last rows, because creating them again would slow the next keystroke.
+const RetainedHeaderItems = memo(HeaderItems, (_, nextProps) => nextProps.items.length === 0);
 
 /**
  * Scrolls through `sections` with `renderItem(items, index)` for each ListItem, or shows `emptyState`.
@@ -99,10 +104,18 @@ const SectionScroller = ({ sections, filterKey, hasIndex, renderItem, emptyState
     else listRef.current.scrollToIndex({ index: index - headerCount, animated: false });
   }
 
+  const isEmpty = items.length === 0;
+  const header = (
+    <>
+      <View style={isEmpty && HIDDEN_STYLE}>
+        <RetainedHeaderItems items={items} count={headerCount} renderItem={renderItem} />
+      </View>
+      {isEmpty && emptyState}
+    </>
+  );
+
   return (
-    <HeaderContext
-      value={items.length > 0 ? renderHeaderItems(items, headerCount, renderItem) : emptyState}
-    >
+    <HeaderContext value={header}>
       <FlashList
         ref={listRef}
         {...dataProps}
