@@ -11,6 +11,9 @@ const MIN_PARALLEL_SIDE_COUNT = 3;
 /** In pixels from the frame's border. A card's text stays out of this margin; a background does not. */
 const MARGIN_WIDTH = 4;
 const MAX_MARGIN_DETAIL_SHARE = 0.04;
+/** An outline with more of the frame's perimeter, and less quality, follows a card's artwork. */
+const MAX_POOR_OUTLINE_PERIMETER = 0.9;
+const MIN_LARGE_OUTLINE_QUALITY = -2.5;
 
 const hasCardFormat = (frameSize) =>
   getElongation(frameSize) >= MIN_CARD_ASPECT_RATIO &&
@@ -28,13 +31,18 @@ const mayBePhotographedCard = ({ corners, quality }, frameSize) =>
   (quality >= MIN_CERTAIN_QUALITY ||
     containsPoint(corners, [frameSize.width / 2, frameSize.height / 2]));
 
-/**
- * True if the frame is itself the card, and `candidate` is a panel on it, such as a QR code's tile
- * or a picture, that leaves out most of the `detailPoints`.
- */
-export const isPanelOfFrame = (candidate, detailPoints, frameSize) =>
+const leavesOutMostText = (candidate, detailPoints, frameSize) =>
   candidate.outsideCount > candidate.insideCount &&
-  hasCardFormat(frameSize) &&
   isParallelToFrame(candidate) &&
   !mayBePhotographedCard(candidate, frameSize) &&
   countMarginPoints(detailPoints, frameSize) <= MAX_MARGIN_DETAIL_SHARE * candidate.outsideCount;
+
+/** Such an outline removes almost no background, and can cut large letters, which are not detail. */
+const isLargeAndPoor = ({ perimeter, quality }, { width, height }) =>
+  quality < MIN_LARGE_OUTLINE_QUALITY &&
+  perimeter > MAX_POOR_OUTLINE_PERIMETER * 2 * (width + height);
+
+/** True if the frame is itself the card, and `candidate` is a part of it, such as a QR code's tile. */
+export const isPanelOfFrame = (candidate, detailPoints, frameSize) =>
+  hasCardFormat(frameSize) &&
+  (leavesOutMostText(candidate, detailPoints, frameSize) || isLargeAndPoor(candidate, frameSize));

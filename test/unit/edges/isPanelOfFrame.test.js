@@ -29,6 +29,17 @@ const TILE_CARD = {
   ],
 };
 
+const WEDGE_CARD = {
+  width: 1050,
+  height: 600,
+  shapes: [
+    { path: 'M1050 0V60L550 30V0Z', color: NAVY },
+    { x: 0, y: 0, width: 10, height: 600, color: NAVY },
+    { x: 0, y: 590, width: 1050, height: 10, color: NAVY },
+  ],
+  lines: DETAILS.map((text, index) => ({ text, x: 300, y: 250 + index * 90, size: 40 })),
+};
+
 /** A vertical design with a slightly skewed panel at `panelY`, and DETAILS on `baselines`. */
 const createVerticalDesign = ({ panelY, baselines, height = 1050 }) => ({
   width: 600,
@@ -46,6 +57,7 @@ const locateInBytes = async (bytes) => (await withDecodedImage(bytes, locateCard
 
 test.each([
   ['a tile with a slanted side', TILE_CARD],
+  ['slanted artwork along its border', WEDGE_CARD],
   [
     'a panel above its text',
     createVerticalDesign({ panelY: 60, baselines: [640, 760, 880, 1000] }),
