@@ -1,5 +1,5 @@
 import libraries from '../../../../assets/licenses/libraries.json';
-import { APACHE, BSD_3, MIT, MPL, OFL, SCOWL } from './licenses';
+import { APACHE, BSD_3, CC_BY, CC_BY_SA, MIT, MPL, ODC_BY, OFL, SCOWL } from './licenses';
 import { NATIVE_LIBRARIES } from './nativeLibraries';
 
 function describeLibrary({ packageNames, license }) {
@@ -53,6 +53,33 @@ export const BUNDLED_WORK_SECTIONS = [
         license: SCOWL,
         notice:
           'Copyright 2000-2016 by Kevin Atkinson\nDeckle’s list of English words is a modified selection from SCOWL.',
+      },
+      {
+        id: 'geonames',
+        name: 'GeoNames',
+        license: CC_BY,
+        notice: 'Deckle’s dictionary has a selection of the town names of GeoNames (geonames.org).',
+      },
+      {
+        id: 'open-subtitles',
+        name: 'OpenSubtitles',
+        license: ODC_BY,
+        notice:
+          'Deckle’s dictionary has the frequent words of OpenSubtitles, provided by OPUS (opus.nlpl.eu) and counted by zxcvbn-ts.',
+      },
+      {
+        id: 'word-frequencies',
+        name: 'Wikipedia, Wiktionary and FrequencyWords',
+        license: CC_BY_SA,
+        notice:
+          'Deckle’s dictionary has a selection of the frequent words of Wikipedia and Wiktionary, by their contributors, and of FrequencyWords, by Hermit Dave. That selection is shared under the same license.',
+      },
+      {
+        id: 'zxcvbn-ts',
+        name: 'zxcvbn-ts',
+        license: MIT,
+        notice:
+          'Copyright (c) 2012-2016 Dan Wheeler and Dropbox, Inc.\nCopyright (c) 2021 @zxcvbn-ts\nDeckle’s dictionary has the names of its language packages.',
       },
       {
         id: 'orama-stemmers',
