@@ -134,7 +134,7 @@ function writeAddress(writer) {
   const addLabel = (rows, probability, ruleName = 'addressLabel') =>
     random.getBoolean(probability) ? addPrefix(expandRule(ruleName), rows) : rows;
   const rows = addLabel(writeField(writer, 'address', 'address', 1, 0.03), 0.12);
-  const secondOffice = sampleRows(0.1, () =>
+  const secondOffice = sampleRows(writer.isCjk ? 0.25 : 0.1, () =>
     addLabel(
       createRows(expandRule('address'), 'address:other'),
       0.6,

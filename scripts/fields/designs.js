@@ -6,10 +6,11 @@ import { addMisreadings } from './addMisreadings';
 import { addFold } from './examples';
 import { createStyle } from './layOutBands';
 import { layOutDesign } from './layOutDesign';
+import { rearrangeRows } from './rearrangeRows';
 
 const DESIGN_DIRECTORY = path.join(__dirname, '../../dev/cards/designs/training');
-// One design in this many is kept out of fitting the labels and choices, and is used to fit the risks.
-const VALIDATION_INTERVAL = 6;
+// One design in this many is also rendered and scanned, to fit the risk of a misreading.
+const RENDERED_INTERVAL = 6;
 
 /** Returns { blocks, texts, example } for each training design, where `example` lacks its lines. */
 export function listDesigns() {
@@ -17,20 +18,21 @@ export function listDesigns() {
     readDesigns(`training/${fileName}`).map((blocks, index) => {
       const rows = blocks.flatMap((block) => block.rows);
       const id = `${path.parse(fileName).name}-${index}`;
-      const isValidation = index % VALIDATION_INTERVAL === 0;
-      const example = addFold({ id, source: 'design', isValidation, ...listExpectedValues(rows) });
+      const isRendered = index % RENDERED_INTERVAL === 0;
+      const example = addFold({ id, source: 'design', isRendered, ...listExpectedValues(rows) });
       return { blocks, texts: rows.map(({ parts }) => joinParts(parts)), example };
     }),
   );
 }
 
-/** Returns the training designs as Examples: first as they are written, then misread. */
+/** Returns the training designs as Examples: first as they are written, then rearranged and misread. */
 export function layOutDesigns() {
   return listDesigns().flatMap(({ blocks, example }) => {
     const random = createRandom(example.id);
-    const variants = example.isValidation ? [blocks] : [blocks, addMisreadings(blocks, random)];
+    const variants = [blocks, addMisreadings(rearrangeRows(blocks, random), random)];
     return variants.map((variant) => ({
       ...example,
+      source: variant === blocks ? 'design' : 'alteredDesign',
       ...listExpectedValues(variant.flatMap(({ rows }) => rows)),
       lines: layOutDesign(variant, createStyle(random), random),
     }));

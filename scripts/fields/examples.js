@@ -5,13 +5,13 @@ import path from 'node:path';
 /**
  * @typedef {object} Example A card with its correct values.
  * @property {string} id
- * @property {'generated' | 'design' | 'scannedDesign' | 'layout' | 'photo' | 'reducedPhoto'} source
+ * @property {'generated' | 'design' | 'alteredDesign' | 'scannedDesign' | 'layout' | 'photo' | 'reducedPhoto'} source
  *   The last three are real cards. Only a scanned design or a photo has misreadings that `expected` corrects.
  * @property {object[]} lines Each is a Line, with its `parts` if invented and its `label` in a layout.
  * @property {object} expected Values by field name. A missing key is not known.
  * @property {Object<string, string[]>} [alternatives] Other acceptable values.
  * @property {number} fold
- * @property {boolean} [isValidation] Whether a design is kept out of fitting the labels and choices.
+ * @property {boolean} [isRendered] Whether a design is also scanned, and so kept out of the n-grams.
  */
 
 export const FOLD_COUNT = 5;

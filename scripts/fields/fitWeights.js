@@ -7,14 +7,15 @@ import { LABELS, applySoftmax, computeOutputs } from '../../app/scanning/fields/
 import { listBoundaries, splitFields } from '../../app/scanning/fields/labelling/splitFields';
 import { describeRisks } from '../../app/scanning/fields/review/reviewChoices';
 import { filterByKind } from '../../app/scanning/fields/segments/splitSegments';
+import { sumBy } from '../../app/utils/numbers';
 import { createRandom } from '../../dev/cards/random';
 import { FOLD_COUNT, isReal } from './examples';
 import { fitWordNetworks } from './fitWordNetworks';
 import { isFieldBoundary, evaluateChoice, listTargetCandidates, listTargetLabels } from './targets';
 import { createTrainer } from './trainNetwork';
 
-// A network first learns from the invented cards, for `epochCount` passes. Each fold's copy then
-// makes `realEpochCount` passes over the other folds' real cards, as `realShare` of its samples.
+// A network first learns from the invented cards, for `epochCount` passes. It then makes
+// `realEpochCount` passes over the real cards, as `realShare` of its samples.
 const LINEAR_MODEL = {
   hiddenCount: 0,
   outputCount: 1,
@@ -26,7 +27,14 @@ const LINEAR_MODEL = {
   realShare: 0.25,
 };
 const STAGES = {
-  split: { ...LINEAR_MODEL, hiddenCount: 16, learningRate: 0.02, realShare: 0.1 },
+  split: {
+    ...LINEAR_MODEL,
+    hiddenCount: 24,
+    dropout: 0.25,
+    learningRate: 0.02,
+    epochCount: 14,
+    realShare: 0.1,
+  },
   label: {
     ...LINEAR_MODEL,
     hiddenCount: 40,
@@ -47,40 +55,41 @@ const STAGES = {
   },
 };
 
+const REAL_RUN_COUNT = 3;
+
 const createBinarySamples = (features, isPositive) =>
   features && isPositive !== undefined
     ? [{ inputs: [features], targets: [isPositive ? 0 : 1] }]
     : [];
 
-/**
- * Returns one Network without each fold, and last their average. They start from the same weights,
- * so the average is a network too, with less noise than any of them.
- */
+/** Returns one Network without each fold, and last one with all folds. */
 function fitNetworks(samples, options, random) {
   const { learningRate, epochCount, realEpochCount, realShare } = options;
   const trainer = createTrainer(samples, options, random);
-  const inventedSamples = samples.filter(({ example }) => !isReal(example));
-  const pickInvented = () => random.pickItem(inventedSamples);
-  const initialWeights = trainer.train(trainer.createWeights(), pickInvented, {
-    stepCount: epochCount * inventedSamples.length,
-    learningRate,
-  });
-  const weightsByFold = Array.from({ length: FOLD_COUNT }, (_, excludedFold) => {
-    const realSamples = samples.filter(
-      ({ example }) => isReal(example) && example.fold !== excludedFold,
-    );
-    const pickSample = () =>
+  const initialWeights = trainer.createWeights();
+  return Array.from({ length: FOLD_COUNT + 1 }, (_, excludedFold) => {
+    const foldSamples = samples.filter(({ example }) => example.fold !== excludedFold);
+    const inventedSamples = foldSamples.filter(({ example }) => !isReal(example));
+    const realSamples = foldSamples.filter(({ example }) => isReal(example));
+    const pickInvented = () => random.pickItem(inventedSamples);
+    const pickMixed = () =>
       random.getBoolean(realShare) ? random.pickItem(realSamples) : pickInvented();
+    const inventedWeights = trainer.train(initialWeights, pickInvented, {
+      stepCount: epochCount * inventedSamples.length,
+      learningRate,
+    });
     const schedule = {
       stepCount: (realEpochCount * realSamples.length) / realShare,
       learningRate: learningRate / 2,
     };
-    return trainer.train(initialWeights, pickSample, schedule);
+    // The runs start from the same weights, so their average is a network too, with less noise.
+    const runs = Array.from({ length: REAL_RUN_COUNT }, () =>
+      trainer.train(inventedWeights, pickMixed, schedule),
+    );
+    return trainer.toNetwork(
+      inventedWeights.map((_, index) => sumBy(runs, (weights) => weights[index]) / REAL_RUN_COUNT),
+    );
   });
-  const meanWeights = initialWeights.map(
-    (_, index) => weightsByFold.reduce((sum, weights) => sum + weights[index], 0) / FOLD_COUNT,
-  );
-  return [...weightsByFold, meanWeights].map(trainer.toNetwork);
 }
 
 /** Prints the cross-validated log loss of the stage `name`, by which its options were chosen. */
@@ -99,7 +108,7 @@ function printLoss(name, samples, weightsByFold) {
 }
 
 /**
- * Fits the stages in order. A real card's input to each stage comes from networks that have not
+ * Fits the stages in order. A card's input to each stage comes from networks that have not
  * learned from its fold. Returns the weights without each fold, and last the weights to ship.
  */
 export function fitWeights(examples, seed) {
@@ -114,7 +123,7 @@ export function fitWeights(examples, seed) {
   };
   const fitStage = (name, options, listSamples) => {
     const samples = items
-      .filter(({ example }) => options === STAGES.risk || !example.isValidation)
+      .filter(({ example }) => options === STAGES.risk || example.source !== 'scannedDesign')
       .flatMap((item) => listSamples(item).map((sample) => ({ ...sample, example: item.example })));
     fitNetworks(samples, options, createRandom(`${seed} ${name}`)).forEach((network, fold) => {
       weightsByFold[fold][name] = network;
@@ -161,8 +170,8 @@ export function fitWeights(examples, seed) {
     });
   }
 
-  // The risks of the cards that the networks have learned from would be too low.
-  items = items.filter(({ example }) => isReal(example) || example.isValidation);
+  // Generated cards repeat their grammar's words across folds, so their risks would be too low.
+  items = items.filter(({ example }) => example.source !== 'generated');
   extendItems(({ example, card, labelling, weights }) => {
     const choices = chooseValues(card, labelling, weights);
     const risks = describeRisks({ card, labelling, choices });

@@ -23,7 +23,7 @@ const LAYOUTS = [
   [2, 'heading; person contacts | address; extras'],
   [1, 'heading | address; person; contacts; extras'],
 ];
-const HARD_CASE_SHARE = 0.25;
+const HARD_CASE_SHARE = 0.35;
 
 function listBands(blocks, random) {
   const cardAlignment = random.pickItem([0, 0, 0, 0.5, 0.5, 1]);

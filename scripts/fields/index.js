@@ -4,14 +4,14 @@ import { parseArgs } from 'node:util';
 import { classifyLines } from '../../app/scanning/fields/classifyLines';
 import { summarizeScans } from '../../dev/cards/designs/scoreScan';
 import { layOutDesigns } from './designs';
-import { FOLD_COUNT, isReal, readLayouts } from './examples';
+import { FOLD_COUNT, readLayouts } from './examples';
 import { fitWeights } from './fitWeights';
 import { generateCard } from './generateCard';
 import { readScans } from './readScans';
 
 const USAGE = 'Usage: npm run fit:fields -- --layouts DIRECTORY --cards DIRECTORY [--cache FILE]';
 const WEIGHTS_PATH = path.join(__dirname, '../../app/scanning/fields/weights.json');
-const SEED = 1;
+const SEED = 3;
 const GENERATED_CARD_COUNT = 5000;
 // Nobody looks at the errors of this fold, so its figures are free of the bias of error analysis.
 const UNINSPECTED_FOLD = 0;
@@ -57,7 +57,9 @@ async function runFit() {
     WEIGHTS_PATH,
     `${JSON.stringify(weightsByFold[FOLD_COUNT]).replace(/\],"/g, '],\n"')}\n`,
   );
-  const testExamples = examples.filter((example) => isReal(example) || example.isValidation);
+  const testExamples = examples.filter(
+    ({ source }) => !['generated', 'alteredDesign'].includes(source),
+  );
   printReport(
     testExamples.map((example) => ({
       ...example,

@@ -50,11 +50,11 @@ async function scanPhotos(services, directory) {
   return examples;
 }
 
-async function scanValidationDesigns(services) {
+async function scanRenderedDesigns(services) {
   const examples = [];
   for (const { blocks, texts, example } of listDesigns()) {
     // The fonts of `renderLines` have no CJK characters.
-    if (!example.isValidation || CJK_PATTERN.test(texts.join(''))) continue;
+    if (!example.isRendered || CJK_PATTERN.test(texts.join(''))) continue;
     const random = createRandom(`scan ${example.id}`);
     const style = { ...createStyle(random), widthRatio: RENDERED_WIDTH_RATIO };
     const jpegBytes = await renderLines(layOutDesign(blocks, style, random), random);
@@ -65,7 +65,7 @@ async function scanValidationDesigns(services) {
 }
 
 /**
- * Scans the images that `labels.json` in `directory` lists, and the validation designs. The result
+ * Scans the images that `labels.json` in `directory` lists, and the rendered designs. The result
  * is kept at `cachePath`, if given, and read from there the next time.
  */
 export async function readScans(directory, cachePath) {
@@ -74,7 +74,7 @@ export async function readScans(directory, cachePath) {
   try {
     const examples = [
       ...(await scanPhotos(services, directory)),
-      ...(await scanValidationDesigns(services)),
+      ...(await scanRenderedDesigns(services)),
     ];
     if (cachePath) writeFileSync(cachePath, JSON.stringify(examples));
     return examples;

@@ -75,16 +75,19 @@ export function isFieldBoundary(example, segment, { start, end }) {
   const line = example.lines[segment.lineIndexes[0]];
   if (typeof line.label === 'string') return false;
   const [left, right] = [segment.text.slice(0, start), segment.text.slice(end)].map(toLetters);
-  const parts = listParts(example, segment).flatMap(({ text, isAlternative }) =>
-    isAlternative ? [] : toLetters(text),
+  const parts = listParts(example, segment)
+    .filter(({ isAlternative }) => !isAlternative)
+    .map(({ text, label }) => ({ letters: toLetters(text), label }));
+  if (parts.some(({ letters }) => letters.includes(left + right))) return false;
+  const leftPart = parts.find(
+    ({ letters }) => left.endsWith(letters) || (left.length > 2 && letters.endsWith(left)),
   );
-  if (parts.some((part) => part.includes(left + right))) return false;
-  const endsPart = parts.some(
-    (part) => left.endsWith(part) || (left.length > 2 && part.endsWith(left)),
+  const rightPart = parts.find(
+    ({ letters }) => right.startsWith(letters) || (right.length > 2 && letters.startsWith(right)),
   );
-  const startsPart = parts.some(
-    (part) => right.startsWith(part) || (right.length > 2 && part.startsWith(right)),
-  );
+  // Two titles on one line give the same value whether they are split or not.
+  if (leftPart && leftPart.label === rightPart?.label) return undefined;
+  const [endsPart, startsPart] = [leftPart, rightPart].map(Boolean);
   if (line.parts) return endsPart && startsPart;
   return (line.label ? endsPart || startsPart : endsPart && startsPart) || undefined;
 }
@@ -95,7 +98,12 @@ function evaluateValue(example, fieldName, value) {
   const acceptedKeys = [example.expected, example.alternatives ?? {}].flatMap((values) =>
     getValueKeys(fieldName, values[fieldName]),
   );
-  if (acceptedKeys.includes(key)) return 'right';
+  // Some labels omit the extension of a number.
+  const [keyWithoutExtension] = getValueKeys(
+    fieldName,
+    fieldName === 'phones' ? value.split(/[\p{L}#]/u)[0] : value,
+  );
+  if (acceptedKeys.includes(key) || acceptedKeys.includes(keyWithoutExtension)) return 'right';
   const sortLetters = (text) => (fieldName === 'address' ? [...text].sort().join('') : text);
   const isMisreading = (acceptedKey) => {
     const [first, second] = [key, acceptedKey].map((text) => sortLetters(toLetters(text)));

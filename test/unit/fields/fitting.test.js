@@ -1,7 +1,9 @@
 import { predictProbability } from '../../../app/scanning/fields/labelling/network';
+import { splitWords } from '../../../app/scanning/fields/vocabulary/words';
 import { createRandom } from '../../../dev/cards/random';
 import { listDesigns } from '../../../scripts/fields/designs';
 import { generateCard } from '../../../scripts/fields/generateCard';
+import { rearrangeRows } from '../../../scripts/fields/rearrangeRows';
 import { createTrainer } from '../../../scripts/fields/trainNetwork';
 
 const CARD_COUNT = 300;
@@ -42,4 +44,16 @@ test('a trained network predicts an exclusive or', () => {
     true,
     false,
   ]);
+});
+
+test('rearranged designs keep their words in order', () => {
+  const random = createRandom(1);
+  const listWords = (blocks) =>
+    blocks
+      .flatMap(({ rows }) => rows)
+      .flatMap(({ parts }) => parts.flatMap(({ text }) => splitWords(text)));
+  const designs = listDesigns().slice(0, CARD_COUNT);
+  expect(designs.map(({ blocks }) => listWords(rearrangeRows(blocks, random)))).toEqual(
+    designs.map(({ blocks }) => listWords(blocks)),
+  );
 });
