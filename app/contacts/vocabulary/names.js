@@ -12,6 +12,8 @@ export const HONORIFICS = createTermSet(`
   stom wet drg rt maitre cllr revd ks kan mmag lcdo lcda kpt podinsp nadkom vaidya thiru tmt selvi rtn
   gen ssg sfc msg cpl adm wg gp pastor imam
   pd apl hna pbro д_р проф доц инж δρ
+  canon justice lion major cs cma ustad alhaj sou pt pandit cap mjr pplk plk por sierz asp rez od cr
+  dh др καπτ
 `);
 
 /** Honorifics that are also given names, initials or words, and need a full stop. */
@@ -19,6 +21,7 @@ export const AMBIGUOUS_HONORIFICS = createTermSet(`
   er ar ca eng sri me pr sr med nat pol phil mag dent col hon op av doc ir arch rag sig ts bc hab
   em inform psych chem biol math bw ew techn judge brig amb gor ars uz mim mak muh mec econ gs cik
   assist lek wet maj ing kan gen wg gp selvi vaidya thiru pastor imam
+  canon justice lion major cs cma sou pt pandit cap por asp rez od cr
 `);
 
 /** Degrees and professional certifications that follow a name. */
@@ -35,6 +38,8 @@ export const POST_NOMINALS = createTermSet(`
   lutcf ricp cima crpc aif sior cpsm aicp asla ncarb iida pls eit msp mkom mpd mkes mhum spsi ssi
   ssos apt usaf usn usmc ret
   mp jp tep dme dce dee mnse vsm avsm retd pgdip bhsc bpharm mpharm dpharm amie mie fie ктн дмн кмн кэн дтн
+  mnaea marla fistd frse frsc mrsc mrtpi mcim fcim miee mice cmiosh mbcs mbacp mcsp mrcvs rehs aud
+  lmhc licsw lcpc ccc cde crnp apn
 `);
 
 export const NAME_PARTICLES = createTermSet(`

@@ -17,7 +17,7 @@ export const FINAL_LEGAL_FORMS = createTermSet(`
 
 /** Words of longer legal forms, which identify no company by themselves. */
 export const LEGAL_FORM_PARTS = createTermSet(`
-  private san tic sp oo cv persero co_phan mtv
+  private san tic sp oo cv persero co_phan mtv mot_thanh_vien trach_nhiem huu_han
 `);
 
 /** Legal forms that precede the name. */
@@ -43,6 +43,9 @@ export const PROVIDER_STEMS = createTermSet(`
   foxmail 163 126 139 sina sohu yeah aliyun hinet netvigator naver daum hanmail nate singnet
   streamyx wix wixsite wordpress blogspot weebly squarespace tumblr linktr bit goo wa vimeo etsy
   soundcloud bandcamp calendly flickr myspace deviantart artstation yelp booksy nic google
+  list bk inbox rambler narod ukr meta abv dir mts eunet otenet forthnet vk ok zalo kakao line nifty
+  biglobe ocn docomo ezweb softbank so-net plala seed pchome 189 tom 21cn hanafos korea empas vnn
+  fpt
 `);
 
 /** Local parts of email addresses that belong to an organization and not to a person. */

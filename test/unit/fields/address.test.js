@@ -82,3 +82,22 @@ test('keeps a numbered building before a colon', () => {
   const address = 'Tower 2: 14 Lake Road, Leeds LS1 4AB';
   expect(classifyRows([address]).address).toBe(address);
 });
+
+test.each(['8 Bayview Street, Camden', '8 Victoria Gardens', '9 21st Street, Brooklyn'])(
+  'the house number of "%s" is no icon',
+  (row) => {
+    expect(classifyRows([row, 'NY 11232']).address).toBe(`${row}, NY 11232`);
+  },
+);
+
+test.each(['Shop 6, Charkop Sector 2, Kandivli (W)', '14 Mall Road, Solan (H.P.)'])(
+  'keeps the abbreviation that ends "%s"',
+  (row) => {
+    expect(classifyRows([row]).address).toBe(row);
+  },
+);
+
+test('a heading that formatting removes is kept in the notes', () => {
+  const row = '桜館〒530-0001 大阪市北区梅田1-2-3';
+  expect(classifyRows([row]).notes).toBe(row);
+});

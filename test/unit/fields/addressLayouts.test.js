@@ -83,3 +83,10 @@ test.each([
 ])('repairs "%s"', (row, address) => {
   expect(classifyRows([row]).address).toBe(address);
 });
+
+test('a line of the column beside it is not joined to its street', () => {
+  const [logoLine] = createColumn(['Wealth Partners']);
+  const { x, width, height } = logoLine.box;
+  const addressLines = createColumn(ADDRESS_ROWS, { x: x + width + 0.7 * height });
+  expect(getAddress([logoLine, ...addressLines])).toBe(ADDRESS);
+});

@@ -13,6 +13,15 @@ test.each([
   ['a Mexican professional title', 'C.P. Rocío Ramírez Luna', 'Rocío Ramírez Luna'],
   ['an icon read as a digit', '8 Natalia Orlova', 'Natalia Orlova'],
   ['its Chinese spelling', 'Shawn Lei 雷小明 Ph.D.', 'Shawn Lei'],
+  ['a class year', "Beatrix Olander '25", 'Beatrix Olander'],
+  ['an unlisted credential in capitals', 'ARMANDO TEJEDA, RTRP', 'Armando Tejeda'],
+  ['an unlisted degree with full stops', 'Declan Fogarty B.Agr.Sc.', 'Declan Fogarty'],
+  ['the title of a chartered accountant', 'CA Neha Toshniwal', 'Neha Toshniwal'],
+  ['a clerical style', 'The Rev. Solveig Amundson', 'Solveig Amundson'],
+  ['a misread comma and a credential', 'Indranil Basu.FCA', 'Indranil Basu'],
+  ['a Vietnamese title', 'Bs. Dương Quốc Bảo', 'Dương Quốc Bảo'],
+  ['pronouns', 'Fatima Abdi she/her', 'Fatima Abdi'],
+  ['a spaced label', 'Prop : Irfan Ansari', 'Irfan Ansari'],
   ['a request to call', 'Call Steve Novak', 'Steve Novak'],
 ])('a name is separated from %s', (description, row, fullName) => {
   expect(readName(row)).toBe(fullName);
@@ -21,6 +30,11 @@ test.each([
 test.each([
   'Tan Wei Ming, Alvin',
   'Ann Goldsmith',
+  'Robert "Skip" Lanier',
+  'Yifan (Ivy) Zhang',
+  'Walter Szymanski, III',
+  'Justice Okafor',
+  'Maj Britt Jensen',
   'Kumaresan a/l Subramaniam',
   "Joost van 't Hof",
   'Pascal et Marie Rigaud',

@@ -12,6 +12,8 @@ test.each([
   '555-0134',
   '410-555-0181 ext. 204',
   '1-800-NEW-ROOF',
+  '(904) 555-COOL',
+  '614-555-DOOR',
 ])('keeps %s as printed', (phone) => {
   expect(classifyRows([phone]).phones).toEqual([phone]);
 });
@@ -69,6 +71,9 @@ test.each([
   '12.555.012/0001-34',
   '8.00-12.00',
   'ISO 9001-2015',
+  '2009 2011 2012',
+  '2009/55510',
+  '33/555/2007',
 ])('leaves "%s" in the notes', (row) => {
   expect(classifyRows([row])).toMatchObject({ phones: [], notes: row });
 });
@@ -193,4 +198,12 @@ test.each([
   'Bookings 2024-2025',
 ])('does not read the time or date of "%s" as a number', (row) => {
   expect(classifyRows([row]).phones).toEqual([]);
+});
+
+test('finds a local number in pairs after an unknown label', () => {
+  expect(classifyRows(['касса 255-50-14']).phones).toEqual(['255-50-14']);
+});
+
+test('the boxes of a loyalty card are no number', () => {
+  expect(classifyRows(['1 2 3 4 5 6 7 8 9']).phones).toEqual([]);
 });

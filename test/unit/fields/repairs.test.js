@@ -24,6 +24,10 @@ describe('correct text is unchanged', () => {
     expect(classifyRows(['JohnIrving@example.com']).emails).toEqual(['johnirving@example.com']);
   });
 
+  test('in a word that would be regular without a probable character', () => {
+    expect(readText('MELBOURNE VIC {3||}OOO')).toBe('MELBOURNE VIC 3OOO');
+  });
+
   test('in camel case', () => {
     const row = '951 Brigh{t|t }Well Drive, Salem, OR 97301';
     expect(classifyRows([row]).address).toBe('951 BrightWell Drive, Salem, OR 97301');
@@ -56,6 +60,13 @@ test.each([
   ['an English word without accents', 'Univers{í|i}ty', 'University'],
   ['a top-level domain', 'www.example.co.{i|j}p', 'www.example.co.jp'],
   ['a postcode', 'Harrisburg, PA {I|1}7084', 'Harrisburg, PA 17084'],
+  ['a town of the dictionary', 'Sid{e|c}up', 'Sidcup'],
+  ['accents of the dictionary', 'Calle 10, Medell{i|í}n', 'Calle 10, Medellín'],
+  ['a Vietnamese compound', 'Công ty Thực ph{ấ|ẩ}m Hương Sen', 'Công ty Thực phẩm Hương Sen'],
+  ['a lowercase local part', '{I|l}gunderson@example.com', 'lgunderson@example.com'],
+  ['an abbreviation in capitals', 'Phase 4, G.{l|I}.D.C.', 'Phase 4, G.I.D.C.'],
+  ['a capitalized name', 'Christina {l|I}oannou', 'Christina Ioannou'],
+  ['a frequent top-level domain', 'www.example.{c|e}u', 'www.example.eu'],
   ['two listed words', 'SENIO{R|R }MANAGER', 'SENIOR MANAGER'],
 ])('chooses the runner-up that gives %s', (description, row, text) => {
   expect(readText(row)).toBe(text);

@@ -152,3 +152,7 @@ test('joins and marks an email address with a space in its local part', () => {
 test('does not mark a number that may lack a space', () => {
   expect(getFlags([...CLEAR_ROWS, 'Mobile +44 7700 90{0|0 }123'])).toEqual([]);
 });
+
+test('marks an unbroken short number after an unknown label, which may be a registration', () => {
+  expect(getFlags([...CLEAR_ROWS, 'PY 55501234'])).toContain('phones.1');
+});

@@ -88,3 +88,33 @@ test.each([
 ])('writes the name "%s" as "%s"', (row, fullName) => {
   expect(classifyRows([`# ${row}`, 'CEO', ...DETAIL_ROWS]).fullName).toBe(fullName);
 });
+
+test.each([
+  ['〒279-0025 千葉県浦安市鉄鋼通り2-5-3', '工場 〒306-0206 茨城県古河市丘里11'],
+  ['서울 영등포구 국회대로 70길 19', '지사 세종시 한누리대로 411'],
+])('takes "%s" without the branch below it', (address, branchRow) => {
+  expect(classifyRows([address, branchRow, ...DETAIL_ROWS]).address).toBe(address);
+});
+
+test.each([
+  ['CÔNG TY TNHH DU LỊCH', 'HÀNH TRÌNH PHƯƠNG NAM'],
+  ['株式会社', 'みなと精機'],
+])('"%s" is not a company without the line below it', (...rows) => {
+  expect(classifyRows([...rows, ...DETAIL_ROWS]).company).toBe(rows.join(' '));
+});
+
+test('a Japanese postcode without its sign is no phone number', () => {
+  expect(classifyRows(['722-8501', '広島県尾道市久保一丁目15番1号']).phones).toEqual([]);
+});
+
+test('a degree is no part of a Korean title', () => {
+  expect(classifyRows(['# 박서연', '교수 공학박사', ...DETAIL_ROWS]).jobTitle).toBe('교수');
+});
+
+test('reads a domain in Cyrillic letters', () => {
+  expect(classifyRows(['(4852) 55-50-14 • Пример.рф']).website).toBe('пример.рф');
+});
+
+test('a Russian mail service is no company', () => {
+  expect(classifyRows(['# Ольга Смирнова', 'o.s@list.ru']).company).toBe('');
+});

@@ -19,11 +19,11 @@ function isNoise({ kind, text, confidence, isUnreadable }) {
   return isUnreadable || isShort || (confidence < MIN_NOTE_CONFIDENCE && !hasKnownWord);
 }
 
-/** Returns the text that no field uses, and a name or title as printed if its field omits words. */
+/** Returns the text that no field uses, and a name, title or address as printed if its field omits words. */
 function formatNotes(segments, choices) {
   const usedSegments = new Set(choices.flatMap((choice) => choice.segments));
   const shortenedTexts = choices.flatMap(({ fieldName, value, segments: valueSegments }) => {
-    if (!['fullName', 'alternateName', 'jobTitle'].includes(fieldName)) return [];
+    if (!['fullName', 'alternateName', 'jobTitle', 'address'].includes(fieldName)) return [];
     const text = valueSegments.map((segment) => segment.text).join(' ');
     return splitWords(text).join('').length > splitWords(value).join('').length ? text : [];
   });

@@ -1,6 +1,7 @@
 import { isCredential, removeNameAffixes, splitPersonName } from '../../../contacts/personName';
-import { NAME_PARTICLES } from '../../../contacts/vocabulary/names';
+import { GENERATION_PATTERN, NAME_PARTICLES } from '../../../contacts/vocabulary/names';
 import { foldText } from '../../../utils/text';
+import { getDictionaryTags } from '../vocabulary/dictionary';
 import { getTermTags } from '../vocabulary/lexicon';
 import { getScript, isUppercase, splitWords } from '../vocabulary/words';
 
@@ -10,17 +11,24 @@ const HEADING_PATTERN =
 // These titles look like initials or words, so they count only before a name of three words.
 const AMBIGUOUS_TITLES = [
   String.raw`C\.[PD]\.(?:C\.)?|L\.(?:\p{Lu}\.){1,2}|Q\.F\.B\.`, // Mexico
-  String.raw`(?:(?:Th?S|BS|DS|KTS)\. ?)+(?:(?:BS|CKII?)\b)?`, // Vietnam
+  String.raw`(?:(?:Th?|B|D|KT)[Ss]\. ?)+(?:(?:BS|CKII?)\b)?`, // Vietnam
   'CA ', // India
 ];
 const UNLISTED_AFFIX_PATTERN = new RegExp(
   [
-    String.raw` ?#\d+$|[®™]`, // a badge number or a trademark sign
+    String.raw` ?#\d+$| ['’]\d\d$|[®™]`, // a badge number, a class year or a trademark sign
+    String.raw`^\S{0,3}(?:博士|박사) |(?<=\p{Ll}{2})\.\p{Lu}{3,}$`, // a degree; its comma may be misread
+    String.raw`^(?:The |Very |Rt\.? )+(?=Rev\b|Reverend|Hon\b)`,
+    String.raw`^(?:C[AS]|CMA|[WG][gp] C[a-z]+\.?|Col) (?=\p{Lu}\S* \S*\p{Ll})`, // without a full stop
+    String.raw`(?<= \S{2,}),? \p{Lu}\p{Ll}*\.(?:\p{Lu}\p{Ll}*\.)*\p{Lu}\p{Ll}+\.$`, // "B.Agr.Sc."
     String.raw`^(?:${AMBIGUOUS_TITLES.join('|')}) ?(?=\p{L}{2,} \S{2,} \S{2})`,
     String.raw`^(?:\p{Ll}{2,}\. |[Ддм]-?р )+(?=\p{Lu}\S+ \p{Lu})`, // "mgr. " or "д-р "
   ].join('|'),
   'gu',
 );
+const TRAILING_ABBREVIATION_PATTERN = /^([^,]+ [^,]+), (\p{Lu}[\p{Lu}/-]{1,5})$/u;
+const INNER_NICKNAME_PATTERN = /(\S+) ["“(]\p{Lu}\p{L}+["”)] (\p{L}+)/u;
+const CJK_DEGREE_PATTERN = / \S{0,3}(?:박사|석사|博士|[碩硕修]士)(?: ?\([^()]*\))?$/;
 const ADDRESS_TAGS = ['street', 'ambiguousStreet', 'unit', 'postal'];
 const LETTER_SPACED_NAME_PATTERN =
   /^(?:[\u4e00-\ud7af] ){1,4}[\u4e00-\ud7af]$|^(?:[\uac00-\ud7af] ?){2,3}$|^[\u4e00-\u9fff]{1,2}(?: [\u4e00-\u9fff]{1,2}){2}$/;
@@ -42,12 +50,31 @@ function capitalizeWord(word, index, words) {
   return lowercaseWord.replace(/(?<=^|[^\p{L}\p{M}]|\bmc)\p{L}/gu, (_, offset) => word[offset]);
 }
 
+/** Removes an unlisted credential after a comma, unless it may be a given name or a generation. */
+function removeTrailingAbbreviation(name) {
+  const [, start, abbreviation] = TRAILING_ABBREVIATION_PATTERN.exec(name) ?? [];
+  if (!abbreviation) return name;
+  const word = foldText(abbreviation);
+  const isNamePart =
+    GENERATION_PATTERN.test(word) ||
+    getTermTags(word).includes('given') ||
+    getDictionaryTags(word).includes('anyGiven');
+  return isNamePart ? name : start;
+}
+
+/** A nickname between the names stays, since it is what the person is called. */
+function removeAffixes(printedName) {
+  const name = removeNameAffixes(removeTrailingAbbreviation(printedName));
+  const [text, before, after] = INNER_NICKNAME_PATTERN.exec(printedName) ?? [];
+  return text ? name.replace(`${before} ${after}`, () => text) : name;
+}
+
 /** Returns "Nora McKay" for "Dr. NORA MCKAY, PhD". */
 function formatName(texts) {
   const printedName = joinTexts(texts).replace(UNLISTED_AFFIX_PATTERN, '');
   const lastPart = /, (\p{Lu}\p{Ll}{2,})$/u.exec(printedName)?.[1] ?? '';
   const endsWithGivenName = getTermTags(foldText(lastPart)).includes('given');
-  const name = endsWithGivenName ? printedName : removeNameAffixes(printedName);
+  const name = endsWithGivenName ? printedName : removeAffixes(printedName);
   if (LETTER_SPACED_NAME_PATTERN.test(name)) {
     // Korean and Chinese names have no space, whereas the longer Japanese ones have one.
     const { familyName, givenName } = splitPersonName(name.replace(/ /g, ''));
@@ -58,9 +85,11 @@ function formatName(texts) {
   return name.split(' ').map(capitalizeWord).join(' ');
 }
 
-/** Removes degrees, as in "Senior Engineer, PE, PMP". */
+/** Removes degrees, as in "Senior Engineer, PE, PMP" and "Ph.D. Associate Professor". */
 function formatTitle(texts) {
-  const title = joinTexts(texts);
+  const title = joinTexts(texts)
+    .replace(/^Ph\.? ?D\.?,? (?=.*Professor)/, '')
+    .replace(CJK_DEGREE_PATTERN, '');
   const [, start, end] = /^(.*?)((?: ?[,/|] ?[A-Z][A-Za-z.]{1,5})+)$/.exec(title) ?? [];
   return end?.match(/[A-Za-z.]+/g).every(isCredential) ? start : title;
 }

@@ -19,9 +19,9 @@ const MAX_MEMBER_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 40;
 const EDGE_FEATURE_PATTERN = /^(?:has:(?:legal|role|organization)|postcode|script:latin)$/;
 const END_FEATURE_PATTERN =
-  /^(?:last:(?:connector|openModifier|role|legal|modifier|country)|endsWith)/;
+  /^(?:last:(?:connector|openModifier|role|legal|modifier|country)|endsWith|generic|vietnamese$|wordCount:1)/;
 const START_FEATURE_PATTERN =
-  /^(?:first:(?:connector|legal|organization|role)|starts|generic|all:(?:legal|common$|organization)|wordCount:1)/;
+  /^(?:first:(?:connector|legal|organization|role)|starts|generic|all:(?:legal|common$|organization|onlyWord)|wordCount:1|last:patronymic|has:identifier|vietnamese$)/;
 
 const SINGLE_PART_NAMES = [
   'postcode',
@@ -30,6 +30,7 @@ const SINGLE_PART_NAMES = [
   'has:role',
   'has:legal',
   'first:given',
+  'startsWithRegion',
 ];
 
 const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;

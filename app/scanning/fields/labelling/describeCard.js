@@ -30,7 +30,8 @@ export const DIRECTIONS = ['above', 'below', 'left', 'right'];
 
 const NEIGHBOR_FEATURE_NAMES =
   `has:role last:role last:organization generic has:legal has:organization has:department has:street
-  has:degree all:properName postcode endsWithComma last:connector first:connector`.split(/\s+/);
+  has:degree all:properName postcode endsWithComma last:connector first:connector last:openModifier
+  last:patronymic`.split(/\s+/);
 const MIN_DISTINCTIVE_LENGTH = 3;
 const MAX_SIZE_RANK = 3;
 

@@ -16,6 +16,9 @@ const SEPARATOR_PATTERN = new RegExp(
   ].join('|'),
   'g',
 );
+// The "(W)" of "Andheri (W)" is no field.
+const ABBREVIATED_REMARK_PATTERN = /^\((?:\p{L}\.?){1,2}\)/u;
+const PRONOUN_PATTERN = /^ ?\/ ?(?:hers?|him|his|them|they)\b/i;
 const CJK_TERM_PATTERN = new RegExp(
   `${CJK_ROLE_PATTERN.source}|${CJK_DEPARTMENT_PATTERN.source}`,
   'g',
@@ -53,6 +56,8 @@ export function listBoundaries(text, { describeText, linkNames }) {
       text.slice(end),
     ];
     if (isAddress && separator.includes(',')) return [];
+    if (ABBREVIATED_REMARK_PATTERN.test(right) || PRONOUN_PATTERN.test(separator + right))
+      return [];
     const changesScript = getScript(left) !== getScript(right);
     const followsLegalForm = lineFeatures['has:legal'] && left.endsWith('.');
     const mayEndAtSpace =

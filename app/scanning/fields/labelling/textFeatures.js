@@ -1,11 +1,14 @@
 import { isCredential } from '../../../contacts/personName';
 import { UNSPACED_LEGAL_FORM_PATTERN } from '../../../contacts/vocabulary/organizations';
-import { CJK_ADDRESS_PATTERN } from '../vocabulary/addressWords';
+import { CJK_ADDRESS_PATTERN, CJK_ADDRESS_START_PATTERN } from '../vocabulary/addressWords';
+import { CJK_IDENTIFIER_LABEL_PATTERN } from '../vocabulary/contactLabels';
+import { MIN_DICTIONARY_WORD_LENGTH, getDictionaryTags } from '../vocabulary/dictionary';
 import { getEndingTags, getTermTags } from '../vocabulary/lexicon';
 import { CJK_ORGANIZATION_PATTERN } from '../vocabulary/organizations';
-import { CJK_SURNAME_PATTERN } from '../vocabulary/personalNames';
+import { CJK_SURNAME_PATTERN, VIETNAMESE_NAME_PATTERN } from '../vocabulary/personalNames';
 import { CJK_DEPARTMENT_PATTERN, CJK_ROLE_PATTERN } from '../vocabulary/roles';
 import {
+  CJK_PATTERN,
   VIETNAMESE_PATTERN,
   countMatches,
   getScript,
@@ -18,11 +21,13 @@ import { describeWords } from './wordFeatures';
 const SHAPE_PATTERNS = Object.entries({
   startsWithDigit: /^#?\d/,
   endsWithDigit: /\d\.?$/,
+  startsWithHeading: /^\p{L}[\p{L} .]{2,20}:./u,
   startsLowercase: /^\p{Ll}/u,
   titleCase: /^(?:\p{Lu}[\p{Ll}.'’-]*,?(?: |$))+$/u,
   lowercaseWord: / \p{Ll}{4}/u,
   uppercaseLastWord: /\p{Ll} \p{Lu}{3,}$/u,
   vietnamese: VIETNAMESE_PATTERN,
+  vietnameseName: VIETNAMESE_NAME_PATTERN,
   diacritics: /[À-ž\u1ea0-\u1ef9]/,
   camelCase: /\p{Ll}\p{Lu}/u,
   acronym: /^[A-Z&.]{2,5}$/,
@@ -63,7 +68,9 @@ const CJK_PATTERNS = Object.entries({
   'last:department': new RegExp(`${CJK_DEPARTMENT_PATTERN.source}$`),
   'has:organization': CJK_ORGANIZATION_PATTERN,
   'has:legal': UNSPACED_LEGAL_FORM_PATTERN,
-  'all:legal': new RegExp(`^(?:${UNSPACED_LEGAL_FORM_PATTERN.source})$`),
+  'all:legal': new RegExp(`^(?:${UNSPACED_LEGAL_FORM_PATTERN.source}|.{2,6}法人)$`),
+  'has:identifier': CJK_IDENTIFIER_LABEL_PATTERN,
+  startsWithRegion: CJK_ADDRESS_START_PATTERN,
   cjkSurname: CJK_SURNAME_PATTERN,
   cjkSpaced: /^\S{1,3}(?: \S{1,3}){1,3}$/,
   hiragana: /[\u3040-\u309f]/,
@@ -74,10 +81,22 @@ const CJK_PATTERNS = Object.entries({
 const NAME_TAGS = ['given', 'surname', 'surnameEnding'];
 const COMMON_TAGS = ['english', 'trade', 'modifier', 'role', 'organization', 'derived'];
 const GENERIC_TAG_PATTERN = /legal|^(?:organization|trade|modifier|connector|country|letter)$/i;
-const SECOND_WORD_TAGS = ['properName', 'common', 'unknown', 'letter', 'connector', 'degree'];
+const SECOND_WORD_TAGS =
+  'properName common unknown letter connector degree onlyName onlyWord'.split(' ');
 const MAX_WORD_COUNT = 7;
 const MAX_CJK_LENGTH = 9;
 const MAX_CJK_ADDRESS_PART_COUNT = 3;
+
+/** Adds whether the dictionary has `word` only as a name, only as a word, or not at all. */
+function listDictionaryTags(word) {
+  if (word.length < MIN_DICTIONARY_WORD_LENGTH || CJK_PATTERN.test(word)) return [];
+  const tags = getDictionaryTags(word);
+  if (tags.length === 0) return ['unlisted'];
+  const isName = tags.includes('anyGiven') || tags.includes('anySurname');
+  if (!isName) return tags.includes('town') ? tags : [...tags, 'onlyWord'];
+  const isWord = tags.includes('anyEnglish') || tags.includes('frequentWord');
+  return isWord ? tags : [...tags, 'onlyName'];
+}
 
 function tagWord(word) {
   if (/^\d/.test(word)) return ['number'];
@@ -89,7 +108,7 @@ function tagWord(word) {
   if (isName) tags.push(isCommon ? 'commonName' : 'properName');
   else if (isCommon) tags.push('common');
   else if (getTermTags(word).length === 0) tags.push('unknown');
-  return tags;
+  return [...tags, ...listDictionaryTags(word)];
 }
 
 /** Returns the tags of each word, including those of the longer terms that it is part of. */
@@ -153,6 +172,7 @@ export function describeText(text, tagsByWord = new Map(), wordNetwork = null) {
   for (const tag of wordTags.at(-1) ?? []) features[`last:${tag}`] = true;
   for (const [name, pattern] of SHAPE_PATTERNS) if (pattern.test(text)) features[name] = true;
   if (script === 'cjk' || script === 'hangul') addCjkFeatures(features, text);
+  features.generic ||= features['all:legal'] === true;
   if (!wordNetwork) return features;
   const probabilities = predictLabel(wordNetwork, describeWords(words));
   for (const label in probabilities)

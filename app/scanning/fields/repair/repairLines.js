@@ -8,6 +8,7 @@ import { isInLink, scoreReading } from './scoreReading';
 const MAX_READING_COUNT = 12;
 // A word with an uncertain character must not become regular just by losing it.
 const DELETION_ODDS = 0.2;
+const MAX_DELETED_PROBABILITY = 0.9;
 const MIN_REPEATED_WORD_PROBABILITY = 0.8;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
 const WORDS_PATTERN = /^[\p{L}\p{M}\p{N}]+(?: [\p{L}\p{M}\p{N}]+)*$/u;
@@ -74,13 +75,19 @@ function groupIntoWords(characters) {
   return groups;
 }
 
+/** Returns the readings of `character`. Context cannot delete a probable one. */
+function listCharacterReadings(character) {
+  const isDeletable = character.probability <= MAX_DELETED_PROBABILITY;
+  return [character, ...character.alternatives.filter(({ text }) => text || isDeletable)];
+}
+
 /** Returns the most probable { text, probability } readings of a word. */
 function listReadings(characters) {
   return characters.reduce(
     (readings, character) =>
       readings
         .flatMap((reading) =>
-          [character, ...character.alternatives].map(({ text, probability }) => ({
+          listCharacterReadings(character).map(({ text, probability }) => ({
             text: reading.text + text,
             probability: reading.probability * probability,
           })),

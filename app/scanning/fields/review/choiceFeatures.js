@@ -55,6 +55,7 @@ export function createChoiceDescriber({ card, labelling, choices }, unusedSegmen
       unlabelled: !segment.label,
       mayBeFax: !segment.label && !hasFax && followsSimilarPhone,
       onlyUnlabelled: !segment.label && phones.some(({ label }) => label),
+      mayBeIdentifier: segment.isGuess && /^\d{7,9}$/.test(value),
       unbroken: /^\d+$/.test(value),
       strayDigit: / \d$/.test(value),
       hasEnding: /[/,~]|\p{L}/u.test(value),

@@ -6,6 +6,7 @@ import { hasForeignLetter, listCardLetters } from '../repair/languages';
 import { hasIrregularShape } from '../repair/scoreReading';
 import { getBodySize } from '../segments/layout';
 import { getDomainStem } from '../values/domains';
+import { getDictionaryTags } from '../vocabulary/dictionary';
 import { getTermTags, isAccentedSpelling } from '../vocabulary/lexicon';
 import { VIETNAMESE_PATTERN, getScript, splitWords } from '../vocabulary/words';
 
@@ -47,6 +48,9 @@ export function createReadingDescriber(card) {
   return (choice) => {
     const { fieldName, value, segments } = choice;
     const words = value.match(/[\p{L}\p{N}]+/gu) ?? [];
+    const unknownWords = splitWords(isLink(fieldName) ? '' : value).filter(
+      (word) => /^[a-z\u0370-\u04ff]{4}/.test(word) && getTermTags(word).length === 0,
+    );
     const sizes = segments.map(({ size }) => size);
     const matches = describeLinkMatches(isLink(fieldName) ? '' : value, card.linkNames);
     return {
@@ -56,7 +60,8 @@ export function createReadingDescriber(card) {
       cardLogOdds,
       length: Math.log2(1 + value.length) / 2 - 2,
       isCompany: fieldName === 'company',
-      otherScript: getScript(value) !== 'latin' || VIETNAMESE_PATTERN.test(value),
+      [`script:${getScript(value)}`]: true,
+      vietnamese: VIETNAMESE_PATTERN.test(value),
       confidenceLogOdds: scaleLogOdds(Math.min(...segments.map(({ confidence }) => confidence))),
       isAddress: fieldName === 'address',
       isLink: isLink(fieldName),
@@ -65,9 +70,8 @@ export function createReadingDescriber(card) {
         (word) => hasForeignLetter(word, cardLetters) && !isAccentedSpelling(word.toLowerCase()),
       ),
       irregularShape: !isLink(fieldName) && words.some(hasIrregularShape),
-      unknownWord:
-        !isLink(fieldName) &&
-        splitWords(value).some((word) => /^[a-z]{4}/.test(word) && getTermTags(word).length === 0),
+      unknownWord: unknownWords.length > 0,
+      unlistedWord: unknownWords.some((word) => getDictionaryTags(word).length === 0),
       confirmed: isLink(fieldName) ? 0 : getLinkCoverage(value, card.linkNames),
       nearlyConfirmed:
         (matches['stem:similar'] > 0.75 &&

@@ -112,10 +112,10 @@ export function describeRisks({ card, labelling, choices }) {
 }
 
 /** Few cards show these cases, so a fitted weight for them would not be reliable. */
-function isAlwaysAmbiguous(fieldName, { mayBeFax, guess, neighborProbability }) {
+function isAlwaysAmbiguous(fieldName, { mayBeFax, mayBeIdentifier, guess, neighborProbability }) {
   if (fieldName === 'emails') return guess;
   if (fieldName === 'address') return neighborProbability > MAX_UNUSED_ADDRESS_PROBABILITY;
-  return mayBeFax;
+  return mayBeFax || mayBeIdentifier;
 }
 
 /** Returns `choice` with its probabilities of being the wrong text, misread, and either. */

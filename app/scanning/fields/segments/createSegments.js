@@ -1,9 +1,17 @@
 import { CJK_PATTERN, countMatches } from '../vocabulary/words';
-import { getBoundingBox, getHorizontalGap, groupIntoRows, sortInReadingOrder } from './layout';
+import {
+  getBoundingBox,
+  getHorizontalGap,
+  getVerticalGap,
+  groupIntoRows,
+  sortInReadingOrder,
+} from './layout';
 
 const MAX_WORD_GAP_LINES = 0.45;
 const MAX_DETAIL_WORD_GAP_LINES = 0.9;
 const MAX_CJK_CHARACTER_GAP_LINES = 1.6;
+const MAX_COLUMN_INDENT_LINES = 0.3;
+const MAX_COLUMN_GAP_LINES = 1;
 const MAX_WORD_HEIGHT_RATIO = 1.45;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 3.2;
 const LONG_NUMBER_PATTERN = /(?:\d[ ().-]{0,2}){10}/;
@@ -22,21 +30,32 @@ function estimateTextSize(text, box) {
   return Math.max(1, Math.min(height, (MAX_HEIGHT_IN_CHARACTER_WIDTHS * length) / columnCount));
 }
 
-function getMaxWordGap(texts) {
+function getMaxWordGap(texts, isColumnStart) {
   // The characters of a Chinese, Japanese or Korean name are set far apart.
   if (texts.every((text) => SPACED_CJK_PATTERN.test(text))) return MAX_CJK_CHARACTER_GAP_LINES;
   const isWordsAndNumber =
     texts.every((text) => text.length > 1 && !text.includes('@')) &&
     texts.some((text) => /\d/.test(text)) &&
     !texts.some((text) => LONG_NUMBER_PATTERN.test(text));
-  return isWordsAndNumber ? MAX_DETAIL_WORD_GAP_LINES : MAX_WORD_GAP_LINES;
+  return isWordsAndNumber && !isColumnStart ? MAX_DETAIL_WORD_GAP_LINES : MAX_WORD_GAP_LINES;
 }
 
-function isNextWord(previous, next) {
+/** Whether one of `words` starts just above or below the start of `word`. */
+function startsColumn(word, words) {
+  return words.some(
+    (other) =>
+      other !== word &&
+      Math.abs(other.box.x - word.box.x) < MAX_COLUMN_INDENT_LINES * word.box.height &&
+      getVerticalGap(word, other) < MAX_COLUMN_GAP_LINES,
+  );
+}
+
+function isNextWord(previous, next, words) {
   const heights = [previous.box.height, next.box.height];
   return (
     previous.isUnreadable === next.isUnreadable &&
-    getHorizontalGap(previous, next) < getMaxWordGap([previous.text, next.text]) &&
+    getHorizontalGap(previous, next) <
+      getMaxWordGap([previous.text, next.text], startsColumn(next, words)) &&
     Math.max(...heights) < MAX_WORD_HEIGHT_RATIO * Math.min(...heights)
   );
 }
@@ -96,7 +115,7 @@ export function createSegments(lines) {
     }))
     .filter(({ text, isUnreadable }) => text !== '' || isUnreadable);
   const segments = groupIntoRows(words)
-    .flatMap((row) => groupRuns(row, isNextWord))
+    .flatMap((row) => groupRuns(row, (previous, next) => isNextWord(previous, next, words)))
     .map((run) => removeLetterSpacing(joinSegments(run, ' ')));
   const isWrappedEmail = (first, second) =>
     WRAPPED_EMAIL_PATTERN.test(`${first.text}\n${second.text}`);

@@ -1,9 +1,16 @@
 import { parse } from 'tldts';
+import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 import { PROVIDER_STEMS } from '../../../contacts/vocabulary/organizations';
 
 const MISSING_DOT_PATTERN = /^([a-z\d-]{2,}?)(com|net|org|edu)((?:\.[a-z]{2})?)$/;
 const MISSING_COUNTRY_DOT_PATTERN =
   /\.(com?|org|net|edu|ac|gov)(uk|in|au|br|tr|pl|cn|tw|sg|my|mx|jp|za|nz|id|hk|kr|vn|ua)$/;
+
+export const FREQUENT_TOP_LEVEL_DOMAINS = createTermSet(`
+  com org net edu gov biz info io ai app dev co me eu us ca mx br ar cl uk ie de at ch fr be nl it es
+  pt se no dk fi pl cz sk hu ro bg gr rs hr ru ua tr il ae za ng ke in pk bd sg my id th vn ph cn hk
+  tw kr jp au nz
+`);
 
 export function isPublicHost(host) {
   const { isIcann, domain } = parse(host);

@@ -15,7 +15,7 @@ const EXTENSION_PATTERN = new RegExp(
   'i',
 );
 const VANITY_NUMBER_PATTERN =
-  /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b/;
+  /\b(?:1[ .-])?\(?8(?:00|33|44|55|66|77|88)\)?[ .-](?=[\d.-]*[A-Z]{3})[A-Z\d][A-Z\d.-]{6,10}\b|(?:\([2-9]\d\d\) ?|\b[2-9]\d\d[.-])[2-9]\d\d[.-][A-Z]{4}\b/;
 // Indian house numbers, Brazilian tax numbers and bank accounts
 const IDENTIFIER_PATTERN =
   /^\d\d?-\d\d?-\d{1,4}\/|^\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d$|(?:\d{4} ){4}\d\d/;

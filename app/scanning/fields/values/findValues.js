@@ -8,14 +8,21 @@ import {
   LABEL_FILLERS,
   OTHER_LABELS,
 } from '../vocabulary/contactLabels';
+import { getTermTags } from '../vocabulary/lexicon';
 import { CJK_PATTERN, splitWords } from '../vocabulary/words';
 import { findEmailRanges } from './emails';
 import { getStandaloneLabel } from './phoneLabels';
 import { findPhoneRanges } from './phones';
 import { findHandleRanges } from './socials';
-import { findBareUrlRanges, findIncompleteLinkRanges, findPrefixedUrlRanges } from './websites';
+import {
+  findBareUrlRanges,
+  findCyrillicUrlRanges,
+  findIncompleteLinkRanges,
+  findPrefixedUrlRanges,
+} from './websites';
 
 const URL_FINDERS = [
+  findCyrillicUrlRanges,
   findPrefixedUrlRanges,
   findHandleRanges,
   findBareUrlRanges,
@@ -24,12 +31,13 @@ const URL_FINDERS = [
 const INITIAL_LABEL_PATTERN = /(?:^| )[TMFPW]\. ?(?:[+(\d]|www)/;
 const SWITCHBOARD_SUFFIX_LENGTH = 3;
 const MAX_LABEL_SIZE_RATIO = 1.4;
+const PLACE_TAG_PATTERN = /street|locality|unit/i;
 const PREFIX_PATTERNS = Object.entries({
   // An icon that is not recognized as one is read as a round character.
-  icon: /^(?:[\ue000-\ue005] ?)+|^(?:[a-z@OQ09] (?=#?\d+\b.*\p{L}{3})|[Q@08] (?=\p{Lu}\p{Ll}))/u,
+  icon: /^(?:[\ue000-\ue005] ?)+|^(?:[a-z@OQ0] (?=#?\d+\b.*\p{L}{3})|[Q@0] (?=\p{Lu}\p{Ll}))/u,
   residence: /^(?:res|resi|residence|home|factory|works|branch(?: office)?)\.? ?:-? ?/i,
   address: ADDRESS_LABEL_PATTERN,
-  name: /^(?:(?:prop|pro|inh|propr)[.:]+|(?:name|contact) ?:|call(?= \p{Lu})) ?/iu,
+  name: /^(?:(?:prop|pro|inh|propr)(?:\.? ?:|\.)|(?:name|contact) ?:|call(?= \p{Lu})) ?/iu,
   title: /^(?:title|position) ?: ?/i,
   company: /^(?:company(?: name)?|organi[sz]ation|employer|firma) ?: ?/i,
 });
@@ -56,21 +64,34 @@ function markUnlabelledFaxes(segments) {
   });
 }
 
+/** The icon of a person is read as "8", which before anything but a name is a house number. */
+function startsWithPersonIcon(text) {
+  if (!/^8(?: \p{Lu}[\p{L}.'-]*){2,3}$/u.test(text)) return false;
+  const [givenTags, ...otherTags] = splitWords(text).slice(1).map(getTermTags);
+  return (
+    givenTags.includes('given') && !otherTags.flat().some((tag) => PLACE_TAG_PATTERN.test(tag))
+  );
+}
+
+/** Returns the { prefix, length } of the label or icon that starts `text`, or undefined. */
+function findPrefix(text) {
+  if (startsWithPersonIcon(text)) return { prefix: 'icon', length: 1 };
+  const [prefix, pattern] = PREFIX_PATTERNS.find(([, other]) => other.test(text)) ?? [];
+  return prefix && { prefix, length: pattern.exec(text)[0].length };
+}
+
 function removePrefix(segment) {
-  for (const [prefix, pattern] of PREFIX_PATTERNS) {
-    const length = pattern.exec(segment.text)?.[0].length;
-    if (!length) continue;
-    const x = segment.box.x;
-    return sliceContent(segment, length, segment.text.length).flatMap((rest) =>
-      // The box keeps the label, which is what lines up with the other lines.
-      removePrefix({
-        ...rest,
-        prefix,
-        box: { ...rest.box, x, width: rest.box.x + rest.box.width - x },
-      }),
-    );
-  }
-  return [segment];
+  const { prefix, length } = findPrefix(segment.text) ?? {};
+  if (!prefix) return [segment];
+  const x = segment.box.x;
+  return sliceContent(segment, length, segment.text.length).flatMap((rest) =>
+    // The box keeps the label, which is what lines up with the other lines.
+    removePrefix({
+      ...rest,
+      prefix,
+      box: { ...rest.box, x, width: rest.box.x + rest.box.width - x },
+    }),
+  );
 }
 
 function findIconRanges({ text }) {

@@ -14,7 +14,8 @@ const MIN_UNLABELLED_DIGIT_COUNT_IN_TEXT = 9;
 const MAX_POSTAL_DIGIT_COUNT = 9;
 const WORD_PATTERN = /\p{L}{3}/u;
 const ZIP_CODE_PATTERN = /^\d{5} ?- ?\d{4}$/;
-const EIGHT_DIGIT_NUMBER_PATTERN = /^(?:\d{4}[ -]\d{4}|\d\d(?:[ .]\d\d){3})$/;
+// Such numbers are too short to be phone numbers among words, unless their groups show it.
+const LOCAL_NUMBER_PATTERN = /^(?:\d{4}[ -]\d{4}|\d\d(?:[ .]\d\d){3}|[2-9]\d\d-\d\d-\d\d)$/;
 const TIME = String.raw`[0-2]?\d[.:][0-5][05]`;
 const OPENING_HOURS_PATTERN = new RegExp(`^${TIME} ?- ?${TIME}$`);
 const DATE = String.raw`[0-3]?\d[./-][01]?\d[./-](?:19|20)\d\d|(?:19|20)\d\d ?- ?20\d\d`;
@@ -25,6 +26,8 @@ const NON_PHONE_PATTERN = new RegExp(
     String.raw`${TIME} ?- ?${TIME}.*`,
     DATE,
     String.raw`[1-9]\d?\.\d{5,6}`, // coordinates
+    String.raw`\d(?: \d){6,}|(?:(?:19|20)\d\d ){2,}20\d\d`, // the boxes of a loyalty card, and years
+    String.raw`(?:19|20)\d\d\/\d{4,5}|.*\/(?:19|20)\d\d`, // registrations with their year
     String.raw`[1-9][\d.]{6,}-\d(?:-\d+)?`, // numbers with a check digit
   ]
     .map((pattern) => `^(?:${pattern})$`)
@@ -46,6 +49,11 @@ function isZipCode(value, precedingText) {
   return value[0] !== '9' || endsWithTerm(words, WESTERN_STATES);
 }
 
+/** The sign 〒 is often missed, and no Japanese phone number is this short. */
+const isJapanesePostcode = (value, segments) =>
+  /^\d{3}-\d{4}$/.test(value) &&
+  [...segments].some(({ text }) => /[都道府県].+[市区町]/.test(text));
+
 /** Labels such as "Office" and "Bookings" also precede opening hours, and the latter dates. */
 const isTimeOrDate = (value, label) =>
   OPENING_HOURS_PATTERN.test(value) || (label === 'untyped' && DATE_PATTERN.test(value));
@@ -65,7 +73,7 @@ function isUnlabelledPhone(value, textBefore, textAfter) {
   const wordBefore = WORD_PATTERN.test(textBefore.split(/[|•·]/).at(-1));
   const wordAfter =
     WORD_PATTERN.test(textAfter.split(/[|•·]/)[0]) && !readLabelAfter(textAfter).label;
-  const isIntroduced = /: ?$/.test(textBefore) || EIGHT_DIGIT_NUMBER_PATTERN.test(value);
+  const isIntroduced = /: ?$/.test(textBefore) || LOCAL_NUMBER_PATTERN.test(value);
   if (!wordAfter && (!wordBefore || isIntroduced)) return true;
   const isHouseNumberAndPostcode =
     wordAfter && /^\d{1,4}(?:[/-]\d{1,3})?[ .·•-]+\d\d-?\d{3}$/.test(value);
@@ -119,9 +127,11 @@ export function findPhoneRanges(segment, neighborsBySegment) {
     const context = index === 0 ? `${detachedLabel} ${textBefore}` : textBefore;
     const isPhone =
       (label && hasReliableLabel(ownLabel, context) && !followsStateCode(value, textBefore)) ||
-      (isUnlabelledPhone(value, context, textAfter) && !isZipCode(value, textBefore || textAbove));
+      (isUnlabelledPhone(value, context, textAfter) &&
+        !isZipCode(value, textBefore || textAbove) &&
+        !isJapanesePostcode(value, neighborsBySegment.keys()));
     if (!isPhone || isTimeOrDate(value, label)) return [];
-    const followsUnknownWord = !label && /^\d/.test(value) && WORD_PATTERN.test(textBefore);
+    const followsUnknownWord = !label && /^\d/.test(value) && /\p{L}{2}/u.test(textBefore);
     return {
       start: start - ownLabel.lengthBefore,
       end: end + ownLabel.lengthAfter,

@@ -17,6 +17,8 @@ const BARE_URL_PATTERN = new RegExp(
   String.raw`(${LABEL})?(?<![\p{L}\d@-])([a-z\d-]+(?:\.[a-z\d-]+| ?\. ?com\b)+)(?![\p{L}@])${PATH}`,
   'giu',
 );
+const CYRILLIC_URL_PATTERN =
+  /(?<![\p{L}\d@.-])(?:https?:\/\/)?(?:www\.)?[\u0400-\u04ff\d-]{3,}\.(?:рф|рус|укр|бг|срб|бел)(?!\p{L})/giu;
 // A capital after the at sign suggests a brand name, such as "Coffee@Home".
 const INCOMPLETE_LINK_PATTERN =
   /\b(\w[\w.+-]*\w@(?:[a-z][\w.-]*|$))|\b(?:www|WWW)[. ]?[A-Za-z\d][\w-]{3,}/g;
@@ -71,6 +73,13 @@ export function findBareUrlRanges({ text }) {
     const isUrl = label || path.length > 1 || (hasLongStem && (hasCommonSuffix || isUrlCase));
     return isUrl && !isCompanyName ? createUrlRange(match, host + path, { isBare: !label }) : [];
   });
+}
+
+/** Returns the ranges of domains in Cyrillic letters. */
+export function findCyrillicUrlRanges({ text }) {
+  return [...text.matchAll(CYRILLIC_URL_PATTERN)].flatMap((match) =>
+    createUrlRange(match, match[0].toLowerCase()),
+  );
 }
 
 /** Returns the ranges of incomplete email addresses and websites, for the user to correct. */

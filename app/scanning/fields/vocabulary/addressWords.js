@@ -72,7 +72,11 @@ export const LANDMARK_PREFIXES = createTermSet(
 
 /** Words that introduce an address and are not part of it. */
 export const ADDRESS_LABEL_PATTERN =
-  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|(?:post|haus)anschrift|adresa|alamat|kantor|địa chỉ|[đd]\/?c|vp|vpgd|văn phòng|trụ sở|адреса?|офис|διεύθυνση|δ\/νση|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:(?:公司)?[地住] ?[址所]|주 ?소|본 ?사|공 ?장|本 ?社)[ .:]*|^(?:總?公司|工廠) ?: ?|^A\. (?=[\d(]|[가-힣]|P\.?O)/iu;
+  /^(?:(?:(?:head|main|corporate|corp|regd?|registered|branch|sales|admin|mailing|postal|visiting|street|office|home|business|site|factory|our)\.? ?){0,2}(?:address|addr|add|office|off|offices|headquarters|hq|h\.o|b\.o|works|factory|showroom|location|branch|store|shop|clinic|plant|warehouse|res|resi|residence|mail|visit)|adresse|anschrift|büro|siège(?: social)?|direcci[oó]n|dir|domicilio|oficina|matriz|sucursal|filial|endere[cç]o|end|morada|indirizzo|sede(?: \p{L}+)?|(?:bezoek|post)?adres|biuro|siedziba|merkez|fabrika|[sş]ube|(?:besöks|post)?adress|(?:post|haus)anschrift|adresa|alamat|kantor|địa chỉ|[đd]\/?c|vp(?:gd|đd)?|văn phòng|trụ sở(?: chính)?|nhà máy|xưởng|chi nhánh|c[sn] ?\d|адреса?|офис|склад|производство|διεύθυνση|δ\/νση|a)\.? ?(?::-?|[|;])\s*|^(?:address|adresse?|direcci[oó]n(?! de | general| comercial)|endere[cç]o|indirizzo|alamat|add\.|head office|regd\.? office)[\s.-]+|^(?:(?:公司)?[地住] ?[址所]|주 ?소|본 ?사|공 ?장|本 ?社)[ .:]*|^(?:工 ?場|本 ?店|[\u4e00-\u9fff]{0,3}(?:支[店社]|営業所|事務所)|[가-힣]{0,3}(?:지 ?사|사무[소실]|연구소)|본 ?점)[ :]+(?=.*\d)|^(?:總?公司|工廠) ?: ?|^A\. (?=[\d(]|[가-힣]|P\.?O)/iu;
 
 export const CJK_ADDRESS_PATTERN =
   /[省市区區县縣県镇鎮乡鄉村都府町路街道巷弄段号號楼樓室层層階番]|丁目|大厦|大廈|ビル|[가-힣\d][시도구군동읍면로길층호](?![가-힣])|빌딩|타워|서울/g;
+
+/** The postcode, province or city with which a Chinese, Japanese or Korean address starts. */
+export const CJK_ADDRESS_START_PATTERN =
+  /^(?:\S{1,5} )?(?:〒|\d{0,6} ?[\u4e00-\u9fff]{2,3}[都道府県省市縣]|(?:\(?\d{5}\)? )?(?:서울|부산|대구|인천|광주|대전|울산|세종|경기|강원|충[북남청]|전[북남라]|경[북남상]|제주))/;

@@ -52,6 +52,10 @@ export const IDENTIFIER_LABELS = createTermSet(`
   ext extn skype wechat msn dx sst brn ssm trn ntn siup crc rpps adeli colegiado matricula
   gg telex tlx stk tk инн кпп огрн огрнип окпо бик єдрпоу еик булстат пиб αφμ α_φ_μ γεμη
   ma_so ma_so_thue
+  nr_licencji licencji uprawnien свидетельство свідоцтво рег лицензия ліцензія мб giay_phep gphd
+  gpkd so_tk tai_khoan
+  ic im_k
+  rc agency_code
 `);
 
 /** Labels of post box numbers and postcodes, which have fewer digits than most phone numbers. */
@@ -83,7 +87,7 @@ export const CJK_LABEL_PATTERNS = {
   work: /电 ?话|電 ?話|直[线線通]|总机|總機|总线|专线|專線|热线|^代表$|전 ?화|직 ?통|연락처|사무실/,
 };
 export const CJK_IDENTIFIER_LABEL_PATTERN =
-  /統一編號|統編|字號|税号|账号|帳號|登録|登錄|免許|許可|사업자|등록|계좌|은행|농협|증번호/;
+  /統一編號|統編|字號|税号|账号|帳號|登録|登錄|免許|許可|사업자|등록|계좌|은행|농협|증번호|허가|인가|신고번호|[执執]照|[许許]可|登字|[农工建中]行|开户|代碼|代码/;
 export const CJK_POSTAL_LABEL_PATTERN = /邮 ?编|郵 ?編|〒/;
 export const CJK_OTHER_LABEL_PATTERN =
   /^(?:邮箱|郵箱|信箱|電子[郵信].|电邮|電郵|网址|網址|メール|이메일|홈페이지)\W*$/;

@@ -1,3 +1,4 @@
+import { PATRONYMIC_PATTERN } from '../../../contacts/familyFirstNames';
 import { createTermSet } from '../../../contacts/vocabulary/createTermSet';
 import { HONORIFICS, NAME_PARTICLES, POST_NOMINALS } from '../../../contacts/vocabulary/names';
 import * as legalForms from '../../../contacts/vocabulary/organizations';
@@ -21,6 +22,7 @@ const ENDING_PATTERNS = Object.entries({
   organization: organizations.ORGANIZATION_SUFFIX_PATTERN,
   street: addressWords.STREET_SUFFIX_PATTERN,
   surnameEnding: personalNames.SURNAME_SUFFIX_PATTERN,
+  patronymic: PATRONYMIC_PATTERN,
   derived: DERIVED_WORD_PATTERN,
   syllables: personalNames.ROMANIZED_SYLLABLES_PATTERN,
 });
@@ -32,6 +34,7 @@ function createTagIndex() {
     surname: [
       ...createTermSet(SURNAME_TERMS),
       ...personalNames.ASIAN_SURNAMES,
+      ...personalNames.JAPANESE_SURNAMES,
       ...personalNames.NOUN_SURNAMES,
     ],
     place: [...createTermSet(PLACE_TERMS), ...PLACES],

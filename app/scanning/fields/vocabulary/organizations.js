@@ -73,6 +73,13 @@ export const ORGANIZATION_WORDS = createTermSet(`
   фирма бюро школа коллегия ассоциация автосервис фоп прат ад еад доо д_о_о
   εταιρεια ομιλος τραπεζα πανεπιστημιο ινστιτουτο δημος υπουργειο ξενοδοχειο εστιατοριο ταβερνα
   φαρμακειο γραφειο κεντρο συνεργειο κομμωτηριο αφοι σια αεβε αβεε ο_ε ε_ε ι_κ_ε
+  van_phong xuong tiem phong_kham nha_may tong_cong_ty hop_tac_xa uy_ban truong_dai_hoc
+  vien_nghien_cuu homestay gara товариство підприємство компанија предузеће радња агенција дружество
+  объединение организация організація комбинат мастерская маистерня ателье лицеи гимназия колледж
+  колеж музеи театр больница лікарня поликлиника стоматология барбершоп автосервиз сто типография
+  издательство палата союз асоціація βιομηχανια βιοτεχνια επιχειρησεις εργαστηριο καταστημα
+  νοσοκομειο κλινικη σχολειο συλλογος οργανισμος
+  dia_oc ca_phe nha_xe пекара пекарня винарија канцеларија ανθοπωλειο
 `);
 
 /** Organization nouns that never name the area of a job. */
@@ -92,7 +99,7 @@ export const ORGANIZATION_SUFFIX_PATTERN =
   /...(?:ministerium|institut|universitat|verband|kammer|stiftung|praxis|kanzlei|buro|gesellschaft|zentrum|technik|werke|verlag|agentur|schule|klinik|apotheke|versicherung|handel|betrieb|bedrijf|kantoor|bureau|service|gmbh)$/;
 
 export const CJK_ORGANIZATION_PATTERN =
-  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|酒家|酒楼|酒樓|餐厅|餐廳|餐馆|旅行社|诊所|診所|科技|实业|實業|企业|企業|商事|商会|基金会|基金會|委员会|政府|商行|法人|製作所|工業|工业|産業|電機|建設|不動産|病院|クリニック|ホテル|民宿|회사|법인|대학교|은행|연구원$|병원|의원|치과|협회|재단|공사|전자|산업|건설|물산|상사|그룹|테크|시스템|부동산|사무소|식당|中心$|[厂廠店屋社]$/;
+  /公司|集团|集團|会社|會社|大学|大學|学院|學院|研究[所院]|银行|銀行|医院|醫院|事务所|事務所|协会|協會|工作室|酒店|饭店|飯店|酒家|酒楼|酒樓|餐厅|餐廳|餐馆|旅行社|诊所|診所|科技|实业|實業|企业|企業|商事|商会|基金会|基金會|委员会|政府|商行|法人|製作所|工業|工业|産業|電機|建設|不動産|病院|クリニック|ホテル|民宿|[学學][园園校]|組合|機構|批发部|经营部|企業社|文化館|博物[館馆]|美術館|市役所|工房|[군시구도]청|협동조합|연합회|학교|학원|센터$|보험|증권|회사|법인|대학교|은행|연구원$|병원|의원|치과|협회|재단|공사|전자|산업|건설|물산|상사|그룹|테크|시스템|부동산|사무소|식당|中心$|[厂廠店屋社堂庵亭]$/;
 
 /** Nouns of shop names and service lists that the English dictionary file lacks. */
 export const TRADE_WORDS = createTermSet(`
@@ -111,4 +118,7 @@ export const TRADE_WORDS = createTermSet(`
   naprawa nieruchomosci produkcja serwis sprzedaz ubezpieczenia uslugowe bakim danismanlik dekorasyon
   hizmet imalat ithalat ihracat malzemeleri merkezi montaj oto servis toptan urunleri yedek jasa
   szechuan cantonese lebanese mediterranean malaysian indonesian persian authentic halal vegan
+  thuong_mai dich_vu san_xuat xay_dung dau_tu phat_trien du_lich xuat_nhap_khau cong_nghe ky_thuat
+  giao_duc duoc_pham thuc_pham van_tai noi_that thiet_bi thiet_ke quang_cao truyen_thong
+  bat_dong_san co_khi tu_van kiem_toan quoc_te giai_phap tm dv sx xd xnk
 `);

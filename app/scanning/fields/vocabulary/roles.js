@@ -119,6 +119,38 @@ export const ROLES = createTermSet(`
   διευθυντης διευθυντρια συμβουλος δικηγορος μηχανικος υπευθυνος υπευθυνη προεδρος αντιπροεδρος
   λογιστης καθηγητης καθηγητρια αρχιτεκτων αρχιτεκτονας προισταμενος προισταμενη ιδιοκτητης χειρουργος
   ιατρος συμβολαιογραφος φαρμακοποιος πωλητης στελεχος γραμματεας τεχνικος ειδικος μεσιτης
+  acupuncturist aesthetician agronomist apiarist audiologist baker beekeeper blacksmith bookbinder
+  brewer bricklayer builder butcher cabinetmaker calligrapher cantor ceramicist cleaner climber
+  colorist colourist convener convenor conveyancer corporator dealer distiller dj dressmaker driller
+  embalmer entertainer farmer farrier fitter glazier guide harbormaster healer homeopath homoeopath
+  horticulturist joiner landlady landlord linguist locksmith luthier marshal mason milliner mixer
+  moderator naturopath osteopath outfitter plasterer potter puppeteer roofer seamstress skipper
+  soloist stonemason tailor tattooist tiler tuner undergraduate upholsterer watchmaker weaver
+  winemaker woodworker autor autorin institutsvorstand tischler schreiner optiker verteidiger
+  verteidigerin dolmetscher ubersetzer ubersetzerin artisan ebeniste fleuriste menuisier plombier
+  electricien tapissier tapissiere coiffeur coiffeuse interprete barbero enologo estilista traductor
+  traductora veterinario veterinaria terapista assessore chirurgo educatore liutaio tannlege
+  tandlage tandlaege lakare lege arkitekt arkitektur delagare hambaarst juhataja juht vadovas vadove
+  direktorius direktore vaditajs sef decan inginer suradnik suradnica voditelj voditeljica mester
+  tanar instruktor instruktorka fotografka lektor aktor mistrz ordynator posel radny radna soltys
+  syndyk kanclerz przewodniczacy przewodniczaca przewodnik audytor rewident spedytor komendant
+  oficer sekretarz skarbnik trener trenerka stylistka kosmetyczka menedzerka kierowniczka dyrektorka
+  doradczyni pielegniarka polozna weterynarz kurator redaktor dziennikarz kustosz phong_vien
+  bien_tap_vien nha_thiet_ke nhiep_anh_gia tai_xe nghe_nhan cong_chung_vien giam_sat tu_van_vien
+  chu_co_so chu_nhiem huong_dan_vien ky_thuat_vien kiem_toan_vien giao_vien huan_luyen_vien
+  lap_trinh_vien doi_truong to_truong vien_truong truong_khoa truong_dai_dien uy_vien sang_lap
+  can_bo nghien_cuu_vien giao_su bi_thu chanh_van_phong электрик замерщик барбер управляющая
+  предприниматель підприємець нотаріус ріелтор репетитор переводчик перекладач редактор журналист
+  журналіст режиссер продюсер художник конструктор инструктор инспектор інспектор прораб механик
+  экономист економіст аудитор оценщик логист закупщик товаровед суперваизер визажист парикмахер
+  массажист маистер хирург хірург педиатр декан ректор проректор депутат глава завідувач завідуючии
+  доцентка викладач науковии_співробітник співробітник радник помічник власниця засновниця
+  сооснователь сътрудник сарадник саветник съветник архитект архітектор архитекта инжењерка
+  директорка комерцијалиста референт организатор διαχειριστης αντιπροσωπος αντιπροσωπεια οδοντιατρος
+  φυσικοθεραπευτης φωτογραφος γραφιστας αναλυτης προγραμματιστης ερευνητης ερευνητρια λεκτορας
+  δημοσιογραφος ασφαλιστης μεταφραστρια συντονιστης εκπροσωπος βοηθος υπαλληλος
+  αντιδημαρχος δημαρχος
+  horloger horlogere trinh_duoc_vien truong_bo_phan κομμωτρια κομμωτης κτηματομεσιτης
 `);
 
 /** Endings of compound role nouns, such as "Vertriebsleiter" and "cardiologist". */
@@ -160,6 +192,8 @@ export const ROLE_MODIFIERS = createTermSet(`
   головнии главен ведущии старшии коммерческии исполнительныи изпълнителен техническии финансовыи
   региональныи продаж продажам продажу продажби развитию маркетингу клиентами проектов
   γενικος γενικη οικονομικη εμπορικη τεχνικη διευθυνων πωλησεων πολιτικος εμπορικος οικονομικος αναπτυξης
+  dy addl additional joint zonal divisional cap_cao cao_cap khu_vuc tu_van pho tong приватнии
+  частныи научныи младшии
 `);
 
 /** Roles whose title can name the unit that their holder leads. */
@@ -173,6 +207,7 @@ export const OPEN_MODIFIERS = createTermSet(`
   corporate customer digital electrical emerging environmental external financial global government
   graduate human industrial information institutional internal international mechanical national new
   product professional public regional regulatory social special strategic student supply technical
+  federal general higher medical mental natural real scientific urban
 `);
 
 /** Words that mark a line as an organizational unit. */
@@ -187,6 +222,6 @@ export const DEPARTMENT_WORDS = createTermSet(`
 `);
 
 export const CJK_ROLE_PATTERN =
-  /(?:副|代表|常務|専務|[总總])?(?:经理|經理|总监|總監|总裁|總裁|董事[长長]?|取締役|[社部課课科处處院所厂廠店局会會组組係室校次][长長])|主任|主管|主査|主事|主幹|工程师|工程師|设计师|設計師|顾问|顧問|教授|講師|助教|研究员|研究員|专员|專員|助理|秘书|秘書|律师|律師|医师|醫師|医師|會計師|创始人|創辦人|負責人|合伙人|执行长|執行長|协理|協理|副理|襄理|代表|役員|理事|担当|弁護士|税理士|建築士|書士|マネー?ジャー?|エンジニア|デザイナー|ディレクター|コンサルタント|リーダー|プロデューサー|チーフ|アドバイザー|オーナー|女将|대 ?표(?: ?이 ?사)?|(?:본부|센터|지점|[사회부차과팀실원소국점계]) ?장|[전상]무|이 ?사(?![가-힣])|대 ?리(?!점)|주 ?임|사 ?원|책임|선임|수석|(?<![가-힣]{3})연구원|교수|매니저|변호사|세무사|회계사|중개사|디자이너|엔지니어|컨설턴트|전문의|위원|고문|프로(?![가-힣])/;
+  /(?:副|代表|常務|専務|[总總])?(?:经理|經理|总监|總監|总裁|總裁|董事[长長]?|取締役|[社部課课科处處院所厂廠店局会會组組係室校次][长長])|主任|主管|主査|主事|主幹|工程师|工程師|设计师|設計師|顾问|顧問|教授|講師|助教|研究员|研究員|专员|專員|助理|秘书|秘書|律师|律師|医师|醫師|医師|會計師|创始人|創辦人|負責人|合伙人|执行长|執行長|协理|協理|副理|襄理|代表|役員|理事|担当|弁護士|税理士|建築士|書士|マネー?ジャー?|エンジニア|デザイナー|ディレクター|コンサルタント|リーダー|プロデューサー|チーフ|アドバイザー|オーナー|女将|[議委]員|記者|记者|[架構构]+[师師]|[師师]範|技[師师]|工場長|工場长|支配人|相談員|専門員|考査役|監査役|相談役|参[事与]|主席|秘書長|秘书长|[館馆園园署队隊][长長]|[護护]理[師师]|[藥药薬]剤?[師师]|[營营]養[師师]|攝影師|摄影师|老[師师]|教練|教练|[業业][務务][員员]|[經经][紀纪]人|[労弁][務理]士|診断士|会計士|鑑定士|アシスタント|プランナー|インストラクター|スタイリスト|フォトグラファー|ライター|コーディネーター|アナリスト|ガイド|トリマー|대 ?표(?: ?이 ?사)?|(?:본부|센터|지점|[사회부차과팀실원소국점계]) ?장|[전상]무|이 ?사(?![가-힣])|대 ?리(?!점)|주 ?임|사 ?원|책임|선임|수석|(?<![가-힣]{3})연구원|교수|매니저|변호사|세무사|회계사|중개사|디자이너|엔지니어|컨설턴트|전문의|위원|고문|(?:공장|매니저|위원|사무국|지사|연구소|처|관|단|교|학|총|조합) ?장|강사|선생|기자|[법노]무사|변리사|설계사|건축사|관세사|평가사|통역사|치료사|상담사|기술사|한의사|수의사|약사|간호사|목사|주지|파트너|디렉터|플래너|플로리스트|아티스트|트레이너|코디|작가|감독|코치|주무관|사무관|교사|인턴|프로(?![가-힣])/;
 export const CJK_DEPARTMENT_PATTERN =
   /(?:[部課课科处處组組系室係局]|グループ|チーム|センター|支店|支社|営業所|分公司|[부팀실과국]|연구소|센터|지점|사업단)(?= |$)/;
