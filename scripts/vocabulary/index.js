@@ -110,9 +110,7 @@ writeTermFile('accentedNames.js', 'ACCENTED_NAME_TERMS', FAKER_CREDIT, accentedN
 const dictionary = createDictionary([...englishWords, ...listEnglishWords(RARE_SCOWL_LEVELS)]);
 writeFileSync(path.join(OUTPUT_DIRECTORY, 'dictionary.json'), JSON.stringify(dictionary, null, 2));
 
-const cardLines = listDesigns().flatMap(({ example, texts }) =>
-  example.isRendered ? [] : texts,
-);
+const cardLines = listDesigns().flatMap(({ example, texts }) => (example.isRendered ? [] : texts));
 const words = [...new Set([...givenNames, ...surnames, ...places, ...englishWords])];
 const ngramSource = formatNgrams([...cardLines, ...words]);
 writeModule('ngrams.js', 'NGRAMS_BY_COUNT', NGRAM_CREDIT, ngramSource);
