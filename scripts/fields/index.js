@@ -11,7 +11,7 @@ import { readScans } from './readScans';
 
 const USAGE = 'Usage: npm run fit:fields -- --layouts DIRECTORY --cards DIRECTORY [--cache FILE]';
 const WEIGHTS_PATH = path.join(__dirname, '../../app/scanning/fields/weights.json');
-const SEED = 3;
+const SEED = 4;
 const GENERATED_CARD_COUNT = 5000;
 // Nobody looks at the errors of this fold, so its figures are free of the bias of error analysis.
 const UNINSPECTED_FOLD = 0;
