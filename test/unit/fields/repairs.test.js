@@ -63,7 +63,7 @@ test.each([
   ['a town of the dictionary', 'Sid{e|c}up', 'Sidcup'],
   ['accents of the dictionary', 'Calle 10, Medell{i|í}n', 'Calle 10, Medellín'],
   ['a Vietnamese compound', 'Công ty Thực ph{ấ|ẩ}m Hương Sen', 'Công ty Thực phẩm Hương Sen'],
-  ['a lowercase local part', '{I|l}gunderson@example.com', 'lgunderson@example.com'],
+  ['a lowercase local part', '{I||l}gunderson@example.com', 'lgunderson@example.com'],
   ['an abbreviation in capitals', 'Phase 4, G.{l|I}.D.C.', 'Phase 4, G.I.D.C.'],
   ['a capitalized name', 'Christina {l|I}oannou', 'Christina Ioannou'],
   ['a frequent top-level domain', 'www.example.{c|e}u', 'www.example.eu'],

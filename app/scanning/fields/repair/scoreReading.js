@@ -16,7 +16,7 @@ const LOG_ODDS = {
   requiredAccents: 3,
   listedPair: 3,
   initial: 2,
-  misreadLetterI: -6,
+  misreadLetterI: -7,
   lowercaseName: -3,
   foreignLetter: -2,
   accentedEnglishWord: -3,
